@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+/** Vitest runs the headless code. Jest runs the code that imports React Native. */
+export default defineConfig({
+  test: {
+    include: [
+      '{core,server,dev}/**/__tests__/*.test.ts',
+      '{mobile,wear}/{services,store,utils,validation}/**/__tests__/*.test.ts',
+    ],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
