@@ -1,0 +1,7 @@
+export * from './api';
+export * from './coverage';
+export * from './geo';
+export * from './records';
+export * from './track';
+export * from './units';
+export * from './watch';

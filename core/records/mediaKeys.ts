@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+const UUID_PATTERN = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+
+function createKeySchema(prefix: string, extension: string): z.ZodString {
+  return z.string().regex(new RegExp(`^${prefix}-${UUID_PATTERN}\\.${extension}$`), {
+    message: `Expected ${prefix}-<uuid>.${extension}`,
+  });
+}
+
+export const photoKeySchema = createKeySchema('photo', 'jpg');
+
+/** A media key is both the file's name on the phone and its name in `/media/:key`. */
+export const mediaKeySchema = z.union([photoKeySchema, createKeySchema('track', 'csv')]);
+
+export function getPhotoKey(photoId: string): string {
+  return `photo-${photoId}.jpg`;
+}
+
+export function getTrackKey(huntId: string): string {
+  return `track-${huntId}.csv`;
+}

@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+
+/** The fields of a user that the phone may write. The record's id is the user's id. */
+export const preferencesPayloadSchema = z.object({
+  unitSystem: z.enum(UNIT_SYSTEMS),
+});
