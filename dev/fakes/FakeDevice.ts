@@ -1,0 +1,34 @@
+import type { Device } from '@furrow/mobile/adapters/device/device';
+
+export class FakeDevice implements Device {
+  regionCode: string | null = 'GB';
+  openSettingsCallCount = 0;
+  private isAppInForeground = true;
+  private readonly foregroundListeners = new Set<(isInForeground: boolean) => void>();
+
+  createUuid(): string {
+    return crypto.randomUUID();
+  }
+
+  getRegionCode(): string | null {
+    return this.regionCode;
+  }
+
+  isInForeground(): boolean {
+    return this.isAppInForeground;
+  }
+
+  onForegroundChange(listener: (isInForeground: boolean) => void): () => void {
+    this.foregroundListeners.add(listener);
+    return () => this.foregroundListeners.delete(listener);
+  }
+
+  async openSettings(): Promise<void> {
+    this.openSettingsCallCount += 1;
+  }
+
+  setIsInForeground(isInForeground: boolean): void {
+    this.isAppInForeground = isInForeground;
+    for (const listener of this.foregroundListeners) listener(isInForeground);
+  }
+}

@@ -1,0 +1,65 @@
+import type { ServiceAdapters } from '@furrow/mobile/adapters/adapters';
+
+import { FakeCameraPermission } from './FakeCameraPermission';
+import { FakeClock } from './FakeClock';
+import { FakeDevice } from './FakeDevice';
+import { FakeFileStore } from './FakeFileStore';
+import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeLocationProvider } from './FakeLocationProvider';
+import { FakeNotifier } from './FakeNotifier';
+import { FakePhotoEncoder } from './FakePhotoEncoder';
+import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakeTokenStore } from './FakeTokenStore';
+
+export interface FakeAdapters extends ServiceAdapters {
+  cameraPermission: FakeCameraPermission;
+  clock: FakeClock;
+  device: FakeDevice;
+  fileStore: FakeFileStore;
+  keyValueStore: FakeKeyValueStore;
+  locationProvider: FakeLocationProvider;
+  notifier: FakeNotifier;
+  photoPicker: FakePhotoPicker;
+}
+
+type PersistentAdapters = Pick<FakeAdapters, 'fileStore' | 'keyValueStore' | 'tokenStore'>;
+
+function createEmptyStorage(): PersistentAdapters {
+  return {
+    fileStore: new FakeFileStore(),
+    keyValueStore: new FakeKeyValueStore(),
+    tokenStore: new FakeTokenStore(),
+  };
+}
+
+/** A headless phone, for tests, the replay command and the benchmarks. */
+export function createFakeAdapters(
+  nowMs: number,
+  { fileStore, keyValueStore, tokenStore }: PersistentAdapters = createEmptyStorage(),
+): FakeAdapters {
+  const clock = new FakeClock(nowMs);
+  return {
+    cameraPermission: new FakeCameraPermission(),
+    clock,
+    device: new FakeDevice(),
+    fileStore,
+    keyValueStore,
+    locationProvider: new FakeLocationProvider(),
+    notifier: new FakeNotifier(clock),
+    photoEncoder: new FakePhotoEncoder(fileStore),
+    photoPicker: new FakePhotoPicker(),
+    tokenStore,
+  };
+}
+
+/** The same phone after its app was killed: storage and system state remain, listeners do not. */
+export function restartFakeAdapters(previousAdapters: FakeAdapters): FakeAdapters {
+  const { clock, locationProvider, photoPicker } = previousAdapters;
+  const adapters = createFakeAdapters(clock.getNowMs(), previousAdapters);
+  adapters.clock.utcOffsetMinutes = clock.utcOffsetMinutes;
+  adapters.locationProvider.access = locationProvider.access;
+  adapters.locationProvider.isBackgroundTaskRegistered =
+    locationProvider.isBackgroundTaskRegistered;
+  adapters.photoPicker.pendingUris = photoPicker.pendingUris;
+  return adapters;
+}

@@ -1,0 +1,29 @@
+import type { CameraPermission, CameraView } from './camera/camera';
+import type { Clock } from './clock/clock';
+import type { Device } from './device/device';
+import type { FileStore } from './fileStore/fileStore';
+import type { KeyValueStore } from './keyValueStore/keyValueStore';
+import type { LocationProvider } from './location/locationProvider';
+import type { Notifier } from './notifier/notifier';
+import type { PhotoEncoder } from './photos/photoEncoder';
+import type { PhotoPicker } from './photos/photoPicker';
+import type { TokenStore } from './tokenStore/tokenStore';
+
+/** The adapters that work without a user interface. */
+export interface ServiceAdapters {
+  cameraPermission: CameraPermission;
+  clock: Clock;
+  device: Device;
+  fileStore: FileStore;
+  keyValueStore: KeyValueStore;
+  locationProvider: LocationProvider;
+  notifier: Notifier;
+  photoEncoder: PhotoEncoder;
+  photoPicker: PhotoPicker;
+  tokenStore: TokenStore;
+}
+
+/** Everything that differs between a phone and the development preview. */
+export interface Adapters extends ServiceAdapters {
+  CameraView: CameraView;
+}

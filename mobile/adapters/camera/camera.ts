@@ -1,0 +1,27 @@
+import type { ComponentType, Ref } from 'react';
+
+export interface CameraAccess {
+  permission: 'undetermined' | 'denied' | 'granted';
+  /** False when only the system settings can change a denial. */
+  canAskAgain: boolean;
+}
+
+export interface CameraPermission {
+  getAccess(): Promise<CameraAccess>;
+  requestAccess(): Promise<CameraAccess>;
+}
+
+export interface CameraHandle {
+  /** Resolves to the URI of a temporary file. Call it only after `onReady`. */
+  takePhoto(): Promise<string>;
+}
+
+export interface CameraViewProps {
+  ref: Ref<CameraHandle>;
+  isTorchOn: boolean;
+  onReady: () => void;
+  onError: (error: Error) => void;
+}
+
+/** The back camera's viewfinder. It fills its parent. */
+export type CameraView = ComponentType<CameraViewProps>;

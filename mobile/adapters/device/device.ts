@@ -1,0 +1,11 @@
+/** Operating system facilities that services need and that Node does not have. */
+export interface Device {
+  createUuid(): string;
+  /** The ISO 3166-1 code of the region in the phone's settings. */
+  getRegionCode(): string | null;
+  isInForeground(): boolean;
+  /** Returns a function that removes `listener`. */
+  onForegroundChange(listener: (isInForeground: boolean) => void): () => void;
+  /** Opens the app's page in the system settings. */
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,17 @@
+/**
+ * Files in the app's document directory. Every `path` is relative to it, because iOS moves that
+ * directory during updates. Writes create missing parent directories.
+ */
+export interface FileStore {
+  appendText(path: string, text: string): Promise<void>;
+  /** Resolves to null when the file does not exist, and rejects when it cannot be read. */
+  readText(path: string): Promise<string | null>;
+  /** Moves a temporary file, such as a resized photo, into the document directory. */
+  importFile(sourceUri: string, path: string): Promise<void>;
+  /** Does nothing when the file does not exist. */
+  deleteFile(path: string): Promise<void>;
+  /** Resolves to an empty list when the directory does not exist. */
+  listFileNames(directoryPath: string): Promise<string[]>;
+  /** The file's URI for this launch only. Never store it. */
+  getUri(path: string): string;
+}

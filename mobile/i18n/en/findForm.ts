@@ -1,0 +1,1 @@
+export const findForm = {} as const;

@@ -1,0 +1,39 @@
+import { account } from './account';
+import { auth } from './auth';
+import { categories } from './categories';
+import { common } from './common';
+import { findForm } from './findForm';
+import { finds } from './finds';
+import { history } from './history';
+import { hunts } from './hunts';
+import { liveHunt } from './liveHunt';
+import { map } from './map';
+import { more } from './more';
+import { navigation } from './navigation';
+import { onboarding } from './onboarding';
+import { recording } from './recording';
+import { sync } from './sync';
+import { units } from './units';
+import { watch } from './watch';
+import { watchReview } from './watchReview';
+
+export const en = {
+  account,
+  auth,
+  categories,
+  common,
+  findForm,
+  finds,
+  history,
+  hunts,
+  liveHunt,
+  map,
+  more,
+  navigation,
+  onboarding,
+  recording,
+  sync,
+  units,
+  watch,
+  watchReview,
+};

@@ -1,0 +1,17 @@
+import type { ServiceAdapters } from '../adapters/adapters';
+import type { ErrorLog } from './diagnostics/errorLog';
+import type { RecordRepository } from './storage/recordRepository';
+import type { RecordStorage, RecordStores } from './storage/recordStorage';
+
+/** What every service of one account is built from. */
+export interface AccountContext {
+  adapters: ServiceAdapters;
+  errorLog: ErrorLog;
+  userId: string;
+  deviceId: string;
+  storage: RecordStorage;
+  stores: RecordStores;
+  repository: RecordRepository;
+  /** Aborts when the account is closed. Services then remove their listeners and timeouts. */
+  closeSignal: AbortSignal;
+}

@@ -1,0 +1,74 @@
+import {
+  formatTimestamp,
+  syncRecordSchema,
+  type Entity,
+  type EntityRecord,
+  type Payload,
+} from '@furrow/core';
+
+import type { Clock } from '../../adapters/clock/clock';
+import type { RecordStorage, StoredRecord } from './recordStorage';
+
+/** Local edits. Each one is validated, marked dirty and durable before its promise resolves. */
+export interface RecordRepository {
+  /** Throws when the record does not exist or is deleted. */
+  getRecord<E extends Entity>(entity: E, id: string): EntityRecord<E>;
+  /** Rejects when `id` is in use, including by a tombstone. */
+  insertRecord<E extends Entity>(
+    entity: E,
+    id: string,
+    payload: Payload<E>,
+  ): Promise<EntityRecord<E>>;
+  updateRecord<E extends Entity>(
+    entity: E,
+    id: string,
+    changes: Partial<Payload<E>>,
+  ): Promise<EntityRecord<E>>;
+  /** Writes a tombstone, also for an `id` that has no record yet. */
+  deleteRecord(entity: Entity, id: string): Promise<void>;
+}
+
+export function createRecordRepository(storage: RecordStorage, clock: Clock): RecordRepository {
+  function getRecord<E extends Entity>(entity: E, id: string): EntityRecord<E> {
+    const record = storage.stores[entity].getState().getById(id);
+    if (!record) throw new Error(`Cannot read ${entity} ${id}: it is missing or deleted`);
+    return record;
+  }
+
+  /** `updatedAt` always increases, so an edit wins over its predecessor if the clock goes back. */
+  function buildNextVersion(entity: Entity, id: string, payload: object | null): StoredRecord {
+    const previousRecord = storage.getStoredRecord(entity, id)?.record;
+    const previousMs = previousRecord ? Date.parse(previousRecord.updatedAt) : 0;
+    const updatedAt = formatTimestamp(Math.max(clock.getNowMs(), previousMs + 1));
+    const deletedAt = payload ? null : updatedAt;
+    const record = syncRecordSchema.parse({ entity, id, updatedAt, deletedAt, payload });
+    return { record, isDirty: true };
+  }
+
+  return {
+    getRecord,
+
+    async insertRecord(entity, id, payload) {
+      await storage.writeRecords(() => {
+        if (storage.getStoredRecord(entity, id)) {
+          throw new Error(`Cannot insert ${entity} ${id}: the id is in use`);
+        }
+        return [buildNextVersion(entity, id, payload)];
+      });
+      return getRecord(entity, id);
+    },
+
+    async updateRecord(entity, id, changes) {
+      await storage.writeRecords(() => [
+        buildNextVersion(entity, id, { ...getRecord(entity, id), ...changes }),
+      ]);
+      return getRecord(entity, id);
+    },
+
+    deleteRecord: (entity, id) =>
+      storage.writeRecords(() => {
+        const isDeleted = Boolean(storage.getStoredRecord(entity, id)?.record.deletedAt);
+        return isDeleted ? [] : [buildNextVersion(entity, id, null)];
+      }),
+  };
+}
