@@ -1,0 +1,4 @@
+export const COLORS = {
+  background: '#060705',
+  accent: '#FFC24B',
+} as const;

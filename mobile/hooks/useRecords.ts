@@ -1,0 +1,29 @@
+import type { Entity, EntityRecord } from '@furrow/core';
+import { useStore } from 'zustand';
+
+import type { RecordStore } from '../store/recordStore';
+import { useAccount } from './useServices';
+
+function useRecordStore<E extends Entity>(entity: E): RecordStore<EntityRecord<E>> {
+  return useAccount().stores[entity];
+}
+
+export function useRecord<E extends Entity>(
+  entity: E,
+  id: string | null,
+): EntityRecord<E> | undefined {
+  return useStore(useRecordStore(entity), (records) => (id ? records.getById(id) : undefined));
+}
+
+/** The order of the records is unspecified. */
+export function useRecords<E extends Entity>(entity: E): readonly EntityRecord<E>[] {
+  return useStore(useRecordStore(entity), (records) => records.getAll());
+}
+
+/** The order of the records is unspecified. */
+export function useHuntRecords<E extends 'find' | 'flag'>(
+  entity: E,
+  huntId: string,
+): readonly EntityRecord<E>[] {
+  return useStore(useRecordStore(entity), (records) => records.getByHuntId(huntId));
+}
