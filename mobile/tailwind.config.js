@@ -1,6 +1,10 @@
 const path = require('node:path');
 
-const { COLORS } = require('./constants/theme');
+const { COLORS, FONT_FAMILIES, FONT_SIZES, RADII } = require('./constants/theme');
+
+function mapValues(object, mapValue) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
+}
 
 module.exports = {
   // Absolute, because the preview loads this file from another directory.
@@ -10,5 +14,14 @@ module.exports = {
   ],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  theme: { extend: { colors: COLORS } },
+  theme: {
+    // `font-medium` and `font-bold` select a font family, and must not also set a weight.
+    fontWeight: {},
+    extend: {
+      colors: COLORS,
+      fontFamily: FONT_FAMILIES,
+      fontSize: mapValues(FONT_SIZES, (size) => [`${size.fontSize}px`, `${size.lineHeight}px`]),
+      borderRadius: mapValues(RADII, (radius) => `${radius}px`),
+    },
+  },
 };
