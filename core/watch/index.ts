@@ -1,1 +1,4 @@
-export {};
+export * from './gestureReducer';
+export * from './outbox';
+export * from './phoneMessage';
+export * from './watchMessage';
