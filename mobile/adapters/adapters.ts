@@ -4,6 +4,7 @@ import type { Device } from './device/device';
 import type { FileStore } from './fileStore/fileStore';
 import type { KeyValueStore } from './keyValueStore/keyValueStore';
 import type { LocationProvider } from './location/locationProvider';
+import type { MapView } from './map/mapView';
 import type { Notifier } from './notifier/notifier';
 import type { PhotoEncoder } from './photos/photoEncoder';
 import type { PhotoPicker } from './photos/photoPicker';
@@ -26,4 +27,5 @@ export interface ServiceAdapters {
 /** Everything that differs between a phone and the development preview. */
 export interface Adapters extends ServiceAdapters {
   CameraView: CameraView;
+  MapView: MapView;
 }

@@ -1,0 +1,75 @@
+import type { Position } from '@furrow/core';
+
+/** Metres along the farm's own axes, roughly east and north of `FARM_ORIGIN`. */
+export type FarmPoint = readonly [xM: number, yM: number];
+
+/** South-west, north-west, north-east, south-east. */
+export type CellCorners = readonly [FarmPoint, FarmPoint, FarmPoint, FarmPoint];
+
+export interface GridCell {
+  column: number;
+  row: number;
+}
+
+/** Near grid reference SP 418 305. */
+export const FARM_ORIGIN: Position = { lat: 51.9714, lon: -1.3929 };
+
+const FARM_BEARING_RAD = (8 * Math.PI) / 180;
+const CELL_WIDTH_M = 88;
+const CELL_HEIGHT_M = 118;
+const METERS_PER_DEGREE = 111_195;
+
+export function toPosition([xM, yM]: FarmPoint): Position {
+  const eastM = xM * Math.cos(FARM_BEARING_RAD) + yM * Math.sin(FARM_BEARING_RAD);
+  const northM = yM * Math.cos(FARM_BEARING_RAD) - xM * Math.sin(FARM_BEARING_RAD);
+  return {
+    lat: FARM_ORIGIN.lat + northM / METERS_PER_DEGREE,
+    lon:
+      FARM_ORIGIN.lon + eastM / (METERS_PER_DEGREE * Math.cos((FARM_ORIGIN.lat * Math.PI) / 180)),
+  };
+}
+
+/** The south-west corner of a cell. Sine terms distort the grid so that no two fields match. */
+export function getGridVertex(column: number, row: number): FarmPoint {
+  return [
+    column * CELL_WIDTH_M -
+      17 * Math.sin(column * 1.9) +
+      13 * Math.sin(row * (row - 1) * 0.8 + column * row * 2.7),
+    row * CELL_HEIGHT_M -
+      20 * Math.sin(row * 2.1) +
+      14 * Math.sin(column * (column - 1) * 0.6 + column * row * 2.9),
+  ];
+}
+
+export function getCellCorners({ column, row }: GridCell): CellCorners {
+  return [
+    getGridVertex(column, row),
+    getGridVertex(column, row + 1),
+    getGridVertex(column + 1, row + 1),
+    getGridVertex(column + 1, row),
+  ];
+}
+
+/** Degrees clockwise from true north. */
+export function getBearingDeg(start: FarmPoint, end: FarmPoint): number {
+  const bearingRad = Math.atan2(end[0] - start[0], end[1] - start[1]) + FARM_BEARING_RAD;
+  return ((bearingRad * 180) / Math.PI + 360) % 360;
+}
+
+export function interpolatePoint(start: FarmPoint, end: FarmPoint, fraction: number): FarmPoint {
+  return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
+}
+
+/** Both fractions run from 0 at the south-west corner to 1 at the north-east corner. */
+export function getCellPoint(
+  cell: GridCell,
+  eastFraction: number,
+  northFraction: number,
+): FarmPoint {
+  const [southWest, northWest, northEast, southEast] = getCellCorners(cell);
+  return interpolatePoint(
+    interpolatePoint(southWest, southEast, eastFraction),
+    interpolatePoint(northWest, northEast, eastFraction),
+    northFraction,
+  );
+}
