@@ -1,4 +1,6 @@
 export * from './gestureReducer';
+export * from './itemPosition';
+export * from './mergeDecision';
 export * from './outbox';
 export * from './phoneMessage';
 export * from './watchMessage';

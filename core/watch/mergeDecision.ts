@@ -1,0 +1,92 @@
+import type { Entity, SyncRecord } from '../records/entities';
+import { parseJson } from '../records/parseJson';
+import type { LocationFix } from '../track/locationFix';
+import { findTrackPosition, getWatchItemPosition, type WatchItemPosition } from './itemPosition';
+import { selectItemHuntId, type HuntCandidates } from './selectItemHunt';
+import {
+  parseWatchMessageId,
+  watchMessageSchema,
+  type WatchItem,
+  type WatchMessage,
+  type WatchUndo,
+} from './watchMessage';
+
+export interface WatchMergeContext extends HuntCandidates {
+  userId: string;
+  /** The stored record or its tombstone. */
+  getRecord(entity: Entity, id: string): SyncRecord | undefined;
+  /** Whether the item is already in the review list. */
+  isUnassigned(itemId: string): boolean;
+}
+
+export type WatchPlacementDecision =
+  | { action: 'insert'; item: WatchItem; huntId: string; position: WatchItemPosition }
+  /** At least one of `huntId` and `position` is null, and the user must supply it. */
+  | {
+      action: 'review';
+      item: WatchItem;
+      huntId: string | null;
+      position: WatchItemPosition | null;
+    };
+
+/** The phone acknowledges every message that has an id, after the action's durable write. */
+export type WatchMergeDecision =
+  | WatchPlacementDecision
+  /** The item has no usable fix. Read the hunt's track and call `decideTrackPlacement`. */
+  | { action: 'readTrack'; item: WatchItem; huntId: string }
+  /** Write a tombstone for `undo.itemId` and remove that item from the review list. */
+  | { action: 'delete'; undo: WatchUndo }
+  /** Nothing changes: a duplicate, a deleted item, or the undo of an edited record. */
+  | { action: 'skip'; id: string; findNumber: number | null }
+  /** Keep the message until `userId` signs in, then merge it. */
+  | { action: 'storeForUser'; userId: string; message: WatchMessage }
+  /** The message is malformed. Keep its text. */
+  | { action: 'quarantine'; id: string | null };
+
+function isEdited(record: SyncRecord): boolean {
+  if (record.entity === 'find') return record.payload?.needsCompletion === false;
+  return record.entity === 'flag' && Boolean(record.payload?.note);
+}
+
+function decideUndo(undo: WatchUndo, context: WatchMergeContext): WatchMergeDecision {
+  const record = context.getRecord(undo.itemType, undo.itemId);
+  if (record && (record.deletedAt !== null || isEdited(record))) {
+    return { action: 'skip', id: undo.id, findNumber: null };
+  }
+  return { action: 'delete', undo };
+}
+
+function decideItem(item: WatchItem, context: WatchMergeContext): WatchMergeDecision {
+  const record = context.getRecord(item.type, item.id);
+  if (record || context.isUnassigned(item.id)) {
+    const find = record?.entity === 'find' ? record.payload : null;
+    return { action: 'skip', id: item.id, findNumber: find?.findNumber ?? null };
+  }
+
+  const isHuntDeleted = Boolean(item.huntId && context.getRecord('hunt', item.huntId)?.deletedAt);
+  const huntId = isHuntDeleted ? null : selectItemHuntId(item, context);
+  const position = getWatchItemPosition(item);
+  if (huntId === null) return { action: 'review', item, huntId, position };
+  if (position === null) return { action: 'readTrack', item, huntId };
+  return { action: 'insert', item, huntId, position };
+}
+
+/** Decides what the phone does with one unvalidated message from the watch. */
+export function decideWatchMerge(json: string, context: WatchMergeContext): WatchMergeDecision {
+  const message = parseJson(json, watchMessageSchema);
+  if (!message) return { action: 'quarantine', id: parseWatchMessageId(json) };
+
+  const { userId } = message;
+  if (userId && userId !== context.userId) return { action: 'storeForUser', userId, message };
+  return message.type === 'undo' ? decideUndo(message, context) : decideItem(message, context);
+}
+
+/** Completes a `readTrack` decision. It is separate so that a track is read only when needed. */
+export function decideTrackPlacement(
+  { item, huntId }: { item: WatchItem; huntId: string },
+  trackPoints: readonly LocationFix[],
+): WatchPlacementDecision {
+  const position = findTrackPosition(trackPoints, item.at);
+  if (position === null) return { action: 'review', item, huntId, position };
+  return { action: 'insert', item, huntId, position };
+}

@@ -1,0 +1,46 @@
+import type { Hunt } from '../records/entities';
+import type { WatchItem } from './watchMessage';
+
+const HUNT_SPAN_TOLERANCE_MS = 5 * 60_000;
+
+type HuntSpan = Pick<Hunt, 'id' | 'startedAt' | 'endedAt'>;
+
+export interface HuntCandidates {
+  /** Every hunt of the account that is not deleted. */
+  hunts: readonly HuntSpan[];
+  activeHuntId: string | null;
+}
+
+/** Zero inside the span. An unfinished hunt's span has no end. */
+function getSpanDistanceMs({ startedAt, endedAt }: HuntSpan, atMs: number): number {
+  const endedAtMs = endedAt === null ? Infinity : Date.parse(endedAt);
+  return Math.max(0, Date.parse(startedAt) - atMs, atMs - endedAtMs);
+}
+
+/** The nearest span wins, then the later start: a hunt left open elsewhere spans all later ones. */
+function findHuntAt(hunts: readonly HuntSpan[], atMs: number): HuntSpan | undefined {
+  return hunts
+    .filter((hunt) => getSpanDistanceMs(hunt, atMs) <= HUNT_SPAN_TOLERANCE_MS)
+    .sort(
+      (first, second) =>
+        getSpanDistanceMs(first, atMs) - getSpanDistanceMs(second, atMs) ||
+        Date.parse(second.startedAt) - Date.parse(first.startedAt),
+    )[0];
+}
+
+function hasOnlyRequiredFields({ userId, huntId, accuracyM }: WatchItem): boolean {
+  return userId === undefined && huntId === undefined && accuracyM === undefined;
+}
+
+/**
+ * The item's own hunt wins, unless `at` is outside its span and inside another's. That happens
+ * when the watch was out of range while one hunt ended and the next one started.
+ */
+export function selectItemHuntId(item: WatchItem, candidates: HuntCandidates): string | null {
+  const ownHunt = candidates.hunts.find(({ id }) => id === item.huntId);
+  if (ownHunt && getSpanDistanceMs(ownHunt, item.at) <= HUNT_SPAN_TOLERANCE_MS) return ownHunt.id;
+
+  const hunt = findHuntAt(candidates.hunts, item.at) ?? ownHunt;
+  if (hunt) return hunt.id;
+  return hasOnlyRequiredFields(item) ? candidates.activeHuntId : null;
+}
