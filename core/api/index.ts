@@ -1,1 +1,7 @@
-export {};
+export * from './account';
+export * from './auth';
+export * from './errors';
+export * from './limits';
+export * from './media';
+export * from './pushBatches';
+export * from './sync';

@@ -1,0 +1,16 @@
+const BYTES_PER_MB = 1024 * 1024;
+
+/** Upper bounds of a request. `RECORD_LIMITS` bounds the fields of a record. */
+export const API_LIMITS = {
+  pushBodyBytes: 2 * BYTES_PER_MB,
+  /** Every JSON body other than a push. */
+  jsonBodyBytes: 64 * 1024,
+  pushRecordCount: 1000,
+  pullRecordCount: 500,
+  photoBytes: 10 * BYTES_PER_MB,
+  trackBytes: 20 * BYTES_PER_MB,
+  emailLength: 254,
+} as const;
+
+export const MAGIC_LINK_LIFETIME_MINUTES = 15;
+export const RESTORE_PERIOD_DAYS = 30;

@@ -1,0 +1,24 @@
+import { API_LIMITS } from './limits';
+
+export interface MediaFormat {
+  /** The `Content-Type` that `PUT /media/:key` requires and `GET /media/:key` answers. */
+  contentType: string;
+  maxBytes: number;
+  /** The bytes that every file of this format starts with. */
+  signature: readonly number[];
+}
+
+const FORMAT_BY_EXTENSION: Record<string, MediaFormat> = {
+  '.jpg': {
+    contentType: 'image/jpeg',
+    maxBytes: API_LIMITS.photoBytes,
+    signature: [0xff, 0xd8, 0xff],
+  },
+  '.csv': { contentType: 'text/csv', maxBytes: API_LIMITS.trackBytes, signature: [] },
+};
+
+export function getMediaFormat(mediaKey: string): MediaFormat {
+  const format = FORMAT_BY_EXTENSION[mediaKey.slice(mediaKey.lastIndexOf('.'))];
+  if (!format) throw new Error(`Cannot get the format of ${mediaKey}: unknown extension`);
+  return format;
+}
