@@ -22,7 +22,7 @@ export function FakeMapView({
       {annotations.map(({ id, position, accessibilityLabel, content }) => (
         <Pressable
           key={id}
-          role="button"
+          role={mapProps.onPress ? 'button' : 'img'}
           aria-label={accessibilityLabel}
           onPress={() => mapProps.onPress?.(position)}
         >

@@ -19,7 +19,7 @@ export function MapboxAnnotations({
         <MarkerView key={id} coordinate={toCoordinates(position)} allowOverlap pointerEvents="none">
           <View
             accessible
-            role="button"
+            role={onPress ? 'button' : 'img'}
             aria-label={accessibilityLabel}
             // VoiceOver activates through the tap handler, TalkBack through the action.
             onAccessibilityTap={() => onPress?.(position)}

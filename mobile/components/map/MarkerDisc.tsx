@@ -1,0 +1,35 @@
+import { memo, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import type { GlyphName } from '../../constants/glyphs';
+import { COLORS, FONT_FAMILIES } from '../../constants/theme';
+import { Glyph } from '../ui/Glyph';
+
+interface MarkerDiscProps {
+  glyph: GlyphName;
+  /** Shown as a badge when it is above 1. */
+  markerCount?: number;
+  /** Adds a halo, for a selected marker or a draggable pin. */
+  isHighlighted?: boolean;
+}
+
+export const MarkerDisc = memo(function MarkerDisc({ glyph, markerCount = 1, isHighlighted = false }: MarkerDiscProps): ReactElement {
+  return (
+    <View className="h-12 w-12 items-center justify-center">
+      {isHighlighted && <View className="absolute h-12 w-12 rounded-full border-2 border-primary bg-selection" />}
+      <View
+        className="h-8 w-8 items-center justify-center rounded-full border-[2.5px] border-background"
+        style={{ backgroundColor: COLORS[glyph] }}
+      >
+        <Glyph name={glyph} size={17} color="background" />
+      </View>
+      {markerCount > 1 && (
+        <View className="absolute right-0 top-0 h-5 min-w-5 items-center justify-center rounded-full border-2 border-background bg-primary px-1">
+          <Text allowFontScaling={false} className="text-xs text-background" style={{ fontFamily: FONT_FAMILIES.bold }}>
+            {markerCount}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+});

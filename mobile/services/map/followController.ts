@@ -1,0 +1,78 @@
+import type { Position } from '@furrow/core';
+
+import type { CancelTimeout, Clock } from '../../adapters/clock/clock';
+import type { CameraTarget } from '../../adapters/map/mapView';
+
+export const RECENTER_ZOOM = 18;
+const RESUME_TIMEOUT_MS = 10_000;
+
+interface FollowDependencies {
+  clock: Clock;
+  moveCamera: (target: CameraTarget) => void;
+  onFollowingChange: (isFollowing: boolean) => void;
+}
+
+export interface FollowController {
+  setPosition(position: Position): void;
+  setTouching(isTouching: boolean): void;
+  /** Call it for every camera change that a gesture causes, deceleration included. */
+  handleGesture(): void;
+  recenterCamera(): void;
+  dispose(): void;
+}
+
+/** Keeps the camera on the user, except from a gesture until 10 s after the last touch. */
+export function createFollowController({ clock, moveCamera, onFollowingChange }: FollowDependencies): FollowController {
+  let position: Position | null = null;
+  let isFollowing = true;
+  let isTouching = false;
+  let cancelResume: CancelTimeout | undefined;
+  // A move interrupts the previous one, so every move repeats this zoom until the next touch.
+  let targetZoom: number | undefined;
+
+  function followPosition(): void {
+    if (position && isFollowing && !isTouching) moveCamera({ center: position, zoom: targetZoom });
+  }
+
+  function setFollowing(value: boolean): void {
+    if (isFollowing === value) return;
+    isFollowing = value;
+    onFollowingChange(value);
+  }
+
+  function resumeFollowing(): void {
+    cancelResume?.();
+    setFollowing(true);
+    followPosition();
+  }
+
+  function restartResumeTimeout(): void {
+    cancelResume?.();
+    if (!isFollowing && !isTouching) cancelResume = clock.startTimeout(resumeFollowing, RESUME_TIMEOUT_MS);
+  }
+
+  return {
+    setPosition(value) {
+      position = value;
+      followPosition();
+    },
+    setTouching(value) {
+      isTouching = value;
+      targetZoom = undefined;
+      restartResumeTimeout();
+    },
+    handleGesture() {
+      targetZoom = undefined;
+      setFollowing(false);
+      restartResumeTimeout();
+    },
+    recenterCamera() {
+      isTouching = false;
+      targetZoom = RECENTER_ZOOM;
+      resumeFollowing();
+    },
+    dispose() {
+      cancelResume?.();
+    },
+  };
+}
