@@ -4,7 +4,7 @@ import type { Position } from '@furrow/core';
 export type FarmPoint = readonly [xM: number, yM: number];
 
 /** South-west, north-west, north-east, south-east. */
-export type CellCorners = readonly [FarmPoint, FarmPoint, FarmPoint, FarmPoint];
+type CellCorners = readonly [FarmPoint, FarmPoint, FarmPoint, FarmPoint];
 
 export interface GridCell {
   column: number;
@@ -41,15 +41,6 @@ export function getGridVertex(column: number, row: number): FarmPoint {
   ];
 }
 
-export function getCellCorners({ column, row }: GridCell): CellCorners {
-  return [
-    getGridVertex(column, row),
-    getGridVertex(column, row + 1),
-    getGridVertex(column + 1, row + 1),
-    getGridVertex(column + 1, row),
-  ];
-}
-
 /** Degrees clockwise from true north. */
 export function getBearingDeg(start: FarmPoint, end: FarmPoint): number {
   const bearingRad = Math.atan2(end[0] - start[0], end[1] - start[1]) + FARM_BEARING_RAD;
@@ -61,15 +52,16 @@ export function interpolatePoint(start: FarmPoint, end: FarmPoint, fraction: num
 }
 
 /** Both fractions run from 0 at the south-west corner to 1 at the north-east corner. */
-export function getCellPoint(
-  cell: GridCell,
-  eastFraction: number,
-  northFraction: number,
-): FarmPoint {
-  const [southWest, northWest, northEast, southEast] = getCellCorners(cell);
+export function getCellPoint({ column, row }: GridCell, eastFraction: number, northFraction: number): FarmPoint {
   return interpolatePoint(
-    interpolatePoint(southWest, southEast, eastFraction),
-    interpolatePoint(northWest, northEast, eastFraction),
+    interpolatePoint(getGridVertex(column, row), getGridVertex(column + 1, row), eastFraction),
+    interpolatePoint(getGridVertex(column, row + 1), getGridVertex(column + 1, row + 1), eastFraction),
     northFraction,
   );
+}
+
+export function getCellCorners(cell: GridCell, insetFraction: number): CellCorners {
+  const low = insetFraction;
+  const high = 1 - insetFraction;
+  return [getCellPoint(cell, low, low), getCellPoint(cell, low, high), getCellPoint(cell, high, high), getCellPoint(cell, high, low)];
 }

@@ -2,6 +2,9 @@ import type { Position } from '@furrow/core';
 
 import { getBearingDeg, getCellCorners, getCellPoint, toPosition, type GridCell } from './farmGrid';
 
+/** The strip of grass between a hedge and the worked ground, as a fraction of the field. */
+export const HEADLAND_FRACTION = 0.045;
+
 export type LandUse = 'ploughed' | 'stubble' | 'pasture' | 'wood' | 'farmyard';
 
 export interface Parcel extends GridCell {
@@ -19,7 +22,7 @@ export interface SampleField extends Parcel {
 }
 
 function buildSampleField(name: string, parcel: Parcel): SampleField {
-  const corners = getCellCorners(parcel);
+  const corners = getCellCorners(parcel, HEADLAND_FRACTION);
   const [southWest, northWest, , southEast] = corners;
   return {
     ...parcel,

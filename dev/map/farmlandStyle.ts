@@ -1,0 +1,42 @@
+import type { BaseStyle } from '@furrow/mobile/adapters/map/mapView';
+import type { FeatureCollection } from 'geojson';
+import type { StyleSpecification } from 'maplibre-gl';
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+
+import { buildLines, mergeCircles } from './farmFeatures';
+import { FARMLAND_LAYERS, FARMLAND_SOURCE_ID } from './farmlandLayers';
+import { buildLandmarks } from './farmLandmarks';
+import { buildGround, buildGroundTexture, buildParcels } from './farmParcels';
+import { buildVegetation, getHedges } from './farmVegetation';
+
+const FARMLAND_SEED = 418_305;
+
+let farmland: FeatureCollection | undefined;
+
+function buildFarmland(): FeatureCollection {
+  const generator = xoroshiro128plus(FARMLAND_SEED);
+  const getBetween = (min: number, max: number): number => min + uniformFloat64(generator) * (max - min);
+  const parcels = buildParcels(getBetween);
+  return {
+    type: 'FeatureCollection',
+    features: [
+      ...parcels.flatMap((parcel) => buildGround(parcel, getBetween)),
+      ...mergeCircles(parcels.flatMap((parcel) => buildGroundTexture(parcel, getBetween))),
+      ...mergeCircles(parcels.flatMap((parcel) => buildVegetation(parcel, getBetween))),
+      buildLines('hedge', parcels.flatMap(getHedges)),
+      ...buildLandmarks(),
+    ],
+  };
+}
+
+/** The sample farm as self-contained style JSON: it requests no tiles, sprites or fonts. */
+export function buildFarmlandStyle(baseStyle: BaseStyle): StyleSpecification {
+  farmland ??= buildFarmland();
+  return {
+    version: 8,
+    sources: { [FARMLAND_SOURCE_ID]: { type: 'geojson', data: farmland, maxzoom: 16 } },
+    layers: FARMLAND_LAYERS[baseStyle],
+    transition: { duration: 0 },
+  };
+}
