@@ -3,7 +3,14 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import type { MapSource } from '@furrow/mobile/adapters/map/mapSource';
 import { CAMERA_ANIMATION_MS, type MapViewProps } from '@furrow/mobile/adapters/map/mapView';
 import type { LngLat, Map as MapLibreMap } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 
 import { createMapLibreMap, getViewport } from './createMapLibreMap';
 import { MapLibreAnnotation } from './MapLibreAnnotation';
@@ -30,7 +37,9 @@ export function MapLibreMapView({
   const [mountCamera] = useState(initialCamera);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
 
-  const reportCamera = useEffectEvent((map: MapLibreMap, isGesture: boolean) => onCameraChange?.({ ...getViewport(map), isGesture }));
+  const reportCamera = useEffectEvent((map: MapLibreMap, isGesture: boolean) =>
+    onCameraChange?.({ ...getViewport(map), isGesture }),
+  );
   const reportPress = useEffectEvent(({ lat, lng }: LngLat) => onPress?.({ lat, lon: lng }));
   const reportTouch = useEffectEvent((isTouching: boolean) => onTouchChange?.(isTouching));
 
@@ -46,7 +55,9 @@ export function MapLibreMapView({
       reportCamera(map, false);
     });
     // Frames of a wheel zoom do not all carry the wheel event.
-    map.on('move', ({ originalEvent }) => reportCamera(map, originalEvent !== undefined || map.scrollZoom.isZooming()));
+    map.on('move', ({ originalEvent }) =>
+      reportCamera(map, originalEvent !== undefined || map.scrollZoom.isZooming()),
+    );
     map.on('click', ({ lngLat }) => reportPress(lngLat));
     const stopObserving = observePointers(container, (isTouching) => reportTouch(isTouching));
     return () => {
@@ -68,7 +79,11 @@ export function MapLibreMapView({
     ref,
     () => ({
       moveCamera: ({ center, zoom }) =>
-        mapRef.current?.easeTo({ center, zoom: zoom ?? mapRef.current.getZoom(), duration: CAMERA_ANIMATION_MS }),
+        mapRef.current?.easeTo({
+          center,
+          zoom: zoom ?? mapRef.current.getZoom(),
+          duration: CAMERA_ANIMATION_MS,
+        }),
       fitBounds: ({ bounds, padding }) =>
         mapRef.current?.fitBounds(bounds, { padding, linear: true, duration: CAMERA_ANIMATION_MS }),
     }),
@@ -81,11 +96,22 @@ export function MapLibreMapView({
       data-testid="map"
       data-base-style={baseStyle}
       data-sources={sources.map(({ id }) => id).join(' ')}
-      style={{ position: 'absolute', inset: 0, isolation: 'isolate', pointerEvents: isInteractive ? 'auto' : 'none' }}
+      style={{
+        position: 'absolute',
+        inset: 0,
+        isolation: 'isolate',
+        pointerEvents: isInteractive ? 'auto' : 'none',
+      }}
     >
-      {loadedMap && annotations.map((annotation) => (
-        <MapLibreAnnotation key={annotation.id} {...annotation} map={loadedMap} onActivate={onPress} />
-      ))}
+      {loadedMap &&
+        annotations.map((annotation) => (
+          <MapLibreAnnotation
+            key={annotation.id}
+            {...annotation}
+            map={loadedMap}
+            onActivate={onPress}
+          />
+        ))}
       {loadedMap && pins.map((pin) => <MapLibreAnnotation key={pin.id} {...pin} map={loadedMap} />)}
     </div>
   );

@@ -1,4 +1,9 @@
-import { MAX_ZOOM, type BaseStyle, type InitialCamera, type MapViewport } from '@furrow/mobile/adapters/map/mapView';
+import {
+  MAX_ZOOM,
+  type BaseStyle,
+  type InitialCamera,
+  type MapViewport,
+} from '@furrow/mobile/adapters/map/mapView';
 import { Map as MapLibreMap } from 'maplibre-gl';
 
 import { buildFarmlandStyle } from './farmlandStyle';
@@ -14,11 +19,17 @@ export function getViewport(map: MapLibreMap): MapViewport {
 }
 
 /** Keeps `data-lat`, `data-lon`, `data-zoom` and `data-idle` current on `container`, for tests. */
-export function createMapLibreMap(container: HTMLElement, baseStyle: BaseStyle, camera: InitialCamera): MapLibreMap {
+export function createMapLibreMap(
+  container: HTMLElement,
+  baseStyle: BaseStyle,
+  camera: InitialCamera,
+): MapLibreMap {
   const map = new MapLibreMap({
     container,
     style: buildFarmlandStyle(baseStyle),
-    ...('center' in camera ? camera : { bounds: camera.bounds, fitBoundsOptions: { padding: camera.padding } }),
+    ...('center' in camera
+      ? camera
+      : { bounds: camera.bounds, fitBoundsOptions: { padding: camera.padding } }),
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
     dragRotate: false,

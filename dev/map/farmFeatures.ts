@@ -5,7 +5,22 @@ import { toPosition, type FarmPoint } from './farmGrid';
 import type { LandUse } from './sampleFields';
 
 /** The `kind` property, by which style layers select features. */
-export type FeatureKind = LandUse | 'furrow' | 'tramline' | 'ridge' | 'lightPatch' | 'darkPatch' | 'tussock' | 'hedge' | 'bush' | 'tree' | 'lane' | 'stream' | 'yard' | 'roof' | 'contour';
+export type FeatureKind =
+  | LandUse
+  | 'furrow'
+  | 'tramline'
+  | 'ridge'
+  | 'lightPatch'
+  | 'darkPatch'
+  | 'tussock'
+  | 'hedge'
+  | 'bush'
+  | 'tree'
+  | 'lane'
+  | 'stream'
+  | 'yard'
+  | 'roof'
+  | 'contour';
 
 export type GetRandomBetween = (min: number, max: number) => number;
 
@@ -30,13 +45,25 @@ function toLine(points: readonly FarmPoint[]): Coordinates[] {
   });
 }
 
-export function buildPolygon(kind: FeatureKind, ring: readonly FarmPoint[], color?: string): Feature {
+export function buildPolygon(
+  kind: FeatureKind,
+  ring: readonly FarmPoint[],
+  color?: string,
+): Feature {
   const coordinates = [toLine([...ring, ...ring.slice(0, 1)])];
-  return { type: 'Feature', properties: color ? { kind, color } : { kind }, geometry: { type: 'Polygon', coordinates } };
+  return {
+    type: 'Feature',
+    properties: color ? { kind, color } : { kind },
+    geometry: { type: 'Polygon', coordinates },
+  };
 }
 
 export function buildLines(kind: FeatureKind, lines: readonly (readonly FarmPoint[])[]): Feature {
-  return { type: 'Feature', properties: { kind }, geometry: { type: 'MultiLineString', coordinates: lines.map(toLine) } };
+  return {
+    type: 'Feature',
+    properties: { kind },
+    geometry: { type: 'MultiLineString', coordinates: lines.map(toLine) },
+  };
 }
 
 /** Merges circles of equal appearance into one feature, which MapLibre indexes faster. */
@@ -49,5 +76,9 @@ export function mergeCircles(circles: readonly Circle[]): Feature[] {
     group.centers.push(center);
     groups.set(key, group);
   }
-  return [...groups.values()].map(({ properties, centers }) => ({ type: 'Feature', properties, geometry: { type: 'MultiPoint', coordinates: toLine(centers) } }));
+  return [...groups.values()].map(({ properties, centers }) => ({
+    type: 'Feature',
+    properties,
+    geometry: { type: 'MultiPoint', coordinates: toLine(centers) },
+  }));
 }

@@ -52,10 +52,18 @@ export function interpolatePoint(start: FarmPoint, end: FarmPoint, fraction: num
 }
 
 /** Both fractions run from 0 at the south-west corner to 1 at the north-east corner. */
-export function getCellPoint({ column, row }: GridCell, eastFraction: number, northFraction: number): FarmPoint {
+export function getCellPoint(
+  { column, row }: GridCell,
+  eastFraction: number,
+  northFraction: number,
+): FarmPoint {
   return interpolatePoint(
     interpolatePoint(getGridVertex(column, row), getGridVertex(column + 1, row), eastFraction),
-    interpolatePoint(getGridVertex(column, row + 1), getGridVertex(column + 1, row + 1), eastFraction),
+    interpolatePoint(
+      getGridVertex(column, row + 1),
+      getGridVertex(column + 1, row + 1),
+      eastFraction,
+    ),
     northFraction,
   );
 }
@@ -63,5 +71,10 @@ export function getCellPoint({ column, row }: GridCell, eastFraction: number, no
 export function getCellCorners(cell: GridCell, insetFraction: number): CellCorners {
   const low = insetFraction;
   const high = 1 - insetFraction;
-  return [getCellPoint(cell, low, low), getCellPoint(cell, low, high), getCellPoint(cell, high, high), getCellPoint(cell, high, low)];
+  return [
+    getCellPoint(cell, low, low),
+    getCellPoint(cell, low, high),
+    getCellPoint(cell, high, high),
+    getCellPoint(cell, high, low),
+  ];
 }

@@ -17,7 +17,10 @@ type Rectangle = readonly [number, number, number, number];
 
 const TILE_ROOF = ['#7A4A36', '#5A3528'] as const;
 const SLATE_ROOF = ['#6A7072', '#4B5053'] as const;
-const YARDS: Rectangle[] = [[-22, 4, 22, 40], [-2, 40, 2, 52]];
+const YARDS: Rectangle[] = [
+  [-22, 4, 22, 40],
+  [-2, 40, 2, 52],
+];
 const BUILDINGS: { outline: Rectangle; roofColors: readonly [string, string] }[] = [
   { outline: [-22, 33, -6, 42], roofColors: TILE_ROOF },
   { outline: [-26, 10, -18, 29], roofColors: TILE_ROOF },
@@ -27,15 +30,26 @@ const BUILDINGS: { outline: Rectangle; roofColors: readonly [string, string] }[]
 
 function buildRing([west, south, east, north]: Rectangle): FarmPoint[] {
   const [xM, yM] = getCellPoint(FARMYARD, 0.5, 0.5);
-  return [[xM + west, yM + south], [xM + west, yM + north], [xM + east, yM + north], [xM + east, yM + south]];
+  return [
+    [xM + west, yM + south],
+    [xM + west, yM + north],
+    [xM + east, yM + north],
+    [xM + east, yM + south],
+  ];
 }
 
 /** Each roof is a lit and a shaded slope, which meet along its longer axis. */
 function buildRoofs(): Feature[] {
   return BUILDINGS.flatMap(({ outline, roofColors: [litColor, shadedColor] }) => {
     const [west, south, east, north] = outline;
-    const litSlope: Rectangle = east - west > north - south ? [west, (south + north) / 2, east, north] : [west, south, (west + east) / 2, north];
-    return [buildPolygon('roof', buildRing(outline), shadedColor), buildPolygon('roof', buildRing(litSlope), litColor)];
+    const litSlope: Rectangle =
+      east - west > north - south
+        ? [west, (south + north) / 2, east, north]
+        : [west, south, (west + east) / 2, north];
+    return [
+      buildPolygon('roof', buildRing(outline), shadedColor),
+      buildPolygon('roof', buildRing(litSlope), litColor),
+    ];
   });
 }
 
@@ -59,12 +73,24 @@ function buildContours(): Feature {
   const contours = buildArray(21, (level) =>
     buildArray(110, (index): FarmPoint => {
       const xM = index * 10 - 500;
-      return [xM, level * 66 - 600 + 46 * Math.sin(xM / 120 + level * 0.35) + 10 * Math.sin(xM / 43 + level * 0.7)];
+      return [
+        xM,
+        level * 66 -
+          600 +
+          46 * Math.sin(xM / 120 + level * 0.35) +
+          10 * Math.sin(xM / 43 + level * 0.7),
+      ];
     }),
   );
   return buildLines('contour', contours);
 }
 
 export function buildLandmarks(): Feature[] {
-  return [buildLanes(), buildStream(), buildContours(), ...YARDS.map((yard) => buildPolygon('yard', buildRing(yard))), ...buildRoofs()];
+  return [
+    buildLanes(),
+    buildStream(),
+    buildContours(),
+    ...YARDS.map((yard) => buildPolygon('yard', buildRing(yard))),
+    ...buildRoofs(),
+  ];
 }

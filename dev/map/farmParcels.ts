@@ -1,6 +1,13 @@
 import type { Feature } from 'geojson';
 
-import { buildArray, buildLines, buildPolygon, type Circle, type FeatureKind, type GetRandomBetween } from './farmFeatures';
+import {
+  buildArray,
+  buildLines,
+  buildPolygon,
+  type Circle,
+  type FeatureKind,
+  type GetRandomBetween,
+} from './farmFeatures';
 import { getCellCorners, getCellPoint, type FarmPoint, type GridCell } from './farmGrid';
 import { HEADLAND_FRACTION, SAMPLE_FIELDS, type LandUse, type Parcel } from './sampleFields';
 
@@ -9,9 +16,26 @@ export const GRID_RADIUS = 6;
 const DETAIL_RADIUS = 2;
 
 export const FARMYARD: Parcel = { column: 1, row: -1, landUse: 'farmyard', furrowAxis: 'east' };
-const FIXED_PARCELS: Parcel[] = [...SAMPLE_FIELDS, FARMYARD, { column: -1, row: 1, landUse: 'wood', furrowAxis: 'east' }];
+const FIXED_PARCELS: Parcel[] = [
+  ...SAMPLE_FIELDS,
+  FARMYARD,
+  { column: -1, row: 1, landUse: 'wood', furrowAxis: 'east' },
+];
 
-const LAND_USE_WEIGHTS: readonly [LandUse, ...LandUse[]] = ['pasture', 'pasture', 'pasture', 'pasture', 'pasture', 'pasture', 'ploughed', 'ploughed', 'ploughed', 'stubble', 'stubble', 'wood'];
+const LAND_USE_WEIGHTS: readonly [LandUse, ...LandUse[]] = [
+  'pasture',
+  'pasture',
+  'pasture',
+  'pasture',
+  'pasture',
+  'pasture',
+  'ploughed',
+  'ploughed',
+  'ploughed',
+  'stubble',
+  'stubble',
+  'wood',
+];
 
 const GROUND_COLORS: Record<LandUse, readonly [string, ...string[]]> = {
   ploughed: ['#3E3123', '#423425', '#3A2E22'],
@@ -49,7 +73,9 @@ export function buildParcels(getBetween: GetRandomBetween): Parcel[] {
 function buildStripe(parcel: Parcel, fraction: number): FarmPoint[] {
   const across = HEADLAND_FRACTION + fraction * (1 - 2 * HEADLAND_FRACTION);
   return [HEADLAND_FRACTION, 1 - HEADLAND_FRACTION].map((along) =>
-    parcel.furrowAxis === 'north' ? getCellPoint(parcel, across, along) : getCellPoint(parcel, along, across),
+    parcel.furrowAxis === 'north'
+      ? getCellPoint(parcel, across, along)
+      : getCellPoint(parcel, along, across),
   );
 }
 
@@ -73,7 +99,12 @@ export function buildGround(parcel: Parcel, getBetween: GetRandomBetween): Featu
 
 /** Patches of damp and dry ground, and tussocks, which break up the flat colors. */
 export function buildGroundTexture(parcel: Parcel, getBetween: GetRandomBetween): Circle[] {
-  function scatterCircles(kind: FeatureKind, count: number, radiusM: number, margin: number): Circle[] {
+  function scatterCircles(
+    kind: FeatureKind,
+    count: number,
+    radiusM: number,
+    margin: number,
+  ): Circle[] {
     return buildArray(count, (index) => ({
       kind,
       center: getCellPoint(parcel, getBetween(margin, 1 - margin), getBetween(margin, 1 - margin)),
@@ -84,6 +115,11 @@ export function buildGroundTexture(parcel: Parcel, getBetween: GetRandomBetween)
   return [
     ...scatterCircles('lightPatch', 4, 28, 0.2),
     ...scatterCircles('darkPatch', 4, 28, 0.2),
-    ...scatterCircles('tussock', isDetailedCell(parcel) && parcel.landUse === 'pasture' ? 120 : 0, 1, 0.03),
+    ...scatterCircles(
+      'tussock',
+      isDetailedCell(parcel) && parcel.landUse === 'pasture' ? 120 : 0,
+      1,
+      0.03,
+    ),
   ];
 }

@@ -16,7 +16,8 @@ let farmland: FeatureCollection | undefined;
 
 function buildFarmland(): FeatureCollection {
   const generator = xoroshiro128plus(FARMLAND_SEED);
-  const getBetween = (min: number, max: number): number => min + uniformFloat64(generator) * (max - min);
+  const getBetween = (min: number, max: number): number =>
+    min + uniformFloat64(generator) * (max - min);
   const parcels = buildParcels(getBetween);
   return {
     type: 'FeatureCollection',

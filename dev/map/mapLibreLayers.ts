@@ -6,7 +6,11 @@ import { FARMLAND_LAYERS } from './farmlandLayers';
 
 export function addAnchorLayers(map: MapLibreMap): void {
   for (const slot of MAP_SLOTS) {
-    map.addLayer({ id: getAnchorLayerId(slot), type: 'background', layout: { visibility: 'none' } });
+    map.addLayer({
+      id: getAnchorLayerId(slot),
+      type: 'background',
+      layout: { visibility: 'none' },
+    });
   }
 }
 
@@ -20,7 +24,12 @@ export function replaceBaseLayers(map: MapLibreMap, previous: BaseStyle, next: B
 function addLayers(map: MapLibreMap, source: MapSource): void {
   if (source.type === 'image') {
     map.addLayer(
-      { id: source.id, type: 'raster', source: source.id, paint: { 'raster-opacity': source.opacity } },
+      {
+        id: source.id,
+        type: 'raster',
+        source: source.id,
+        paint: { 'raster-opacity': source.opacity },
+      },
       getAnchorLayerId('overlay'),
     );
     return;

@@ -1,5 +1,8 @@
 /** Reports whether a pointer that went down on `element` is still down. Returns the disposer. */
-export function observePointers(element: HTMLElement, onChange: (isDown: boolean) => void): () => void {
+export function observePointers(
+  element: HTMLElement,
+  onChange: (isDown: boolean) => void,
+): () => void {
   const pointerIds = new Set<number>();
   const controller = new AbortController();
   const options = { signal: controller.signal, capture: true };

@@ -13,7 +13,10 @@ export function useMapMarkers(finds: readonly Find[], flags: readonly Flag[]): M
       id,
       position: { lat, lon },
       glyph: category,
-      accessibilityLabel: t('map.findMarker', { findNumber, name: title || t(`categories.singular.${category}`) }),
+      accessibilityLabel: t('map.findMarker', {
+        findNumber,
+        name: title || t(`categories.singular.${category}`),
+      }),
     }));
     const flagMarkers = flags.map(({ id, lat, lon, note }): MapMarker => ({
       id,

@@ -3,7 +3,13 @@ import { useMemo, useRef, useState } from 'react';
 
 import type { CameraTarget, InitialCamera } from '../adapters/map/mapView';
 import { RECENTER_ZOOM } from '../services/map/followController';
-import { findPressedMarkers, findStacksNear, stackMarkers, type MapMarker, type MarkerStack } from '../services/map/markerStacks';
+import {
+  findPressedMarkers,
+  findStacksNear,
+  stackMarkers,
+  type MapMarker,
+  type MarkerStack,
+} from '../services/map/markerStacks';
 import { getScreenDistance, projectToScreen } from '../services/map/mercator';
 
 /** A phone repositions every marker view on each frame. Further stacks draw as dots. */
@@ -31,21 +37,29 @@ function estimateCamera(initialCamera: InitialCamera): Camera {
 }
 
 /** Lays `markers` out again at steps of pan and zoom, never on every frame. */
-export function useMarkerStacks(markers: readonly MapMarker[], initialCamera: InitialCamera): MarkerStacks {
+export function useMarkerStacks(
+  markers: readonly MapMarker[],
+  initialCamera: InitialCamera,
+): MarkerStacks {
   const [layoutCamera, setLayoutCamera] = useState(() => estimateCamera(initialCamera));
   const exactZoomRef = useRef(layoutCamera.zoom);
   const { center, zoom } = layoutCamera;
 
   const stacks = useMemo(() => stackMarkers(markers, zoom), [markers, zoom]);
   const viewStacks = useMemo(() => {
-    const nearestStacks = new Set(findStacksNear(stacks, center, zoom, VIEW_RADIUS_POINTS).slice(0, MAX_VIEW_COUNT));
+    const nearestStacks = new Set(
+      findStacksNear(stacks, center, zoom, VIEW_RADIUS_POINTS).slice(0, MAX_VIEW_COUNT),
+    );
     return stacks.filter((stack) => nearestStacks.has(stack));
   }, [stacks, center, zoom]);
 
   function trackCamera(camera: Camera): void {
     exactZoomRef.current = camera.zoom;
     const steppedZoom = Math.floor(camera.zoom / LAYOUT_STEP_ZOOM) * LAYOUT_STEP_ZOOM;
-    const panPoints = getScreenDistance(projectToScreen(center, zoom), projectToScreen(camera.center, zoom));
+    const panPoints = getScreenDistance(
+      projectToScreen(center, zoom),
+      projectToScreen(camera.center, zoom),
+    );
     if (steppedZoom !== zoom || panPoints > LAYOUT_STEP_POINTS) {
       setLayoutCamera({ center: camera.center, zoom: steppedZoom });
     }

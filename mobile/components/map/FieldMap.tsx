@@ -31,8 +31,14 @@ export function FieldMap({
 }: FieldMapProps): ReactElement {
   const { MapView } = useAdapters();
   const { t } = useTranslation();
-  const { stacks, viewStacks, trackCamera, findMarkersAt } = useMarkerStacks(markers, mapProps.initialCamera);
-  const dotsSource = useMemo(() => buildMarkerDotsSource(stacks.map(({ topMarker }) => topMarker)), [stacks]);
+  const { stacks, viewStacks, trackCamera, findMarkersAt } = useMarkerStacks(
+    markers,
+    mapProps.initialCamera,
+  );
+  const dotsSource = useMemo(
+    () => buildMarkerDotsSource(stacks.map(({ topMarker }) => topMarker)),
+    [stacks],
+  );
 
   function buildAnnotation(stack: MarkerStack): MapAnnotation {
     const { id, position, glyph, accessibilityLabel: label } = stack.topMarker;
@@ -42,7 +48,11 @@ export function FieldMap({
       position,
       accessibilityLabel: hiddenCount > 0 ? t('map.markerStack', { label, hiddenCount }) : label,
       content: (
-        <MarkerDisc glyph={glyph} markerCount={stack.markers.length} isHighlighted={stack.markers.some((marker) => marker.id === selectedMarkerId)} />
+        <MarkerDisc
+          glyph={glyph}
+          markerCount={stack.markers.length}
+          isHighlighted={stack.markers.some((marker) => marker.id === selectedMarkerId)}
+        />
       ),
     };
   }

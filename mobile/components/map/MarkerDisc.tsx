@@ -13,10 +13,16 @@ interface MarkerDiscProps {
   isHighlighted?: boolean;
 }
 
-export const MarkerDisc = memo(function MarkerDisc({ glyph, markerCount = 1, isHighlighted = false }: MarkerDiscProps): ReactElement {
+export const MarkerDisc = memo(function MarkerDisc({
+  glyph,
+  markerCount = 1,
+  isHighlighted = false,
+}: MarkerDiscProps): ReactElement {
   return (
-    <View className="h-12 w-12 items-center justify-center">
-      {isHighlighted && <View className="absolute h-12 w-12 rounded-full border-2 border-primary bg-selection" />}
+    <View className={`items-center justify-center ${isHighlighted ? 'h-12 w-12' : 'h-10 w-10'}`}>
+      {isHighlighted && (
+        <View className="absolute h-12 w-12 rounded-full border-2 border-primary bg-selection" />
+      )}
       <View
         className="h-8 w-8 items-center justify-center rounded-full border-[2.5px] border-background"
         style={{ backgroundColor: COLORS[glyph] }}
@@ -24,8 +30,12 @@ export const MarkerDisc = memo(function MarkerDisc({ glyph, markerCount = 1, isH
         <Glyph name={glyph} size={17} color="background" />
       </View>
       {markerCount > 1 && (
-        <View className="absolute right-0 top-0 h-5 min-w-5 items-center justify-center rounded-full border-2 border-background bg-primary px-1">
-          <Text allowFontScaling={false} className="text-xs text-background" style={{ fontFamily: FONT_FAMILIES.bold }}>
+        <View className="absolute right-0 top-0 h-[18px] min-w-[18px] items-center justify-center rounded-full border border-background bg-primary px-1">
+          <Text
+            allowFontScaling={false}
+            className="text-xs text-background"
+            style={{ fontFamily: FONT_FAMILIES.bold }}
+          >
             {markerCount}
           </Text>
         </View>

@@ -22,7 +22,11 @@ export interface FollowController {
 }
 
 /** Keeps the camera on the user, except from a gesture until 10 s after the last touch. */
-export function createFollowController({ clock, moveCamera, onFollowingChange }: FollowDependencies): FollowController {
+export function createFollowController({
+  clock,
+  moveCamera,
+  onFollowingChange,
+}: FollowDependencies): FollowController {
   let position: Position | null = null;
   let isFollowing = true;
   let isTouching = false;
@@ -48,7 +52,8 @@ export function createFollowController({ clock, moveCamera, onFollowingChange }:
 
   function restartResumeTimeout(): void {
     cancelResume?.();
-    if (!isFollowing && !isTouching) cancelResume = clock.startTimeout(resumeFollowing, RESUME_TIMEOUT_MS);
+    if (!isFollowing && !isTouching)
+      cancelResume = clock.startTimeout(resumeFollowing, RESUME_TIMEOUT_MS);
   }
 
   return {

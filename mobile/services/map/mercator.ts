@@ -27,6 +27,15 @@ export function getScreenDistance(start: ScreenPoint, end: ScreenPoint): number 
 
 /** A width or radius that spans `sizeM` on the ground at latitude `lat`, at every zoom. */
 export function buildGroundSize(sizeM: number, lat: number): ZoomExpression {
-  const sizeAtZoomZero = (sizeM * WORLD_SIZE_POINTS) / (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180));
-  return ['interpolate', ['exponential', 2], ['zoom'], 0, sizeAtZoomZero, MAX_ZOOM, sizeAtZoomZero * 2 ** MAX_ZOOM];
+  const sizeAtZoomZero =
+    (sizeM * WORLD_SIZE_POINTS) / (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180));
+  return [
+    'interpolate',
+    ['exponential', 2],
+    ['zoom'],
+    0,
+    sizeAtZoomZero,
+    MAX_ZOOM,
+    sizeAtZoomZero * 2 ** MAX_ZOOM,
+  ];
 }

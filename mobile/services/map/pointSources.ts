@@ -21,13 +21,25 @@ export function buildPositionSource(fix: Omit<LocationFix, 'recordedAtMs'>): Geo
         id: 'position-accuracy',
         slot: 'position',
         type: 'circle',
-        paint: { 'circle-color': COLORS.white, 'circle-opacity': 0.18, 'circle-radius': buildGroundSize(Math.max(fix.accuracyM ?? 0, 0), fix.lat) },
+        paint: {
+          'circle-color': COLORS.white,
+          'circle-opacity': 0.18,
+          'circle-radius': buildGroundSize(Math.max(fix.accuracyM ?? 0, 0), fix.lat),
+          'circle-stroke-color': COLORS.position,
+          'circle-stroke-opacity': 0.45,
+          'circle-stroke-width': 1,
+        },
       },
       {
         id: 'position-dot',
         slot: 'position',
         type: 'circle',
-        paint: { 'circle-color': COLORS.position, 'circle-radius': 8, 'circle-stroke-color': COLORS.white, 'circle-stroke-width': 3 },
+        paint: {
+          'circle-color': COLORS.position,
+          'circle-radius': 8,
+          'circle-stroke-color': COLORS.white,
+          'circle-stroke-width': 3,
+        },
       },
     ],
   };
@@ -43,7 +55,12 @@ export function buildReplayPositionSource(position: Position): GeoJsonMapSource 
         id: 'replay-position',
         slot: 'position',
         type: 'circle',
-        paint: { 'circle-color': COLORS.primary, 'circle-radius': 7, 'circle-stroke-color': COLORS.background, 'circle-stroke-width': 3 },
+        paint: {
+          'circle-color': COLORS.primary,
+          'circle-radius': 7,
+          'circle-stroke-color': COLORS.background,
+          'circle-stroke-width': 3,
+        },
       },
     ],
   };
@@ -59,7 +76,14 @@ export function buildEarlierFlagsSource(flags: readonly Position[]): GeoJsonMapS
         id: 'earlier-flags',
         slot: 'earlierHunt',
         type: 'circle',
-        paint: { 'circle-color': COLORS.flag, 'circle-opacity': 0.3, 'circle-radius': 4.5, 'circle-stroke-color': COLORS.flag, 'circle-stroke-opacity': 0.65, 'circle-stroke-width': 1.5 },
+        paint: {
+          'circle-color': COLORS.flag,
+          'circle-opacity': 0.3,
+          'circle-radius': 4.5,
+          'circle-stroke-color': COLORS.flag,
+          'circle-stroke-opacity': 0.65,
+          'circle-stroke-width': 1.5,
+        },
       },
     ],
   };
@@ -72,14 +96,23 @@ export function buildMarkerDotsSource(markers: readonly MapMarker[]): GeoJsonMap
     id: 'marker-dots',
     data: {
       type: 'FeatureCollection',
-      features: markers.map(({ glyph, position }) => ({ type: 'Feature', properties: { color: COLORS[glyph] }, geometry: buildPoint(position) })),
+      features: markers.map(({ glyph, position }) => ({
+        type: 'Feature',
+        properties: { color: COLORS[glyph] },
+        geometry: buildPoint(position),
+      })),
     },
     layers: [
       {
         id: 'marker-dots',
         slot: 'marker',
         type: 'circle',
-        paint: { 'circle-color': ['get', 'color'], 'circle-radius': 6, 'circle-stroke-color': COLORS.background, 'circle-stroke-width': 2 },
+        paint: {
+          'circle-color': ['get', 'color'],
+          'circle-radius': 6,
+          'circle-stroke-color': COLORS.background,
+          'circle-stroke-width': 2,
+        },
       },
     ],
   };

@@ -6,6 +6,7 @@ import { COLORS } from '../../constants/theme';
 import { buildGroundSize } from './mercator';
 
 const BAND_WIDTH_M = 2;
+const CASING_WIDTH_RATIO = 1.7;
 
 export type TrailSegments = readonly (readonly Position[])[];
 
@@ -13,17 +14,38 @@ interface TrailStyle {
   color: string;
   bandSlot: MapSlot;
   bandOpacity: number;
+  /** A dark edge, which keeps the line legible on the light outdoors style. */
+  casingOpacity: number;
   lineSlot: MapSlot;
   lineOpacity: number;
   lineWidth: number;
 }
 
-const CURRENT_STYLE: TrailStyle = { color: COLORS.accent, bandSlot: 'trailBand', bandOpacity: 0.24, lineSlot: 'trail', lineOpacity: 1, lineWidth: 2.5 };
-const FAINT_STYLE: TrailStyle = { color: COLORS.white, bandSlot: 'earlierHunt', bandOpacity: 0.11, lineSlot: 'earlierHunt', lineOpacity: 0.32, lineWidth: 1.25 };
+const CURRENT_STYLE: TrailStyle = {
+  color: COLORS.accent,
+  bandSlot: 'trailBand',
+  bandOpacity: 0.26,
+  casingOpacity: 0.42,
+  lineSlot: 'trail',
+  lineOpacity: 1,
+  lineWidth: 2.5,
+};
+const FAINT_STYLE: TrailStyle = {
+  color: COLORS.neutral,
+  bandSlot: 'earlierHunt',
+  bandOpacity: 0.16,
+  casingOpacity: 0.3,
+  lineSlot: 'earlierHunt',
+  lineOpacity: 0.45,
+  lineWidth: 1.25,
+};
 
 function buildSource(id: string, segments: TrailSegments, style: TrailStyle): GeoJsonMapSource {
   const lines = segments.filter((segment) => segment.length > 1);
-  const data: MultiLineString = { type: 'MultiLineString', coordinates: lines.map((line) => line.map(toCoordinates)) };
+  const data: MultiLineString = {
+    type: 'MultiLineString',
+    coordinates: lines.map((line) => line.map(toCoordinates)),
+  };
   return {
     type: 'geojson',
     id,
@@ -35,14 +57,33 @@ function buildSource(id: string, segments: TrailSegments, style: TrailStyle): Ge
         type: 'line',
         // Round caps would overlap where two chunks meet, and show as a darker spot.
         layout: { 'line-cap': 'butt', 'line-join': 'round' },
-        paint: { 'line-color': style.color, 'line-opacity': style.bandOpacity, 'line-width': buildGroundSize(BAND_WIDTH_M, lines[0]?.[0]?.lat ?? 0) },
+        paint: {
+          'line-color': style.color,
+          'line-opacity': style.bandOpacity,
+          'line-width': buildGroundSize(BAND_WIDTH_M, lines[0]?.[0]?.lat ?? 0),
+        },
+      },
+      {
+        id: `${id}-casing`,
+        slot: style.lineSlot,
+        type: 'line',
+        layout: { 'line-cap': 'butt', 'line-join': 'round' },
+        paint: {
+          'line-color': COLORS.background,
+          'line-opacity': style.casingOpacity,
+          'line-width': style.lineWidth * CASING_WIDTH_RATIO,
+        },
       },
       {
         id: `${id}-line`,
         slot: style.lineSlot,
         type: 'line',
         layout: { 'line-cap': 'round', 'line-join': 'round' },
-        paint: { 'line-color': style.color, 'line-opacity': style.lineOpacity, 'line-width': style.lineWidth },
+        paint: {
+          'line-color': style.color,
+          'line-opacity': style.lineOpacity,
+          'line-width': style.lineWidth,
+        },
       },
     ],
   };

@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+
+import { findPressedMarkers, stackMarkers, type MapMarker } from '../markerStacks';
+
+/** At zoom 18, 0.0001° of longitude spans 37 points. */
+function buildMarker(id: string, lon: number): MapMarker {
+  return { id, position: { lat: 52, lon }, glyph: 'coin', accessibilityLabel: id };
+}
+
+function getPressedIds(markers: MapMarker[], lon: number, zoom = 18) {
+  return findPressedMarkers(stackMarkers(markers, zoom), { lat: 52, lon }, zoom).map(
+    ({ id }) => id,
+  );
+}
+
+test('reports all four markers at one position', () => {
+  const markers = ['a', 'b', 'c', 'd'].map((id) => buildMarker(id, 0));
+
+  expect(getPressedIds(markers, 0)).toEqual(['a', 'b', 'c', 'd']);
+});
+
+test('omits a marker outside the touch target', () => {
+  expect(getPressedIds([buildMarker('a', 0), buildMarker('b', 0.0001)], 0)).toEqual(['a']);
+});
+
+test('reports markers that overlap only when zoomed out', () => {
+  expect(getPressedIds([buildMarker('a', 0), buildMarker('b', 0.0001)], 0, 16)).toEqual(['a', 'b']);
+});
+
+test('reports the nearer of two pressed markers first', () => {
+  expect(getPressedIds([buildMarker('a', 0), buildMarker('b', 0.0001)], 0.00006)).toEqual([
+    'b',
+    'a',
+  ]);
+});
+
+test('reports a hidden marker when the opposite edge of its stack is pressed', () => {
+  expect(getPressedIds([buildMarker('a', 0), buildMarker('b', 0.00006)], -0.00005)).toEqual([
+    'a',
+    'b',
+  ]);
+});

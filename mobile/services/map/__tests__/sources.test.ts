@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+
+import { buildPositionSource } from '../pointSources';
+import { buildTrailSource } from '../trailSources';
+
+function buildSegment(lat: number) {
+  return [
+    { lat, lon: 1 },
+    { lat, lon: 2 },
+  ];
+}
+
+/** At zoom 20 one point spans 0.07465 m on the equator, and half of that at 60°. */
+function matchGroundSize(pointsAtZoom20: number) {
+  return [
+    'interpolate',
+    ['exponential', 2],
+    ['zoom'],
+    0,
+    expect.closeTo(pointsAtZoom20 / 2 ** 20, 7),
+    20,
+    expect.closeTo(pointsAtZoom20, 1),
+  ];
+}
+
+test.each([
+  [0, 26.79],
+  [60, 53.59],
+  [-60, 53.59],
+])('draws the band 2 m wide at latitude %d', (lat, expectedPoints) => {
+  const [band] = buildTrailSource('trail', [buildSegment(lat)]).layers;
+
+  expect(band?.paint).toMatchObject({ 'line-width': matchGroundSize(expectedPoints) });
+});
+
+test('draws no line across the gap between two segments', () => {
+  const { data } = buildTrailSource('trail', [buildSegment(50), buildSegment(51)]);
+
+  expect(data).toEqual({
+    type: 'MultiLineString',
+    coordinates: [
+      [
+        [1, 50],
+        [2, 50],
+      ],
+      [
+        [1, 51],
+        [2, 51],
+      ],
+    ],
+  });
+});
+
+test('omits a segment of one point, which is not a valid line', () => {
+  const { data } = buildTrailSource('trail', [[{ lat: 50, lon: 1 }]]);
+
+  expect(data).toEqual({ type: 'MultiLineString', coordinates: [] });
+});
+
+test('gives the accuracy circle the radius of the fix on the ground', () => {
+  const [circle] = buildPositionSource({ lat: 60, lon: 1, accuracyM: 5 }).layers;
+
+  expect(circle?.paint).toMatchObject({ 'circle-radius': matchGroundSize(133.97) });
+});
