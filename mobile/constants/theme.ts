@@ -89,3 +89,20 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 
 /** Each key is also a Tailwind radius: `rounded-card`. Inputs use `row` and sheets use `card`. */
 export const RADII = { row: 16, tile: 20, card: 28, dialog: 40 } as const;
+
+export const ILLUSTRATION_COLORS = {
+  soilLight: '#5A4529',
+  soil: '#43331F',
+  soilDark: '#2F2416',
+  soilDeep: '#1E170E',
+  leafLight: '#4C7A3A',
+  leaf: '#355C2B',
+  leafDark: '#22401E',
+  goldLight: '#FFF1BD',
+  goldDark: '#C98A24',
+  goldDeep: '#8F5E14',
+  fabric: '#2C3A2A',
+  fabricLight: '#3B4D37',
+  stone: '#2C2D27',
+  stoneLight: '#55574C',
+} as const;

@@ -1,10 +1,13 @@
 export const common = {
+  appName: 'Furrow',
   back: 'Back',
   cancel: 'Cancel',
+  clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',
+  optional: 'Optional',
   save: 'Save',
   tryAgain: 'Try again',
   undo: 'Undo',

@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { CurrentAccountContext } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+
+/** Keeps the tabs beneath a screen that a deep link opens. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AccountLayout(): ReactElement | null {
+  const session = useSession();
+  if (session.status !== 'signedIn') return null;
+
+  return (
+    // The key discards all screen state when another user signs in.
+    <CurrentAccountContext key={session.user.id} value={session.account}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </CurrentAccountContext>
+  );
+}

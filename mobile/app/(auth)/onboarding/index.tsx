@@ -1,0 +1,14 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../../components/layout/Screen';
+import { WelcomePage } from '../../../components/onboarding/WelcomePage';
+import { useOnboardingStatus } from '../../../hooks/useOnboarding';
+
+export default function OnboardingScreen(): ReactElement {
+  const status = useOnboardingStatus();
+
+  if (status === 'loading') return <Screen />;
+  if (status === 'completed') return <Redirect href="/sign-in" />;
+  return <WelcomePage />;
+}

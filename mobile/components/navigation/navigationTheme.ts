@@ -1,0 +1,15 @@
+import { DarkTheme, type Theme } from 'expo-router';
+
+import { COLORS } from '../../constants/theme';
+
+export const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: COLORS.accent,
+    background: COLORS.background,
+    card: COLORS.background,
+    text: COLORS.foreground,
+    border: COLORS.divider,
+    notification: COLORS.error,
+  },
+};

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import type { Tone } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { Screen } from '../layout/Screen';
+import { Text } from '../ui/Text';
+
+const COMPACT_WINDOW_HEIGHT = 640;
+
+interface OnboardingPageProps {
+  header: ReactNode;
+  tone: Tone;
+  /** SVG elements in a box of 320 by 300. */
+  scene: ReactNode;
+  title: string;
+  message: string;
+  /** The buttons. */
+  children: ReactNode;
+}
+
+export function OnboardingPage({
+  header,
+  tone,
+  scene,
+  title,
+  message,
+  children,
+}: OnboardingPageProps): ReactElement {
+  const paddingBottom = useBottomInset();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+
+  return (
+    <Screen header={header} glowTone={tone}>
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow justify-center pb-4">
+        <View aria-hidden className="max-h-[440px] min-h-40 grow">
+          <View className="absolute bottom-2 left-3 right-3 top-0">
+            <Svg width="100%" height="100%" viewBox="0 0 320 300">
+              {scene}
+            </Svg>
+          </View>
+        </View>
+        <View className="items-center gap-3 px-6">
+          <Text role="heading" variant={isCompact ? 'title' : 'largeTitle'} className="text-center">
+            {title}
+          </Text>
+          <Text
+            variant={isCompact ? 'footnote' : 'body'}
+            className="max-w-[340px] text-center text-secondary"
+          >
+            {message}
+          </Text>
+        </View>
+      </ScrollView>
+      <View className="gap-1 px-4 pt-1" style={{ paddingBottom }}>
+        {children}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { COLORS, type Tone } from '../../constants/theme';
+import { playHaptic } from '../../utils/haptics';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Makes the chip a radio button. Omit it for a chip that only runs an action. */
+  isSelected?: boolean;
+  /** The color of the dot, and of the fill while selected. */
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Chip({ label, onPress, isSelected, tone, icon }: ChipProps): ReactElement {
+  const fillColor = isSelected ? (tone ?? 'primary') : 'surface';
+  const contentColor = isSelected ? 'background' : 'foreground';
+
+  function handlePress(): void {
+    playHaptic('selection');
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      className="max-w-full py-1 active:opacity-70"
+    >
+      <View
+        className="min-h-10 min-w-12 flex-row items-center justify-center gap-2 rounded-full px-4 py-1"
+        style={{ backgroundColor: COLORS[fillColor] }}
+      >
+        {icon && <Icon name={icon} size={16} color={contentColor} />}
+        <Text variant="labelBold" color={contentColor} numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+        {tone && (
+          <View
+            className="h-2 w-2 rounded-full"
+            style={{ backgroundColor: COLORS[isSelected ? 'background' : tone] }}
+          />
+        )}
+      </View>
+    </Pressable>
+  );
+}

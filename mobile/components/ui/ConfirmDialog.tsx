@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useSafeBottomInset } from '../../hooks/useBottomInset';
+import { Button } from './Button';
+import { Glow } from './Glow';
+import { Icon, type IconName } from './Icon';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Text } from './Text';
+
+interface ConfirmDialogProps extends OverlayProps {
+  message?: string;
+  icon?: IconName;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  isDestructive?: boolean;
+  /** Shows a spinner and prevents dismissal. */
+  isPending?: boolean;
+}
+
+export function ConfirmDialog({
+  message,
+  icon,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onClose,
+  isDestructive = false,
+  isPending = false,
+  children,
+  ...overlayProps
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const marginBottom = useSafeBottomInset();
+  const tone = isDestructive ? 'error' : 'accent';
+
+  function handleClose(): void {
+    if (!isPending) onClose();
+  }
+
+  function handleConfirm(): void {
+    // The button stays on screen while the dialog fades out.
+    if (overlayProps.isVisible) onConfirm();
+  }
+
+  return (
+    <Overlay {...overlayProps} onClose={handleClose} placement="center">
+      <View
+        className="w-[90%] max-w-[340px] shrink self-center overflow-hidden rounded-dialog border border-hairline bg-sheet"
+        style={{ marginBottom }}
+      >
+        {icon && (
+          <View className="absolute left-0 right-0 top-0 h-36">
+            <Glow tone={tone} edge="top" peakOpacity={0.28} />
+          </View>
+        )}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          className="grow-0"
+          contentContainerClassName="gap-4 px-6 pt-8"
+        >
+          <View className="items-center gap-2">
+            {icon && <Icon name={icon} size={32} color={tone} />}
+            <Text role="heading" variant="heading" className="max-w-full text-center">
+              {overlayProps.title}
+            </Text>
+            {message ? (
+              <Text variant="footnote" className="max-w-full text-center">
+                {message}
+              </Text>
+            ) : null}
+          </View>
+          {children}
+        </ScrollView>
+        <View className="gap-2 p-6">
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isLoading={isPending}
+            onPress={handleConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            isDisabled={isPending}
+            onPress={handleClose}
+          />
+        </View>
+      </View>
+    </Overlay>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { StateIllustration, type StateIllustrationName } from '../illustrations/StateIllustration';
+import { mergeClasses } from './mergeClasses';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  illustration: StateIllustrationName;
+  title: string;
+  message: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+  className?: string;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  children,
+  className,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View className={mergeClasses('grow items-center justify-center px-4 py-6', className)}>
+      <StateIllustration name={illustration} />
+      <Text role="heading" variant="heading" className="mt-2 text-center">
+        {title}
+      </Text>
+      <Text className="mt-2 max-w-80 text-center text-secondary">{message}</Text>
+      {children ? <View className="mt-6 min-w-44 max-w-full gap-2">{children}</View> : null}
+    </View>
+  );
+}

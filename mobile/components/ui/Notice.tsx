@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '../../constants/theme';
+import { Button } from './Button';
+import { getOutlineStyle } from './getOutlineStyle';
+import { Icon, type IconName } from './Icon';
+import { mergeClasses } from './mergeClasses';
+import { Text } from './Text';
+
+interface NoticeProps {
+  title?: string;
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void; isLoading?: boolean };
+  className?: string;
+}
+
+/** An inline message. It is opaque, so it also serves as a banner over the map. */
+export function Notice({
+  title,
+  message,
+  tone = 'warning',
+  icon = 'information-circle-outline',
+  action,
+  className,
+}: NoticeProps): ReactElement {
+  return (
+    <View
+      className={mergeClasses(
+        'flex-row gap-3 rounded-row border bg-surface px-3.5 py-3',
+        className,
+      )}
+      style={getOutlineStyle(tone)}
+    >
+      <Icon name={icon} size={22} color={tone} />
+      <View className="flex-1 justify-center gap-2">
+        <View accessible role={tone === 'error' ? 'alert' : 'status'} aria-live="polite">
+          {title ? <Text variant="bodyBold">{title}</Text> : null}
+          <Text variant="footnote" color={title ? 'secondary' : 'foreground'}>
+            {message}
+          </Text>
+        </View>
+        {action && <Button {...action} variant="secondary" size="compact" className="self-start" />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { useSafeBottomInset } from '../../hooks/useBottomInset';
+import { IconButton } from './IconButton';
+import { Overlay, type OverlayProps } from './Overlay';
+import { Text } from './Text';
+
+interface SheetProps extends OverlayProps {
+  subtitle?: string;
+  /** Buttons that stay visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Set to false when the content is a virtualized list, which scrolls by itself. */
+  isScrollable?: boolean;
+}
+
+export function Sheet({
+  subtitle,
+  footer,
+  isScrollable = true,
+  children,
+  ...overlayProps
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const paddingBottom = useSafeBottomInset();
+
+  return (
+    <Overlay {...overlayProps} placement="bottom">
+      <View
+        className="-mx-px shrink rounded-t-card border border-b-0 border-hairline bg-sheet"
+        style={{ paddingBottom }}
+      >
+        <View className="flex-row items-start gap-2 pb-1 pl-4 pr-2 pt-3">
+          <View className="flex-1 py-[9px]">
+            <Text role="heading" variant="title" numberOfLines={2}>
+              {overlayProps.title}
+            </Text>
+            {subtitle ? <Text variant="footnote">{subtitle}</Text> : null}
+          </View>
+          <IconButton
+            icon="close"
+            iconSize={24}
+            label={t('common.close')}
+            onPress={overlayProps.onClose}
+          />
+        </View>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            className="grow-0"
+            contentContainerClassName="gap-4 px-4 py-1"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className="shrink gap-4 px-4 py-1">{children}</View>
+        )}
+        {footer ? <View className="gap-2 px-4 pb-1 pt-4">{footer}</View> : null}
+      </View>
+    </Overlay>
+  );
+}

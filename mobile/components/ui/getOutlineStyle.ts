@@ -1,0 +1,10 @@
+import type { ViewStyle } from 'react-native';
+
+import { COLORS, type Tone } from '../../constants/theme';
+
+/** 40% opacity, as the last byte of a hexadecimal color. */
+const OUTLINE_ALPHA = '66';
+
+export function getOutlineStyle(tone: Tone): ViewStyle {
+  return { borderColor: `${COLORS[tone]}${OUTLINE_ALPHA}` };
+}

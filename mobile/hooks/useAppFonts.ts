@@ -1,0 +1,21 @@
+// Each weight is imported by its own path, because a package's index bundles all of its fonts.
+import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
+import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
+import { InterTight_700Bold } from '@expo-google-fonts/inter-tight/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+
+import { FONT_FAMILIES } from '../constants/theme';
+
+/** Returns true once loading has ended. After a failure the app runs with the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts({
+    [FONT_FAMILIES.display]: InterTight_700Bold,
+    [FONT_FAMILIES.regular]: DMSans_400Regular,
+    [FONT_FAMILIES.medium]: DMSans_500Medium,
+    [FONT_FAMILIES.bold]: DMSans_700Bold,
+    ...Ionicons.font,
+  });
+  return isLoaded || error !== null;
+}

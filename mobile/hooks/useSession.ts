@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import type { SessionState } from '../services/session/sessionService';
+import { useServices } from './useServices';
+
+export function useSession(): SessionState {
+  return useStore(useServices().sessionService.store);
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import type { ServiceAdapters } from '../../adapters/adapters';
+import { createStoredValue } from '../storage/storedValue';
+
+export const ONBOARDING_STEPS = ['privacy', 'location', 'background', 'camera'] as const;
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+
+export interface OnboardingService {
+  isCompleted(): Promise<boolean>;
+  /** Shows the system prompt that belongs to `step`, if it has one. */
+  requestPermission(step: OnboardingStep): Promise<void>;
+  /** Resolves to the next step. After the last one it stores the completion and resolves to null. */
+  finishStep(step: OnboardingStep): Promise<OnboardingStep | null>;
+}
+
+export function createOnboardingService({
+  keyValueStore,
+  locationProvider,
+  cameraPermission,
+}: ServiceAdapters): OnboardingService {
+  const storedCompletion = createStoredValue(keyValueStore, 'isOnboardingCompleted', z.boolean());
+
+  return {
+    isCompleted: async () => (await storedCompletion.readValue()) ?? false,
+
+    async requestPermission(step) {
+      if (step === 'location') await locationProvider.requestWhileInUsePermission();
+      if (step === 'background') await locationProvider.requestAlwaysPermission();
+      if (step === 'camera') await cameraPermission.requestAccess();
+    },
+
+    async finishStep(step) {
+      switch (step) {
+        case 'privacy':
+          return 'location';
+        case 'location': {
+          // Both platforms offer "always" only as an upgrade from "while in use".
+          const { permission } = await locationProvider.getAccess();
+          return permission === 'whileInUse' ? 'background' : 'camera';
+        }
+        case 'background':
+          return 'camera';
+        case 'camera':
+          await storedCompletion.writeValue(true);
+          return null;
+      }
+    },
+  };
+}
