@@ -1,1 +1,4 @@
-export {};
+export * from './boundingBox';
+export * from './distance';
+export * from './localProjection';
+export { decodeSimplifiedTrack } from './polyline';
