@@ -1,0 +1,38 @@
+import type { LocationFix } from '@furrow/core';
+import type { WearLocationProvider } from '@furrow/wear/adapters/location/locationProvider';
+
+import { Listeners } from './Listeners';
+
+export class FakeWearLocationProvider implements WearLocationProvider {
+  isGranted = true;
+  isRunning = false;
+  permissionRequestCount = 0;
+  private readonly fixListeners = new Listeners<LocationFix>();
+
+  hasPermission(): boolean {
+    return this.isGranted;
+  }
+
+  async requestPermission(): Promise<boolean> {
+    this.permissionRequestCount += 1;
+    return this.isGranted;
+  }
+
+  async startUpdates(): Promise<void> {
+    if (!this.isGranted) throw new Error('Cannot start location updates: isGranted is false');
+    this.isRunning = true;
+  }
+
+  async stopUpdates(): Promise<void> {
+    this.isRunning = false;
+  }
+
+  onFix(listener: (fix: LocationFix) => void): () => void {
+    return this.fixListeners.addListener(listener);
+  }
+
+  /** Does nothing while updates are stopped. */
+  emitFix(fix: LocationFix): void {
+    if (this.isRunning) this.fixListeners.emitValue(fix);
+  }
+}

@@ -1,0 +1,4 @@
+export interface WearDevice {
+  createUuid(): string;
+  exitApp(): Promise<void>;
+}
