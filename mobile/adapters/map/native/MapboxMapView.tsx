@@ -74,6 +74,9 @@ export function MapboxMapView({
         style={StyleSheet.absoluteFill}
         styleURL={styleUrl}
         projection="mercator"
+        // Android's SurfaceView ignores rounded corners and screen transitions.
+        surfaceView={false}
+        requestDisallowInterceptTouchEvent={isInteractive}
         rotateEnabled={false}
         pitchEnabled={false}
         scaleBarEnabled={false}
