@@ -22,8 +22,6 @@ export type FeatureKind =
   | 'roof'
   | 'contour';
 
-export type GetRandomBetween = (min: number, max: number) => number;
-
 export interface Circle {
   kind: FeatureKind;
   center: FarmPoint;

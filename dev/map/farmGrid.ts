@@ -1,4 +1,4 @@
-import type { Position } from '@furrow/core';
+import { createLocalProjection, type Position } from '@furrow/core';
 
 /** Metres along the farm's own axes, roughly east and north of `FARM_ORIGIN`. */
 export type FarmPoint = readonly [xM: number, yM: number];
@@ -17,16 +17,12 @@ export const FARM_ORIGIN: Position = { lat: 51.9714, lon: -1.3929 };
 const FARM_BEARING_RAD = (8 * Math.PI) / 180;
 const CELL_WIDTH_M = 88;
 const CELL_HEIGHT_M = 118;
-const METERS_PER_DEGREE = 111_195;
+const FARM_PROJECTION = createLocalProjection(FARM_ORIGIN);
 
 export function toPosition([xM, yM]: FarmPoint): Position {
   const eastM = xM * Math.cos(FARM_BEARING_RAD) + yM * Math.sin(FARM_BEARING_RAD);
   const northM = yM * Math.cos(FARM_BEARING_RAD) - xM * Math.sin(FARM_BEARING_RAD);
-  return {
-    lat: FARM_ORIGIN.lat + northM / METERS_PER_DEGREE,
-    lon:
-      FARM_ORIGIN.lon + eastM / (METERS_PER_DEGREE * Math.cos((FARM_ORIGIN.lat * Math.PI) / 180)),
-  };
+  return FARM_PROJECTION.toPosition({ eastM, northM });
 }
 
 /** The south-west corner of a cell. Sine terms distort the grid so that no two fields match. */

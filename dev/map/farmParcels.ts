@@ -1,12 +1,12 @@
 import type { Feature } from 'geojson';
 
+import type { RandomSource } from '../simulation/randomSource';
 import {
   buildArray,
   buildLines,
   buildPolygon,
   type Circle,
   type FeatureKind,
-  type GetRandomBetween,
 } from './farmFeatures';
 import { getCellCorners, getCellPoint, type FarmPoint, type GridCell } from './farmGrid';
 import { HEADLAND_FRACTION, SAMPLE_FIELDS, type LandUse, type Parcel } from './sampleFields';
@@ -22,22 +22,14 @@ const FIXED_PARCELS: Parcel[] = [
   { column: -1, row: 1, landUse: 'wood', furrowAxis: 'east' },
 ];
 
-const LAND_USE_WEIGHTS: readonly [LandUse, ...LandUse[]] = [
-  'pasture',
-  'pasture',
-  'pasture',
-  'pasture',
-  'pasture',
-  'pasture',
-  'ploughed',
-  'ploughed',
-  'ploughed',
-  'stubble',
-  'stubble',
+const WEIGHTED_LAND_USES: readonly LandUse[] = [
+  ...Array<LandUse>(6).fill('pasture'),
+  ...Array<LandUse>(3).fill('ploughed'),
+  ...Array<LandUse>(2).fill('stubble'),
   'wood',
 ];
 
-const GROUND_COLORS: Record<LandUse, readonly [string, ...string[]]> = {
+const GROUND_COLORS: Record<LandUse, readonly string[]> = {
   ploughed: ['#3E3123', '#423425', '#3A2E22'],
   stubble: ['#4D472A', '#494529', '#534A2D'],
   pasture: ['#2C3E1F', '#324422', '#374623', '#2E4225'],
@@ -45,16 +37,12 @@ const GROUND_COLORS: Record<LandUse, readonly [string, ...string[]]> = {
   farmyard: ['#334523'],
 };
 
-export function pickItem<T>(items: readonly [T, ...T[]], getBetween: GetRandomBetween): T {
-  return items[Math.floor(getBetween(0, items.length))] ?? items[0];
-}
-
 /** Only the cells around the sample fields get the detail that shows at high zoom. */
 export function isDetailedCell({ column, row }: GridCell): boolean {
   return Math.max(Math.abs(column), Math.abs(row)) <= DETAIL_RADIUS;
 }
 
-export function buildParcels(getBetween: GetRandomBetween): Parcel[] {
+export function buildParcels(random: RandomSource): Parcel[] {
   const indices = buildArray(2 * GRID_RADIUS + 1, (index) => index - GRID_RADIUS);
   return indices.flatMap((row) =>
     indices.map(
@@ -62,8 +50,8 @@ export function buildParcels(getBetween: GetRandomBetween): Parcel[] {
         FIXED_PARCELS.find((parcel) => parcel.column === column && parcel.row === row) ?? {
           column,
           row,
-          landUse: pickItem(LAND_USE_WEIGHTS, getBetween),
-          furrowAxis: pickItem(['north', 'east'], getBetween),
+          landUse: random.pickItem(WEIGHTED_LAND_USES),
+          furrowAxis: random.pickItem(['north', 'east']),
         },
     ),
   );
@@ -83,9 +71,9 @@ function buildStripes(parcel: Parcel, stripeCount: number, phase = 0.5): FarmPoi
   return buildArray(stripeCount, (index) => buildStripe(parcel, (index + phase) / stripeCount));
 }
 
-export function buildGround(parcel: Parcel, getBetween: GetRandomBetween): Feature[] {
+export function buildGround(parcel: Parcel, random: RandomSource): Feature[] {
   const { landUse } = parcel;
-  const color = pickItem(GROUND_COLORS[landUse], getBetween);
+  const color = random.pickItem(GROUND_COLORS[landUse]);
   if (landUse === 'ploughed' || landUse === 'stubble') {
     return [
       buildPolygon(landUse, getCellCorners(parcel, HEADLAND_FRACTION / 2), color),
@@ -98,7 +86,7 @@ export function buildGround(parcel: Parcel, getBetween: GetRandomBetween): Featu
 }
 
 /** Patches of damp and dry ground, and tussocks, which break up the flat colors. */
-export function buildGroundTexture(parcel: Parcel, getBetween: GetRandomBetween): Circle[] {
+export function buildGroundTexture(parcel: Parcel, random: RandomSource): Circle[] {
   function scatterCircles(
     kind: FeatureKind,
     count: number,
@@ -107,7 +95,11 @@ export function buildGroundTexture(parcel: Parcel, getBetween: GetRandomBetween)
   ): Circle[] {
     return buildArray(count, (index) => ({
       kind,
-      center: getCellPoint(parcel, getBetween(margin, 1 - margin), getBetween(margin, 1 - margin)),
+      center: getCellPoint(
+        parcel,
+        random.getFloat(margin, 1 - margin),
+        random.getFloat(margin, 1 - margin),
+      ),
       radiusM: index % 2 === 0 ? radiusM : radiusM / 2,
     }));
   }

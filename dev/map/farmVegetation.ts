@@ -1,12 +1,14 @@
-import { buildArray, type Circle, type GetRandomBetween } from './farmFeatures';
+import type { RandomSource } from '../simulation/randomSource';
+import { buildArray, type Circle } from './farmFeatures';
 import { getCellCorners, getCellPoint, interpolatePoint, type FarmPoint } from './farmGrid';
 import { LANE_COLUMN, LANE_ROW, STREAM_ROW } from './farmLandmarks';
-import { isDetailedCell, pickItem } from './farmParcels';
+import { isDetailedCell } from './farmParcels';
 import type { Parcel } from './sampleFields';
 
 const FOLIAGE_COLORS = ['#1B2F14', '#213818', '#28401B'] as const;
 /** Leaves a gateway at each end of a hedge, which also keeps it off the lanes. */
 const GATEWAY_FRACTION = 0.04;
+const WOOD_ROW_COUNT = 13;
 
 type Edge = readonly [FarmPoint, FarmPoint];
 
@@ -22,7 +24,7 @@ export function getHedges(parcel: Parcel): Edge[] {
   ]);
 }
 
-export function buildVegetation(parcel: Parcel, getBetween: GetRandomBetween): Circle[] {
+export function buildVegetation(parcel: Parcel, random: RandomSource): Circle[] {
   const isDetailed = isDetailedCell(parcel);
 
   function buildCrown(
@@ -33,9 +35,12 @@ export function buildVegetation(parcel: Parcel, getBetween: GetRandomBetween): C
   ): Circle {
     return {
       kind,
-      center: [xM + getBetween(-scatterM, scatterM), yM + getBetween(-scatterM, scatterM)],
-      radiusM: radiusM * getBetween(0.6, 1.2),
-      color: pickItem(FOLIAGE_COLORS, getBetween),
+      center: [
+        xM + random.getFloat(-scatterM, scatterM),
+        yM + random.getFloat(-scatterM, scatterM),
+      ],
+      radiusM: radiusM * random.getFloat(0.6, 1.2),
+      color: random.pickItem(FOLIAGE_COLORS),
     };
   }
 
@@ -58,21 +63,25 @@ export function buildVegetation(parcel: Parcel, getBetween: GetRandomBetween): C
           isDetailed ? 1.7 : 3,
         ),
       ),
-      ...buildArray(Math.floor(getBetween(0, 3)), () =>
-        buildTree(interpolatePoint(start, end, getBetween(0.1, 0.9))),
+      ...buildArray(random.getInteger(0, 2), () =>
+        buildTree(interpolatePoint(start, end, random.getFloat(0.1, 0.9))),
       ).flat(),
     ];
   }
 
-  const woodPoints = buildArray(parcel.landUse === 'wood' ? 168 : 0, (index) =>
+  function getWoodFraction(index: number): number {
+    return (index + random.getFloat(0.5, 1.5)) / (WOOD_ROW_COUNT + 1);
+  }
+
+  const woodPoints = buildArray(parcel.landUse === 'wood' ? WOOD_ROW_COUNT ** 2 : 0, (index) =>
     getCellPoint(
       parcel,
-      (0.5 + (index % 12) + getBetween(0, 1)) / 13,
-      (0.5 + Math.floor(index / 12) + getBetween(0, 1)) / 15,
+      getWoodFraction(index % WOOD_ROW_COUNT),
+      getWoodFraction(Math.floor(index / WOOD_ROW_COUNT)),
     ),
   );
   const bankPoints = buildArray(parcel.row === STREAM_ROW ? 6 : 0, () =>
-    getCellPoint(parcel, getBetween(0.1, 0.9), 0.07),
+    getCellPoint(parcel, random.getFloat(0.1, 0.9), 0.07),
   );
   return [
     ...getHedges(parcel).flatMap(buildHedgerow),

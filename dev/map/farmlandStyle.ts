@@ -1,9 +1,8 @@
 import type { BaseStyle } from '@furrow/mobile/adapters/map/mapView';
 import type { FeatureCollection } from 'geojson';
 import type { StyleSpecification } from 'maplibre-gl';
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
+import { createRandomSource } from '../simulation/randomSource';
 import { buildLines, mergeCircles } from './farmFeatures';
 import { FARMLAND_LAYERS, FARMLAND_SOURCE_ID } from './farmlandLayers';
 import { buildLandmarks } from './farmLandmarks';
@@ -15,16 +14,14 @@ const FARMLAND_SEED = 418_305;
 let farmland: FeatureCollection | undefined;
 
 function buildFarmland(): FeatureCollection {
-  const generator = xoroshiro128plus(FARMLAND_SEED);
-  const getBetween = (min: number, max: number): number =>
-    min + uniformFloat64(generator) * (max - min);
-  const parcels = buildParcels(getBetween);
+  const random = createRandomSource(FARMLAND_SEED);
+  const parcels = buildParcels(random);
   return {
     type: 'FeatureCollection',
     features: [
-      ...parcels.flatMap((parcel) => buildGround(parcel, getBetween)),
-      ...mergeCircles(parcels.flatMap((parcel) => buildGroundTexture(parcel, getBetween))),
-      ...mergeCircles(parcels.flatMap((parcel) => buildVegetation(parcel, getBetween))),
+      ...parcels.flatMap((parcel) => buildGround(parcel, random)),
+      ...mergeCircles(parcels.flatMap((parcel) => buildGroundTexture(parcel, random))),
+      ...mergeCircles(parcels.flatMap((parcel) => buildVegetation(parcel, random))),
       buildLines('hedge', parcels.flatMap(getHedges)),
       ...buildLandmarks(),
     ],

@@ -34,8 +34,9 @@ export function buildCameraStop(target: CameraTarget | BoundsTarget): CameraStop
   }
   const [west, south, east, north] = target.bounds;
   const { top, right, bottom, left } = target.padding;
+  const crossesAntimeridian = west > east;
   return {
-    bounds: { sw: [west, south], ne: [east, north] },
+    bounds: { sw: [west, south], ne: [crossesAntimeridian ? east + 360 : east, north] },
     padding: { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left },
   };
 }
