@@ -1,0 +1,27 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+/** Packages that publish ES modules or JSX, in addition to those that jest-expo transforms. */
+const UNTRANSPILED_PACKAGES = ['@rnmapbox', 'geodesy', 'nativewind'];
+
+/** Jest runs the code that imports React Native. Vitest runs the headless code. */
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: [
+    '<rootDir>/(mobile|wear)/(adapters|components|hooks)/**/__tests__/*.test.ts?(x)',
+    '<rootDir>/(mobile|wear|watch-link)/__tests__/*.test.ts?(x)',
+  ],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: require.resolve('./mobile/babel.config.js'),
+        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+      },
+    ],
+  },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
+  ),
+  setupFiles: ['react-native-gesture-handler/jestSetup', './mobile/jest.setup.js'],
+  testTimeout: 60_000,
+};
