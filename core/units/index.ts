@@ -1,1 +1,3 @@
-export {};
+export * from './gridReference';
+export * from './measures';
+export * from './parseDecimal';

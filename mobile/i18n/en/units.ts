@@ -1,1 +1,31 @@
-export const units = {} as const;
+export const units = {
+  symbols: {
+    meter: 'm',
+    kilometer: 'km',
+    foot: 'ft',
+    mile: 'mi',
+    squareMeter: 'm²',
+    hectare: 'ha',
+    squareFoot: 'ft²',
+    acre: 'ac',
+    centimeter: 'cm',
+    inch: 'in',
+    gram: 'g',
+    kilogram: 'kg',
+    ounce: 'oz',
+    pound: 'lb',
+  },
+  measure: '{{value}} {{unit}}',
+  accuracy: '±{{distance}}',
+  hoursAndMinutes: '{{hours}}h {{minutes}}m',
+  minutes: '{{minutes}} min',
+  seconds: '{{seconds}} s',
+  /** Day.js format strings. */
+  dateFormats: {
+    time: 'HH:mm',
+    day: 'ddd D MMM',
+    date: 'D MMM YYYY',
+    dateTime: 'ddd D MMM YYYY · HH:mm',
+    month: 'MMMM YYYY',
+  },
+} as const;

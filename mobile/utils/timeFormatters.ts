@@ -1,0 +1,49 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+import type { units } from '../i18n/en/units';
+import { i18n } from '../i18n/i18n';
+
+dayjs.extend(utc);
+
+type DateFormat = keyof typeof units.dateFormats;
+
+/** Formats `time` as clocks showed it at `utcOffsetMinutes`, whatever the phone's zone is now. */
+export function formatLocalTime(
+  time: string | number,
+  utcOffsetMinutes: number,
+  format: DateFormat,
+): string {
+  return dayjs
+    .utc(time)
+    .add(utcOffsetMinutes, 'minute')
+    .format(i18n.t(`units.dateFormats.${format}`));
+}
+
+function splitSeconds(totalSeconds: number): { hours: number; minutes: number; seconds: number } {
+  const wholeSeconds = Math.max(0, Math.floor(totalSeconds));
+  return {
+    hours: Math.floor(wholeSeconds / 3600),
+    minutes: Math.floor(wholeSeconds / 60) % 60,
+    seconds: wholeSeconds % 60,
+  };
+}
+
+function padToTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** "3h 24m", "37 min" or "50 s". Minutes alone are not "37m", which reads as meters. */
+export function formatDuration(totalSeconds: number): string {
+  const { hours, minutes, seconds } = splitSeconds(totalSeconds);
+  if (hours > 0)
+    return i18n.t('units.hoursAndMinutes', { hours, minutes: padToTwoDigits(minutes) });
+  if (minutes > 0) return i18n.t('units.minutes', { minutes });
+  return i18n.t('units.seconds', { seconds });
+}
+
+/** "1:42:08" */
+export function formatElapsedTime(totalSeconds: number): string {
+  const { hours, minutes, seconds } = splitSeconds(totalSeconds);
+  return `${hours}:${padToTwoDigits(minutes)}:${padToTwoDigits(seconds)}`;
+}
