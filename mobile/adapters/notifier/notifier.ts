@@ -7,7 +7,7 @@ export interface LocalNotification {
 
 /** Local notifications. The system shows a scheduled one even after the app has been killed. */
 export interface Notifier {
-  /** Prompts only when the user has not answered before. */
+  /** Prompts only while the system still allows a prompt. */
   requestPermission(): Promise<void>;
   /** Replaces a scheduled notification that has the same `id`. */
   scheduleNotification(notification: LocalNotification): Promise<void>;

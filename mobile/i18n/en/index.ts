@@ -13,6 +13,7 @@ import { navigation } from './navigation';
 import { onboarding } from './onboarding';
 import { recording } from './recording';
 import { sync } from './sync';
+import { system } from './system';
 import { units } from './units';
 import { watch } from './watch';
 import { watchReview } from './watchReview';
@@ -33,6 +34,7 @@ export const en = {
   onboarding,
   recording,
   sync,
+  system,
   units,
   watch,
   watchReview,

@@ -1,0 +1,30 @@
+import * as Notifications from 'expo-notifications';
+
+import { expoNotifier } from '../expoNotifier';
+
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+}));
+
+test('does not prompt after a final denial', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+
+  await expoNotifier.requestPermission();
+
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  [60_000, 60],
+  [0, 1],
+])('schedules a delay of %d ms as %d s', async (delayMs, seconds) => {
+  await expoNotifier.scheduleNotification({ id: 'no-fixes', title: 'No GPS', body: '', delayMs });
+
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    identifier: 'no-fixes',
+    trigger: { seconds },
+  });
+});

@@ -1,0 +1,4 @@
+/** Text that the operating system shows for the app. */
+export const system = {
+  alertChannelName: 'Recording alerts',
+} as const;
