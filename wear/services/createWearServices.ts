@@ -4,7 +4,7 @@ import { startDisplayMonitor } from './displayMonitor';
 import { createGestureService, type GestureService } from './gestureService';
 import { createItemService, type ItemService } from './itemService';
 import { createLocationService, type LocationService } from './locationService';
-import { createNoticeService, type NoticeService } from './noticeService';
+import { createNoticeService } from './noticeService';
 import { startOutboxSender } from './outboxSender';
 import { startPhoneReceiver } from './phoneReceiver';
 import { createStateStorage } from './stateStorage';
@@ -15,7 +15,6 @@ export interface WearServices {
   gestureService: GestureService;
   itemService: ItemService;
   locationService: LocationService;
-  noticeService: NoticeService;
   /** Does nothing when the services are running. */
   startServices(): void;
   /** Also stops the GPS. Queued messages stay in storage and in the transport. */
@@ -43,7 +42,6 @@ export function createWearServices(adapters: WearAdapters): WearServices {
     gestureService,
     itemService,
     locationService,
-    noticeService,
     stopServices,
 
     startServices() {

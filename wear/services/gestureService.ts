@@ -13,6 +13,8 @@ import { combineStops, type StopService, type WearContext } from './wearContext'
 export interface GestureService {
   /** `event.atMs` is on the monotonic clock. */
   dispatchEvent(event: GestureEvent): void;
+  /** Call when the face replaces a button, so that pressing the button twice logs no flag. */
+  restartWakeGuard(): void;
   lockInput(): void;
   unlockInput(): void;
   startService(): StopService;
@@ -55,8 +57,14 @@ export function createGestureService(
     scheduleTimeout(event.atMs);
   }
 
+  function dispatchDisplayState(): void {
+    const type = store.getState().isDimmed ? 'dim' : 'wake';
+    dispatchEvent({ type, atMs: clock.getMonotonicMs() });
+  }
+
   return {
     dispatchEvent,
+    restartWakeGuard: dispatchDisplayState,
     lockInput: () => store.setState({ isInputLocked: true }),
 
     unlockInput() {
@@ -67,8 +75,7 @@ export function createGestureService(
     startService: () =>
       combineStops([
         store.subscribe(({ isDimmed }, previous) => {
-          if (isDimmed === previous.isDimmed) return;
-          dispatchEvent({ type: isDimmed ? 'dim' : 'wake', atMs: clock.getMonotonicMs() });
+          if (isDimmed !== previous.isDimmed) dispatchDisplayState();
         }),
         () => cancelTimeout?.(),
       ]),

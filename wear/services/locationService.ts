@@ -48,8 +48,8 @@ export function createLocationService({ adapters, store }: WearContext): Locatio
     if (isDenied) return;
 
     await locationProvider.startUpdates({
-      title: wearI18n.t('wear:ongoingActivity.title'),
-      text: wearI18n.t('wear:ongoingActivity.text'),
+      title: wearI18n.t('wear:appName'),
+      text: wearI18n.t('wear:ongoingActivity'),
     });
     isRunning = true;
   }

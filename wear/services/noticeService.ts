@@ -1,12 +1,12 @@
+import { selectRecentFinds } from '../store/selectors';
 import type { Notice, WearState } from '../store/wearStore';
 import { combineStops, type StopService, type WearContext } from './wearContext';
 
 const NOTICE_DURATION_MS = 5000;
 
 export interface NoticeService {
-  /** Replaces the current notice. A failure stays until it is dismissed or replaced. */
+  /** Replaces the current notice. A failure stays until it is replaced. */
   showNotice(notice: Notice): void;
-  dismissNotice(): void;
   startService(): StopService;
 }
 
@@ -45,7 +45,7 @@ export function createNoticeService({ adapters: { clock }, store }: WearContext)
       dismissNotice();
     } else if (hasUnseenFindNumber && !state.notice && !state.isInputLocked) {
       hasUnseenFindNumber = false;
-      setNotice({ type: 'findNumbers' });
+      if (selectRecentFinds(state).length > 0) setNotice({ type: 'findNumbers' });
     }
   }
 

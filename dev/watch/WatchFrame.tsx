@@ -1,0 +1,52 @@
+import { COLORS, FONT_FAMILIES } from '@furrow/mobile/constants/theme';
+import { DISPLAY_BLACK } from '@furrow/wear/constants/colors';
+import { WearApp } from '@furrow/wear/WearApp';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { FakeWatch } from './FakeWatch';
+import { BODY_HEIGHT_RATIO, BODY_WIDTH_RATIO, WatchBody } from './WatchBody';
+
+interface WatchFrameProps {
+  watch: FakeWatch;
+  /** Of the display, in dp. Wear OS watches range from 192 to about 240. */
+  diameter: number;
+}
+
+/** The real Wear app in a watch body. While the app is not running, it offers to launch it. */
+export function WatchFrame({ watch, diameter }: WatchFrameProps): ReactElement {
+  const { processId, services } = useStore(watch.processStore);
+  const frameSize = { width: diameter * BODY_WIDTH_RATIO, height: diameter * BODY_HEIGHT_RATIO };
+
+  return (
+    <View style={[styles.centered, frameSize]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <WatchBody />
+      </View>
+      <View
+        role="region"
+        aria-label="Watch display"
+        style={[styles.display, { width: diameter, height: diameter }]}
+      >
+        {services ? (
+          <WearApp key={processId} services={services} />
+        ) : (
+          <Pressable
+            role="button"
+            style={[StyleSheet.absoluteFill, styles.centered]}
+            onPress={() => watch.launchApp()}
+          >
+            <Text style={styles.launchLabel}>Open Furrow</Text>
+          </Pressable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  display: { overflow: 'hidden', borderRadius: '50%', backgroundColor: DISPLAY_BLACK },
+  launchLabel: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, color: COLORS.accent },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { useWearState } from '../../hooks/useWearServices';
+import { selectElapsedMs } from '../../store/selectors';
+import { formatHuntTimer } from '../../utils/formatTime';
+import { WearText } from '../ui/WearText';
+import { DeliveryBadge } from './DeliveryBadge';
+import { FaceLayout } from './FaceLayout';
+import { GestureLegend } from './GestureLegend';
+import { StatusLine } from './StatusLine';
+
+/** A separate component, so that each second renders only this text. */
+function HuntTimer({ isPaused }: { isPaused: boolean }): ReactElement {
+  const elapsedMs = useWearState(selectElapsedMs);
+
+  return (
+    <WearText variant="timer" role="timer" color={isPaused ? 'placeholder' : 'foreground'}>
+      {formatHuntTimer(elapsedMs)}
+    </WearText>
+  );
+}
+
+export function HuntFace({ isPaused }: { isPaused: boolean }): ReactElement {
+  const isPhoneReachable = useWearState((state) => state.isPhoneReachable);
+
+  return (
+    <FaceLayout glowTone={isPhoneReachable && !isPaused ? 'accent' : undefined}>
+      <StatusLine />
+      <HuntTimer isPaused={isPaused} />
+      <GestureLegend hasCounts />
+      <DeliveryBadge />
+    </FaceLayout>
+  );
+}

@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+
+import { useWearServices } from './useWearServices';
+
+interface PageControls {
+  page: 'face' | 'controls';
+  showFace(): void;
+  showControls(): void;
+}
+
+/** Dimming returns to the face, so that a tap after any wrist raise is a gesture. */
+export function usePage(): PageControls {
+  const { store, gestureService } = useWearServices();
+  const [page, setPage] = useState<PageControls['page']>('face');
+
+  useEffect(
+    () =>
+      store.subscribe(({ isDimmed }) => {
+        if (isDimmed) setPage('face');
+      }),
+    [store],
+  );
+
+  return {
+    page,
+    showFace() {
+      gestureService.restartWakeGuard();
+      setPage('face');
+    },
+    showControls() {
+      if (!store.getState().isDimmed) setPage('controls');
+    },
+  };
+}

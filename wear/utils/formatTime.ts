@@ -1,0 +1,17 @@
+/** In the watch's locale and time zone. */
+export function formatTimeOfDay(epochMs: number): string {
+  return new Date(epochMs).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+}
+
+function padNumber(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+export function formatHoursAndMinutes(durationMs: number): string {
+  const minuteCount = Math.floor(durationMs / 60_000);
+  return `${Math.floor(minuteCount / 60)}:${padNumber(minuteCount % 60)}`;
+}
+
+export function formatHuntTimer(durationMs: number): string {
+  return `${formatHoursAndMinutes(durationMs)}:${padNumber(Math.floor(durationMs / 1000) % 60)}`;
+}
