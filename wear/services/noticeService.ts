@@ -51,7 +51,6 @@ export function createNoticeService({ adapters: { clock }, store }: WearContext)
 
   return {
     showNotice: setNotice,
-    dismissNotice,
     startService: () => combineStops([store.subscribe(handleStateChange), dismissNotice]),
   };
 }

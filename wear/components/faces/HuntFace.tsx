@@ -4,7 +4,7 @@ import { useWearState } from '../../hooks/useWearServices';
 import { selectElapsedMs } from '../../store/selectors';
 import { formatHuntTimer } from '../../utils/formatTime';
 import { WearText } from '../ui/WearText';
-import { DeliveryBadge } from './DeliveryBadge';
+import { StatusBadge } from './StatusBadge';
 import { FaceLayout } from './FaceLayout';
 import { GestureLegend } from './GestureLegend';
 import { StatusLine } from './StatusLine';
@@ -28,7 +28,7 @@ export function HuntFace({ isPaused }: { isPaused: boolean }): ReactElement {
       <StatusLine />
       <HuntTimer isPaused={isPaused} />
       <GestureLegend hasCounts />
-      <DeliveryBadge />
+      <StatusBadge />
     </FaceLayout>
   );
 }

@@ -5,7 +5,7 @@ import { useTotalsText } from '../../hooks/useTotalsText';
 import { useWearState } from '../../hooks/useWearServices';
 import { selectHasHuntJustEnded } from '../../store/selectors';
 import { WearText } from '../ui/WearText';
-import { DeliveryBadge } from './DeliveryBadge';
+import { StatusBadge } from './StatusBadge';
 import { FaceLayout } from './FaceLayout';
 import { FaceMessage } from './FaceMessage';
 
@@ -24,7 +24,7 @@ export function NoHuntFace(): ReactElement {
           hint={t('ended.hint')}
         />
         <WearText variant="label">{totalsText}</WearText>
-        <DeliveryBadge />
+        <StatusBadge />
       </FaceLayout>
     );
   }
@@ -37,7 +37,7 @@ export function NoHuntFace(): ReactElement {
         title={t('noHunt.title')}
         hint={t('noHunt.hint')}
       />
-      <DeliveryBadge />
+      <StatusBadge />
     </FaceLayout>
   );
 }

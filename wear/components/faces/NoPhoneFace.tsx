@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Stack } from '../ui/Stack';
 import { WearText } from '../ui/WearText';
-import { DeliveryBadge } from './DeliveryBadge';
+import { StatusBadge } from './StatusBadge';
 import { FaceLayout } from './FaceLayout';
 import { GestureLegend } from './GestureLegend';
 import { StatusLine } from './StatusLine';
@@ -24,7 +24,7 @@ export function NoPhoneFace(): ReactElement {
         </WearText>
       </Stack>
       <GestureLegend hasCounts={false} />
-      <DeliveryBadge />
+      <StatusBadge />
     </FaceLayout>
   );
 }

@@ -49,6 +49,6 @@ export function FindNumberList({ maxRowCount }: { maxRowCount?: number }): React
 }
 
 const styles = StyleSheet.create({
-  list: { width: '88%' },
+  list: { width: '88%', marginTop: 4 },
   row: { alignSelf: 'stretch', justifyContent: 'space-between', backgroundColor: COLORS.hairline },
 });

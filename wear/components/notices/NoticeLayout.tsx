@@ -53,5 +53,5 @@ export function NoticeLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { height: '75%', paddingTop: '14%', paddingHorizontal: '7%' },
+  content: { height: '75%', paddingTop: '10%', paddingHorizontal: '7%' },
 });

@@ -34,7 +34,7 @@ export function WearText({
       maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
-        variant === 'timer' && styles.tabular,
+        variant === 'timer' && styles.timer,
         {
           fontFamily,
           fontSize: fontSize * scale,
@@ -49,5 +49,5 @@ export function WearText({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, textAlign: 'center', userSelect: 'none' },
-  tabular: { fontVariant: ['tabular-nums'] },
+  timer: { fontVariant: ['tabular-nums'], letterSpacing: -1.2 },
 });
