@@ -1,0 +1,31 @@
+// The schemas of the /dev routes. The browser preview imports this file, so it imports no Node API.
+import { emailSchema } from '@furrow/core';
+import { z } from 'zod';
+
+/** `POST /dev/sessions` answers a `Session`: of a new user, or of the user who has `email`. */
+export const testLoginRequestSchema = z.object({ email: emailSchema.optional() });
+
+/** `GET /dev/mail?to=` answers `ReceivedMail[]`, newest first. `GET /dev/mail/:id` shows one. */
+export const mailQuerySchema = z.object({ to: emailSchema.optional() });
+
+export const receivedMailSchema = z.object({
+  id: z.int(),
+  to: z.string(),
+  receivedAt: z.string(),
+  subject: z.string(),
+  text: z.string(),
+  html: z.string(),
+  /** The first link in `text`. */
+  linkUrl: z.string().nullable(),
+});
+export type ReceivedMail = z.infer<typeof receivedMailSchema>;
+
+/** `POST /dev/google/credentials` answers `{ identityToken }`. */
+export const googleCredentialRequestSchema = z.object({ email: emailSchema });
+
+/** `POST /dev/apple/credentials` answers `{ identityToken, authorizationCode }`. */
+export const appleCredentialRequestSchema = z.object({
+  email: emailSchema,
+  /** Copied into the token unchanged, as Apple does. */
+  nonce: z.string(),
+});

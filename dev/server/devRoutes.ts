@@ -1,0 +1,47 @@
+import type { Dependencies } from '@furrow/server/dependencies';
+import { ApiError } from '@furrow/server/http/apiError';
+import { handleError } from '@furrow/server/http/errorHandlers';
+import { parseInput, readJsonBody } from '@furrow/server/http/parseInput';
+import { createRequestLogger } from '@furrow/server/logging/logger';
+import { Router } from 'express';
+
+import { mailQuerySchema, testLoginRequestSchema } from './devApi';
+import type { FakeAppleIssuer } from './FakeAppleIssuer';
+import type { FakeGoogleIssuer } from './FakeGoogleIssuer';
+import type { MailInbox } from './mailInbox';
+import { createTestSession } from './testLogin';
+
+/** The stand-ins for the services that the server calls. */
+export interface ServerFakes {
+  inbox: MailInbox;
+  google: FakeGoogleIssuer;
+  apple: FakeAppleIssuer;
+}
+
+export function createDevRoutes(
+  dependencies: Dependencies,
+  { inbox, google, apple }: ServerFakes,
+): Router {
+  const router = Router();
+  router.use(createRequestLogger(dependencies.logger), readJsonBody);
+
+  router.post('/sessions', async (request, response) => {
+    const { email } = parseInput(testLoginRequestSchema, request.body ?? {});
+    response.json(await createTestSession(dependencies, email));
+  });
+
+  router.get('/mail', (request, response) => {
+    response.json(inbox.listMail(parseInput(mailQuerySchema, request.query).to));
+  });
+
+  router.get('/mail/:id', (request, response) => {
+    const mail = inbox.listMail().find(({ id }) => String(id) === request.params.id);
+    if (!mail) throw new ApiError('not_found', `No mail has the id ${request.params.id}`);
+    response.send(mail.html);
+  });
+
+  router.use('/google', google.createRoutes());
+  router.use('/apple', apple.createRoutes());
+  router.use(handleError);
+  return router;
+}

@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Session } from '@furrow/core';
+import { resolveUser } from '@furrow/server/account/users';
+import { getEmailIdentity } from '@furrow/server/auth/identity';
+import { createSession } from '@furrow/server/auth/sessions';
+import { runTransaction } from '@furrow/server/database/pool';
+import type { Dependencies } from '@furrow/server/dependencies';
+
+export function generateTestEmail(): string {
+  return `user-${randomUUID().slice(0, 8)}@example.com`;
+}
+
+/** Signs in as `email` without a proof. The default is the address of a new user. */
+export function createTestSession(
+  { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
+  email = generateTestEmail(),
+): Promise<Session> {
+  const nowMs = clock.getNowMs();
+  return runTransaction(pool, async (client) => {
+    const user = await resolveUser(client, getEmailIdentity(email), 'signIn', nowMs);
+    return createSession(client, user, nowMs);
+  });
+}

@@ -1,0 +1,21 @@
+import type { AccountResponse } from '@furrow/core';
+import { Router } from 'express';
+
+import { getSession } from '../auth/authenticator';
+import type { Dependencies } from '../dependencies';
+import type { Guards } from '../http/guards';
+import { deleteAccount } from './accountDeletion';
+
+export function createAccountRoutes(dependencies: Dependencies, guards: Guards): Router {
+  const router = Router();
+
+  router.get('/account', guards.user, (request, response) => {
+    response.json({ user: getSession(request).user } satisfies AccountResponse);
+  });
+
+  router.delete('/account', guards.user, async (request, response) => {
+    response.json(await deleteAccount(dependencies, getSession(request).user.id));
+  });
+
+  return router;
+}

@@ -1,0 +1,86 @@
+import { formatTimestamp, userSchema, type User } from '@furrow/core';
+import type { PoolClient } from 'pg';
+
+import type { Identity } from '../auth/identity';
+import { acquireAdvisoryLock } from '../database/pool';
+import { ApiError } from '../http/apiError';
+import { RESTORE_PERIOD_MS } from './restorePeriod';
+
+/** Selects a `User` from `users`. */
+export const USER_COLUMNS = `users.id, users.email, users.auth_provider AS "authProvider",
+  users.is_pro AS "isPro", users.pro_expires_at AS "proExpiresAt", users.created_at AS "createdAt"`;
+
+/** `signIn` creates a missing account and refuses a deleted one. `restore` does the opposite. */
+export type SignInIntent = 'signIn' | 'restore';
+
+type UserRow = User & { deletedAt: string | null };
+
+/** Prefers the account that the identity is linked to over the one that has its address. */
+async function findUserForUpdate(
+  client: PoolClient,
+  { provider, subject, verifiedEmail }: Identity,
+): Promise<UserRow | null> {
+  const { rows } = await client.query<UserRow>(
+    `SELECT ${USER_COLUMNS}, deleted_at AS "deletedAt" FROM users
+     WHERE id = coalesce(
+       (SELECT user_id FROM identities WHERE provider = $1 AND subject = $2),
+       (SELECT id FROM users WHERE email = $3)
+     ) FOR NO KEY UPDATE`,
+    [provider, subject, verifiedEmail],
+  );
+  return rows[0] ?? null;
+}
+
+/** Frees the addresses and identities of accounts that are past restoring and await the purge. */
+async function unlinkExpiredAccounts(client: PoolClient, nowMs: number): Promise<void> {
+  await client.query(
+    `WITH expired AS (
+       UPDATE users SET email = NULL
+       WHERE deleted_at <= $1 AND id IN (SELECT user_id FROM identities) RETURNING id
+     )
+     DELETE FROM identities USING expired WHERE user_id = expired.id`,
+    [new Date(nowMs - RESTORE_PERIOD_MS)],
+  );
+}
+
+async function insertUser(client: PoolClient, identity: Identity, nowMs: number): Promise<User> {
+  const { rows } = await client.query(
+    `INSERT INTO users (email, auth_provider, created_at) VALUES ($1, $2, $3)
+     RETURNING ${USER_COLUMNS}`,
+    [identity.verifiedEmail, identity.provider, new Date(nowMs)],
+  );
+  return userSchema.parse(rows[0]);
+}
+
+/** Finds, creates or restores the account of `identity`, and links the identity to it. */
+export async function resolveUser(
+  client: PoolClient,
+  identity: Identity,
+  intent: SignInIntent,
+  nowMs: number,
+): Promise<User> {
+  // Simultaneous first sign-ins of one person have no row to lock yet.
+  await acquireAdvisoryLock(client, `identity:${identity.verifiedEmail ?? identity.subject}`);
+  await unlinkExpiredAccounts(client, nowMs);
+  const row = await findUserForUpdate(client, identity);
+
+  if (!row && intent === 'restore') {
+    throw new ApiError('account_not_found', 'This identity has no account to restore');
+  }
+  if (row?.deletedAt && intent === 'signIn') {
+    throw new ApiError('account_deleted', 'The account is deleted. Use POST /auth/restore', {
+      restorableUntil: formatTimestamp(Date.parse(row.deletedAt) + RESTORE_PERIOD_MS),
+    });
+  }
+  if (row?.deletedAt) {
+    await client.query('UPDATE users SET deleted_at = NULL WHERE id = $1', [row.id]);
+  }
+
+  const user = row ? userSchema.parse(row) : await insertUser(client, identity, nowMs);
+  await client.query(
+    `INSERT INTO identities (provider, subject, user_id) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [identity.provider, identity.subject, user.id],
+  );
+  return user;
+}

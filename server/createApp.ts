@@ -1,0 +1,34 @@
+import express, { type Express } from 'express';
+
+import { createAccountRoutes } from './account/accountRoutes';
+import { createAuthRoutes } from './auth/authRoutes';
+import type { Dependencies } from './dependencies';
+import { createHealthRoutes } from './health/healthRoutes';
+import { handleError, handleUnknownRoute } from './http/errorHandlers';
+import { createGuards } from './http/guards';
+import { createSecurityHeaders } from './http/securityHeaders';
+import { createRequestLogger } from './logging/logger';
+import { createMediaRoutes } from './media/mediaRoutes';
+import { createAssetRoutes } from './pages/assetRoutes';
+import { createSyncRoutes } from './sync/syncRoutes';
+
+export function createApp(dependencies: Dependencies): Express {
+  const guards = createGuards(dependencies);
+  const app = express();
+  app.set('trust proxy', dependencies.trustedProxies);
+  app.set('etag', false);
+
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(createSecurityHeaders());
+
+  app.use(createHealthRoutes(dependencies));
+  app.use(createAssetRoutes());
+  app.use(createAuthRoutes(dependencies, guards));
+  app.use(createAccountRoutes(dependencies, guards));
+  app.use(createSyncRoutes(dependencies, guards));
+  app.use(createMediaRoutes(dependencies, guards));
+
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

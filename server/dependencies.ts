@@ -1,0 +1,28 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import type { AppleClient } from './auth/appleClient';
+import type { GoogleClient } from './auth/googleClient';
+import type { RateLimits } from './http/guards';
+import type { Mailer } from './mail/mailer';
+import type { MediaStore } from './media/mediaStore';
+import type { Clock } from './time';
+
+/** What an entry hands to `createApp`. */
+export interface Dependencies {
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  mediaStore: MediaStore;
+  /** Null switches the provider off. */
+  googleClient: GoogleClient | null;
+  appleClient: AppleClient | null;
+  /** The server's origin as users reach it, without a trailing slash. */
+  publicUrl: string;
+  /** The prefix that turns a route of the app, such as `verify`, into a link that opens it. */
+  appLinkBase: string;
+  /** The addresses and subnets whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string[];
+  rateLimits: RateLimits;
+}

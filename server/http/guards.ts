@@ -1,0 +1,62 @@
+import { Router, type Request, type RequestHandler } from 'express';
+import { rateLimit } from 'express-rate-limit';
+
+import { createAuthenticator, getSession } from '../auth/authenticator';
+import type { Dependencies } from '../dependencies';
+import { MS_PER_MINUTE } from '../time';
+import { ApiError } from './apiError';
+
+export const RATE_LIMITS = {
+  /** Per IP address. Many phones share one address at a rally or behind a carrier's NAT. */
+  anonymousRequestsPerMinute: 120,
+  userRequestsPerMinute: 600,
+  /** Per user, and above what a phone that restores its photos over fast Wi-Fi reaches. */
+  mediaRequestsPerMinute: 20_000,
+  /** Unused, unexpired links. It is counted in the database, so it holds across instances. */
+  pendingLinksPerEmail: 5,
+};
+export type RateLimits = typeof RATE_LIMITS;
+
+/** The first handler of a route. It runs before the body is read. */
+export interface Guards {
+  anonymous: RequestHandler;
+  /** Requires a session, which `getSession` then returns. */
+  user: RequestHandler;
+  /** As `user`, with a separate and higher rate limit. */
+  media: RequestHandler;
+}
+
+/** Counts by IP address unless `keyGenerator` is given. */
+function createRateLimiter(
+  limit: number,
+  keyGenerator?: (request: Request) => string,
+): RequestHandler {
+  return rateLimit({
+    windowMs: MS_PER_MINUTE,
+    limit,
+    keyGenerator,
+    standardHeaders: true,
+    legacyHeaders: false,
+    handler: (_request, response, next) =>
+      next(
+        new ApiError('rate_limited', `The limit is ${limit} requests per minute`, {
+          retryAfterSeconds: Number(response.get('Retry-After')),
+        }),
+      ),
+  });
+}
+
+export function createGuards({ pool, rateLimits }: Dependencies): Guards {
+  function createUserGuard(limit: number): RequestHandler {
+    return Router().use(
+      createAuthenticator(pool),
+      createRateLimiter(limit, (request) => getSession(request).user.id),
+    );
+  }
+
+  return {
+    anonymous: createRateLimiter(rateLimits.anonymousRequestsPerMinute),
+    user: createUserGuard(rateLimits.userRequestsPerMinute),
+    media: createUserGuard(rateLimits.mediaRequestsPerMinute),
+  };
+}

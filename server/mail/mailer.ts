@@ -1,0 +1,30 @@
+import { createTransport } from 'nodemailer';
+
+/** A user waits for the response while the mail is sent, and the defaults are minutes long. */
+const SMTP_TIMEOUT_MS = 10_000;
+
+export interface MailContent {
+  subject: string;
+  text: string;
+  html: string;
+  attachments: { filename: string; content: Buffer; cid: string }[];
+}
+
+export interface Mailer {
+  /** Resolves when the SMTP server has accepted the mail. */
+  sendMail(recipient: string, content: MailContent): Promise<void>;
+}
+
+export function createMailer(smtpUrl: string, from: string): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return {
+    async sendMail(recipient, content) {
+      await transport.sendMail({ from, to: { name: '', address: recipient }, ...content });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { createServer } from 'node:http';
+
+import { createAppleClient } from './auth/appleClient';
+import { createGoogleClient } from './auth/googleClient';
+import { parseConfig, type Config } from './config';
+import { createApp } from './createApp';
+import { migrateDatabase } from './database/migrateDatabase';
+import { createPool } from './database/pool';
+import type { Dependencies } from './dependencies';
+import { RATE_LIMITS } from './http/guards';
+import { startListening, stopListening, waitForShutdownSignal } from './http/lifecycle';
+import { createLogger } from './logging/logger';
+import { createMailer } from './mail/mailer';
+import { scheduleMaintenance } from './maintenance/maintenance';
+import { openMediaStore } from './media/mediaStore';
+import { systemClock } from './time';
+
+async function createDependencies(config: Config): Promise<Dependencies> {
+  const { googleClientIds, appleCredentials } = config;
+  const clock = systemClock;
+  const logger = createLogger(config.logLevel);
+  return {
+    pool: createPool(config.databaseUrl, logger),
+    clock,
+    logger,
+    mailer: createMailer(config.smtpUrl, config.mailFrom),
+    mediaStore: await openMediaStore(config.mediaDirectory),
+    googleClient: googleClientIds.length > 0 ? createGoogleClient(googleClientIds, clock) : null,
+    appleClient: appleCredentials && createAppleClient(appleCredentials, clock),
+    publicUrl: config.publicUrl,
+    appLinkBase: 'furrow://',
+    trustedProxies: config.trustedProxies,
+    rateLimits: RATE_LIMITS,
+  };
+}
+
+async function main(): Promise<void> {
+  const config = parseConfig(process.env);
+  const dependencies = await createDependencies(config);
+  const { pool, logger } = dependencies;
+  await migrateDatabase(pool, logger);
+
+  const shutdownSignal = waitForShutdownSignal();
+  const server = createServer(createApp(dependencies));
+  const port = await startListening(server, config.port, config.host);
+  const stopMaintenance = scheduleMaintenance(dependencies);
+  logger.info({ port }, 'Server listening');
+
+  logger.info({ signal: await shutdownSignal }, 'Server stopping');
+  await Promise.all([stopListening(server), stopMaintenance()]);
+  await pool.end();
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof Error && error.message ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,42 @@
+import { purgeDeletedAccounts } from '../account/accountDeletion';
+import { revokeReleasedAppleTokens } from '../auth/appleRefreshTokens';
+import { deleteExpiredMagicLinks } from '../auth/magicLinks';
+import type { Dependencies } from '../dependencies';
+import { eraseReleasedMedia } from '../media/releasedMedia';
+import { MS_PER_DAY, MS_PER_HOUR } from '../time';
+
+/** An upload's temporary file remains only when its process was killed. */
+function deleteAbandonedUploads({ mediaStore, clock }: Dependencies): Promise<void> {
+  return mediaStore.deleteTemporaryFiles(clock.getNowMs() - MS_PER_DAY);
+}
+
+/** Every instance runs these, so each must be idempotent and safe to run concurrently. */
+const TASKS: ((dependencies: Dependencies) => Promise<void>)[] = [
+  purgeDeletedAccounts,
+  revokeReleasedAppleTokens,
+  deleteExpiredMagicLinks,
+  eraseReleasedMedia,
+  deleteAbandonedUploads,
+];
+
+/** Never rejects: a failed task is logged, and the next run retries it. */
+export async function runMaintenance(dependencies: Dependencies): Promise<void> {
+  for (const task of TASKS) {
+    await task(dependencies).catch((error: unknown) =>
+      dependencies.logger.error({ err: error, task: task.name }, 'Maintenance task failed'),
+    );
+  }
+}
+
+/** Runs now and then hourly. The returned function stops it and waits for the current run. */
+export function scheduleMaintenance(dependencies: Dependencies): () => Promise<void> {
+  let currentRun = runMaintenance(dependencies);
+  const interval = setInterval(() => {
+    currentRun = currentRun.then(() => runMaintenance(dependencies));
+  }, MS_PER_HOUR);
+
+  return () => {
+    clearInterval(interval);
+    return currentRun;
+  };
+}

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+
+/** Files on a volume that all instances share. Callers validate each `mediaKey`. */
+export interface MediaStore {
+  getUserDirectory(userId: string): string;
+  /** Atomic: readers see the previous file or the complete new one, also when `chunks` throws. */
+  writeFile(userId: string, mediaKey: string, chunks: AsyncIterable<Buffer>): Promise<void>;
+  deleteFile(userId: string, mediaKey: string): Promise<void>;
+  deleteUserDirectory(userId: string): Promise<void>;
+  deleteTemporaryFiles(modifiedBeforeMs: number): Promise<void>;
+}
+
+export async function openMediaStore(mediaDirectory: string): Promise<MediaStore> {
+  // On the same volume as the final files, because `rename` is atomic only within one.
+  const temporaryDirectory = resolve(mediaDirectory, 'temporary');
+  await mkdir(temporaryDirectory, { recursive: true });
+
+  function getUserDirectory(userId: string): string {
+    return resolve(mediaDirectory, 'users', userId);
+  }
+
+  return {
+    getUserDirectory,
+
+    async writeFile(userId, mediaKey, chunks) {
+      const temporaryPath = join(temporaryDirectory, randomUUID());
+      try {
+        await writeFile(temporaryPath, chunks, { flush: true });
+        await mkdir(getUserDirectory(userId), { recursive: true });
+        await rename(temporaryPath, join(getUserDirectory(userId), mediaKey));
+      } catch (error) {
+        await rm(temporaryPath, { force: true });
+        throw error;
+      }
+    },
+
+    deleteFile: (userId, mediaKey) => rm(join(getUserDirectory(userId), mediaKey), { force: true }),
+
+    deleteUserDirectory: (userId) => rm(getUserDirectory(userId), { recursive: true, force: true }),
+
+    async deleteTemporaryFiles(modifiedBeforeMs) {
+      for (const name of await readdir(temporaryDirectory)) {
+        const path = join(temporaryDirectory, name);
+        // An active upload can be renamed between `readdir` and `stat`.
+        const stats = await stat(path).catch(() => null);
+        if (stats && stats.mtimeMs < modifiedBeforeMs) await rm(path, { force: true });
+      }
+    },
+  };
+}

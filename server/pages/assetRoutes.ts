@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { extname } from 'node:path';
+
+import { Router } from 'express';
+
+import { renderLogo } from './logo';
+import { FONTS, STYLESHEET, STYLESHEET_PATH } from './stylesheet';
+
+const CACHE_LIFETIME_SECONDS = 7 * 24 * 60 * 60;
+
+export function createAssetRoutes(): Router {
+  const router = Router();
+  const { resolve: resolveModule } = createRequire(import.meta.url);
+
+  function serveAsset(urlPath: string, content: string | Buffer): void {
+    router.get(urlPath, (_request, response) => {
+      response.set('Cache-Control', `public, max-age=${CACHE_LIFETIME_SECONDS}`);
+      response.type(extname(urlPath)).send(content);
+    });
+  }
+
+  serveAsset(STYLESHEET_PATH, STYLESHEET);
+  serveAsset('/assets/logo.svg', renderLogo(32).toString());
+  for (const { urlPath, modulePath } of FONTS) {
+    serveAsset(urlPath, readFileSync(resolveModule(modulePath)));
+  }
+  return router;
+}

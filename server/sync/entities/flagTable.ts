@@ -1,0 +1,16 @@
+import type { EntityTable } from '../entityTable';
+
+export const flagTable: EntityTable<'flag'> = {
+  tableName: 'flags',
+  columnTypes: {
+    lat: 'float8',
+    lon: 'float8',
+    huntId: 'uuid',
+    accuracyM: 'float8',
+    note: 'text',
+    source: 'text',
+    createdAt: 'timestamptz',
+  },
+  // A flag is reachable only through its hunt, so the user could never delete one left behind.
+  parent: { entity: 'hunt', column: 'hunt_id' },
+};

@@ -1,0 +1,16 @@
+import type { Entity } from '@furrow/core';
+
+import { findTable } from './entities/findTable';
+import { flagTable } from './entities/flagTable';
+import { huntTable } from './entities/huntTable';
+import { preferencesTable } from './entities/preferencesTable';
+import type { EntityTable } from './entityTable';
+
+export const ENTITY_TABLES: { [E in Entity]: EntityTable<E> } = {
+  preferences: preferencesTable,
+  hunt: huntTable,
+  find: findTable,
+  flag: flagTable,
+};
+
+export const ENTITIES = Object.keys(ENTITY_TABLES) as Entity[];

@@ -1,0 +1,142 @@
+import { formatTimestamp, type Entity, type SyncRecord } from '@furrow/core';
+import type { PoolClient } from 'pg';
+
+import { runTransaction } from '../database/pool';
+import type { Dependencies } from '../dependencies';
+import { ApiError } from '../http/apiError';
+import { eraseReleasedMedia, updateReleasedMedia } from '../media/releasedMedia';
+import { ENTITIES, ENTITY_TABLES } from './entityTables';
+import {
+  insertTombstones,
+  selectLiveRecords,
+  selectTombstones,
+  upsertLiveRecords,
+} from './recordRows';
+
+/** A transaction that holds the lock on one user's records. */
+export interface RecordTransaction {
+  client: PoolClient;
+  userId: string;
+  nowMs: number;
+}
+
+interface RecordChange {
+  previous: SyncRecord | undefined;
+  next: SyncRecord;
+}
+
+/**
+ * The only way to change synced records. The lock on the user's row lasts until the commit, so
+ * change numbers are in commit order and a pull that has seen one has seen all lower ones.
+ */
+export async function runRecordTransaction<T>(
+  dependencies: Dependencies,
+  userId: string,
+  action: (transaction: RecordTransaction) => Promise<T>,
+): Promise<T> {
+  const { pool, clock, logger } = dependencies;
+  const result = await runTransaction(pool, async (client) => {
+    const { rowCount } = await client.query(
+      'SELECT FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
+      [userId],
+    );
+    if (rowCount === 0) throw new ApiError('unauthorized', 'The account is deleted');
+    return action({ client, userId, nowMs: clock.getNowMs() });
+  });
+  // The records are committed, and maintenance retries a failed erasure.
+  await eraseReleasedMedia(dependencies, userId).catch((error: unknown) =>
+    logger.error({ err: error }, 'Media erasure failed'),
+  );
+  return result;
+}
+
+/** Resolves to the records and tombstones that exist among `ids`. */
+export async function readRecords(
+  { client, userId }: RecordTransaction,
+  entity: Entity,
+  ids: readonly string[],
+): Promise<SyncRecord[]> {
+  if (ids.length === 0) return [];
+  const liveRecords = await selectLiveRecords(client, userId, entity, {
+    sql: 'id = ANY($2)',
+    values: [ids],
+  });
+  const tombstones = await selectTombstones(client, userId, {
+    sql: 'entity = $2 AND id = ANY($3)',
+    values: [entity, ids],
+  });
+  return [...liveRecords, ...tombstones].map(({ record }) => record);
+}
+
+function getMediaKeys<E extends Entity>(record: SyncRecord<E> | undefined): readonly string[] {
+  if (!record?.payload) return [];
+  return ENTITY_TABLES[record.entity].getMediaKeys?.(record.id, record.payload) ?? [];
+}
+
+/** Resolves to the first of `count` consecutive change numbers. */
+async function reserveChangeNumbers(
+  { client, userId }: RecordTransaction,
+  count: number,
+): Promise<number> {
+  const { rows } = await client.query<{ firstNumber: number }>(
+    `UPDATE users SET last_change_number = last_change_number + $2 WHERE id = $1
+     RETURNING last_change_number - $2 + 1 AS "firstNumber"`,
+    [userId, count],
+  );
+  if (!rows[0]) throw new Error(`Cannot reserve change numbers: user ${userId} does not exist`);
+  return rows[0].firstNumber;
+}
+
+/** Stores each `next` unconditionally, for the next pull. A record may occur only once. */
+export async function writeRecords(
+  transaction: RecordTransaction,
+  changes: readonly RecordChange[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const { client, userId, nowMs } = transaction;
+  const firstNumber = await reserveChangeNumbers(transaction, changes.length);
+  const numberedRecords = changes.map(({ next }, index) => ({
+    record: next,
+    changeNumber: firstNumber + index,
+  }));
+
+  for (const entity of ENTITIES) {
+    const records = numberedRecords.filter(({ record }) => record.entity === entity);
+    const liveRecords = records.filter(({ record }) => !record.deletedAt);
+    const tombstones = records.filter(({ record }) => record.deletedAt);
+    await upsertLiveRecords(client, userId, entity, liveRecords);
+    await insertTombstones(client, userId, entity, tombstones);
+  }
+
+  const mediaChanges = changes.map(({ previous, next }) => ({
+    recordId: next.id,
+    isDeleted: next.deletedAt !== null,
+    previousKeys: getMediaKeys(previous),
+    nextKeys: getMediaKeys(next),
+  }));
+  await updateReleasedMedia(client, userId, mediaChanges, nowMs);
+}
+
+function buildTombstone({ entity, id, updatedAt }: SyncRecord, nowMs: number): SyncRecord {
+  const deletedAt = formatTimestamp(Math.max(nowMs, Date.parse(updatedAt) + 1));
+  return { entity, id, updatedAt: deletedAt, deletedAt, payload: null };
+}
+
+/** Deletes the records whose `parent` is deleted, and resolves to their tombstones. */
+export async function deleteOrphanedRecords(transaction: RecordTransaction): Promise<SyncRecord[]> {
+  const { client, userId, nowMs } = transaction;
+  const changes: RecordChange[] = [];
+  for (const entity of ENTITIES) {
+    const { parent } = ENTITY_TABLES[entity];
+    if (!parent) continue;
+    const orphans = await selectLiveRecords(client, userId, entity, {
+      sql: `${parent.column} IN (SELECT id FROM tombstones WHERE user_id = $1 AND entity = $2)`,
+      values: [parent.entity],
+    });
+    for (const { record } of orphans) {
+      changes.push({ previous: record, next: buildTombstone(record, nowMs) });
+    }
+  }
+  await writeRecords(transaction, changes);
+  return changes.map(({ next }) => next);
+}
