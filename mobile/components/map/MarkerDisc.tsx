@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { GlyphName } from '../../constants/glyphs';
-import { COLORS, FONT_FAMILIES } from '../../constants/theme';
+import { COLORS } from '../../constants/theme';
 import { Glyph } from '../ui/Glyph';
+import { Text } from '../ui/Text';
 
 interface MarkerDiscProps {
   glyph: GlyphName;
@@ -31,11 +32,7 @@ export const MarkerDisc = memo(function MarkerDisc({
       </View>
       {markerCount > 1 && (
         <View className="absolute right-0 top-0 h-[18px] min-w-[18px] items-center justify-center rounded-full border border-background bg-primary px-1">
-          <Text
-            allowFontScaling={false}
-            className="text-xs text-background"
-            style={{ fontFamily: FONT_FAMILIES.bold }}
-          >
+          <Text allowFontScaling={false} className="font-bold text-xs text-background">
             {markerCount}
           </Text>
         </View>

@@ -8,7 +8,7 @@ import { buildGroundSize } from './mercator';
 const BAND_WIDTH_M = 2;
 const CASING_WIDTH_RATIO = 1.7;
 
-export type TrailSegments = readonly (readonly Position[])[];
+type TrailSegments = readonly (readonly Position[])[];
 
 interface TrailStyle {
   color: string;
@@ -97,4 +97,21 @@ export function buildTrailSource(id: string, segments: TrailSegments): GeoJsonMa
 /** For earlier hunts, and for the part of a replay that is still to come. */
 export function buildFaintTrailSource(id: string, segments: TrailSegments): GeoJsonMapSource {
   return buildSource(id, segments, FAINT_STYLE);
+}
+
+const sourcesByChunk = new WeakMap<readonly Position[], GeoJsonMapSource>();
+
+/**
+ * One source per chunk, where a chunk is an immutable, continuous line. An unchanged chunk keeps
+ * its source object, so a new fix rebuilds and sends only the last chunk.
+ */
+export function buildChunkedTrailSources(chunks: TrailSegments): GeoJsonMapSource[] {
+  return chunks.map((chunk, index) => {
+    const id = `trail-${index}`;
+    const cachedSource = sourcesByChunk.get(chunk);
+    if (cachedSource?.id === id) return cachedSource;
+    const source = buildTrailSource(id, [chunk]);
+    sourcesByChunk.set(chunk, source);
+    return source;
+  });
 }

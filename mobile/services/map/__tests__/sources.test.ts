@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { buildPositionSource } from '../pointSources';
-import { buildTrailSource } from '../trailSources';
+import { buildChunkedTrailSources, buildTrailSource } from '../trailSources';
 
 function buildSegment(lat: number) {
   return [
@@ -61,4 +61,13 @@ test('gives the accuracy circle the radius of the fix on the ground', () => {
   const [circle] = buildPositionSource({ lat: 60, lon: 1, accuracyM: 5 }).layers;
 
   expect(circle?.paint).toMatchObject({ 'circle-radius': matchGroundSize(133.97) });
+});
+
+test('reuses the source of an unchanged chunk', () => {
+  const fullChunk = buildSegment(50);
+  const [firstSource] = buildChunkedTrailSources([fullChunk]);
+
+  const sources = buildChunkedTrailSources([fullChunk, buildSegment(51)]);
+
+  expect(sources[0]).toBe(firstSource);
 });
