@@ -13,7 +13,6 @@ import { MapboxAnnotations } from './MapboxAnnotations';
 import { MapboxBaseLayers } from './MapboxBaseLayers';
 import { buildCameraStop, parsePosition, parseViewport } from './mapboxCamera';
 import { MapboxSource } from './MapboxSource';
-import { useMapboxConfiguration } from './useMapboxConfiguration';
 import { useMapboxStyle } from './useMapboxStyle';
 
 const ORNAMENT_MARGIN = 8;
@@ -32,7 +31,6 @@ export function MapboxMapView({
   onTouchChange,
   onPress,
 }: MapViewProps): ReactElement {
-  const isConfigured = useMapboxConfiguration();
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
   const [defaultTarget, setDefaultTarget] = useState<CameraTarget | BoundsTarget>(initialCamera);
   const { styleUrl, isLocal, handleLoad, handleError } = useMapboxStyle(baseStyle);
@@ -72,41 +70,39 @@ export function MapboxMapView({
       onTouchEnd={handleTouchEnd}
       onTouchCancel={() => onTouchChange?.(false)}
     >
-      {isConfigured && (
-        <MapView
-          style={StyleSheet.absoluteFill}
-          styleURL={styleUrl}
-          projection="mercator"
-          // Android's SurfaceView ignores rounded corners and screen transitions.
-          surfaceView={false}
-          requestDisallowInterceptTouchEvent={isInteractive}
-          rotateEnabled={false}
-          pitchEnabled={false}
-          scaleBarEnabled={false}
-          scrollEnabled={isInteractive}
-          zoomEnabled={isInteractive}
-          logoPosition={{ bottom, left }}
-          attributionPosition={{ bottom, left: left + LOGO_WIDTH }}
-          onDidFinishLoadingStyle={handleLoad}
-          onMapLoadingError={handleError}
-          onCameraChanged={(state) =>
-            onCameraChange?.({ ...parseViewport(state), isGesture: state.gestures.isGestureActive })
-          }
-          onMapIdle={(state) => onCameraChange?.({ ...parseViewport(state), isGesture: false })}
-          onPress={({ geometry }) => onPress?.(parsePosition(geometry.coordinates))}
-        >
-          <Camera
-            ref={cameraRef}
-            defaultSettings={buildCameraStop(defaultTarget)}
-            maxZoomLevel={MAX_ZOOM}
-          />
-          <MapboxBaseLayers hasImagery={isLocal} />
-          {sources.map((source) => (
-            <MapboxSource key={source.id} source={source} />
-          ))}
-          <MapboxAnnotations annotations={annotations} pins={pins} onPress={onPress} />
-        </MapView>
-      )}
+      <MapView
+        style={StyleSheet.absoluteFill}
+        styleURL={styleUrl}
+        projection="mercator"
+        // Android's SurfaceView ignores rounded corners and screen transitions.
+        surfaceView={false}
+        requestDisallowInterceptTouchEvent={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scaleBarEnabled={false}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        logoPosition={{ bottom, left }}
+        attributionPosition={{ bottom, left: left + LOGO_WIDTH }}
+        onDidFinishLoadingStyle={handleLoad}
+        onMapLoadingError={handleError}
+        onCameraChanged={(state) =>
+          onCameraChange?.({ ...parseViewport(state), isGesture: state.gestures.isGestureActive })
+        }
+        onMapIdle={(state) => onCameraChange?.({ ...parseViewport(state), isGesture: false })}
+        onPress={({ geometry }) => onPress?.(parsePosition(geometry.coordinates))}
+      >
+        <Camera
+          ref={cameraRef}
+          defaultSettings={buildCameraStop(defaultTarget)}
+          maxZoomLevel={MAX_ZOOM}
+        />
+        <MapboxBaseLayers hasImagery={isLocal} />
+        {sources.map((source) => (
+          <MapboxSource key={source.id} source={source} />
+        ))}
+        <MapboxAnnotations annotations={annotations} pins={pins} onPress={onPress} />
+      </MapView>
     </View>
   );
 }

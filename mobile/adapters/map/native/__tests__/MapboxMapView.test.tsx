@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { buildReplayPositionSource } from '../../../../services/map/pointSources';
 import type { MapHandle, MapViewProps } from '../../mapView';
+import { configureMapbox } from '../configureMapbox';
 import { MapboxMapView } from '../MapboxMapView';
 
 jest.mock('@rnmapbox/maps', () => ({
@@ -17,8 +18,9 @@ jest.mock('@rnmapbox/maps', () => ({
   RasterLayer: 'RasterLayer',
   RasterSource: 'RasterSource',
   ShapeSource: jest.fn(({ children }) => children),
+  setAccessToken: jest.fn(),
+  setTelemetryEnabled: jest.fn(),
 }));
-jest.mock('../useMapboxConfiguration', () => ({ useMapboxConfiguration: () => true }));
 
 const CENTER = { lat: 52, lon: -1 };
 const OUTDOORS_URL = 'mapbox://styles/mapbox/outdoors-v12';
@@ -44,6 +46,12 @@ function getNativeMap() {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+});
+
+test('disables telemetry', async () => {
+  await configureMapbox('pk.test');
+
+  expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 
 describe('base style', () => {
