@@ -15,7 +15,7 @@ const TEXT = {
   title: 'Sign in to Furrow',
   instruction: `Open this link on the device where you’re signing in. It works once, for ${MAGIC_LINK_LIFETIME_MINUTES} minutes.`,
   button: 'Sign in',
-  fallback: 'Button not working? Paste this link into your browser:',
+  fallback: 'Or paste this link into your browser:',
   footnote: 'If you didn’t ask to sign in, you can ignore this email. Don’t forward it to anyone.',
 };
 
