@@ -99,18 +99,18 @@ export function buildFaintTrailSource(id: string, segments: TrailSegments): GeoJ
   return buildSource(id, segments, FAINT_STYLE);
 }
 
-const sourcesByChunk = new WeakMap<readonly Position[], GeoJsonMapSource>();
+interface Chunk {
+  index: number;
+  segments: TrailSegments;
+}
 
-/**
- * One source per chunk, where a chunk is an immutable, continuous line. An unchanged chunk keeps
- * its source object, so a new fix rebuilds and sends only the last chunk.
- */
-export function buildChunkedTrailSources(chunks: TrailSegments): GeoJsonMapSource[] {
-  return chunks.map((chunk, index) => {
-    const id = `trail-${index}`;
-    const cachedSource = sourcesByChunk.get(chunk);
-    if (cachedSource?.id === id) return cachedSource;
-    const source = buildTrailSource(id, [chunk]);
+const sourcesByChunk = new WeakMap<Chunk, GeoJsonMapSource>();
+
+/** An unchanged chunk keeps its source object, so a new fix rebuilds and sends only the last one. */
+export function buildChunkedTrailSources(chunks: readonly Chunk[]): GeoJsonMapSource[] {
+  return chunks.map((chunk) => {
+    const source =
+      sourcesByChunk.get(chunk) ?? buildTrailSource(`trail-${chunk.index}`, chunk.segments);
     sourcesByChunk.set(chunk, source);
     return source;
   });

@@ -64,10 +64,10 @@ test('gives the accuracy circle the radius of the fix on the ground', () => {
 });
 
 test('reuses the source of an unchanged chunk', () => {
-  const fullChunk = buildSegment(50);
+  const fullChunk = { index: 0, segments: [buildSegment(50)] };
   const [firstSource] = buildChunkedTrailSources([fullChunk]);
 
-  const sources = buildChunkedTrailSources([fullChunk, buildSegment(51)]);
+  const sources = buildChunkedTrailSources([fullChunk, { index: 1, segments: [buildSegment(51)] }]);
 
   expect(sources[0]).toBe(firstSource);
 });
