@@ -1,6 +1,8 @@
-/** In the watch's locale and time zone. */
+import dayjs from 'dayjs';
+
+/** Uses the phone's format, so that a time written on a bag matches the find there. */
 export function formatTimeOfDay(epochMs: number): string {
-  return new Date(epochMs).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return dayjs(epochMs).format('HH:mm');
 }
 
 function padNumber(value: number): string {

@@ -94,7 +94,7 @@ test('lists a late bag number with the time of its find', async () => {
   await act(() => watch.acknowledgeFirstMessage(42));
 
   expect(screen.getByText('#42')).toBeOnTheScreen();
-  expect(screen.getByText(/^11.22/)).toBeOnTheScreen();
+  expect(screen.getByText('11:22')).toBeOnTheScreen();
 });
 
 test('shows the totals of an ended hunt', async () => {
