@@ -18,12 +18,16 @@ export interface RowFilter {
 
 const VERSION_COLUMN_TYPES = { id: 'uuid', updatedAt: 'timestamptz', changeNumber: 'bigint' };
 
+export function getColumnName(field: string): string {
+  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
 /** Names and types come from `ENTITY_TABLES`, never from a request, so SQL can interpolate them. */
 function getColumns(entity: Entity): { field: string; name: string; type: string }[] {
   const columnTypes = { ...VERSION_COLUMN_TYPES, ...ENTITY_TABLES[entity].columnTypes };
   return Object.entries(columnTypes).map(([field, type]) => ({
     field,
-    name: field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
+    name: getColumnName(field),
     type,
   }));
 }

@@ -92,3 +92,11 @@ test('names the limit of the body size', async () => {
     message: 'The body exceeds 2097152 bytes',
   });
 });
+
+test.each(['{"records":', '{"records":{}}', ''])('refuses the body %j', async (text) => {
+  const { http } = await createUserClient(server);
+
+  const { body } = await http.post('/sync/push').type('json').send(text);
+
+  expect(body.error.code).toBe('invalid_request');
+});
