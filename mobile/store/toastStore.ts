@@ -13,8 +13,8 @@ export interface Toast extends ToastOptions {
 
 interface ToastState {
   toast: Toast | null;
-  /** A native modal covers the root view, so each has its own host. The last one draws. */
-  hostIds: readonly string[];
+  /** The open modals. A native modal covers the root view, so the last one draws the toast. */
+  modalIds: readonly string[];
 }
 
 export interface ToastStore extends StoreApi<ToastState> {
@@ -22,12 +22,12 @@ export interface ToastStore extends StoreApi<ToastState> {
   showToast(options: ToastOptions): void;
   /** Does nothing when another toast has replaced `toastId`. */
   dismissToast(toastId: number): void;
-  /** Returns a function that unregisters `hostId`. */
-  registerHost(hostId: string): () => void;
+  /** Returns a function that unregisters `modalId`. */
+  registerModal(modalId: string): () => void;
 }
 
 export function createToastStore(): ToastStore {
-  const store = createStore<ToastState>(() => ({ toast: null, hostIds: [] }));
+  const store = createStore<ToastState>(() => ({ toast: null, modalIds: [] }));
   let lastToastId = 0;
 
   return {
@@ -39,10 +39,10 @@ export function createToastStore(): ToastStore {
     dismissToast(toastId) {
       if (store.getState().toast?.id === toastId) store.setState({ toast: null });
     },
-    registerHost(hostId) {
-      store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    registerModal(modalId) {
+      store.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
       return () =>
-        store.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+        store.setState(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));
     },
   };
 }

@@ -3,7 +3,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { COLORS, ILLUSTRATION_COLORS } from '../../constants/theme';
 import { GlowEllipse } from '../ui/GlowEllipse';
-import { Sparkle, Stroke } from './Shapes';
+import { GlyphShape, Sparkle, Stroke } from './Shapes';
 
 const { fabric, fabricLight, goldDark, soilDark, stoneLight } = ILLUSTRATION_COLORS;
 
@@ -56,7 +56,7 @@ export function PocketScene(): ReactElement {
         width={1.8}
         strokeDasharray="5 6"
       />
-      <Stroke d="M104 222Q138 218 160 242Q182 218 216 222" color={fabricLight} width={4} />
+      <GlyphShape name="other" x={160} y={232} size={40} color={fabricLight} />
       <Circle cx={79} cy={174} r={5} fill={COLORS.accent} stroke={goldDark} strokeWidth={2} />
       <Circle cx={241} cy={174} r={5} fill={COLORS.accent} stroke={goldDark} strokeWidth={2} />
       <Sparkle x={38} y={150} size={12} />

@@ -35,7 +35,7 @@ export function OnboardingPage({
     <Screen header={header} glowTone={tone}>
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow justify-center pb-4">
         <View aria-hidden className="max-h-[440px] min-h-40 grow">
-          <View className="absolute bottom-2 left-3 right-3 top-0">
+          <View className="absolute bottom-4 left-3 right-3 top-0">
             <Svg width="100%" height="100%" viewBox="0 0 320 300">
               {scene}
             </Svg>

@@ -7,7 +7,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
-import { ToastHost } from './ToastHost';
+import { ModalToastHost } from './ToastHost';
 
 const OPEN_DURATION_MS = 260;
 const CLOSE_DURATION_MS = 200;
@@ -76,7 +76,7 @@ export function Overlay({
           />
           {children}
         </KeyboardAvoidingView>
-        {isVisible && <ToastHost />}
+        {isVisible && <ModalToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

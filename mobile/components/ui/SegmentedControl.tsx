@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { playHaptic } from '../../utils/haptics';
 import { SlidingTrack } from './SlidingTrack';
 import { Text } from './Text';
 
@@ -19,41 +18,33 @@ export function SegmentedControl<T extends string | number>({
   accessibilityLabel,
 }: SegmentedControlProps<T>): ReactElement {
   const selectedIndex = options.findIndex((option) => option.value === value);
+  const segments = options.map(({ label }, index) => ({
+    label,
+    content: (
+      <Text
+        variant="labelBold"
+        color={index === selectedIndex ? 'foreground' : 'secondary'}
+        maxFontSizeMultiplier={1.5}
+        className="p-2 text-center"
+      >
+        {label}
+      </Text>
+    ),
+  }));
 
   function selectSegment(index: number): void {
     const option = options[index];
-    if (!option || index === selectedIndex) return;
-    playHaptic('selection');
-    onChange(option.value);
+    if (option && index !== selectedIndex) onChange(option.value);
   }
 
   return (
     <View className="rounded-full bg-surface p-1">
       <SlidingTrack
-        segmentCount={options.length}
+        segments={segments}
         selectedIndex={selectedIndex}
-        onDragSelect={selectSegment}
+        onSelect={selectSegment}
         accessibilityLabel={accessibilityLabel}
-      >
-        {options.map((option, index) => (
-          <Pressable
-            key={option.value}
-            role="tab"
-            aria-selected={index === selectedIndex}
-            onPress={() => selectSegment(index)}
-            className="-my-1 min-h-12 flex-1 items-center justify-center px-2 py-2 active:opacity-70"
-          >
-            <Text
-              variant="labelBold"
-              color={index === selectedIndex ? 'foreground' : 'secondary'}
-              maxFontSizeMultiplier={1.5}
-              className="text-center"
-            >
-              {option.label}
-            </Text>
-          </Pressable>
-        ))}
-      </SlidingTrack>
+      />
     </View>
   );
 }

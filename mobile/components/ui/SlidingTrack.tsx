@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -18,23 +18,22 @@ const DRAG_THRESHOLD = 8;
 const STRETCH_DURATION_MS = 80;
 
 interface SlidingTrackProps {
-  segmentCount: number;
+  segments: readonly { label: string; content: ReactNode }[];
   selectedIndex: number;
-  /** Called when a drag ends on another segment. Each child handles its own taps. */
-  onDragSelect: (index: number) => void;
-  /** One `flex-1` element per segment. */
-  children: ReactNode;
+  /** Called for a tap on any segment, and for a drag that ends on another segment. */
+  onSelect: (index: number) => void;
   accessibilityLabel?: string;
 }
 
 /** A row of equal segments over one indicator, which springs to the selection and can be dragged. */
 export function SlidingTrack({
-  segmentCount,
+  segments,
   selectedIndex,
-  onDragSelect,
-  children,
+  onSelect,
   accessibilityLabel,
 }: SlidingTrackProps): ReactElement {
+  const segmentCount = segments.length;
+  const hasDragged = useSharedValue(false);
   const trackWidth = useSharedValue(0);
   const indicatorIndex = useSharedValue(selectedIndex);
   const stretch = useSharedValue(0);
@@ -52,7 +51,11 @@ export function SlidingTrack({
 
   const dragGesture = Gesture.Pan()
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onBegin(() => {
+      hasDragged.set(false);
+    })
     .onStart(() => {
+      hasDragged.set(true);
       stretch.set(withSpring(1, SPRINGS.stretch));
     })
     .onUpdate(({ x }) => {
@@ -66,13 +69,23 @@ export function SlidingTrack({
       const targetIndex = isCompleted ? Math.round(indicatorIndex.get()) : selectedIndex;
       indicatorIndex.set(withSpring(targetIndex, SPRINGS.slide));
       stretch.set(withSpring(0, SPRINGS.stretch));
-      if (targetIndex !== selectedIndex) scheduleOnRN(onDragSelect, targetIndex);
+      if (targetIndex !== selectedIndex) scheduleOnRN(onSelect, targetIndex);
     });
 
   const indicatorStyle = useAnimatedStyle(() => ({
     left: `${(indicatorIndex.get() * 100) / segmentCount}%`,
     transform: [{ scaleX: 1 + 0.08 * stretch.get() }, { scaleY: 1 - 0.06 * stretch.get() }],
   }));
+
+  function handlePress(index: number): void {
+    // The release that ends a drag must not also press the segment where the drag began.
+    if (hasDragged.get()) {
+      hasDragged.set(false);
+      return;
+    }
+    if (index !== selectedIndex) playHaptic('selection');
+    onSelect(index);
+  }
 
   return (
     <GestureDetector gesture={dragGesture}>
@@ -91,7 +104,21 @@ export function SlidingTrack({
         >
           <View className="flex-1 rounded-full bg-selection" />
         </Animated.View>
-        {children}
+        {segments.map(({ label, content }, index) => (
+          <Pressable
+            key={label}
+            role="tab"
+            aria-label={label}
+            aria-selected={index === selectedIndex}
+            // Labels have little room to scale, so iOS enlarges them on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => handlePress(index)}
+            className="-my-1 min-h-12 flex-1 items-center justify-center active:opacity-70"
+          >
+            {content}
+          </Pressable>
+        ))}
       </View>
     </GestureDetector>
   );

@@ -4,15 +4,18 @@ import { useStore } from 'zustand';
 import { useToast } from '../../hooks/useToast';
 import { ToastCard } from './ToastCard';
 
-/** Draws the toast while this is the most recently mounted host. */
-export function ToastHost(): ReactElement | null {
-  const toastStore = useToast();
-  const hostId = useId();
-  const toast = useStore(toastStore, (state) =>
-    state.hostIds.at(-1) === hostId ? state.toast : null,
+/** Draws the toast while `modalId` is the topmost modal. Without one, while no modal is open. */
+export function ToastHost({ modalId }: { modalId?: string }): ReactElement | null {
+  const toast = useStore(useToast(), (state) =>
+    state.modalIds.at(-1) === modalId ? state.toast : null,
   );
-
-  useEffect(() => toastStore.registerHost(hostId), [hostId, toastStore]);
-
   return toast && <ToastCard key={toast.id} toast={toast} />;
+}
+
+export function ModalToastHost(): ReactElement {
+  const { registerModal } = useToast();
+  const modalId = useId();
+  useEffect(() => registerModal(modalId), [modalId, registerModal]);
+
+  return <ToastHost modalId={modalId} />;
 }

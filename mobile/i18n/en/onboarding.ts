@@ -14,7 +14,7 @@ export const onboarding = {
     action: 'Continue',
   },
   location: {
-    title: 'See where you’ve searched',
+    title: 'See where you’ve been',
     message:
       'Furrow uses your location to draw your trail and pin each find. Keep precise location on.',
     action: 'Allow location',
@@ -26,8 +26,9 @@ export const onboarding = {
     action: 'Allow all the time',
   },
   camera: {
-    title: 'Photograph it fresh from the soil',
-    message: 'Add up to six photos to each find. Furrow removes the location from every photo.',
+    title: 'Photograph each find',
+    message:
+      'Add up to six photos, fresh from the soil. Furrow removes the location from every photo.',
     action: 'Allow camera',
   },
 } as const;
