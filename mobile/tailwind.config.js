@@ -1,3 +1,4 @@
+/* global __dirname */
 const path = require('node:path');
 
 const { COLORS, FONT_FAMILIES, FONT_SIZES, RADII } = require('./constants/theme');

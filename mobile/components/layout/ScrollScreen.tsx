@@ -2,7 +2,6 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { mergeClasses } from '../ui/mergeClasses';
 import { RefreshControl } from './RefreshControl';
