@@ -1,1 +1,3 @@
-export {};
+export { computeCoverageAreaM2 } from './coverageGrid';
+export type { HeatmapCell, HeatmapChunk } from './heatmapGrid';
+export * from './heatmapThumbnail';

@@ -1,1 +1,12 @@
+export * from './analyzeTrack';
 export * from './locationFix';
+export * from './positionAtTime';
+export * from './recordingPeriods';
+export * from './sampling';
+export * from './simplifyTrack';
+export { sampleTimeline, type TimelineInterval } from './timeline';
+export * from './trackAnalyzer';
+export { EMPTY_TRACK_FIGURES, type TrackFigures } from './trackFigures';
+export * from './trackFile';
+export type { TrackActivity, TrackPoint } from './trackPoint';
+export type { TrailChunk } from './trailChunks';

@@ -15,6 +15,6 @@ export interface AccurateFix extends LocationFix {
 /** Platforms report an invalid fix as a null or non-positive `accuracyM`, or as 0,0. */
 export function isAccurateFix(fix: LocationFix): fix is AccurateFix {
   const { lat, lon, accuracyM } = fix;
-  const isZeroPosition = lat === 0 && lon === 0;
-  return !isZeroPosition && accuracyM !== null && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
+  const isValidPosition = Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
+  return isValidPosition && accuracyM !== null && accuracyM > 0 && accuracyM <= MAX_ACCURACY_M;
 }

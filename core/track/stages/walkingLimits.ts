@@ -1,0 +1,8 @@
+const MAX_WALKING_SPEED_MPS = 3;
+
+/** Fixes that are further apart than this belong to different segments. */
+export const MAX_FIX_INTERVAL_MS = 30_000;
+
+export function isWalkingSpeed(distanceM: number, durationMs: number): boolean {
+  return distanceM <= (MAX_WALKING_SPEED_MPS * durationMs) / 1000;
+}
