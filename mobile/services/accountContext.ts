@@ -1,5 +1,6 @@
 import type { ServiceAdapters } from '../adapters/adapters';
 import type { ErrorLog } from './diagnostics/errorLog';
+import type { LocationService } from './location/locationService';
 import type { RecordRepository } from './storage/recordRepository';
 import type { RecordStorage, RecordStores } from './storage/recordStorage';
 
@@ -7,6 +8,7 @@ import type { RecordStorage, RecordStores } from './storage/recordStorage';
 export interface AccountContext {
   adapters: ServiceAdapters;
   errorLog: ErrorLog;
+  locationService: LocationService;
   userId: string;
   deviceId: string;
   storage: RecordStorage;

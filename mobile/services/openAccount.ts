@@ -1,9 +1,9 @@
-import type { ServiceAdapters } from '../adapters/adapters';
 import type { AccountContext } from './accountContext';
-import type { ErrorLog } from './diagnostics/errorLog';
 import { openFindNumberCounter, type FindNumberCounter } from './finds/findNumberCounter';
 import { createFindService, type FindService } from './finds/findService';
 import { createFlagService, type FlagService } from './flags/flagService';
+import { createHuntService, type HuntService } from './hunts/huntService';
+import { openRecordingService, type RecordingService } from './hunts/recordingService';
 import { createPhotoService, type PhotoService } from './media/photoService';
 import {
   createPreferencesService,
@@ -18,19 +18,18 @@ export interface Account extends AccountContext {
   findNumberCounter: FindNumberCounter;
   findService: FindService;
   flagService: FlagService;
+  huntService: HuntService;
   photoService: PhotoService;
   preferencesService: PreferencesService;
-  /** Ends all work on behalf of this account. Its data stays on the phone. */
+  recordingService: RecordingService;
+  /** Finishes the hunt and ends all other work on behalf of this account. Its data stays on the phone. */
   closeAccount(): Promise<void>;
 }
 
-interface AccountDependencies {
-  adapters: ServiceAdapters;
-  errorLog: ErrorLog;
-}
+type AccountDependencies = Pick<AccountContext, 'adapters' | 'errorLog' | 'locationService'>;
 
 export async function openAccount(
-  { adapters, errorLog }: AccountDependencies,
+  { adapters, errorLog, locationService }: AccountDependencies,
   userId: string,
 ): Promise<Account> {
   const closeController = new AbortController();
@@ -38,6 +37,7 @@ export async function openAccount(
   const context: AccountContext = {
     adapters,
     errorLog,
+    locationService,
     userId,
     deviceId: await loadDeviceId(adapters),
     storage,
@@ -46,15 +46,20 @@ export async function openAccount(
     closeSignal: closeController.signal,
   };
   const photoService = createPhotoService(context);
+  const findNumberCounter = await openFindNumberCounter(context);
+  const recordingService = await openRecordingService(context);
 
   return {
     ...context,
-    findNumberCounter: await openFindNumberCounter(context),
+    findNumberCounter,
     findService: createFindService(context, photoService),
     flagService: createFlagService(context),
+    huntService: createHuntService(context),
     photoService,
     preferencesService: createPreferencesService(context),
+    recordingService,
     async closeAccount() {
+      await recordingService.endActiveHunt();
       closeController.abort();
     },
   };

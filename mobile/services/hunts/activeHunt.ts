@@ -1,0 +1,128 @@
+import type { HeatmapChunk, Hunt, LocationFix, TrackEntry } from '@furrow/core';
+
+import type { RecordingStore } from '../../store/recordingStore';
+import type { AccountContext } from '../accountContext';
+import { startUpdatesAndSave, stopBackgroundUpdates } from './backgroundUpdates';
+import { createGpsMonitor } from './gpsMonitor';
+import { finishHuntRecord } from './huntRecords';
+import { createTrackRecorder } from './trackRecorder';
+
+/** After a longer interruption the user may be at home, so only they can continue the hunt. */
+const MAX_AUTOMATIC_RECOVERY_MS = 60 * 60_000;
+
+/** The transitions of the unfinished hunt. The caller checks the status and serializes calls. */
+export interface ActiveHunt {
+  huntId: string;
+  /** For a hunt that was just created. */
+  beginRecording(): Promise<void>;
+  /** For a hunt that an earlier launch left unfinished. */
+  restoreRecording(): Promise<void>;
+  recordFixes(fixes: readonly LocationFix[]): Promise<void>;
+  pauseRecording(): Promise<void>;
+  resumeRecording(): Promise<void>;
+  /** Saves the summary. Recording continues until `closeRecording`. */
+  finishRecord(): Promise<Hunt>;
+  closeRecording(): Promise<void>;
+  getHeatmapChunks(): readonly HeatmapChunk[];
+}
+
+export function createActiveHunt(
+  context: AccountContext,
+  store: RecordingStore,
+  hunt: Hunt,
+  storedEntries: readonly TrackEntry[],
+): ActiveHunt {
+  const { clock } = context.adapters;
+  const { repository } = context;
+  const huntId = hunt.id;
+  const recorder = createTrackRecorder(context, store, hunt, storedEntries);
+  const gpsMonitor = createGpsMonitor(context, store);
+
+  /** The latest time at which the hunt is known to have been recording. */
+  function getLastRecordedMs(): number {
+    const { status, periods, lastFixAtMs } = store.getState();
+    const nowMs = clock.getNowMs();
+    const lastEventMs = Math.max(...periods.map(({ startMs, endMs }) => endMs ?? startMs));
+    const lastActivityMs = status === 'recording' ? nowMs : Math.min(lastFixAtMs ?? 0, nowMs);
+    return Math.max(lastEventMs, lastActivityMs);
+  }
+
+  function recordPause(): Promise<void> {
+    return recorder.recordEvent({ type: 'pause', recordedAtMs: getLastRecordedMs() });
+  }
+
+  async function enterRecordingStatus(): Promise<void> {
+    await recorder.recordEvent({ type: 'resume', recordedAtMs: clock.getNowMs() });
+    store.setState({ status: 'recording', huntId });
+    await gpsMonitor.startMonitoring();
+  }
+
+  function canRecoverAutomatically(): boolean {
+    return (
+      store.getState().status === 'interrupted' &&
+      clock.getNowMs() - getLastRecordedMs() <= MAX_AUTOMATIC_RECOVERY_MS
+    );
+  }
+
+  return {
+    huntId,
+
+    async beginRecording() {
+      // Not awaited: the hunt must record even if the prompt is never answered.
+      void gpsMonitor.requestNotificationPermission();
+      await recorder.createFile();
+      await enterRecordingStatus();
+    },
+
+    async restoreRecording() {
+      if (hunt.status === 'paused') {
+        // The app can die between saving the record and appending the pause.
+        await recordPause();
+        store.setState({ status: 'paused', huntId });
+      } else {
+        store.setState({ status: 'interrupted', huntId, gpsStatus: 'lost', isStalled: true });
+      }
+    },
+
+    async recordFixes(fixes) {
+      if (canRecoverAutomatically()) await enterRecordingStatus();
+
+      const { status } = store.getState();
+      // While paused, a late batch can still hold fixes from before the pause.
+      if (status !== 'interrupted') await recorder.recordFixes(fixes);
+      if (status === 'recording') await gpsMonitor.reportFixes(fixes);
+      else await stopBackgroundUpdates(context);
+    },
+
+    async pauseRecording() {
+      await repository.updateRecord('hunt', huntId, { status: 'paused' });
+      await recordPause();
+      store.setState({ status: 'paused' });
+      await gpsMonitor.stopMonitoring();
+      await stopBackgroundUpdates(context);
+    },
+
+    async resumeRecording() {
+      await startUpdatesAndSave(context, () =>
+        repository.updateRecord('hunt', huntId, { status: 'recording' }),
+      );
+      // An interruption becomes a pause that began at the last fix.
+      await recordPause();
+      await enterRecordingStatus();
+    },
+
+    async finishRecord() {
+      await recorder.flushFile();
+      return finishHuntRecord(context, huntId, getLastRecordedMs());
+    },
+
+    async closeRecording() {
+      await stopBackgroundUpdates(context);
+      await recorder.closeFile();
+      await gpsMonitor.stopMonitoring();
+      store.setState(store.getInitialState());
+    },
+
+    getHeatmapChunks: recorder.getHeatmapChunks,
+  };
+}

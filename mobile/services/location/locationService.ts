@@ -1,0 +1,117 @@
+import { isAccurateFix, type AccurateFix, type LocationFix } from '@furrow/core';
+
+import type { ServiceAdapters } from '../../adapters/adapters';
+import type { LocationAccess } from '../../adapters/location/locationProvider';
+import { createLocationStore, type LocationStore } from '../../store/locationStore';
+import type { ErrorLog } from '../diagnostics/errorLog';
+import { getLocationProblem } from './locationProblem';
+import { createPositionWatcher } from './positionWatcher';
+
+const MAX_FIX_AGE_MS = 15_000;
+
+export interface LocationService {
+  store: LocationStore;
+  /** Also runs at launch and whenever the app returns to the foreground. */
+  refreshAccess(): Promise<LocationAccess>;
+  requestWhileInUsePermission(): Promise<LocationAccess>;
+  requestAlwaysPermission(): Promise<LocationAccess>;
+  /** Keeps `store` supplied with fixes, whenever access allows, until the result is called. */
+  watchPosition(): () => void;
+  /** The position to log now. Null rather than a coarse, 0,0 or stale fix. It never waits. */
+  getCurrentFix(): AccurateFix | null;
+  /** Watches the position until there is a current fix. Resolves to null after `timeoutMs`. */
+  waitForCurrentFix(timeoutMs: number): Promise<AccurateFix | null>;
+  /** Receives the fixes of the background task. */
+  reportFixes(fixes: readonly LocationFix[]): void;
+}
+
+export function createLocationService(
+  { clock, device, locationProvider }: ServiceAdapters,
+  errorLog: ErrorLog,
+): LocationService {
+  const store = createLocationStore();
+  const watcher = createPositionWatcher({
+    locationProvider,
+    errorLog,
+    canWatch,
+    onFix: (fix) => reportFixes([fix]),
+  });
+
+  function canWatch(): boolean {
+    const { access } = store.getState();
+    if (!access || !device.isInForeground()) return false;
+    const problem = getLocationProblem(access);
+    return problem === null || problem === 'approximate';
+  }
+
+  /** Absolute, so that a fix from before the clock was set back does not stay the latest. */
+  function getAgeMs(fix: LocationFix): number {
+    return Math.abs(clock.getNowMs() - fix.recordedAtMs);
+  }
+
+  function reportFixes(fixes: readonly LocationFix[]): void {
+    let { latestFix, reportedAccuracyM } = store.getState();
+    for (const fix of fixes) {
+      if (latestFix && getAgeMs(fix) > getAgeMs(latestFix)) continue;
+      if (fix.accuracyM !== null && fix.accuracyM > 0) reportedAccuracyM = fix.accuracyM;
+      if (isAccurateFix(fix)) latestFix = fix;
+    }
+    store.setState({ latestFix, reportedAccuracyM });
+  }
+
+  function getCurrentFix(): AccurateFix | null {
+    const { latestFix } = store.getState();
+    return latestFix && getAgeMs(latestFix) <= MAX_FIX_AGE_MS ? latestFix : null;
+  }
+
+  function waitForNextFix(timeoutMs: number): Promise<AccurateFix | null> {
+    return new Promise((resolve) => {
+      const stopWatching = watcher.addConsumer();
+      const cancelTimeout = clock.startTimeout(stopWaiting, timeoutMs);
+      const unsubscribe = store.subscribe(() => {
+        if (getCurrentFix()) stopWaiting();
+      });
+
+      function stopWaiting(): void {
+        stopWatching();
+        cancelTimeout();
+        unsubscribe();
+        resolve(getCurrentFix());
+      }
+    });
+  }
+
+  async function refreshAccess(): Promise<LocationAccess> {
+    const access = await locationProvider.getAccess();
+    store.setState({ access });
+    await watcher.updateSubscription();
+    return access;
+  }
+
+  function startAccessRefresh(): void {
+    refreshAccess().catch((error: unknown) => errorLog.logError('refreshAccess', error));
+  }
+
+  startAccessRefresh();
+  device.onForegroundChange((isInForeground) => {
+    if (isInForeground) startAccessRefresh();
+    else void watcher.updateSubscription();
+  });
+
+  return {
+    store,
+    refreshAccess,
+    async requestWhileInUsePermission() {
+      await locationProvider.requestWhileInUsePermission();
+      return refreshAccess();
+    },
+    async requestAlwaysPermission() {
+      await locationProvider.requestAlwaysPermission();
+      return refreshAccess();
+    },
+    watchPosition: watcher.addConsumer,
+    getCurrentFix,
+    waitForCurrentFix: async (timeoutMs) => getCurrentFix() ?? waitForNextFix(timeoutMs),
+    reportFixes,
+  };
+}

@@ -1,0 +1,23 @@
+import type { AccurateFix } from '@furrow/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LocationAccess } from '../adapters/location/locationProvider';
+
+export interface LocationState {
+  /** Null until the system has answered. */
+  access: LocationAccess | null;
+  /** For the map's position marker. It can be of any age, so log with `getCurrentFix` instead. */
+  latestFix: AccurateFix | null;
+  /** The accuracy of the latest delivered fix, even of one that was too coarse to use. */
+  reportedAccuracyM: number | null;
+}
+
+export type LocationStore = StoreApi<LocationState>;
+
+export function createLocationStore(): LocationStore {
+  return createStore<LocationState>(() => ({
+    access: null,
+    latestFix: null,
+    reportedAccuracyM: null,
+  }));
+}
