@@ -10,12 +10,19 @@ import { startTestServer } from './startTestServer';
 
 const MEDIA_DIRECTORY = join(__dirname, '../.data/media');
 
-/** With `--temporary`, the database and the media are new and are deleted at exit. */
+/**
+ * With `--temporary`, the database and the media are new and are deleted at exit.
+ * With `--phone`, sign-in links open a development build instead of the preview.
+ */
 async function startServer(): Promise<DevServer> {
-  const { values } = parseArgs({ options: { temporary: { type: 'boolean' } } });
+  const { values } = parseArgs({
+    options: { temporary: { type: 'boolean' }, phone: { type: 'boolean' } },
+  });
+  const previewUrl =
+    process.env.PREVIEW_URL || `http://localhost:${process.env.PREVIEW_PORT || 8081}`;
   const options = {
     port: Number(process.env.SERVER_PORT || 3000),
-    previewUrl: process.env.PREVIEW_URL || `http://localhost:${process.env.PREVIEW_PORT || 8081}`,
+    previewUrl: values.phone ? undefined : previewUrl,
   };
   if (values.temporary) return startTestServer(options);
 

@@ -31,16 +31,19 @@ async function findUserForUpdate(
   return rows[0] ?? null;
 }
 
-/** Frees the addresses and identities of accounts that are past restoring and await the purge. */
-async function unlinkExpiredAccounts(client: PoolClient, nowMs: number): Promise<void> {
-  await client.query(
-    `WITH expired AS (
-       UPDATE users SET email = NULL
-       WHERE deleted_at <= $1 AND id IN (SELECT user_id FROM identities) RETURNING id
-     )
-     DELETE FROM identities USING expired WHERE user_id = expired.id`,
-    [new Date(nowMs - RESTORE_PERIOD_MS)],
-  );
+/** An account that is past restoring awaits the purge, and gives up its address and identities. */
+async function findUnexpiredUser(
+  client: PoolClient,
+  identity: Identity,
+  nowMs: number,
+): Promise<UserRow | null> {
+  const row = await findUserForUpdate(client, identity);
+  if (!row?.deletedAt || nowMs < Date.parse(row.deletedAt) + RESTORE_PERIOD_MS) return row;
+
+  await client.query('UPDATE users SET email = NULL WHERE id = $1', [row.id]);
+  await client.query('DELETE FROM identities WHERE user_id = $1', [row.id]);
+  // The identity's address can belong to another account.
+  return findUnexpiredUser(client, identity, nowMs);
 }
 
 async function insertUser(client: PoolClient, identity: Identity, nowMs: number): Promise<User> {
@@ -61,8 +64,7 @@ export async function resolveUser(
 ): Promise<User> {
   // Simultaneous first sign-ins of one person have no row to lock yet.
   await acquireAdvisoryLock(client, `identity:${identity.verifiedEmail ?? identity.subject}`);
-  await unlinkExpiredAccounts(client, nowMs);
-  const row = await findUserForUpdate(client, identity);
+  const row = await findUnexpiredUser(client, identity, nowMs);
 
   if (!row && intent === 'restore') {
     throw new ApiError('account_not_found', 'This identity has no account to restore');
