@@ -1,1 +1,18 @@
-export const more = {} as const;
+export const more = {
+  sections: { preferences: 'Preferences' },
+  units: {
+    title: 'Units',
+    subtitle: 'For distances, areas, depths and weights.',
+    names: { metric: 'Metric', imperial: 'Imperial' },
+    examples: {
+      metric: 'Kilometers, hectares, centimeters, grams',
+      imperial: 'Miles, acres, inches, ounces',
+    },
+  },
+  unreadableRecords: {
+    title_one: '1 saved entry couldn’t be opened',
+    title_other: '{{count}} saved entries couldn’t be opened',
+    message: 'Nothing has been deleted. Keep Furrow installed, and check for an update.',
+  },
+  privacyPromise: 'Your findspots are yours. No ads, and nothing is shared unless you say so.',
+} as const;

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { TabHeader } from '../../../components/layout/TabHeader';
+import { BrandFooter } from '../../../components/more/BrandFooter';
+import { SettingsSection } from '../../../components/more/SettingsSection';
+import { UnitsRow } from '../../../components/more/UnitsRow';
+import { UnreadableRecordsNotice } from '../../../components/more/UnreadableRecordsNotice';
+
+export default function MoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen header={<TabHeader title={t('navigation.tabs.more')} />}>
+      <UnreadableRecordsNotice />
+      <SettingsSection title={t('more.sections.preferences')}>
+        <UnitsRow />
+      </SettingsSection>
+      <BrandFooter />
+    </ScrollScreen>
+  );
+}

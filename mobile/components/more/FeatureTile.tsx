@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '../../constants/theme';
+import { GlowCard } from '../ui/GlowCard';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface FeatureTileProps {
+  title: string;
+  /** The feature's current state, such as "Linked". */
+  status: string;
+  icon: IconName;
+  tone: Tone;
+  onPress: () => void;
+}
+
+/** Inside a `flex-row flex-wrap gap-3` parent, tiles form two columns and an odd one fills its row. */
+export function FeatureTile({
+  title,
+  status,
+  icon,
+  tone,
+  onPress,
+}: FeatureTileProps): ReactElement {
+  return (
+    <GlowCard
+      tone={tone}
+      onPress={onPress}
+      className="min-h-[122px] grow basis-[40%] gap-4 px-[18px] py-4"
+    >
+      <Icon name={icon} size={26} color={tone} />
+      <View>
+        <Text variant="bodyBold" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        <Text variant="footnote" color="foreground">
+          {status}
+        </Text>
+      </View>
+    </GlowCard>
+  );
+}
