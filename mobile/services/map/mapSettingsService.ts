@@ -1,0 +1,40 @@
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { AccountContext } from '../accountContext';
+import { getAccountPrefix } from '../storage/storageKeys';
+import { createStoredValue } from '../storage/storedValue';
+
+const mapSettingsSchema = z.object({
+  baseStyle: z.enum(['satellite', 'outdoors']).default('satellite'),
+  areEarlierHuntsVisible: z.boolean().default(true),
+});
+
+export type MapSettings = z.infer<typeof mapSettingsSchema>;
+
+/** The choices of the layers sheet. They stay on this phone. */
+export interface MapSettingsService {
+  store: StoreApi<MapSettings>;
+  updateSettings(changes: Partial<MapSettings>): Promise<void>;
+}
+
+export async function openMapSettingsService({
+  adapters,
+  userId,
+}: AccountContext): Promise<MapSettingsService> {
+  const key = `${getAccountPrefix(userId)}mapSettings`;
+  const storedSettings = createStoredValue(adapters.keyValueStore, key, mapSettingsSchema);
+  const initialSettings = (await storedSettings.readValue()) ?? mapSettingsSchema.parse({});
+  const store = createStore(() => initialSettings);
+  const mutex = new Mutex();
+
+  return {
+    store,
+    updateSettings: (changes) =>
+      mutex.runExclusive(async () => {
+        await storedSettings.writeValue({ ...store.getState(), ...changes });
+        store.setState(changes);
+      }),
+  };
+}
