@@ -4,6 +4,7 @@ import { createFindService, type FindService } from './finds/findService';
 import { createFlagService, type FlagService } from './flags/flagService';
 import { createHuntService, type HuntService } from './hunts/huntService';
 import { openRecordingService, type RecordingService } from './hunts/recordingService';
+import { openMapSettingsService, type MapSettingsService } from './map/mapSettingsService';
 import { createPhotoService, type PhotoService } from './media/photoService';
 import {
   createPreferencesService,
@@ -19,6 +20,7 @@ export interface Account extends AccountContext {
   findService: FindService;
   flagService: FlagService;
   huntService: HuntService;
+  mapSettingsService: MapSettingsService;
   photoService: PhotoService;
   preferencesService: PreferencesService;
   recordingService: RecordingService;
@@ -55,6 +57,7 @@ export async function openAccount(
     findService: createFindService(context, photoService),
     flagService: createFlagService(context),
     huntService: createHuntService(context),
+    mapSettingsService: await openMapSettingsService(context),
     photoService,
     preferencesService: createPreferencesService(context),
     recordingService,
