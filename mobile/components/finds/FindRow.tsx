@@ -1,0 +1,44 @@
+import type { Find } from '@furrow/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { getFindTitle } from '../../services/finds/findTitle';
+import { joinCaption } from '../../utils/measureFormatters';
+import { formatLocalTime } from '../../utils/timeFormatters';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { FindThumbnail } from './FindThumbnail';
+
+interface FindRowProps {
+  find: Find;
+  onPress: (findId: string) => void;
+}
+
+export const FindRow = memo(function FindRow({ find, onPress }: FindRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDepth } = useFormatters();
+  const caption = joinCaption([
+    formatLocalTime(find.createdAt, find.utcOffsetMinutes, 'time'),
+    find.depthCm !== null && t('finds.deep', { depth: formatDepth(find.depthCm).text }),
+    find.source === 'watch' && t('finds.fromWatch'),
+  ]);
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(find.id)}
+      className="flex-row items-center gap-3 rounded-row bg-surface p-2 pr-3 active:opacity-70"
+    >
+      <FindThumbnail find={find} />
+      <View className="flex-1">
+        <Text variant="bodyBold" numberOfLines={1}>
+          {getFindTitle(find)}
+        </Text>
+        <Text variant="caption">{caption}</Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="secondary" />
+    </Pressable>
+  );
+});

@@ -1,0 +1,53 @@
+import type { Find } from '@furrow/core';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useRecord } from '../../hooks/useRecords';
+import { getFindTitle } from '../../services/finds/findTitle';
+import { joinCaption } from '../../utils/measureFormatters';
+import { mergeClasses } from '../ui/mergeClasses';
+import { StatusPill } from '../ui/StatusPill';
+import { Text } from '../ui/Text';
+import { FindThumbnail } from './FindThumbnail';
+
+interface FindTileProps {
+  find: Find;
+  onPress: (findId: string) => void;
+  /** Sets the width, such as `flex-1`. */
+  className?: string;
+}
+
+export const FindTile = memo(function FindTile({
+  find,
+  onPress,
+  className,
+}: FindTileProps): ReactElement {
+  const { t } = useTranslation();
+  const hunt = useRecord('hunt', find.huntId);
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress(find.id)}
+      className={mergeClasses('active:opacity-70', className)}
+    >
+      <View className="aspect-[4/3] overflow-hidden rounded-tile">
+        <FindThumbnail find={find} glyphSize={52} className="h-full w-full" />
+      </View>
+      <Text variant="labelBold" numberOfLines={1} className="mt-2">
+        {getFindTitle(find)}
+      </Text>
+      <Text variant="caption" numberOfLines={1}>
+        {joinCaption([t('finds.number', { findNumber: find.findNumber }), hunt?.siteName])}
+      </Text>
+      {find.needsCompletion && (
+        <StatusPill
+          label={t('finds.toComplete')}
+          tone="flag"
+          className="absolute left-2 right-2 top-2"
+        />
+      )}
+    </Pressable>
+  );
+});

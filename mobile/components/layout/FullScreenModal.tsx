@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { COLORS } from '../../constants/theme';
+import { ModalToastHost } from '../ui/ToastHost';
+
+interface FullScreenModalProps {
+  isVisible: boolean;
+  /** Read by screen readers; not displayed. */
+  title: string;
+  /** Called for Android's back button and the screen reader's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers a screen that stays mounted. `children` mount again on each opening. */
+export function FullScreenModal({
+  isVisible,
+  title,
+  onClose,
+  children,
+}: FullScreenModalProps): ReactElement {
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={title}
+      animationType="fade"
+      backdropColor={COLORS.background}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => onClose()}
+    >
+      <GestureHandlerRootView>
+        <View className="flex-1 bg-background" onAccessibilityEscape={onClose}>
+          {children}
+        </View>
+        {isVisible && <ModalToastHost />}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
