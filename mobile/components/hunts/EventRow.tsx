@@ -1,0 +1,45 @@
+import type { Flag } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useFlagCaption } from '../../hooks/useFlagCaption';
+import { isFind, type HuntEvent } from '../../services/history/huntEvents';
+import { joinCaption } from '../../utils/measureFormatters';
+import { FindRow } from '../finds/FindRow';
+import { GlowingGlyph } from '../finds/GlowingGlyph';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface EventRowProps {
+  event: HuntEvent;
+  onPress: () => void;
+}
+
+export function EventRow({ event, onPress }: EventRowProps): ReactElement {
+  if (isFind(event)) return <FindRow find={event} onPress={onPress} />;
+  return <FlagRow flag={event} onPress={onPress} />;
+}
+
+function FlagRow({ flag, onPress }: { flag: Flag; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const caption = useFlagCaption(flag, 'time');
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="flex-row items-center gap-3 rounded-row bg-surface p-2 pr-3 active:opacity-70"
+    >
+      <View className="h-12 w-12 overflow-hidden rounded-xl">
+        <GlowingGlyph name="flag" size={22} />
+      </View>
+      <View className="flex-1">
+        <Text variant="bodyBold">{t('hunts.flag.title')}</Text>
+        <Text variant="caption" numberOfLines={1}>
+          {joinCaption([caption, flag.note])}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} color="secondary" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,19 @@
+import type { Find, FindCategory, Flag } from '@furrow/core';
+
+/** Something logged at one position and time. */
+export type HuntEvent = Find | Flag;
+
+export function isFind(event: HuntEvent): event is Find {
+  return 'category' in event;
+}
+
+export function getEventGlyph(event: HuntEvent): FindCategory | 'flag' {
+  return isFind(event) ? event.category : 'flag';
+}
+
+/** Oldest first. */
+export function sortEventsByTime(events: readonly HuntEvent[]): HuntEvent[] {
+  return [...events].sort(
+    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
+  );
+}
