@@ -1,0 +1,36 @@
+import { getTrackKey, parseTrackFile, syncRecordSchema } from '@furrow/core';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { polygon } from '@turf/helpers';
+import { expect, test } from 'vitest';
+
+import { SAMPLE_FIELDS } from '../../map/sampleFields';
+import { buildSampleUser } from '../buildSampleUser';
+
+const NOW = '2027-01-08T00:00:00.000Z';
+const { records, trackTextsByKey, photoSvgsByKey } = buildSampleUser(Date.parse(NOW));
+const hunts = records.filter(({ entity }) => entity === 'hunt');
+const finds = records.filter(({ entity }) => entity === 'find');
+
+test('builds only valid records', () => {
+  expect(records.filter((record) => !syncRecordSchema.safeParse(record).success)).toEqual([]);
+});
+
+test('dates no record in the future', () => {
+  expect(records.filter(({ updatedAt }) => updatedAt > NOW)).toEqual([]);
+});
+
+test('keeps every track inside its field', () => {
+  const strayHunts = hunts.filter(({ id, payload }) => {
+    const { boundary } = SAMPLE_FIELDS.find(({ name }) => name === payload.siteName);
+    const outline = polygon([[...boundary, boundary[0]].map(({ lat, lon }) => [lon, lat])]);
+    return parseTrackFile(trackTextsByKey[getTrackKey(id)]).some(
+      (fix) => !booleanPointInPolygon([fix.lon, fix.lat], outline),
+    );
+  });
+
+  expect(strayHunts.map(({ payload }) => payload.siteName)).toEqual([]);
+});
+
+test('draws every photo that a find refers to', () => {
+  expect(finds.flatMap(({ payload }) => payload.photoKeys)).toEqual(Object.keys(photoSvgsByKey));
+});

@@ -1,0 +1,113 @@
+import {
+  formatTimestamp,
+  getPhotoKey,
+  getTrackKey,
+  type AccurateFix,
+  type Payload,
+  type SyncRecord,
+} from '@furrow/core';
+
+import { createRandomSource } from '../simulation/randomSource';
+import { createSeededUuid } from './createSeededUuid';
+import { COMMON_FINDS, FLAG_NOTES, TRASH_FINDS, type FindTemplate } from './findCatalog';
+import { drawFindPhoto, type PhotoSubject } from './photos/drawFindPhoto';
+import { recordTrack } from './recordTrack';
+import { SEASON_PLAN, type HuntPlan } from './seasonPlan';
+import { simulateSampleHunt } from './simulateSampleHunt';
+
+const SEED = 1279;
+const MS_PER_DAY = 86_400_000;
+const DIG_OUTCOMES = ['trash', 'trash', 'trash', 'find', 'find', 'find', 'find', 'flag'] as const;
+
+/** Keys are media keys. */
+interface SampleUser {
+  records: SyncRecord[];
+  trackTextsByKey: Record<string, string>;
+  photoSvgsByKey: Record<string, string>;
+}
+
+type Findspot = Omit<Payload<'flag'>, 'note'>;
+
+function buildFindspot(huntId: string, { recordedAtMs, ...position }: AccurateFix): Findspot {
+  return { ...position, huntId, source: 'phone', createdAt: formatTimestamp(recordedAtMs) };
+}
+
+/** A season that ends the day before `nowMs`. Only its dates depend on `nowMs`. */
+export function buildSampleUser(nowMs: number): SampleUser {
+  const random = createRandomSource(SEED);
+  const recordingDeviceId = createSeededUuid(random);
+  const user: SampleUser = { records: [], trackTextsByKey: {}, photoSvgsByKey: {} };
+  let lastFindNumber = 0;
+
+  function buildVersion(updatedAt: string): Omit<SyncRecord, 'entity' | 'payload'> {
+    return { id: createSeededUuid(random), updatedAt, deletedAt: null };
+  }
+
+  /** The first photo is taken at the hole, and the others at home. */
+  function addPhoto(subject: PhotoSubject, index: number): string {
+    const photoKey = getPhotoKey(createSeededUuid(random));
+    user.photoSvgsByKey[photoKey] = drawFindPhoto(subject, index === 0 ? 'soil' : 'mat');
+    return photoKey;
+  }
+
+  function addFind(findspot: Findspot, { photoSubjects = [], ...details }: FindTemplate): void {
+    lastFindNumber += 1;
+    const payload: Payload<'find'> = {
+      notes: '',
+      estAge: null,
+      weightKg: null,
+      ...details,
+      ...findspot,
+      findNumber: lastFindNumber,
+      depthCm: details.category === 'trash' ? null : random.getInteger(6, 24),
+      photoKeys: photoSubjects.map(addPhoto),
+      complianceStatus: 'none',
+      needsCompletion: false,
+      utcOffsetMinutes: 0,
+    };
+    user.records.push({ ...buildVersion(findspot.createdAt), entity: 'find', payload });
+  }
+
+  function addRandomDig(findspot: Findspot): void {
+    const outcome = random.pickItem(DIG_OUTCOMES);
+    if (outcome === 'flag') {
+      const payload = { ...findspot, note: random.pickItem(FLAG_NOTES) };
+      user.records.push({ ...buildVersion(findspot.createdAt), entity: 'flag', payload });
+    } else {
+      addFind(findspot, random.pickItem(outcome === 'trash' ? TRASH_FINDS : COMMON_FINDS));
+    }
+  }
+
+  function addHunt(plan: HuntPlan): void {
+    const date = new Date(nowMs - plan.daysAgo * MS_PER_DAY);
+    const startedAtMs = date.setUTCHours(random.getInteger(8, 12), random.getInteger(0, 59), 0, 0);
+    const { fixes, digFixes } = simulateSampleHunt(plan, startedAtMs, random);
+    const { trackText, summary } = recordTrack(fixes);
+    const endedAt = formatTimestamp(fixes.at(-1)?.recordedAtMs ?? startedAtMs);
+    const version = buildVersion(endedAt);
+    const payload: Payload<'hunt'> = {
+      ...summary,
+      siteName: plan.field.name,
+      notes: plan.notes ?? '',
+      permissionId: null,
+      status: 'finished',
+      startedAt: formatTimestamp(startedAtMs),
+      endedAt,
+      utcOffsetMinutes: 0,
+      summarySharedAt: null,
+      recordingDeviceId,
+    };
+    user.records.push({ ...version, entity: 'hunt', payload });
+    user.trackTextsByKey[getTrackKey(version.id)] = trackText;
+
+    const notableDigIndex = random.getInteger(0, digFixes.length - 1);
+    for (const [index, fix] of digFixes.entries()) {
+      const findspot = buildFindspot(version.id, fix);
+      if (plan.notableFind && index === notableDigIndex) addFind(findspot, plan.notableFind);
+      else addRandomDig(findspot);
+    }
+  }
+
+  SEASON_PLAN.forEach(addHunt);
+  return user;
+}
