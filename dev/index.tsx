@@ -1,12 +1,13 @@
-import { App } from '@furrow/mobile/App';
-import { createServices } from '@furrow/mobile/services/createServices';
-import { registerRootComponent } from 'expo';
+// Installs the loader that `import()` needs.
+import 'expo';
+import '@expo/metro-runtime';
+import '@furrow/mobile/global.css';
 
-import { buildFakeSession } from './fakes/buildFakeSession';
-import { createFakeAdapters } from './fakes/createFakeAdapters';
+import { PHONE_FRAME_NAME } from './preview/phoneFrameName';
 
-const adapters = { ...createFakeAdapters(Date.now()), CameraView: () => null };
-const services = createServices(adapters);
-void services.sessionService.startSession(buildFakeSession());
-
-registerRootComponent(() => <App adapters={adapters} services={services} />);
+// The page and the phone's frame share this entry, and each loads only its own modules.
+if (window.name === PHONE_FRAME_NAME) {
+  void import('./preview/phone/startPhone').then(({ startPhone }) => startPhone());
+} else {
+  void import('./preview/startPreview').then(({ startPreview }) => startPreview());
+}

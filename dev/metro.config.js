@@ -3,7 +3,7 @@ const { withNativeWind } = require('nativewind/metro');
 
 module.exports = withNativeWind(getDefaultConfig(__dirname), {
   input: require.resolve('../mobile/global.css'),
-  configPath: require.resolve('../mobile/tailwind.config.js'),
+  configPath: require.resolve('./tailwind.config.js'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

@@ -29,6 +29,11 @@ export class FakeNotifier implements Notifier {
     this.store.setState({ shownNotifications: this.getOtherNotifications(id) });
   }
 
+  cancelAllNotifications(): void {
+    for (const cancelTimeout of this.cancelTimeoutById.values()) cancelTimeout();
+    this.store.setState({ shownNotifications: [] });
+  }
+
   private getOtherNotifications(id: string): LocalNotification[] {
     return this.store.getState().shownNotifications.filter((shown) => shown.id !== id);
   }

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { AccessSection } from './AccessSection';
+import { ClockSection } from './ClockSection';
+import { FieldSection } from './FieldSection';
+import { NotificationSection } from './NotificationSection';
+import { PhoneSection } from './PhoneSection';
+import { UserSection } from './UserSection';
+
+export function ControlPanel(): ReactElement {
+  return (
+    <aside aria-label="Preview controls" className="flex flex-col gap-3">
+      <UserSection />
+      <FieldSection />
+      <ClockSection />
+      <PhoneSection />
+      <AccessSection />
+      <NotificationSection />
+    </aside>
+  );
+}

@@ -1,0 +1,71 @@
+import type { LocationFix } from '@furrow/core';
+import type { LocationAccess } from '@furrow/mobile/adapters/location/locationProvider';
+
+import { FakeLocationProvider } from '../../fakes/FakeLocationProvider';
+import { getCurrentFix } from '../world/gpsReceiver';
+import type { World } from '../world/world';
+import type { WorldState } from '../world/worldState';
+
+const FULL_ACCESS: LocationAccess = {
+  permission: 'always',
+  canAskAgain: true,
+  isPrecise: true,
+  isServiceEnabled: true,
+};
+
+const ACCESS_BY_SETTING: Record<WorldState['locationAccess'], LocationAccess> = {
+  always: FULL_ACCESS,
+  undetermined: { ...FULL_ACCESS, permission: 'undetermined' },
+  whileInUse: { ...FULL_ACCESS, permission: 'whileInUse' },
+  approximate: { ...FULL_ACCESS, permission: 'whileInUse', isPrecise: false },
+  denied: { ...FULL_ACCESS, permission: 'denied', canAskAgain: false },
+  switchedOff: { ...FULL_ACCESS, isServiceEnabled: false },
+};
+
+/** Takes its access from the world's settings, and asks for it with system prompts. */
+export class PreviewLocationProvider extends FakeLocationProvider {
+  constructor(
+    private readonly world: World,
+    exitSignal: AbortSignal,
+  ) {
+    super();
+    const updateAccess = ({ locationAccess }: WorldState): void => {
+      this.access = ACCESS_BY_SETTING[locationAccess];
+    };
+    updateAccess(world.store.getState());
+    exitSignal.addEventListener('abort', world.store.subscribe(updateAccess));
+  }
+
+  override async requestWhileInUsePermission(): Promise<void> {
+    if (this.access.permission !== 'undetermined') return;
+    await this.world.systemPrompts.showPrompt({
+      title: 'Allow “Furrow” to use your location?',
+      message: 'Furrow uses it to draw your trail and mark your findspots.',
+      options: [
+        { label: 'Allow while using app', changes: { locationAccess: 'whileInUse' } },
+        { label: 'Allow approximate location', changes: { locationAccess: 'approximate' } },
+        { label: 'Don’t allow', changes: { locationAccess: 'denied' } },
+      ],
+    });
+  }
+
+  override async requestAlwaysPermission(): Promise<void> {
+    if (this.world.store.getState().locationAccess !== 'whileInUse') return;
+    await this.world.systemPrompts.showPrompt({
+      title: 'Allow “Furrow” to use your location when you are not using the app?',
+      message: 'Your trail keeps recording with the phone in your pocket.',
+      options: [
+        { label: 'Change to always allow', changes: { locationAccess: 'always' } },
+        { label: 'Keep only while using', changes: {} },
+      ],
+    });
+  }
+
+  /** Reports the current position at once, so that it is known even while the clock is stopped. */
+  override async watchPosition(listener: (fix: LocationFix) => void): Promise<() => void> {
+    const stopWatching = await super.watchPosition(listener);
+    const fix = getCurrentFix(this.world.store.getState());
+    if (fix) listener(fix);
+    return stopWatching;
+  }
+}

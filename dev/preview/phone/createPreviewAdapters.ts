@@ -1,0 +1,44 @@
+import type { Adapters } from '@furrow/mobile/adapters/adapters';
+
+import { createFakeAdapters } from '../../fakes/createFakeAdapters';
+import { MapLibreMapView } from '../../map/MapLibreMapView';
+import type { World } from '../world/world';
+import { canvasPhotoEncoder, fileInputPhotoPicker } from './browserPhotos';
+import { DrawnCameraView } from './DrawnCameraView';
+import { createPreviewCameraPermission } from './previewCameraPermission';
+import { createPreviewClock } from './previewClock';
+import { PreviewDevice } from './PreviewDevice';
+import { PreviewLocationProvider } from './PreviewLocationProvider';
+
+interface PreviewAdapters extends Adapters {
+  device: PreviewDevice;
+  locationProvider: PreviewLocationProvider;
+}
+
+/** `exitSignal` aborts when the phone's frame unloads. */
+export function createPreviewAdapters(world: World, exitSignal: AbortSignal): PreviewAdapters {
+  // Defined in the phone's frame, so that the error is an instance of that frame's `Error`.
+  function checkFreeSpace(name: string): void {
+    if (world.store.getState().isStorageFull) {
+      throw new Error(`Cannot write ${name}: no space left on device`);
+    }
+  }
+  world.storage.fileStore.beforeWrite = checkFreeSpace;
+  world.storage.keyValueStore.beforeWrite = (key, value) => {
+    if (value !== null) checkFreeSpace(key);
+  };
+
+  return {
+    ...createFakeAdapters(world.clock.getNowMs()),
+    ...world.storage,
+    cameraPermission: createPreviewCameraPermission(world),
+    clock: createPreviewClock(world.clock, exitSignal),
+    device: new PreviewDevice(world.systemPrompts),
+    locationProvider: new PreviewLocationProvider(world, exitSignal),
+    notifier: world.notifier,
+    photoEncoder: canvasPhotoEncoder,
+    photoPicker: fileInputPhotoPicker,
+    CameraView: DrawnCameraView,
+    MapView: MapLibreMapView,
+  };
+}

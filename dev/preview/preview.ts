@@ -1,0 +1,14 @@
+import type { PreviewControl } from './world/previewControl';
+import type { World } from './world/world';
+
+/** What the page shares with its panel, the phone's frame and the end-to-end tests. */
+export interface Preview {
+  world: World;
+  control: PreviewControl;
+}
+
+declare global {
+  interface Window {
+    furrowPreview: Preview;
+  }
+}

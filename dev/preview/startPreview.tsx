@@ -1,0 +1,24 @@
+import { registerRootComponent } from 'expo';
+
+import { PreviewPage } from './PreviewPage';
+import { openPhoneStorage } from './storage/phoneStorage';
+import { openWorldStore } from './storage/worldStorage';
+import { PreviewContext } from './usePreview';
+import { createPreviewControl } from './world/previewControl';
+import { createSimulation } from './world/simulation';
+import { createWorld } from './world/world';
+
+export async function startPreview(): Promise<void> {
+  const [store, storage] = await Promise.all([openWorldStore(), openPhoneStorage()]);
+  const world = createWorld(store, storage, location.pathname + location.search);
+  const simulation = createSimulation(world);
+  const preview = { world, control: createPreviewControl(world, simulation) };
+  window.furrowPreview = preview;
+  void simulation.runClock();
+
+  registerRootComponent(() => (
+    <PreviewContext value={preview}>
+      <PreviewPage />
+    </PreviewContext>
+  ));
+}

@@ -1,0 +1,37 @@
+import { clear, createStore, del, entries, setMany } from 'idb-keyval';
+
+import { FakeKeyValueStore } from '../../fakes/FakeKeyValueStore';
+
+/** Reads from memory and writes through to IndexedDB. */
+export class BrowserKeyValueStore extends FakeKeyValueStore {
+  private readonly database = createStore('furrow-key-values', 'values');
+
+  async loadValues(): Promise<void> {
+    for (const [key, value] of await entries<string, string>(this.database)) {
+      this.valuesByKey.set(key, value);
+    }
+  }
+
+  async eraseValues(): Promise<void> {
+    await clear(this.database);
+    this.valuesByKey.clear();
+  }
+
+  override setItem(key: string, value: string): Promise<void> {
+    return this.multiSet([[key, value]]);
+  }
+
+  override async multiSet(pairs: readonly (readonly [string, string])[]): Promise<void> {
+    for (const [key, value] of pairs) this.beforeWrite(key, value);
+    await setMany(
+      pairs.map(([key, value]) => [key, value]),
+      this.database,
+    );
+    for (const [key, value] of pairs) this.valuesByKey.set(key, value);
+  }
+
+  override async removeItem(key: string): Promise<void> {
+    await del(key, this.database);
+    await super.removeItem(key);
+  }
+}

@@ -1,0 +1,120 @@
+import type { LocalNotification } from '@furrow/mobile/adapters/notifier/notifier';
+
+import { parseGpx } from '../../simulation/parseGpx';
+import { erasePhoneStorage } from '../storage/phoneStorage';
+import { WALKING_SPEED_MPS } from './gpsReceiver';
+import { getReplayStatus } from './replay';
+import type { Simulation } from './simulation';
+import type { World } from './world';
+import { FIRST_LAUNCH_STATE, worldStateSchema, type WorldState } from './worldState';
+
+const MS_PER_MINUTE = 60_000;
+
+/** The commands of the control panel and the end-to-end tests. Arguments and results are JSON. */
+export interface PreviewControl {
+  /** Relaunches the app as `user`. Each user's data stays on the phone. */
+  switchUser(user: 'new' | 'sample'): Promise<void>;
+  /** Erases the phone and restores every setting except the clock. */
+  resetToFirstLaunch(): Promise<void>;
+  setActivity(activity: WorldState['activity']): void;
+  /** Walks lanes in simulated time, then stands still. */
+  walkMeters(distanceM: number): Promise<void>;
+  digMinutes(durationMinutes: number): Promise<void>;
+  /** Plays `gpxText` as soon as a hunt is recording. Throws when it is not a usable track. */
+  loadReplay(fileName: string, gpxText: string): void;
+  skipToReplayEnd(): Promise<void>;
+  stopReplay(): void;
+  setClockSpeed(clockSpeed: number): void;
+  /** Continues the current activity for `durationMs` of simulated time. */
+  advanceClock(durationMs: number): Promise<void>;
+  setGpsSignal(gpsSignal: WorldState['gpsSignal']): void;
+  setLocationAccess(locationAccess: WorldState['locationAccess']): void;
+  setCameraAccess(cameraAccess: WorldState['cameraAccess']): void;
+  setIsStorageFull(isStorageFull: boolean): void;
+  setIsInForeground(isInForeground: boolean): void;
+  killApp(): void;
+  /** Kills the app if it is running, and launches it at `route`. */
+  relaunchApp(route?: string): Promise<void>;
+  /** Opens `route` in the running app, as a deep link does. */
+  openRoute(route: string): Promise<void>;
+  getShownNotifications(): LocalNotification[];
+}
+
+export function createPreviewControl(world: World, simulation: Simulation): PreviewControl {
+  const { store, appProcess, notifier, storage } = world;
+
+  async function advanceClock(durationMs: number): Promise<void> {
+    await simulation.advanceTime(durationMs);
+    await storage.fileStore.flushWrites();
+  }
+
+  function setIsInForeground(isInForeground: boolean): void {
+    const { status, app } = appProcess.store.getState();
+    if (status === 'killed') return;
+    appProcess.store.setState({ status: isInForeground ? 'foreground' : 'background' });
+    app?.device.setIsInForeground(isInForeground);
+  }
+
+  /** On a phone, the user leaves the app to change a permission and then returns to it. */
+  function changeSystemSettings(changes: Partial<WorldState>): void {
+    const wasInForeground = appProcess.store.getState().status === 'foreground';
+    setIsInForeground(false);
+    store.setState(changes);
+    if (wasInForeground) setIsInForeground(true);
+  }
+
+  return {
+    advanceClock,
+    setIsInForeground,
+    killApp: appProcess.killApp,
+    relaunchApp: appProcess.launchApp,
+    setActivity: (activity) => store.setState({ activity }),
+    setClockSpeed: (clockSpeed) => store.setState({ clockSpeed }),
+    setGpsSignal: (gpsSignal) => store.setState({ gpsSignal }),
+    setLocationAccess: (locationAccess) => changeSystemSettings({ locationAccess }),
+    setCameraAccess: (cameraAccess) => changeSystemSettings({ cameraAccess }),
+    setIsStorageFull: (isStorageFull) => store.setState({ isStorageFull }),
+    stopReplay: () => store.setState({ replay: null, replayFixes: [] }),
+    openRoute: async (route) => (await appProcess.waitForApp()).openRoute(route),
+    getShownNotifications: () => notifier.store.getState().shownNotifications,
+
+    switchUser(user) {
+      store.setState({ user, isSignInPending: true, isStorageFull: false });
+      return appProcess.launchApp();
+    },
+
+    async resetToFirstLaunch() {
+      appProcess.killApp();
+      await erasePhoneStorage(storage);
+      notifier.cancelAllNotifications();
+      const { nowMs, clockSpeed } = store.getState();
+      store.setState(worldStateSchema.parse({ ...FIRST_LAUNCH_STATE, nowMs, clockSpeed }));
+      await appProcess.launchApp();
+    },
+
+    async walkMeters(distanceM) {
+      store.setState({ activity: 'walking' });
+      await advanceClock(Math.round(distanceM / WALKING_SPEED_MPS) * 1000);
+      store.setState({ activity: 'digging' });
+    },
+
+    digMinutes(durationMinutes) {
+      store.setState({ activity: 'digging' });
+      return advanceClock(durationMinutes * MS_PER_MINUTE);
+    },
+
+    loadReplay(fileName, gpxText) {
+      store.setState({
+        activity: 'digging',
+        replay: { fileName, nextFixIndex: 0, timeOffsetMs: null },
+        replayFixes: parseGpx(gpxText),
+      });
+    },
+
+    async skipToReplayEnd() {
+      do {
+        await advanceClock(10 * MS_PER_MINUTE);
+      } while (getReplayStatus(store.getState()) === 'playing');
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { FakeClock } from '../../fakes/FakeClock';
+import { FakeNotifier } from '../../fakes/FakeNotifier';
+import type { PhoneStorage } from '../storage/phoneStorage';
+import { createAppProcess, type AppProcess } from './appProcess';
+import { createSystemPrompts, type SystemPrompts } from './systemPrompts';
+import type { WorldState } from './worldState';
+
+/** The field and the phone's operating system: everything that outlives a killed app. */
+export interface World {
+  store: StoreApi<WorldState>;
+  appProcess: AppProcess;
+  clock: FakeClock;
+  notifier: FakeNotifier;
+  storage: PhoneStorage;
+  systemPrompts: SystemPrompts;
+}
+
+export function createWorld(
+  store: StoreApi<WorldState>,
+  storage: PhoneStorage,
+  launchRoute: string,
+): World {
+  const clock = new FakeClock(store.getState().nowMs);
+  return {
+    store,
+    appProcess: createAppProcess(launchRoute),
+    clock,
+    notifier: new FakeNotifier(clock),
+    storage,
+    systemPrompts: createSystemPrompts(store),
+  };
+}

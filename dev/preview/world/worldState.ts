@@ -1,0 +1,45 @@
+import { positionSchema } from '@furrow/core';
+import { z } from 'zod';
+
+export const WORLD_STORAGE_KEY = 'furrow-world';
+
+const previewUserSchema = z.enum(['firstLaunch', 'new', 'sample']);
+export type PreviewUser = z.infer<typeof previewUserSchema>;
+
+const replaySchema = z.object({
+  fileName: z.string(),
+  nextFixIndex: z.int(),
+  /** Added to each fix's time. Null until a hunt is recording and playback has begun. */
+  timeOffsetMs: z.number().nullable(),
+});
+
+/** Everything outside the app that survives a page reload. */
+export const worldStateSchema = z.object({
+  user: previewUserSchema.default('sample'),
+  /** True until the app has been handed the session of `user`. */
+  isSignInPending: z.boolean().default(true),
+  nowMs: z.int().default(() => Date.now()),
+  /** Simulated seconds per real second. Zero stops the clock. */
+  clockSpeed: z.number().nonnegative().default(1),
+  activity: z.enum(['walking', 'digging']).default('digging'),
+  /** How far along its lanes the walker is. */
+  walkedDistanceM: z.number().default(0),
+  replay: replaySchema.nullable().default(null),
+  replayFixes: z
+    .array(positionSchema.extend({ accuracyM: z.number().nullable(), recordedAtMs: z.number() }))
+    .default([]),
+  gpsSignal: z.enum(['on', 'weak', 'off']).default('on'),
+  locationAccess: z
+    .enum(['undetermined', 'always', 'whileInUse', 'approximate', 'denied', 'switchedOff'])
+    .default('always'),
+  cameraAccess: z.enum(['undetermined', 'granted', 'denied']).default('granted'),
+  isStorageFull: z.boolean().default(false),
+});
+export type WorldState = z.infer<typeof worldStateSchema>;
+
+/** A phone on which the app has never asked for anything. */
+export const FIRST_LAUNCH_STATE = {
+  user: 'firstLaunch',
+  locationAccess: 'undetermined',
+  cameraAccess: 'undetermined',
+} satisfies Partial<WorldState>;

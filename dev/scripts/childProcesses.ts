@@ -1,0 +1,33 @@
+import { spawn, type ChildProcessByStdio } from 'node:child_process';
+import path from 'node:path';
+import type { Readable } from 'node:stream';
+
+export const PREVIEW_DIRECTORY = path.resolve(__dirname, '..');
+
+export type NodeProcess = ChildProcessByStdio<null, Readable, null>;
+
+/** Starts a Node process that ends when this one does. */
+function spawnNode(nodeArguments: string[], variables: Record<string, string> = {}): NodeProcess {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: PREVIEW_DIRECTORY,
+    env: { ...process.env, ...variables },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  process.once('exit', () => child.kill());
+  // Node emits no `exit` event when a signal without a handler ends it.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
+  return child;
+}
+
+/** Runs the Expo CLI on the preview, offline and without telemetry. */
+export function spawnExpo(cliArguments: string[]): NodeProcess {
+  return spawnNode([require.resolve('expo/bin/cli'), ...cliArguments], {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+  });
+}
+
+export function spawnServer(): NodeProcess {
+  return spawnNode(['--import', 'tsx', 'server/main.ts']);
+}

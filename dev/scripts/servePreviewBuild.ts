@@ -1,0 +1,30 @@
+import { once } from 'node:events';
+import path from 'node:path';
+
+import express from 'express';
+
+import { PREVIEW_DIRECTORY, spawnExpo } from './childProcesses';
+import { readPort } from './readPort';
+import { writeSampleUser } from './writeSampleUser';
+
+const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
+
+async function exportPreview(): Promise<void> {
+  const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY]);
+  expo.stdout.pipe(process.stdout);
+  await once(expo, 'exit');
+  if (expo.exitCode !== 0) throw new Error(`expo export exited with code ${expo.exitCode}`);
+}
+
+/** Serves a production build for the end-to-end tests, where it loads faster than Metro's. */
+async function servePreviewBuild(): Promise<void> {
+  const port = readPort('PREVIEW_PORT', 8081);
+  await writeSampleUser();
+  await exportPreview();
+  express()
+    .use(express.static(OUTPUT_DIRECTORY, { dotfiles: 'allow' }))
+    .use((_request, response) => response.sendFile('index.html', { root: OUTPUT_DIRECTORY }))
+    .listen(port, 'localhost');
+}
+
+void servePreviewBuild();

@@ -1,0 +1,51 @@
+import { createInterface } from 'node:readline';
+
+import { spawnExpo, spawnServer, type NodeProcess } from './childProcesses';
+import { readPort } from './readPort';
+import { writeSampleUser } from './writeSampleUser';
+
+/**
+ * Resolves when `child` prints `readyText`, and passes its later output through. When `child`
+ * exits, this process exits too.
+ */
+function waitUntilReady(
+  child: NodeProcess,
+  readyText: string,
+  failureMessage: string,
+): Promise<void> {
+  const startupLines: string[] = [];
+  let isReady = false;
+  child.once('close', (exitCode) => {
+    if (!isReady) console.error([...startupLines, failureMessage].join('\n'));
+    process.exit(isReady ? exitCode : 1);
+  });
+  return new Promise((resolve) => {
+    createInterface(child.stdout).on('line', (line) => {
+      if (isReady) return console.log(line);
+      startupLines.push(line);
+      isReady = line.includes(readyText);
+      if (isReady) resolve();
+    });
+  });
+}
+
+async function startDevelopment(): Promise<void> {
+  const previewPort = readPort('PREVIEW_PORT', 8081);
+  console.log('Starting the server and Metro, and drawing the sample user’s finds…');
+  await Promise.all([
+    waitUntilReady(
+      spawnServer(),
+      'Server listening',
+      'The server did not start. It reads DATABASE_URL and SERVER_PORT.',
+    ),
+    waitUntilReady(
+      spawnExpo(['start', '--localhost', '--port', String(previewPort)]),
+      'Logs for your project',
+      `Metro did not start on port ${previewPort}. Set PREVIEW_PORT to use another port.`,
+    ),
+    writeSampleUser(),
+  ]);
+  console.log(`\nFurrow is running at http://localhost:${previewPort}\n`);
+}
+
+void startDevelopment();
