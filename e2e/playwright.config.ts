@@ -1,0 +1,36 @@
+import { readPort } from '@furrow/dev/scripts/readPort';
+import { defineConfig } from '@playwright/test';
+
+import { findChromiumPath } from './support/findChromiumPath';
+
+/** The address of a running `npm run dev`. Without it, the preview is built and served. */
+const runningPreviewUrl = process.env.PREVIEW_URL;
+const buildPort = readPort('E2E_PORT', 8090);
+const baseURL = runningPreviewUrl ?? `http://localhost:${buildPort}`;
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromiumPath() },
+    screenshot: 'only-on-failure',
+  },
+  webServer: runningPreviewUrl
+    ? undefined
+    : {
+        command: 'npx tsx ../dev/scripts/servePreviewBuild.ts',
+        env: { PREVIEW_PORT: String(buildPort) },
+        url: baseURL,
+        timeout: 600_000,
+      },
+});

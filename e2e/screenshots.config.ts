@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import testConfig from './playwright.config';
+
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+  { width: 430, height: 932 },
+];
+
+export default defineConfig({
+  ...testConfig,
+  testMatch: 'screenshots/*.screens.ts',
+  projects: VIEWPORTS.map((viewport) => ({ name: String(viewport.width), use: { viewport } })),
+});
