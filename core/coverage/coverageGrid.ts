@@ -1,7 +1,7 @@
 import type { Position } from '../records/fields';
 import { CellSet } from './cellSet';
 import { projectEdge, type Edge, type Region } from './regions';
-import { visitSweptCells } from './sweptCells';
+import { visitSweptSpans } from './sweptCells';
 
 const CELL_SIZE_M = 0.25;
 
@@ -17,30 +17,23 @@ export function createCoverageGrid(): CoverageGrid {
   const committedCells = new CellSet();
 
   return {
-    commitEdges(edges) {
-      for (const edge of edges) {
-        const projectedEdge = projectEdge(edge, committedRegions);
-        const regionIndex = projectedEdge.region.index;
-        visitSweptCells(projectedEdge, CELL_SIZE_M, (column, row) =>
-          committedCells.add(regionIndex, column, row),
-        );
-      }
-    },
+    commitEdges: (edges) => addSweptCells(committedCells, edges, committedRegions),
 
     getAreaM2(tailEdges) {
-      const regions = [...committedRegions];
       const tailCells = new CellSet();
-      for (const edge of tailEdges) {
-        const projectedEdge = projectEdge(edge, regions);
-        const regionIndex = projectedEdge.region.index;
-        visitSweptCells(projectedEdge, CELL_SIZE_M, (column, row) => {
-          if (!committedCells.has(regionIndex, column, row))
-            tailCells.add(regionIndex, column, row);
-        });
-      }
-      return (committedCells.size + tailCells.size) * CELL_SIZE_M ** 2;
+      addSweptCells(tailCells, tailEdges, [...committedRegions]);
+      return committedCells.countUnionWith(tailCells) * CELL_SIZE_M ** 2;
     },
   };
+}
+
+function addSweptCells(cells: CellSet, edges: Iterable<Edge>, regions: Region[]): void {
+  for (const edge of edges) {
+    const projectedEdge = projectEdge(edge, regions);
+    visitSweptSpans(projectedEdge, CELL_SIZE_M, (row, firstColumn, lastColumn) =>
+      cells.addSpan(projectedEdge.region.index, row, firstColumn, lastColumn),
+    );
+  }
 }
 
 /**

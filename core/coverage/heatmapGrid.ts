@@ -1,6 +1,6 @@
 import type { Position } from '../records/fields';
 import { projectEdge, type Edge, type ProjectedEdge, type Region } from './regions';
-import { visitSweptCells } from './sweptCells';
+import { getNearestFraction, visitSweptSpans } from './sweptCells';
 
 const CELL_SIZE_M = 2;
 const CHUNK_SIDE_CELL_COUNT = 32;
@@ -59,20 +59,30 @@ export function createHeatmapGrid(): HeatmapGrid {
     return visits;
   }
 
+  function addVisit(state: GridState, edge: ProjectedEdge, column: number, row: number): void {
+    const visits = getWritableVisits(state, getChunkId(edge.region, column, row));
+    const cellId = `${column}_${row}`;
+    const lastVisit = visits.get(cellId);
+    const fraction = getNearestFraction(
+      edge,
+      (column + 0.5) * CELL_SIZE_M,
+      (row + 0.5) * CELL_SIZE_M,
+    );
+    const trackDistanceM = state.trackLengthM + fraction * edge.lengthM;
+    const cell = lastVisit
+      ? revisitCell(lastVisit, trackDistanceM)
+      : buildCell(edge.region, column, row);
+    visits.set(cellId, { cell, trackDistanceM });
+  }
+
   function addEdge(state: GridState, edge: Edge): void {
     const projectedEdge = shiftByHalfCell(projectEdge(edge, state.regions));
-    const { region, lengthM } = projectedEdge;
-    visitSweptCells(projectedEdge, CELL_SIZE_M, (column, row, fraction) => {
-      const visits = getWritableVisits(state, getChunkId(region, column, row));
-      const cellId = `${column}_${row}`;
-      const lastVisit = visits.get(cellId);
-      const trackDistanceM = state.trackLengthM + fraction * lengthM;
-      const cell = lastVisit
-        ? revisitCell(lastVisit, trackDistanceM)
-        : buildCell(region, column, row);
-      visits.set(cellId, { cell, trackDistanceM });
+    visitSweptSpans(projectedEdge, CELL_SIZE_M, (row, firstColumn, lastColumn) => {
+      for (let column = firstColumn; column <= lastColumn; column += 1) {
+        addVisit(state, projectedEdge, column, row);
+      }
     });
-    state.trackLengthM += lengthM;
+    state.trackLengthM += projectedEdge.lengthM;
   }
 
   function getChunk(id: string, visits: ChunkVisits): HeatmapChunk {
