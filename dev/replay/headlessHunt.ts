@@ -5,41 +5,37 @@ import type { Account } from '@furrow/mobile/services/openAccount';
 import { buildFakeSession } from '../fakes/buildFakeSession';
 import { createFakeAdapters, type FakeAdapters } from '../fakes/createFakeAdapters';
 
-export interface HeadlessHunt {
-  adapters: FakeAdapters;
-  account: Account;
-}
-
-/** Starts a hunt in the app's own services, on fake adapters. */
-export async function startHeadlessHunt(startedAtMs: number): Promise<HeadlessHunt> {
-  const adapters = createFakeAdapters(startedAtMs);
+/** Starts a hunt in the app's own services, and returns the account that records it. */
+export async function startHeadlessHunt(adapters: FakeAdapters): Promise<Account> {
   const account = await createServices(adapters).sessionService.startSession(buildFakeSession());
   await account.recordingService.startHunt();
-  return { adapters, account };
+  return account;
 }
 
-/** Advances the clock to the time of `fix`, unless the fix is late, and delivers it. */
-export function deliverFix(
+/** Delivers `fixes` one by one, advancing the clock to the time of each that is not late. */
+export async function deliverFixes(
   { clock, locationProvider }: FakeAdapters,
-  fix: LocationFix,
+  fixes: readonly LocationFix[],
 ): Promise<void> {
-  clock.advanceBy(Math.max(0, fix.recordedAtMs - clock.getNowMs()));
-  return locationProvider.deliverFixes([fix]);
+  for (const fix of fixes) {
+    clock.advanceBy(Math.max(0, fix.recordedAtMs - clock.getNowMs()));
+    await locationProvider.deliverFixes([fix]);
+  }
 }
 
 /** Records `fixes` as one hunt and returns the figures that its summary shows. */
 export async function replayFixes(fixes: readonly LocationFix[]): Promise<TrackFigures> {
   if (!fixes.some(isAccurateFix)) {
-    throw new Error(`None of the ${fixes.length} fixes has an accuracy of 25 m or better`);
+    throw new Error(`None of the ${fixes.length} fixes has a position accurate to 25 m`);
   }
   const startedAtMs = fixes.reduce((minMs, fix) => Math.min(minMs, fix.recordedAtMs), Infinity);
-  const { adapters, account } = await startHeadlessHunt(startedAtMs);
-  for (const fix of fixes) await deliverFix(adapters, fix);
+  const adapters = createFakeAdapters(startedAtMs);
+  const account = await startHeadlessHunt(adapters);
+  await deliverFixes(adapters, fixes);
 
-  const { id, distanceM, activeSeconds, idleSeconds, areaM2 } =
-    await account.recordingService.endHunt();
-  const track = await account.huntService.loadTrack(id);
+  const hunt = await account.recordingService.endHunt();
+  const track = await account.huntService.loadTrack(hunt.id);
   await account.closeAccount();
-  const segmentCount = track?.figures.segmentCount ?? 0;
-  return { distanceM, activeSeconds, idleSeconds, areaM2, segmentCount };
+  if (!track) throw new Error(`Hunt ${hunt.id} has no track file`);
+  return track.figures;
 }
