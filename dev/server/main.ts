@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { waitForShutdownSignal } from '@furrow/server/http/lifecycle';
 import { scheduleMaintenance } from '@furrow/server/maintenance/maintenance';
 
+import { readPort } from '../scripts/readPort';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databases';
 import { startDevServer, type DevServer } from './startDevServer';
 import { startTestServer } from './startTestServer';
@@ -19,9 +20,9 @@ async function startServer(): Promise<DevServer> {
     options: { temporary: { type: 'boolean' }, phone: { type: 'boolean' } },
   });
   const previewUrl =
-    process.env.PREVIEW_URL || `http://localhost:${process.env.PREVIEW_PORT || 8081}`;
+    process.env.PREVIEW_URL || `http://localhost:${readPort('PREVIEW_PORT', 8081)}`;
   const options = {
-    port: Number(process.env.SERVER_PORT || 3000),
+    port: readPort('SERVER_PORT', 3000),
     previewUrl: values.phone ? undefined : previewUrl,
   };
   if (values.temporary) return startTestServer(options);
