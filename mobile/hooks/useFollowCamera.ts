@@ -1,11 +1,11 @@
 import type { Position } from '@furrow/core';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 
 import type { CameraChange, MapHandle } from '../adapters/map/mapView';
 import { createFollowController, type FollowController } from '../services/map/followController';
 import { useAdapters } from './useServices';
 
-interface FollowCamera {
+export interface FollowCamera {
   mapRef: RefObject<MapHandle | null>;
   isFollowing: boolean;
   recenterCamera: () => void;
@@ -36,10 +36,12 @@ export function useFollowCamera(position: Position | null): FollowCamera {
     if (lat !== undefined && lon !== undefined) controllerRef.current?.setPosition({ lat, lon });
   }, [lat, lon]);
 
+  const recenterCamera = useCallback(() => controllerRef.current?.recenterCamera(), []);
+
   return {
     mapRef,
     isFollowing,
-    recenterCamera: () => controllerRef.current?.recenterCamera(),
+    recenterCamera,
     handleCameraChange: ({ isGesture }) => {
       if (isGesture) controllerRef.current?.handleGesture();
     },

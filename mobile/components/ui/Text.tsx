@@ -32,6 +32,7 @@ export function Text({
   variant = 'body',
   color,
   isTabular,
+  maxFontSizeMultiplier,
   className,
   style,
   ...textProps
@@ -39,7 +40,7 @@ export function Text({
   const { classes, maxScale } = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxScale}
       className={mergeClasses('text-foreground', classes, className)}
       style={[color && { color: COLORS[color] }, isTabular && styles.tabular, style]}
       {...textProps}
