@@ -1,5 +1,7 @@
 import type { Find, FindCategory, Flag } from '@furrow/core';
 
+import { sortByTime } from './sortByTime';
+
 /** Something logged at one position and time. */
 export type HuntEvent = Find | Flag;
 
@@ -13,7 +15,5 @@ export function getEventGlyph(event: HuntEvent): FindCategory | 'flag' {
 
 /** Oldest first. */
 export function sortEventsByTime(events: readonly HuntEvent[]): HuntEvent[] {
-  return [...events].sort(
-    (first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
+  return sortByTime(events, (event) => event.createdAt);
 }

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { HuntDetail } from '../../../../components/huntDetail/HuntDetail';
+import { HuntNotFound } from '../../../../components/hunts/HuntNotFound';
+import { useRouteHunt } from '../../../../hooks/useRouteHunt';
+
+export default function HuntDetailScreen(): ReactElement {
+  const hunt = useRouteHunt();
+  if (!hunt) return <HuntNotFound />;
+  return <HuntDetail key={hunt.id} hunt={hunt} />;
+}

@@ -1,0 +1,13 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { HuntNotFound } from '../../../../components/hunts/HuntNotFound';
+import { HuntSummary } from '../../../../components/huntSummary/HuntSummary';
+import { useRouteHunt } from '../../../../hooks/useRouteHunt';
+
+export default function HuntSummaryScreen(): ReactElement {
+  const hunt = useRouteHunt();
+  if (!hunt) return <HuntNotFound />;
+  if (hunt.status !== 'finished') return <Redirect href={`/hunt/${hunt.id}`} />;
+  return <HuntSummary key={hunt.id} hunt={hunt} />;
+}

@@ -1,0 +1,39 @@
+import { countFindsByCategory, type CategoryCount, type Find } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Glyph } from '../ui/Glyph';
+import { Text } from '../ui/Text';
+
+const MAX_PILL_COUNT = 3;
+const PILL_CLASSES = 'min-h-7 flex-row items-center gap-1 rounded-full bg-background/60 px-2';
+
+function getPriority({ category, findCount }: CategoryCount): number {
+  return category === 'trash' ? 0 : findCount;
+}
+
+/** The most frequent categories, with trash last, then the number of all other finds. */
+export function CategoryPills({ finds }: { finds: readonly Find[] }): ReactElement {
+  const { t } = useTranslation();
+  const shownCounts = countFindsByCategory(finds)
+    .sort((first, second) => getPriority(second) - getPriority(first))
+    .slice(0, MAX_PILL_COUNT);
+  const otherCount = shownCounts.reduce((count, { findCount }) => count - findCount, finds.length);
+
+  return (
+    <View className="flex-row flex-wrap gap-1">
+      {shownCounts.map(({ category, findCount }) => (
+        <View key={category} className={PILL_CLASSES}>
+          <Glyph name={category} size={15} />
+          <Text className="font-bold text-xs">{findCount}</Text>
+        </View>
+      ))}
+      {otherCount > 0 && (
+        <View className={PILL_CLASSES}>
+          <Text className="font-bold text-xs">{t('history.otherFinds', { otherCount })}</Text>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Hunt } from '@furrow/core';
+import { useScrollToTop } from 'expo-router';
+import { memo, useRef, type ReactElement } from 'react';
+import { SectionList, View } from 'react-native';
+
+import { useHistoryListProps } from '../../hooks/useHistoryListProps';
+import { useHuntSections } from '../../hooks/useHistoryLists';
+import type { HuntSection } from '../../services/history/huntSections';
+import { SectionHeading } from '../ui/SectionHeading';
+import { NoHunts, NoMatchingHunts } from './HistoryEmptyStates';
+import { HuntCard } from './HuntCard';
+import { UnfinishedHuntCard } from './UnfinishedHuntCard';
+
+function renderHunt({ item: hunt }: { item: Hunt }): ReactElement {
+  return (
+    <View className="pb-3">
+      {hunt.status === 'finished' ? <HuntCard hunt={hunt} /> : <UnfinishedHuntCard hunt={hunt} />}
+    </View>
+  );
+}
+
+function renderHeading({ section }: { section: HuntSection }): ReactElement {
+  return <SectionHeading title={section.key} className="pb-3 pt-2" />;
+}
+
+export const HuntList = memo(function HuntList({ query }: { query: string }): ReactElement {
+  const { sections, hasHunts } = useHuntSections(query);
+  const listProps = useHistoryListProps();
+  const listRef = useRef<SectionList<Hunt, HuntSection>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <SectionList
+      // New results start at the top.
+      key={query}
+      {...listProps}
+      ref={listRef}
+      sections={sections}
+      renderItem={renderHunt}
+      renderSectionHeader={renderHeading}
+      stickySectionHeadersEnabled={false}
+      ListEmptyComponent={hasHunts ? NoMatchingHunts : NoHunts}
+    />
+  );
+});

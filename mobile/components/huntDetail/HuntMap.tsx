@@ -1,0 +1,61 @@
+import type { BoundingBox, Hunt, TrackAnalysis } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { RADII, SPACING } from '../../constants/theme';
+import { useHuntDetailLayout } from '../../hooks/useHuntDetailLayout';
+import { useReplayMarkers } from '../../hooks/useReplayMarkers';
+import { useReplaySources } from '../../hooks/useReplaySources';
+import { useAccount } from '../../hooks/useServices';
+import type { HuntEvent } from '../../services/history/huntEvents';
+import type { ReplayStore } from '../../store/replayStore';
+import { FieldMap } from '../map/FieldMap';
+
+/** The map continues behind the panel's rounded corners. */
+const PANEL_OVERLAP = RADII.card;
+
+interface HuntMapProps {
+  hunt: Hunt;
+  events: readonly HuntEvent[];
+  bounds: BoundingBox;
+  analysis: TrackAnalysis | null;
+  replayStore: ReplayStore;
+  selectedMarkerId?: string;
+  onMarkersPress: (markerIds: string[]) => void;
+}
+
+export function HuntMap({
+  hunt,
+  events,
+  bounds,
+  analysis,
+  replayStore,
+  ...markerProps
+}: HuntMapProps): ReactElement {
+  const { mapSettingsService } = useAccount();
+  const { toolbarBottom, panelTop } = useHuntDetailLayout();
+  const baseStyle = useStore(mapSettingsService.store, (settings) => settings.baseStyle);
+  const progress = useStore(replayStore, (replay) => replay.progress);
+  const sources = useReplaySources(hunt, analysis, progress);
+  const markers = useReplayMarkers(hunt, events, progress);
+  const padding = {
+    top: toolbarBottom,
+    right: SPACING.xl,
+    bottom: PANEL_OVERLAP + SPACING.lg,
+    left: SPACING.xl,
+  };
+
+  return (
+    <View style={{ height: panelTop + PANEL_OVERLAP }}>
+      <FieldMap
+        {...markerProps}
+        baseStyle={baseStyle}
+        initialCamera={{ bounds, padding }}
+        sources={sources}
+        markers={markers}
+        ornamentInsets={{ bottom: PANEL_OVERLAP }}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Hunt } from '@furrow/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useGoBack } from '../../hooks/useGoBack';
+import { useHuntDetailLayout } from '../../hooks/useHuntDetailLayout';
+import { IconButton } from '../ui/IconButton';
+import { HuntMenu } from './HuntMenu';
+
+/** The buttons that float over the top of the map. */
+export function HuntToolbar({ hunt }: { hunt: Hunt }): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { toolbarTop } = useHuntDetailLayout();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  return (
+    <>
+      <View className="absolute left-3" style={{ top: toolbarTop }}>
+        <IconButton icon="chevron-back" variant="glass" label={t('common.back')} onPress={goBack} />
+      </View>
+      <View className="absolute right-3 flex-row gap-2" style={{ top: toolbarTop }}>
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="glass"
+          label={t('hunts.menu.open')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
+      {isMenuOpen && <HuntMenu hunt={hunt} onClose={() => setIsMenuOpen(false)} />}
+    </>
+  );
+}
