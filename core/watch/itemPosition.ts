@@ -18,20 +18,30 @@ export function getWatchItemPosition(item: WatchItem): WatchItemPosition | null 
   return isUsable ? position : null;
 }
 
-/** The point nearest in time to `atMs`, if one is within 30 s. */
+/** Binary search. Returns `points.length` when every point is earlier than `atMs`. */
+function findFirstIndexFrom(points: readonly LocationFix[], atMs: number): number {
+  let lowIndex = 0;
+  let highIndex = points.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const point = points[middleIndex];
+    if (point && point.recordedAtMs < atMs) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+/** The point nearest in time to `atMs`, if one is within 30 s. `points` must be in time order. */
 export function findTrackPosition(
   points: readonly LocationFix[],
   atMs: number,
 ): WatchItemPosition | null {
-  let nearestPoint: LocationFix | null = null;
-  let nearestOffsetMs = MAX_TRACK_OFFSET_MS;
-  for (const point of points) {
-    const offsetMs = Math.abs(point.recordedAtMs - atMs);
-    if (offsetMs > nearestOffsetMs) continue;
-    nearestPoint = point;
-    nearestOffsetMs = offsetMs;
-  }
-  if (!nearestPoint) return null;
+  const getOffsetMs = (point: LocationFix): number => Math.abs(point.recordedAtMs - atMs);
+  const nextIndex = findFirstIndexFrom(points, atMs);
+  const [nearestPoint] = points
+    .slice(Math.max(0, nextIndex - 1), nextIndex + 1)
+    .sort((first, second) => getOffsetMs(first) - getOffsetMs(second));
+  if (!nearestPoint || getOffsetMs(nearestPoint) > MAX_TRACK_OFFSET_MS) return null;
 
   const { lat, lon, accuracyM } = nearestPoint;
   return { lat, lon, accuracyM };

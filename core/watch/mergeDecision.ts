@@ -15,8 +15,8 @@ export interface WatchMergeContext extends HuntCandidates {
   userId: string;
   /** The stored record or its tombstone. */
   getRecord(entity: Entity, id: string): SyncRecord | undefined;
-  /** Whether the item is already in the review list. */
-  isUnassigned(itemId: string): boolean;
+  /** The item's entry in the review list. */
+  getUnassignedItem(itemId: string): { findNumber: number | null } | undefined;
 }
 
 export type WatchPlacementDecision =
@@ -58,8 +58,9 @@ function decideUndo(undo: WatchUndo, context: WatchMergeContext): WatchMergeDeci
 
 function decideItem(item: WatchItem, context: WatchMergeContext): WatchMergeDecision {
   const record = context.getRecord(item.type, item.id);
-  if (record || context.isUnassigned(item.id)) {
-    const find = record?.entity === 'find' ? record.payload : null;
+  const unassignedItem = context.getUnassignedItem(item.id);
+  if (record || unassignedItem) {
+    const find = record?.entity === 'find' ? record.payload : unassignedItem;
     return { action: 'skip', id: item.id, findNumber: find?.findNumber ?? null };
   }
 

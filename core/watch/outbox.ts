@@ -36,6 +36,12 @@ function selectLatestState(
   return received.publishedAtMs >= stored.publishedAtMs ? received : stored;
 }
 
+/** The phone's side of `selectLatestState`: a value that the watch accepts after `previousMs`. */
+export function getNextPublishedAtMs(previousMs: number, nowMs: number): number {
+  const isClockCorrected = previousMs > nowMs + MAX_CLOCK_SKEW_MS;
+  return isClockCorrected ? nowMs : Math.max(nowMs, previousMs + 1);
+}
+
 export function applyPhoneMessage(outbox: Outbox, message: PhoneMessage, nowMs: number): Outbox {
   const acknowledgedIds = new Set(message.acknowledgements.map(({ id }) => id));
   return {

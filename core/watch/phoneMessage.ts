@@ -28,7 +28,7 @@ const watchHuntSchema = z.object({
 export type WatchHunt = z.infer<typeof watchHuntSchema>;
 
 export const watchHuntStateSchema = z.object({
-  /** Orders the states. The phone sets it to the later of now and its previous value plus 1 ms. */
+  /** Orders the states. The phone sets it with `getNextPublishedAtMs`. */
   publishedAtMs: epochMsSchema,
   /** Null when nobody is signed in. */
   userId: z.uuid().nullable(),

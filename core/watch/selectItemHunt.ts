@@ -33,14 +33,16 @@ function hasOnlyRequiredFields({ userId, huntId, accuracyM }: WatchItem): boolea
 }
 
 /**
- * The item's own hunt wins, unless `at` is outside its span and inside another's. That happens
- * when the watch was out of range while one hunt ended and the next one started.
+ * The item's own hunt wins, unless `at` is outside its span and nearer to a later one. That
+ * happens when the watch was out of range while one hunt ended and the next one started.
  */
 export function selectItemHuntId(item: WatchItem, candidates: HuntCandidates): string | null {
   const ownHunt = candidates.hunts.find(({ id }) => id === item.huntId);
-  if (ownHunt && getSpanDistanceMs(ownHunt, item.at) <= HUNT_SPAN_TOLERANCE_MS) return ownHunt.id;
+  if (ownHunt && getSpanDistanceMs(ownHunt, item.at) === 0) return ownHunt.id;
 
-  const hunt = findHuntAt(candidates.hunts, item.at) ?? ownHunt;
+  const minStartMs = ownHunt ? Date.parse(ownHunt.startedAt) : 0;
+  const hunts = candidates.hunts.filter(({ startedAt }) => Date.parse(startedAt) >= minStartMs);
+  const hunt = findHuntAt(hunts, item.at) ?? ownHunt;
   if (hunt) return hunt.id;
   return hasOnlyRequiredFields(item) ? candidates.activeHuntId : null;
 }

@@ -43,7 +43,8 @@ export type WatchUndo = z.infer<typeof watchUndoSchema>;
 export const watchMessageSchema = z.discriminatedUnion('type', [watchItemSchema, watchUndoSchema]);
 export type WatchMessage = z.infer<typeof watchMessageSchema>;
 
-const messageIdSchema = z.object({ id: z.string().min(1) });
+/** The limit keeps a malformed id from filling the phone's messages, which repeat it. */
+const messageIdSchema = z.object({ id: z.string().min(1).max(64) });
 
 /** Reads only `id`, so that a message with an invalid or unknown body can be acknowledged. */
 export function parseWatchMessageId(json: string): string | null {

@@ -43,6 +43,20 @@ export class FakeLink {
     };
   }
 
+  /** The phone's end for one app process. Its listeners are removed when `exitSignal` aborts. */
+  createPhoneEnd(exitSignal: AbortSignal): WatchLink {
+    function removeOnExit(removeListener: () => void): () => void {
+      exitSignal.addEventListener('abort', removeListener);
+      return removeListener;
+    }
+
+    return {
+      ...this.phoneEnd,
+      onArrival: (listener) => removeOnExit(this.phoneEnd.onArrival(listener)),
+      onStatusChange: (listener) => removeOnExit(this.phoneEnd.onStatusChange(listener)),
+    };
+  }
+
   getStatus(): WatchLinkStatus {
     return this.status;
   }

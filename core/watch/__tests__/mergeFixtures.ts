@@ -41,6 +41,7 @@ export function decideMerge(
     ],
     getRecord: (entity, id) =>
       records.find((record) => record.entity === entity && record.id === id),
-    isUnassigned: (itemId) => unassignedIds.includes(itemId),
+    getUnassignedItem: (itemId) =>
+      unassignedIds.includes(itemId) ? { findNumber: null } : undefined,
   });
 }

@@ -1,0 +1,105 @@
+import {
+  decideTrackPlacement,
+  decideWatchMerge,
+  type TrackPoint,
+  type WatchAcknowledgement,
+  type WatchItem,
+  type WatchMergeContext,
+  type WatchPlacementDecision,
+  type WatchUndo,
+} from '@furrow/core';
+
+import type { Account } from '../openAccount';
+import type { WatchArrival } from './arrivals';
+import { deferMessage, quarantineMessage } from './retainedMessages';
+import { insertWatchRecord, type ReceivedItem } from './watchRecords';
+
+export interface MergeResult {
+  /** Absent when the message has no readable id. */
+  acknowledgement?: WatchAcknowledgement;
+  /** Absent when nothing changed for the user. */
+  arrival?: WatchArrival;
+}
+
+function buildMergeContext(account: Account): WatchMergeContext {
+  return {
+    userId: account.userId,
+    hunts: account.stores.hunt.getState().getAll(),
+    activeHuntId: account.recordingService.store.getState().huntId,
+    getRecord: (entity, id) => account.storage.getStoredRecord(entity, id)?.record,
+    getUnassignedItem: account.watchReviewService.store.getState().getById,
+  };
+}
+
+async function numberItem(account: Account, { id, type, at }: WatchItem): Promise<ReceivedItem> {
+  if (type === 'flag') return { id, type, atMs: at, findNumber: null };
+  return { id, type, atMs: at, findNumber: await account.findNumberCounter.reserveFindNumber() };
+}
+
+async function storeItem(account: Account, decision: WatchPlacementDecision): Promise<MergeResult> {
+  const item = await numberItem(account, decision.item);
+  if (decision.action === 'insert') {
+    await insertWatchRecord(account, item, decision);
+  } else {
+    const { huntId, position } = decision;
+    await account.watchReviewService.addItem({ ...item, huntId, position });
+  }
+
+  const { id, type, findNumber } = item;
+  const outcome = decision.action === 'insert' ? 'saved' : 'unassigned';
+  return { acknowledgement: { id, findNumber }, arrival: { id, type, findNumber, outcome } };
+}
+
+async function undoItem(
+  { stores, watchReviewService }: Account,
+  { id: undoId, itemId: id, itemType: type }: WatchUndo,
+): Promise<MergeResult> {
+  const visibleItem =
+    stores[type].getState().getById(id) ?? watchReviewService.store.getState().getById(id);
+  await watchReviewService.discardItem({ id, type });
+  return {
+    acknowledgement: { id: undoId, findNumber: null },
+    arrival: visibleItem && { id, type, findNumber: null, outcome: 'undone' },
+  };
+}
+
+/**
+ * Returns a function that merges one unvalidated message and resolves after its durable write.
+ * It reads each hunt's track once, so create one per batch of messages.
+ */
+export function createMessageMerger(account: Account): (json: string) => Promise<MergeResult> {
+  const { keyValueStore } = account.adapters;
+  const trackPointsByHuntId = new Map<string, readonly TrackPoint[]>();
+
+  async function loadTrackPoints(huntId: string): Promise<readonly TrackPoint[]> {
+    const points =
+      trackPointsByHuntId.get(huntId) ??
+      (await account.huntService.loadTrack(huntId))?.points ??
+      [];
+    trackPointsByHuntId.set(huntId, points);
+    return points;
+  }
+
+  return async (json) => {
+    const decision = decideWatchMerge(json, buildMergeContext(account));
+    switch (decision.action) {
+      case 'insert':
+      case 'review':
+        return storeItem(account, decision);
+      case 'readTrack': {
+        const trackPoints = await loadTrackPoints(decision.huntId);
+        return storeItem(account, decideTrackPlacement(decision, trackPoints));
+      }
+      case 'delete':
+        return undoItem(account, decision.undo);
+      case 'skip':
+        return { acknowledgement: { id: decision.id, findNumber: decision.findNumber } };
+      case 'storeForUser':
+        await deferMessage(keyValueStore, decision.userId, decision.message);
+        return { acknowledgement: { id: decision.message.id, findNumber: null } };
+      case 'quarantine':
+        await quarantineMessage(keyValueStore, json);
+        return decision.id ? { acknowledgement: { id: decision.id, findNumber: null } } : {};
+    }
+  };
+}
