@@ -22,8 +22,8 @@ export function simulateSampleHunt(
 ): SampleHuntTrack {
   const lanePlan = planLanes(field, {
     strip,
-    laneSpacingM: 1.8,
-    speedMps: random.getFloat(0.3, 0.38),
+    laneSpacingM: 1.3,
+    speedMps: random.getFloat(0.26, 0.32),
   });
   const { fixes: laneFixes } = simulateHunt({
     seed: random.getInteger(1, 1_000_000),
