@@ -29,11 +29,12 @@ export class PreviewLocationProvider extends FakeLocationProvider {
     exitSignal: AbortSignal,
   ) {
     super();
-    const updateAccess = ({ locationAccess }: WorldState): void => {
-      this.access = ACCESS_BY_SETTING[locationAccess];
+    const applyState = (state: WorldState): void => {
+      this.access = ACCESS_BY_SETTING[state.locationAccess];
+      this.isBackgroundTaskRegistered = state.isLocationTaskRegistered;
     };
-    updateAccess(world.store.getState());
-    exitSignal.addEventListener('abort', world.store.subscribe(updateAccess));
+    applyState(world.store.getState());
+    exitSignal.addEventListener('abort', world.store.subscribe(applyState));
   }
 
   override async requestWhileInUsePermission(): Promise<void> {
@@ -59,6 +60,15 @@ export class PreviewLocationProvider extends FakeLocationProvider {
         { label: 'Keep only while using', changes: {} },
       ],
     });
+  }
+
+  override async startBackgroundUpdates(): Promise<void> {
+    await super.startBackgroundUpdates();
+    this.world.store.setState({ isLocationTaskRegistered: true });
+  }
+
+  override async stopBackgroundUpdates(): Promise<void> {
+    this.world.store.setState({ isLocationTaskRegistered: false });
   }
 
   /** Reports the current position at once, so that it is known even while the clock is stopped. */

@@ -32,6 +32,8 @@ export const worldStateSchema = z.object({
   locationAccess: z
     .enum(['undetermined', 'always', 'whileInUse', 'approximate', 'denied', 'switchedOff'])
     .default('always'),
+  /** The system keeps the app's background location task registered across a kill. */
+  isLocationTaskRegistered: z.boolean().default(false),
   cameraAccess: z.enum(['undetermined', 'granted', 'denied']).default('granted'),
   isStorageFull: z.boolean().default(false),
 });
