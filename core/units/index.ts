@@ -1,3 +1,4 @@
+export * from './elapsedTime';
 export * from './gridReference';
 export * from './measures';
 export * from './parseDecimal';

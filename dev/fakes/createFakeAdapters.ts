@@ -1,5 +1,6 @@
 import type { ServiceAdapters } from '@furrow/mobile/adapters/adapters';
 
+import { createUnpairedLink } from '../watch/createUnpairedLink';
 import { FakeCameraPermission } from './FakeCameraPermission';
 import { FakeClock } from './FakeClock';
 import { FakeDevice } from './FakeDevice';
@@ -49,6 +50,7 @@ export function createFakeAdapters(
     photoEncoder: new FakePhotoEncoder(fileStore),
     photoPicker: new FakePhotoPicker(),
     tokenStore,
+    watchLink: createUnpairedLink(),
   };
 }
 

@@ -9,6 +9,7 @@ import type { Notifier } from './notifier/notifier';
 import type { PhotoEncoder } from './photos/photoEncoder';
 import type { PhotoPicker } from './photos/photoPicker';
 import type { TokenStore } from './tokenStore/tokenStore';
+import type { WatchLink } from './watchLink/watchLink';
 
 /** The adapters that work without a user interface. */
 export interface ServiceAdapters {
@@ -22,6 +23,7 @@ export interface ServiceAdapters {
   photoEncoder: PhotoEncoder;
   photoPicker: PhotoPicker;
   tokenStore: TokenStore;
+  watchLink: WatchLink;
 }
 
 /** Everything that differs between a phone and the development preview. */

@@ -12,6 +12,7 @@ import { expoNotifier } from './notifier/native/expoNotifier';
 import { expoPhotoEncoder } from './photos/native/expoPhotoEncoder';
 import { expoPhotoPicker } from './photos/native/expoPhotoPicker';
 import { secureTokenStore } from './tokenStore/native/secureTokenStore';
+import { nativeWatchLink } from './watchLink/native/nativeWatchLink';
 
 export function createNativeAdapters(): Adapters {
   return {
@@ -25,6 +26,7 @@ export function createNativeAdapters(): Adapters {
     photoEncoder: expoPhotoEncoder,
     photoPicker: expoPhotoPicker,
     tokenStore: secureTokenStore,
+    watchLink: nativeWatchLink,
     CameraView: ExpoCameraView,
     MapView: MapboxMapView,
   };

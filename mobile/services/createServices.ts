@@ -4,12 +4,14 @@ import { createBackgroundFixHandler } from './hunts/backgroundFixHandler';
 import { createLocationService, type LocationService } from './location/locationService';
 import { openAccount } from './openAccount';
 import { createSessionService, type SessionService } from './session/sessionService';
+import { createWatchService, type WatchService } from './watch/watchService';
 
 /** The services that exist without an account. The others belong to the session's `Account`. */
 export interface Services {
   errorLog: ErrorLog;
   locationService: LocationService;
   sessionService: SessionService;
+  watchService: WatchService;
 }
 
 export function createServices(adapters: ServiceAdapters): Services {
@@ -19,9 +21,17 @@ export function createServices(adapters: ServiceAdapters): Services {
   const sessionService = createSessionService(adapters, (userId) =>
     openAccount({ adapters, errorLog, locationService }, userId),
   );
-  locationProvider.setBackgroundFixHandler(
-    createBackgroundFixHandler({ errorLog, locationProvider, locationService, sessionService }),
-  );
+  const watchService = createWatchService(adapters, errorLog, sessionService);
+  const handleFixes = createBackgroundFixHandler({
+    errorLog,
+    locationProvider,
+    locationService,
+    sessionService,
+  });
+  locationProvider.setBackgroundFixHandler(async (fixes) => {
+    await handleFixes(fixes);
+    await watchService.exchangeMessages();
+  });
 
-  return { errorLog, locationService, sessionService };
+  return { errorLog, locationService, sessionService, watchService };
 }

@@ -13,6 +13,7 @@ import {
 import { loadDeviceId } from './storage/deviceId';
 import { createRecordRepository } from './storage/recordRepository';
 import { openRecordStorage } from './storage/recordStorage';
+import { openWatchReviewService, type WatchReviewService } from './watch/watchReviewService';
 
 /** One user's records and services. Two accounts on one phone share none of them. */
 export interface Account extends AccountContext {
@@ -24,6 +25,7 @@ export interface Account extends AccountContext {
   photoService: PhotoService;
   preferencesService: PreferencesService;
   recordingService: RecordingService;
+  watchReviewService: WatchReviewService;
   /** Finishes the hunt and ends all other work on behalf of this account. Its data stays on the phone. */
   closeAccount(): Promise<void>;
 }
@@ -48,19 +50,21 @@ export async function openAccount(
     closeSignal: closeController.signal,
   };
   const photoService = createPhotoService(context);
+  const findService = createFindService(context, photoService);
   const findNumberCounter = await openFindNumberCounter(context);
   const recordingService = await openRecordingService(context);
 
   return {
     ...context,
     findNumberCounter,
-    findService: createFindService(context, photoService),
+    findService,
     flagService: createFlagService(context),
     huntService: createHuntService(context),
     mapSettingsService: await openMapSettingsService(context),
     photoService,
     preferencesService: createPreferencesService(context),
     recordingService,
+    watchReviewService: await openWatchReviewService(context, findService),
     async closeAccount() {
       await recordingService.endActiveHunt();
       closeController.abort();
