@@ -1,0 +1,62 @@
+const path = require('node:path');
+
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAndroidStyles,
+  withDangerousMod,
+  withPlugins,
+} = require('expo/config-plugins');
+
+const { Manifest, Permissions, Styles } = AndroidConfig;
+
+const DEBUG_BUILD_TYPES = ['debug', 'debugOptimized'];
+
+function withWatchManifest(config) {
+  return withAndroidManifest(config, (modConfig) => {
+    const { manifest } = modConfig.modResults;
+    manifest['uses-feature'] = [{ $: { 'android:name': 'android.hardware.type.watch' } }];
+
+    const application = Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    Manifest.addMetaDataItemToMainApplication(
+      application,
+      'com.google.android.wearable.standalone',
+      'false',
+    );
+    return modConfig;
+  });
+}
+
+/** A sleeve that brushes the display must not close the app during a hunt. */
+function withoutSwipeToDismiss(config) {
+  return withAndroidStyles(config, (modConfig) => {
+    modConfig.modResults = Styles.assignStylesValue(modConfig.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name: 'android:windowSwipeToDismiss',
+      value: 'false',
+    });
+    return modConfig;
+  });
+}
+
+/** Debug builds load their bundle from Metro. A release has no network access. */
+function withDebugInternetPermission(config) {
+  return withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const sourceDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src');
+      for (const buildType of DEBUG_BUILD_TYPES) {
+        const manifestPath = path.join(sourceDirectory, buildType, 'AndroidManifest.xml');
+        const manifest = await Manifest.readAndroidManifestAsync(manifestPath);
+        Permissions.ensurePermission(manifest, 'android.permission.INTERNET');
+        await Manifest.writeAndroidManifestAsync(manifestPath, manifest);
+      }
+      return modConfig;
+    },
+  ]);
+}
+
+module.exports = function withWearOs(config) {
+  return withPlugins(config, [withWatchManifest, withoutSwipeToDismiss, withDebugInternetPermission]);
+};
