@@ -1,0 +1,62 @@
+import { describe, expect, test } from 'vitest';
+
+import { inspectPrebuild } from './expoCli';
+import { readAppleProject } from './readAppleProject';
+
+const project = await inspectPrebuild('mobile', 'ios', readAppleProject);
+
+describe('the iPhone app', () => {
+  test('has a usage description for exactly the permissions that it uses', () => {
+    const entries = Object.entries(project.phoneInfo);
+
+    const descriptions = entries.filter(([key]) => key.endsWith('UsageDescription'));
+
+    expect(Object.fromEntries(descriptions)).toEqual({
+      NSCameraUsageDescription: expect.stringMatching(/^Furrow /),
+      NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringMatching(/^Furrow /),
+      NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Furrow /),
+      NSPhotoLibraryUsageDescription: expect.stringMatching(/^Furrow /),
+    });
+  });
+
+  test('declares only the expected background modes', () => {
+    expect(project.phoneInfo.UIBackgroundModes).toEqual(['location']);
+  });
+
+  test('links the watch transport and activates it at launch', () => {
+    expect(project.watchLinkModule).toMatchObject({
+      pods: [{ podName: 'WatchLink' }],
+      modules: [{ class: 'WatchLinkModule' }],
+      appDelegateSubscribers: ['WatchLinkAppDelegateSubscriber'],
+    });
+  });
+
+  test('embeds the watch app', () => {
+    expect(project.xcodeProject).toContain('FurrowWatch.app in Embed Watch Content');
+  });
+});
+
+describe('the Apple Watch app', () => {
+  test('declares background location and its need for the phone app', () => {
+    expect(project.watchInfo).toEqual({
+      NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Furrow /),
+      UIBackgroundModes: ['location'],
+      WKApplication: true,
+      WKRunsIndependentlyOfCompanionApp: false,
+    });
+  });
+
+  test.each([
+    'SDKROOT = watchos;',
+    'WATCHOS_DEPLOYMENT_TARGET = 11.0;',
+    'PRODUCT_BUNDLE_IDENTIFIER = app.furrow.mobile.watchkitapp;',
+    'INFOPLIST_KEY_WKCompanionAppBundleIdentifier = app.furrow.mobile;',
+    'INFOPLIST_FILE = ../targets/watch/Info.plist;',
+  ])('builds with %s', (buildSetting) => {
+    expect(project.xcodeProject).toContain(buildSetting);
+  });
+
+  test('has an icon', () => {
+    expect(project.hasWatchIcon).toBe(true);
+  });
+});
