@@ -13,14 +13,20 @@ describe('the iPhone app', () => {
 
     expect(Object.fromEntries(descriptions)).toEqual({
       NSCameraUsageDescription: expect.stringMatching(/^Furrow /),
+      NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher /),
       NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringMatching(/^Furrow /),
       NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Furrow /),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Furrow /),
     });
   });
 
+  test("removes the development client's usage description from a release", () => {
+    expect(project.xcodeProject).toContain('Strip Local Network Keys for Release');
+  });
+
   test('declares only the expected background modes', () => {
-    expect(project.phoneInfo.UIBackgroundModes).toEqual(['location']);
+    // The config plugin of expo-task-manager adds `fetch` unconditionally.
+    expect(project.phoneInfo.UIBackgroundModes).toEqual(['fetch', 'location']);
   });
 
   test('links the watch transport and activates it at launch', () => {

@@ -22,7 +22,11 @@ const BUILD_ENVIRONMENT = {
 } as const;
 
 /** Resolves to the standard output. Rejects on a non-zero exit code. */
-export async function runCommand(projectDirectory: string, command: string, cliArguments: string[]): Promise<string> {
+export async function runCommand(
+  projectDirectory: string,
+  command: string,
+  cliArguments: string[],
+): Promise<string> {
   const commandPath = path.join(REPOSITORY_ROOT, 'node_modules/.bin', command);
   const { stdout } = await promisify(execFile)(commandPath, cliArguments, {
     cwd: projectDirectory,
@@ -62,7 +66,12 @@ export async function inspectPrebuild<Result>(
       path.join(sourceDirectory, 'node_modules'),
       path.join(projectDirectory, 'node_modules'),
     );
-    await runCommand(projectDirectory, 'expo', ['prebuild', '--no-install', '--platform', platform]);
+    await runCommand(projectDirectory, 'expo', [
+      'prebuild',
+      '--no-install',
+      '--platform',
+      platform,
+    ]);
     return await inspectProject(projectDirectory);
   } finally {
     await rm(projectDirectory, { recursive: true });

@@ -82,7 +82,10 @@ export async function readAndroidProject(projectDirectory: string): Promise<Andr
     `${appDirectory}/src/debug/AndroidManifest.xml`,
   );
   const buildGradle = await readFile(`${appDirectory}/build.gradle`, 'utf8');
-  const packageNames = [...modules.map(({ packageName }) => packageName), ...Object.keys(dependencies)];
+  const packageNames = [
+    ...modules.map(({ packageName }) => packageName),
+    ...Object.keys(dependencies),
+  ];
 
   return {
     manifest,

@@ -58,5 +58,9 @@ function withDebugInternetPermission(config) {
 }
 
 module.exports = function withWearOs(config) {
-  return withPlugins(config, [withWatchManifest, withoutSwipeToDismiss, withDebugInternetPermission]);
+  return withPlugins(config, [
+    withWatchManifest,
+    withoutSwipeToDismiss,
+    withDebugInternetPermission,
+  ]);
 };

@@ -67,12 +67,15 @@ test('reports the status of a status event', () => {
   expect(listener.mock.calls).toEqual([['outOfRange']]);
 });
 
-test.each(['onArrival', 'onStatusChange'] as const)('does not call a removed %s listener', (name) => {
-  const listener = jest.fn();
-  const removeListener = nativeWatchLink[name](listener);
+test.each(['onArrival', 'onStatusChange'] as const)(
+  'does not call a removed %s listener',
+  (name) => {
+    const listener = jest.fn();
+    const removeListener = nativeWatchLink[name](listener);
 
-  removeListener();
-  nativeModule.emit(name, { status: 'linked' });
+    removeListener();
+    nativeModule.emit(name, { status: 'linked' });
 
-  expect(listener).not.toHaveBeenCalled();
-});
+    expect(listener).not.toHaveBeenCalled();
+  },
+);
