@@ -77,8 +77,12 @@ describe('the Wear OS app', () => {
     expect(isStandalone).toBe('false');
   });
 
+  test('advertises the capability that the phone looks for', () => {
+    expect(wear.valuesXml).toContain('<item>furrow_watch</item>');
+  });
+
   test('disables swipe-to-dismiss', () => {
-    expect(wear.stylesXml).toContain('<item name="android:windowSwipeToDismiss">false</item>');
+    expect(wear.valuesXml).toContain('<item name="android:windowSwipeToDismiss">false</item>');
   });
 
   test("has the phone's application id", () => {

@@ -7,6 +7,9 @@ import { z } from 'zod';
 
 import { REPOSITORY_ROOT, runCommand } from './expoCli';
 
+/** For Linux, the Hermes bytecode compiler is published only for x64. */
+const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
 /** Exports the Hermes bundle and returns its modules' paths, which start at the repository root. */
@@ -14,11 +17,12 @@ async function exportModulePaths(workspace: string, platform: string): Promise<s
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'furrow-export-'));
   try {
     const options = ['--platform', platform, '--source-maps', '--output-dir', outputDirectory];
+    if (!HAS_HERMES_COMPILER) options.push('--no-bytecode');
     await runCommand(path.join(REPOSITORY_ROOT, workspace), 'expo', ['export', ...options]);
 
     const fileNames = await readdir(outputDirectory, { recursive: true });
-    const mapName = fileNames.find((fileName) => fileName.endsWith('.hbc.map'));
-    if (!mapName) throw new Error(`The ${platform} export of ${workspace} has no .hbc.map file`);
+    const mapName = fileNames.find((fileName) => fileName.endsWith('.map'));
+    if (!mapName) throw new Error(`The ${platform} export of ${workspace} has no source map`);
 
     const json = await readFile(path.join(outputDirectory, mapName), 'utf8');
     return sourceMapSchema.parse(JSON.parse(json)).sources;

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
@@ -33,7 +33,7 @@ const reactNativeConfigSchema = z.object({
   ),
 });
 
-export interface AndroidProject {
+interface AndroidProject {
   manifest: AndroidManifest;
   /** Without the `android.permission.` prefix. Excludes those that Maven dependencies add. */
   releasePermissions: string[];
@@ -42,7 +42,8 @@ export interface AndroidProject {
   linkedClassNames: string[];
   applicationId: string | undefined;
   versionCode: number;
-  stylesXml: string;
+  /** The app's own `res/values` files, concatenated. */
+  valuesXml: string;
 }
 
 /** Applies the manifest merger's rule: the union of the permissions, less the removed ones. */
@@ -60,6 +61,12 @@ function readManifests(moduleDirectories: string[]): Promise<AndroidManifest[]> 
     .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))
     .filter((manifestPath) => existsSync(manifestPath));
   return Promise.all(manifestPaths.map(AndroidConfig.Manifest.readAndroidManifestAsync));
+}
+
+async function readDirectoryText(directory: string): Promise<string> {
+  const fileNames = await readdir(directory);
+  const texts = fileNames.map((fileName) => readFile(path.join(directory, fileName), 'utf8'));
+  return (await Promise.all(texts)).join('\n');
 }
 
 export async function readAndroidProject(projectDirectory: string): Promise<AndroidProject> {
@@ -98,6 +105,6 @@ export async function readAndroidProject(projectDirectory: string): Promise<Andr
     ]),
     applicationId: /applicationId '(.+)'/.exec(buildGradle)?.[1],
     versionCode: Number(/versionCode (\d+)/.exec(buildGradle)?.[1]),
-    stylesXml: await readFile(`${appDirectory}/src/main/res/values/styles.xml`, 'utf8'),
+    valuesXml: await readDirectoryText(`${appDirectory}/src/main/res/values`),
   };
 }

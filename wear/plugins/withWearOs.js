@@ -1,3 +1,4 @@
+const { copyFile } = require('node:fs/promises');
 const path = require('node:path');
 
 const {
@@ -40,6 +41,21 @@ function withoutSwipeToDismiss(config) {
   });
 }
 
+/** An app's resource overrides a library's, so this replaces watch-link's phone capability. */
+function withWatchCapability(config) {
+  return withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const { projectRoot, platformProjectRoot } = modConfig.modRequest;
+      await copyFile(
+        path.join(projectRoot, 'plugins/wear.xml'),
+        path.join(platformProjectRoot, 'app/src/main/res/values/wear.xml'),
+      );
+      return modConfig;
+    },
+  ]);
+}
+
 /** Debug builds load their bundle from Metro. A release has no network access. */
 function withDebugInternetPermission(config) {
   return withDangerousMod(config, [
@@ -60,6 +76,7 @@ function withDebugInternetPermission(config) {
 module.exports = function withWearOs(config) {
   return withPlugins(config, [
     withWatchManifest,
+    withWatchCapability,
     withoutSwipeToDismiss,
     withDebugInternetPermission,
   ]);
