@@ -6,8 +6,10 @@ import type { AccountContext } from '../accountContext';
 import { getAccountPrefix } from '../storage/storageKeys';
 import { createStoredValue } from '../storage/storedValue';
 
+export const BASE_STYLES = ['satellite', 'outdoors'] as const;
+
 const mapSettingsSchema = z.object({
-  baseStyle: z.enum(['satellite', 'outdoors']).default('satellite'),
+  baseStyle: z.enum(BASE_STYLES).default('satellite'),
   areEarlierHuntsVisible: z.boolean().default(true),
 });
 

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLiveValue, useLocationState } from '../../hooks/useLiveState';
+import { useAccount } from '../../hooks/useServices';
+import { getGpsSignal } from '../../services/map/gpsSignal';
+import { StatusLabel } from './StatusLabel';
+
+const SIGNAL_COLORS = {
+  good: 'success',
+  weak: 'warning',
+  searching: 'secondary',
+  unavailable: 'warning',
+} as const;
+
+export function GpsStatus(): ReactElement {
+  const { t } = useTranslation();
+  const { locationService } = useAccount();
+  const { formatAccuracy } = useFormatters();
+  const signal = useLiveValue(() => getGpsSignal(locationService));
+  const accuracy = useLocationState(({ latestFix, reportedAccuracyM }) => {
+    const accuracyM = signal === 'good' ? latestFix?.accuracyM : reportedAccuracyM;
+    return accuracyM ? formatAccuracy(accuracyM) : '';
+  });
+
+  return (
+    <StatusLabel
+      icon="locate-outline"
+      color={SIGNAL_COLORS[signal]}
+      label={t(`liveHunt.gps.${signal}`, { accuracy })}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { Hunt } from '@furrow/core';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
+import { joinCaption } from '../../utils/measureFormatters';
+import { formatLocalTime } from '../../utils/timeFormatters';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export function LastHuntRow({ hunt }: { hunt: Hunt }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const day = formatLocalTime(hunt.startedAt, hunt.utcOffsetMinutes, 'day');
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate(`/hunt/${hunt.id}`)}
+      className="mt-1.5 min-h-12 flex-row items-center gap-2 border-t border-divider pl-[18px] pr-4 active:bg-selection"
+    >
+      <Text variant="footnote" maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}>
+        {t('liveHunt.idle.lastHunt')}
+      </Text>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
+        className="flex-1 text-right"
+      >
+        {joinCaption([day, hunt.siteName])}
+      </Text>
+      <Icon name="chevron-forward" size={18} color="secondary" />
+    </Pressable>
+  );
+}

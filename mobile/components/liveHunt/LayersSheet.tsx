@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useMapSettings } from '../../hooks/useMapSettings';
+import { useAccount } from '../../hooks/useServices';
+import { BASE_STYLES } from '../../services/map/mapSettingsService';
+import type { OverlayProps } from '../ui/Overlay';
+import { SectionHeading } from '../ui/SectionHeading';
+import { Sheet } from '../ui/Sheet';
+import { SwitchRow } from '../ui/SwitchRow';
+import { BaseStyleTile } from './BaseStyleTile';
+
+export function LayersSheet(sheetProps: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
+  const { t } = useTranslation();
+  const { mapSettingsService } = useAccount();
+  const settings = useMapSettings();
+  const [updateSettings] = useAsyncAction('updateMapSettings', mapSettingsService.updateSettings);
+
+  return (
+    <Sheet {...sheetProps} title={t('liveHunt.layers.title')}>
+      <View
+        role="radiogroup"
+        aria-label={t('liveHunt.layers.baseStyle')}
+        className="flex-row gap-3"
+      >
+        {BASE_STYLES.map((baseStyle) => (
+          <BaseStyleTile
+            key={baseStyle}
+            baseStyle={baseStyle}
+            isSelected={baseStyle === settings.baseStyle}
+            onPress={() => void updateSettings({ baseStyle })}
+          />
+        ))}
+      </View>
+      <View className="gap-2">
+        <SectionHeading title={t('liveHunt.layers.overlays')} />
+        <SwitchRow
+          icon="footsteps-outline"
+          label={t('liveHunt.layers.earlierHunts')}
+          hint={t('liveHunt.layers.earlierHuntsHint')}
+          isOn={settings.areEarlierHuntsVisible}
+          onChange={(areEarlierHuntsVisible) => void updateSettings({ areEarlierHuntsVisible })}
+        />
+      </View>
+    </Sheet>
+  );
+}

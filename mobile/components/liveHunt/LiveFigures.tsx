@@ -1,0 +1,61 @@
+import { getElapsedSeconds } from '@furrow/core';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLiveValue, useRecordingState } from '../../hooks/useLiveState';
+import { useMapLayout } from '../../hooks/useMapLayout';
+import { useAccount } from '../../hooks/useServices';
+import { formatElapsedTime } from '../../utils/timeFormatters';
+import { Stat } from '../ui/Stat';
+
+function LiveStat(
+  statProps: Pick<ComponentProps<typeof Stat>, 'label' | 'value' | 'unit'>,
+): ReactElement {
+  const { isNarrow } = useMapLayout();
+  return (
+    <Stat
+      {...statProps}
+      isLive
+      size={isNarrow ? 'small' : 'medium'}
+      maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
+      className="min-w-[31%] pr-2"
+    />
+  );
+}
+
+function TimeStat(): ReactElement {
+  const { t } = useTranslation();
+  const { adapters, recordingService } = useAccount();
+  const elapsedSeconds = useLiveValue(() =>
+    getElapsedSeconds(recordingService.store.getState().periods, adapters.clock.getNowMs()),
+  );
+  return <LiveStat label={t('liveHunt.card.time')} value={formatElapsedTime(elapsedSeconds)} />;
+}
+
+function DistanceStat(): ReactElement {
+  const { t } = useTranslation();
+  const distanceM = useRecordingState(({ figures }) => figures.distanceM);
+  const { value, unit } = useFormatters().formatDistance(distanceM);
+  return <LiveStat label={t('liveHunt.card.distance')} value={value} unit={unit} />;
+}
+
+function AreaStat(): ReactElement {
+  const { t } = useTranslation();
+  const areaM2 = useRecordingState(({ figures }) => figures.areaM2);
+  const { value, unit } = useFormatters().formatArea(areaM2);
+  return <LiveStat label={t('liveHunt.card.covered')} value={value} unit={unit} />;
+}
+
+/** Each figure has its own subscription, so that a tick or a fix renders only what it changes. */
+export function LiveFigures(): ReactElement {
+  return (
+    <View className="flex-row flex-wrap pb-3 pl-[18px]">
+      <TimeStat />
+      <DistanceStat />
+      <AreaStat />
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { RECORD_LIMITS } from '@furrow/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAccount } from '../../hooks/useServices';
+import { playHaptic } from '../../utils/haptics';
+import { TextField } from '../form/TextField';
+import { Button } from '../ui/Button';
+import type { OverlayProps } from '../ui/Overlay';
+import { Sheet } from '../ui/Sheet';
+import { RecentSites } from './RecentSites';
+
+/** The typed site name survives closing the sheet, and is cleared once a hunt has started. */
+export function StartHuntSheet({
+  isVisible,
+  onClose,
+}: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
+  const { t } = useTranslation();
+  const { recordingService } = useAccount();
+  const [siteName, setSiteName] = useState('');
+  const [startHunt, isStarting] = useAsyncAction(
+    'startHunt',
+    async () => {
+      // The button stays on screen while the sheet slides out.
+      if (!isVisible) return;
+      await recordingService.startHunt({ siteName });
+      playHaptic('success');
+      setSiteName('');
+      onClose();
+    },
+    t('liveHunt.start.failed'),
+  );
+
+  return (
+    <Sheet
+      title={t('liveHunt.start.title')}
+      subtitle={t('liveHunt.start.subtitle')}
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={
+        <Button label={t('liveHunt.start.confirm')} isLoading={isStarting} onPress={startHunt} />
+      }
+    >
+      <TextField
+        label={t('liveHunt.start.siteName')}
+        detail={t('common.optional')}
+        placeholder={t('liveHunt.start.siteNamePlaceholder')}
+        value={siteName}
+        onChangeText={setSiteName}
+        maxLength={RECORD_LIMITS.nameLength}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={() => void startHunt()}
+      />
+      <RecentSites siteName={siteName} onSelect={setSiteName} />
+    </Sheet>
+  );
+}

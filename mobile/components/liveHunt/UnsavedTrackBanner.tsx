@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useRecordingState } from '../../hooks/useLiveState';
+import { useAdapters } from '../../hooks/useServices';
+import { Notice } from '../ui/Notice';
+
+export function UnsavedTrackBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { device } = useAdapters();
+  const hasUnsavedTrack = useRecordingState((state) => state.hasUnsavedTrack);
+  const message = t('liveHunt.banners.unsavedTrack.message');
+  const [openSettings] = useAsyncAction('openSettings', () => device.openSettings(), message);
+  if (!hasUnsavedTrack) return null;
+
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      tone="error"
+      title={t('liveHunt.banners.unsavedTrack.title')}
+      message={message}
+      action={{ label: t('common.openSettings'), onPress: openSettings }}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { decodeSimplifiedTrack } from '@furrow/core';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { MapSource } from '../adapters/map/mapSource';
+import { buildEarlierFlagsSource } from '../services/map/pointSources';
+import type { QueryArea } from '../services/map/queryArea';
+import { buildFaintTrailSource } from '../services/map/trailSources';
+import { useRecords } from './useRecords';
+import { useAccount } from './useServices';
+
+/** The faint trails and flags of the finished hunts in `area`. */
+export function useEarlierHuntSources(area: QueryArea | null): MapSource[] {
+  const { huntService, stores } = useAccount();
+  const allHunts = useRecords('hunt');
+  const hunts = useMemo(
+    () => (area && allHunts.length > 0 ? huntService.getFinishedHuntsNear(area.bbox) : []),
+    [allHunts, area, huntService],
+  );
+  const flags = useStore(
+    stores.flag,
+    useShallow(({ getByHuntId }) => hunts.flatMap(({ id }) => getByHuntId(id))),
+  );
+
+  const trailSource = useMemo(() => {
+    const segments = hunts.flatMap(({ simplifiedTrack }) => decodeSimplifiedTrack(simplifiedTrack));
+    return buildFaintTrailSource('earlier-trails', segments);
+  }, [hunts]);
+  const flagSource = useMemo(() => buildEarlierFlagsSource(flags), [flags]);
+
+  return hunts.length > 0 ? [trailSource, flagSource] : [];
+}

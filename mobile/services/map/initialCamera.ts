@@ -1,0 +1,47 @@
+import { decodeSimplifiedTrack, type Hunt, type Position } from '@furrow/core';
+
+import type { InitialCamera } from '../../adapters/map/mapView';
+import type { Account } from '../openAccount';
+import { RECENTER_ZOOM } from './followController';
+
+const OVERVIEW_LAT = 25;
+const OVERVIEW_ZOOM = 1.5;
+const MINUTES_PER_LONGITUDE_DEGREE = 4;
+
+export function findLatestFinishedHunt(hunts: readonly Hunt[]): Hunt | undefined {
+  return hunts
+    .filter(({ status }) => status === 'finished')
+    .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt))[0];
+}
+
+function findLastKnownPosition({
+  locationService,
+  recordingService,
+  stores,
+}: Account): Position | undefined {
+  const { latestFix } = locationService.store.getState();
+  if (latestFix) return latestFix;
+
+  const { trailChunks } = recordingService.store.getState();
+  const trailEnd = trailChunks
+    .flatMap(({ segments }) => segments)
+    .at(-1)
+    ?.at(-1);
+  if (trailEnd) return trailEnd;
+
+  const hunts = stores.hunt.getState().getAll();
+  const hunt = findLatestFinishedHunt(
+    hunts.filter(({ simplifiedTrack }) => simplifiedTrack.length > 0),
+  );
+  return hunt && decodeSimplifiedTrack(hunt.simplifiedTrack).at(-1)?.at(-1);
+}
+
+/** Where the user last was or, for a new user without a fix, their time zone's part of the world. */
+export function getInitialCamera(account: Account): InitialCamera {
+  const position = findLastKnownPosition(account);
+  if (position) return { center: { lat: position.lat, lon: position.lon }, zoom: RECENTER_ZOOM };
+
+  const { clock } = account.adapters;
+  const lon = clock.getUtcOffsetMinutes(clock.getNowMs()) / MINUTES_PER_LONGITUDE_DEGREE;
+  return { center: { lat: OVERVIEW_LAT, lon: Math.min(lon, 180) }, zoom: OVERVIEW_ZOOM };
+}

@@ -1,0 +1,33 @@
+import { getBoundingBoxAround, getDistanceM, type BoundingBox, type Position } from '@furrow/core';
+
+import type { MapViewport } from '../../adapters/map/mapView';
+
+/** Below this zoom a field is a few points wide, and the viewport can hold the whole history. */
+const MIN_ZOOM = 12;
+const RADIUS_RATIO = 2;
+const MAX_RADIUS_RATIO = 6;
+
+/** The viewport and a margin around it. The live map loads only the records inside it. */
+export interface QueryArea {
+  center: Position;
+  radiusM: number;
+  bbox: BoundingBox;
+}
+
+/** Returns `currentArea` itself while it suits `viewport`, so that most camera frames load nothing. */
+export function getQueryArea(
+  currentArea: QueryArea | null,
+  { center, zoom, bounds: [west, south] }: MapViewport,
+): QueryArea | null {
+  if (zoom < MIN_ZOOM) return null;
+
+  const viewportRadiusM = getDistanceM(center, { lat: south, lon: west });
+  if (currentArea) {
+    const coversViewport =
+      getDistanceM(currentArea.center, center) + viewportRadiusM <= currentArea.radiusM;
+    const isOversized = currentArea.radiusM > viewportRadiusM * MAX_RADIUS_RATIO;
+    if (coversViewport && !isOversized) return currentArea;
+  }
+  const radiusM = viewportRadiusM * RADIUS_RATIO;
+  return { center, radiusM, bbox: getBoundingBoxAround(center, radiusM) };
+}
