@@ -34,7 +34,6 @@ export const finds = {
     copyFailed: 'Couldn’t copy the findspot. Try again.',
     hunt: 'Hunt',
     unnamedHunt: 'Hunt on {{date}}',
-    notes: 'Notes',
     addDetails: 'Add details',
     incompleteTitle: 'Quick find from your watch',
     incompleteMessage: 'Add a category, photos and details.',

@@ -1,0 +1,69 @@
+import type { Find } from '@furrow/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { GlassSurface } from '../ui/GlassSurface';
+import { FindPhoto } from './FindPhoto';
+import { GlowingGlyph } from './GlowingGlyph';
+import { PhotoPages } from './PhotoPages';
+import { PhotoViewerModal } from './PhotoViewerModal';
+
+export function FindPhotoPager({ find }: { find: Find }): ReactElement {
+  if (find.photoKeys.length === 0) {
+    return (
+      <View className="h-48 overflow-hidden rounded-card">
+        <GlowingGlyph name={find.category} size={64} />
+      </View>
+    );
+  }
+  // The key returns to the first page when an edit changes the photos.
+  return <PhotoPager key={find.photoKeys.join()} photoKeys={find.photoKeys} />;
+}
+
+function PhotoPager({ photoKeys }: { photoKeys: readonly string[] }): ReactElement {
+  const { t } = useTranslation();
+  const [pageIndex, setPageIndex] = useState(0);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const photoCount = photoKeys.length;
+
+  return (
+    <View className="aspect-[4/3] overflow-hidden rounded-card bg-surface">
+      <PhotoPages
+        photoKeys={photoKeys}
+        onIndexChange={setPageIndex}
+        renderPage={(photoKey, index) => (
+          <Pressable
+            role="button"
+            aria-label={t('finds.photo.label', { position: index + 1, photoCount })}
+            onPress={() => setIsViewerOpen(true)}
+            className="flex-1 active:opacity-80"
+          >
+            <FindPhoto photoKey={photoKey} />
+          </Pressable>
+        )}
+      />
+      {photoCount > 1 && (
+        <View
+          aria-hidden
+          className="pointer-events-none absolute bottom-3 left-0 right-0 items-center"
+        >
+          <GlassSurface className="flex-row gap-1.5 px-2 py-1.5">
+            {photoKeys.map((photoKey, index) => (
+              <View
+                key={photoKey}
+                className={`h-1.5 rounded-full ${index === pageIndex ? 'w-[18px] bg-primary' : 'w-1.5 bg-placeholder'}`}
+              />
+            ))}
+          </GlassSurface>
+        </View>
+      )}
+      <PhotoViewerModal
+        isVisible={isViewerOpen}
+        photoKeys={photoKeys}
+        initialIndex={pageIndex}
+        onClose={() => setIsViewerOpen(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Position } from '@furrow/core';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { GlyphName } from '../../constants/glyphs';
+import { SPACING } from '../../constants/theme';
+import { useHuntTrailSources } from '../../hooks/useHuntTrailSources';
+import { useAccount } from '../../hooks/useServices';
+import { FINDSPOT_ZOOM } from '../../services/finds/findspot';
+import { FieldMap } from '../map/FieldMap';
+import { GlassSurface } from '../ui/GlassSurface';
+
+interface FindspotMapProps {
+  position: Position;
+  glyph: GlyphName;
+  huntId: string | null;
+  /** Displayed in a bar over the map's bottom edge. */
+  children?: ReactNode;
+}
+
+/** A still map of one findspot on its hunt's trail. */
+export function FindspotMap({
+  position: { lat, lon },
+  glyph,
+  huntId,
+  children,
+}: FindspotMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { baseStyle } = useStore(useAccount().mapSettingsService.store);
+  const trailSources = useHuntTrailSources(huntId);
+  const [barHeight, setBarHeight] = useState(0);
+  const markers = useMemo(
+    () => [
+      { id: 'findspot', position: { lat, lon }, glyph, accessibilityLabel: t('finds.pin.label') },
+    ],
+    [glyph, lat, lon, t],
+  );
+
+  return (
+    <View className="h-40 overflow-hidden rounded-tile bg-surface">
+      <FieldMap
+        // The map reads `initialCamera` only on mount.
+        key={`${lat},${lon}`}
+        baseStyle={baseStyle}
+        initialCamera={{ center: { lat, lon }, zoom: FINDSPOT_ZOOM }}
+        isInteractive={false}
+        sources={trailSources}
+        markers={markers}
+        ornamentInsets={{ bottom: barHeight + SPACING.xs, left: SPACING.xs }}
+      />
+      {children ? (
+        <GlassSurface
+          onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+          className="absolute bottom-2 left-2 right-2 flex-row items-center justify-between gap-2 px-3 py-2"
+        >
+          {children}
+        </GlassSurface>
+      ) : null}
+    </View>
+  );
+}

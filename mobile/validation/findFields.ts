@@ -1,0 +1,69 @@
+import { FIND_CATEGORIES, RECORD_LIMITS, type Find, type UnitSystem } from '@furrow/core';
+import { z } from 'zod';
+
+import { i18n } from '../i18n/i18n';
+import { formatNumber } from '../utils/measureFormatters';
+import {
+  createDepthSchema,
+  createWeightSchema,
+  formatDepthInput,
+  formatWeightInput,
+} from './findMeasures';
+
+/** The form's fields as typed, valid or not. */
+export const findFieldsSchema = z.object({
+  category: z.enum(FIND_CATEGORIES).nullable(),
+  title: z.string(),
+  estAge: z.string(),
+  depth: z.string(),
+  weight: z.string(),
+  notes: z.string(),
+});
+export type FindFields = z.infer<typeof findFieldsSchema>;
+
+export type ParsedFindFields = Pick<
+  Find,
+  'category' | 'title' | 'estAge' | 'depthCm' | 'weightKg' | 'notes'
+>;
+
+export const EMPTY_FIND_FIELDS: FindFields = {
+  category: null,
+  title: '',
+  estAge: '',
+  depth: '',
+  weight: '',
+  notes: '',
+};
+
+function createTextSchema(maxLength: number): z.ZodString {
+  const message = i18n.t('findForm.errors.tooLong', { maxLength: formatNumber(maxLength) });
+  return z.string().trim().max(maxLength, message);
+}
+
+export function createFindFormSchema(
+  unitSystem: UnitSystem,
+): z.ZodType<ParsedFindFields, FindFields> {
+  return z
+    .object({
+      category: findFieldsSchema.shape.category.pipe(
+        z.enum(FIND_CATEGORIES, i18n.t('findForm.errors.categoryRequired')),
+      ),
+      title: createTextSchema(RECORD_LIMITS.nameLength),
+      estAge: createTextSchema(RECORD_LIMITS.nameLength).transform((text) => text || null),
+      depth: createDepthSchema(unitSystem),
+      weight: createWeightSchema(unitSystem),
+      notes: createTextSchema(RECORD_LIMITS.notesLength),
+    })
+    .transform(({ depth, weight, ...fields }) => ({ ...fields, depthCm: depth, weightKg: weight }));
+}
+
+export function formatFindFields(find: ParsedFindFields, unitSystem: UnitSystem): FindFields {
+  return {
+    category: find.category,
+    title: find.title,
+    estAge: find.estAge ?? '',
+    depth: formatDepthInput(find.depthCm, unitSystem),
+    weight: formatWeightInput(find.weightKg, unitSystem),
+    notes: find.notes,
+  };
+}

@@ -1,0 +1,120 @@
+import {
+  convertFromUnit,
+  convertToUnit,
+  parseDecimal,
+  RECORD_LIMITS,
+  roundToDigits,
+  type Unit,
+  type UnitSystem,
+} from '@furrow/core';
+import { z } from 'zod';
+
+import { i18n } from '../i18n/i18n';
+import { createMeasureFormatters } from '../utils/measureFormatters';
+
+export type FindQuantity = 'depth' | 'weight';
+type MeasureSchema = z.ZodType<number | null, string>;
+
+/** The unit of a number that is typed without a suffix. */
+export const INPUT_UNITS = {
+  depth: { metric: 'centimeter', imperial: 'inch' },
+  weight: { metric: 'gram', imperial: 'ounce' },
+} as const;
+
+const SUFFIX_PATTERNS: Record<FindQuantity, [Unit, RegExp][]> = {
+  depth: [
+    ['millimeter', /^(mm|millimet(er|re)s?)$/],
+    ['centimeter', /^(cms?|centimet(er|re)s?)$/],
+    ['meter', /^(m|met(er|re)s?)$/],
+    ['inch', /^(ins?|inch(es)?|["”″]|'')$/],
+    ['foot', /^(ft|foot|feet|['’′])$/],
+  ],
+  weight: [
+    ['gram', /^(g|gms?|gram(me)?s?)$/],
+    ['kilogram', /^(kgs?|kilos?|kilograms?)$/],
+    ['ounce', /^(oz|ounces?)$/],
+    ['pound', /^(lbs?|pounds?)$/],
+  ],
+};
+
+const MEASURE_PATTERN = /^([\d.,]+) *([a-z"”″'’′]+)?\.?$/;
+const MAX_MEASURE_LENGTH = 32;
+/** Micrograms: precise enough for any typed weight to read back unchanged. */
+const WEIGHT_KG_DIGITS = 9;
+
+function splitMeasure(text: string): { numberText: string; suffix?: string } {
+  const match = text.length <= MAX_MEASURE_LENGTH && MEASURE_PATTERN.exec(text.toLowerCase());
+  const [, numberText = '', suffix] = match || [];
+  return { numberText, suffix };
+}
+
+export function hasUnitSuffix(text: string): boolean {
+  return splitMeasure(text.trim()).suffix !== undefined;
+}
+
+function getAmbiguityMessage(numberText: string): string {
+  return i18n.t('findForm.errors.ambiguous', {
+    wholeNumber: numberText.replace(/[.,]/, ''),
+    decimal: numberText.slice(0, -1),
+  });
+}
+
+/** Parses text to the quantity's storage unit. Blank text is null. */
+function createMeasureSchema(quantity: FindQuantity, unitSystem: UnitSystem): MeasureSchema {
+  return z
+    .string()
+    .trim()
+    .transform((text, context) => {
+      if (text === '') return null;
+      const { numberText, suffix } = splitMeasure(text);
+      const decimal = parseDecimal(numberText);
+      const unit = suffix
+        ? SUFFIX_PATTERNS[quantity].find(([, pattern]) => pattern.test(suffix))?.[0]
+        : INPUT_UNITS[quantity][unitSystem];
+      if (decimal.status === 'valid' && unit) return convertFromUnit(decimal.value, unit);
+
+      if (decimal.status === 'invalid') context.addIssue(i18n.t('findForm.errors.notANumber'));
+      else if (decimal.status === 'ambiguous') context.addIssue(getAmbiguityMessage(numberText));
+      else context.addIssue(i18n.t(`findForm.errors.${quantity}Unit`));
+      return z.NEVER;
+    });
+}
+
+/** The output is in whole centimeters. */
+export function createDepthSchema(unitSystem: UnitSystem): MeasureSchema {
+  const maxMeasure = createMeasureFormatters(unitSystem).formatDepth(RECORD_LIMITS.depthCm).text;
+  return createMeasureSchema('depth', unitSystem)
+    .transform((depthCm) => depthCm && Math.round(depthCm))
+    .pipe(
+      z
+        .number()
+        .max(RECORD_LIMITS.depthCm, i18n.t('findForm.errors.tooLarge', { maxMeasure }))
+        .nullable(),
+    );
+}
+
+/** The output is in kilograms. */
+export function createWeightSchema(unitSystem: UnitSystem): MeasureSchema {
+  const maxMeasure = createMeasureFormatters(unitSystem).formatWeight(RECORD_LIMITS.weightKg).text;
+  return createMeasureSchema('weight', unitSystem)
+    .transform((weightKg) => weightKg && roundToDigits(weightKg, WEIGHT_KG_DIGITS))
+    .pipe(
+      z
+        .number()
+        .positive(i18n.t('findForm.errors.zeroWeight'))
+        .max(RECORD_LIMITS.weightKg, i18n.t('findForm.errors.tooLarge', { maxMeasure }))
+        .nullable(),
+    );
+}
+
+export function formatDepthInput(depthCm: number | null, unitSystem: UnitSystem): string {
+  if (depthCm === null) return '';
+  return String(Math.round(convertToUnit(depthCm, INPUT_UNITS.depth[unitSystem])));
+}
+
+export function formatWeightInput(weightKg: number | null, unitSystem: UnitSystem): string {
+  if (weightKg === null) return '';
+  const weight = convertToUnit(weightKg, INPUT_UNITS.weight[unitSystem]);
+  // With two digits, a small coin's weight in ounces would round to an invalid 0.
+  return String(roundToDigits(weight, weight < 1 ? 5 : 2));
+}
