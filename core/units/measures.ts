@@ -15,6 +15,7 @@ const UNIT_SIZES = {
   hectare: 10_000,
   squareFoot: METERS_PER_FOOT ** 2,
   acre: SQUARE_METERS_PER_ACRE,
+  millimeter: 0.1,
   centimeter: 1,
   inch: 2.54,
   gram: 0.001,

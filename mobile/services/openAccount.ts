@@ -1,4 +1,5 @@
 import type { AccountContext } from './accountContext';
+import { openFindDraftService, type FindDraftService } from './finds/findDraftService';
 import { openFindNumberCounter, type FindNumberCounter } from './finds/findNumberCounter';
 import { createFindService, type FindService } from './finds/findService';
 import { createFlagService, type FlagService } from './flags/flagService';
@@ -17,6 +18,7 @@ import { openWatchReviewService, type WatchReviewService } from './watch/watchRe
 
 /** One user's records and services. Two accounts on one phone share none of them. */
 export interface Account extends AccountContext {
+  findDraftService: FindDraftService;
   findNumberCounter: FindNumberCounter;
   findService: FindService;
   flagService: FlagService;
@@ -52,17 +54,28 @@ export async function openAccount(
   const photoService = createPhotoService(context);
   const findService = createFindService(context, photoService);
   const findNumberCounter = await openFindNumberCounter(context);
+  const findService = createFindService(context, photoService);
+  const preferencesService = createPreferencesService(context);
   const recordingService = await openRecordingService(context);
+  const findDraftService = await openFindDraftService({
+    ...context,
+    findNumberCounter,
+    findService,
+    photoService,
+    preferencesService,
+    recordingService,
+  });
 
   return {
     ...context,
+    findDraftService,
     findNumberCounter,
     findService,
     flagService: createFlagService(context),
     huntService: createHuntService(context),
     mapSettingsService: await openMapSettingsService(context),
     photoService,
-    preferencesService: createPreferencesService(context),
+    preferencesService,
     recordingService,
     watchReviewService: await openWatchReviewService(context, findService),
     async closeAccount() {

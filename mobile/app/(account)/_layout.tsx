@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { DraftRecovery } from '../../components/findForm/DraftRecovery';
 import { CurrentAccountContext } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 
@@ -16,7 +17,10 @@ export default function AccountLayout(): ReactElement | null {
     <CurrentAccountContext key={session.user.id} value={session.account}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="log-find" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="find/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
+      <DraftRecovery />
     </CurrentAccountContext>
   );
 }

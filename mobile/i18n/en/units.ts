@@ -8,6 +8,7 @@ export const units = {
     hectare: 'ha',
     squareFoot: 'ft²',
     acre: 'ac',
+    millimeter: 'mm',
     centimeter: 'cm',
     inch: 'in',
     gram: 'g',
