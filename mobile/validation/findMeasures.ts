@@ -4,7 +4,6 @@ import {
   parseDecimal,
   RECORD_LIMITS,
   roundToDigits,
-  type Unit,
   type UnitSystem,
 } from '@furrow/core';
 import { z } from 'zod';
@@ -21,19 +20,22 @@ export const INPUT_UNITS = {
   weight: { metric: 'gram', imperial: 'ounce' },
 } as const;
 
-const SUFFIX_PATTERNS: Record<FindQuantity, [Unit, RegExp][]> = {
+const CM_PER_METER = 100;
+
+/** Each suffix, after the size of its unit in cm or kg. */
+const SUFFIX_PATTERNS: Record<FindQuantity, [unitSize: number, pattern: RegExp][]> = {
   depth: [
-    ['millimeter', /^(mm|millimet(er|re)s?)$/],
-    ['centimeter', /^(cms?|centimet(er|re)s?)$/],
-    ['meter', /^(m|met(er|re)s?)$/],
-    ['inch', /^(ins?|inch(es)?|["”″]|'')$/],
-    ['foot', /^(ft|foot|feet|['’′])$/],
+    [convertFromUnit(1, 'millimeter'), /^(mm|millimet(er|re)s?)$/],
+    [convertFromUnit(1, 'centimeter'), /^(cms?|centimet(er|re)s?)$/],
+    [CM_PER_METER, /^(m|met(er|re)s?)$/],
+    [convertFromUnit(1, 'inch'), /^(ins?|inch(es)?|["”″]|'')$/],
+    [convertFromUnit(12, 'inch'), /^(ft|foot|feet|['’′])$/],
   ],
   weight: [
-    ['gram', /^(g|gms?|gram(me)?s?)$/],
-    ['kilogram', /^(kgs?|kilos?|kilograms?)$/],
-    ['ounce', /^(oz|ounces?)$/],
-    ['pound', /^(lbs?|pounds?)$/],
+    [convertFromUnit(1, 'gram'), /^(g|gms?|gram(me)?s?)$/],
+    [convertFromUnit(1, 'kilogram'), /^(kgs?|kilos?|kilograms?)$/],
+    [convertFromUnit(1, 'ounce'), /^(oz|ounces?)$/],
+    [convertFromUnit(1, 'pound'), /^(lbs?|pounds?)$/],
   ],
 };
 
@@ -68,10 +70,10 @@ function createMeasureSchema(quantity: FindQuantity, unitSystem: UnitSystem): Me
       if (text === '') return null;
       const { numberText, suffix } = splitMeasure(text);
       const decimal = parseDecimal(numberText);
-      const unit = suffix
+      const unitSize = suffix
         ? SUFFIX_PATTERNS[quantity].find(([, pattern]) => pattern.test(suffix))?.[0]
-        : INPUT_UNITS[quantity][unitSystem];
-      if (decimal.status === 'valid' && unit) return convertFromUnit(decimal.value, unit);
+        : convertFromUnit(1, INPUT_UNITS[quantity][unitSystem]);
+      if (decimal.status === 'valid' && unitSize) return decimal.value * unitSize;
 
       if (decimal.status === 'invalid') context.addIssue(i18n.t('findForm.errors.notANumber'));
       else if (decimal.status === 'ambiguous') context.addIssue(getAmbiguityMessage(numberText));
