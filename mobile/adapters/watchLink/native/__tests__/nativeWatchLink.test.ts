@@ -1,4 +1,3 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
 import { requireNativeModule } from 'expo';
 
 import { nativeWatchLink } from '../nativeWatchLink';
