@@ -54,7 +54,6 @@ export async function openAccount(
   const photoService = createPhotoService(context);
   const findService = createFindService(context, photoService);
   const findNumberCounter = await openFindNumberCounter(context);
-  const findService = createFindService(context, photoService);
   const preferencesService = createPreferencesService(context);
   const recordingService = await openRecordingService(context);
   const findDraftService = await openFindDraftService({
