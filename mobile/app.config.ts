@@ -39,6 +39,7 @@ export default function buildAppConfig({ config }: ConfigContext): Partial<ExpoC
     plugins: [...(config.plugins ?? []), ...getGooglePlugins(environment.GOOGLE_IOS_CLIENT_ID)],
     extra: {
       apiUrl: environment.API_URL.replace(/\/+$/, ''),
+      appVersion: config.version,
       mapboxAccessToken: environment.MAPBOX_ACCESS_TOKEN,
       googleWebClientId: environment.GOOGLE_WEB_CLIENT_ID,
       googleIosClientId: environment.GOOGLE_IOS_CLIENT_ID,

@@ -1,8 +1,10 @@
 import type { ServiceAdapters } from '@furrow/mobile/adapters/adapters';
 
 import { createUnpairedLink } from '../watch/createUnpairedLink';
+import { FakeApiClient } from './FakeApiClient';
 import { FakeCameraPermission } from './FakeCameraPermission';
 import { FakeClock } from './FakeClock';
+import { FakeConnectivity } from './FakeConnectivity';
 import { FakeDevice } from './FakeDevice';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
@@ -11,10 +13,13 @@ import { FakeNotifier } from './FakeNotifier';
 import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakeTokenStore } from './FakeTokenStore';
+import { createFakeFileTransfer } from './fetchFileTransfer';
 
 export interface FakeAdapters extends ServiceAdapters {
+  apiClient: FakeApiClient;
   cameraPermission: FakeCameraPermission;
   clock: FakeClock;
+  connectivity: FakeConnectivity;
   device: FakeDevice;
   fileStore: FakeFileStore;
   keyValueStore: FakeKeyValueStore;
@@ -39,9 +44,12 @@ export function createFakeAdapters(
   { fileStore, keyValueStore, tokenStore }: PersistentAdapters = createEmptyStorage(),
 ): FakeAdapters {
   const clock = new FakeClock(nowMs);
+  const connectivity = new FakeConnectivity();
   return {
+    apiClient: new FakeApiClient(connectivity, fileStore, createFakeFileTransfer(fileStore)),
     cameraPermission: new FakeCameraPermission(),
     clock,
+    connectivity,
     device: new FakeDevice(),
     fileStore,
     keyValueStore,
@@ -58,6 +66,8 @@ export function createFakeAdapters(
 export function restartFakeAdapters(previousAdapters: FakeAdapters): FakeAdapters {
   const { clock, locationProvider, photoPicker } = previousAdapters;
   const adapters = createFakeAdapters(clock.getNowMs(), previousAdapters);
+  adapters.apiClient.serverUrl = previousAdapters.apiClient.serverUrl;
+  adapters.connectivity.hasNetwork = previousAdapters.connectivity.hasNetwork;
   adapters.clock.utcOffsetMinutes = clock.utcOffsetMinutes;
   adapters.locationProvider.access = locationProvider.access;
   adapters.locationProvider.isBackgroundTaskRegistered =

@@ -1,5 +1,7 @@
+import type { ApiClient } from './api/apiClient';
 import type { CameraPermission, CameraView } from './camera/camera';
 import type { Clock } from './clock/clock';
+import type { Connectivity } from './connectivity/connectivity';
 import type { Device } from './device/device';
 import type { FileStore } from './fileStore/fileStore';
 import type { KeyValueStore } from './keyValueStore/keyValueStore';
@@ -13,8 +15,10 @@ import type { WatchLink } from './watchLink/watchLink';
 
 /** The adapters that work without a user interface. */
 export interface ServiceAdapters {
+  apiClient: ApiClient;
   cameraPermission: CameraPermission;
   clock: Clock;
+  connectivity: Connectivity;
   device: Device;
   fileStore: FileStore;
   keyValueStore: KeyValueStore;

@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Adapters } from './adapters';
+import { createApiClient } from './api/createApiClient';
+import { expoFileTransfer } from './api/native/expoFileTransfer';
 import { expoCameraPermission } from './camera/native/expoCameraPermission';
 import { ExpoCameraView } from './camera/native/ExpoCameraView';
 import { systemClock } from './clock/native/systemClock';
+import { expoConnectivity } from './connectivity/native/expoConnectivity';
 import { expoDevice } from './device/native/expoDevice';
 import { expoFileStore } from './fileStore/native/expoFileStore';
 import { expoLocationProvider } from './location/native/expoLocationProvider';
@@ -11,13 +14,22 @@ import { MapboxMapView } from './map/native/MapboxMapView';
 import { expoNotifier } from './notifier/native/expoNotifier';
 import { expoPhotoEncoder } from './photos/native/expoPhotoEncoder';
 import { expoPhotoPicker } from './photos/native/expoPhotoPicker';
+import { readBuildSettings } from './readBuildSettings';
 import { secureTokenStore } from './tokenStore/native/secureTokenStore';
 import { nativeWatchLink } from './watchLink/native/nativeWatchLink';
 
 export function createNativeAdapters(): Adapters {
+  const { apiUrl, appVersion } = readBuildSettings();
   return {
+    apiClient: createApiClient({
+      baseUrl: apiUrl,
+      appVersion,
+      fileStore: expoFileStore,
+      fileTransfer: expoFileTransfer,
+    }),
     cameraPermission: expoCameraPermission,
     clock: systemClock,
+    connectivity: expoConnectivity,
     device: expoDevice,
     fileStore: expoFileStore,
     keyValueStore: AsyncStorage,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 const buildSettingsSchema = z.object({
   apiUrl: z.string(),
+  appVersion: z.string(),
   mapboxAccessToken: z.string(),
   googleWebClientId: z.string().optional(),
   googleIosClientId: z.string().optional(),

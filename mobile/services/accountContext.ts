@@ -1,4 +1,5 @@
 import type { ServiceAdapters } from '../adapters/adapters';
+import type { ApiClient } from '../adapters/api/apiClient';
 import type { ErrorLog } from './diagnostics/errorLog';
 import type { LocationService } from './location/locationService';
 import type { RecordRepository } from './storage/recordRepository';
@@ -11,6 +12,8 @@ export interface AccountContext {
   locationService: LocationService;
   userId: string;
   deviceId: string;
+  /** Sends requests as this user. `adapters.apiClient` sends them without a session. */
+  apiClient: ApiClient;
   storage: RecordStorage;
   stores: RecordStores;
   repository: RecordRepository;

@@ -19,7 +19,9 @@ export function createServices(adapters: ServiceAdapters): Services {
   const errorLog = createErrorLog(adapters.clock);
   const locationService = createLocationService(adapters, errorLog);
   const sessionService = createSessionService(adapters, (userId) =>
-    openAccount({ adapters, errorLog, locationService }, userId),
+    openAccount({ adapters, errorLog, locationService }, userId, () =>
+      errorLog.logError('sendRequest', 'The session token is missing or refused'),
+    ),
   );
   const watchService = createWatchService(adapters, errorLog, sessionService);
   const handleFixes = createBackgroundFixHandler({

@@ -1,4 +1,5 @@
 import type { AccountContext } from './accountContext';
+import { createAccountApiClient } from './api/accountApiClient';
 import { openFindDraftService, type FindDraftService } from './finds/findDraftService';
 import { openFindNumberCounter, type FindNumberCounter } from './finds/findNumberCounter';
 import { createFindService, type FindService } from './finds/findService';
@@ -37,6 +38,7 @@ type AccountDependencies = Pick<AccountContext, 'adapters' | 'errorLog' | 'locat
 export async function openAccount(
   { adapters, errorLog, locationService }: AccountDependencies,
   userId: string,
+  onUnauthorized: () => void,
 ): Promise<Account> {
   const closeController = new AbortController();
   const storage = await openRecordStorage(adapters.keyValueStore, userId);
@@ -46,6 +48,7 @@ export async function openAccount(
     locationService,
     userId,
     deviceId: await loadDeviceId(adapters),
+    apiClient: createAccountApiClient(adapters, closeController.signal, onUnauthorized),
     storage,
     stores: storage.stores,
     repository: createRecordRepository(storage, adapters.clock),

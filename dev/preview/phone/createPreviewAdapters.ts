@@ -1,6 +1,9 @@
 import type { Adapters } from '@furrow/mobile/adapters/adapters';
 
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
+import { FakeApiClient } from '../../fakes/FakeApiClient';
+import { FakeConnectivity } from '../../fakes/FakeConnectivity';
+import { createBrowserFileTransfer } from '../../fakes/fetchFileTransfer';
 import { MapLibreMapView } from '../../map/MapLibreMapView';
 import type { World } from '../world/world';
 import { canvasPhotoEncoder, fileInputPhotoPicker } from './browserPhotos';
@@ -28,11 +31,16 @@ export function createPreviewAdapters(world: World, exitSignal: AbortSignal): Pr
     if (value !== null) checkFreeSpace(key);
   };
 
+  const { fileStore } = world.storage;
+  const connectivity = new FakeConnectivity();
+
   return {
     ...createFakeAdapters(world.clock.getNowMs()),
     ...world.storage,
+    apiClient: new FakeApiClient(connectivity, fileStore, createBrowserFileTransfer(fileStore)),
     cameraPermission: createPreviewCameraPermission(world),
     clock: createPreviewClock(world.clock, exitSignal),
+    connectivity,
     device: new PreviewDevice(world.systemPrompts),
     locationProvider: new PreviewLocationProvider(world, exitSignal),
     notifier: world.notifier,
