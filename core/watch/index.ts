@@ -3,4 +3,5 @@ export * from './itemPosition';
 export * from './mergeDecision';
 export * from './outbox';
 export * from './phoneMessage';
+export { getSpanDistanceMs } from './selectItemHunt';
 export * from './watchMessage';

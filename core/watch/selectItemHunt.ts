@@ -12,7 +12,7 @@ export interface HuntCandidates {
 }
 
 /** Zero inside the span. An unfinished hunt's span has no end. */
-function getSpanDistanceMs({ startedAt, endedAt }: HuntSpan, atMs: number): number {
+export function getSpanDistanceMs({ startedAt, endedAt }: HuntSpan, atMs: number): number {
   const endedAtMs = endedAt === null ? Infinity : Date.parse(endedAt);
   return Math.max(0, Date.parse(startedAt) - atMs, atMs - endedAtMs);
 }

@@ -7,6 +7,7 @@ export class FakeWearLocationProvider implements WearLocationProvider {
   isGranted = true;
   isRunning = false;
   permissionRequestCount = 0;
+  readonly startListeners = new Listeners();
   private readonly fixListeners = new Listeners<LocationFix>();
 
   hasPermission(): boolean {
@@ -21,6 +22,7 @@ export class FakeWearLocationProvider implements WearLocationProvider {
   async startUpdates(): Promise<void> {
     if (!this.isGranted) throw new Error('Cannot start location updates: isGranted is false');
     this.isRunning = true;
+    this.startListeners.emitValue();
   }
 
   async stopUpdates(): Promise<void> {

@@ -12,11 +12,31 @@ interface WatchFrameProps {
   watch: FakeWatch;
   /** Of the display, in dp. Wear OS watches range from 192 to about 240. */
   diameter: number;
+  isAppInstalled?: boolean;
 }
 
-/** The real Wear app in a watch body. While the app is not running, it offers to launch it. */
-export function WatchFrame({ watch, diameter }: WatchFrameProps): ReactElement {
+/** While the app is not running, it offers to launch it. */
+function InstalledApp({ watch }: { watch: FakeWatch }): ReactElement {
   const { processId, services } = useStore(watch.processStore);
+  if (services) return <WearApp key={processId} services={services} />;
+
+  return (
+    <Pressable
+      role="button"
+      style={[StyleSheet.absoluteFill, styles.centered]}
+      onPress={() => watch.launchApp()}
+    >
+      <Text style={styles.launchLabel}>Open Furrow</Text>
+    </Pressable>
+  );
+}
+
+/** The real Wear app in a watch body. */
+export function WatchFrame({
+  watch,
+  diameter,
+  isAppInstalled = true,
+}: WatchFrameProps): ReactElement {
   const frameSize = { width: diameter * BODY_WIDTH_RATIO, height: diameter * BODY_HEIGHT_RATIO };
 
   return (
@@ -29,16 +49,12 @@ export function WatchFrame({ watch, diameter }: WatchFrameProps): ReactElement {
         aria-label="Watch display"
         style={[styles.display, { width: diameter, height: diameter }]}
       >
-        {services ? (
-          <WearApp key={processId} services={services} />
+        {isAppInstalled ? (
+          <InstalledApp watch={watch} />
         ) : (
-          <Pressable
-            role="button"
-            style={[StyleSheet.absoluteFill, styles.centered]}
-            onPress={() => watch.launchApp()}
-          >
-            <Text style={styles.launchLabel}>Open Furrow</Text>
-          </Pressable>
+          <View style={[StyleSheet.absoluteFill, styles.centered]}>
+            <Text style={styles.missingLabel}>Furrow isn’t installed</Text>
+          </View>
         )}
       </View>
     </View>
@@ -49,4 +65,5 @@ const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   display: { overflow: 'hidden', borderRadius: '50%', backgroundColor: DISPLAY_BLACK },
   launchLabel: { fontFamily: FONT_FAMILIES.bold, fontSize: 16, color: COLORS.accent },
+  missingLabel: { fontFamily: FONT_FAMILIES.regular, fontSize: 14, color: COLORS.secondary },
 });

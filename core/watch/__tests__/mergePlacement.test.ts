@@ -29,6 +29,12 @@ describe('hunt', () => {
     expect(decideMerge(buildItem({ at: parseTime('12:30:00') })).huntId).toBe(ACTIVE_HUNT_ID);
   });
 
+  test('moves an item to a hunt that started minutes after its own ended', () => {
+    const item = buildItem({ at: parseTime('10:03:00') });
+
+    expect(decideMerge(item, { activeStartTime: '10:01:00' }).huntId).toBe(ACTIVE_HUNT_ID);
+  });
+
   test.each(['08:55:00', '09:30:00', '10:05:00'])(
     'selects the hunt by time for an item at %s without a huntId',
     (time) => {

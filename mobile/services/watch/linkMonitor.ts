@@ -7,8 +7,8 @@ import type { ErrorLog } from '../diagnostics/errorLog';
 import { createStoredValue } from '../storage/storedValue';
 
 export interface WatchLinkState {
-  /** Null until the platform has answered. */
-  status: WatchLinkStatus | null;
+  /** `checking` until the platform has answered. */
+  status: WatchLinkStatus | 'checking';
   /** When the watch was last known to be in range. */
   lastContactAtMs: number | null;
   /** A message could not be written. It stays in the inbox and in the watch's outbox. */
@@ -28,7 +28,7 @@ export function createLinkMonitor(
 ): LinkMonitor {
   const storedContact = createStoredValue(keyValueStore, 'watch/lastContactAtMs', z.number());
   const store = createStore<WatchLinkState>(() => ({
-    status: null,
+    status: 'checking',
     lastContactAtMs: null,
     hasUnsavedItems: false,
   }));

@@ -16,9 +16,10 @@ import { createWatchSettingsService, type WatchSettingsService } from './watchSe
 
 export interface WatchService {
   linkStore: StoreApi<WatchLinkState>;
-  /** Holds the changes of the latest batch that made any. */
+  /** Collects the changes since `clearArrivals`, so that the app can announce them together. */
   arrivalStore: StoreApi<{ arrivals: WatchArrival[] }>;
   settingsService: WatchSettingsService;
+  clearArrivals(): void;
   /**
    * Merges the inbox and brings the watch up to date. Calls during a run share one further run.
    * It never rejects: a message that was not saved stays in the inbox.
@@ -51,7 +52,12 @@ export function createWatchService(
   }
 
   function reportArrivals(account: Account, arrivals: WatchArrival[]): void {
-    if (arrivals.length > 0 && !account.closeSignal.aborted) arrivalStore.setState({ arrivals });
+    if (arrivals.length === 0 || account.closeSignal.aborted) return;
+    arrivalStore.setState((state) => ({ arrivals: [...state.arrivals, ...arrivals] }));
+  }
+
+  function clearArrivals(): void {
+    arrivalStore.setState({ arrivals: [] });
   }
 
   async function mergeDeferredMessages(account: Account): Promise<void> {
@@ -100,7 +106,10 @@ export function createWatchService(
 
   // The session's first change is the launch.
   sessionService.store.subscribe(({ account }, previous) => {
-    if (account && account !== previous.account) subscribeToHuntChanges(account, exchangeMessages);
+    if (account && account !== previous.account) {
+      clearArrivals();
+      subscribeToHuntChanges(account, exchangeMessages);
+    }
     void refreshLink();
   });
   settingsService.store.subscribe(exchangeMessages);
@@ -113,6 +122,7 @@ export function createWatchService(
     linkStore: linkMonitor.store,
     arrivalStore,
     settingsService,
+    clearArrivals,
     exchangeMessages,
     refreshLink,
   };

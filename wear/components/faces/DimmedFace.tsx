@@ -1,10 +1,10 @@
+import { formatElapsedMinutes } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTotalsText } from '../../hooks/useTotalsText';
 import { useWearState } from '../../hooks/useWearServices';
 import { selectElapsedMs, selectUnfinishedHunt } from '../../store/selectors';
-import { formatHoursAndMinutes } from '../../utils/formatTime';
 import { WearText } from '../ui/WearText';
 import { FaceLayout } from './FaceLayout';
 
@@ -20,7 +20,7 @@ export function DimmedFace(): ReactElement {
     <FaceLayout>
       {hunt && (
         <WearText variant="timer" color="placeholder">
-          {formatHoursAndMinutes(elapsedMs)}
+          {formatElapsedMinutes(elapsedMs / 1000)}
         </WearText>
       )}
       <WearText variant="body" color="placeholder">

@@ -1,8 +1,8 @@
+import { formatElapsedTime } from '@furrow/core';
 import type { ReactElement } from 'react';
 
 import { useWearState } from '../../hooks/useWearServices';
 import { selectElapsedMs } from '../../store/selectors';
-import { formatHuntTimer } from '../../utils/formatTime';
 import { WearText } from '../ui/WearText';
 import { StatusBadge } from './StatusBadge';
 import { FaceLayout } from './FaceLayout';
@@ -15,7 +15,7 @@ function HuntTimer({ isPaused }: { isPaused: boolean }): ReactElement {
 
   return (
     <WearText variant="timer" role="timer" color={isPaused ? 'placeholder' : 'foreground'}>
-      {formatHuntTimer(elapsedMs)}
+      {formatElapsedTime(elapsedMs / 1000)}
     </WearText>
   );
 }

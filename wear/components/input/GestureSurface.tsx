@@ -1,12 +1,8 @@
+import { buildGestureResponder } from '@furrow/mobile/utils/gestureResponder';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useWearServices } from '../../hooks/useWearServices';
-
-/** The event's own time keeps a double tap intact when JavaScript receives both taps at once. */
-function getTouch({ nativeEvent }: GestureResponderEvent): { atMs: number; x: number; y: number } {
-  return { atMs: nativeEvent.timestamp, x: nativeEvent.pageX, y: nativeEvent.pageY };
-}
 
 export function GestureSurface({ children }: PropsWithChildren): ReactElement {
   const { dispatchEvent } = useWearServices().gestureService;
@@ -15,11 +11,7 @@ export function GestureSurface({ children }: PropsWithChildren): ReactElement {
     <View
       testID="watch-gesture-surface"
       style={styles.surface}
-      onStartShouldSetResponder={() => true}
-      onResponderStart={(event) => dispatchEvent({ type: 'touchStart', ...getTouch(event) })}
-      onResponderMove={(event) => dispatchEvent({ type: 'touchMove', ...getTouch(event) })}
-      onResponderRelease={(event) => dispatchEvent({ type: 'touchEnd', ...getTouch(event) })}
-      onResponderTerminate={(event) => dispatchEvent({ type: 'touchCancel', ...getTouch(event) })}
+      {...buildGestureResponder(dispatchEvent)}
     >
       {children}
     </View>

@@ -1,0 +1,150 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
+import { createFakeAdapters, restartFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { FakeClock } from '../../dev/fakes/FakeClock';
+import { FakeKeyValueStore } from '../../dev/fakes/FakeKeyValueStore';
+import { createFakeWearClock } from '../../dev/watch/createFakeWearClock';
+import { FakeLink } from '../../dev/watch/FakeLink';
+import { FakeWatch } from '../../dev/watch/FakeWatch';
+import { createTestApp, TEST_START_MS } from './createTestApp';
+
+const WATCH_FIX = { lat: 52.1, lon: 0.9, accuracyM: 4 };
+export const NO_WATCH_FIX = { lat: null, lon: null, accuracyM: null };
+
+/** An app process. Once it is killed, no call to one of its wrapped adapters starts or returns. */
+function createProcess(shouldCrash) {
+  const exitController = new AbortController();
+
+  async function haltIfKilled() {
+    if (!exitController.signal.aborted && shouldCrash()) exitController.abort();
+    if (exitController.signal.aborted) await new Promise(() => undefined);
+  }
+
+  function wrapAdapter(adapter) {
+    return new Proxy(adapter, {
+      get(target, name) {
+        const member = target[name];
+        if (typeof member !== 'function' || String(name).startsWith('on')) return member;
+        return async (...parameters) => {
+          await haltIfKilled();
+          const result = await member.apply(target, parameters);
+          await haltIfKilled();
+          return result;
+        };
+      },
+    });
+  }
+
+  return { exitSignal: exitController.signal, kill: () => exitController.abort(), wrapAdapter };
+}
+
+/** The real services of a signed-in phone and of a watch, joined by a `FakeLink`. */
+export async function createLinkedDevices(seed = 1) {
+  const link = new FakeLink(seed);
+  const watchClock = new FakeClock(TEST_START_MS);
+  const watchStorage = new FakeKeyValueStore();
+  let phoneAdapters = createFakeAdapters(TEST_START_MS);
+
+  const devices = {
+    link,
+    watchStorage,
+    phoneStorage: phoneAdapters.keyValueStore,
+    /** Asked before and after each storage or link call. True kills the calling app. */
+    shouldCrash: () => false,
+
+    async launchPhone() {
+      devices.phoneProcess?.kill();
+      const process = createProcess(() => devices.shouldCrash());
+      phoneAdapters = restartFakeAdapters(phoneAdapters);
+      devices.phoneProcess = process;
+      // Not awaited, because a launch that crashes never resolves.
+      void createTestApp({
+        ...phoneAdapters,
+        keyValueStore: process.wrapAdapter(devices.phoneStorage),
+        watchLink: process.wrapAdapter(link.createPhoneEnd(process.exitSignal)),
+      }).then((app) => Object.assign(devices, app));
+      await flushPromises();
+    },
+
+    async launchWatch() {
+      devices.watchProcess?.kill();
+      const process = createProcess(() => devices.shouldCrash());
+      const watch = new FakeWatch({
+        clock: createFakeWearClock(watchClock),
+        keyValueStore: process.wrapAdapter(watchStorage),
+        phoneLink: process.wrapAdapter(link.watchEnd),
+      });
+      devices.watch?.killApp();
+      Object.assign(devices, { watch, watchProcess: process });
+      void watch.launchApp();
+      await flushPromises();
+    },
+
+    async advanceBy(durationMs) {
+      phoneAdapters.clock.advanceBy(durationMs);
+      watchClock.advanceBy(durationMs);
+      await flushPromises();
+    },
+
+    async setLinkStatus(status) {
+      link.setStatus(status);
+      await flushPromises();
+    },
+
+    async startHunt(input) {
+      const hunt = await devices.account.recordingService.startHunt(input);
+      await flushPromises();
+      return hunt;
+    },
+
+    async endHunt() {
+      await devices.account.recordingService.endHunt();
+      await flushPromises();
+    },
+
+    async startSession(session) {
+      devices.account = await devices.services.sessionService.startSession(session);
+      await flushPromises();
+    },
+
+    /** Resolves to the watch's last item. */
+    async logItem(type, overrides = {}) {
+      const { itemService } = devices.watch.getServices();
+      void itemService.logItem(type, {
+        ...itemService.captureSnapshot(),
+        ...WATCH_FIX,
+        ...overrides,
+      });
+      await flushPromises();
+      return devices.getWatchState().lastItem;
+    },
+
+    async undoLastItem() {
+      void devices.watch.getServices().itemService.undoLastItem();
+      await flushPromises();
+    },
+
+    /** Bypasses the watch's outbox, as a duplicate from the platform does. */
+    async deliverMessage(message) {
+      const json = typeof message === 'string' ? message : JSON.stringify(message);
+      await link.watchEnd.sendMessage(crypto.randomUUID(), json);
+      await flushPromises();
+    },
+
+    getWatchState: () => devices.watch.getServices().store.getState(),
+    getWatchHuntState: () => devices.getWatchState().outbox.huntState,
+    getRecords: (entity) => devices.account.stores[entity].getState().getAll(),
+    getUnassignedItems: () => devices.account.watchReviewService.store.getState().getAll(),
+  };
+
+  await devices.launchPhone();
+  await devices.launchWatch();
+  return devices;
+}
+
+/** Linked devices with a hunt that has just started. */
+export async function createHuntingDevices(seed = 1) {
+  const devices = await createLinkedDevices(seed);
+  devices.hunt = await devices.startHunt({ siteName: 'Long Meadow' });
+  return devices;
+}

@@ -1,0 +1,20 @@
+import type { GestureEvent } from '@furrow/core';
+import type { GestureResponderEvent, GestureResponderHandlers } from 'react-native';
+
+/** The event's own time keeps a double tap intact when JavaScript receives both taps at once. */
+function getTouch({ nativeEvent }: GestureResponderEvent): { atMs: number; x: number; y: number } {
+  return { atMs: nativeEvent.timestamp, x: nativeEvent.pageX, y: nativeEvent.pageY };
+}
+
+/** The props of a view that feeds the gesture reducer, on the watch and on the practice pad. */
+export function buildGestureResponder(
+  dispatchEvent: (event: GestureEvent) => void,
+): GestureResponderHandlers {
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderStart: (event) => dispatchEvent({ type: 'touchStart', ...getTouch(event) }),
+    onResponderMove: (event) => dispatchEvent({ type: 'touchMove', ...getTouch(event) }),
+    onResponderRelease: (event) => dispatchEvent({ type: 'touchEnd', ...getTouch(event) }),
+    onResponderTerminate: (event) => dispatchEvent({ type: 'touchCancel', ...getTouch(event) }),
+  };
+}
