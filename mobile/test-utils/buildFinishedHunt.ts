@@ -1,0 +1,27 @@
+/** A hunt from another phone, with totals but no trail. */
+export function buildFinishedHunt(overrides = {}) {
+  return {
+    id: crypto.randomUUID(),
+    recordingDeviceId: crypto.randomUUID(),
+    siteName: 'Long Meadow',
+    notes: '',
+    status: 'finished',
+    startedAt: '2027-01-02T09:00:00.000Z',
+    endedAt: '2027-01-02T10:00:00.000Z',
+    utcOffsetMinutes: 0,
+    activeSeconds: 1800,
+    idleSeconds: 900,
+    distanceM: 900,
+    areaM2: 1500,
+    bbox: null,
+    simplifiedTrack: [],
+    permissionId: null,
+    summarySharedAt: null,
+    ...overrides,
+  };
+}
+
+export function insertHunt({ account }, overrides = {}) {
+  const hunt = buildFinishedHunt(overrides);
+  return account.repository.insertRecord('hunt', hunt.id, hunt);
+}

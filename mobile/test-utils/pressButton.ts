@@ -1,0 +1,13 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTimers } from './renderApp';
+
+const OVERLAY_ANIMATION_MS = 400;
+
+/** Also waits for one overlay to close and the next one to open. */
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTimers(0);
+  await advanceTimers(OVERLAY_ANIMATION_MS);
+  await advanceTimers(OVERLAY_ANIMATION_MS);
+}
