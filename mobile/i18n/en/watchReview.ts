@@ -1,1 +1,50 @@
-export const watchReview = {} as const;
+export const watchReview = {
+  itemName: { find: 'Find {{findNumber}}', flag: 'Flag' },
+  discard: {
+    action: 'Discard',
+    label: { find: 'Discard find {{findNumber}}', flag: 'Discard flag' },
+    title: { find: 'Discard find {{findNumber}}?', flag: 'Discard this flag?' },
+    message: 'It will be deleted for good.',
+    cancel: 'Keep it',
+  },
+  completion: {
+    cardTitle_one: '1 watch find to complete',
+    cardTitle_other: '{{count}} watch finds to complete',
+    cardHint: 'Add a photo and a category',
+    step: 'Watch find {{stepNumber}} of {{stepCount}}',
+    bag: 'Bag {{findNumber}}',
+    noHunt: 'No hunt',
+    skip: 'Skip',
+    saveAndContinue: 'Save and next',
+    saveAndFinish: 'Save and finish',
+    savedTitle_one: '1 find completed',
+    savedTitle_other: '{{count}} finds completed',
+    skippedTitle: 'Left for later',
+    emptyTitle: 'No watch finds to complete',
+    remaining_one: '1 find is waiting in History for when you’re ready.',
+    remaining_other: '{{count}} finds are waiting in History for when you’re ready.',
+    noneRemaining:
+      'You’re all caught up. Next time you double tap your watch, the find waits here.',
+  },
+  review: {
+    cardTitle_one: '1 watch item to review',
+    cardTitle_other: '{{count}} watch items to review',
+    cardHint: 'Add the missing hunt or findspot',
+    title: 'Review watch items',
+    introduction:
+      'These came without a hunt or a position. They stay on this phone until you add what’s missing.',
+    noHunt: 'No hunt',
+    noPosition: 'No position',
+    chooseHunt: 'Choose a hunt',
+    placePin: 'Place the pin',
+    huntSheetHint: 'The hunts nearest in time come first.',
+    noHunts: {
+      find: 'You have no hunts yet. You can keep this find without one.',
+      flag: 'A flag belongs to a hunt. Start one on the map, then come back.',
+    },
+    keepWithoutHunt: 'Keep without a hunt',
+    saved: { find: 'Find {{findNumber}} saved', flag: 'Flag saved' },
+    emptyTitle: 'Nothing to review',
+    emptyMessage: 'If a watch item arrives without a hunt or a position, it waits for you here.',
+  },
+} as const;

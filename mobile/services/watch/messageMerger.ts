@@ -57,10 +57,11 @@ async function undoItem(
   const visibleItem =
     stores[type].getState().getById(id) ?? watchReviewService.store.getState().getById(id);
   await watchReviewService.discardItem({ id, type });
-  return {
-    acknowledgement: { id: undoId, findNumber: null },
-    arrival: visibleItem && { id, type, findNumber: null, outcome: 'undone' },
-  };
+  const acknowledgement = { id: undoId, findNumber: null };
+  if (!visibleItem) return { acknowledgement };
+
+  const findNumber = 'findNumber' in visibleItem ? visibleItem.findNumber : null;
+  return { acknowledgement, arrival: { id, type, findNumber, outcome: 'undone' } };
 }
 
 /**

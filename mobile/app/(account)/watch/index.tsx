@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { Notice } from '../../../components/ui/Notice';
+import { GestureGuide } from '../../../components/watch/GestureGuide';
+import { LinkSummary } from '../../../components/watch/LinkSummary';
+import { PracticePad } from '../../../components/watch/PracticePad';
+import { WatchSettings } from '../../../components/watch/WatchSettings';
+import { WatchTaskCards } from '../../../components/watchReview/WatchTaskCards';
+import { WATCH_LINK_STYLES } from '../../../constants/watchItems';
+import { useWatchLink } from '../../../hooks/useWatchLink';
+
+export default function WatchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { status, hasUnsavedItems } = useWatchLink();
+
+  return (
+    <ScrollScreen
+      glowTone={WATCH_LINK_STYLES[status].tone}
+      header={<ScreenHeader title={t('watch.title')} />}
+      contentClassName="gap-6"
+    >
+      <LinkSummary />
+      {hasUnsavedItems && (
+        <Notice title={t('watch.unsaved.title')} message={t('watch.unsaved.message')} />
+      )}
+      <WatchTaskCards />
+      <GestureGuide />
+      <PracticePad />
+      <WatchSettings />
+    </ScrollScreen>
+  );
+}

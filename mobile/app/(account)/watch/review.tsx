@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../../components/layout/Screen';
+import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { ReviewList } from '../../../components/watchReview/ReviewList';
+import { ReviewOverlays } from '../../../components/watchReview/ReviewOverlays';
+import { useWatchReview } from '../../../hooks/useWatchReview';
+
+export default function ReviewWatchItemsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const review = useWatchReview();
+
+  return (
+    <Screen header={<ScreenHeader title={t('watchReview.review.title')} />}>
+      <ReviewList review={review} />
+      <ReviewOverlays review={review} />
+    </Screen>
+  );
+}

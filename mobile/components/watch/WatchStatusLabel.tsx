@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWatchLink } from '../../hooks/useWatchLink';
+import { StatusLabel } from '../liveHunt/StatusLabel';
+
+/** Shows nothing to a user who has not set up a watch. */
+export function WatchStatusLabel(): ReactElement | null {
+  const { t } = useTranslation();
+  const { status } = useWatchLink();
+  if (status !== 'linked' && status !== 'outOfRange') return null;
+
+  return (
+    <StatusLabel
+      icon="watch-outline"
+      label={t(`watch.link.${status}.onMap`)}
+      color={status === 'linked' ? 'secondary' : 'warning'}
+    />
+  );
+}

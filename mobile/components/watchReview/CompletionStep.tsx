@@ -1,0 +1,74 @@
+import type { Find } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FindForm } from '../findForm/FindForm';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { ProgressBar } from '../ui/ProgressBar';
+import { QuickFindCard } from './QuickFindCard';
+
+interface CompletionStepProps {
+  find: Find;
+  stepNumber: number;
+  stepCount: number;
+  /** Called after a save or a skip. */
+  onNext: () => void;
+  onDiscard: () => void;
+}
+
+export function CompletionStep({
+  find,
+  stepNumber,
+  stepCount,
+  onNext,
+  onDiscard,
+}: CompletionStepProps): ReactElement {
+  const { t } = useTranslation();
+  const title = t('watchReview.completion.step', { stepNumber, stepCount });
+  const saveAction = stepNumber === stepCount ? 'saveAndFinish' : 'saveAndContinue';
+  const discardLabel = t('watchReview.discard.label.find', { findNumber: find.findNumber });
+
+  return (
+    <FindForm
+      source={{ type: 'find', id: find.id }}
+      renderHeader={() => (
+        <>
+          <ScreenHeader
+            leading="close"
+            title={title}
+            trailing={<IconButton icon="trash-outline" label={discardLabel} onPress={onDiscard} />}
+          />
+          <View className="px-4 pb-3">
+            <ProgressBar
+              fraction={stepNumber / stepCount}
+              color="flag"
+              accessibilityLabel={title}
+            />
+          </View>
+        </>
+      )}
+      renderFooter={({ isSaving, saveFind, leaveForm }) => (
+        <View className="flex-row gap-2">
+          <Button
+            label={t('watchReview.completion.skip')}
+            variant="secondary"
+            isDisabled={isSaving}
+            onPress={() => leaveForm(onNext)}
+            className="min-w-24"
+          />
+          <Button
+            label={t(`watchReview.completion.${saveAction}`)}
+            isLoading={isSaving}
+            onPress={() => saveFind(onNext)}
+            className="flex-1"
+          />
+        </View>
+      )}
+    >
+      <QuickFindCard find={find} />
+    </FindForm>
+  );
+}

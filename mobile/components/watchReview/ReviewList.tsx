@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useUnassignedItems } from '../../hooks/useUnassignedItems';
+import type { WatchReview } from '../../hooks/useWatchReview';
+import { Text } from '../ui/Text';
+import { WatchHeadline } from '../watch/WatchHeadline';
+import { ReviewCard } from './ReviewCard';
+import { WatchTaskCards } from './WatchTaskCards';
+
+function EmptyReview(): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View className="grow justify-center gap-8 pb-14">
+      <WatchHeadline
+        icon="checkmark-done"
+        tone="flag"
+        title={t('watchReview.review.emptyTitle')}
+        message={t('watchReview.review.emptyMessage')}
+      />
+      <WatchTaskCards />
+    </View>
+  );
+}
+
+export function ReviewList({ review }: { review: WatchReview }): ReactElement {
+  const { t } = useTranslation();
+  const items = useUnassignedItems();
+  const paddingBottom = useBottomInset();
+  const introduction = <Text variant="footnote">{t('watchReview.review.introduction')}</Text>;
+
+  return (
+    <FlatList
+      data={items}
+      indicatorStyle="white"
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: SPACING.md,
+        paddingHorizontal: SPACING.lg,
+        paddingBottom,
+      }}
+      ListHeaderComponent={items.length > 0 ? introduction : null}
+      ListEmptyComponent={EmptyReview}
+      renderItem={({ item }) => (
+        <ReviewCard item={item} onPlace={review.startPlacement} onDiscard={review.startDiscard} />
+      )}
+    />
+  );
+}
