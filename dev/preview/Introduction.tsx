@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppIcon } from './AppIcon';
+import { WatchOnWrist } from './watch/WatchOnWrist';
 
 const STEPS = [
   { action: 'Start hunt', detail: 'on the phone’s map.' },
+  { action: 'Double-tap the watch.', detail: 'A find lands on the map. One tap drops a flag.' },
   { action: 'Walk lanes', detail: 'in the controls, at 10× to see the trail grow.' },
   { action: 'Stop and dig,', detail: 'then log a find with a photo.' },
   { action: 'Kill and relaunch the app.', detail: 'The hunt is still there.' },
@@ -21,6 +23,7 @@ export function Introduction(): ReactElement {
         Records metal detecting hunts and logs finds. This is the real app, on a simulated phone in
         a simulated field.
       </p>
+      <WatchOnWrist />
       <h2 className="mt-2 font-bold text-xs uppercase tracking-wide text-secondary">Try this</h2>
       <ol className="flex flex-col gap-3">
         {STEPS.map(({ action, detail }, index) => (

@@ -8,7 +8,7 @@ import { ControlPanel } from './panel/ControlPanel';
 import { PanelDrawer } from './panel/PanelDrawer';
 
 const MIN_TWO_COLUMN_WIDTH_PX = 840;
-const MIN_THREE_COLUMN_WIDTH_PX = 1180;
+const MIN_THREE_COLUMN_WIDTH_PX = 1212;
 
 export function PreviewPage(): ReactElement {
   const areFontsLoaded = useAppFonts();
@@ -27,7 +27,7 @@ export function PreviewPage(): ReactElement {
       className={`flex size-full items-center justify-center gap-11 bg-background bg-[radial-gradient(60%_70%_at_50%_0%,var(--tw-gradient-stops))] from-accent/15 text-foreground antialiased ${areFontsLoaded ? 'font-regular' : ''}`}
     >
       {hasSideColumn && (
-        <div className="flex max-h-full w-[280px] flex-col gap-8 overflow-y-auto py-6">
+        <div className="flex max-h-full w-[312px] flex-col gap-8 overflow-y-auto py-6 [scrollbar-width:thin]">
           <Introduction />
         </div>
       )}

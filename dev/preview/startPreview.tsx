@@ -4,6 +4,7 @@ import { PreviewPage } from './PreviewPage';
 import { openPhoneStorage } from './storage/phoneStorage';
 import { openWorldStore } from './storage/worldStorage';
 import { PreviewContext } from './usePreview';
+import { createWatchControl, startPreviewWatch } from './watch/previewWatch';
 import { createPreviewControl } from './world/previewControl';
 import { createSimulation } from './world/simulation';
 import { createWorld } from './world/world';
@@ -12,7 +13,12 @@ export async function startPreview(): Promise<void> {
   const [store, storage] = await Promise.all([openWorldStore(), openPhoneStorage()]);
   const world = createWorld(store, storage, location.pathname + location.search);
   const simulation = createSimulation(world);
-  const preview = { world, control: createPreviewControl(world, simulation) };
+  const watch = startPreviewWatch(world);
+  const control = {
+    ...createPreviewControl(world, simulation),
+    ...createWatchControl(world, watch),
+  };
+  const preview = { world, watch, control };
   window.furrowPreview = preview;
   void simulation.runClock();
 

@@ -18,6 +18,7 @@ import { simulateSampleHunt } from './simulateSampleHunt';
 const SEED = 1279;
 const MS_PER_DAY = 86_400_000;
 const DIG_OUTCOMES = ['trash', 'trash', 'trash', 'find', 'find', 'find', 'find', 'flag'] as const;
+const QUICK_FIND: FindTemplate = { category: 'other', title: '' };
 
 /** Keys are media keys. */
 interface SampleUser {
@@ -51,6 +52,8 @@ export function buildSampleUser(nowMs: number): SampleUser {
   }
 
   function addFind(findspot: Findspot, { photoSubjects = [], ...details }: FindTemplate): void {
+    const needsCompletion = findspot.source === 'watch';
+    const hasDepth = details.category !== 'trash' && !needsCompletion;
     lastFindNumber += 1;
     const payload: Payload<'find'> = {
       notes: '',
@@ -59,10 +62,10 @@ export function buildSampleUser(nowMs: number): SampleUser {
       ...details,
       ...findspot,
       findNumber: lastFindNumber,
-      depthCm: details.category === 'trash' ? null : random.getInteger(6, 24),
+      depthCm: hasDepth ? random.getInteger(6, 24) : null,
       photoKeys: photoSubjects.map(addPhoto),
       complianceStatus: 'none',
-      needsCompletion: false,
+      needsCompletion,
       utcOffsetMinutes: 0,
     };
     user.records.push({ ...buildVersion(findspot.createdAt), entity: 'find', payload });
@@ -101,9 +104,12 @@ export function buildSampleUser(nowMs: number): SampleUser {
     user.trackTextsByKey[getTrackKey(version.id)] = trackText;
 
     const notableDigIndex = random.getInteger(0, digFixes.length - 1);
+    const otherFixes = digFixes.filter((_fix, index) => index !== notableDigIndex);
+    const quickFixes = otherFixes.slice(otherFixes.length - (plan.quickFindCount ?? 0));
     for (const [index, fix] of digFixes.entries()) {
       const findspot = buildFindspot(version.id, fix);
       if (plan.notableFind && index === notableDigIndex) addFind(findspot, plan.notableFind);
+      else if (quickFixes.includes(fix)) addFind({ ...findspot, source: 'watch' }, QUICK_FIND);
       else addRandomDig(findspot);
     }
   }

@@ -8,6 +8,8 @@ export interface HuntPlan {
   strip: Strip;
   notableFind?: FindTemplate;
   notes?: string;
+  /** How many of the last digs were logged on the watch and still lack their details. */
+  quickFindCount?: number;
 }
 
 const [longMeadow, churchPiece, millGround, homeClose, brookFurlong, barnLeys] = SAMPLE_FIELDS;
@@ -39,5 +41,6 @@ export const SEASON_PLAN: HuntPlan[] = [
     strip: [0.5, 1],
     notableFind: NOTABLE_FINDS.edwardPenny,
     notes: 'Damp soil, good depth. The west half is still to do.',
+    quickFindCount: 3,
   },
 ];

@@ -19,30 +19,36 @@ export interface RecordStore<T> extends StoreApi<RecordQueries<T>> {
 
 /** The indexes are updated in place, so the cost of a change does not grow with the store. */
 export function createRecordStore<T extends IndexedRecord>(): RecordStore<T> {
-  const noRecords: readonly T[] = [];
   const recordsById = new Map<string, T>();
-  const recordsByHuntId = new Map<string, readonly T[]>();
+  const recordsByHuntId = new Map<string, Set<T>>();
+  const cachedRecordsByHuntId = new Map<string, readonly T[]>();
   let cachedRecords: readonly T[] | null = null;
 
   const queries: RecordQueries<T> = {
     getById: (id) => recordsById.get(id),
     getAll: () => (cachedRecords ??= [...recordsById.values()]),
-    getByHuntId: (huntId) => recordsByHuntId.get(huntId) ?? noRecords,
+    getByHuntId(huntId) {
+      const records = cachedRecordsByHuntId.get(huntId) ?? [...(recordsByHuntId.get(huntId) ?? [])];
+      cachedRecordsByHuntId.set(huntId, records);
+      return records;
+    },
   };
   const store = createStore(() => queries);
 
   function removeRecord(id: string): void {
-    const huntId = recordsById.get(id)?.huntId;
+    const record = recordsById.get(id);
     recordsById.delete(id);
-    if (!huntId) return;
-    const remainingRecords = queries.getByHuntId(huntId).filter((record) => record.id !== id);
-    recordsByHuntId.set(huntId, remainingRecords);
+    if (!record?.huntId) return;
+    recordsByHuntId.get(record.huntId)?.delete(record);
+    cachedRecordsByHuntId.delete(record.huntId);
   }
 
   function addRecord(record: T): void {
     recordsById.set(record.id, record);
     if (!record.huntId) return;
-    recordsByHuntId.set(record.huntId, [...queries.getByHuntId(record.huntId), record]);
+    const huntRecords = recordsByHuntId.get(record.huntId) ?? new Set();
+    recordsByHuntId.set(record.huntId, huntRecords.add(record));
+    cachedRecordsByHuntId.delete(record.huntId);
   }
 
   return {

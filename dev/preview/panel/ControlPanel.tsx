@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { WatchSection } from '../watch/WatchSection';
 import { AccessSection } from './AccessSection';
 import { ClockSection } from './ClockSection';
 import { FieldSection } from './FieldSection';
@@ -13,6 +14,7 @@ export function ControlPanel(): ReactElement {
       <UserSection />
       <FieldSection />
       <ClockSection />
+      <WatchSection />
       <PhoneSection />
       <AccessSection />
       <NotificationSection />

@@ -46,6 +46,7 @@ export function createPreviewAdapters(world: World, exitSignal: AbortSignal): Pr
     notifier: world.notifier,
     photoEncoder: canvasPhotoEncoder,
     photoPicker: fileInputPhotoPicker,
+    watchLink: world.watchLink.createPhoneEnd(exitSignal),
     CameraView: DrawnCameraView,
     MapView: MapLibreMapView,
   };

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { FakeClock } from '../../fakes/FakeClock';
 import { FakeNotifier } from '../../fakes/FakeNotifier';
+import { FakeLink } from '../../watch/FakeLink';
 import type { PhoneStorage } from '../storage/phoneStorage';
 import { createAppProcess, type AppProcess } from './appProcess';
 import { createSystemPrompts, type SystemPrompts } from './systemPrompts';
@@ -15,6 +16,7 @@ export interface World {
   notifier: FakeNotifier;
   storage: PhoneStorage;
   systemPrompts: SystemPrompts;
+  watchLink: FakeLink;
 }
 
 export function createWorld(
@@ -30,5 +32,6 @@ export function createWorld(
     notifier: new FakeNotifier(clock),
     storage,
     systemPrompts: createSystemPrompts(store),
+    watchLink: new FakeLink(),
   };
 }

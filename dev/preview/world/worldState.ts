@@ -1,6 +1,8 @@
 import { positionSchema } from '@furrow/core';
 import { z } from 'zod';
 
+import { watchStateSchema } from '../watch/watchState';
+
 export const WORLD_STORAGE_KEY = 'furrow-world';
 
 const previewUserSchema = z.enum(['firstLaunch', 'new', 'sample']);
@@ -36,6 +38,7 @@ export const worldStateSchema = z.object({
   isLocationTaskRegistered: z.boolean().default(false),
   cameraAccess: z.enum(['undetermined', 'granted', 'denied']).default('granted'),
   isStorageFull: z.boolean().default(false),
+  ...watchStateSchema.shape,
 });
 export type WorldState = z.infer<typeof worldStateSchema>;
 

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DraftRecovery } from '../../components/findForm/DraftRecovery';
+import { WatchArrivalToasts } from '../../components/watch/WatchArrivalToasts';
 import { CurrentAccountContext } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 
@@ -19,8 +20,10 @@ export default function AccountLayout(): ReactElement | null {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="log-find" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="find/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="watch/complete" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <DraftRecovery />
+      <WatchArrivalToasts />
     </CurrentAccountContext>
   );
 }

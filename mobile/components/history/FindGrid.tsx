@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { useHistoryListProps } from '../../hooks/useHistoryListProps';
 import { useFilteredFinds } from '../../hooks/useHistoryLists';
 import { FindTile } from '../finds/FindTile';
+import { WatchTaskCards } from '../watchReview/WatchTaskCards';
 import { CategoryFilter } from './CategoryFilter';
 import { NoFinds, NoMatchingFinds } from './HistoryEmptyStates';
 
@@ -54,6 +55,7 @@ export const FindGrid = memo(function FindGrid({
         numColumns={2}
         initialNumToRender={VISIBLE_ROW_COUNT}
         renderItem={renderFind}
+        ListHeaderComponent={query || category ? null : <WatchTaskCards className="pb-3" />}
         ListEmptyComponent={hasFinds ? noMatches : <NoFinds />}
       />
     </>

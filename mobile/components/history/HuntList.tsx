@@ -7,6 +7,7 @@ import { useHistoryListProps } from '../../hooks/useHistoryListProps';
 import { useHuntSections } from '../../hooks/useHistoryLists';
 import type { HuntSection } from '../../services/history/huntSections';
 import { SectionHeading } from '../ui/SectionHeading';
+import { WatchTaskCards } from '../watchReview/WatchTaskCards';
 import { NoHunts, NoMatchingHunts } from './HistoryEmptyStates';
 import { HuntCard } from './HuntCard';
 import { UnfinishedHuntCard } from './UnfinishedHuntCard';
@@ -39,6 +40,7 @@ export const HuntList = memo(function HuntList({ query }: { query: string }): Re
       renderItem={renderHunt}
       renderSectionHeader={renderHeading}
       stickySectionHeadersEnabled={false}
+      ListHeaderComponent={query ? null : <WatchTaskCards className="py-2" />}
       ListEmptyComponent={hasHunts ? NoMatchingHunts : NoHunts}
     />
   );

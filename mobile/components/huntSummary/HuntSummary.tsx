@@ -10,6 +10,7 @@ import { TrackNotice } from '../hunts/TrackNotice';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { WatchTaskCards } from '../watchReview/WatchTaskCards';
 import { ActivitySummary } from './ActivitySummary';
 import { CategoryTotals } from './CategoryTotals';
 import { CoverageCard } from './CoverageCard';
@@ -42,6 +43,7 @@ export function HuntSummary({ hunt }: { hunt: Hunt }): ReactElement {
         </Text>
         <ActivitySummary hunt={hunt} track={track} />
         <SummaryFigures hunt={hunt} finds={finds} />
+        <WatchTaskCards huntId={hunt.id} />
         <CoverageCard hunt={hunt} track={track} />
         <TrackNotice track={track} />
         <CategoryTotals finds={finds} />

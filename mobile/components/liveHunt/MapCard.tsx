@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { GlassSurface } from '../ui/GlassSurface';
 import { Text } from '../ui/Text';
+import { WatchStatusLabel } from '../watch/WatchStatusLabel';
 import { GpsStatus } from './GpsStatus';
 
 interface MapCardProps {
@@ -29,6 +30,7 @@ export function MapCard({ title, trailing, children }: MapCardProps): ReactEleme
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
             <GpsStatus />
+            <WatchStatusLabel />
           </View>
         </View>
         {trailing}

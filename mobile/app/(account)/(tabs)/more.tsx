@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
@@ -7,12 +8,16 @@ import { BrandFooter } from '../../../components/more/BrandFooter';
 import { SettingsSection } from '../../../components/more/SettingsSection';
 import { UnitsRow } from '../../../components/more/UnitsRow';
 import { UnreadableRecordsNotice } from '../../../components/more/UnreadableRecordsNotice';
+import { WatchTile } from '../../../components/watch/WatchTile';
 
 export default function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollScreen header={<TabHeader title={t('navigation.tabs.more')} />}>
       <UnreadableRecordsNotice />
+      <View className="flex-row flex-wrap gap-3">
+        <WatchTile />
+      </View>
       <SettingsSection title={t('more.sections.preferences')}>
         <UnitsRow />
       </SettingsSection>
