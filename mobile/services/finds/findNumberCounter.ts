@@ -8,6 +8,8 @@ import { createStoredValue } from '../storage/storedValue';
 /** A find number is written on a bag, so it is never issued twice, even after a deletion. */
 export interface FindNumberCounter {
   reserveFindNumber(): Promise<number>;
+  /** Skips the numbers up to `usedFindNumber`, which another phone issued. Never lowers the counter. */
+  raiseCounter(usedFindNumber: number): Promise<void>;
 }
 
 export async function openFindNumberCounter({
@@ -29,6 +31,13 @@ export async function openFindNumberCounter({
         await storedCounter.writeValue(lastFindNumber + 1);
         lastFindNumber += 1;
         return lastFindNumber;
+      }),
+
+    raiseCounter: (usedFindNumber) =>
+      mutex.runExclusive(async () => {
+        if (usedFindNumber <= lastFindNumber) return;
+        await storedCounter.writeValue(usedFindNumber);
+        lastFindNumber = usedFindNumber;
       }),
   };
 }

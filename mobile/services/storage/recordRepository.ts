@@ -7,7 +7,8 @@ import {
 } from '@furrow/core';
 
 import type { Clock } from '../../adapters/clock/clock';
-import type { RecordStorage, StoredRecord } from './recordStorage';
+import type { RecordStorage } from './recordStorage';
+import { buildStoredRecord, type StoredRecord } from './storedRecord';
 
 /** Local edits. Each one is validated, marked dirty and durable before its promise resolves. */
 export interface RecordRepository {
@@ -37,12 +38,12 @@ export function createRecordRepository(storage: RecordStorage, clock: Clock): Re
 
   /** `updatedAt` always increases, so an edit wins over its predecessor if the clock goes back. */
   function buildNextVersion(entity: Entity, id: string, payload: object | null): StoredRecord {
-    const previousRecord = storage.getStoredRecord(entity, id)?.record;
-    const previousMs = previousRecord ? Date.parse(previousRecord.updatedAt) : 0;
+    const previous = storage.getStoredRecord(entity, id);
+    const previousMs = previous ? Date.parse(previous.record.updatedAt) : 0;
     const updatedAt = formatTimestamp(Math.max(clock.getNowMs(), previousMs + 1));
     const deletedAt = payload ? null : updatedAt;
     const record = syncRecordSchema.parse({ entity, id, updatedAt, deletedAt, payload });
-    return { record, isDirty: true };
+    return buildStoredRecord(previous, record, 'local');
   }
 
   return {

@@ -1,21 +1,23 @@
 import {
   parseJson,
-  syncRecordSchema,
   type Entity,
   type EntityRecord,
   type SyncRecord,
   type SyncRecordOf,
 } from '@furrow/core';
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
 
 import type { KeyValueStore } from '../../adapters/keyValueStore/keyValueStore';
 import { createRecordStore, type RecordStore } from '../../store/recordStore';
+import { createEmitter, type AddListener } from '../../utils/createEmitter';
 import { getAccountPrefix } from './storageKeys';
+import { storedRecordSchema, type StoredRecord } from './storedRecord';
 
-/** The dirty flag shares the record's value, because only the write of one key is atomic. */
-const storedRecordSchema = z.object({ record: syncRecordSchema, isDirty: z.boolean() });
-export type StoredRecord = z.infer<typeof storedRecordSchema>;
+/** When only the sync state changed, `previous` and `next` share the same `record` object. */
+export interface RecordWrite {
+  previous: StoredRecord | undefined;
+  next: StoredRecord;
+}
 
 export type RecordStores = { [E in Entity]: RecordStore<EntityRecord<E>> };
 
@@ -26,6 +28,10 @@ export interface RecordStorage {
   unreadableRecordCount: number;
   /** Includes tombstones. */
   getStoredRecord(entity: Entity, id: string): StoredRecord | undefined;
+  /** The records that are dirty or have media tasks. The reference is stable between writes. */
+  getPendingRecords(): readonly StoredRecord[];
+  /** Reports writes once they are durable. */
+  onWrite: AddListener<readonly RecordWrite[]>;
   /**
    * Calls `buildWrites` once all earlier writes have finished, so that it reads current values.
    * Its result is written to storage first and reaches `stores` afterwards.
@@ -40,6 +46,9 @@ export async function openRecordStorage(
   const keyPrefix = `${getAccountPrefix(userId)}records/`;
   const writeMutex = new Mutex();
   const storedRecordsByKey = new Map<string, StoredRecord>();
+  const pendingRecordsByKey = new Map<string, StoredRecord>();
+  let cachedPendingRecords: readonly StoredRecord[] | null = null;
+  const writeEmitter = createEmitter<readonly RecordWrite[]>();
   const stores: RecordStores = {
     hunt: createRecordStore(),
     find: createRecordStore(),
@@ -61,14 +70,25 @@ export async function openRecordStorage(
     stores[entity].applyChanges(changes);
   }
 
+  function indexRecord(next: StoredRecord): RecordWrite {
+    const key = getKey(next.record);
+    const previous = storedRecordsByKey.get(key);
+    storedRecordsByKey.set(key, next);
+    if (next.isDirty || next.mediaTasks?.length) pendingRecordsByKey.set(key, next);
+    else pendingRecordsByKey.delete(key);
+    cachedPendingRecords = null;
+    return { previous, next };
+  }
+
   function publishRecords(storedRecords: StoredRecord[]): void {
-    for (const storedRecord of storedRecords) {
-      storedRecordsByKey.set(getKey(storedRecord.record), storedRecord);
-    }
-    const records = storedRecords.map(({ record }) => record);
+    const writes = storedRecords.map(indexRecord);
+    const records = writes
+      .filter(({ previous, next }) => previous?.record !== next.record)
+      .map(({ next }) => next.record);
     for (const entity of new Set(records.map((record) => record.entity))) {
       updateStore(entity, records);
     }
+    writeEmitter.emitEvent(writes);
   }
 
   const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
@@ -81,6 +101,8 @@ export async function openRecordStorage(
     stores,
     unreadableRecordCount: keys.length - readableRecords.length,
     getStoredRecord: (entity, id) => storedRecordsByKey.get(getKey({ entity, id })),
+    getPendingRecords: () => (cachedPendingRecords ??= [...pendingRecordsByKey.values()]),
+    onWrite: writeEmitter.addListener,
     writeRecords: (buildWrites) =>
       writeMutex.runExclusive(async () => {
         const writes = buildWrites();

@@ -1,0 +1,156 @@
+import type { SyncRecord } from '@furrow/core';
+
+import { ApiError } from '../../adapters/api/apiError';
+import type { CancelTimeout } from '../../adapters/clock/clock';
+import { createEmitter, type AddListener } from '../../utils/createEmitter';
+import type { AccountContext } from '../accountContext';
+import type { FindNumberCounter } from '../finds/findNumberCounter';
+import type { RecordWrite } from '../storage/recordStorage';
+import { getRetryDelayMs, MIN_RETRY_DELAY_MS } from './backoff';
+import { coalesceCalls } from './coalesceCalls';
+import { createMediaQueue } from './mediaQueue';
+import { getRemainingDelayMs, listMediaTasks } from './mediaTasks';
+import { pushDirtyRecords } from './pushDirtyRecords';
+import { openRecordPuller } from './recordPuller';
+import { reportFailure, type SyncFailureCode } from './syncFailure';
+import { createSyncStore, type SyncStore } from './syncState';
+
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
+
+interface ServerChange {
+  previous: SyncRecord | undefined;
+  next: SyncRecord;
+}
+
+/** Records sync one run at a time. Files follow in their own queues, and never delay a record. */
+export interface SyncService {
+  /** Read it with the selectors of `syncState.ts`. */
+  store: SyncStore;
+  /**
+   * Pushes and pulls now, whatever the backoff, and resolves to null or to the code of the failure.
+   * Files continue in the background. Never rejects.
+   */
+  syncRecords(): Promise<SyncFailureCode | null>;
+  /** Like `syncRecords`, but also waits for one attempt at each file. */
+  syncRecordsAndMedia(): Promise<void>;
+  /** Reports stored versions that came from the server, but not the echo of a local edit. */
+  onServerChanges: AddListener<ServerChange[]>;
+  /** Reports the key of each file that has arrived. */
+  onMediaDownload: AddListener<string>;
+}
+
+function needsPush({ previous, next }: RecordWrite): boolean {
+  return next.isDirty && !(previous?.isDirty && previous.record === next.record);
+}
+
+function getServerChanges(writes: readonly RecordWrite[]): ServerChange[] {
+  return writes
+    .filter(({ previous, next }) => !next.isDirty && previous?.record !== next.record)
+    .map(({ previous, next }) => ({ previous: previous?.record, next: next.record }));
+}
+
+export async function openSyncService(
+  context: AccountContext,
+  findNumberCounter: FindNumberCounter,
+): Promise<SyncService> {
+  const { closeSignal, storage } = context;
+  const { clock, connectivity, device } = context.adapters;
+  const store = createSyncStore(storage);
+  const { pullRecords } = await openRecordPuller(context, store, findNumberCounter);
+  const downloadEmitter = createEmitter<string>();
+  const mediaQueues = [
+    createMediaQueue(context, 'delete'),
+    createMediaQueue(context, 'upload'),
+    createMediaQueue(context, 'download', downloadEmitter.emitEvent),
+  ];
+  let failedRunCount = 0;
+  let backoffMs = 0;
+  let cancelRetry: CancelTimeout | null = null;
+
+  function recordFailure(error: unknown): SyncFailureCode {
+    const failureCode = reportFailure(context, 'sync', error);
+    const { retryAfterSeconds = 0 } = error instanceof ApiError ? error.details : {};
+    failedRunCount += 1;
+    backoffMs = getRetryDelayMs(failedRunCount, MAX_RETRY_DELAY_MS) + retryAfterSeconds * 1000;
+    store.setState({ failureCode });
+    return failureCode;
+  }
+
+  const exchangeRecords = coalesceCalls(async () => {
+    try {
+      await pushDirtyRecords(context);
+      await pullRecords();
+    } catch (error) {
+      return recordFailure(error);
+    }
+    failedRunCount = 0;
+    store.setState({ failureCode: null });
+    return null;
+  });
+
+  /** `Infinity` when there is nothing to retry, or when only a new sign-in can help. */
+  function getNextRunDelayMs(): number {
+    const { failureCode } = store.getState();
+    if (closeSignal.aborted || failureCode === 'unauthorized') return Infinity;
+    if (failureCode) return backoffMs;
+    return listMediaTasks(storage).reduce(
+      (delayMs, { task }) => Math.min(delayMs, getRemainingDelayMs(task, clock.getNowMs())),
+      Infinity,
+    );
+  }
+
+  function scheduleRetry(): void {
+    cancelRetry?.();
+    const delayMs = Math.max(getNextRunDelayMs(), MIN_RETRY_DELAY_MS);
+    if (delayMs < Infinity) cancelRetry = clock.startTimeout(() => void runSync(), delayMs);
+  }
+
+  async function runSync(recordExchange = exchangeRecords()): Promise<void> {
+    store.setState(({ activeRunCount }) => ({ activeRunCount: activeRunCount + 1 }));
+    const failureCode = await recordExchange;
+    if (!failureCode) {
+      await Promise.all(mediaQueues.map((queue) => queue.runTasks().catch(recordFailure)));
+    }
+    scheduleRetry();
+    store.setState(({ activeRunCount }) => ({ activeRunCount: activeRunCount - 1 }));
+  }
+
+  function runSyncWithoutBackoff(recordExchange = exchangeRecords()): Promise<void> {
+    for (const queue of mediaQueues) queue.skipBackoff();
+    return runSync(recordExchange);
+  }
+
+  const removeListeners = [
+    storage.onWrite((writes) => {
+      // After a failure, the scheduled retry sends this write.
+      if (!store.getState().failureCode && writes.some(needsPush)) void runSync();
+    }),
+    connectivity.onConnectivityChange((isOnline) => {
+      if (isOnline) void runSyncWithoutBackoff();
+      else store.setState({ failureCode: 'offline' });
+    }),
+    device.onForegroundChange((isInForeground) => {
+      if (isInForeground) void runSync();
+    }),
+  ];
+  closeSignal.addEventListener('abort', () => {
+    cancelRetry?.();
+    for (const removeListener of removeListeners) removeListener();
+  });
+
+  return {
+    store,
+    syncRecords() {
+      const recordExchange = exchangeRecords();
+      void runSyncWithoutBackoff(recordExchange);
+      return recordExchange;
+    },
+    syncRecordsAndMedia: () => runSyncWithoutBackoff(),
+    onServerChanges: (listener) =>
+      storage.onWrite((writes) => {
+        const changes = getServerChanges(writes);
+        if (changes.length > 0) listener(changes);
+      }),
+    onMediaDownload: downloadEmitter.addListener,
+  };
+}
