@@ -7,6 +7,8 @@ import { getRetryDelayMs } from './backoff';
 const MAX_RETRY_DELAY_MS = 60 * 60_000;
 /** A lost phone never uploads its files, and must not keep the status at `waiting` forever. */
 const MAX_AWAITED_ATTEMPT_COUNT = 12;
+/** These say nothing about the file itself. */
+const TRANSIENT_CODES = ['offline', 'rate_limited', 'unauthorized'];
 
 /**
  * - `notUploaded`: another phone has yet to upload the file.
@@ -20,7 +22,7 @@ export interface RecordMediaTask {
 }
 
 export function getMediaTaskStatus({ action, failure }: MediaTask): MediaTaskStatus {
-  if (!failure || failure.code === 'offline' || failure.code === 'rate_limited') return 'queued';
+  if (!failure || TRANSIENT_CODES.includes(failure.code)) return 'queued';
   if (action !== 'download' || failure.code !== 'not_found') return 'failed';
   return failure.attemptCount < MAX_AWAITED_ATTEMPT_COUNT ? 'notUploaded' : 'overdue';
 }

@@ -65,6 +65,7 @@ export async function openSyncService(
   ];
   let failedRunCount = 0;
   let backoffMs = 0;
+  let hasDeferredWrite = false;
   let cancelRetry: CancelTimeout | null = null;
 
   function recordFailure(error: unknown): SyncFailureCode {
@@ -76,7 +77,8 @@ export async function openSyncService(
     return failureCode;
   }
 
-  const exchangeRecords = coalesceCalls(async () => {
+  const exchangeRecords = coalesceCalls(async (): Promise<SyncFailureCode | null> => {
+    hasDeferredWrite = false;
     try {
       await pushDirtyRecords(context);
       await pullRecords();
@@ -85,6 +87,7 @@ export async function openSyncService(
     }
     failedRunCount = 0;
     store.setState({ failureCode: null });
+    if (hasDeferredWrite) void runSync();
     return null;
   });
 
@@ -122,8 +125,10 @@ export async function openSyncService(
 
   const removeListeners = [
     storage.onWrite((writes) => {
-      // After a failure, the scheduled retry sends this write.
-      if (!store.getState().failureCode && writes.some(needsPush)) void runSync();
+      if (!writes.some(needsPush)) return;
+      // After a failure, a write waits until a retry has succeeded.
+      if (store.getState().failureCode) hasDeferredWrite = true;
+      else void runSync();
     }),
     connectivity.onConnectivityChange((isOnline) => {
       if (isOnline) void runSyncWithoutBackoff();
