@@ -17,6 +17,10 @@ export class FakeFileStore implements FileStore {
     return this.contentsByPath.get(path) ?? null;
   }
 
+  async hasFile(path: string): Promise<boolean> {
+    return this.contentsByPath.has(path);
+  }
+
   async importFile(sourceUri: string, path: string): Promise<void> {
     const contents = this.cacheContentsByUri.get(sourceUri);
     if (contents === undefined) throw new Error(`Cannot import ${sourceUri}: no such file`);

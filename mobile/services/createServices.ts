@@ -4,6 +4,7 @@ import { createBackgroundFixHandler } from './hunts/backgroundFixHandler';
 import { createLocationService, type LocationService } from './location/locationService';
 import { openAccount } from './openAccount';
 import { createSessionService, type SessionService } from './session/sessionService';
+import { syncOnSignIn } from './sync/syncOnSignIn';
 import { createWatchService, type WatchService } from './watch/watchService';
 
 /** The services that exist without an account. The others belong to the session's `Account`. */
@@ -30,6 +31,7 @@ export function createServices(adapters: ServiceAdapters): Services {
     locationService,
     sessionService,
   });
+  syncOnSignIn(sessionService);
   locationProvider.setBackgroundFixHandler(async (fixes) => {
     await handleFixes(fixes);
     await watchService.exchangeMessages();

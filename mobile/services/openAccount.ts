@@ -15,6 +15,7 @@ import {
 import { loadDeviceId } from './storage/deviceId';
 import { createRecordRepository } from './storage/recordRepository';
 import { openRecordStorage } from './storage/recordStorage';
+import { openSyncService, type SyncService } from './sync/syncService';
 import { openWatchReviewService, type WatchReviewService } from './watch/watchReviewService';
 
 /** One user's records and services. Two accounts on one phone share none of them. */
@@ -28,6 +29,7 @@ export interface Account extends AccountContext {
   photoService: PhotoService;
   preferencesService: PreferencesService;
   recordingService: RecordingService;
+  syncService: SyncService;
   watchReviewService: WatchReviewService;
   /** Finishes the hunt and ends all other work on behalf of this account. Its data stays on the phone. */
   closeAccount(): Promise<void>;
@@ -67,6 +69,8 @@ export async function openAccount(
     preferencesService,
     recordingService,
   });
+  const syncService = await openSyncService(context, findNumberCounter);
+  syncService.onMediaDownload(photoService.reportDownload);
 
   return {
     ...context,
@@ -79,6 +83,7 @@ export async function openAccount(
     photoService,
     preferencesService,
     recordingService,
+    syncService,
     watchReviewService: await openWatchReviewService(context, findService),
     async closeAccount() {
       await recordingService.endActiveHunt();

@@ -43,6 +43,10 @@ export class BrowserFileStore implements FileStore {
     return chunks ? new Blob(chunks).text() : null;
   }
 
+  async hasFile(path: string): Promise<boolean> {
+    return this.chunksByPath.has(path);
+  }
+
   async importFile(sourceUri: string, path: string): Promise<void> {
     this.beforeWrite(path);
     const blob = await (await fetch(sourceUri)).blob();

@@ -6,6 +6,7 @@ export interface FileStore {
   appendText(path: string, text: string): Promise<void>;
   /** Resolves to null when the file does not exist, and rejects when it cannot be read. */
   readText(path: string): Promise<string | null>;
+  hasFile(path: string): Promise<boolean>;
   /** Moves a temporary file, such as a resized photo, into the document directory. */
   importFile(sourceUri: string, path: string): Promise<void>;
   /** Does nothing when the file does not exist. */

@@ -24,6 +24,8 @@ export const expoFileStore: FileStore = {
     return file.exists ? file.text() : null;
   },
 
+  hasFile: async (path) => getFile(path).exists,
+
   async importFile(sourceUri, path) {
     const file = getFile(path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
