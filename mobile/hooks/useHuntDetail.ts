@@ -8,6 +8,7 @@ import type { ReplayStore } from '../store/replayStore';
 import { useHuntTrack, type HuntTrack } from './useHuntTrack';
 import { useHuntRecords } from './useRecords';
 import { useReplayStore } from './useReplayStore';
+import { useAccount } from './useServices';
 
 interface HuntDetailState {
   /** The hunt's finds and flags, oldest first. */
@@ -23,14 +24,22 @@ interface HuntDetailState {
 
 export function useHuntDetail(hunt: Hunt): HuntDetailState {
   const router = useRouter();
+  const { recordingService } = useAccount();
   const finds = useHuntRecords('find', hunt.id);
   const flags = useHuntRecords('flag', hunt.id);
   const events = useMemo(() => sortEventsByTime([...finds, ...flags]), [finds, flags]);
   const [pressedMarkerIds, setPressedMarkerIds] = useState<string[]>([]);
+  const bounds = useMemo(() => {
+    // The camera is set once, so the live trail needs no subscription.
+    const { huntId, trailChunks } = recordingService.store.getState();
+    const liveChunks = huntId === hunt.id ? trailChunks : [];
+    const livePoints = liveChunks.flatMap(({ segments }) => segments.flat());
+    return computeHuntBounds(hunt, [...livePoints, ...events]);
+  }, [events, hunt, recordingService]);
 
   return {
     events,
-    bounds: computeHuntBounds(hunt, events),
+    bounds,
     track: useHuntTrack(hunt),
     replayStore: useReplayStore(hunt),
     pressedMarkerIds,

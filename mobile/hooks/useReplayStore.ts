@@ -19,10 +19,13 @@ export function useReplayStore(hunt: Hunt): ReplayStore {
 
   useEffect(() => {
     if (!isPlaying) return undefined;
-    const intervalId = setInterval(
-      () => replayStore.advanceBy(FRAME_INTERVAL_MS / playbackMs),
-      FRAME_INTERVAL_MS,
-    );
+    // Advances by elapsed time, so that a slow phone drops frames instead of slowing down.
+    let previousFrameMs = Date.now();
+    const intervalId = setInterval(() => {
+      const frameMs = Date.now();
+      replayStore.advanceBy((frameMs - previousFrameMs) / playbackMs);
+      previousFrameMs = frameMs;
+    }, FRAME_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, [isPlaying, playbackMs, replayStore]);
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { HistoryTab } from '../../hooks/useHistoryScreen';
 import { TabHeader } from '../layout/TabHeader';
+import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -25,29 +26,38 @@ export function HistoryHeader({
   onSearchTextChange,
 }: HistoryHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const isSearching = searchText !== null;
   const searchButton = (
     <IconButton
-      icon={isSearching ? 'close' : 'search-outline'}
+      icon="search-outline"
       iconSize={24}
-      label={isSearching ? t('history.search.close') : t('history.search.open')}
-      onPress={() => onSearchTextChange(isSearching ? null : '')}
+      label={t('history.search.open')}
+      onPress={() => onSearchTextChange('')}
       className="-mr-3"
     />
   );
 
   return (
     <>
-      <TabHeader title={t('navigation.tabs.history')} trailing={searchButton} />
-      <View className="gap-2 px-4 pb-2">
-        {isSearching && (
+      {searchText === null ? (
+        <TabHeader title={t('navigation.tabs.history')} trailing={searchButton} />
+      ) : (
+        <View className="mb-1.5 mt-2.5 flex-row items-center pl-4">
           <SearchField
             autoFocus
             value={searchText}
             placeholder={t(`history.search.placeholders.${tab}`)}
             onChangeText={onSearchTextChange}
+            className="flex-1"
           />
-        )}
+          <Button
+            label={t('common.cancel')}
+            variant="text"
+            size="compact"
+            onPress={() => onSearchTextChange(null)}
+          />
+        </View>
+      )}
+      <View className="px-4 pb-2">
         <SegmentedControl
           options={HISTORY_TABS.map((value) => ({ value, label: t(`history.tabs.${value}`) }))}
           value={tab}

@@ -51,7 +51,9 @@ export const HuntCard = memo(function HuntCard({ hunt }: { hunt: Hunt }): ReactE
         {finds.length > 0 ? (
           <CategoryPills finds={finds} />
         ) : (
-          <Text variant="footnote">{findCount}</Text>
+          <Text variant="footnote" color="foreground">
+            {findCount}
+          </Text>
         )}
       </View>
       <View className="w-[34%] overflow-hidden rounded-tile bg-background/60">

@@ -3,10 +3,9 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
+import { useRecordingState } from '../../hooks/useLiveState';
 import { useHuntRecords } from '../../hooks/useRecords';
-import { useAccount } from '../../hooks/useServices';
 import { getHuntTitle } from '../../services/history/huntTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
@@ -26,9 +25,8 @@ const STATUS_TONES = {
 export function UnfinishedHuntCard({ hunt }: { hunt: Hunt }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { recordingService } = useAccount();
   const findCount = useHuntRecords('find', hunt.id).length;
-  const status = useStore(recordingService.store, (recording) =>
+  const status = useRecordingState((recording) =>
     recording.huntId === hunt.id && recording.status !== 'idle' ? recording.status : 'otherDevice',
   );
   const caption = joinCaption([

@@ -16,7 +16,7 @@ export function HuntHeading({ hunt, children }: HuntHeadingProps): ReactElement 
     <View className="flex-row items-center gap-2">
       <View className="flex-1 gap-0.5">
         <Text variant="overline">{formatHuntTimes(hunt)}</Text>
-        <Text role="heading" variant="largeTitle" numberOfLines={2}>
+        <Text role="heading" variant="largeTitle">
           {getHuntTitle(hunt)}
         </Text>
       </View>

@@ -5,11 +5,12 @@ import { useStore } from 'zustand';
 
 import { RADII, SPACING } from '../../constants/theme';
 import { useHuntDetailLayout } from '../../hooks/useHuntDetailLayout';
+import { useMapSettings } from '../../hooks/useMapSettings';
 import { useReplayMarkers } from '../../hooks/useReplayMarkers';
 import { useReplaySources } from '../../hooks/useReplaySources';
-import { useAccount } from '../../hooks/useServices';
 import type { HuntEvent } from '../../services/history/huntEvents';
 import type { ReplayStore } from '../../store/replayStore';
+import { StatusBarScrim } from '../liveHunt/StatusBarScrim';
 import { FieldMap } from '../map/FieldMap';
 
 /** The map continues behind the panel's rounded corners. */
@@ -33,9 +34,8 @@ export function HuntMap({
   replayStore,
   ...markerProps
 }: HuntMapProps): ReactElement {
-  const { mapSettingsService } = useAccount();
+  const { baseStyle } = useMapSettings();
   const { toolbarBottom, panelTop } = useHuntDetailLayout();
-  const baseStyle = useStore(mapSettingsService.store, (settings) => settings.baseStyle);
   const progress = useStore(replayStore, (replay) => replay.progress);
   const sources = useReplaySources(hunt, analysis, progress);
   const markers = useReplayMarkers(hunt, events, progress);
@@ -56,6 +56,7 @@ export function HuntMap({
         markers={markers}
         ornamentInsets={{ bottom: PANEL_OVERLAP }}
       />
+      <StatusBarScrim />
     </View>
   );
 }

@@ -18,11 +18,11 @@ export function CoverageCard({
   track: HuntTrack;
 }): ReactElement | null {
   if (track.status === 'noTrail') return null;
-  if (track.status === 'loading') return <Skeleton className="h-44 rounded-card" />;
+  if (track.status === 'loading') return <Skeleton className="h-48 rounded-card" />;
   const cells = track.analysis?.heatmapCells ?? [];
 
   return (
-    <View className="h-44 overflow-hidden rounded-card border" style={getOutlineStyle('accent')}>
+    <View className="h-48 overflow-hidden rounded-card border" style={getOutlineStyle('accent')}>
       <Glow tone="accent" peakOpacity={0.14} />
       {cells.length > 0 ? (
         <HeatmapThumbnail cells={cells} />

@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** Keeps the squares of a short hunt from filling the card. */
-const MIN_VIEW_BOX_HEIGHT = 11;
+const MIN_VIEW_BOX_HEIGHT = 8;
 
 export function HeatmapThumbnail({ cells }: { cells: readonly HeatmapCell[] }): ReactElement {
   const { t } = useTranslation();

@@ -26,15 +26,15 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
   const { flow, ...sheet } = useFlagSheet(flag, onClose);
 
   const footer = (
-    <>
-      {sheet.isDirty && (
+    <View className="flex-row flex-wrap items-center gap-2">
+      {sheet.isDirty ? (
         <Button
           label={t('hunts.flag.saveNote')}
           isLoading={sheet.isSaving}
           onPress={sheet.saveNote}
+          className="grow"
         />
-      )}
-      <View className="flex-row items-center gap-2">
+      ) : (
         <IconButton
           icon="trash-outline"
           variant="secondary"
@@ -43,15 +43,15 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
           onPress={() => flow.switchOverlay('delete')}
           className="h-[52px] w-[52px]"
         />
-        <Button
-          label={t('hunts.flag.logAsFind')}
-          icon="other"
-          variant={sheet.isDirty ? 'secondary' : 'accent'}
-          onPress={sheet.logAsFind}
-          className="flex-1"
-        />
-      </View>
-    </>
+      )}
+      <Button
+        label={t('hunts.flag.logAsFind')}
+        icon="other"
+        variant={sheet.isDirty ? 'secondary' : 'accent'}
+        onPress={sheet.logAsFind}
+        className="max-w-full grow"
+      />
+    </View>
   );
 
   return (
@@ -63,18 +63,18 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
         footer={footer}
         onClose={sheet.requestClose}
       >
-        <DetailRow
-          icon="location-outline"
-          iconColor="flag"
-          label={t('hunts.flag.position')}
-          value={formatFindspot(flag)}
-        />
         <ControlledTextField
           control={sheet.control}
           name="note"
           label={t('hunts.flag.note')}
           placeholder={t('hunts.flag.notePlaceholder')}
           multiline
+        />
+        <DetailRow
+          icon="location-outline"
+          iconColor="flag"
+          label={t('hunts.flag.position')}
+          value={formatFindspot(flag)}
         />
       </Sheet>
       <ConfirmDialog

@@ -13,7 +13,6 @@ export const history = {
   allCategories: 'All',
   search: {
     open: 'Search',
-    close: 'Close search',
     placeholders: { hunts: 'Search hunts', finds: 'Search finds' },
   },
   noHunts: {

@@ -16,12 +16,9 @@ function getCorners([west, south, east, north]: BoundingBox): Position[] {
   ];
 }
 
-/** The box around a hunt's trail and its markers. Null when it has neither. */
-export function computeHuntBounds(
-  hunt: Hunt,
-  markerPositions: readonly Position[],
-): BoundingBox | null {
+/** The box around a hunt's saved trail and `positions`. Null when there is neither. */
+export function computeHuntBounds(hunt: Hunt, positions: readonly Position[]): BoundingBox | null {
   const trailCorners = hunt.bbox ? getCorners(hunt.bbox) : [];
-  const bbox = computeBoundingBox([...trailCorners, ...markerPositions]);
+  const bbox = computeBoundingBox([...trailCorners, ...positions]);
   return bbox && expandBoundingBox(bbox, MARGIN_M);
 }

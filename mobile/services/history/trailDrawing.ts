@@ -13,9 +13,9 @@ const MIN_EXTENT_M = 30;
 /** Points closer together than this, in view box units, would not be told apart. */
 const MIN_STEP_LENGTH = 3;
 const MIN_STROKE_WIDTH = 0.45;
-const MAX_STROKE_WIDTH = 1.6;
-/** The area that the line may cover, so that close lanes do not merge into a solid shape. */
-const MAX_STROKE_AREA = 1300;
+const MAX_STROKE_WIDTH = 1.5;
+/** The share of the trail's box that the line may cover, so that close lanes stay apart. */
+const MAX_STROKE_COVERAGE = 0.3;
 
 interface Point {
   x: number;
@@ -74,12 +74,12 @@ export function buildTrailDrawing(simplifiedTrack: readonly string[]): TrailDraw
 
   const lines = segments.map((segment) => dropClosePoints(segment.map(projectPosition)));
   const totalLength = lines.reduce((length, line) => length + getLineLength(line), 0);
+  const boxArea =
+    Math.max(extent.eastM, MIN_EXTENT_M) * Math.max(extent.northM, MIN_EXTENT_M) * scale ** 2;
+  const fittedStrokeWidth = (boxArea * MAX_STROKE_COVERAGE) / totalLength;
   return {
     path: lines.map(formatLine).join(''),
-    strokeWidth: Math.max(
-      MIN_STROKE_WIDTH,
-      Math.min(MAX_STROKE_AREA / totalLength, MAX_STROKE_WIDTH),
-    ),
+    strokeWidth: Math.max(MIN_STROKE_WIDTH, Math.min(fittedStrokeWidth, MAX_STROKE_WIDTH)),
     projectPosition,
   };
 }
