@@ -1,0 +1,104 @@
+import { test } from '../support/fixtures';
+import { insertRemoteHunt, recordFinishedHunt, STACKED_MARKERS } from '../support/huntRecords';
+
+test('hunt detail and summary', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/history' });
+  await phone
+    .getByRole('button', { name: /^Long Meadow/ })
+    .first()
+    .click();
+  await captureScreen('hunt-detail');
+
+  await phone.getByRole('slider').click();
+  await captureScreen('hunt-detail-replay');
+
+  await phone.getByRole('button', { name: 'Show full list' }).click();
+  await captureScreen('hunt-detail-list');
+
+  await phone.getByRole('button', { name: 'View summary' }).click();
+  await phone.getByRole('img', { name: 'Heatmap' }).waitFor();
+  await captureScreen('hunt-summary');
+
+  await phone.getByRole('button', { name: 'About these figures' }).click();
+  await captureScreen('hunt-summary-guide');
+});
+
+test('hunt summary states', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/history' });
+  const shortHuntId = await recordFinishedHunt(preview, [{ walkM: 8 }]);
+  const pausedHuntId = await recordFinishedHunt(preview, [
+    { walkM: 300 },
+    { digMinutes: 5 },
+    { find: { category: 'trash' } },
+    { walkM: 200 },
+    { pauseMinutes: 12 },
+    { walkM: 300 },
+  ]);
+  await preview.setGpsSignal('off');
+  const noFixHuntId = await recordFinishedHunt(preview, [{ digMinutes: 3 }]);
+
+  for (const [name, huntId] of Object.entries({
+    short: shortHuntId,
+    paused: pausedHuntId,
+    'no-fix': noFixHuntId,
+    'no-track-file': await insertRemoteHunt(preview, pausedHuntId, { siteName: null }),
+  })) {
+    await preview.openRoute(`/hunt/${huntId}/summary`);
+    await captureScreen(`hunt-summary-${name}`);
+  }
+
+  await phone.getByRole('button', { name: 'View hunt' }).click();
+  await captureScreen('hunt-detail-no-track-file');
+
+  await preview.openRoute(`/hunt/${noFixHuntId}`);
+  await captureScreen('hunt-detail-no-fix');
+});
+
+test.describe('hunt sheets', () => {
+  test.beforeEach(async ({ preview }) => {
+    await preview.startAs('new', { route: '/history' });
+    await preview.openRoute(`/hunt/${await recordFinishedHunt(preview, STACKED_MARKERS)}`);
+  });
+
+  test('markers', async ({ phone, captureScreen }) => {
+    const markerStack = phone.getByRole('button', { name: 'more here' });
+    await markerStack.click({ force: true });
+    await captureScreen('marker-list');
+
+    await phone.getByRole('dialog').getByRole('button', { name: 'Denarius' }).click();
+    await phone.getByRole('button', { name: 'View find' }).waitFor();
+    await captureScreen('marker-find');
+
+    await phone.getByRole('button', { name: 'Close' }).click();
+    await phone.getByRole('button', { name: 'More below' }).click();
+    await captureScreen('marker-flag');
+
+    await phone.getByRole('button', { name: 'Delete flag' }).click();
+    await phone.getByText('Delete this flag?').waitFor();
+    await captureScreen('marker-flag-delete');
+
+    await phone.getByRole('button', { name: 'Cancel' }).click();
+    await phone.getByRole('textbox').fill('More below. Bring the big spade.');
+    await captureScreen('marker-flag-edited');
+  });
+
+  test('options', async ({ phone, captureScreen }) => {
+    await phone.getByRole('button', { name: 'Hunt options' }).click();
+    await captureScreen('hunt-options');
+
+    await phone.getByRole('button', { name: 'Edit name and notes' }).click();
+    await phone.getByRole('textbox', { name: 'Site name' }).fill('Long Meadow '.repeat(11));
+    await phone.getByRole('button', { name: 'Save' }).click();
+    await captureScreen('hunt-edit-error');
+
+    await phone.getByRole('button', { name: 'Close' }).click();
+    await phone.getByText('Discard your changes?').waitFor();
+    await captureScreen('hunt-edit-discard');
+
+    await phone.getByRole('button', { name: 'Discard' }).click();
+    await phone.getByRole('button', { name: 'Hunt options' }).click();
+    await phone.getByRole('button', { name: 'Delete hunt' }).click();
+    await phone.getByText('Delete this hunt?').waitFor();
+    await captureScreen('hunt-delete');
+  });
+});
