@@ -2,8 +2,17 @@
 import { emailSchema } from '@furrow/core';
 import { z } from 'zod';
 
+/** The preview's own origin serves the dev server's address at this path. */
+export const SERVER_ADDRESS_PATH = '/server.json';
+export const serverAddressSchema = z.object({ url: z.url() });
+
 /** `POST /dev/sessions` answers a `Session`: of a new user, or of the user who has `email`. */
-export const testLoginRequestSchema = z.object({ email: emailSchema.optional() });
+export const testLoginRequestSchema = z.object({
+  email: emailSchema.optional(),
+  /** Gives a user without records a copy of the sample season. */
+  hasSampleData: z.boolean().optional(),
+});
+export type TestLoginRequest = z.infer<typeof testLoginRequestSchema>;
 
 /** `GET /dev/mail?to=` answers `ReceivedMail[]`, newest first. `GET /dev/mail/:id` shows one. */
 export const mailQuerySchema = z.object({ to: emailSchema.optional() });

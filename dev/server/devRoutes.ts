@@ -9,6 +9,7 @@ import { mailQuerySchema, testLoginRequestSchema } from './devApi';
 import type { FakeAppleIssuer } from './FakeAppleIssuer';
 import type { FakeGoogleIssuer } from './FakeGoogleIssuer';
 import type { MailInbox } from './mailInbox';
+import { createSampleSeeder } from './sampleSeeder';
 import { createTestSession } from './testLogin';
 
 /** The stand-ins for the services that the server calls. */
@@ -22,12 +23,15 @@ export function createDevRoutes(
   dependencies: Dependencies,
   { inbox, google, apple }: ServerFakes,
 ): Router {
+  const seedSampleData = createSampleSeeder(dependencies);
   const router = Router();
   router.use(createRequestLogger(dependencies.logger), readJsonBody);
 
   router.post('/sessions', async (request, response) => {
-    const { email } = parseInput(testLoginRequestSchema, request.body ?? {});
-    response.json(await createTestSession(dependencies, email));
+    const { email, hasSampleData } = parseInput(testLoginRequestSchema, request.body ?? {});
+    const session = await createTestSession(dependencies, email);
+    if (hasSampleData) await seedSampleData(session.user);
+    response.json(session);
   });
 
   router.get('/mail', (request, response) => {

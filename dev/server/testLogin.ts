@@ -11,13 +11,14 @@ export function generateTestEmail(): string {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-/** Signs in as `email` without a proof. The default is the address of a new user. */
+/** Signs in as `email`, or as a new user, without a proof. It restores a deleted account. */
 export function createTestSession(
   { pool, clock }: Pick<Dependencies, 'pool' | 'clock'>,
   email = generateTestEmail(),
 ): Promise<Session> {
   const nowMs = clock.getNowMs();
   return runTransaction(pool, async (client) => {
+    await client.query('UPDATE users SET deleted_at = NULL WHERE email = $1', [email]);
     const user = await resolveUser(client, getEmailIdentity(email), 'signIn', nowMs);
     return createSession(client, user, nowMs);
   });

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { Tone } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { Screen } from '../layout/Screen';
-import { Text } from '../ui/Text';
-
-const COMPACT_WINDOW_HEIGHT = 640;
+import { PageHeading } from './PageHeading';
 
 interface OnboardingPageProps {
   header: ReactNode;
@@ -29,7 +27,6 @@ export function OnboardingPage({
   children,
 }: OnboardingPageProps): ReactElement {
   const paddingBottom = useBottomInset();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
 
   return (
     <Screen header={header} glowTone={tone}>
@@ -41,17 +38,7 @@ export function OnboardingPage({
             </Svg>
           </View>
         </View>
-        <View className="items-center gap-3 px-6">
-          <Text role="heading" variant={isCompact ? 'title' : 'largeTitle'} className="text-center">
-            {title}
-          </Text>
-          <Text
-            variant={isCompact ? 'footnote' : 'body'}
-            className="max-w-[340px] text-center text-secondary"
-          >
-            {message}
-          </Text>
-        </View>
+        <PageHeading title={title} message={message} />
       </ScrollView>
       <View className="gap-1 px-4 pt-1" style={{ paddingBottom }}>
         {children}

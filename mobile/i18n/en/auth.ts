@@ -1,1 +1,109 @@
-export const auth = {} as const;
+export const auth = {
+  signIn: {
+    title: 'Sign in to Furrow',
+    message: 'New or returning, your hunts and finds are backed up to your own account.',
+    sendLink: 'Email me a link',
+    linkSent: 'Tap the link in the email to sign in. It works once, for {{minutes}} minutes.',
+  },
+  restore: {
+    action: 'Restore account',
+    deadline: '{{time}} on {{date}}',
+    title: 'Get your hunts back',
+    message:
+      'Deleted your account in the last {{days}} days? Sign in the way you used to, and it comes back.',
+    sendLink: 'Email me a restore link',
+    linkSent:
+      'Tap the link in the email to restore your account. It works once, for {{minutes}} minutes.',
+  },
+  email: {
+    label: 'Email',
+    placeholder: 'you@example.com',
+    missing: 'Enter your email address.',
+    invalid: 'Enter a full address, like you@example.com.',
+    tooLong: 'An address can have up to {{maxLength}} characters.',
+  },
+  providers: {
+    separator: 'or',
+    google: 'Google',
+    apple: 'Apple',
+    continueWithGoogle: 'Continue with Google',
+    canceled: 'Sign-in with {{provider}} was canceled.',
+    failed:
+      'Couldn’t sign in with {{provider}}. Check your signal and try again, or use your email.',
+  },
+  checkMail: {
+    title: 'Check your email',
+    sentTo: 'Sent to',
+    hint: 'Nothing yet? Look in your spam folder.',
+    resend: 'Send it again',
+    resent: 'A new link is on its way.',
+    changeAddress: 'Use another address',
+  },
+  expired: {
+    title: 'Please sign in again',
+    message: 'Your session has ended. Everything you logged is still on this phone.',
+    recording: 'Your hunt is still recording',
+    waiting: 'Your hunt is waiting for you',
+    huntMessage: 'Sign in to the same account to get back to it.',
+    endHunt: 'End hunt',
+    endHuntTitle: 'End this hunt?',
+    endHuntMessage: 'It’s saved on this phone, and will be in History when you sign in.',
+  },
+  deleted: {
+    title: 'Account deleted',
+    message: 'You can restore it until {{deadline}}. After that it’s erased for good.',
+  },
+  verify: {
+    pending: 'Signing you in…',
+    backToApp: 'Back to Furrow',
+    backToSignIn: 'Back to sign-in',
+    createAccount: 'Start a new account',
+    stillSignedIn: 'You’re still signed in as {{name}}, so there’s nothing you need to do.',
+    deletedTitle: 'This account was deleted',
+    deletedMessage: 'You can restore it, with its hunts and finds, until {{deadline}}.',
+    confirmTitle: 'Is this your account?',
+    confirmMessage:
+      'This link wasn’t asked for on this phone. Whoever owns the account can see what you log in it.',
+    confirm: 'Yes, sign in',
+    switchTitle: 'Switch accounts?',
+    switchMessage: 'This signs out {{name}}. That account’s hunts and finds stay on this phone.',
+    switchEndsHunt: 'Your hunt will be ended and saved.',
+    switch: 'Switch accounts',
+    nextAccount: 'Sign in as',
+  },
+  failures: {
+    offline: {
+      title: 'No connection',
+      message: 'Signing in needs signal or Wi-Fi. Try again when you have some.',
+    },
+    linkExpired: {
+      title: 'Link expired',
+      message: 'A sign-in link works for {{lifetimeMinutes}} minutes. Ask for a new one.',
+    },
+    linkUsed: {
+      title: 'Link already used',
+      message: 'A sign-in link works once. Ask for a new one.',
+    },
+    linkInvalid: {
+      title: 'Link not valid',
+      message: 'It may be old, or part of it was cut off. Ask for a new one.',
+    },
+    providerRefused: {
+      title: 'Couldn’t confirm it’s you',
+      message: 'Go back and try again, or sign in with your email.',
+    },
+    accountNotFound: {
+      title: 'No account to restore',
+      message:
+        'It may use another address or sign-in, or was deleted more than {{restoreDays}} days ago.',
+    },
+    rateLimited: {
+      title: 'Too many tries',
+      message: 'Wait {{retryAfterMinutes}} min, then try again.',
+    },
+    unknown: {
+      title: 'Something went wrong',
+      message: 'That didn’t work this time. Try again in a moment.',
+    },
+  },
+} as const;

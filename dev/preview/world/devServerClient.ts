@@ -1,0 +1,64 @@
+import { parseJson, sessionSchema, type Session } from '@furrow/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  receivedMailSchema,
+  SERVER_ADDRESS_PATH,
+  serverAddressSchema,
+  type ReceivedMail,
+  type TestLoginRequest,
+} from '../../server/devApi';
+
+/** The page's own connection to the dev server. The phone's airplane mode does not affect it. */
+export interface DevServerClient {
+  url: string;
+  mailStore: StoreApi<{ receivedMail: ReceivedMail[] }>;
+  refreshMail(): Promise<void>;
+  createSession(login: TestLoginRequest): Promise<Session>;
+  revokeSession(sessionToken: string): Promise<void>;
+}
+
+async function fetchServerUrl(): Promise<string> {
+  const address = parseJson(await (await fetch(SERVER_ADDRESS_PATH)).text(), serverAddressSchema);
+  if (!address) throw new Error(`${SERVER_ADDRESS_PATH} is missing. Restart \`npm run dev\`.`);
+  return address.url;
+}
+
+export async function connectToDevServer(): Promise<DevServerClient> {
+  const url = await fetchServerUrl();
+  const mailStore = createStore<{ receivedMail: ReceivedMail[] }>(() => ({ receivedMail: [] }));
+
+  async function sendRequest(path: string, options?: RequestInit): Promise<Response> {
+    const response = await fetch(`${url}${path}`, options);
+    if (!response.ok)
+      throw new Error(`${path} answered ${response.status}: ${await response.text()}`);
+    return response;
+  }
+
+  async function refreshMail(): Promise<void> {
+    const response = await sendRequest('/dev/mail');
+    mailStore.setState({ receivedMail: receivedMailSchema.array().parse(await response.json()) });
+  }
+
+  await refreshMail();
+
+  return {
+    url,
+    mailStore,
+    refreshMail,
+
+    async createSession(login) {
+      const response = await sendRequest('/dev/sessions', {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify(login),
+      });
+      return sessionSchema.parse(await response.json());
+    },
+
+    async revokeSession(sessionToken) {
+      const headers = { Authorization: `Bearer ${sessionToken}` };
+      await sendRequest('/auth/sign-out', { method: 'POST', headers });
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRecords } from '../../hooks/useRecords';
+import { useAdapters } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { getAccountName } from '../../services/auth/authTexts';
+import { formatNumber } from '../../utils/measureFormatters';
+import { formatLocalTime } from '../../utils/timeFormatters';
+import { Logo } from '../illustrations/Logo';
+import { GlowCard } from '../ui/GlowCard';
+import { Stat } from '../ui/Stat';
+import { Text } from '../ui/Text';
+
+export function AccountCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const { clock } = useAdapters();
+  const { user } = useSession();
+  const hunts = useRecords('hunt');
+  const finds = useRecords('find');
+  if (!user) return null;
+
+  const createdAtMs = Date.parse(user.createdAt);
+  const month = formatLocalTime(createdAtMs, clock.getUtcOffsetMinutes(createdAtMs), 'month');
+  const stats = [
+    { label: t('account.stats.hunts'), count: hunts.length },
+    { label: t('account.stats.finds'), count: finds.length },
+    { label: t('account.stats.photos'), count: finds.flatMap((find) => find.photoKeys).length },
+  ];
+
+  return (
+    <GlowCard tone="accent" className="gap-5 pt-6">
+      <View className="gap-1">
+        <View className="mb-2 size-[72px] items-center justify-center self-center rounded-full border border-hairline bg-surface">
+          <Logo size={42} />
+        </View>
+        <Text selectable variant="bodyBold" className="text-center">
+          {getAccountName(user)}
+        </Text>
+        <Text variant="footnote" className="text-center">
+          {t('account.caption', { month })}
+        </Text>
+      </View>
+      <View className="flex-row border-t border-hairline pt-4">
+        {stats.map(({ label, count }) => (
+          <Stat
+            key={label}
+            label={label}
+            value={formatNumber(count)}
+            size="medium"
+            isCentered
+            className="flex-1"
+          />
+        ))}
+      </View>
+    </GlowCard>
+  );
+}

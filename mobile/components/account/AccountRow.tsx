@@ -1,0 +1,22 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '../../hooks/useSession';
+import { getAccountName } from '../../services/auth/authTexts';
+import { SettingsRow } from '../ui/SettingsRow';
+
+export function AccountRow(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { user } = useSession();
+
+  return (
+    <SettingsRow
+      icon="person-circle-outline"
+      label={t('account.title')}
+      hint={user ? getAccountName(user) : undefined}
+      onPress={() => router.navigate('/account')}
+    />
+  );
+}

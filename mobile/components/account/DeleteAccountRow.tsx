@@ -1,0 +1,44 @@
+import { RESTORE_PERIOD_DAYS } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccountExit } from '../../hooks/useAccountExit';
+import { useAccount, useServices } from '../../hooks/useServices';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Notice } from '../ui/Notice';
+import { SettingsRow } from '../ui/SettingsRow';
+
+export function DeleteAccountRow(): ReactElement {
+  const { t } = useTranslation();
+  const { authService } = useServices();
+  const account = useAccount();
+  const { openDialog, dialogProps, warning } = useAccountExit(
+    'Delete account',
+    () => authService.deleteAccount(account),
+    t('account.deletion.failed'),
+  );
+
+  return (
+    <>
+      <SettingsRow
+        icon="trash-outline"
+        label={t('account.deletion.action')}
+        hint={t('account.deletion.hint', { days: RESTORE_PERIOD_DAYS })}
+        isDestructive
+        onPress={openDialog}
+      />
+      <ConfirmDialog
+        {...dialogProps}
+        icon="trash-outline"
+        title={t('account.deletion.title')}
+        message={t('account.deletion.message', { days: RESTORE_PERIOD_DAYS })}
+        confirmLabel={t('account.deletion.action')}
+        isDestructive
+      >
+        {warning && (
+          <Notice tone="error" icon="warning-outline" message={t(`account.deletion.${warning}`)} />
+        )}
+      </ConfirmDialog>
+    </>
+  );
+}

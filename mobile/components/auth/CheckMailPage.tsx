@@ -1,0 +1,51 @@
+import { MAGIC_LINK_LIFETIME_MINUTES } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGoBack } from '../../hooks/useGoBack';
+import { useLinkSender } from '../../hooks/useLinkSender';
+import { useToast } from '../../hooks/useToast';
+import type { LinkRequest } from '../../services/auth/authService';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { AddressCard } from './AddressCard';
+import { OutcomePage } from './OutcomePage';
+import { ProblemNotice } from './ProblemNotice';
+
+export function CheckMailPage({ linkRequest }: { linkRequest: LinkRequest }): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { showToast } = useToast();
+  const { sendLink, isSending, problem } = useLinkSender(() =>
+    showToast({ message: t('auth.checkMail.resent') }),
+  );
+
+  return (
+    <OutcomePage
+      illustration="mail"
+      title={t('auth.checkMail.title')}
+      message={t(`auth.${linkRequest.intent}.linkSent`, { minutes: MAGIC_LINK_LIFETIME_MINUTES })}
+      onBack={goBack}
+      details={
+        <>
+          <AddressCard label={t('auth.checkMail.sentTo')} address={linkRequest.email} />
+          {problem ? (
+            <ProblemNotice problem={problem} />
+          ) : (
+            <Text variant="footnote" className="text-center">
+              {t('auth.checkMail.hint')}
+            </Text>
+          )}
+        </>
+      }
+    >
+      <Button
+        label={t('auth.checkMail.resend')}
+        variant="secondary"
+        isLoading={isSending}
+        onPress={() => sendLink(linkRequest)}
+      />
+      <Button label={t('auth.checkMail.changeAddress')} variant="text" onPress={goBack} />
+    </OutcomePage>
+  );
+}
