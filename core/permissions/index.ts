@@ -1,0 +1,6 @@
+export * from './boundary';
+export * from './boundaryDrawing';
+export * from './localDate';
+export * from './permissionStatus';
+export * from './positionCheck';
+export * from './requestProblems';

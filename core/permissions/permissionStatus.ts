@@ -1,0 +1,25 @@
+import type { Payload } from '../records/entities';
+import type { PermissionTerms } from '../records/permission';
+import { getLocalDate } from './localDate';
+
+export type PermissionStatus = Payload<'permission'>['status'] | 'expired';
+
+export function hasPeriodEnded({ validTo, timeZone }: PermissionTerms, nowMs: number): boolean {
+  return validTo !== null && validTo < getLocalDate(nowMs, timeZone);
+}
+
+/** A granted permission or an unanswered request expires when `validTo` ends in its time zone. */
+export function getPermissionStatus(
+  permission: Payload<'permission'>,
+  nowMs: number,
+): PermissionStatus {
+  const canExpire = permission.status === 'granted' || permission.status === 'requested';
+  return canExpire && hasPeriodEnded(permission, nowMs) ? 'expired' : permission.status;
+}
+
+/** Whether `permission` is granted and `nowMs` is within its dates. */
+export function isPermissionValid(permission: Payload<'permission'>, nowMs: number): boolean {
+  const { validFrom, timeZone } = permission;
+  const hasStarted = validFrom !== null && validFrom <= getLocalDate(nowMs, timeZone);
+  return hasStarted && getPermissionStatus(permission, nowMs) === 'granted';
+}

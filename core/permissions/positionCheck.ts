@@ -1,0 +1,42 @@
+import type { Permission } from '../records/entities';
+import type { Position } from '../records/fields';
+import { isInsideBoundary } from './boundary';
+import { getPermissionStatus, isPermissionValid } from './permissionStatus';
+
+export interface PermissionWarning {
+  permission: Permission;
+  /** `notStarted`: granted, with a `validFrom` in the future. */
+  reason: 'expired' | 'revoked' | 'declined' | 'notStarted';
+}
+
+/** At most one of the two is set. */
+export interface PositionCheck {
+  /** The valid permission to link to a hunt that starts at the position. */
+  suggestion: Permission | null;
+  warning: PermissionWarning | null;
+}
+
+function buildWarning(invalidPermission: Permission, nowMs: number): PermissionWarning | null {
+  const status = getPermissionStatus(invalidPermission, nowMs);
+  if (status === 'draft' || status === 'requested') return null;
+  return { permission: invalidPermission, reason: status === 'granted' ? 'notStarted' : status };
+}
+
+/** A valid permission at `position` overrides every warning. Among equals, the newest decides. */
+export function checkPermissionsAt(
+  permissions: readonly Permission[],
+  position: Position,
+  nowMs: number,
+): PositionCheck {
+  const coveringPermissions = permissions
+    .filter(({ boundary }) => boundary !== null && isInsideBoundary(position, boundary))
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+
+  const suggestion = coveringPermissions.find((permission) => isPermissionValid(permission, nowMs));
+  if (suggestion) return { suggestion, warning: null };
+
+  const warnings = coveringPermissions.flatMap(
+    (permission) => buildWarning(permission, nowMs) ?? [],
+  );
+  return { suggestion: null, warning: warnings[0] ?? null };
+}

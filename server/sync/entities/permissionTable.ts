@@ -1,0 +1,45 @@
+import { formatTimestamp, isKnownTimeZone, UNREQUESTED_FIELDS } from '@furrow/core';
+
+import type { EntityTable } from '../entityTable';
+
+export const permissionTable: EntityTable<'permission'> = {
+  tableName: 'permissions',
+  columnTypes: {
+    requesterName: 'text',
+    ownerName: 'text',
+    ownerContact: 'text',
+    siteName: 'text',
+    boundary: 'jsonb',
+    validFrom: 'date',
+    validTo: 'date',
+    conditions: 'text',
+    timeZone: 'text',
+    status: 'text',
+    shareToken: 'text',
+    answer: 'text',
+    respondedAt: 'timestamptz',
+    signatureName: 'text',
+    createdAt: 'timestamptz',
+  },
+
+  getRefusalReason({ payload }) {
+    if (!payload || isKnownTimeZone(payload.timeZone)) return null;
+    return 'Expected an IANA time zone as timeZone';
+  },
+
+  /** A push can edit a draft or revoke. It changes nothing else, whatever its `updatedAt`. */
+  mergeVersions(pushed, stored) {
+    const isRevocation = pushed.payload.status === 'revoked';
+    const pushedMs = Date.parse(pushed.updatedAt);
+    const storedMs = stored ? Date.parse(stored.updatedAt) : -Infinity;
+    const updatedAt = pushedMs > storedMs ? pushed.updatedAt : formatTimestamp(storedMs + 1);
+
+    if (stored && stored.payload.status !== 'draft') {
+      if (!isRevocation || stored.payload.status === 'revoked') return stored;
+      return { updatedAt, payload: { ...stored.payload, status: 'revoked' } };
+    }
+    if (stored && storedMs >= pushedMs && !isRevocation) return stored;
+    const status = isRevocation ? 'revoked' : 'draft';
+    return { updatedAt, payload: { ...pushed.payload, ...UNREQUESTED_FIELDS, status } };
+  },
+};
