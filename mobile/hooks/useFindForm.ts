@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
-import { useForm, type Control, type FieldErrors } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -16,7 +15,6 @@ import {
   type ParsedFindFields,
 } from '../validation/findFields';
 import { useAsyncAction } from './useAsyncAction';
-import { useToast } from './useToast';
 
 export type FindFormControl = Control<FindFields, unknown, ParsedFindFields>;
 type SaveListener = (commit: DraftCommit) => void;
@@ -26,6 +24,7 @@ interface FindFormState extends DraftState {
   /** The form opened on earlier input, after a relaunch or an undo. */
   isRestored: boolean;
   isSaving: boolean;
+  hasCategoryError: boolean;
   isPlacingPin: boolean;
   saveFind: (onSaved: SaveListener) => Promise<void>;
   openPinPlacement: () => void;
@@ -34,14 +33,12 @@ interface FindFormState extends DraftState {
 }
 
 export function useFindForm(editor: DraftEditor): FindFormState {
-  const { t } = useTranslation();
-  const { showToast } = useToast();
   const state = useStore(editor.store);
   const { content, unitSystem } = state.draft;
   const [isRestored] = useState(() => shouldRestoreDraft(state.draft));
   const [isPlacingPin, setIsPlacingPin] = useState(false);
   const resolver = useMemo(() => zodResolver(createFindFormSchema(unitSystem)), [unitSystem]);
-  const { control, handleSubmit, subscribe } = useForm({
+  const { control, formState, handleSubmit, subscribe } = useForm({
     resolver,
     defaultValues: content.fields,
     mode: 'onTouched',
@@ -73,14 +70,11 @@ export function useFindForm(editor: DraftEditor): FindFormState {
     onSaved(commit);
   }
 
-  function reportErrors(errors: FieldErrors<FindFields>): void {
-    playHaptic('error');
-    // An invalid text field takes the focus. The category grid cannot, and may be out of view.
-    if (errors.category) showToast({ kind: 'error', message: t('findForm.errors.categoryToast') });
-  }
-
   const [saveFind, isSaving] = useAsyncAction('saveFind', (onSaved: SaveListener) =>
-    handleSubmit(() => saveValidFields(onSaved), reportErrors)(),
+    handleSubmit(
+      () => saveValidFields(onSaved),
+      () => playHaptic('error'),
+    )(),
   );
 
   return {
@@ -88,6 +82,7 @@ export function useFindForm(editor: DraftEditor): FindFormState {
     control,
     isRestored,
     isSaving,
+    hasCategoryError: formState.errors.category !== undefined,
     isPlacingPin,
     saveFind,
     openPinPlacement,

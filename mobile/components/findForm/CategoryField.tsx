@@ -8,6 +8,7 @@ import { COLORS } from '../../constants/theme';
 import type { FindFormControl } from '../../hooks/useFindForm';
 import { playHaptic } from '../../utils/haptics';
 import { Glyph } from '../ui/Glyph';
+import { mergeClasses } from '../ui/mergeClasses';
 import { Text } from '../ui/Text';
 
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;
@@ -33,7 +34,10 @@ export function CategoryField({ control }: { control: FindFormControl }): ReactE
         {FIND_CATEGORIES.map((category) => {
           const isSelected = category === field.value;
           return (
-            <View key={category} className={`grow p-1 ${widthClass}`}>
+            <View
+              key={category}
+              className={mergeClasses('p-1', widthClass, category === 'other' && 'grow')}
+            >
               <Pressable
                 role="radio"
                 aria-checked={isSelected}

@@ -11,6 +11,7 @@ import { ControlledTextField } from '../form/ControlledTextField';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { CategoryField } from './CategoryField';
 import { FindspotField } from './FindspotField';
 import { MeasureField } from './MeasureField';
@@ -47,13 +48,25 @@ export function DraftForm({
   const { category } = content.fields;
   const glyph = category ?? 'other';
   const actions = { findNumber, isSaving, saveFind, leaveForm };
+  // An invalid text field takes the focus. The category grid cannot, and may be out of view.
+  const footer = (
+    <>
+      {form.hasCategoryError && (
+        <Text role="alert" variant="label" className="text-center text-error">
+          {t('findForm.errors.categoryReminder')}
+        </Text>
+      )}
+      {renderFooter(actions)}
+    </>
+  );
 
   return (
     <>
       <ScrollScreen
         glowTone={category ?? undefined}
         header={renderHeader(actions)}
-        footer={renderFooter(actions)}
+        footer={footer}
+        contentClassName="gap-3"
       >
         {children}
         {form.isRestored && <RestoredDraftNotice draft={draft} />}

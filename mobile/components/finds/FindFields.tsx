@@ -9,6 +9,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
+import { getHuntTitle } from '../../services/history/huntTitle';
 import { formatPosition } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { DetailRow } from '../ui/DetailRow';
@@ -60,12 +61,7 @@ export function FindFields({ find }: { find: Find }): ReactElement {
           icon="footsteps-outline"
           iconColor={category}
           label={t('finds.detail.hunt')}
-          value={
-            hunt.siteName ??
-            t('finds.detail.unnamedHunt', {
-              date: formatLocalTime(hunt.startedAt, hunt.utcOffsetMinutes, 'day'),
-            })
-          }
+          value={getHuntTitle(hunt)}
           onPress={() => router.navigate(`/hunt/${hunt.id}`)}
         />
       )}

@@ -2,12 +2,11 @@ import type { Position } from '@furrow/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import type { GlyphName } from '../../constants/glyphs';
 import { SPACING } from '../../constants/theme';
 import { useHuntTrailSources } from '../../hooks/useHuntTrailSources';
-import { useAccount } from '../../hooks/useServices';
+import { useMapSettings } from '../../hooks/useMapSettings';
 import { FINDSPOT_ZOOM } from '../../services/finds/findspot';
 import { FieldMap } from '../map/FieldMap';
 import { GlassSurface } from '../ui/GlassSurface';
@@ -28,7 +27,7 @@ export function FindspotMap({
   children,
 }: FindspotMapProps): ReactElement {
   const { t } = useTranslation();
-  const { baseStyle } = useStore(useAccount().mapSettingsService.store);
+  const { baseStyle } = useMapSettings();
   const trailSources = useHuntTrailSources(huntId);
   const [barHeight, setBarHeight] = useState(0);
   const markers = useMemo(
@@ -39,7 +38,7 @@ export function FindspotMap({
   );
 
   return (
-    <View className="h-40 overflow-hidden rounded-tile bg-surface">
+    <View className="h-36 overflow-hidden rounded-tile bg-surface">
       <FieldMap
         // The map reads `initialCamera` only on mount.
         key={`${lat},${lon}`}

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import type { MapPin } from '../../adapters/map/mapView';
 import type { GlyphName } from '../../constants/glyphs';
@@ -10,7 +9,7 @@ import { SPACING } from '../../constants/theme';
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHuntTrailSources } from '../../hooks/useHuntTrailSources';
-import { useAccount } from '../../hooks/useServices';
+import { useMapSettings } from '../../hooks/useMapSettings';
 import { usePinPlacement } from '../../hooks/usePinPlacement';
 import type { Findspot } from '../../services/finds/findspot';
 import { FullScreenModal } from '../layout/FullScreenModal';
@@ -55,7 +54,7 @@ function PinPlacement({
   const { formatFindspot } = useFormatters();
   const top = useSafeAreaInsets().top + SPACING.sm;
   const bottom = useSafeBottomInset();
-  const { baseStyle } = useStore(useAccount().mapSettingsService.store);
+  const { baseStyle } = useMapSettings();
   const trailSources = useHuntTrailSources(huntId);
   const { mapRef, findspot, ...placement } = usePinPlacement(initialFindspot, huntId);
   const [panelHeight, setPanelHeight] = useState(0);

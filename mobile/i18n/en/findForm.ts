@@ -25,7 +25,7 @@ export const findForm = {
   },
   errors: {
     categoryRequired: 'Choose a category.',
-    categoryToast: 'Choose a category to save this find.',
+    categoryReminder: 'Choose a category to save this find.',
     tooLong: 'Keep this to {{maxLength}} characters.',
     notANumber: 'Enter a number, like 12 or 7.5.',
     ambiguous: 'Is that {{wholeNumber}} or about {{decimal}}? Type one of those.',
@@ -63,7 +63,7 @@ export const findForm = {
   },
   restored: {
     newTitle: 'This find isn’t saved yet',
-    newMessage: 'It keeps its findspot and time: {{dateTime}}.',
+    newMessage: 'Found {{dateTime}}',
     editTitle: 'These changes aren’t saved yet',
     editMessage: 'Carry on where you left off.',
   },

@@ -33,7 +33,6 @@ export const finds = {
     findspotCopied: 'Findspot copied',
     copyFailed: 'Couldn’t copy the findspot. Try again.',
     hunt: 'Hunt',
-    unnamedHunt: 'Hunt on {{date}}',
     addDetails: 'Add details',
     incompleteTitle: 'Quick find from your watch',
     incompleteMessage: 'Add a category, photos and details.',
