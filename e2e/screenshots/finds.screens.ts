@@ -1,0 +1,131 @@
+import { openNewFind, pressButton, takePhotos } from '../support/findSteps';
+import { expect, test } from '../support/fixtures';
+
+const MISSING_PHOTO_KEY = 'photo-00000000-0000-4000-8000-000000000000.jpg';
+
+test('log find during a hunt', async ({ preview, phone, captureScreen }) => {
+  test.slow();
+  await preview.startAs('new', { route: '/more' });
+  const account = await preview.getAccount();
+  await account.evaluate(({ recordingService }) => recordingService.startHunt());
+  await preview.walkMeters(300);
+  await preview.openRoute('/log-find');
+  await expect(phone.getByText('Move pin')).toBeVisible();
+  await captureScreen('log-find-empty');
+
+  await phone.getByRole('radio', { name: 'Coin' }).click();
+  await takePhotos(phone, 2);
+  await captureScreen('log-find-camera');
+
+  await pressButton(phone, 'Done');
+  await phone.getByLabel('Title').fill('Hammered silver penny');
+  await phone.getByLabel('Estimated age').fill('c. 1600');
+  await phone.getByLabel('Depth (cm)').fill('18');
+  await phone.getByRole('radio', { name: 'Coin' }).click();
+  await captureScreen('log-find');
+
+  await phone.getByRole('button', { name: 'Move pin' }).click();
+  await captureScreen('log-find-move-pin');
+
+  await pressButton(phone, 'Use this spot');
+  await pressButton(phone, 'Close');
+  await captureScreen('log-find-discard');
+});
+
+test('log find with problems', async ({ preview, phone, captureScreen }) => {
+  test.slow();
+  await preview.startAs('sample', { route: '/log-find', gpsSignal: 'off', cameraAccess: 'denied' });
+  await phone.getByLabel('Depth (cm)').fill('900');
+  await pressButton(phone, 'Save find');
+  await captureScreen('log-find-invalid');
+
+  await phone.getByLabel('Depth (cm)').fill('9');
+  await phone.getByRole('radio', { name: 'Trash' }).click();
+  await phone.getByRole('radio', { name: '250 g' }).click();
+  await captureScreen('log-find-trash');
+
+  await pressButton(phone, 'Camera');
+  await captureScreen('log-find-camera-denied');
+
+  await preview.relaunchApp('/more');
+  await expect(phone.getByText('This find isn’t saved yet')).toBeVisible();
+  await captureScreen('log-find-restored');
+
+  await preview.setIsStorageFull(true);
+  await phone.getByRole('radio', { name: 'Relic' }).click();
+  await captureScreen('log-find-storage-full');
+
+  await phone.getByLabel('Weight (g)').scrollIntoViewIfNeeded();
+  await captureScreen('log-find-no-fix');
+
+  await pressButton(phone, 'Place pin');
+  await captureScreen('log-find-place-pin');
+});
+
+test('log find with six photos', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/more' });
+  await preview.setIsStorageFull(true);
+  await preview.openRoute('/log-find');
+  await expect(phone.getByText('Couldn’t start a find')).toBeVisible();
+  await captureScreen('log-find-open-failed');
+
+  await preview.setIsStorageFull(false);
+  await pressButton(phone, 'Try again');
+  await takePhotos(phone, 6);
+  await pressButton(phone, 'Turn light on');
+  await captureScreen('log-find-camera-full');
+
+  await pressButton(phone, 'Done');
+  await captureScreen('log-find-six-photos');
+});
+
+test('find detail with photos', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/more' });
+  const account = await preview.getAccount();
+  const find = await account.evaluate(({ stores }) =>
+    stores.find
+      .getState()
+      .getAll()
+      .find(({ photoKeys }) => photoKeys.length > 1),
+  );
+  await preview.openRoute(`/find/${find?.id}`);
+  await expect(phone.getByRole('button', { name: 'Photo 1 of' })).toBeVisible();
+  await captureScreen('find-detail');
+
+  await phone.getByLabel('Pin', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen('find-detail-map');
+
+  await phone.getByRole('button', { name: 'Photo 1 of' }).click();
+  await phone.getByRole('radio', { name: 'Photo 2 of' }).click();
+  await captureScreen('find-detail-viewer');
+
+  await pressButton(phone, 'Close');
+  await pressButton(phone, 'Edit find');
+  await captureScreen('find-edit');
+});
+
+test('find detail without photos', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/find/unknown' });
+  await captureScreen('find-detail-not-found');
+
+  await openNewFind(preview, {
+    category: 'other',
+    title: '',
+    source: 'watch',
+    needsCompletion: true,
+  });
+  await expect(phone.getByText('Quick find from your watch')).toBeVisible();
+  await captureScreen('find-detail-quick-find');
+
+  await openNewFind(preview, {
+    findNumber: 2,
+    category: 'jewelry',
+    title: 'Silver-gilt annular brooch with six raised collets and a broken pin',
+    photoKeys: [MISSING_PHOTO_KEY],
+  });
+  await expect(phone.getByText('Photo not on this phone yet')).toBeVisible();
+  await captureScreen('find-detail-missing-photo');
+
+  await pressButton(phone, 'Delete find');
+  await captureScreen('find-detail-delete');
+});

@@ -1,0 +1,34 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createTestApp } from './createTestApp';
+import { reportFix } from './findDrafts';
+import { advanceTimers, renderApp } from './renderApp';
+
+const TRANSITION_MS = 500;
+
+/** Also waits for the writes and the dialog transition that the press starts. */
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTimers(0);
+  await advanceTimers(TRANSITION_MS);
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTimers(0);
+}
+
+/** Launches the app with an empty Map tab, then opens `url` if there is one. */
+export async function openScreen(app, url) {
+  const { getPathname } = await renderApp(app, '/', { '(account)/(tabs)/index': () => null });
+  if (url) act(() => router.push(url));
+  await advanceTimers(0);
+  return { ...app, getPathname };
+}
+
+export async function openLogFind() {
+  const app = await createTestApp();
+  reportFix(app);
+  return openScreen(app, '/log-find');
+}
