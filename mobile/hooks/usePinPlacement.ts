@@ -2,19 +2,15 @@ import type { Position } from '@furrow/core';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { useStore } from 'zustand';
 
-import type { CameraTarget, MapHandle } from '../adapters/map/mapView';
-import {
-  extractFindspot,
-  FINDSPOT_ZOOM,
-  getPlacementCamera,
-  type Findspot,
-} from '../services/finds/findspot';
+import type { CameraTarget, InitialCamera, MapHandle } from '../adapters/map/mapView';
+import { extractFindspot, FINDSPOT_ZOOM, type Findspot } from '../services/finds/findspot';
+import { getPlacementCamera } from '../services/finds/placementCamera';
 import { playHaptic } from '../utils/haptics';
 import { useAccount } from './useServices';
 
 interface PinPlacement {
   mapRef: RefObject<MapHandle | null>;
-  initialCamera: Required<CameraTarget>;
+  initialCamera: InitialCamera;
   findspot: Findspot | null;
   hasCurrentFix: boolean;
   trackCamera: (camera: CameraTarget) => void;
@@ -35,7 +31,7 @@ export function usePinPlacement(
     findspot ? { center: findspot, zoom: FINDSPOT_ZOOM } : getPlacementCamera(account, huntId),
   );
   const mapRef = useRef<MapHandle>(null);
-  const centerRef = useRef(initialCamera.center);
+  const centerRef = useRef('center' in initialCamera ? initialCamera.center : null);
 
   useEffect(() => locationService.watchPosition(), [locationService]);
 
@@ -50,7 +46,9 @@ export function usePinPlacement(
     findspot,
     hasCurrentFix: currentFix !== null,
     placePin,
-    placePinAtCenter: () => placePin(centerRef.current),
+    placePinAtCenter() {
+      if (centerRef.current) placePin(centerRef.current);
+    },
     trackCamera({ center }) {
       centerRef.current = center;
     },

@@ -15,7 +15,7 @@ export const finds = {
     place: 'Place pin',
     move: 'Move pin',
     placeHint: 'Tap the map to place the pin.',
-    moveHint: 'Tap the map, or hold the pin and drag it.',
+    moveHint: 'Tap the map, or hold and drag.',
     placeAtCenter: 'Place pin at map center',
     useMyPosition: 'Move pin to my position',
     confirm: 'Use this spot',
