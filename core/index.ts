@@ -1,6 +1,7 @@
 export * from './api';
 export * from './coverage';
 export * from './geo';
+export * from './permissions';
 export * from './records';
 export * from './track';
 export * from './units';

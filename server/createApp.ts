@@ -10,6 +10,7 @@ import { createSecurityHeaders } from './http/securityHeaders';
 import { createRequestLogger } from './logging/logger';
 import { createMediaRoutes } from './media/mediaRoutes';
 import { createAssetRoutes } from './pages/assetRoutes';
+import { createPermissionRoutes } from './permissions/permissionRoutes';
 import { createSyncRoutes } from './sync/syncRoutes';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -27,6 +28,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createAccountRoutes(dependencies, guards));
   app.use(createSyncRoutes(dependencies, guards));
   app.use(createMediaRoutes(dependencies, guards));
+  app.use(createPermissionRoutes(dependencies, guards));
 
   app.use(handleUnknownRoute);
   app.use(handleError);

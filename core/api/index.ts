@@ -3,5 +3,7 @@ export * from './auth';
 export * from './errors';
 export * from './limits';
 export * from './media';
+export * from './permissions';
+export * from './push';
 export * from './pushBatches';
 export * from './sync';

@@ -4,12 +4,14 @@ import { timestampSchema } from './fields';
 import { findPayloadSchema } from './find';
 import { flagPayloadSchema } from './flag';
 import { huntPayloadSchema } from './hunt';
+import { permissionPayloadSchema } from './permission';
 import { preferencesPayloadSchema } from './preferences';
 
 interface PayloadByEntity {
   hunt: z.infer<typeof huntPayloadSchema>;
   find: z.infer<typeof findPayloadSchema>;
   flag: z.infer<typeof flagPayloadSchema>;
+  permission: z.infer<typeof permissionPayloadSchema>;
   preferences: z.infer<typeof preferencesPayloadSchema>;
 }
 
@@ -20,6 +22,7 @@ export type EntityRecord<E extends Entity> = Payload<E> & { id: string; updatedA
 export type Hunt = EntityRecord<'hunt'>;
 export type Find = EntityRecord<'find'>;
 export type Flag = EntityRecord<'flag'>;
+export type Permission = EntityRecord<'permission'>;
 
 /** A record as it is stored and synced. A tombstone has a `deletedAt` and a null `payload`. */
 export interface SyncRecordOf<E extends Entity> {
@@ -43,6 +46,10 @@ export const syncRecordSchema: z.ZodType<SyncRecord> = z
     versionSchema.extend({ entity: z.literal('hunt'), payload: huntPayloadSchema.nullable() }),
     versionSchema.extend({ entity: z.literal('find'), payload: findPayloadSchema.nullable() }),
     versionSchema.extend({ entity: z.literal('flag'), payload: flagPayloadSchema.nullable() }),
+    versionSchema.extend({
+      entity: z.literal('permission'),
+      payload: permissionPayloadSchema.nullable(),
+    }),
     versionSchema.extend({
       entity: z.literal('preferences'),
       payload: preferencesPayloadSchema.nullable(),

@@ -7,5 +7,6 @@ export * from './hunt';
 export * from './limits';
 export * from './mediaKeys';
 export * from './parseJson';
+export * from './permission';
 export * from './preferences';
 export * from './user';

@@ -8,6 +8,7 @@ import { createHuntService, type HuntService } from './hunts/huntService';
 import { openRecordingService, type RecordingService } from './hunts/recordingService';
 import { openMapSettingsService, type MapSettingsService } from './map/mapSettingsService';
 import { createPhotoService, type PhotoService } from './media/photoService';
+import { openPermissionService, type PermissionService } from './permissions/permissionService';
 import {
   createPreferencesService,
   type PreferencesService,
@@ -26,6 +27,7 @@ export interface Account extends AccountContext {
   flagService: FlagService;
   huntService: HuntService;
   mapSettingsService: MapSettingsService;
+  permissionService: PermissionService;
   photoService: PhotoService;
   preferencesService: PreferencesService;
   recordingService: RecordingService;
@@ -80,6 +82,7 @@ export async function openAccount(
     flagService: createFlagService(context),
     huntService: createHuntService(context),
     mapSettingsService: await openMapSettingsService(context),
+    permissionService: await openPermissionService(context, syncService),
     photoService,
     preferencesService,
     recordingService,

@@ -3,11 +3,13 @@ import type { Entity } from '@furrow/core';
 import { findTable } from './entities/findTable';
 import { flagTable } from './entities/flagTable';
 import { huntTable } from './entities/huntTable';
+import { permissionTable } from './entities/permissionTable';
 import { preferencesTable } from './entities/preferencesTable';
 import type { EntityTable } from './entityTable';
 
 export const ENTITY_TABLES: { [E in Entity]: EntityTable<E> } = {
   preferences: preferencesTable,
+  permission: permissionTable,
   hunt: huntTable,
   find: findTable,
   flag: flagTable,

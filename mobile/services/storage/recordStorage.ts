@@ -53,6 +53,7 @@ export async function openRecordStorage(
     hunt: createRecordStore(),
     find: createRecordStore(),
     flag: createRecordStore(),
+    permission: createRecordStore(),
     preferences: createRecordStore(),
   };
 
