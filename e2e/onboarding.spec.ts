@@ -20,10 +20,10 @@ test('moves on to the camera when location is denied', async ({ preview, phone }
   await expect(phone.getByRole('button', { name: 'Allow camera' })).toBeVisible();
 });
 
-test('reaches the map when every permission is skipped', async ({ phone }) => {
+test('reaches sign-in when every permission is skipped', async ({ phone }) => {
   await phone.getByRole('button', { name: 'Not now' }).click();
   await phone.getByRole('button', { name: 'Allow camera' }).waitFor();
   await phone.getByRole('button', { name: 'Not now' }).click();
 
-  await expect(phone.getByRole('tab', { name: 'Map' })).toBeVisible();
+  await expect(phone.getByRole('heading', { name: 'Sign in to Furrow' })).toBeVisible();
 });

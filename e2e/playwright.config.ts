@@ -28,9 +28,11 @@ export default defineConfig({
   webServer: runningPreviewUrl
     ? undefined
     : {
-        command: 'npx tsx ../dev/scripts/servePreviewBuild.ts',
+        command: 'node --import tsx ../dev/scripts/servePreviewBuild.ts',
         env: { PREVIEW_PORT: String(buildPort) },
         url: baseURL,
         timeout: 600_000,
+        // Lets the server drop its temporary database.
+        gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
       },
 });

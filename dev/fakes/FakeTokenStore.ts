@@ -2,6 +2,7 @@ import type { TokenStore } from '@furrow/mobile/adapters/tokenStore/tokenStore';
 
 export class FakeTokenStore implements TokenStore {
   private token: string | null = null;
+  private revocationQueue: string[] = [];
 
   async readToken(): Promise<string | null> {
     return this.token;
@@ -13,5 +14,13 @@ export class FakeTokenStore implements TokenStore {
 
   async deleteToken(): Promise<void> {
     this.token = null;
+  }
+
+  async readRevocationQueue(): Promise<string[]> {
+    return this.revocationQueue;
+  }
+
+  async writeRevocationQueue(tokens: string[]): Promise<void> {
+    this.revocationQueue = tokens;
   }
 }

@@ -7,6 +7,7 @@ import { FakeClock } from './FakeClock';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeDevice } from './FakeDevice';
 import { FakeFileStore } from './FakeFileStore';
+import { FakeIdentityProvider } from './FakeIdentityProvider';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
@@ -22,6 +23,7 @@ export interface FakeAdapters extends ServiceAdapters {
   connectivity: FakeConnectivity;
   device: FakeDevice;
   fileStore: FakeFileStore;
+  identityProviders: FakeIdentityProvider[];
   keyValueStore: FakeKeyValueStore;
   locationProvider: FakeLocationProvider;
   notifier: FakeNotifier;
@@ -45,13 +47,18 @@ export function createFakeAdapters(
 ): FakeAdapters {
   const clock = new FakeClock(nowMs);
   const connectivity = new FakeConnectivity();
+  const apiClient = new FakeApiClient(connectivity, fileStore, createFakeFileTransfer(fileStore));
   return {
-    apiClient: new FakeApiClient(connectivity, fileStore, createFakeFileTransfer(fileStore)),
+    apiClient,
     cameraPermission: new FakeCameraPermission(),
     clock,
     connectivity,
     device: new FakeDevice(),
     fileStore,
+    identityProviders: [
+      new FakeIdentityProvider('apple', apiClient),
+      new FakeIdentityProvider('google', apiClient),
+    ],
     keyValueStore,
     locationProvider: new FakeLocationProvider(),
     notifier: new FakeNotifier(clock),

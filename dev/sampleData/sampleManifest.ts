@@ -1,7 +1,6 @@
 import { syncRecordSchema } from '@furrow/core';
 import { z } from 'zod';
 
-export const SAMPLE_USER_ID = '00000000-0000-4000-8000-000000000002';
 export const SAMPLE_USER_URL = '/sample-user';
 
 /** The sample user as the preview downloads it. File names are relative to `SAMPLE_USER_URL`. */

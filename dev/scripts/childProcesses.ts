@@ -15,7 +15,11 @@ function spawnNode(nodeArguments: string[], variables: Record<string, string> = 
   });
   process.once('exit', () => child.kill());
   // Node emits no `exit` event when a signal without a handler ends it.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit());
+  const exitProcess = (): never => process.exit();
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, exitProcess);
+    child.once('exit', () => process.off(signal, exitProcess));
+  }
   return child;
 }
 

@@ -1,8 +1,11 @@
 import { once } from 'node:events';
 import path from 'node:path';
 
+import { waitForShutdownSignal } from '@furrow/server/http/lifecycle';
 import express from 'express';
 
+import { SERVER_ADDRESS_PATH } from '../server/devApi';
+import { startTestServer } from '../server/startTestServer';
 import { PREVIEW_DIRECTORY, spawnExpo } from './childProcesses';
 import { readPort } from './readPort';
 import { writeSampleUser } from './writeSampleUser';
@@ -16,15 +19,24 @@ async function exportPreview(): Promise<void> {
   if (expo.exitCode !== 0) throw new Error(`expo export exited with code ${expo.exitCode}`);
 }
 
-/** Serves a production build for the end-to-end tests, where it loads faster than Metro's. */
+/**
+ * Serves a production build for the end-to-end tests, where it loads faster than Metro's, and a
+ * server on a temporary database.
+ */
 async function servePreviewBuild(): Promise<void> {
   const port = readPort('PREVIEW_PORT', 8081);
   await writeSampleUser();
   await exportPreview();
-  express()
+  const server = await startTestServer({ previewUrl: `http://localhost:${port}` });
+  const previewServer = express()
+    .get(SERVER_ADDRESS_PATH, (_request, response) => response.json({ url: server.url }))
     .use(express.static(OUTPUT_DIRECTORY, { dotfiles: 'allow' }))
     .use((_request, response) => response.sendFile('index.html', { root: OUTPUT_DIRECTORY }))
     .listen(port, 'localhost');
+
+  await waitForShutdownSignal();
+  previewServer.close();
+  await server.stop();
 }
 
 void servePreviewBuild();

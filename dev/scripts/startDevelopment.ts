@@ -1,6 +1,9 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { spawnExpo, spawnServer, type NodeProcess } from './childProcesses';
+import { SERVER_ADDRESS_PATH } from '../server/devApi';
+import { PREVIEW_DIRECTORY, spawnExpo, spawnServer, type NodeProcess } from './childProcesses';
 import { readPort } from './readPort';
 import { writeSampleUser } from './writeSampleUser';
 
@@ -29,6 +32,14 @@ function waitUntilReady(
   });
 }
 
+function writeServerAddress(): Promise<void> {
+  const url = `http://127.0.0.1:${readPort('SERVER_PORT', 3000)}`;
+  return writeFile(
+    path.join(PREVIEW_DIRECTORY, 'public', SERVER_ADDRESS_PATH),
+    JSON.stringify({ url }),
+  );
+}
+
 async function startDevelopment(): Promise<void> {
   const previewPort = readPort('PREVIEW_PORT', 8081);
   console.log('Starting the server and Metro, and drawing the sample user’s finds…');
@@ -44,6 +55,7 @@ async function startDevelopment(): Promise<void> {
       `Metro did not start on port ${previewPort}. Set PREVIEW_PORT to use another port.`,
     ),
     writeSampleUser(),
+    writeServerAddress(),
   ]);
   console.log(`\nFurrow is running at http://localhost:${previewPort}\n`);
 }

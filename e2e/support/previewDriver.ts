@@ -51,6 +51,7 @@ function createPageCommands(page: Page): PageCommands {
         ...(user === 'firstLaunch' ? FIRST_LAUNCH_STATE : { user }),
         nowMs: new Date().setUTCHours(9, 41, 0, 0),
         clockSpeed: 0,
+        isSamplePreloaded: true,
         ...overrides,
       };
       await page.addInitScript(

@@ -4,6 +4,7 @@ import type { Clock } from './clock/clock';
 import type { Connectivity } from './connectivity/connectivity';
 import type { Device } from './device/device';
 import type { FileStore } from './fileStore/fileStore';
+import type { AppleButton, IdentityProvider } from './identity/identityProvider';
 import type { KeyValueStore } from './keyValueStore/keyValueStore';
 import type { LocationProvider } from './location/locationProvider';
 import type { MapView } from './map/mapView';
@@ -21,6 +22,7 @@ export interface ServiceAdapters {
   connectivity: Connectivity;
   device: Device;
   fileStore: FileStore;
+  identityProviders: readonly IdentityProvider[];
   keyValueStore: KeyValueStore;
   locationProvider: LocationProvider;
   notifier: Notifier;
@@ -32,6 +34,7 @@ export interface ServiceAdapters {
 
 /** Everything that differs between a phone and the development preview. */
 export interface Adapters extends ServiceAdapters {
+  AppleButton: AppleButton;
   CameraView: CameraView;
   MapView: MapView;
 }

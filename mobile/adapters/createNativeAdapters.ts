@@ -9,6 +9,8 @@ import { systemClock } from './clock/native/systemClock';
 import { expoConnectivity } from './connectivity/native/expoConnectivity';
 import { expoDevice } from './device/native/expoDevice';
 import { expoFileStore } from './fileStore/native/expoFileStore';
+import { createIdentityProviders } from './identity/native/createIdentityProviders';
+import { ExpoAppleButton } from './identity/native/ExpoAppleButton';
 import { expoLocationProvider } from './location/native/expoLocationProvider';
 import { MapboxMapView } from './map/native/MapboxMapView';
 import { expoNotifier } from './notifier/native/expoNotifier';
@@ -19,7 +21,7 @@ import { secureTokenStore } from './tokenStore/native/secureTokenStore';
 import { nativeWatchLink } from './watchLink/native/nativeWatchLink';
 
 export function createNativeAdapters(): Adapters {
-  const { apiUrl, appVersion } = readBuildSettings();
+  const { apiUrl, appVersion, googleWebClientId, googleIosClientId } = readBuildSettings();
   return {
     apiClient: createApiClient({
       baseUrl: apiUrl,
@@ -32,6 +34,7 @@ export function createNativeAdapters(): Adapters {
     connectivity: expoConnectivity,
     device: expoDevice,
     fileStore: expoFileStore,
+    identityProviders: createIdentityProviders({ googleWebClientId, googleIosClientId }),
     keyValueStore: AsyncStorage,
     locationProvider: expoLocationProvider,
     notifier: expoNotifier,
@@ -39,6 +42,7 @@ export function createNativeAdapters(): Adapters {
     photoPicker: expoPhotoPicker,
     tokenStore: secureTokenStore,
     watchLink: nativeWatchLink,
+    AppleButton: ExpoAppleButton,
     CameraView: ExpoCameraView,
     MapView: MapboxMapView,
   };

@@ -1,14 +1,10 @@
 import { useRouter } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  createOnboardingService,
-  type OnboardingService,
-  type OnboardingStep,
-} from '../services/onboarding/onboardingService';
+import type { OnboardingStep } from '../services/onboarding/onboardingService';
 import { useAsyncAction } from './useAsyncAction';
-import { useAdapters, useServices } from './useServices';
+import { useServices } from './useServices';
 
 type OnboardingStatus = 'loading' | 'pending' | 'completed';
 
@@ -18,14 +14,8 @@ interface OnboardingStepActions {
   isAccepting: boolean;
 }
 
-function useOnboardingService(): OnboardingService {
-  const adapters = useAdapters();
-  return useMemo(() => createOnboardingService(adapters), [adapters]);
-}
-
 export function useOnboardingStatus(): OnboardingStatus {
-  const onboardingService = useOnboardingService();
-  const { errorLog } = useServices();
+  const { errorLog, onboardingService } = useServices();
   const [status, setStatus] = useState<OnboardingStatus>('loading');
 
   useEffect(() => {
@@ -45,7 +35,7 @@ export function useOnboardingStatus(): OnboardingStatus {
 export function useOnboardingStep(step: OnboardingStep): OnboardingStepActions {
   const { t } = useTranslation();
   const router = useRouter();
-  const onboardingService = useOnboardingService();
+  const { onboardingService } = useServices();
 
   const [finishStep] = useAsyncAction('Finish onboarding step', async () => {
     const nextStep = await onboardingService.finishStep(step);

@@ -1,7 +1,9 @@
 import type { ServiceAdapters } from '../adapters/adapters';
+import { createAuthService, type AuthService } from './auth/authService';
 import { createErrorLog, type ErrorLog } from './diagnostics/errorLog';
 import { createBackgroundFixHandler } from './hunts/backgroundFixHandler';
 import { createLocationService, type LocationService } from './location/locationService';
+import { createOnboardingService, type OnboardingService } from './onboarding/onboardingService';
 import { openAccount } from './openAccount';
 import { createSessionService, type SessionService } from './session/sessionService';
 import { syncOnSignIn } from './sync/syncOnSignIn';
@@ -9,8 +11,10 @@ import { createWatchService, type WatchService } from './watch/watchService';
 
 /** The services that exist without an account. The others belong to the session's `Account`. */
 export interface Services {
+  authService: AuthService;
   errorLog: ErrorLog;
   locationService: LocationService;
+  onboardingService: OnboardingService;
   sessionService: SessionService;
   watchService: WatchService;
 }
@@ -19,11 +23,11 @@ export function createServices(adapters: ServiceAdapters): Services {
   const { locationProvider } = adapters;
   const errorLog = createErrorLog(adapters.clock);
   const locationService = createLocationService(adapters, errorLog);
-  const sessionService = createSessionService(adapters, (userId) =>
-    openAccount({ adapters, errorLog, locationService }, userId, () =>
-      errorLog.logError('sendRequest', 'The session token is missing or refused'),
-    ),
+  const onboardingService = createOnboardingService(adapters, locationService);
+  const sessionService: SessionService = createSessionService(adapters, errorLog, (userId) =>
+    openAccount({ adapters, errorLog, locationService }, userId, sessionService.expireSession),
   );
+  const authService = createAuthService(adapters, { errorLog, onboardingService, sessionService });
   const watchService = createWatchService(adapters, errorLog, sessionService);
   const handleFixes = createBackgroundFixHandler({
     errorLog,
@@ -37,5 +41,12 @@ export function createServices(adapters: ServiceAdapters): Services {
     await watchService.exchangeMessages();
   });
 
-  return { errorLog, locationService, sessionService, watchService };
+  return {
+    authService,
+    errorLog,
+    locationService,
+    onboardingService,
+    sessionService,
+    watchService,
+  };
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { act, renderRouter } from 'expo-router/testing-library';
 
+import { FakeAppleButton } from '../../dev/fakes/FakeAppleButton';
 import { FakeCameraView } from '../../dev/fakes/FakeCameraView';
 import { FakeMapView } from '../../dev/fakes/FakeMapView';
 import { AppProviders } from '../components/layout/AppProviders';
@@ -27,7 +28,12 @@ export async function advanceTimers(durationMs) {
  * `routes` adds or replaces route files: `{ '(account)/probe': Component }`.
  */
 export async function renderApp({ adapters, services }, initialUrl = '/', routes = {}) {
-  const allAdapters = { ...adapters, CameraView: FakeCameraView, MapView: FakeMapView };
+  const allAdapters = {
+    ...adapters,
+    AppleButton: FakeAppleButton,
+    CameraView: FakeCameraView,
+    MapView: FakeMapView,
+  };
   const result = renderRouter(
     { appDir: APP_DIRECTORY, overrides: routes },
     {

@@ -1,19 +1,28 @@
 import type { ReactElement } from 'react';
 
-import { useFormattedTime } from '../usePreview';
+import { useFormattedTime, useWorldState } from '../usePreview';
 import { TIME_FORMAT } from './timeFormats';
 
 const SIGNAL_BAR_HEIGHTS = [4, 6.5, 9, 11.5];
 
 export function SystemBars(): ReactElement {
   const time = useFormattedTime(TIME_FORMAT);
+  const signalOpacity = useWorldState(({ isAirplaneMode }) => (isAirplaneMode ? 0.25 : 1));
   return (
     <div aria-hidden className="pointer-events-none absolute inset-0 flex flex-col justify-between">
       <div className="flex h-[var(--status-bar-height)] items-center justify-between pl-9 pr-7">
         <span className="font-bold text-base tabular-nums">{time}</span>
         <svg width="50" height="12" fill="currentColor">
           {SIGNAL_BAR_HEIGHTS.map((height, index) => (
-            <rect key={height} x={index * 4.5} y={12 - height} width="3" height={height} rx="1" />
+            <rect
+              key={height}
+              x={index * 4.5}
+              y={12 - height}
+              width="3"
+              height={height}
+              rx="1"
+              opacity={signalOpacity}
+            />
           ))}
           <rect
             x="24.5"

@@ -19,7 +19,7 @@ export function SystemPrompt(): ReactElement | null {
         {prompt.options.map(({ label, changes }) => (
           <button
             key={label}
-            onClick={() => prompt.selectOption(changes)}
+            onClick={() => prompt.selectOption({ label, changes })}
             className="h-12 w-full border-t border-hairline font-medium text-base text-info hover:bg-divider active:bg-selection"
           >
             {label}

@@ -4,6 +4,7 @@ import { WatchSection } from '../watch/WatchSection';
 import { AccessSection } from './AccessSection';
 import { ClockSection } from './ClockSection';
 import { FieldSection } from './FieldSection';
+import { MailSection } from './MailSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 import { UserSection } from './UserSection';
@@ -17,6 +18,7 @@ export function ControlPanel(): ReactElement {
       <WatchSection />
       <PhoneSection />
       <AccessSection />
+      <MailSection />
       <NotificationSection />
     </aside>
   );

@@ -18,6 +18,11 @@ const GPS_OPTIONS = [
   { value: 'off', label: 'Off' },
 ] as const;
 
+const NETWORK_OPTIONS = [
+  { value: false, label: 'Online' },
+  { value: true, label: 'Airplane mode' },
+];
+
 const STORAGE_OPTIONS = [
   { value: false, label: 'Has space' },
   { value: true, label: 'Full' },
@@ -27,6 +32,7 @@ export function PhoneSection(): ReactElement {
   const { control } = usePreview();
   const { status } = useAppProcess();
   const gpsSignal = useWorldState((state) => state.gpsSignal);
+  const isAirplaneMode = useWorldState((state) => state.isAirplaneMode);
   const isStorageFull = useWorldState((state) => state.isStorageFull);
 
   async function changeStatus(nextStatus: AppProcessState['status']): Promise<void> {
@@ -45,6 +51,12 @@ export function PhoneSection(): ReactElement {
         onChange={changeStatus}
       />
       <PanelButton label="Kill and relaunch the app" onClick={control.relaunchApp} />
+      <OptionGroup
+        label="Network"
+        options={NETWORK_OPTIONS}
+        value={isAirplaneMode}
+        onChange={control.setIsAirplaneMode}
+      />
       <OptionGroup
         label="GPS signal"
         options={GPS_OPTIONS}

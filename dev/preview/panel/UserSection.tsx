@@ -1,6 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 
-import { usePreview, useWorldState } from '../usePreview';
+import { useAppProcess, usePreview, useWorldState } from '../usePreview';
+import { getTestEmail, type TestUser } from '../world/worldState';
+import { EraseButton } from './EraseButton';
 import { OptionGroup } from './OptionGroup';
 import { PanelButton } from './PanelButton';
 import { PanelSection } from './PanelSection';
@@ -10,36 +12,51 @@ const USER_OPTIONS = [
   { value: 'new', label: 'New user' },
 ] as const;
 
+/** While the app is not running, this is the address of the last test login. */
+function useSignedInEmail(emailTag: string): string | null {
+  const user = useWorldState((state) => state.user);
+  const sessionStore = useAppProcess().app?.services.sessionService.store;
+  const session = useSyncExternalStore(
+    useCallback(
+      (listener) => sessionStore?.subscribe(listener) ?? (() => undefined),
+      [sessionStore],
+    ),
+    () => sessionStore?.getState(),
+  );
+  if (session) return session.status === 'signedIn' ? session.user.email : null;
+  return user === 'new' || user === 'sample' ? getTestEmail(user, emailTag) : null;
+}
+
 export function UserSection(): ReactElement {
   const { control } = usePreview();
-  const user = useWorldState((state) => (state.user === 'sample' ? 'sample' : 'new'));
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
-
-  function resetPhone(): Promise<void> {
-    setIsConfirmingReset(false);
-    return control.resetToFirstLaunch();
-  }
+  const emailTag = useWorldState((state) => state.emailTag);
+  const email = useSignedInEmail(emailTag);
+  const selectedOption = USER_OPTIONS.find(({ value }) => getTestEmail(value, emailTag) === email);
 
   return (
-    <PanelSection title="User" status={user === 'sample' ? 'A season of hunts' : 'Starts empty'}>
-      <OptionGroup
-        label="User"
+    <PanelSection title="User" status={email ?? 'Signed out'}>
+      <OptionGroup<TestUser | undefined>
+        label="Test login"
         isLabelHidden
         options={USER_OPTIONS}
-        value={user}
-        onChange={control.switchUser}
+        value={selectedOption?.value}
+        onChange={(user) => user && control.switchUser(user)}
       />
-      {isConfirmingReset ? (
-        <>
-          <p className="text-sm text-warning">This erases every hunt and find on this phone.</p>
-          <div className="flex gap-2">
-            <PanelButton label="Cancel" onClick={() => setIsConfirmingReset(false)} />
-            <PanelButton label="Erase and reset" isPrimary onClick={resetPhone} />
-          </div>
-        </>
-      ) : (
-        <PanelButton label="Reset to first launch" onClick={() => setIsConfirmingReset(true)} />
-      )}
+      <div className="flex flex-wrap gap-2">
+        <PanelButton label="Expire the session" onClick={control.expireSession} />
+        <EraseButton
+          label="Lose the phone"
+          warning="This erases the phone. Signing in again brings back what was synced."
+          confirmLabel="Erase the phone"
+          onConfirm={control.erasePhone}
+        />
+        <EraseButton
+          label="Reset to first launch"
+          warning="This erases the phone and starts both test users afresh."
+          confirmLabel="Erase and reset"
+          onConfirm={control.resetToFirstLaunch}
+        />
+      </div>
     </PanelSection>
   );
 }

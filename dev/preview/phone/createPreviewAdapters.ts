@@ -1,12 +1,11 @@
 import type { Adapters } from '@furrow/mobile/adapters/adapters';
 
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
-import { FakeApiClient } from '../../fakes/FakeApiClient';
-import { FakeConnectivity } from '../../fakes/FakeConnectivity';
-import { createBrowserFileTransfer } from '../../fakes/fetchFileTransfer';
+import { FakeAppleButton } from '../../fakes/FakeAppleButton';
 import { MapLibreMapView } from '../../map/MapLibreMapView';
 import type { World } from '../world/world';
 import { canvasPhotoEncoder, fileInputPhotoPicker } from './browserPhotos';
+import { createNetworkAdapters } from './createNetworkAdapters';
 import { DrawnCameraView } from './DrawnCameraView';
 import { createPreviewCameraPermission } from './previewCameraPermission';
 import { createPreviewClock } from './previewClock';
@@ -31,22 +30,19 @@ export function createPreviewAdapters(world: World, exitSignal: AbortSignal): Pr
     if (value !== null) checkFreeSpace(key);
   };
 
-  const { fileStore } = world.storage;
-  const connectivity = new FakeConnectivity();
-
   return {
     ...createFakeAdapters(world.clock.getNowMs()),
     ...world.storage,
-    apiClient: new FakeApiClient(connectivity, fileStore, createBrowserFileTransfer(fileStore)),
+    ...createNetworkAdapters(world, exitSignal),
     cameraPermission: createPreviewCameraPermission(world),
     clock: createPreviewClock(world.clock, exitSignal),
-    connectivity,
     device: new PreviewDevice(world.systemPrompts),
     locationProvider: new PreviewLocationProvider(world, exitSignal),
     notifier: world.notifier,
     photoEncoder: canvasPhotoEncoder,
     photoPicker: fileInputPhotoPicker,
     watchLink: world.watchLink.createPhoneEnd(exitSignal),
+    AppleButton: FakeAppleButton,
     CameraView: DrawnCameraView,
     MapView: MapLibreMapView,
   };

@@ -1,30 +1,29 @@
 import type { ServiceAdapters } from '@furrow/mobile/adapters/adapters';
 import type { Services } from '@furrow/mobile/services/createServices';
-import { createOnboardingService } from '@furrow/mobile/services/onboarding/onboardingService';
 
-import { buildFakeSession } from '../../fakes/buildFakeSession';
-import { SAMPLE_USER_ID } from '../../sampleData/sampleManifest';
 import type { World } from '../world/world';
+import { getTestEmail } from '../world/worldState';
 import { loadSampleUser } from './loadSampleUser';
 
-const POLL_INTERVAL_MS = 50;
-
-/** Signs the world's user in. On a first launch it waits until onboarding has been completed. */
+/** Signs the world's user in through the dev server's test login, if that is pending. */
 export async function handInSession(
-  { store }: World,
+  { store, devServer }: World,
   adapters: ServiceAdapters,
-  { sessionService }: Services,
+  { onboardingService, sessionService }: Services,
 ): Promise<void> {
-  const { user } = store.getState();
-  const onboardingService = createOnboardingService(adapters);
-  if (user !== 'firstLaunch') await onboardingService.finishStep('camera');
-  while (!(await onboardingService.isCompleted())) {
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-  }
+  const { user, emailTag, isSignInPending, isSamplePreloaded } = store.getState();
+  if (user === 'firstLaunch' || !isSignInPending) return;
 
-  if (user === 'sample') await loadSampleUser(adapters);
-  await sessionService.loadAccount();
-  const session = user === 'sample' ? buildFakeSession(SAMPLE_USER_ID) : buildFakeSession();
-  await sessionService.startSession(session);
+  await onboardingService.completeOnboarding();
+  if (user !== 'signedOut') {
+    const hasSampleData = user === 'sample';
+    const session = await devServer.createSession({
+      email: getTestEmail(user, emailTag),
+      hasSampleData,
+    });
+    if (hasSampleData && isSamplePreloaded) await loadSampleUser(adapters, session.user.id);
+    await sessionService.loadAccount();
+    await sessionService.startSession(session);
+  }
   store.setState({ isSignInPending: false });
 }

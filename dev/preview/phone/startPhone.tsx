@@ -23,13 +23,7 @@ export async function startPhone(): Promise<void> {
 
   const adapters = createPreviewAdapters(world, exitController.signal);
   const services = createServices(adapters);
-  const { user, isSignInPending } = world.store.getState();
-  if (isSignInPending) {
-    const signIn = handInSession(world, adapters, services);
-    // Onboarding comes before the session, so on a first launch the app renders without it.
-    if (user === 'firstLaunch') void signIn.then(() => openRoute('/'));
-    else await signIn;
-  }
+  await handInSession(world, adapters, services);
 
   registerRootComponent(() => <App adapters={adapters} services={services} />);
   // The app counts as running once it has recovered its hunt. It shows a failure itself.

@@ -6,15 +6,26 @@ import { WALKING_SPEED_MPS } from './gpsReceiver';
 import { getReplayStatus } from './replay';
 import type { Simulation } from './simulation';
 import type { World } from './world';
-import { FIRST_LAUNCH_STATE, worldStateSchema, type WorldState } from './worldState';
+import {
+  FIRST_LAUNCH_STATE,
+  getTestEmail,
+  worldStateSchema,
+  type TestUser,
+  type WorldState,
+} from './worldState';
 
 const MS_PER_MINUTE = 60_000;
 
 /** The commands of the control panel and the end-to-end tests. Arguments and results are JSON. */
 export interface PreviewControl {
   /** Relaunches the app as `user`. Each user's data stays on the phone. */
-  switchUser(user: 'new' | 'sample'): Promise<void>;
-  /** Erases the phone and restores every setting except the clock. */
+  switchUser(user: TestUser): Promise<void>;
+  getTestEmail(user: TestUser): string;
+  /** Revokes the phone's session on the server, and makes the app sync. */
+  expireSession(): Promise<void>;
+  /** Erases the phone and restores every setting except the clock. The accounts remain. */
+  erasePhone(): Promise<void>;
+  /** As `erasePhone`, and gives the test users new accounts. */
   resetToFirstLaunch(): Promise<void>;
   setActivity(activity: WorldState['activity']): void;
   /** Walks lanes in simulated time, then stands still. */
@@ -30,6 +41,7 @@ export interface PreviewControl {
   setGpsSignal(gpsSignal: WorldState['gpsSignal']): void;
   setLocationAccess(locationAccess: WorldState['locationAccess']): void;
   setCameraAccess(cameraAccess: WorldState['cameraAccess']): void;
+  setIsAirplaneMode(isAirplaneMode: boolean): void;
   setIsStorageFull(isStorageFull: boolean): void;
   setIsInForeground(isInForeground: boolean): void;
   killApp(): void;
@@ -63,6 +75,15 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
     if (wasInForeground) setIsInForeground(true);
   }
 
+  async function erasePhone(emailTag?: string): Promise<void> {
+    appProcess.killApp();
+    await erasePhoneStorage(storage);
+    notifier.cancelAllNotifications();
+    const { nowMs, clockSpeed } = store.getState();
+    store.setState(worldStateSchema.parse({ ...FIRST_LAUNCH_STATE, nowMs, clockSpeed, emailTag }));
+    await appProcess.launchApp();
+  }
+
   return {
     advanceClock,
     setIsInForeground,
@@ -73,23 +94,25 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
     setGpsSignal: (gpsSignal) => store.setState({ gpsSignal }),
     setLocationAccess: (locationAccess) => changeSystemSettings({ locationAccess }),
     setCameraAccess: (cameraAccess) => changeSystemSettings({ cameraAccess }),
+    setIsAirplaneMode: (isAirplaneMode) => store.setState({ isAirplaneMode }),
     setIsStorageFull: (isStorageFull) => store.setState({ isStorageFull }),
     stopReplay: () => store.setState({ replay: null, replayFixes: [] }),
     openRoute: async (route) => (await appProcess.waitForApp()).openRoute(route),
     getShownNotifications: () => notifier.store.getState().shownNotifications,
+    getTestEmail: (user) => getTestEmail(user, store.getState().emailTag),
+    erasePhone: () => erasePhone(store.getState().emailTag),
+    resetToFirstLaunch: () => erasePhone(),
 
     switchUser(user) {
       store.setState({ user, isSignInPending: true, isStorageFull: false });
       return appProcess.launchApp();
     },
 
-    async resetToFirstLaunch() {
-      appProcess.killApp();
-      await erasePhoneStorage(storage);
-      notifier.cancelAllNotifications();
-      const { nowMs, clockSpeed } = store.getState();
-      store.setState(worldStateSchema.parse({ ...FIRST_LAUNCH_STATE, nowMs, clockSpeed }));
-      await appProcess.launchApp();
+    async expireSession() {
+      const sessionToken = await storage.tokenStore.readToken();
+      if (sessionToken) await world.devServer.revokeSession(sessionToken);
+      setIsInForeground(false);
+      setIsInForeground(true);
     },
 
     async walkMeters(distanceM) {

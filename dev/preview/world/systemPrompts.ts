@@ -2,21 +2,26 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { WorldState } from './worldState';
 
+interface PromptOption {
+  label: string;
+  changes: Partial<WorldState>;
+}
+
 interface PromptRequest {
   title: string;
   message: string;
-  options: { label: string; changes: Partial<WorldState> }[];
+  options: PromptOption[];
 }
 
 interface OpenPrompt extends PromptRequest {
-  selectOption(changes: Partial<WorldState>): void;
+  selectOption(option: PromptOption): void;
 }
 
 /** The operating system's dialogs. The first of `prompts` is the visible one. */
 export interface SystemPrompts {
   store: StoreApi<{ prompts: OpenPrompt[] }>;
-  /** Resolves once the `changes` of the selected option have been applied. */
-  showPrompt(request: PromptRequest): Promise<void>;
+  /** Applies the `changes` of the selected option, and resolves to its label. */
+  showPrompt(request: PromptRequest): Promise<string>;
 }
 
 export function createSystemPrompts(worldStore: StoreApi<WorldState>): SystemPrompts {
@@ -25,10 +30,10 @@ export function createSystemPrompts(worldStore: StoreApi<WorldState>): SystemPro
     store,
     showPrompt: (request) =>
       new Promise((resolve) => {
-        const selectOption = (changes: Partial<WorldState>): void => {
+        const selectOption = ({ label, changes }: PromptOption): void => {
           worldStore.setState(changes);
           store.setState(({ prompts }) => ({ prompts: prompts.slice(1) }));
-          resolve();
+          resolve(label);
         };
         store.setState(({ prompts }) => ({ prompts: [...prompts, { ...request, selectOption }] }));
       }),

@@ -5,6 +5,7 @@ import { FakeNotifier } from '../../fakes/FakeNotifier';
 import { FakeLink } from '../../watch/FakeLink';
 import type { PhoneStorage } from '../storage/phoneStorage';
 import { createAppProcess, type AppProcess } from './appProcess';
+import type { DevServerClient } from './devServerClient';
 import { createSystemPrompts, type SystemPrompts } from './systemPrompts';
 import type { WorldState } from './worldState';
 
@@ -13,6 +14,7 @@ export interface World {
   store: StoreApi<WorldState>;
   appProcess: AppProcess;
   clock: FakeClock;
+  devServer: DevServerClient;
   notifier: FakeNotifier;
   storage: PhoneStorage;
   systemPrompts: SystemPrompts;
@@ -22,6 +24,7 @@ export interface World {
 export function createWorld(
   store: StoreApi<WorldState>,
   storage: PhoneStorage,
+  devServer: DevServerClient,
   launchRoute: string,
 ): World {
   const clock = new FakeClock(store.getState().nowMs);
@@ -29,6 +32,7 @@ export function createWorld(
     store,
     appProcess: createAppProcess(launchRoute),
     clock,
+    devServer,
     notifier: new FakeNotifier(clock),
     storage,
     systemPrompts: createSystemPrompts(store),

@@ -5,8 +5,13 @@ import { watchStateSchema } from '../watch/watchState';
 
 export const WORLD_STORAGE_KEY = 'furrow-world';
 
-const previewUserSchema = z.enum(['firstLaunch', 'new', 'sample']);
+const previewUserSchema = z.enum(['firstLaunch', 'signedOut', 'new', 'sample']);
 export type PreviewUser = z.infer<typeof previewUserSchema>;
+export type TestUser = Extract<PreviewUser, 'new' | 'sample'>;
+
+export function getTestEmail(user: TestUser, emailTag: string): string {
+  return `${user}-${emailTag}@example.com`;
+}
 
 const replaySchema = z.object({
   fileName: z.string(),
@@ -20,6 +25,10 @@ export const worldStateSchema = z.object({
   user: previewUserSchema.default('sample'),
   /** True until the app has been handed the session of `user`. */
   isSignInPending: z.boolean().default(true),
+  /** Part of the test users' addresses, so each browser and each test has its own accounts. */
+  emailTag: z.string().default(() => crypto.randomUUID().slice(0, 8)),
+  /** Puts the sample season on the phone before launch, so that a test need not wait for sync. */
+  isSamplePreloaded: z.boolean().default(false),
   nowMs: z.int().default(() => Date.now()),
   /** Simulated seconds per real second. Zero stops the clock. */
   clockSpeed: z.number().nonnegative().default(1),
@@ -37,6 +46,7 @@ export const worldStateSchema = z.object({
   /** The system keeps the app's background location task registered across a kill. */
   isLocationTaskRegistered: z.boolean().default(false),
   cameraAccess: z.enum(['undetermined', 'granted', 'denied']).default('granted'),
+  isAirplaneMode: z.boolean().default(false),
   isStorageFull: z.boolean().default(false),
   ...watchStateSchema.shape,
 });

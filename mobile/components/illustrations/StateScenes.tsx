@@ -6,7 +6,7 @@ import { GlyphShape, Sparkle, Stroke } from './Shapes';
 
 const { stone, stoneLight } = ILLUSTRATION_COLORS;
 
-const OUTLINE = { fill: COLORS.surface, stroke: COLORS.primary, strokeWidth: 3 };
+export const OUTLINE = { fill: COLORS.surface, stroke: COLORS.primary, strokeWidth: 3 };
 
 function Ground(): ReactElement {
   return (
@@ -22,7 +22,13 @@ function Ground(): ReactElement {
 }
 
 /** `symbolPath` is relative to the badge's center. */
-function CornerBadge({ color, symbolPath }: { color: string; symbolPath: string }): ReactElement {
+export function CornerBadge({
+  color,
+  symbolPath,
+}: {
+  color: string;
+  symbolPath: string;
+}): ReactElement {
   return (
     <G transform="translate(146 114)">
       <Circle r={20} fill={color} stroke={COLORS.background} strokeWidth={4} />

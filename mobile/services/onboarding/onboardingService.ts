@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ServiceAdapters } from '../../adapters/adapters';
+import type { LocationService } from '../location/locationService';
 import { createStoredValue } from '../storage/storedValue';
 
 export const ONBOARDING_STEPS = ['privacy', 'location', 'background', 'camera'] as const;
@@ -8,25 +9,28 @@ export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
 
 export interface OnboardingService {
   isCompleted(): Promise<boolean>;
+  completeOnboarding(): Promise<void>;
   /** Shows the system prompt that belongs to `step`, if it has one. */
   requestPermission(step: OnboardingStep): Promise<void>;
   /** Resolves to the next step. After the last one it stores the completion and resolves to null. */
   finishStep(step: OnboardingStep): Promise<OnboardingStep | null>;
 }
 
-export function createOnboardingService({
-  keyValueStore,
-  locationProvider,
-  cameraPermission,
-}: ServiceAdapters): OnboardingService {
+export function createOnboardingService(
+  { keyValueStore, cameraPermission }: ServiceAdapters,
+  locationService: LocationService,
+): OnboardingService {
   const storedCompletion = createStoredValue(keyValueStore, 'isOnboardingCompleted', z.boolean());
 
+  const completeOnboarding = (): Promise<void> => storedCompletion.writeValue(true);
+
   return {
+    completeOnboarding,
     isCompleted: async () => (await storedCompletion.readValue()) ?? false,
 
     async requestPermission(step) {
-      if (step === 'location') await locationProvider.requestWhileInUsePermission();
-      if (step === 'background') await locationProvider.requestAlwaysPermission();
+      if (step === 'location') await locationService.requestWhileInUsePermission();
+      if (step === 'background') await locationService.requestAlwaysPermission();
       if (step === 'camera') await cameraPermission.requestAccess();
     },
 
@@ -36,13 +40,13 @@ export function createOnboardingService({
           return 'location';
         case 'location': {
           // Both platforms offer "always" only as an upgrade from "while in use".
-          const { permission } = await locationProvider.getAccess();
+          const { permission } = await locationService.refreshAccess();
           return permission === 'whileInUse' ? 'background' : 'camera';
         }
         case 'background':
           return 'camera';
         case 'camera':
-          await storedCompletion.writeValue(true);
+          await completeOnboarding();
           return null;
       }
     },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AccountRow } from '../../../components/account/AccountRow';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { BrandFooter } from '../../../components/more/BrandFooter';
@@ -20,6 +21,9 @@ export default function MoreScreen(): ReactElement {
       </View>
       <SettingsSection title={t('more.sections.preferences')}>
         <UnitsRow />
+      </SettingsSection>
+      <SettingsSection title={t('account.sections.data')}>
+        <AccountRow />
       </SettingsSection>
       <BrandFooter />
     </ScrollScreen>
