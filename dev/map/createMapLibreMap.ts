@@ -6,7 +6,12 @@ import {
 } from '@furrow/mobile/adapters/map/mapView';
 import { Map as MapLibreMap } from 'maplibre-gl';
 
+import { FARM_ORIGIN } from './farmGrid';
 import { buildFarmlandStyle } from './farmlandStyle';
+
+/** Only the farm is drawn, so a camera further out than this opens on the farm, not on a blank. */
+const MIN_INITIAL_ZOOM = 10;
+const FARM_OVERVIEW = { center: FARM_ORIGIN, zoom: 15.5 };
 
 export function getViewport(map: MapLibreMap): MapViewport {
   const { lat, lng } = map.getCenter();
@@ -22,8 +27,10 @@ export function getViewport(map: MapLibreMap): MapViewport {
 export function createMapLibreMap(
   container: HTMLElement,
   baseStyle: BaseStyle,
-  camera: InitialCamera,
+  initialCamera: InitialCamera,
 ): MapLibreMap {
+  const isWorldOverview = 'zoom' in initialCamera && initialCamera.zoom < MIN_INITIAL_ZOOM;
+  const camera = isWorldOverview ? FARM_OVERVIEW : initialCamera;
   const map = new MapLibreMap({
     container,
     style: buildFarmlandStyle(baseStyle),

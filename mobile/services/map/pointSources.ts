@@ -2,7 +2,7 @@ import type { LocationFix, Position } from '@furrow/core';
 import type { Point } from 'geojson';
 
 import { toCoordinates, type GeoJsonMapSource } from '../../adapters/map/mapSource';
-import { COLORS } from '../../constants/theme';
+import { COLORS, ILLUSTRATION_COLORS } from '../../constants/theme';
 import type { MapMarker } from './markerStacks';
 import { buildGroundSize } from './mercator';
 
@@ -11,7 +11,10 @@ function buildPoint(position: Position): Point {
 }
 
 /** The user's position inside a circle whose radius on the ground is `accuracyM`. */
-export function buildPositionSource(fix: Omit<LocationFix, 'recordedAtMs'>): GeoJsonMapSource {
+export function buildPositionSource(
+  fix: Omit<LocationFix, 'recordedAtMs'>,
+  { isStale = false } = {},
+): GeoJsonMapSource {
   return {
     type: 'geojson',
     id: 'position',
@@ -35,7 +38,7 @@ export function buildPositionSource(fix: Omit<LocationFix, 'recordedAtMs'>): Geo
         slot: 'position',
         type: 'circle',
         paint: {
-          'circle-color': COLORS.position,
+          'circle-color': isStale ? ILLUSTRATION_COLORS.stoneLight : COLORS.position,
           'circle-radius': 8,
           'circle-stroke-color': COLORS.white,
           'circle-stroke-width': 3,
