@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmAccountPage } from '../components/auth/ConfirmAccountPage';
+import { DeletedAccountPage } from '../components/auth/DeletedAccountPage';
+import { FailurePage } from '../components/auth/FailurePage';
+import { PendingPage } from '../components/auth/PendingPage';
+import { useSignInAttempt } from '../hooks/useSignInAttempt';
+
+/** Outside both route groups, because a link can arrive whether or not a user is signed in. */
+export default function VerifyScreen(): ReactElement {
+  const { attempt, leaveScreen } = useSignInAttempt();
+
+  switch (attempt?.status) {
+    case 'unconfirmed':
+      return <ConfirmAccountPage nextUser={attempt.session.user} onBack={leaveScreen} />;
+    case 'accountDeleted':
+      return <DeletedAccountPage attempt={attempt} onBack={leaveScreen} />;
+    case 'failed':
+      return <FailurePage attempt={attempt} onBack={leaveScreen} />;
+    default:
+      return <PendingPage />;
+  }
+}
