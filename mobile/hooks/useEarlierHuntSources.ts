@@ -14,6 +14,7 @@ import { useAccount } from './useServices';
 export function useEarlierHuntSources(area: QueryArea | null): MapSource[] {
   const { huntService, stores } = useAccount();
   const allHunts = useRecords('hunt');
+  // Not a store selector, which would search every hunt again on each fix.
   const hunts = useMemo(
     () => (area && allHunts.length > 0 ? huntService.getFinishedHuntsNear(area.bbox) : []),
     [allHunts, area, huntService],

@@ -11,16 +11,14 @@ const WARNING_TONES = { waiting: 'info', weak: 'warning', stopped: 'error' } as 
 
 export function GpsBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { locationService, recordingService } = useAccount();
-  const warning = useLiveValue(() =>
-    getGpsWarning(locationService, recordingService.store.getState()),
-  );
+  const account = useAccount();
+  const warning = useLiveValue(() => getGpsWarning(account));
   const [restartGps] = useAsyncAction(
     'restartGps',
     async () => {
       // A pause unregisters the background task, and a resume registers it again.
-      await recordingService.pauseHunt();
-      await recordingService.resumeHunt();
+      await account.recordingService.pauseHunt();
+      await account.recordingService.resumeHunt();
     },
     t('liveHunt.start.failed'),
   );

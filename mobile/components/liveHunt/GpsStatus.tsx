@@ -16,9 +16,9 @@ const SIGNAL_COLORS = {
 
 export function GpsStatus(): ReactElement {
   const { t } = useTranslation();
-  const { locationService } = useAccount();
+  const account = useAccount();
   const { formatAccuracy } = useFormatters();
-  const signal = useLiveValue(() => getGpsSignal(locationService));
+  const signal = useLiveValue(() => getGpsSignal(account));
   const accuracy = useLocationState(({ latestFix, reportedAccuracyM }) => {
     const accuracyM = signal === 'good' ? latestFix?.accuracyM : reportedAccuracyM;
     return accuracyM ? formatAccuracy(accuracyM) : '';

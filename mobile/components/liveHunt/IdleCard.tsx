@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { useRecords } from '../../hooks/useRecords';
-import { findLatestFinishedHunt } from '../../services/map/initialCamera';
+import { findLatestFinishedHunt } from '../../services/map/latestHunt';
 import { Logo } from '../illustrations/Logo';
 import { Text } from '../ui/Text';
 import { LastHuntRow } from './LastHuntRow';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRecord } from '../../hooks/useRecords';
+import { getHuntTitle } from '../../services/history/huntTitle';
 import { HuntControls } from './HuntControls';
 import { LiveFigures } from './LiveFigures';
 import { MapCard } from './MapCard';
@@ -11,15 +11,12 @@ interface LiveCardProps {
   onEndPress: () => void;
 }
 
-export function LiveCard({ huntId, onEndPress }: LiveCardProps): ReactElement {
-  const { t } = useTranslation();
+export function LiveCard({ huntId, onEndPress }: LiveCardProps): ReactElement | null {
   const hunt = useRecord('hunt', huntId);
+  if (!hunt) return null;
 
   return (
-    <MapCard
-      title={hunt?.siteName ?? t('liveHunt.card.untitled')}
-      trailing={<HuntControls onEndPress={onEndPress} />}
-    >
+    <MapCard title={getHuntTitle(hunt)} trailing={<HuntControls onEndPress={onEndPress} />}>
       <LiveFigures />
     </MapCard>
   );

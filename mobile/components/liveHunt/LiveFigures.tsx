@@ -21,7 +21,7 @@ function LiveStat(
       isLive
       size={isNarrow ? 'small' : 'medium'}
       maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
-      className="min-w-[31%] pr-2"
+      className="min-w-[26%]"
     />
   );
 }
@@ -29,9 +29,12 @@ function LiveStat(
 function TimeStat(): ReactElement {
   const { t } = useTranslation();
   const { adapters, recordingService } = useAccount();
-  const elapsedSeconds = useLiveValue(() =>
-    getElapsedSeconds(recordingService.store.getState().periods, adapters.clock.getNowMs()),
-  );
+  const elapsedSeconds = useLiveValue(() => {
+    const { status, periods, lastFixAtMs } = recordingService.store.getState();
+    // An interrupted hunt's last period is still open, but the time since its last fix never counts.
+    const endMs = status === 'interrupted' ? (lastFixAtMs ?? 0) : adapters.clock.getNowMs();
+    return getElapsedSeconds(periods, endMs);
+  });
   return <LiveStat label={t('liveHunt.card.time')} value={formatElapsedTime(elapsedSeconds)} />;
 }
 
@@ -52,7 +55,7 @@ function AreaStat(): ReactElement {
 /** Each figure has its own subscription, so that a tick or a fix renders only what it changes. */
 export function LiveFigures(): ReactElement {
   return (
-    <View className="flex-row flex-wrap pb-3 pl-[18px]">
+    <View className="flex-row flex-wrap gap-x-5 pb-3 pl-[18px] pr-1">
       <TimeStat />
       <DistanceStat />
       <AreaStat />

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useEarlierHuntSources } from '../../hooks/useEarlierHuntSources';
 import { useLiveCamera } from '../../hooks/useLiveCamera';
@@ -6,7 +6,7 @@ import { useLiveMarkers } from '../../hooks/useLiveMarkers';
 import { useLocationState, useRecordingState } from '../../hooks/useLiveState';
 import { useMapLayout } from '../../hooks/useMapLayout';
 import { useMapSettings } from '../../hooks/useMapSettings';
-import { buildPositionSource } from '../../services/map/pointSources';
+import { usePositionSources } from '../../hooks/usePositionSources';
 import { buildChunkedTrailSources } from '../../services/map/trailSources';
 import { FieldMap } from '../map/FieldMap';
 import { MapButtons } from './MapButtons';
@@ -26,10 +26,7 @@ export function LiveMap(markerProps: LiveMapProps): ReactElement {
 
   const markers = useLiveMarkers(earlierArea);
   const earlierHuntSources = useEarlierHuntSources(earlierArea);
-  const positionSources = useMemo(
-    () => (latestFix ? [buildPositionSource(latestFix)] : []),
-    [latestFix],
-  );
+  const positionSources = usePositionSources(latestFix);
   const sources = [
     ...earlierHuntSources,
     ...buildChunkedTrailSources(trailChunks),

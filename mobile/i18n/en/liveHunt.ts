@@ -7,7 +7,7 @@ export const liveHunt = {
   start: {
     action: 'Start hunt',
     title: 'New hunt',
-    subtitle: 'Your trail keeps recording in your pocket.',
+    subtitle: 'It keeps recording in your pocket.',
     siteName: 'Site name',
     siteNamePlaceholder: 'Field, beach or park',
     recentSites: 'Recent sites',
@@ -15,7 +15,6 @@ export const liveHunt = {
     failed: 'Couldn’t start recording. Check that location is on and your phone has free space.',
   },
   card: {
-    untitled: 'Your hunt',
     time: 'Time',
     distance: 'Distance',
     covered: 'Covered',
@@ -33,7 +32,7 @@ export const liveHunt = {
     action: 'End hunt',
     shortAction: 'End',
     title: 'End this hunt?',
-    message: 'Your trail, finds and flags go into your history. An ended hunt can’t be resumed.',
+    message: 'It goes into your history with its finds and flags, and can’t be resumed.',
     confirm: 'End and save',
     cancel: 'Not yet',
   },
@@ -82,7 +81,7 @@ export const liveHunt = {
     },
     stopped: {
       title: 'Your trail isn’t recording',
-      message: 'No GPS is coming in. Find open sky, or restart GPS.',
+      message: 'Find open sky, or restart GPS.',
     },
     paused: {
       title: 'Hunt paused',

@@ -2,11 +2,11 @@ export const more = {
   sections: { preferences: 'Preferences' },
   units: {
     title: 'Units',
-    subtitle: 'For distances, areas, depths and weights.',
+    subtitle: 'For trails, depths and weights.',
     names: { metric: 'Metric', imperial: 'Imperial' },
     examples: {
-      metric: 'Kilometers, hectares, centimeters, grams',
-      imperial: 'Miles, acres, inches, ounces',
+      metric: 'Meters, hectares, grams',
+      imperial: 'Feet, acres, ounces',
     },
   },
   unreadableRecords: {

@@ -1,18 +1,13 @@
-import { decodeSimplifiedTrack, type Hunt, type Position } from '@furrow/core';
+import { decodeSimplifiedTrack, type Position } from '@furrow/core';
 
 import type { InitialCamera } from '../../adapters/map/mapView';
 import type { Account } from '../openAccount';
 import { RECENTER_ZOOM } from './followController';
+import { findLatestFinishedHunt } from './latestHunt';
 
 const OVERVIEW_LAT = 25;
 const OVERVIEW_ZOOM = 1.5;
 const MINUTES_PER_LONGITUDE_DEGREE = 4;
-
-export function findLatestFinishedHunt(hunts: readonly Hunt[]): Hunt | undefined {
-  return hunts
-    .filter(({ status }) => status === 'finished')
-    .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt))[0];
-}
 
 function findLastKnownPosition({
   locationService,

@@ -1,7 +1,11 @@
 import { getBoundingBoxAround, offsetPosition } from '@furrow/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestApp, throwStorageError } from '../../../test-utils/createTestApp';
+import {
+  createTestApp,
+  restartTestApp,
+  throwStorageError,
+} from '../../../test-utils/createTestApp';
 import { advanceTimers, renderApp } from '../../../test-utils/renderApp';
 import {
   createRecordingApp,
@@ -58,6 +62,16 @@ describe('starting and ending', () => {
 
     expect(screen.getByText(/Couldn’t start recording/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Mill Ground')).toBeOnTheScreen();
+  });
+
+  test('stops the timer of an interrupted hunt at its last fix', async () => {
+    const app = await createRecordingApp();
+    await walkNorth(app, { distanceM: 30 });
+    app.adapters.clock.advanceBy(7_200_000);
+
+    await renderApp(await restartTestApp(app));
+
+    expect(screen.getByLabelText('Time: 0:00:30')).toBeOnTheScreen();
   });
 
   test('keeps recording when the end is not confirmed', async () => {

@@ -4,12 +4,10 @@ import { createTestApp } from '../../../test-utils/createTestApp';
 import { buildFix, createRecordingApp, deliverFix } from '../../../test-utils/walking';
 import { getGpsWarning } from '../gpsSignal';
 
-function getWarning({ account }) {
-  return getGpsWarning(account.locationService, account.recordingService.store.getState());
-}
-
 test('waits for the first fix', async () => {
-  expect(getWarning(await createTestApp())).toBe('waiting');
+  const { account } = await createTestApp();
+
+  expect(getGpsWarning(account)).toBe('waiting');
 });
 
 test('does not warn of a stale fix without a hunt', async () => {
@@ -18,7 +16,7 @@ test('does not warn of a stale fix without a hunt', async () => {
 
   app.adapters.clock.advanceBy(60_000);
 
-  expect(getWarning(app)).toBeNull();
+  expect(getGpsWarning(app.account)).toBeNull();
 });
 
 test('does not warn of one coarse fix after an accurate one', async () => {
@@ -27,7 +25,7 @@ test('does not warn of one coarse fix after an accurate one', async () => {
 
   await deliverFix(app, { accuracyM: 40 });
 
-  expect(getWarning(app)).toBeNull();
+  expect(getGpsWarning(app.account)).toBeNull();
 });
 
 test('warns of a weak signal when only coarse fixes arrive', async () => {
@@ -35,7 +33,7 @@ test('warns of a weak signal when only coarse fixes arrive', async () => {
 
   await deliverFix(app, { accuracyM: 40 });
 
-  expect(getWarning(app)).toBe('weak');
+  expect(getGpsWarning(app.account)).toBe('weak');
 });
 
 test('warns of a silent background task although the foreground signal is good', async () => {
@@ -44,5 +42,5 @@ test('warns of a silent background task although the foreground signal is good',
 
   app.services.locationService.reportFixes([buildFix(app)]);
 
-  expect(getWarning(app)).toBe('stopped');
+  expect(getGpsWarning(app.account)).toBe('stopped');
 });
