@@ -1,1 +1,91 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Sync',
+  syncNow: 'Sync now',
+  statusButton: 'Sync status: {{status}}',
+  statuses: {
+    synced: 'Synced',
+    syncing: 'Syncing',
+    waiting: 'Waiting',
+    offline: 'Offline',
+    failed: 'Sync failed',
+  },
+  summaries: {
+    synced: {
+      title: 'Everything is backed up',
+      message: 'Sign in on any phone to get your hunts, trails, finds and photos back.',
+    },
+    syncing: {
+      title: 'Syncing',
+      message: 'You can keep using Furrow while it works.',
+    },
+    waiting: {
+      title: 'Waiting to sync',
+      message: 'Furrow tries again by itself, or you can sync now.',
+    },
+    offline: {
+      title: 'You’re offline',
+      message: 'Everything is saved on this phone, and syncs when you have a connection.',
+    },
+    problems: {
+      title: 'Some things didn’t sync',
+      message: 'They’re listed below with what to do. The rest syncs as usual.',
+    },
+    storage: {
+      title: 'Sync couldn’t save',
+      message: 'Free up some space on your phone, then sync again.',
+    },
+    server: {
+      title: 'Sync didn’t finish',
+      message:
+        'The server had a problem. Everything is saved on this phone, and Furrow keeps trying.',
+    },
+  },
+  lastSynced: 'Last synced {{time}}',
+  neverSynced: 'This phone hasn’t synced yet',
+  sections: { problems: 'Needs attention', waiting: 'Waiting', backedUp: 'Backed up' },
+  totals: { hunts: 'Hunts', finds: 'Finds', photos: 'Photos' },
+  records: {
+    flag: 'Flag',
+    preferences: 'Settings',
+    deleted: {
+      hunt: 'Deleted hunt',
+      find: 'Deleted find',
+      flag: 'Deleted flag',
+      preferences: 'Settings',
+    },
+  },
+  files: { track: 'Trail', photos_one: '{{count}} photo', photos_other: '{{count}} photos' },
+  pending: {
+    changes: 'Changes to send',
+    upload: '{{files}} to upload',
+    download: '{{files}} to download',
+    notUploaded: '{{files}} still on another phone',
+    transferFailed: '{{files}} didn’t transfer. Furrow keeps trying.',
+    fileRefused: '{{files}} refused as damaged or too large.',
+  },
+  rejections: {
+    limit_exceeded: '{{field}}: over the limit. Edit it to sync.',
+    invalid_text: '{{field}}: a character can’t be stored. Retype it to sync.',
+    invalid_date: 'Its date is out of range. Check your phone’s date and time.',
+    not_allowed: 'The server doesn’t allow this change. It stays on this phone.',
+    invalid_record: 'The server couldn’t read it. Update Furrow, then sync again.',
+  },
+  fields: {
+    title: 'Title',
+    notes: 'Notes',
+    note: 'Note',
+    siteName: 'Site name',
+    estAge: 'Estimated age',
+    other: 'One of its details',
+  },
+  pull: { pull: 'Pull to sync', release: 'Release to sync', syncing: 'Syncing…' },
+  refresh: {
+    offline: 'You’re offline. Everything is saved on this phone.',
+    failed: 'Couldn’t sync. Everything is saved on this phone.',
+  },
+  firstPull: {
+    loading: 'Getting your hunts and finds…',
+    title: 'Used Furrow before?',
+    message: 'Your earlier hunts and finds appear once this phone has synced.',
+  },
+} as const;

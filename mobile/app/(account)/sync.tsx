@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList } from 'react-native';
+
+import { Screen } from '../../components/layout/Screen';
+import { ScreenFooter } from '../../components/layout/ScreenFooter';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { PendingRecordRow } from '../../components/sync/PendingRecordRow';
+import { SyncRefreshControl } from '../../components/sync/SyncRefreshControl';
+import { SyncSummary } from '../../components/sync/SyncSummary';
+import { SyncTotals } from '../../components/sync/SyncTotals';
+import { Button } from '../../components/ui/Button';
+import { SectionHeading } from '../../components/ui/SectionHeading';
+import { SPACING } from '../../constants/theme';
+import { usePendingSections } from '../../hooks/usePendingSections';
+import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+
+export default function SyncScreen(): ReactElement {
+  const { t } = useTranslation();
+  const sections = usePendingSections();
+  const { isRefreshing, onRefresh } = useSyncRefresh();
+
+  return (
+    <Screen header={<ScreenHeader title={t('sync.title')} />}>
+      <SectionList
+        sections={sections}
+        keyExtractor={({ record }) => `${record.entity}/${record.id}`}
+        renderItem={({ item }) => <PendingRecordRow stored={item} />}
+        renderSectionHeader={({ section }) => (
+          <SectionHeading
+            title={t(`sync.sections.${section.key}`)}
+            detail={String(section.data.length)}
+            className="pb-3 pt-5"
+          />
+        )}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={SyncSummary}
+        ListEmptyComponent={SyncTotals}
+        refreshControl={<SyncRefreshControl />}
+        indicatorStyle="white"
+        contentContainerStyle={{ padding: SPACING.lg, paddingTop: SPACING.xs }}
+      />
+      <ScreenFooter>
+        <Button
+          icon="sync-outline"
+          label={t('sync.syncNow')}
+          isLoading={isRefreshing}
+          onPress={onRefresh}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

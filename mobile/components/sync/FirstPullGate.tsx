@@ -1,0 +1,76 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSyncState } from '../../hooks/useSyncState';
+import { hasCompletedFirstPull } from '../../services/sync/syncState';
+import { Notice } from '../ui/Notice';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+
+const PLACEHOLDER_COUNT = 4;
+
+/** Holds back an empty state until the first pull has shown that the account is empty. */
+export function FirstPullGate({
+  layout,
+  children,
+}: PropsWithChildren<{ layout: 'hunts' | 'finds' }>): ReactElement {
+  const { t } = useTranslation();
+  const isPulled = useSyncState(hasCompletedFirstPull);
+  const hasFailed = useSyncState(({ failureCode }) => failureCode !== null);
+
+  if (isPulled || hasFailed) {
+    return (
+      <View className="grow">
+        {!isPulled && (
+          <Notice
+            tone="neutral"
+            icon="cloud-offline-outline"
+            title={t('sync.firstPull.title')}
+            message={t('sync.firstPull.message')}
+            className="mt-2"
+          />
+        )}
+        {children}
+      </View>
+    );
+  }
+
+  const Placeholder = layout === 'hunts' ? HuntPlaceholder : FindPlaceholder;
+  return (
+    <View>
+      <Text role="status" variant="overline" className="pb-3 pt-2">
+        {t('sync.firstPull.loading')}
+      </Text>
+      <View className="flex-row flex-wrap gap-3">
+        {Array.from({ length: PLACEHOLDER_COUNT }, (_, index) => (
+          <Placeholder key={index} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function HuntPlaceholder(): ReactElement {
+  return (
+    <View className="h-[148px] w-full flex-row gap-4 rounded-card border border-divider p-3 pl-5">
+      <View className="flex-1 gap-2.5 pb-1 pt-2">
+        <Skeleton className="h-3 w-16" />
+        <Skeleton className="h-5 w-3/4" />
+        <Skeleton className="h-3.5 w-full" />
+        <Skeleton className="mt-auto h-7 w-24 rounded-full" />
+      </View>
+      <Skeleton className="w-[34%] rounded-tile" />
+    </View>
+  );
+}
+
+function FindPlaceholder(): ReactElement {
+  return (
+    <View className="grow basis-2/5 gap-2 pb-1">
+      <Skeleton className="aspect-[4/3] w-full rounded-tile" />
+      <Skeleton className="h-4 w-3/4" />
+      <Skeleton className="h-3 w-1/2" />
+    </View>
+  );
+}

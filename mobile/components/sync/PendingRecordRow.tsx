@@ -1,0 +1,89 @@
+import type { SyncRecord } from '@furrow/core';
+import { useRouter } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { Tone } from '../../constants/theme';
+import { i18n } from '../../i18n/i18n';
+import { getFindTitle } from '../../services/finds/findTitle';
+import { getHuntTitle } from '../../services/history/huntTitle';
+import type { StoredRecord } from '../../services/storage/storedRecord';
+import { describePendingRecord } from '../../services/sync/describePendingRecord';
+import { hasSyncProblem } from '../../services/sync/syncState';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface RecordLabel {
+  title: string;
+  icon: IconName;
+  tone: Tone;
+  /** The screen on which the record can be corrected. */
+  route?: string;
+}
+
+function getRecordLabel(record: SyncRecord): RecordLabel {
+  const { id, updatedAt } = record;
+  if (!record.payload) {
+    return {
+      title: i18n.t(`sync.records.deleted.${record.entity}`),
+      icon: 'trash-outline',
+      tone: 'neutral',
+    };
+  }
+  switch (record.entity) {
+    case 'hunt': {
+      const title = getHuntTitle({ ...record.payload, id, updatedAt });
+      return { title, icon: 'footsteps-outline', tone: 'accent', route: `/hunt/${id}` };
+    }
+    case 'find': {
+      const { category } = record.payload;
+      return {
+        title: getFindTitle(record.payload),
+        icon: category,
+        tone: category,
+        route: `/find/${id}`,
+      };
+    }
+    case 'flag': {
+      const route = `/hunt/${record.payload.huntId}`;
+      return { title: i18n.t('sync.records.flag'), icon: 'flag', tone: 'flag', route };
+    }
+    case 'preferences':
+      return {
+        title: i18n.t('sync.records.preferences'),
+        icon: 'options-outline',
+        tone: 'neutral',
+      };
+  }
+}
+
+export const PendingRecordRow = memo(function PendingRecordRow({
+  stored,
+}: {
+  stored: StoredRecord;
+}): ReactElement {
+  const router = useRouter();
+  const { title, icon, tone, route } = getRecordLabel(stored.record);
+
+  return (
+    <Pressable
+      role={route ? 'button' : undefined}
+      disabled={!route}
+      onPress={() => route && router.push(route)}
+      className="mb-2 flex-row items-center gap-3 rounded-row bg-surface p-3 active:opacity-70"
+    >
+      <View className="h-11 w-11 items-center justify-center rounded-xl bg-background">
+        <Icon name={icon} size={22} color={tone} />
+      </View>
+      <View className="flex-1">
+        <Text variant="bodyBold" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="footnote" color={hasSyncProblem(stored) ? 'error' : 'secondary'}>
+          {describePendingRecord(stored)}
+        </Text>
+      </View>
+      {route ? <Icon name="chevron-forward" size={18} color="secondary" /> : null}
+    </Pressable>
+  );
+});
