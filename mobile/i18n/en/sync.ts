@@ -46,11 +46,13 @@ export const sync = {
   totals: { hunts: 'Hunts', finds: 'Finds', photos: 'Photos' },
   records: {
     flag: 'Flag',
+    permission: 'Permission',
     preferences: 'Settings',
     deleted: {
       hunt: 'Deleted hunt',
       find: 'Deleted find',
       flag: 'Deleted flag',
+      permission: 'Deleted permission',
       preferences: 'Settings',
     },
   },
