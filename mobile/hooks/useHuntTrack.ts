@@ -1,6 +1,7 @@
-import type { Hunt, TrackAnalysis } from '@furrow/core';
+import { getTrackKey, type Hunt, type TrackAnalysis } from '@furrow/core';
 import { useEffect, useState } from 'react';
 
+import { useMediaDownload } from './useMediaDownload';
 import { useAccount } from './useServices';
 
 interface TrackState {
@@ -23,6 +24,8 @@ export function useHuntTrack({ id, simplifiedTrack }: Hunt): HuntTrack {
   const [state, setState] = useState(LOADING_STATE);
   const hasTrail = simplifiedTrack.length > 0;
   const shouldLoad = hasTrail && state.status === 'loading';
+  const reloadTrack = (): void => setState(LOADING_STATE);
+  useMediaDownload(getTrackKey(id), reloadTrack);
 
   useEffect(() => {
     if (!shouldLoad) return;
@@ -35,5 +38,5 @@ export function useHuntTrack({ id, simplifiedTrack }: Hunt): HuntTrack {
     );
   }, [errorLog, huntService, id, shouldLoad]);
 
-  return { ...(hasTrail ? state : NO_TRAIL_STATE), reloadTrack: () => setState(LOADING_STATE) };
+  return { ...(hasTrail ? state : NO_TRAIL_STATE), reloadTrack };
 }

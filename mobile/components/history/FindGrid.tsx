@@ -6,6 +6,8 @@ import { FlatList, View } from 'react-native';
 import { useHistoryListProps } from '../../hooks/useHistoryListProps';
 import { useFilteredFinds } from '../../hooks/useHistoryLists';
 import { FindTile } from '../finds/FindTile';
+import { FirstPullGate } from '../sync/FirstPullGate';
+import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { WatchTaskCards } from '../watchReview/WatchTaskCards';
 import { CategoryFilter } from './CategoryFilter';
 import { NoFinds, NoMatchingFinds } from './HistoryEmptyStates';
@@ -56,7 +58,16 @@ export const FindGrid = memo(function FindGrid({
         initialNumToRender={VISIBLE_ROW_COUNT}
         renderItem={renderFind}
         ListHeaderComponent={query || category ? null : <WatchTaskCards className="pb-3" />}
-        ListEmptyComponent={hasFinds ? noMatches : <NoFinds />}
+        refreshControl={<SyncRefreshControl />}
+        ListEmptyComponent={
+          hasFinds ? (
+            noMatches
+          ) : (
+            <FirstPullGate layout="finds">
+              <NoFinds />
+            </FirstPullGate>
+          )
+        }
       />
     </>
   );

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { HistoryTab } from '../../hooks/useHistoryScreen';
 import { TabHeader } from '../layout/TabHeader';
 import { Button } from '../ui/Button';
+import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -39,7 +40,15 @@ export function HistoryHeader({
   return (
     <>
       {searchText === null ? (
-        <TabHeader title={t('navigation.tabs.history')} trailing={searchButton} />
+        <TabHeader
+          title={t('navigation.tabs.history')}
+          trailing={
+            <>
+              <SyncStatusButton variant="header" />
+              {searchButton}
+            </>
+          }
+        />
       ) : (
         <View className="mb-1.5 mt-2.5 flex-row items-center pl-4">
           <SearchField

@@ -6,6 +6,8 @@ import { SectionList, View } from 'react-native';
 import { useHistoryListProps } from '../../hooks/useHistoryListProps';
 import { useHuntSections } from '../../hooks/useHistoryLists';
 import type { HuntSection } from '../../services/history/huntSections';
+import { FirstPullGate } from '../sync/FirstPullGate';
+import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { SectionHeading } from '../ui/SectionHeading';
 import { WatchTaskCards } from '../watchReview/WatchTaskCards';
 import { NoHunts, NoMatchingHunts } from './HistoryEmptyStates';
@@ -41,7 +43,16 @@ export const HuntList = memo(function HuntList({ query }: { query: string }): Re
       renderSectionHeader={renderHeading}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={query ? null : <WatchTaskCards className="py-2" />}
-      ListEmptyComponent={hasHunts ? NoMatchingHunts : NoHunts}
+      refreshControl={<SyncRefreshControl />}
+      ListEmptyComponent={
+        hasHunts ? (
+          NoMatchingHunts
+        ) : (
+          <FirstPullGate layout="hunts">
+            <NoHunts />
+          </FirstPullGate>
+        )
+      }
     />
   );
 });

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
+import { MapSyncStatus } from '../sync/MapSyncStatus';
+import { PullToSync } from '../sync/PullToSync';
 import { GlassSurface } from '../ui/GlassSurface';
 import { Text } from '../ui/Text';
 import { WatchStatusLabel } from '../watch/WatchStatusLabel';
@@ -18,24 +20,27 @@ interface MapCardProps {
 export function MapCard({ title, trailing, children }: MapCardProps): ReactElement {
   return (
     <GlassSurface className="overflow-hidden">
-      <View className="flex-row items-start gap-2 pb-1.5 pl-[18px] pr-2.5 pt-2.5">
-        <View className="min-h-12 flex-1 justify-end gap-0.5">
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-            <GpsStatus />
-            <WatchStatusLabel />
+      <PullToSync>
+        <View className="flex-row items-start gap-2 pb-1.5 pl-[18px] pr-2.5 pt-2.5">
+          <View className="min-h-12 flex-1 justify-end gap-0.5">
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
+            >
+              {title}
+            </Text>
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+              <GpsStatus />
+              <WatchStatusLabel />
+              <MapSyncStatus />
+            </View>
           </View>
+          {trailing}
         </View>
-        {trailing}
-      </View>
-      {children}
+        {children}
+      </PullToSync>
     </GlassSurface>
   );
 }
