@@ -1,0 +1,41 @@
+import { EventEmitter } from 'node:events';
+import type { Server } from 'node:http';
+
+import { PUSH_SOCKET_PATH } from '@furrow/core';
+import { WebSocketServer } from 'ws';
+
+import type { Dependencies } from '../dependencies';
+import { servePushConnection } from './pushConnection';
+import { startTopicListener } from './topicListener';
+
+const MAX_MESSAGE_BYTES = 1024;
+
+/** Resolves to a stop function. `server` cannot finish closing until that has been called. */
+export async function startPushServer(
+  server: Server,
+  dependencies: Dependencies,
+): Promise<() => Promise<void>> {
+  const topics = new EventEmitter().setMaxListeners(Infinity);
+  const socketServer = new WebSocketServer({
+    server,
+    path: PUSH_SOCKET_PATH,
+    maxPayload: MAX_MESSAGE_BYTES,
+  });
+  socketServer.on('connection', (socket) => servePushConnection(dependencies, topics, socket));
+
+  /** Each client then reconnects, which checks its session again and makes it sync. */
+  function disconnectClients(): void {
+    for (const socket of socketServer.clients) socket.terminate();
+  }
+
+  const stopListener = await startTopicListener(dependencies, {
+    onTopic: (topic) => topics.emit(topic),
+    onReconnect: disconnectClients,
+  });
+
+  return async () => {
+    socketServer.close();
+    disconnectClients();
+    await stopListener();
+  };
+}

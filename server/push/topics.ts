@@ -1,0 +1,19 @@
+import { hashToken } from '../auth/tokens';
+import type { Queryable } from '../database/pool';
+
+/** The PostgreSQL channel that all server instances listen to. Each payload is a topic. */
+export const PUSH_CHANNEL = 'push';
+
+export function getUserTopic(userId: string): string {
+  return `user:${userId}`;
+}
+
+/** A trigger on `sessions` notifies this topic when the session is deleted. */
+export function getSessionTopic(sessionToken: string): string {
+  return `session:${hashToken(sessionToken).toString('hex')}`;
+}
+
+/** Makes the user's connected phones sync. Inside a transaction, that happens at its commit. */
+export async function notifyUser(database: Queryable, userId: string): Promise<void> {
+  await database.query('SELECT pg_notify($1, $2)', [PUSH_CHANNEL, getUserTopic(userId)]);
+}
