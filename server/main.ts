@@ -13,6 +13,7 @@ import { createLogger } from './logging/logger';
 import { createMailer } from './mail/mailer';
 import { scheduleMaintenance } from './maintenance/maintenance';
 import { openMediaStore } from './media/mediaStore';
+import { startPushServer } from './push/pushServer';
 import { systemClock } from './time';
 
 async function createDependencies(config: Config): Promise<Dependencies> {
@@ -43,11 +44,12 @@ async function main(): Promise<void> {
   const shutdownSignal = waitForShutdownSignal();
   const server = createServer(createApp(dependencies));
   const port = await startListening(server, config.port, config.host);
+  const stopPushServer = await startPushServer(server, dependencies);
   const stopMaintenance = scheduleMaintenance(dependencies);
   logger.info({ port }, 'Server listening');
 
   logger.info({ signal: await shutdownSignal }, 'Server stopping');
-  await Promise.all([stopListening(server), stopMaintenance()]);
+  await Promise.all([stopListening(server), stopPushServer(), stopMaintenance()]);
   await pool.end();
 }
 

@@ -13,6 +13,7 @@ import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
 import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakePush } from './FakePush';
 import { FakeTokenStore } from './FakeTokenStore';
 import { createFakeFileTransfer } from './fetchFileTransfer';
 
@@ -28,6 +29,7 @@ export interface FakeAdapters extends ServiceAdapters {
   locationProvider: FakeLocationProvider;
   notifier: FakeNotifier;
   photoPicker: FakePhotoPicker;
+  push: FakePush;
 }
 
 type PersistentAdapters = Pick<FakeAdapters, 'fileStore' | 'keyValueStore' | 'tokenStore'>;
@@ -64,6 +66,7 @@ export function createFakeAdapters(
     notifier: new FakeNotifier(clock),
     photoEncoder: new FakePhotoEncoder(fileStore),
     photoPicker: new FakePhotoPicker(),
+    push: new FakePush(),
     tokenStore,
     watchLink: createUnpairedLink(),
   };

@@ -12,6 +12,7 @@ import { createSeededUuid } from './createSeededUuid';
 import { COMMON_FINDS, FLAG_NOTES, TRASH_FINDS, type FindTemplate } from './findCatalog';
 import { drawFindPhoto, type PhotoSubject } from './photos/drawFindPhoto';
 import { recordTrack } from './recordTrack';
+import { buildSamplePermissions, getSamplePermissionId } from './samplePermissions';
 import { SEASON_PLAN, type HuntPlan } from './seasonPlan';
 import { simulateSampleHunt } from './simulateSampleHunt';
 
@@ -92,7 +93,7 @@ export function buildSampleUser(nowMs: number): SampleUser {
       ...summary,
       siteName: plan.field.name,
       notes: plan.notes ?? '',
-      permissionId: null,
+      permissionId: getSamplePermissionId(plan.field),
       status: 'finished',
       startedAt: formatTimestamp(startedAtMs),
       endedAt,
@@ -115,5 +116,6 @@ export function buildSampleUser(nowMs: number): SampleUser {
   }
 
   SEASON_PLAN.forEach(addHunt);
+  user.records.push(...buildSamplePermissions(nowMs));
   return user;
 }

@@ -10,6 +10,7 @@ import { pullRecords } from '@furrow/server/sync/pullRecords';
 import { pushRecords } from '@furrow/server/sync/pushRecords';
 
 import { SAMPLE_USER_URL, sampleManifestSchema } from '../sampleData/sampleManifest';
+import { seedPermissions } from './seedPermissions';
 
 const SAMPLE_DIRECTORY = join(__dirname, '../public', SAMPLE_USER_URL);
 const TEMPLATE_USER_ID = 'sample-template';
@@ -57,6 +58,7 @@ export function createSampleSeeder(dependencies: Dependencies): (user: User) => 
     await Promise.all(
       mediaKeys.map((key) => link(join(templateDirectory, key), join(userDirectory, key))),
     );
+    await seedPermissions(dependencies, user.id, records);
     await pushRecords(dependencies, user.id, records);
   };
 }

@@ -11,6 +11,7 @@ import type { MapView } from './map/mapView';
 import type { Notifier } from './notifier/notifier';
 import type { PhotoEncoder } from './photos/photoEncoder';
 import type { PhotoPicker } from './photos/photoPicker';
+import type { Push } from './push/push';
 import type { TokenStore } from './tokenStore/tokenStore';
 import type { WatchLink } from './watchLink/watchLink';
 
@@ -28,6 +29,7 @@ export interface ServiceAdapters {
   notifier: Notifier;
   photoEncoder: PhotoEncoder;
   photoPicker: PhotoPicker;
+  push: Push;
   tokenStore: TokenStore;
   watchLink: WatchLink;
 }

@@ -16,6 +16,7 @@ import { MapboxMapView } from './map/native/MapboxMapView';
 import { expoNotifier } from './notifier/native/expoNotifier';
 import { expoPhotoEncoder } from './photos/native/expoPhotoEncoder';
 import { expoPhotoPicker } from './photos/native/expoPhotoPicker';
+import { createWebSocketPush } from './push/createWebSocketPush';
 import { readBuildSettings } from './readBuildSettings';
 import { secureTokenStore } from './tokenStore/native/secureTokenStore';
 import { nativeWatchLink } from './watchLink/native/nativeWatchLink';
@@ -40,6 +41,11 @@ export function createNativeAdapters(): Adapters {
     notifier: expoNotifier,
     photoEncoder: expoPhotoEncoder,
     photoPicker: expoPhotoPicker,
+    push: createWebSocketPush({
+      baseUrl: apiUrl,
+      clock: systemClock,
+      connectivity: expoConnectivity,
+    }),
     tokenStore: secureTokenStore,
     watchLink: nativeWatchLink,
     AppleButton: ExpoAppleButton,

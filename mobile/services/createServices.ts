@@ -5,6 +5,7 @@ import { createBackgroundFixHandler } from './hunts/backgroundFixHandler';
 import { createLocationService, type LocationService } from './location/locationService';
 import { createOnboardingService, type OnboardingService } from './onboarding/onboardingService';
 import { openAccount } from './openAccount';
+import { syncOnPush } from './push/syncOnPush';
 import { createSessionService, type SessionService } from './session/sessionService';
 import { syncOnSignIn } from './sync/syncOnSignIn';
 import { createWatchService, type WatchService } from './watch/watchService';
@@ -36,6 +37,7 @@ export function createServices(adapters: ServiceAdapters): Services {
     sessionService,
   });
   syncOnSignIn(sessionService);
+  syncOnPush(adapters, errorLog, sessionService);
   locationProvider.setBackgroundFixHandler(async (fixes) => {
     await handleFixes(fixes);
     await watchService.exchangeMessages();

@@ -4,6 +4,10 @@ import { extname } from 'node:path';
 
 import { Router } from 'express';
 
+import {
+  PERMISSION_STYLESHEET,
+  PERMISSION_STYLESHEET_PATH,
+} from '../permissions/page/permissionStylesheet';
 import { renderLogo } from './logo';
 import { FONTS, STYLESHEET, STYLESHEET_PATH } from './stylesheet';
 
@@ -21,6 +25,7 @@ export function createAssetRoutes(): Router {
   }
 
   serveAsset(STYLESHEET_PATH, STYLESHEET);
+  serveAsset(PERMISSION_STYLESHEET_PATH, PERMISSION_STYLESHEET);
   serveAsset('/assets/logo.svg', renderLogo(32).toString());
   for (const { urlPath, modulePath } of FONTS) {
     serveAsset(urlPath, readFileSync(resolveModule(modulePath)));

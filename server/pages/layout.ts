@@ -14,6 +14,8 @@ const ICON_PATHS = {
 interface Page {
   title: string;
   content: Html;
+  /** Loaded after the shared stylesheet. */
+  stylesheetPath?: string;
 }
 
 export interface Notice {
@@ -26,7 +28,7 @@ export interface Notice {
 }
 
 /** The document around every server-rendered page. */
-function renderPage({ title, content }: Page): string {
+export function renderPage({ title, content, stylesheetPath }: Page): string {
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -37,6 +39,7 @@ function renderPage({ title, content }: Page): string {
         <title>${title} · Furrow</title>
         <link rel="icon" href="/assets/logo.svg" />
         <link rel="stylesheet" href="${STYLESHEET_PATH}" />
+        ${stylesheetPath && html`<link rel="stylesheet" href="${stylesheetPath}" />`}
       </head>
       <body>
         <header class="brand">${renderLogo(32)}<span>Furrow</span></header>

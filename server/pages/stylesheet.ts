@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { COLORS, FONT_SIZES, GLOW_COLORS, RADII, SPACING } from '@furrow/mobile/constants/theme';
 
-const PAGE_TONES = ['accent', 'success', 'warning', 'error', 'neutral'] as const;
+export const PAGE_TONES = ['accent', 'success', 'warning', 'error', 'neutral'] as const;
 export type PageTone = (typeof PAGE_TONES)[number];
 
 export const FONTS = [
@@ -114,7 +114,10 @@ h1 { font: ${formatFont('display', '3xl')}; }
 }${toneRules.join('')}
 `;
 
-const contentHash = createHash('sha256').update(STYLESHEET).digest('hex').slice(0, 12);
-
 /** Changes with the content, so browsers can cache the stylesheet across deployments. */
-export const STYLESHEET_PATH = `/assets/furrow-${contentHash}.css`;
+export function getStylesheetPath(stylesheet: string): string {
+  const contentHash = createHash('sha256').update(stylesheet).digest('hex').slice(0, 12);
+  return `/assets/furrow-${contentHash}.css`;
+}
+
+export const STYLESHEET_PATH = getStylesheetPath(STYLESHEET);
