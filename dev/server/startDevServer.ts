@@ -13,6 +13,7 @@ import { startListening, stopListening } from '@furrow/server/http/lifecycle';
 import { createLogger } from '@furrow/server/logging/logger';
 import { createMailer } from '@furrow/server/mail/mailer';
 import { openMediaStore } from '@furrow/server/media/mediaStore';
+import { startPushServer } from '@furrow/server/push/pushServer';
 import { systemClock } from '@furrow/server/time';
 import cors from 'cors';
 import express from 'express';
@@ -90,6 +91,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   if (previewOrigin) app.use(cors({ origin: [previewOrigin] }));
   app.use('/dev', createDevRoutes(dependencies, fakes));
   app.use(createApp(dependencies));
+  const stopPushServer = await startPushServer(server, dependencies);
 
   return {
     ...fakes,
@@ -99,7 +101,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     dependencies,
     createSession: (email) => createTestSession(dependencies, email),
     async stop() {
-      await stopListening(server);
+      await Promise.all([stopListening(server), stopPushServer()]);
       await Promise.all([inbox.stop(), pool.end()]);
     },
   };

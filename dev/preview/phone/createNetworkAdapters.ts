@@ -1,4 +1,6 @@
 import type { ServiceAdapters } from '@furrow/mobile/adapters/adapters';
+import { systemClock } from '@furrow/mobile/adapters/clock/native/systemClock';
+import { createWebSocketPush } from '@furrow/mobile/adapters/push/createWebSocketPush';
 
 import { FakeApiClient } from '../../fakes/FakeApiClient';
 import { FakeConnectivity } from '../../fakes/FakeConnectivity';
@@ -7,7 +9,10 @@ import { createBrowserFileTransfer } from '../../fakes/fetchFileTransfer';
 import type { World } from '../world/world';
 import { getTestEmail } from '../world/worldState';
 
-type NetworkAdapters = Pick<ServiceAdapters, 'apiClient' | 'connectivity' | 'identityProviders'>;
+type NetworkAdapters = Pick<
+  ServiceAdapters,
+  'apiClient' | 'connectivity' | 'identityProviders' | 'push'
+>;
 
 /** Connects the phone to the dev server, except in airplane mode. */
 export function createNetworkAdapters(world: World, exitSignal: AbortSignal): NetworkAdapters {
@@ -44,6 +49,8 @@ export function createNetworkAdapters(world: World, exitSignal: AbortSignal): Ne
   return {
     apiClient,
     connectivity,
+    // The server's heartbeats follow real time, whatever the speed of the world's clock.
+    push: createWebSocketPush({ baseUrl: devServer.url, clock: systemClock, connectivity }),
     identityProviders: [
       new FakeIdentityProvider('apple', apiClient, () => chooseEmail('Sign in with Apple')),
       new FakeIdentityProvider('google', apiClient, () => chooseEmail('Sign in with Google')),
