@@ -4,7 +4,7 @@ import type { CameraAccess } from '../adapters/camera/camera';
 import { useAdapters, useServices } from './useServices';
 
 /** `blocked`: denied, and only the system settings can change that. */
-export type CameraStatus = 'checking' | 'granted' | 'denied' | 'blocked' | 'failed';
+type CameraStatus = 'checking' | 'granted' | 'denied' | 'blocked' | 'failed';
 
 interface CameraStatusControl {
   status: CameraStatus;
