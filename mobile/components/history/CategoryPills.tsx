@@ -7,7 +7,6 @@ import { Glyph } from '../ui/Glyph';
 import { Text } from '../ui/Text';
 
 const MAX_PILL_COUNT = 3;
-const PILL_CLASSES = 'min-h-7 flex-row items-center gap-1 rounded-full bg-background/60 px-2';
 
 function getPriority({ category, findCount }: CategoryCount): number {
   return category === 'trash' ? 0 : findCount;
@@ -22,17 +21,18 @@ export function CategoryPills({ finds }: { finds: readonly Find[] }): ReactEleme
   const otherCount = shownCounts.reduce((count, { findCount }) => count - findCount, finds.length);
 
   return (
-    <View className="flex-row flex-wrap gap-1">
+    <View className="flex-row flex-wrap items-center gap-1">
       {shownCounts.map(({ category, findCount }) => (
-        <View key={category} className={PILL_CLASSES}>
+        <View
+          key={category}
+          className="min-h-7 flex-row items-center gap-1 rounded-full bg-background/60 px-2"
+        >
           <Glyph name={category} size={15} />
           <Text className="font-bold text-xs">{findCount}</Text>
         </View>
       ))}
       {otherCount > 0 && (
-        <View className={PILL_CLASSES}>
-          <Text className="font-bold text-xs">{t('history.otherFinds', { otherCount })}</Text>
-        </View>
+        <Text className="pl-0.5 font-bold text-xs">{t('history.otherFinds', { otherCount })}</Text>
       )}
     </View>
   );

@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
 /** Keeps the message above the keyboard. */
-const NO_RESULTS_CLASSES = 'justify-start pt-2';
+const NO_RESULTS_CLASSES = '-mt-3 justify-start py-0';
 
 export function NoHunts(): ReactElement {
   const { t } = useTranslation();
@@ -15,6 +15,7 @@ export function NoHunts(): ReactElement {
   return (
     <EmptyState
       illustration="noHunts"
+      className="py-0"
       title={t('history.noHunts.title')}
       message={t('history.noHunts.message')}
     >
@@ -29,6 +30,7 @@ export function NoFinds(): ReactElement {
   return (
     <EmptyState
       illustration="noFinds"
+      className="py-0"
       title={t('history.noFinds.title')}
       message={t('history.noFinds.message')}
     >

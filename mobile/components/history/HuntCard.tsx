@@ -56,7 +56,7 @@ export const HuntCard = memo(function HuntCard({ hunt }: { hunt: Hunt }): ReactE
           </Text>
         )}
       </View>
-      <View className="w-[34%] overflow-hidden rounded-tile bg-background/60">
+      <View className="w-[28%] overflow-hidden rounded-tile bg-background/60 min-[360px]:w-[34%]">
         <TrailThumbnail simplifiedTrack={hunt.simplifiedTrack} finds={finds} />
       </View>
     </GlowCard>

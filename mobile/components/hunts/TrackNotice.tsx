@@ -4,38 +4,25 @@ import { useTranslation } from 'react-i18next';
 import type { HuntTrack } from '../../hooks/useHuntTrack';
 import { Notice } from '../ui/Notice';
 
+const NOTICE_STYLES = {
+  noTrail: { tone: 'neutral', icon: 'footsteps-outline' },
+  missing: { tone: 'info', icon: 'cloud-download-outline' },
+  failed: { tone: 'warning', icon: 'alert-circle-outline' },
+} as const;
+
 /** Says why a finished hunt has no replay and no heatmap. */
 export function TrackNotice({ track }: { track: HuntTrack }): ReactElement | null {
   const { t } = useTranslation();
-  switch (track.status) {
-    case 'noTrail':
-      return (
-        <Notice
-          tone="neutral"
-          icon="footsteps-outline"
-          title={t('hunts.track.noTrailTitle')}
-          message={t('hunts.track.noTrailMessage')}
-        />
-      );
-    case 'missing':
-      return (
-        <Notice
-          tone="info"
-          icon="cloud-download-outline"
-          title={t('hunts.track.missingTitle')}
-          message={t('hunts.track.missingMessage')}
-        />
-      );
-    case 'failed':
-      return (
-        <Notice
-          icon="alert-circle-outline"
-          title={t('hunts.track.failedTitle')}
-          message={t('hunts.track.failedMessage')}
-          action={{ label: t('common.tryAgain'), onPress: track.reloadTrack }}
-        />
-      );
-    default:
-      return null;
-  }
+  const { status, reloadTrack } = track;
+  if (status === 'loading' || status === 'loaded') return null;
+
+  const retryAction = { label: t('common.tryAgain'), onPress: reloadTrack };
+  return (
+    <Notice
+      {...NOTICE_STYLES[status]}
+      title={t(`hunts.track.${status}Title`)}
+      message={t(`hunts.track.${status}Message`)}
+      action={status === 'failed' ? retryAction : undefined}
+    />
+  );
 }

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { getTrackKey } from '@furrow/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { insertHunt } from '../../../test-utils/buildFinishedHunt';
@@ -54,6 +55,18 @@ test('says when the track file is not on this phone', async () => {
   await renderSummary(app);
 
   expect(screen.getByText('Full trail not on this phone yet')).toBeOnTheScreen();
+});
+
+test('shows the heatmap once the track file has been downloaded', async () => {
+  const app = await createAppAfterWalk(120);
+  jest.spyOn(app.adapters.fileStore, 'readText').mockResolvedValueOnce(null);
+  const onMediaDownload = jest.spyOn(app.account.syncService, 'onMediaDownload');
+  await renderSummary(app);
+  const [reportDownload] = onMediaDownload.mock.lastCall;
+
+  act(() => reportDownload(getTrackKey(app.hunt.id)));
+
+  expect(await screen.findByRole('img', { name: /Heatmap/ })).toBeOnTheScreen();
 });
 
 test('reads the track file again after a failure', async () => {
