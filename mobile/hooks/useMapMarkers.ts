@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MapMarker } from '../services/map/markerStacks';
 
-/** One marker per record, with the record's id. Finds stack on top of flags. */
+/** One marker per record, with the record's id. Finds stack above flags, and flags above trash. */
 export function useMapMarkers(finds: readonly Find[], flags: readonly Flag[]): MapMarker[] {
   const { t } = useTranslation();
 
@@ -24,6 +24,10 @@ export function useMapMarkers(finds: readonly Find[], flags: readonly Flag[]): M
       glyph: 'flag',
       accessibilityLabel: note ? t('map.flagMarkerWithNote', { note }) : t('map.flagMarker'),
     }));
-    return [...findMarkers, ...flagMarkers];
+    return [
+      ...findMarkers.filter(({ glyph }) => glyph !== 'trash'),
+      ...flagMarkers,
+      ...findMarkers.filter(({ glyph }) => glyph === 'trash'),
+    ];
   }, [finds, flags, t]);
 }
