@@ -1,0 +1,12 @@
+import { formatTimestamp, type ProFields, type ProState } from '@furrow/core';
+
+const MS_PER_DAY = 24 * 60 * 60_000;
+const DAYS_UNTIL_EXPIRY = { active: 240, lapsed: -3 };
+
+export function buildProFields(proState: ProState, nowMs: number): ProFields {
+  if (proState === 'free') return { isPro: false, proExpiresAt: null };
+  return {
+    isPro: proState === 'active',
+    proExpiresAt: formatTimestamp(nowMs + DAYS_UNTIL_EXPIRY[proState] * MS_PER_DAY),
+  };
+}
