@@ -1,7 +1,9 @@
 import { area } from '@turf/area';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { lengthToDegrees } from '@turf/helpers';
 import { kinks } from '@turf/kinks';
 
+import { createLocalProjection } from '../geo/localProjection';
 import { wrapLongitude } from '../geo/longitude';
 import type { Position } from '../records/fields';
 import { PERMISSION_LIMITS, type Boundary } from '../records/permission';
@@ -37,9 +39,17 @@ function unwrapBoundary(boundary: Boundary): Boundary {
   };
 }
 
-/** Meaningless for a boundary that crosses itself. */
+/** Meaningless for a boundary that crosses itself. Holds for an extent of up to 100 km. */
 export function getBoundaryAreaM2(boundary: Boundary): number {
-  return area(unwrapBoundary(boundary));
+  const [origin] = getBoundaryVertices(boundary);
+  if (!origin) return 0;
+  // Turf's sphere is 0.56% too small at 60° latitude, so it gets true offsets from its own origin.
+  const projection = createLocalProjection(origin);
+  const ring = boundary.coordinates[0].map(([lon, lat]) => {
+    const { eastM, northM } = projection.toLocalPoint({ lat, lon });
+    return [lengthToDegrees(eastM, 'meters'), lengthToDegrees(northM, 'meters')];
+  });
+  return area({ type: 'Polygon', coordinates: [ring] });
 }
 
 /** Returns the positions where two edges cross or touch. */
