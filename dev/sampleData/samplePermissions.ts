@@ -66,7 +66,7 @@ function buildPermission(plan: PermissionPlan, nowMs: number): SyncRecord<'permi
     ...UNREQUESTED_FIELDS,
     requesterName: 'Sample Detectorist',
     siteName: field.name,
-    boundary: buildBoundary(getCellCorners(field, HEADLAND_FRACTION / 2).map(toPosition)),
+    boundary: buildBoundary(getCellCorners(field, HEADLAND_FRACTION / 4).map(toPosition)),
     validFrom: getLocalDate(getOffsetMs(dayOffsets.validFrom), TIME_ZONE),
     validTo: getLocalDate(getOffsetMs(dayOffsets.validTo), TIME_ZONE),
     timeZone: TIME_ZONE,

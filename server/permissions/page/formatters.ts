@@ -1,5 +1,7 @@
-import { getDisplayMeasure, type Quantity, type UnitSystem } from '@furrow/core';
+import { getDisplayMeasure, UNIT_SYSTEMS, type Quantity, type UnitSystem } from '@furrow/core';
 import { units } from '@furrow/mobile/i18n/en/units';
+
+import { html, type Html } from '../../pages/html';
 
 const dateFormatter = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
@@ -15,4 +17,19 @@ export function formatMeasure(
 ): string {
   const { value, unit } = getDisplayMeasure(quantity, storedValue, unitSystem);
   return `${value.toLocaleString('en')} ${units.symbols[unit]}`;
+}
+
+/** The landowner's preferred units are unknown, so it has both. */
+export function formatArea(areaM2: number): string {
+  return UNIT_SYSTEMS.map((unitSystem) => formatMeasure('area', areaM2, unitSystem)).join(' · ');
+}
+
+/** A row of a `facts` list, or nothing when `value` is null. */
+export function renderFact(label: string, value: string | null): Html | null {
+  return value === null
+    ? null
+    : html`<div>
+        <dt>${label}</dt>
+        <dd>${value}</dd>
+      </div>`;
 }

@@ -6,7 +6,7 @@ import type { PageTone } from '../../pages/stylesheet';
 import type { AnswerForm } from '../answerInput';
 import type { ClosedLink } from '../shareLinks';
 import { renderAnswerForm } from './answerForm';
-import { formatDate } from './formatters';
+import { formatDate, renderFact } from './formatters';
 import { PERMISSION_STYLESHEET_PATH } from './permissionStylesheet';
 import { renderSitePlan } from './sitePlan';
 
@@ -41,20 +41,15 @@ function renderName(name: string | null): Html {
 }
 
 function renderTerms({ validFrom, validTo, conditions }: Payload<'permission'>): Html {
+  const conditionLines = (conditions || 'None stated.').split(/[\r\n]+/);
   return html`<section class="card">
     <h2>The terms</h2>
     <dl class="facts">
-      <div>
-        <dt>First day</dt>
-        <dd>${validFrom && formatDate(validFrom)}</dd>
-      </div>
-      <div>
-        <dt>Last day</dt>
-        <dd>${validTo && formatDate(validTo)}</dd>
-      </div>
+      ${renderFact('First day', validFrom && formatDate(validFrom))}
+      ${renderFact('Last day', validTo && formatDate(validTo))}
       <div class="conditions">
         <dt>Conditions</dt>
-        <dd dir="auto">${conditions || 'None stated.'}</dd>
+        <dd>${conditionLines.map((line) => html`<p dir="auto">${line}</p>`)}</dd>
       </div>
     </dl>
   </section>`;
@@ -92,7 +87,7 @@ export function renderRequestPage(permission: Payload<'permission'>, form: Answe
     tone: 'accent',
     summary: html`<p class="summary">
       ${renderName(requesterName)} asks ${renderName(ownerName)} for permission to metal detect on
-      this land.
+      the land shown below.
     </p>`,
     answerSection: renderAnswerForm(form),
   });

@@ -39,14 +39,16 @@ strong { color: ${COLORS.foreground}; }
 .facts dt { flex: none; margin-right: ${SPACING.sm}px; color: ${COLORS.secondary}; }
 .facts dd { font-weight: 700; text-align: right; }
 .facts .conditions { display: block; padding-bottom: 0; }
-.conditions dd { margin-top: ${SPACING.xs}px; font-weight: 400; text-align: start; white-space: pre-line; }
+.conditions dd { font-weight: 400; text-align: start; }
+.conditions p { margin-top: ${SPACING.sm}px; }
 .signature { padding: ${SPACING.xl}px 0 ${SPACING.sm}px; border-bottom: 1px solid ${COLORS.placeholder}; font: italic 28px/36px Georgia, serif; }`;
 
 const PLAN_RULES = `
 .site { background-color: transparent; }
 .site details { border-top: 1px solid ${COLORS.hairline}; }
 .site summary { padding: ${SPACING.md}px 0; cursor: pointer; }
-.site ol { padding: 0 0 ${SPACING.md}px; list-style-position: inside; }
+.site details .facts { margin: 0 0 ${SPACING.md}px; font: ${formatFont('regular', 'sm')}; }
+.site details div { padding: ${SPACING.xs}px 0; border: 0; }
 .site .hint { margin-top: 0; }
 .plan { display: block; width: 100%; margin-top: ${SPACING.lg}px; font: ${formatFont('bold', 'xs')}; }
 .plan-hatch { stroke: currentColor; stroke-opacity: 0.3; }
@@ -106,7 +108,8 @@ const MEDIA_RULES = `
   :root { color-scheme: light; }
   * { border-color: gray !important; background: none !important; color: black !important; }
   .screen-only { display: none; }
-  .card { page-break-inside: avoid; }
+  .card + .card { page-break-inside: avoid; }
+  .brand path[stroke] { stroke: black; }
   .chip { border: 1px solid; }
   .plan-outline { fill: none; }
   .plan-vertex text { fill: white; }

@@ -10,7 +10,7 @@ import {
 
 import { html, type Html } from '../../pages/html';
 import type { PageTone } from '../../pages/stylesheet';
-import { formatMeasure } from './formatters';
+import { formatArea, formatMeasure, renderFact } from './formatters';
 
 const FRAME = { width: 300, height: 220, padding: 14 };
 /** The strip under the frame that holds the scale bar and the north arrow. */
@@ -69,35 +69,19 @@ export function renderSitePlan(
   { tone, isVertexListOpen }: { tone: PageTone; isVertexListOpen: boolean },
 ): Html {
   const drawing = drawBoundary(boundary, FRAME);
-  const areaM2 = getBoundaryAreaM2(boundary);
-  const gridReference = formatGridReference(drawing.center);
   return html`<section class="card site tone-${tone}">
     <h2>The land</h2>
     ${renderDrawing(drawing)}
     <dl class="facts">
-      <div>
-        <dt>Area</dt>
-        <dd>
-          ${formatMeasure('area', areaM2, 'metric')} · ${formatMeasure('area', areaM2, 'imperial')}
-        </dd>
-      </div>
-      <div>
-        <dt>Location</dt>
-        <dd>${formatCoordinates(drawing.center)}</dd>
-      </div>
-      ${
-        gridReference &&
-        html`<div>
-          <dt>OS grid</dt>
-          <dd>${gridReference}</dd>
-        </div>`
-      }
+      ${renderFact('Area', formatArea(getBoundaryAreaM2(boundary)))}
+      ${renderFact('Location', formatCoordinates(drawing.center))}
+      ${renderFact('OS grid', formatGridReference(drawing.center))}
     </dl>
     <details ${isVertexListOpen && 'open'}>
       <summary>Corner coordinates</summary>
-      <ol>
-        ${getBoundaryVertices(boundary).map((vertex) => html`<li>${formatCoordinates(vertex)}</li>`)}
-      </ol>
+      <dl class="facts">
+        ${getBoundaryVertices(boundary).map((vertex, index) => renderFact(`Corner ${index + 1}`, formatCoordinates(vertex)))}
+      </dl>
     </details>
     <p class="hint screen-only">To see it on a map, copy the location into any map app.</p>
   </section>`;
