@@ -1,0 +1,14 @@
+import { getPermissionStatus } from '@furrow/core';
+import { expect, test } from 'vitest';
+
+import { buildSamplePermissions } from '../samplePermissions';
+
+const NOW_MS = Date.parse('2027-01-08T09:41:00.000Z');
+
+test('builds a granted, a requested and an expired permission', () => {
+  const statuses = buildSamplePermissions(NOW_MS).map(({ payload }) =>
+    getPermissionStatus(payload, NOW_MS),
+  );
+
+  expect(statuses).toEqual(['granted', 'requested', 'expired']);
+});

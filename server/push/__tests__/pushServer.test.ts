@@ -1,0 +1,148 @@
+import { on, once } from 'node:events';
+
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { WebSocket } from 'ws';
+
+import { startDevServer } from '../../../dev/server/startDevServer';
+import { startDatabaseProxy } from '../../test-utils/databaseProxy';
+import { createRequest } from '../../test-utils/permissions';
+import { setUpTestServer } from '../../test-utils/setUpTestServer';
+import { createUserClient } from '../../test-utils/testClient';
+import { notifyUser } from '../topics';
+
+const SYNC_MESSAGE = '{"type":"sync"}';
+const { server, logLines } = await setUpTestServer();
+const { pool, logger } = server.dependencies;
+
+async function openSocket(instance = server, options = {}) {
+  const socket = new WebSocket(`${instance.url}/push`, options);
+  onTestFinished(() => socket.terminate());
+  const messages = on(socket, 'message', { close: ['close'] });
+  const closeCode = once(socket, 'close').then(([code]) => code);
+  await once(socket, 'open');
+  /** Resolves to undefined once the socket has closed. */
+  const readMessage = async () => (await messages.next()).value?.[0].toString();
+  return { socket, closeCode, readMessage };
+}
+
+async function registerSocket({ session }, instance = server, options = {}) {
+  const connection = await openSocket(instance, options);
+  connection.socket.send(JSON.stringify({ sessionToken: session.sessionToken }));
+  return { ...connection, firstMessage: await connection.readMessage() };
+}
+
+function startInstance(databaseUrl = server.databaseUrl) {
+  return startDevServer({ databaseUrl, mediaDirectory: server.mediaDirectory, logger });
+}
+
+test('starts each connection with a sync message', async () => {
+  const { firstMessage } = await registerSocket(await createUserClient(server));
+
+  expect(firstMessage).toBe(SYNC_MESSAGE);
+});
+
+test("reports a landowner's answer on another instance, without any of its data", async () => {
+  const otherInstance = await startInstance();
+  onTestFinished(() => otherInstance.stop());
+  const { client, submitAnswer } = await createRequest(server);
+  const { readMessage } = await registerSocket(client, otherInstance);
+
+  await submitAnswer();
+
+  expect(await readMessage()).toBe(SYNC_MESSAGE);
+});
+
+test("does not send one user's message to another", async () => {
+  const [client, otherClient] = [await createUserClient(server), await createUserClient(server)];
+  const { readMessage } = await registerSocket(client);
+
+  await notifyUser(pool, otherClient.user.id);
+  await client.http.post('/auth/sign-out');
+
+  expect(await readMessage()).toBeUndefined();
+});
+
+test.each([
+  ['an unknown token', '{"sessionToken":"unknown"}', 4401],
+  ['text that is not JSON', 'text', 4401],
+  ['an oversized message', 'a'.repeat(2000), 1009],
+])('closes a connection that sends %s', async (_name, message, expectedCode) => {
+  const { socket, closeCode } = await openSocket();
+
+  socket.send(message);
+
+  expect(await closeCode).toBe(expectedCode);
+});
+
+test.each([
+  ['sign-out', ({ http }) => http.post('/auth/sign-out')],
+  ['account deletion', ({ http }) => http.delete('/account')],
+])('closes the connection on %s', async (_name, endSession) => {
+  const client = await createUserClient(server);
+  const { closeCode } = await registerSocket(client);
+
+  await endSession(client);
+
+  expect(await closeCode).toBe(4401);
+});
+
+test('closes its connections on shutdown', async () => {
+  const instance = await startInstance();
+  const { closeCode } = await registerSocket(await createUserClient(server), instance);
+
+  await instance.stop();
+
+  expect(await closeCode).toBe(1006);
+});
+
+test('makes its clients reconnect after a database restart, and delivers again', async () => {
+  const proxy = await startDatabaseProxy(server.databaseUrl);
+  const instance = await startInstance(proxy.databaseUrl);
+  onTestFinished(() => instance.stop());
+  const client = await createUserClient(server);
+  const { closeCode } = await registerSocket(client, instance);
+  const hasRetryFailed = () =>
+    logLines.filter((line) => line.includes('Push listener disconnected')).length > 1;
+  proxy.startOutage();
+  await vi.waitUntil(hasRetryFailed, 20_000);
+
+  proxy.endOutage();
+  await closeCode;
+  const { readMessage } = await registerSocket(client, instance);
+  await notifyUser(pool, client.user.id);
+
+  expect(await readMessage()).toBe(SYNC_MESSAGE);
+});
+
+describe('the heartbeat', () => {
+  beforeEach(() => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'], shouldClearNativeTimers: true });
+    return () => vi.useRealTimers();
+  });
+
+  test('reaches a registered client after 25 seconds', async () => {
+    const { readMessage } = await registerSocket(await createUserClient(server));
+
+    vi.advanceTimersByTime(25_000);
+
+    expect(await readMessage()).toBe('{"type":"heartbeat"}');
+  });
+
+  test('ends a connection that answers no ping', async () => {
+    const { closeCode } = await registerSocket(await createUserClient(server), server, {
+      autoPong: false,
+    });
+
+    vi.advanceTimersByTime(50_000);
+
+    expect(await closeCode).toBe(1006);
+  });
+
+  test('ends a connection that never registers', async () => {
+    const { closeCode } = await openSocket();
+
+    vi.advanceTimersByTime(25_000);
+
+    expect(await closeCode).toBe(1006);
+  });
+});
