@@ -2,6 +2,7 @@ export * from './api';
 export * from './coverage';
 export * from './geo';
 export * from './permissions';
+export * from './pro';
 export * from './records';
 export * from './track';
 export * from './units';

@@ -1,5 +1,5 @@
 // The schemas of the /dev routes. The browser preview imports this file, so it imports no Node API.
-import { emailSchema } from '@furrow/core';
+import { emailSchema, PRO_STATES } from '@furrow/core';
 import { z } from 'zod';
 
 /** The preview's own origin serves the dev server's address at this path. */
@@ -9,10 +9,14 @@ export const serverAddressSchema = z.object({ url: z.url() });
 /** `POST /dev/sessions` answers a `Session`: of a new user, or of the user who has `email`. */
 export const testLoginRequestSchema = z.object({
   email: emailSchema.optional(),
-  /** Gives a user without records a copy of the sample season. */
+  /** Gives a user without records a copy of the sample season, and Pro. */
   hasSampleData: z.boolean().optional(),
 });
 export type TestLoginRequest = z.infer<typeof testLoginRequestSchema>;
+
+/** `POST /dev/pro-state` answers the updated `User`. */
+export const proStateRequestSchema = z.object({ userId: z.uuid(), proState: z.enum(PRO_STATES) });
+export type ProStateRequest = z.infer<typeof proStateRequestSchema>;
 
 /** `GET /dev/mail?to=` answers `ReceivedMail[]`, newest first. `GET /dev/mail/:id` shows one. */
 export const mailQuerySchema = z.object({ to: emailSchema.optional() });

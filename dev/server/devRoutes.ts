@@ -5,11 +5,12 @@ import { parseInput, readJsonBody } from '@furrow/server/http/parseInput';
 import { createRequestLogger } from '@furrow/server/logging/logger';
 import { Router } from 'express';
 
-import { mailQuerySchema, testLoginRequestSchema } from './devApi';
+import { mailQuerySchema, proStateRequestSchema, testLoginRequestSchema } from './devApi';
 import type { FakeAppleIssuer } from './FakeAppleIssuer';
 import type { FakeGoogleIssuer } from './FakeGoogleIssuer';
 import type { MailInbox } from './mailInbox';
 import { createSampleSeeder } from './sampleSeeder';
+import { setProState } from './setProState';
 import { createTestSession } from './testLogin';
 
 /** The stand-ins for the services that the server calls. */
@@ -31,7 +32,15 @@ export function createDevRoutes(
     const { email, hasSampleData } = parseInput(testLoginRequestSchema, request.body ?? {});
     const session = await createTestSession(dependencies, email);
     if (hasSampleData) await seedSampleData(session.user);
+    if (hasSampleData && !session.user.proExpiresAt) {
+      session.user = await setProState(dependencies, session.user.id, 'active');
+    }
     response.json(session);
+  });
+
+  router.post('/pro-state', async (request, response) => {
+    const { userId, proState } = parseInput(proStateRequestSchema, request.body);
+    response.json(await setProState(dependencies, userId, proState));
   });
 
   router.get('/mail', (request, response) => {

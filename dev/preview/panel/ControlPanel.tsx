@@ -7,6 +7,7 @@ import { FieldSection } from './FieldSection';
 import { MailSection } from './MailSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
+import { ProSection } from './ProSection';
 import { UserSection } from './UserSection';
 
 export function ControlPanel(): ReactElement {
@@ -18,6 +19,7 @@ export function ControlPanel(): ReactElement {
       <WatchSection />
       <PhoneSection />
       <AccessSection />
+      <ProSection />
       <MailSection />
       <NotificationSection />
     </aside>

@@ -5,6 +5,7 @@ import {
   receivedMailSchema,
   SERVER_ADDRESS_PATH,
   serverAddressSchema,
+  type ProStateRequest,
   type ReceivedMail,
   type TestLoginRequest,
 } from '../../server/devApi';
@@ -16,6 +17,7 @@ export interface DevServerClient {
   refreshMail(): Promise<void>;
   createSession(login: TestLoginRequest): Promise<Session>;
   revokeSession(sessionToken: string): Promise<void>;
+  setProState(request: ProStateRequest): Promise<void>;
 }
 
 async function fetchServerUrl(): Promise<string> {
@@ -35,6 +37,11 @@ export async function connectToDevServer(): Promise<DevServerClient> {
     return response;
   }
 
+  function postJson(path: string, body: unknown): Promise<Response> {
+    const headers = { 'Content-Type': 'application/json' };
+    return sendRequest(path, { method: 'POST', headers, body: JSON.stringify(body) });
+  }
+
   async function refreshMail(): Promise<void> {
     const response = await sendRequest('/dev/mail');
     mailStore.setState({ receivedMail: receivedMailSchema.array().parse(await response.json()) });
@@ -48,12 +55,12 @@ export async function connectToDevServer(): Promise<DevServerClient> {
     refreshMail,
 
     async createSession(login) {
-      const response = await sendRequest('/dev/sessions', {
-        method: 'POST',
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify(login),
-      });
+      const response = await postJson('/dev/sessions', login);
       return sessionSchema.parse(await response.json());
+    },
+
+    async setProState(request) {
+      await postJson('/dev/pro-state', request);
     },
 
     async revokeSession(sessionToken) {

@@ -1,3 +1,4 @@
+import type { ProState } from '@furrow/core';
 import type { LocalNotification } from '@furrow/mobile/adapters/notifier/notifier';
 
 import { parseGpx } from '../../simulation/parseGpx';
@@ -23,6 +24,8 @@ export interface PreviewControl {
   getTestEmail(user: TestUser): string;
   /** Revokes the phone's session on the server, and makes the app sync. */
   expireSession(): Promise<void>;
+  /** Changes the signed-in user on the server, and waits for the app to sync. */
+  setProState(proState: ProState): Promise<void>;
   /** Erases the phone and restores every setting except the clock. The accounts remain. */
   erasePhone(): Promise<void>;
   /** As `erasePhone`, and gives the test users new accounts. */
@@ -113,6 +116,14 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
       if (sessionToken) await world.devServer.revokeSession(sessionToken);
       setIsInForeground(false);
       setIsInForeground(true);
+    },
+
+    async setProState(proState) {
+      const { sessionService } = (await appProcess.waitForApp()).services;
+      const account = await sessionService.loadAccount();
+      if (!account) throw new Error(`Cannot set proState to ${proState}: no user is signed in`);
+      await world.devServer.setProState({ userId: account.userId, proState });
+      await account.syncService.syncRecords();
     },
 
     async walkMeters(distanceM) {

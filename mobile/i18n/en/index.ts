@@ -11,6 +11,7 @@ import { map } from './map';
 import { more } from './more';
 import { navigation } from './navigation';
 import { onboarding } from './onboarding';
+import { pro } from './pro';
 import { recording } from './recording';
 import { sync } from './sync';
 import { system } from './system';
@@ -32,6 +33,7 @@ export const en = {
   more,
   navigation,
   onboarding,
+  pro,
   recording,
   sync,
   system,
