@@ -1,12 +1,9 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
-
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createTemporaryDatabase } from '../../../dev/server/databases';
 import { startDevServer } from '../../../dev/server/startDevServer';
 import { createLogger } from '../../logging/logger';
+import { startDatabaseProxy } from '../../test-utils/databaseProxy';
 import { buildFindRecord } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { createUserClient } from '../../test-utils/testClient';
@@ -17,35 +14,8 @@ const { server } = await setUpTestServer();
 const { pool } = server.dependencies;
 const logger = createLogger('silent');
 
-/** A TCP proxy to PostgreSQL. To its clients, an outage looks like a restart of the database. */
-async function startDatabaseProxy() {
-  const url = new URL(server.databaseUrl);
-  const upstream = { host: url.hostname, port: Number(url.port || 5432) };
-  const sockets = new Set();
-  let isAvailable = true;
-  const proxy = createServer((socket) => {
-    if (!isAvailable) return socket.destroy();
-    sockets.add(socket);
-    pipeline(socket, connect(upstream), socket, () => sockets.delete(socket));
-  });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void proxy.close());
-  url.host = `127.0.0.1:${proxy.address().port}`;
-
-  return {
-    databaseUrl: url.href,
-    startOutage() {
-      isAvailable = false;
-      for (const socket of sockets) socket.destroy();
-    },
-    endOutage() {
-      isAvailable = true;
-    },
-  };
-}
-
 async function createClientBehindProxy() {
-  const { databaseUrl, ...proxy } = await startDatabaseProxy();
+  const { databaseUrl, ...proxy } = await startDatabaseProxy(server.databaseUrl);
   const { mediaDirectory } = server;
   const instance = await startDevServer({ databaseUrl, mediaDirectory, logger });
   onTestFinished(() => instance.stop());
