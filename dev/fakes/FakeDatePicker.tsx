@@ -1,0 +1,76 @@
+import {
+  ISO_DATE_FORMAT,
+  type DatePickerProps,
+} from '@furrow/mobile/adapters/datePicker/datePicker';
+import { IconButton } from '@furrow/mobile/components/ui/IconButton';
+import { Text } from '@furrow/mobile/components/ui/Text';
+import dayjs, { type Dayjs } from 'dayjs';
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+function DayButton({
+  day,
+  date,
+  minimumDate = '',
+  onChange,
+}: DatePickerProps & { day: Dayjs }): ReactElement {
+  const dayDate = day.format(ISO_DATE_FORMAT);
+  const isSelected = dayDate === date;
+  const isDisabled = dayDate < minimumDate;
+  return (
+    <Pressable
+      role="button"
+      aria-label={day.format('D MMMM YYYY')}
+      disabled={isDisabled}
+      onPress={() => onChange(dayDate)}
+      className={`w-[14.28%] items-center ${isDisabled ? 'opacity-30' : ''}`}
+    >
+      <View
+        className={`h-10 w-10 items-center justify-center rounded-full ${isSelected ? 'bg-accent' : ''}`}
+      >
+        <Text color={isSelected ? 'background' : 'foreground'}>{day.date()}</Text>
+      </View>
+    </Pressable>
+  );
+}
+
+/** An inline calendar like that of iOS, for the preview and Jest. */
+export function FakeDatePicker(props: DatePickerProps): ReactElement {
+  const [month, setMonth] = useState(dayjs(props.date).startOf('month'));
+  return (
+    <View className="rounded-row bg-surface p-2">
+      <View className="flex-row items-center pl-2">
+        <Text variant="bodyBold" className="flex-1">
+          {month.format('MMMM YYYY')}
+        </Text>
+        <IconButton
+          icon="chevron-back"
+          color="accent"
+          label="Previous month"
+          onPress={() => setMonth(month.subtract(1, 'month'))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          color="accent"
+          label="Next month"
+          onPress={() => setMonth(month.add(1, 'month'))}
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-y-1">
+        {WEEKDAY_NAMES.map((name) => (
+          <Text key={name} variant="overline" className="w-[14.28%] text-center">
+            {name}
+          </Text>
+        ))}
+        {WEEKDAY_NAMES.slice(0, month.day()).map((name) => (
+          <View key={name} className="w-[14.28%]" />
+        ))}
+        {Array.from({ length: month.daysInMonth() }, (_, index) => (
+          <DayButton key={index} {...props} day={month.add(index, 'day')} />
+        ))}
+      </View>
+    </View>
+  );
+}
