@@ -12,7 +12,7 @@ import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 import { ItemDisc } from './ItemDisc';
 
-const IDLE_ICONS = { ready: 'finger-print', ignored: 'close-circle-outline' } as const;
+const IDLE_ICONS = { ready: 'radio-button-on-outline', ignored: 'close-circle-outline' } as const;
 
 export function PracticePad(): ReactElement {
   const { t } = useTranslation();

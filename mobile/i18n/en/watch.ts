@@ -38,8 +38,8 @@ export const watch = {
   },
   guide: {
     title: 'Raise your wrist, then',
-    flag: { gesture: 'Tap', result: 'Flags the spot. You feel one pulse.' },
-    find: { gesture: 'Double tap', result: 'Logs a find. You feel two pulses.' },
+    flag: { gesture: 'Tap', result: 'Flags the spot\nOne pulse' },
+    find: { gesture: 'Double tap', result: 'Logs a find\nTwo pulses' },
     tips: {
       bag: 'Write the watch’s bag number on your finds bag, and add the details at home.',
       undo: 'Tapped by mistake? Undo stays on the watch for five seconds.',
