@@ -1,11 +1,11 @@
 import type { WatchAcknowledgement } from '@furrow/core';
-import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ServiceAdapters } from '../../adapters/adapters';
 import type { ErrorLog } from '../diagnostics/errorLog';
 import type { Account } from '../openAccount';
 import type { SessionService } from '../session/sessionService';
+import { coalesceCalls } from '../sync/coalesceCalls';
 import type { WatchArrival } from './arrivals';
 import { buildWatchHunt, subscribeToHuntChanges } from './huntState';
 import { createLinkMonitor, type WatchLinkState } from './linkMonitor';
@@ -37,11 +37,12 @@ export function createWatchService(
   const { clock, device, keyValueStore, watchLink } = adapters;
   const linkMonitor = createLinkMonitor(adapters, errorLog);
   const settingsService = createWatchSettingsService(keyValueStore);
+  const exchangeMessages = coalesceCalls(() =>
+    runExchange().catch((error: unknown) => errorLog.logError('exchangeWatchMessages', error)),
+  );
   const publisher = createStatePublisher(adapters, errorLog, exchangeMessages);
   const arrivalStore = createStore<{ arrivals: WatchArrival[] }>(() => ({ arrivals: [] }));
   const accountsWithoutDeferredMessages = new WeakSet<Account>();
-  const mutex = new Mutex();
-  let queuedRun: Promise<void> | null = null;
 
   async function publishState(acknowledgements: WatchAcknowledgement[]): Promise<void> {
     const settings = await settingsService.loadSettings();
@@ -85,19 +86,11 @@ export function createWatchService(
   }
 
   async function runExchange(): Promise<void> {
-    queuedRun = null;
     const account = await sessionService.loadAccount();
     // Without an account, messages wait in the inbox and on the watch for the next sign-in.
     if (!account) return publishState([]);
     await mergeDeferredMessages(account);
     await drainInbox(account);
-  }
-
-  function exchangeMessages(): Promise<void> {
-    queuedRun ??= mutex
-      .runExclusive(runExchange)
-      .catch((error: unknown) => errorLog.logError('exchangeWatchMessages', error));
-    return queuedRun;
   }
 
   async function refreshLink(): Promise<void> {

@@ -50,6 +50,15 @@ test("clears the watch's hunt when its account closes", async () => {
   expect(devices.getWatchHuntState()).toMatchObject({ userId: OTHER_USER_ID, hunt: null });
 });
 
+test("clears the watch's user and hunt at sign-out", async () => {
+  const devices = await createHuntingDevices();
+
+  await devices.services.sessionService.endSession();
+  await flushPromises();
+
+  expect(devices.getWatchHuntState()).toMatchObject({ userId: null, hunt: null });
+});
+
 describe('with no account open', () => {
   async function deliverFindWhileSignedOut() {
     const link = new FakeLink();
