@@ -14,6 +14,7 @@ import { FakeNotifier } from './FakeNotifier';
 import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePush } from './FakePush';
+import { FakeShareSheet } from './FakeShareSheet';
 import { FakeTokenStore } from './FakeTokenStore';
 import { createFakeFileTransfer } from './fetchFileTransfer';
 
@@ -30,6 +31,7 @@ export interface FakeAdapters extends ServiceAdapters {
   notifier: FakeNotifier;
   photoPicker: FakePhotoPicker;
   push: FakePush;
+  shareSheet: FakeShareSheet;
 }
 
 type PersistentAdapters = Pick<FakeAdapters, 'fileStore' | 'keyValueStore' | 'tokenStore'>;
@@ -67,6 +69,7 @@ export function createFakeAdapters(
     photoEncoder: new FakePhotoEncoder(fileStore),
     photoPicker: new FakePhotoPicker(),
     push: new FakePush(),
+    shareSheet: new FakeShareSheet(),
     tokenStore,
     watchLink: createUnpairedLink(),
   };

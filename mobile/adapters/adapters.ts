@@ -2,6 +2,7 @@ import type { ApiClient } from './api/apiClient';
 import type { CameraPermission, CameraView } from './camera/camera';
 import type { Clock } from './clock/clock';
 import type { Connectivity } from './connectivity/connectivity';
+import type { DatePicker } from './datePicker/datePicker';
 import type { Device } from './device/device';
 import type { FileStore } from './fileStore/fileStore';
 import type { AppleButton, IdentityProvider } from './identity/identityProvider';
@@ -12,6 +13,7 @@ import type { Notifier } from './notifier/notifier';
 import type { PhotoEncoder } from './photos/photoEncoder';
 import type { PhotoPicker } from './photos/photoPicker';
 import type { Push } from './push/push';
+import type { ShareSheet } from './shareSheet/shareSheet';
 import type { TokenStore } from './tokenStore/tokenStore';
 import type { WatchLink } from './watchLink/watchLink';
 
@@ -30,6 +32,7 @@ export interface ServiceAdapters {
   photoEncoder: PhotoEncoder;
   photoPicker: PhotoPicker;
   push: Push;
+  shareSheet: ShareSheet;
   tokenStore: TokenStore;
   watchLink: WatchLink;
 }
@@ -38,5 +41,6 @@ export interface ServiceAdapters {
 export interface Adapters extends ServiceAdapters {
   AppleButton: AppleButton;
   CameraView: CameraView;
+  DatePicker: DatePicker;
   MapView: MapView;
 }

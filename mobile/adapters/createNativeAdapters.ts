@@ -7,6 +7,7 @@ import { expoCameraPermission } from './camera/native/expoCameraPermission';
 import { ExpoCameraView } from './camera/native/ExpoCameraView';
 import { systemClock } from './clock/native/systemClock';
 import { expoConnectivity } from './connectivity/native/expoConnectivity';
+import { NativeDatePicker } from './datePicker/native/NativeDatePicker';
 import { expoDevice } from './device/native/expoDevice';
 import { expoFileStore } from './fileStore/native/expoFileStore';
 import { createIdentityProviders } from './identity/native/createIdentityProviders';
@@ -18,6 +19,7 @@ import { expoPhotoEncoder } from './photos/native/expoPhotoEncoder';
 import { expoPhotoPicker } from './photos/native/expoPhotoPicker';
 import { createWebSocketPush } from './push/createWebSocketPush';
 import { readBuildSettings } from './readBuildSettings';
+import { expoShareSheet } from './shareSheet/native/expoShareSheet';
 import { secureTokenStore } from './tokenStore/native/secureTokenStore';
 import { nativeWatchLink } from './watchLink/native/nativeWatchLink';
 
@@ -46,10 +48,12 @@ export function createNativeAdapters(): Adapters {
       clock: systemClock,
       connectivity: expoConnectivity,
     }),
+    shareSheet: expoShareSheet,
     tokenStore: secureTokenStore,
     watchLink: nativeWatchLink,
     AppleButton: ExpoAppleButton,
     CameraView: ExpoCameraView,
+    DatePicker: NativeDatePicker,
     MapView: MapboxMapView,
   };
 }

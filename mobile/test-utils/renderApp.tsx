@@ -4,6 +4,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 
 import { FakeAppleButton } from '../../dev/fakes/FakeAppleButton';
 import { FakeCameraView } from '../../dev/fakes/FakeCameraView';
+import { FakeDatePicker } from '../../dev/fakes/FakeDatePicker';
 import { FakeMapView } from '../../dev/fakes/FakeMapView';
 import { AppProviders } from '../components/layout/AppProviders';
 
@@ -32,6 +33,7 @@ export async function renderApp({ adapters, services }, initialUrl = '/', routes
     ...adapters,
     AppleButton: FakeAppleButton,
     CameraView: FakeCameraView,
+    DatePicker: FakeDatePicker,
     MapView: FakeMapView,
   };
   const result = renderRouter(

@@ -8,6 +8,7 @@ import { MailSection } from './MailSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
 import { ProSection } from './ProSection';
+import { ShareSection } from './ShareSection';
 import { UserSection } from './UserSection';
 
 export function ControlPanel(): ReactElement {
@@ -21,6 +22,7 @@ export function ControlPanel(): ReactElement {
       <AccessSection />
       <ProSection />
       <MailSection />
+      <ShareSection />
       <NotificationSection />
     </aside>
   );

@@ -2,6 +2,7 @@ import type { Adapters } from '@furrow/mobile/adapters/adapters';
 
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { FakeAppleButton } from '../../fakes/FakeAppleButton';
+import { FakeDatePicker } from '../../fakes/FakeDatePicker';
 import { MapLibreMapView } from '../../map/MapLibreMapView';
 import type { World } from '../world/world';
 import { canvasPhotoEncoder, fileInputPhotoPicker } from './browserPhotos';
@@ -41,9 +42,11 @@ export function createPreviewAdapters(world: World, exitSignal: AbortSignal): Pr
     notifier: world.notifier,
     photoEncoder: canvasPhotoEncoder,
     photoPicker: fileInputPhotoPicker,
+    shareSheet: world.shareSheet,
     watchLink: world.watchLink.createPhoneEnd(exitSignal),
     AppleButton: FakeAppleButton,
     CameraView: DrawnCameraView,
+    DatePicker: FakeDatePicker,
     MapView: MapLibreMapView,
   };
 }

@@ -1,5 +1,6 @@
 import type { ProState } from '@furrow/core';
 import type { LocalNotification } from '@furrow/mobile/adapters/notifier/notifier';
+import type { ShareMessage } from '@furrow/mobile/adapters/shareSheet/shareSheet';
 
 import { parseGpx } from '../../simulation/parseGpx';
 import { erasePhoneStorage } from '../storage/phoneStorage';
@@ -53,6 +54,7 @@ export interface PreviewControl {
   /** Opens `route` in the running app, as a deep link does. */
   openRoute(route: string): Promise<void>;
   getShownNotifications(): LocalNotification[];
+  getSentMessages(): ShareMessage[];
 }
 
 export function createPreviewControl(world: World, simulation: Simulation): PreviewControl {
@@ -102,6 +104,7 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
     stopReplay: () => store.setState({ replay: null, replayFixes: [] }),
     openRoute: async (route) => (await appProcess.waitForApp()).openRoute(route),
     getShownNotifications: () => notifier.store.getState().shownNotifications,
+    getSentMessages: () => world.shareSheet.store.getState().sentMessages,
     getTestEmail: (user) => getTestEmail(user, store.getState().emailTag),
     erasePhone: () => erasePhone(store.getState().emailTag),
     resetToFirstLaunch: () => erasePhone(),

@@ -6,6 +6,7 @@ import { FakeLink } from '../../watch/FakeLink';
 import type { PhoneStorage } from '../storage/phoneStorage';
 import { createAppProcess, type AppProcess } from './appProcess';
 import type { DevServerClient } from './devServerClient';
+import { createPreviewShareSheet, type PreviewShareSheet } from './previewShareSheet';
 import { createSystemPrompts, type SystemPrompts } from './systemPrompts';
 import type { WorldState } from './worldState';
 
@@ -16,6 +17,7 @@ export interface World {
   clock: FakeClock;
   devServer: DevServerClient;
   notifier: FakeNotifier;
+  shareSheet: PreviewShareSheet;
   storage: PhoneStorage;
   systemPrompts: SystemPrompts;
   watchLink: FakeLink;
@@ -28,14 +30,16 @@ export function createWorld(
   launchRoute: string,
 ): World {
   const clock = new FakeClock(store.getState().nowMs);
+  const systemPrompts = createSystemPrompts(store);
   return {
     store,
     appProcess: createAppProcess(launchRoute),
     clock,
     devServer,
     notifier: new FakeNotifier(clock),
+    shareSheet: createPreviewShareSheet(systemPrompts),
     storage,
-    systemPrompts: createSystemPrompts(store),
+    systemPrompts,
     watchLink: new FakeLink(),
   };
 }

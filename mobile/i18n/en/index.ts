@@ -2,6 +2,7 @@ import { account } from './account';
 import { auth } from './auth';
 import { categories } from './categories';
 import { common } from './common';
+import { drawing } from './drawing';
 import { findForm } from './findForm';
 import { finds } from './finds';
 import { history } from './history';
@@ -24,6 +25,7 @@ export const en = {
   auth,
   categories,
   common,
+  drawing,
   findForm,
   finds,
   history,
