@@ -9,9 +9,9 @@ test.describe('completion', () => {
   test('watch: completion saves, skips and discards quick finds in turn', async ({ phone }) => {
     await phone.getByRole('radio', { name: 'Coin' }).click();
     await getButton(phone, 'Save and next').click();
-    await phone.getByRole('heading', { name: 'Watch find 2 of 3' }).waitFor();
+    await phone.getByRole('heading', { name: '2 of 3' }).waitFor();
     await getButton(phone, 'Skip').click();
-    await phone.getByRole('heading', { name: 'Watch find 3 of 3' }).waitFor();
+    await phone.getByRole('heading', { name: '3 of 3' }).waitFor();
     await getButton(phone, /^Discard find/).click();
     await getButton(phone, /^Discard$/).click();
     await phone.getByRole('heading', { name: '1 find completed' }).waitFor();

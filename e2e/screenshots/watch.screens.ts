@@ -54,7 +54,7 @@ test('watch completion', async ({ preview, phone, captureScreen }) => {
 
   await phone.getByRole('radio', { name: 'Coin' }).click();
   await getButton(phone, 'Save and next').click();
-  await phone.getByRole('heading', { name: 'Watch find 2 of 3' }).waitFor();
+  await phone.getByRole('heading', { name: '2 of 3' }).waitFor();
   await getButton(phone, /^Discard find/).click();
   await captureScreen('watch-completion-discard');
 

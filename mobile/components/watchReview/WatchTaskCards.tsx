@@ -25,7 +25,11 @@ function TaskCard({ task, itemCount, icon, tone, onPress }: TaskCardProps): Reac
   if (itemCount === 0) return null;
 
   return (
-    <GlowCard tone={tone} onPress={onPress} className="flex-row items-center gap-3 px-[18px] py-4">
+    <GlowCard
+      tone={tone}
+      onPress={onPress}
+      className="flex-row items-center gap-2.5 py-4 pl-4 pr-3"
+    >
       <Icon name={icon} size={28} color={tone} />
       <View className="flex-1">
         <Text variant="bodyBold">{t(`watchReview.${task}.cardTitle`, { count: itemCount })}</Text>

@@ -11,7 +11,7 @@ export const watchReview = {
     cardTitle_one: '1 watch find to complete',
     cardTitle_other: '{{count}} watch finds to complete',
     cardHint: 'Add a photo and a category',
-    step: 'Watch find {{stepNumber}} of {{stepCount}}',
+    step: '{{stepNumber}} of {{stepCount}}',
     bag: 'Bag #{{findNumber}}',
     noHunt: 'No hunt',
     skip: 'Skip',
