@@ -41,9 +41,3 @@ export function formatDuration(totalSeconds: number): string {
   if (minutes > 0) return i18n.t('units.minutes', { minutes });
   return i18n.t('units.seconds', { seconds });
 }
-
-/** "1:42:08" */
-export function formatElapsedTime(totalSeconds: number): string {
-  const { hours, minutes, seconds } = splitSeconds(totalSeconds);
-  return `${hours}:${padToTwoDigits(minutes)}:${padToTwoDigits(seconds)}`;
-}

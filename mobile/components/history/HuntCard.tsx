@@ -33,7 +33,7 @@ export const HuntCard = memo(function HuntCard({ hunt }: { hunt: Hunt }): ReactE
 
   return (
     <GlowCard
-      tone={getDominantCategory(finds) ?? 'neutral'}
+      tone={getDominantCategory(finds.filter((find) => !find.needsCompletion)) ?? 'neutral'}
       accessibilityLabel={[title, day, ...figures, findCount].join(', ')}
       onPress={() => router.navigate(`/hunt/${hunt.id}`)}
       className="min-h-[148px] flex-row gap-2 p-3 pl-5"

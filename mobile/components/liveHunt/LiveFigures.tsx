@@ -1,4 +1,4 @@
-import { getElapsedSeconds } from '@furrow/core';
+import { formatElapsedTime, getElapsedSeconds } from '@furrow/core';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useLiveValue, useRecordingState } from '../../hooks/useLiveState';
 import { useMapLayout } from '../../hooks/useMapLayout';
 import { useAccount } from '../../hooks/useServices';
-import { formatElapsedTime } from '../../utils/timeFormatters';
 import { Stat } from '../ui/Stat';
 
 function LiveStat(

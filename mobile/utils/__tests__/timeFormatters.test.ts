@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatDuration, formatElapsedTime, formatLocalTime } from '../timeFormatters';
+import { formatDuration, formatLocalTime } from '../timeFormatters';
 
 test('shows a time from New York with its original date', () => {
   expect(formatLocalTime('2027-01-03T04:30:00.000Z', -300, 'dateTime')).toBe(
@@ -14,12 +14,4 @@ test.each([
   [7500, '2h 05m'],
 ])('formats a duration of %d s as %s', (totalSeconds, expectedText) => {
   expect(formatDuration(totalSeconds)).toBe(expectedText);
-});
-
-test('formats elapsed time with padded minutes and seconds', () => {
-  expect(formatElapsedTime(6128)).toBe('1:42:08');
-});
-
-test('shows zero elapsed time when the clock has gone back', () => {
-  expect(formatElapsedTime(-5)).toBe('0:00:00');
 });
