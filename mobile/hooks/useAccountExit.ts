@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { getUnsyncedCount } from '../services/sync/syncState';
 import { useAsyncAction } from './useAsyncAction';
 import { useIsHuntInProgress } from './useIsHuntInProgress';
 import { useAccount } from './useServices';
@@ -26,11 +27,8 @@ export function useAccountExit(
   const [isVisible, setIsVisible] = useState(false);
   const [onConfirm, isPending] = useAsyncAction(operation, action, errorMessage);
   const isHuntInProgress = useIsHuntInProgress();
-  const { storage, stores } = useAccount();
-  const hasUnsyncedWork = useStore(stores.find, (finds) =>
-    finds.getAll().some(({ id }) => storage.getStoredRecord('find', id)?.isDirty),
-  );
-  const syncWarning = hasUnsyncedWork ? 'unsynced' : null;
+  const unsyncedCount = useStore(useAccount().syncService.store, getUnsyncedCount);
+  const syncWarning = unsyncedCount > 0 ? 'unsynced' : null;
 
   return {
     openDialog: () => setIsVisible(true),

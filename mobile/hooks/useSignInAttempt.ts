@@ -16,7 +16,8 @@ export function useSignInAttempt(): VerifyScreenState {
   const { token } = useLocalSearchParams<{ token?: string }>();
   const { authService, errorLog, sessionService } = useServices();
   const attempt = useStore(authService.store, (state) => state.attempt);
-  const isFinished = attempt ? attempt.status === 'signedIn' : !token;
+  const isSignedIn = attempt?.status === 'signedIn';
+  const hasNoProof = !attempt && !token;
 
   const leaveScreen = useCallback(() => {
     // After a cold start there is no history, and only one of the two route groups is available.
@@ -33,8 +34,9 @@ export function useSignInAttempt(): VerifyScreenState {
   }, [authService, errorLog, token]);
 
   useEffect(() => {
-    if (isFinished) leaveScreen();
-  }, [isFinished, leaveScreen]);
+    if (isSignedIn) router.dismissTo('/');
+    if (hasNoProof) leaveScreen();
+  }, [hasNoProof, isSignedIn, leaveScreen, router]);
 
   return { attempt, leaveScreen };
 }

@@ -33,7 +33,7 @@ export interface SessionService {
   updateUser(user: User): Promise<void>;
   /** Finishes the hunt and revokes the session. The user's data stays on the phone. */
   endSession(): Promise<void>;
-  /** Ends the session of `userId` and erases that user's data from the phone. */
+  /** Ends the session of `userId` and erases its data, at the next launch if that fails now. */
   eraseAccount(userId: string): Promise<void>;
 }
 
@@ -150,7 +150,9 @@ export function createSessionService(
       mutex.runExclusive(async () => {
         if (store.getState().user?.id === userId) await endSession();
         await eraser.scheduleErasure(userId);
-        await eraser.runScheduledErasure();
+        await eraser
+          .runScheduledErasure()
+          .catch((error: unknown) => errorLog.logError('eraseAccount', error));
       }),
   };
 }
