@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccountExit } from '../../hooks/useAccountExit';
 import { useAccount, useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Notice } from '../ui/Notice';
 import { SettingsRow } from '../ui/SettingsRow';
@@ -12,6 +13,7 @@ export function DeleteAccountRow(): ReactElement {
   const { t } = useTranslation();
   const { authService } = useServices();
   const account = useAccount();
+  const { user } = useSession();
   const { openDialog, dialogProps, warning } = useAccountExit(
     'Delete account',
     () => authService.deleteAccount(account),
@@ -38,6 +40,7 @@ export function DeleteAccountRow(): ReactElement {
         {warning && (
           <Notice tone="error" icon="warning-outline" message={t(`account.deletion.${warning}`)} />
         )}
+        {user?.isPro && <Notice message={t('account.deletion.subscription')} />}
       </ConfirmDialog>
     </>
   );

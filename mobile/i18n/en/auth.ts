@@ -10,7 +10,7 @@ export const auth = {
     deadline: '{{time}} on {{date}}',
     title: 'Get your hunts back',
     message:
-      'Deleted your account in the last {{days}} days? Sign in the way you used to, and it comes back.',
+      'Deleted your account in the last {{days}} days? Sign in as you used to and it’s restored.',
     sendLink: 'Email me a restore link',
     linkSent:
       'Tap the link in the email to restore your account. It works once, for {{minutes}} minutes.',
@@ -66,7 +66,7 @@ export const auth = {
       'This link wasn’t asked for on this phone. Whoever owns the account can see what you log in it.',
     confirm: 'Yes, sign in',
     switchTitle: 'Switch accounts?',
-    switchMessage: 'This signs out {{name}}. That account’s hunts and finds stay on this phone.',
+    switchMessage: 'This signs out {{name}}. Its hunts and finds stay on this phone.',
     switchEndsHunt: 'Your hunt will be ended and saved.',
     switch: 'Switch accounts',
     nextAccount: 'Sign in as',
@@ -94,8 +94,7 @@ export const auth = {
     },
     accountNotFound: {
       title: 'No account to restore',
-      message:
-        'It may use another address or sign-in, or was deleted more than {{restoreDays}} days ago.',
+      message: 'It may be under another address, or it was deleted over {{restoreDays}} days ago.',
     },
     rateLimited: {
       title: 'Too many tries',

@@ -35,3 +35,14 @@ test('warns that signing out ends the hunt', async () => {
 
   expect(screen.getByText(/Your hunt will be ended/)).toBeOnTheScreen();
 });
+
+test('tells a Pro user that deleting does not cancel the subscription', async () => {
+  const testApp = await createTestApp();
+  const { sessionService } = testApp.services;
+  await sessionService.updateUser({ ...sessionService.store.getState().user, isPro: true });
+  await renderApp(testApp, '/account');
+
+  await pressButton(/Delete account/);
+
+  expect(screen.getByText(/doesn’t cancel Furrow Pro/)).toBeOnTheScreen();
+});
