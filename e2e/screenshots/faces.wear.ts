@@ -9,8 +9,7 @@ const MAX_FIX_AGE_MS = 10_000;
 
 test.use({ viewport: DESKTOP_VIEWPORT, deviceScaleFactor: 2 });
 
-test('wear', async ({ preview, watch }, { project }) => {
-  test.skip(project.name !== '390', 'The watch does not depend on the phone’s width');
+test('wear', async ({ preview, watch }) => {
   const { display } = watch;
 
   async function captureWatch(name: string, expectedText: string): Promise<void> {
