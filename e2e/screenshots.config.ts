@@ -11,5 +11,8 @@ const VIEWPORTS = [
 export default defineConfig({
   ...testConfig,
   testMatch: 'screenshots/*.screens.ts',
-  projects: VIEWPORTS.map((viewport) => ({ name: String(viewport.width), use: { viewport } })),
+  projects: [
+    ...VIEWPORTS.map((viewport) => ({ name: String(viewport.width), use: { viewport } })),
+    { name: 'wear', testMatch: 'screenshots/*.wear.ts' },
+  ],
 });
