@@ -14,7 +14,7 @@ const TRANSIENT_CODES = ['offline', 'rate_limited', 'unauthorized'];
  * - `notUploaded`: another phone has yet to upload the file.
  * - `overdue`: the same, for so long that the file no longer counts as pending.
  */
-export type MediaTaskStatus = 'queued' | 'notUploaded' | 'overdue' | 'failed';
+type MediaTaskStatus = 'queued' | 'notUploaded' | 'overdue' | 'failed';
 
 export interface RecordMediaTask {
   record: SyncRecord;

@@ -6,7 +6,7 @@ import type { StoredRecord } from '../storage/storedRecord';
 import { getMediaTaskStatus } from './mediaTasks';
 import type { SyncFailureCode } from './syncFailure';
 
-export type SyncStatus = 'synced' | 'syncing' | 'waiting' | 'offline' | 'failed';
+type SyncStatus = 'synced' | 'syncing' | 'waiting' | 'offline' | 'failed';
 
 interface PendingCounts {
   dirtyRecordCount: number;

@@ -1,0 +1,58 @@
+import { openNewFind, pressButton } from '../support/findSteps';
+import { test } from '../support/fixtures';
+import { pressFlag, startHunt } from '../support/liveHunt';
+import { dragDown, getSyncButton, holdRequests, logCoinWithPhoto } from '../support/syncSteps';
+
+test('sync without pending work', async ({ page, preview, phone, captureScreen }) => {
+  await preview.startAs('sample');
+  await getSyncButton(phone, 'Synced').waitFor();
+  await dragDown(page, phone.getByRole('heading').first());
+  await captureScreen('sync-map-pull');
+  await page.mouse.up();
+  await phone.getByRole('tab', { name: 'History' }).click();
+  await captureScreen('sync-history-synced');
+  await getSyncButton(phone, 'Synced').click();
+  await captureScreen('sync-synced');
+  await page.route('**/sync/pull*', (route) => route.fulfill({ status: 503 }));
+  await pressButton(phone, 'Sync now');
+  await captureScreen('sync-server-failed');
+});
+
+test('sync with pending work', async ({ page, preview, phone, captureScreen }) => {
+  await preview.startAs('new');
+  await getSyncButton(phone, 'Synced').waitFor();
+  await preview.setIsAirplaneMode(true);
+  await startHunt(phone);
+  await preview.walkMeters(40);
+  await captureScreen('sync-map-hunt-offline');
+  await pressFlag(phone);
+  await logCoinWithPhoto(phone);
+  await phone.getByRole('button', { name: 'Undo' }).waitFor({ state: 'detached' });
+  await getSyncButton(phone, 'Offline').click();
+  await captureScreen('sync-offline');
+  await page.route('**/media/*', (route) => route.abort());
+  const releasePush = await holdRequests(page, '**/sync/push');
+  await preview.setIsAirplaneMode(false);
+  await captureScreen('sync-syncing');
+  releasePush();
+  await phone.getByText('Waiting to sync').waitFor();
+  await captureScreen('sync-waiting');
+  await openNewFind(preview, { findNumber: 2, notes: 'Pasted \0' });
+  await preview.openRoute('/history');
+  await getSyncButton(phone, 'Sync failed').waitFor();
+  await captureScreen('sync-history-failed');
+  await getSyncButton(phone, 'Sync failed').click();
+  await captureScreen('sync-refused');
+});
+
+test('the first pull', async ({ page, preview, phone, captureScreen }) => {
+  await holdRequests(page, '**/sync/pull*');
+  await preview.startAs('new', { route: '/history' });
+  await captureScreen('sync-first-pull-hunts');
+  await phone.getByRole('tab', { name: 'Finds' }).click();
+  await captureScreen('sync-first-pull-finds');
+  await preview.setIsAirplaneMode(true);
+  await preview.relaunchApp('/history');
+  await phone.getByText('Used Furrow before?').waitFor();
+  await captureScreen('sync-first-pull-offline');
+});
