@@ -3,6 +3,7 @@ import type { FeatureCollection } from 'geojson';
 import { memo, type ReactElement } from 'react';
 
 import { getAnchorLayerId, MAP_SLOTS } from '../mapSource';
+import { IMAGERY_SOURCE } from './mapboxStyles';
 
 const EMPTY_SHAPE: FeatureCollection = { type: 'FeatureCollection', features: [] };
 const IMAGERY_ANCHOR_ID = 'anchor-imagery';
@@ -22,7 +23,7 @@ export const MapboxBaseLayers = memo(function MapboxBaseLayers({
         ))}
       </ShapeSource>
       {hasImagery && (
-        <RasterSource id="imagery" url="mapbox://mapbox.satellite" tileSize={256}>
+        <RasterSource id="imagery" {...IMAGERY_SOURCE}>
           <RasterLayer id="imagery" belowLayerID={IMAGERY_ANCHOR_ID} style={{}} />
         </RasterSource>
       )}

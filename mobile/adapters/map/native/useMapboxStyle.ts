@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import type { BaseStyle } from '../mapView';
+import { STYLE_URLS } from './mapboxStyles';
 
-const OUTDOORS_STYLE_URL = 'mapbox://styles/mapbox/outdoors-v12';
 const STYLE_TIMEOUT_MS = 8000;
 const LOCAL_STYLE_JSON = JSON.stringify({
   version: 8,
@@ -50,7 +50,7 @@ export function useMapboxStyle(baseStyle: BaseStyle): MapboxStyle {
   }, [isDownloading]);
 
   return {
-    styleUrl: isLocal ? LOCAL_STYLE_JSON : OUTDOORS_STYLE_URL,
+    styleUrl: isLocal ? LOCAL_STYLE_JSON : STYLE_URLS.outdoors,
     isLocal,
     handleLoad: () => setLoad((current) => settleLoad(current, 'loaded')),
     handleError: () => setLoad((current) => settleLoad(current, 'failed')),

@@ -1,0 +1,3 @@
+export * from './offlineArea';
+export * from './offlineLimits';
+export * from './tilePacks';

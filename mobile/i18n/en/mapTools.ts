@@ -1,0 +1,23 @@
+export const mapTools = {
+  title: 'Tools',
+  heatmap: {
+    title: 'Heatmap',
+    hint: 'Counts your passes during a hunt',
+    passes: 'Passes',
+    maxPassCount: '{{passCount}}+',
+    legend: 'Heatmap legend: from dark for one pass to bright for four or more',
+  },
+  grid: {
+    title: 'Grid',
+    hint: 'The same squares on every visit',
+    sizeLabel: 'Grid size',
+    size: { metric: '{{sizeM}} m', imperial: '{{sizeM}} m · {{feet}}' },
+    legend: '{{sizeM}} m grid',
+    zoomHint: 'Zoom in for the {{sizeM}} m grid',
+  },
+  measure: {
+    title: 'Measure',
+    shapes: { line: 'Distance', polygon: 'Area' },
+    hint: 'Distance and area',
+  },
+} as const;

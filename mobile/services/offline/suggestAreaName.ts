@@ -1,0 +1,22 @@
+import type { BoundingBox } from '@furrow/core';
+
+import { i18n } from '../../i18n/i18n';
+import { findLatestFinishedHunt } from '../map/latestHunt';
+import type { Account } from '../openAccount';
+
+/** The latest site hunted inside `bbox`, or a numbered name. No other area has the result. */
+export function suggestAreaName(
+  { huntService, offlineAreaService }: Account,
+  bbox: BoundingBox,
+): string {
+  const usedNames = new Set(offlineAreaService.store.getState().areas.map(({ name }) => name));
+  const hunts = huntService
+    .getFinishedHuntsNear(bbox)
+    .filter(({ siteName }) => siteName && !usedNames.has(siteName));
+
+  let name = findLatestFinishedHunt(hunts)?.siteName;
+  for (let areaNumber = 1; !name || usedNames.has(name); areaNumber += 1) {
+    name = i18n.t('offlineAreas.picker.numberedName', { areaNumber });
+  }
+  return name;
+}
