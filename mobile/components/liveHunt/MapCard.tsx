@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
-import { MapSyncStatus } from '../sync/MapSyncStatus';
+import { useIsHuntInProgress } from '../../hooks/useIsHuntInProgress';
 import { PullToSync } from '../sync/PullToSync';
+import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { GlassSurface } from '../ui/GlassSurface';
 import { Text } from '../ui/Text';
 import { WatchStatusLabel } from '../watch/WatchStatusLabel';
@@ -18,23 +19,29 @@ interface MapCardProps {
 
 /** The card at the top of the map, with and without a hunt. */
 export function MapCard({ title, trailing, children }: MapCardProps): ReactElement {
+  const isHuntInProgress = useIsHuntInProgress();
+
   return (
     <GlassSurface className="overflow-hidden">
       <PullToSync>
         <View className="flex-row items-start gap-2 pb-1.5 pl-[18px] pr-2.5 pt-2.5">
           <View className="min-h-12 flex-1 justify-end gap-0.5">
-            <Text
-              role="heading"
-              variant="heading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
-            >
-              {title}
-            </Text>
+            <View className="flex-row items-center gap-1.5">
+              <Text
+                role="heading"
+                variant="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
+                className="shrink"
+              >
+                {title}
+              </Text>
+              {isHuntInProgress && <SyncStatusButton variant="icon" />}
+            </View>
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
               <GpsStatus />
               <WatchStatusLabel />
-              <MapSyncStatus />
+              {!isHuntInProgress && <SyncStatusButton variant="card" />}
             </View>
           </View>
           {trailing}
