@@ -57,3 +57,8 @@ function getRange(valuesM: readonly number[]): { middleM: number; spanM: number 
   const [minM, maxM] = [Math.min(...valuesM), Math.max(...valuesM)];
   return { middleM: (minM + maxM) / 2, spanM: maxM - minM };
 }
+
+/** The `center` of every drawing of `boundary`, which does not depend on the frame. */
+export function getBoundaryCenter(boundary: Boundary): Position {
+  return drawBoundary(boundary, { width: 1, height: 1, padding: 0 }).center;
+}
