@@ -50,7 +50,7 @@ function getRecordLabel(record: SyncRecord): RecordLabel {
     }
     case 'permission': {
       const title = record.payload.siteName || i18n.t('sync.records.permission');
-      return { title, icon: 'document-text-outline', tone: 'success', route: `/permission/${id}` };
+      return { title, icon: 'document-text-outline', tone: 'success', route: `/permissions/${id}` };
     }
     case 'preferences':
       return {
