@@ -35,7 +35,8 @@ export const COLORS = {
   selection: 'rgba(255, 255, 255, 0.14)',
   hairline: 'rgba(255, 255, 255, 0.12)',
   divider: 'rgba(255, 255, 255, 0.08)',
-  glass: 'rgba(16, 17, 14, 0.91)',
+  /** Nearly opaque, because glass has no blur and text scrolls behind it. */
+  glass: 'rgba(16, 17, 14, 0.97)',
   ...CATEGORY_COLORS,
 } as const;
 
