@@ -6,7 +6,7 @@ import { getAccountPrefix } from '../storage/storageKeys';
 import { createStoredValue } from '../storage/storedValue';
 
 /** Erases one user's files and values. The request is stored, so it survives an interruption. */
-export interface AccountEraser {
+interface AccountEraser {
   scheduleErasure(userId: string): Promise<void>;
   /** Does nothing when no erasure is scheduled. */
   runScheduledErasure(): Promise<void>;

@@ -6,7 +6,7 @@ import { hasApiErrorCode } from '../../adapters/api/apiError';
 import type { ErrorLog } from '../diagnostics/errorLog';
 
 /** Ends sessions on the server. It retries on reconnecting and on returning to the foreground. */
-export interface TokenRevoker {
+interface TokenRevoker {
   /** Resolves once `sessionToken` is queued in the keychain. It does not wait for the network. */
   enqueueToken(sessionToken: string): Promise<void>;
   /** Never rejects. A token stays queued until the server has answered for it. */
