@@ -13,6 +13,7 @@ import {
   createPreferencesService,
   type PreferencesService,
 } from './preferences/preferencesService';
+import { openSharingService, type SharingService } from './sharing/sharingService';
 import { loadDeviceId } from './storage/deviceId';
 import { createRecordRepository } from './storage/recordRepository';
 import { openRecordStorage } from './storage/recordStorage';
@@ -31,6 +32,7 @@ export interface Account extends AccountContext {
   photoService: PhotoService;
   preferencesService: PreferencesService;
   recordingService: RecordingService;
+  sharingService: SharingService;
   syncService: SyncService;
   watchReviewService: WatchReviewService;
   /** Finishes the hunt and ends all other work on behalf of this account. Its data stays on the phone. */
@@ -73,6 +75,7 @@ export async function openAccount(
   });
   const syncService = await openSyncService(context, findNumberCounter);
   syncService.onMediaDownload(photoService.reportDownload);
+  const permissionService = await openPermissionService(context, syncService);
 
   return {
     ...context,
@@ -82,10 +85,11 @@ export async function openAccount(
     flagService: createFlagService(context),
     huntService: createHuntService(context),
     mapSettingsService: await openMapSettingsService(context),
-    permissionService: await openPermissionService(context, syncService),
+    permissionService,
     photoService,
     preferencesService,
     recordingService,
+    sharingService: await openSharingService(context, permissionService),
     syncService,
     watchReviewService: await openWatchReviewService(context, findService),
     async closeAccount() {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { i18n } from '../i18n/i18n';
 import { formatNumber } from '../utils/measureFormatters';
 
-function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()

@@ -12,8 +12,10 @@ import { map } from './map';
 import { more } from './more';
 import { navigation } from './navigation';
 import { onboarding } from './onboarding';
+import { permissions } from './permissions';
 import { pro } from './pro';
 import { recording } from './recording';
+import { sharing } from './sharing';
 import { sync } from './sync';
 import { system } from './system';
 import { units } from './units';
@@ -35,8 +37,10 @@ export const en = {
   more,
   navigation,
   onboarding,
+  permissions,
   pro,
   recording,
+  sharing,
   sync,
   system,
   units,

@@ -11,6 +11,7 @@ export const BASE_STYLES = ['satellite', 'outdoors'] as const;
 const mapSettingsSchema = z.object({
   baseStyle: z.enum(BASE_STYLES).default('satellite'),
   areEarlierHuntsVisible: z.boolean().default(true),
+  arePermissionsVisible: z.boolean().default(true),
 });
 
 export type MapSettings = z.infer<typeof mapSettingsSchema>;
