@@ -15,13 +15,13 @@ export function ControlPanel(): ReactElement {
   return (
     <aside aria-label="Preview controls" className="flex flex-col gap-3">
       <UserSection />
+      <MailSection />
       <FieldSection />
       <ClockSection />
       <WatchSection />
       <PhoneSection />
       <AccessSection />
       <ProSection />
-      <MailSection />
       <ShareSection />
       <NotificationSection />
     </aside>

@@ -7,16 +7,14 @@ import { PanelSection } from './PanelSection';
 
 const MAX_LISTED_MAIL_COUNT = 3;
 
-export function MailSection(): ReactElement {
+export function MailSection(): ReactElement | null {
   const { world, control } = usePreview();
   const { url: serverUrl, mailStore } = world.devServer;
   const { receivedMail } = useStore(mailStore);
+  if (receivedMail.length === 0) return null;
 
   return (
     <PanelSection title="Mail" status={`${receivedMail.length} received`}>
-      {receivedMail.length === 0 && (
-        <p className="text-sm text-secondary">Sign out and ask for a link to get one.</p>
-      )}
       {receivedMail.slice(0, MAX_LISTED_MAIL_COUNT).map(({ id, subject, to, linkUrl }) => (
         <article
           key={id}
