@@ -1,6 +1,6 @@
 import { decodeSimplifiedTrack, type Position } from '@furrow/core';
 
-import type { InitialCamera } from '../../adapters/map/mapView';
+import type { CameraTarget } from '../../adapters/map/mapView';
 import type { Account } from '../openAccount';
 import { RECENTER_ZOOM } from './followController';
 import { findLatestFinishedHunt } from './latestHunt';
@@ -32,7 +32,7 @@ function findLastKnownPosition({
 }
 
 /** Where the user last was or, for a new user without a fix, their time zone's part of the world. */
-export function getInitialCamera(account: Account): InitialCamera {
+export function getInitialCamera(account: Account): Required<CameraTarget> {
   const position = findLastKnownPosition(account);
   if (position) return { center: { lat: position.lat, lon: position.lon }, zoom: RECENTER_ZOOM };
 

@@ -1,7 +1,7 @@
-import type { Position } from '@furrow/core';
+import { wrapLongitude, type BoundingBox, type Position } from '@furrow/core';
 
 import type { ZoomExpression } from '../../adapters/map/mapSource';
-import { MAX_ZOOM } from '../../adapters/map/mapView';
+import { MAX_ZOOM, type CameraTarget } from '../../adapters/map/mapView';
 
 const EQUATOR_LENGTH_M = 40_075_016.686;
 /** The width of the world at zoom 0, in Mapbox and in MapLibre. */
@@ -25,10 +25,30 @@ export function getScreenDistance(start: ScreenPoint, end: ScreenPoint): number 
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
+/** The ground under a frame of `width` by `height` points at the center of the map. */
+export function getFrameBounds(
+  { center, zoom }: Required<CameraTarget>,
+  { width, height }: { width: number; height: number },
+): BoundingBox {
+  const worldSize = WORLD_SIZE_POINTS * 2 ** zoom;
+  const { y: centerY } = projectToScreen(center, zoom);
+  const getLat = (y: number): number =>
+    (Math.atan(Math.sinh((-2 * Math.PI * y) / worldSize)) * 180) / Math.PI;
+  const [south, north] = [getLat(centerY + height / 2), getLat(centerY - height / 2)];
+  if (width >= worldSize) return [-180, south, 180, north];
+
+  const halfSpanDeg = (180 * width) / worldSize;
+  const west = wrapLongitude(center.lon - halfSpanDeg);
+  return [west, south, wrapLongitude(center.lon + halfSpanDeg), north];
+}
+
+export function getPointsPerMeter(lat: number, zoom: number): number {
+  return (WORLD_SIZE_POINTS * 2 ** zoom) / (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180));
+}
+
 /** A width or radius that spans `sizeM` on the ground at latitude `lat`, at every zoom. */
 export function buildGroundSize(sizeM: number, lat: number): ZoomExpression {
-  const sizeAtZoomZero =
-    (sizeM * WORLD_SIZE_POINTS) / (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180));
+  const sizeAtZoomZero = sizeM * getPointsPerMeter(lat, 0);
   return [
     'interpolate',
     ['exponential', 2],

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { HEATMAP_COLORS } from '../../constants/theme';
+import type { GridStatus } from '../../hooks/useGridLayer';
+import { useMapSettings } from '../../hooks/useMapSettings';
+import { GlassSurface } from '../ui/GlassSurface';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** Clears the map's logo and attribution, which must stay visible. */
+const ORNAMENT_CLEARANCE = 36;
+const TEXT_PROPS = { variant: 'caption', color: 'foreground', maxFontSizeMultiplier: 1.3 } as const;
+
+function HeatmapScale(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('mapTools.heatmap.legend')}
+      className="flex-row items-center gap-2"
+    >
+      <Text {...TEXT_PROPS}>{t('mapTools.heatmap.passes')}</Text>
+      <View className="flex-row gap-0.5">
+        {HEATMAP_COLORS.map((backgroundColor, index) => (
+          <View
+            key={backgroundColor}
+            className="min-w-6 items-center rounded-md px-1 py-0.5"
+            style={{ backgroundColor }}
+          >
+            <Text
+              {...TEXT_PROPS}
+              color={index === 0 ? 'foreground' : 'background'}
+              className="font-bold"
+            >
+              {index === HEATMAP_COLORS.length - 1
+                ? t('mapTools.heatmap.maxPassCount', { passCount: index + 1 })
+                : index + 1}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function GridScale({ isDrawn }: { isDrawn: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { gridSizeM } = useMapSettings();
+  return (
+    <View aria-live="polite" className="flex-row items-center gap-1.5">
+      <Icon
+        name={isDrawn ? 'grid-outline' : 'search'}
+        size={14}
+        color={isDrawn ? 'secondary' : 'accent'}
+      />
+      <Text {...TEXT_PROPS} className="shrink">
+        {t(isDrawn ? 'mapTools.grid.legend' : 'mapTools.grid.zoomHint', { sizeM: gridSizeM })}
+      </Text>
+    </View>
+  );
+}
+
+interface MapLegendProps {
+  hasHeatmap: boolean;
+  gridStatus?: GridStatus;
+  /** The map's `ornamentInsets.bottom`. */
+  ornamentBottom: number;
+}
+
+export function MapLegend({
+  hasHeatmap,
+  gridStatus = 'off',
+  ornamentBottom,
+}: MapLegendProps): ReactElement | null {
+  if (!hasHeatmap && gridStatus === 'off') return null;
+  return (
+    <GlassSurface
+      className="pointer-events-none absolute left-3 max-w-[58%] gap-1.5 rounded-row px-2.5 py-2"
+      style={{ bottom: ornamentBottom + ORNAMENT_CLEARANCE }}
+    >
+      {hasHeatmap && <HeatmapScale />}
+      {gridStatus !== 'off' && <GridScale isDrawn={gridStatus === 'drawn'} />}
+    </GlassSurface>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDrawing } from '../../hooks/useDrawing';
+import { useGoBack } from '../../hooks/useGoBack';
+import { useHuntTrailSources } from '../../hooks/useHuntTrailSources';
+import { useRecordingState } from '../../hooks/useLiveState';
+import { useToolCamera } from '../../hooks/useToolCamera';
+import type { DrawingShape } from '../../services/drawing/measureDrawing';
+import { DrawingEditor, FIELD_ZOOM } from '../drawing/DrawingEditor';
+import { SegmentedControl } from '../ui/SegmentedControl';
+
+const SHAPES: DrawingShape[] = ['line', 'polygon'];
+
+export function MeasureTool(): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const initialCamera = useToolCamera(FIELD_ZOOM);
+  const trailSources = useHuntTrailSources(useRecordingState((state) => state.huntId));
+  const [shape, setShape] = useState<DrawingShape>('line');
+  const drawing = useDrawing(shape);
+
+  return (
+    <DrawingEditor
+      drawing={drawing}
+      title={t('mapTools.measure.title')}
+      initialCamera={initialCamera}
+      sources={trailSources}
+      onClose={goBack}
+    >
+      <SegmentedControl
+        accessibilityLabel={t('mapTools.measure.title')}
+        options={SHAPES.map((value) => ({ value, label: t(`mapTools.measure.shapes.${value}`) }))}
+        value={shape}
+        onChange={setShape}
+      />
+    </DrawingEditor>
+  );
+}

@@ -1,0 +1,34 @@
+import type { OfflineArea } from '@furrow/core';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useLocationState } from '../../hooks/useLiveState';
+import { usePositionSources } from '../../hooks/usePositionSources';
+import { buildAreaOutlinesSource } from '../../services/offline/areaGeometry';
+import { Screen } from '../layout/Screen';
+import { ScreenFooter } from '../layout/ScreenFooter';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { FieldMap } from '../map/FieldMap';
+import { AreaFacts } from './AreaFacts';
+
+const PADDING = { top: SPACING.xxl, right: SPACING.xl, bottom: SPACING.xxl, left: SPACING.xl };
+
+export function AreaDetail({ area }: { area: OfflineArea }): ReactElement {
+  const outlineSource = useMemo(() => buildAreaOutlinesSource([area]), [area]);
+  const positionSources = usePositionSources(useLocationState((state) => state.latestFix));
+  return (
+    <Screen header={<ScreenHeader title={area.name} />}>
+      <View className="flex-1">
+        <FieldMap
+          baseStyle={area.baseStyle}
+          initialCamera={{ bounds: area.bbox, padding: PADDING }}
+          sources={[outlineSource, ...positionSources]}
+        />
+      </View>
+      <ScreenFooter>
+        <AreaFacts area={area} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

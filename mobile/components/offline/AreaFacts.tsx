@@ -1,0 +1,28 @@
+import type { OfflineArea } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { formatAreaSize, formatDimensions } from '../../services/offline/areaTexts';
+import { joinCaption } from '../../utils/measureFormatters';
+import { Text } from '../ui/Text';
+
+export function AreaFacts({ area }: { area: OfflineArea }): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { bbox, baseStyle, minZoom, maxZoom } = area;
+  return (
+    <View>
+      <Text variant="labelBold">
+        {joinCaption([formatAreaSize(area), formatDimensions(bbox, formatters)])}
+      </Text>
+      <Text variant="footnote" color="foreground">
+        {joinCaption([
+          t(`liveHunt.layers.baseStyles.${baseStyle}`),
+          t('offlineAreas.zoomRange', { minZoom, maxZoom }),
+        ])}
+      </Text>
+    </View>
+  );
+}

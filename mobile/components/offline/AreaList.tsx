@@ -1,0 +1,90 @@
+import { getUsedOfflineBytes, OFFLINE_LIMITS, type OfflineArea } from '@furrow/core';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useOfflineAreas } from '../../hooks/useOfflineAreas';
+import { describeLimit, formatMegabytes } from '../../services/offline/areaTexts';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { ScrollScreen } from '../layout/ScrollScreen';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+import { AreaCard } from './AreaCard';
+import { DeleteAreaDialog } from './DeleteAreaDialog';
+
+function UsageSummary({ areas }: { areas: readonly OfflineArea[] }): ReactElement {
+  const { t } = useTranslation();
+  const { areaCount: maxAreaCount, totalSizeBytes } = OFFLINE_LIMITS;
+  const usedBytes = getUsedOfflineBytes(areas);
+  return (
+    <View className="gap-2 px-1 pb-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="footnote">
+          <Text variant="largeTitle">{formatMegabytes(usedBytes)} </Text>
+          {t('offlineAreas.usage.maxSize', { maxSize: formatMegabytes(totalSizeBytes) })}
+        </Text>
+        <Text variant="footnote">
+          {t('offlineAreas.usage.areaCount', { areaCount: areas.length, maxAreaCount })}
+        </Text>
+      </View>
+      <ProgressBar
+        color="info"
+        fraction={usedBytes / totalSizeBytes}
+        accessibilityLabel={t('offlineAreas.usage.label')}
+      />
+    </View>
+  );
+}
+
+export function AreaList(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const areas = useOfflineAreas();
+  const [areaToDelete, setAreaToDelete] = useState<OfflineArea | null>(null);
+  const isFull = areas.length >= OFFLINE_LIMITS.areaCount;
+
+  const footer = (
+    <>
+      {isFull && (
+        <Text variant="footnote" className="text-center">
+          {describeLimit('areaCount', areas)}
+        </Text>
+      )}
+      <Button
+        icon="add"
+        label={t('offlineAreas.add')}
+        isDisabled={isFull}
+        onPress={() => router.navigate('/offline-areas/new')}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ScrollScreen
+        header={<ScreenHeader title={t('offlineAreas.title')} />}
+        footer={footer}
+        contentClassName="gap-3"
+      >
+        {areas.length > 0 ? (
+          <UsageSummary areas={areas} />
+        ) : (
+          <EmptyState
+            illustration="offlineMap"
+            title={t('offlineAreas.empty.title')}
+            message={t('offlineAreas.empty.message')}
+          />
+        )}
+        {areas.map((area) => (
+          <AreaCard key={area.id} area={area} onDeletePress={() => setAreaToDelete(area)} />
+        ))}
+      </ScrollScreen>
+      {areaToDelete && (
+        <DeleteAreaDialog area={areaToDelete} onClosed={() => setAreaToDelete(null)} />
+      )}
+    </>
+  );
+}

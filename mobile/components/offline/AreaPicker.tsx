@@ -1,0 +1,77 @@
+import { estimateDownload, findExceededOfflineLimit, getFreeOfflineBytes } from '@furrow/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAreaPicker } from '../../hooks/useAreaPicker';
+import { useSafeBottomInset } from '../../hooks/useBottomInset';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useOfflineAreas } from '../../hooks/useOfflineAreas';
+import { useAccount } from '../../hooks/useServices';
+import {
+  describeLimit,
+  formatDimensions,
+  formatEstimate,
+  formatMegabytes,
+} from '../../services/offline/areaTexts';
+import { suggestAreaName } from '../../services/offline/suggestAreaName';
+import { joinCaption } from '../../utils/measureFormatters';
+import { Screen } from '../layout/Screen';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { AreaNameSheet } from './AreaNameSheet';
+import { AreaPickerMap } from './AreaPickerMap';
+import { ZoomStepper } from './ZoomStepper';
+
+/** Larger text would leave no map to frame. */
+const TEXT_PROPS = { maxFontSizeMultiplier: 1.3 };
+
+export function AreaPicker(): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const formatters = useFormatters();
+  const paddingBottom = useSafeBottomInset();
+  // Read once, so that the new area does not count against itself while this screen closes.
+  const [areas] = useState(useOfflineAreas());
+  const picker = useAreaPicker();
+  const [sheet, setSheet] = useState({
+    isVisible: false,
+    suggestedName: '',
+    region: picker.region,
+  });
+  const { region } = picker;
+  const limit = findExceededOfflineLimit(areas, region);
+  const freeSize = formatMegabytes(getFreeOfflineBytes(areas));
+
+  function openNameSheet(): void {
+    setSheet({ isVisible: true, suggestedName: suggestAreaName(account, region.bbox), region });
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('offlineAreas.picker.title')} />}>
+      <AreaPickerMap picker={picker} refusal={limit && describeLimit(limit, areas)} />
+      <View className="gap-3 px-4 pt-3" style={{ paddingBottom }}>
+        {/* Wrapped text would resize the frame, which would change that text again. */}
+        <View className="items-center">
+          <Text {...TEXT_PROPS} variant="title" isTabular numberOfLines={1}>
+            {formatEstimate(estimateDownload(region).sizeBytes)}
+          </Text>
+          <Text {...TEXT_PROPS} variant="footnote" isTabular numberOfLines={1}>
+            {joinCaption([
+              formatDimensions(region.bbox, formatters),
+              t('offlineAreas.picker.freeSize', { freeSize }),
+            ])}
+          </Text>
+        </View>
+        <ZoomStepper {...TEXT_PROPS} region={region} onMaxZoomChange={picker.setMaxZoom} />
+        <Button
+          label={t('offlineAreas.picker.next')}
+          isDisabled={limit !== null}
+          onPress={openNameSheet}
+        />
+      </View>
+      <AreaNameSheet {...sheet} onClose={() => setSheet({ ...sheet, isVisible: false })} />
+    </Screen>
+  );
+}

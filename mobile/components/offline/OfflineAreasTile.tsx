@@ -1,0 +1,37 @@
+import { getUsedOfflineBytes, OFFLINE_LIMITS } from '@furrow/core';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOfflineAreas } from '../../hooks/useOfflineAreas';
+import { useProAccess } from '../../hooks/useProAccess';
+import { formatMegabytes } from '../../services/offline/areaTexts';
+import { FeatureTile } from '../more/FeatureTile';
+
+export function OfflineAreasTile(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { hasPro, runProAction } = useProAccess();
+  const areas = useOfflineAreas();
+
+  function getStatus(): string {
+    if (!hasPro) return t('offlineAreas.tile.locked');
+    if (areas.length === 0) return t('offlineAreas.tile.empty');
+    if (areas.some(({ status }) => status === 'failed')) return t('offlineAreas.tile.failed');
+    return t('offlineAreas.tile.usage', {
+      areaCount: areas.length,
+      maxAreaCount: OFFLINE_LIMITS.areaCount,
+      size: formatMegabytes(getUsedOfflineBytes(areas)),
+    });
+  }
+
+  return (
+    <FeatureTile
+      icon="cloud-download-outline"
+      tone="info"
+      title={t('offlineAreas.title')}
+      status={getStatus()}
+      onPress={() => runProAction(() => router.navigate('/offline-areas'))}
+    />
+  );
+}
