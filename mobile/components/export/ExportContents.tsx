@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRecords } from '../../hooks/useRecords';
+import { formatNumber } from '../../utils/measureFormatters';
+import { FeatureRow } from '../pro/FeatureRow';
+import { SectionHeading } from '../ui/SectionHeading';
+import { Text } from '../ui/Text';
+
+const PARTS = [
+  { name: 'finds', format: 'CSV', icon: 'coin', tone: 'coin' },
+  { name: 'hunts', format: 'GPX', icon: 'map-outline', tone: 'flag' },
+  { name: 'photos', format: 'JPEG', icon: 'images-outline', tone: 'jewelry' },
+  { name: 'records', format: 'JSON', icon: 'document-text-outline', tone: 'info' },
+] as const;
+
+export function ExportContents({ includesImages }: { includesImages: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const finds = useRecords('find');
+  const hunts = useRecords('hunt');
+  const photoKeys = finds.flatMap((find) => find.photoKeys);
+  const counts = { finds: finds.length, hunts: hunts.length, photos: photoKeys.length };
+  const parts = PARTS.filter(({ name }) => includesImages || name !== 'photos');
+
+  function getLabel(name: (typeof PARTS)[number]['name']): string {
+    if (name === 'records') return t('dataExport.contents.records.label');
+    const count = counts[name];
+    return t(`dataExport.contents.${name}.label`, { count, amount: formatNumber(count) });
+  }
+
+  return (
+    <View className="gap-3">
+      <SectionHeading title={t('dataExport.contents.title')} />
+      {parts.map(({ name, format, icon, tone }) => (
+        <FeatureRow
+          key={name}
+          icon={icon}
+          tone={tone}
+          title={getLabel(name)}
+          hint={t(`dataExport.contents.${name}.hint`)}
+          trailing={<Text variant="overline">{format}</Text>}
+        />
+      ))}
+    </View>
+  );
+}

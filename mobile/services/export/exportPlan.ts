@@ -1,0 +1,101 @@
+import {
+  formatTimestamp,
+  getTrackKey,
+  type Entity,
+  type EntityRecord,
+  type Find,
+  type Flag,
+  type Hunt,
+  type SyncRecord,
+} from '@furrow/core';
+
+import type { AccountContext } from '../accountContext';
+import { getHuntTitle } from '../history/huntTitle';
+import { getMediaKeys } from '../storage/recordMedia';
+import { formatFieldTime } from './fieldTime';
+
+const MAX_TITLE_LENGTH = 50;
+/** Windows refuses these in a file name, and a slash would start a directory. */
+const RESERVED_CHARACTER_PATTERN = /[\p{Cc}\s<>:"/\\|?*.]+/gu;
+
+export interface PlannedMedia {
+  mediaKey: string;
+  kind: 'track' | 'image';
+  /** The path inside the archive. */
+  path: string;
+}
+
+export interface PlannedHunt {
+  hunt: Hunt;
+  finds: readonly Find[];
+  flags: readonly Flag[];
+  path: string;
+}
+
+/** A snapshot, so that a sync during the export cannot make its files disagree. */
+export interface ExportPlan {
+  exportedAt: string;
+  recordsByEntity: Record<string, readonly EntityRecord<Entity>[]>;
+  finds: readonly Find[];
+  hunts: PlannedHunt[];
+  media: PlannedMedia[];
+}
+
+type ReservePath = (stem: string, extension: string) => string;
+
+/** Find numbers and hunt titles can repeat, and most file systems ignore case. */
+function createPathReserver(): ReservePath {
+  const reservedPaths = new Set<string>();
+  return (stem, extension) => {
+    let path = `${stem}.${extension}`;
+    for (let copyNumber = 2; reservedPaths.has(path.toLowerCase()); copyNumber += 1) {
+      path = `${stem}_${copyNumber}.${extension}`;
+    }
+    reservedPaths.add(path.toLowerCase());
+    return path;
+  };
+}
+
+function getHuntStem(hunt: Hunt): string {
+  const date = formatFieldTime(hunt.startedAt, hunt.utcOffsetMinutes, 'YYYY-MM-DD');
+  const title = [...getHuntTitle(hunt)].slice(0, MAX_TITLE_LENGTH).join('');
+  return `${date} ${title}`.replace(RESERVED_CHARACTER_PATTERN, ' ').trim();
+}
+
+function planRecordMedia(record: SyncRecord, reservePath: ReservePath): PlannedMedia[] {
+  // `getMediaKeys` omits the track of an unfinished hunt.
+  if (record.entity === 'hunt') {
+    const mediaKey = getTrackKey(record.id);
+    return [{ mediaKey, kind: 'track', path: `media/${mediaKey}` }];
+  }
+  return getMediaKeys(record).map((mediaKey, index) => ({
+    mediaKey,
+    kind: 'image',
+    path:
+      record.entity === 'find'
+        ? reservePath(`photos/find-${record.payload?.findNumber}-${index + 1}`, 'jpg')
+        : `media/${mediaKey}`,
+  }));
+}
+
+export function planExport({ adapters, storage, stores }: AccountContext): ExportPlan {
+  const reservePath = createPathReserver();
+  const hunts = stores.hunt.getState().getAll();
+
+  return {
+    exportedAt: formatTimestamp(adapters.clock.getNowMs()),
+    recordsByEntity: Object.fromEntries(
+      Object.entries(stores).map(([entity, store]) => [entity, store.getState().getAll()]),
+    ),
+    finds: stores.find.getState().getAll(),
+    hunts: hunts.map((hunt) => ({
+      hunt,
+      finds: stores.find.getState().getByHuntId(hunt.id),
+      flags: stores.flag.getState().getByHuntId(hunt.id),
+      path: reservePath(`hunts/${getHuntStem(hunt)}`, 'gpx'),
+    })),
+    media: storage
+      .getStoredRecords()
+      .flatMap(({ record }) => (record.payload ? planRecordMedia(record, reservePath) : [])),
+  };
+}

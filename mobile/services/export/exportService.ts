@@ -1,0 +1,96 @@
+import { Mutex } from 'async-mutex';
+
+import type { AccountContext } from '../accountContext';
+import { getMediaPath } from '../media/mediaPaths';
+import { planExport, type PlannedMedia } from './exportPlan';
+import { formatFieldTime } from './fieldTime';
+import { writeArchive } from './writeArchive';
+import { createZipWriter, ZIP_LIMITS, ZipLimitError } from './zipWriter';
+
+interface ExportOptions {
+  includesImages: boolean;
+  signal?: AbortSignal;
+  /** Receives a fraction from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export interface ExportedArchive {
+  file: { uri: string; fileName: string; mimeType: string };
+  sizeBytes: number;
+  /** The files that records name but that are not on this phone. */
+  missingCounts: Record<PlannedMedia['kind'], number>;
+}
+
+export type ExportResult =
+  { status: 'ready'; archive: ExportedArchive } | { status: 'cancelled' | 'tooLarge' | 'failed' };
+
+export interface ExportService {
+  /** Replaces the previous archive, and leaves no partial one. Never rejects. */
+  exportData(options: ExportOptions): Promise<ExportResult>;
+}
+
+class ExportCancelledError extends Error {}
+
+export function createExportService(context: AccountContext): ExportService {
+  const { closeSignal, errorLog, userId } = context;
+  const { clock, fileStore } = context.adapters;
+  const mutex = new Mutex();
+
+  function deleteArchive(): Promise<void> {
+    return fileStore
+      .deleteTemporaryFiles()
+      .catch((error: unknown) => errorLog.logError('deleteArchive', error));
+  }
+
+  async function checkImageSize(media: readonly PlannedMedia[]): Promise<void> {
+    let sizeBytes = 0;
+    for (const { mediaKey } of media.filter(({ kind }) => kind === 'image')) {
+      sizeBytes += await fileStore.getSizeBytes(getMediaPath(userId, mediaKey));
+    }
+    if (sizeBytes > ZIP_LIMITS.sizeBytes) {
+      throw new ZipLimitError(`${sizeBytes} bytes of images exceed ZIP_LIMITS`);
+    }
+  }
+
+  async function buildArchive(options: ExportOptions): Promise<ExportedArchive> {
+    const plan = planExport(context);
+    const media = plan.media.filter(({ kind }) => options.includesImages || kind !== 'image');
+    await checkImageSize(media);
+
+    const utcOffsetMinutes = clock.getUtcOffsetMinutes(clock.getNowMs());
+    const fileName = `furrow-${formatFieldTime(plan.exportedAt, utcOffsetMinutes, 'YYYY-MM-DD')}.zip`;
+    const file = await fileStore.createTemporaryFile(fileName);
+    const writer = createZipWriter(file, plan.exportedAt);
+    const missingMedia = await writeArchive(context, { ...plan, media }, writer, (fraction) => {
+      if (options.signal?.aborted || closeSignal.aborted) throw new ExportCancelledError();
+      options.onProgress?.(fraction);
+    });
+    const sizeBytes = await writer.finishArchive();
+
+    const missingImageCount = missingMedia.filter(({ kind }) => kind === 'image').length;
+    return {
+      file: { uri: file.getUri(), fileName, mimeType: 'application/zip' },
+      sizeBytes,
+      missingCounts: { image: missingImageCount, track: missingMedia.length - missingImageCount },
+    };
+  }
+
+  async function exportData(options: ExportOptions): Promise<ExportResult> {
+    await deleteArchive();
+    try {
+      return { status: 'ready', archive: await buildArchive(options) };
+    } catch (error) {
+      await deleteArchive();
+      if (error instanceof ExportCancelledError) return { status: 'cancelled' };
+      errorLog.logError('exportData', error);
+      return { status: error instanceof ZipLimitError ? 'tooLarge' : 'failed' };
+    }
+  }
+
+  // The receiving app can still be reading after the share sheet has closed, so an archive stays
+  // until the next launch or sign-out.
+  void mutex.runExclusive(deleteArchive);
+  closeSignal.addEventListener('abort', () => void mutex.runExclusive(deleteArchive));
+
+  return { exportData: (options) => mutex.runExclusive(() => exportData(options)) };
+}
