@@ -1,1 +1,2 @@
 export * from './proAccess';
+export * from './proProducts';

@@ -12,6 +12,7 @@ export async function setProState(
   proState: ProState,
 ): Promise<User> {
   const { isPro, proExpiresAt } = buildProFields(proState, clock.getNowMs());
+  await pool.query('DELETE FROM subscriptions WHERE user_id = $1', [userId]);
   const { rows } = await pool.query(
     `UPDATE users SET is_pro = $2, pro_expires_at = $3 WHERE id = $1 RETURNING ${USER_COLUMNS}`,
     [userId, isPro, proExpiresAt],

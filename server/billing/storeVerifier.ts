@@ -1,0 +1,61 @@
+import { setTimeout } from 'node:timers/promises';
+
+import {
+  getBillingPeriod,
+  type BillingPeriod,
+  type StoreName,
+  type Subscription,
+} from '@furrow/core';
+
+import { ApiError } from '../http/apiError';
+
+const STORE_TIMEOUT_MS = 10_000;
+
+export interface PurchaseReference {
+  purchaseId: string;
+  isSandbox: boolean;
+}
+
+/** The current state of a subscription, as its store reports it. */
+export interface StoreSubscription extends Subscription, PurchaseReference {
+  /** The user id that the app gave the store with the purchase. */
+  buyerId: string | null;
+  isActive: boolean;
+  /** When access ends or ended. It includes a grace period. */
+  expiresAtMs: number;
+  /** The purchase that this one supersedes, after a change of plan on Google Play. */
+  replacedPurchaseId: string | null;
+}
+
+/** Both methods reject with the `ApiError` `purchase_invalid` or `unavailable`. */
+export interface StoreVerifier {
+  storeName: StoreName;
+  verifyPurchase(purchaseToken: string): Promise<StoreSubscription>;
+  fetchSubscription(reference: PurchaseReference): Promise<StoreSubscription>;
+}
+
+export function requireBillingPeriod(productId: string): BillingPeriod {
+  const period = getBillingPeriod(productId);
+  if (!period) throw new ApiError('purchase_invalid', `The product ${productId} is not Pro`);
+  return period;
+}
+
+async function rejectAfterTimeout(): Promise<never> {
+  await setTimeout(STORE_TIMEOUT_MS, null, { ref: false });
+  throw new Error(`The store did not answer within ${STORE_TIMEOUT_MS} ms`);
+}
+
+/** Bounds the wait for `query`. `isRefusal` tells an invalid purchase from an outage. */
+export async function awaitStoreQuery<T>(
+  query: Promise<T>,
+  isRefusal: (error: unknown) => boolean,
+): Promise<T> {
+  try {
+    return await Promise.race([query, rejectAfterTimeout()]);
+  } catch (cause) {
+    if (cause instanceof ApiError) throw cause;
+    throw isRefusal(cause)
+      ? new ApiError('purchase_invalid', 'The store does not recognize the purchase', { cause })
+      : new ApiError('unavailable', 'The store is unavailable. Retry later', { cause });
+  }
+}
