@@ -1,4 +1,5 @@
 export * from './boundingBox';
 export * from './distance';
 export * from './localProjection';
+export * from './longitude';
 export { decodeSimplifiedTrack } from './polyline';

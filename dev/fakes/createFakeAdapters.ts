@@ -11,6 +11,7 @@ import { FakeIdentityProvider } from './FakeIdentityProvider';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
+import { FakeOfflinePacks } from './FakeOfflinePacks';
 import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePush } from './FakePush';
@@ -29,6 +30,7 @@ export interface FakeAdapters extends ServiceAdapters {
   keyValueStore: FakeKeyValueStore;
   locationProvider: FakeLocationProvider;
   notifier: FakeNotifier;
+  offlinePacks: FakeOfflinePacks;
   photoPicker: FakePhotoPicker;
   push: FakePush;
   shareSheet: FakeShareSheet;
@@ -66,6 +68,7 @@ export function createFakeAdapters(
     keyValueStore,
     locationProvider: new FakeLocationProvider(),
     notifier: new FakeNotifier(clock),
+    offlinePacks: new FakeOfflinePacks({ clock, connectivity, keyValueStore }),
     photoEncoder: new FakePhotoEncoder(fileStore),
     photoPicker: new FakePhotoPicker(),
     push: new FakePush(),

@@ -10,6 +10,7 @@ import type { KeyValueStore } from './keyValueStore/keyValueStore';
 import type { LocationProvider } from './location/locationProvider';
 import type { MapView } from './map/mapView';
 import type { Notifier } from './notifier/notifier';
+import type { OfflinePacks } from './offlinePacks/offlinePacks';
 import type { PhotoEncoder } from './photos/photoEncoder';
 import type { PhotoPicker } from './photos/photoPicker';
 import type { Push } from './push/push';
@@ -29,6 +30,7 @@ export interface ServiceAdapters {
   keyValueStore: KeyValueStore;
   locationProvider: LocationProvider;
   notifier: Notifier;
+  offlinePacks: OfflinePacks;
   photoEncoder: PhotoEncoder;
   photoPicker: PhotoPicker;
   push: Push;

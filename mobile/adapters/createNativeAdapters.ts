@@ -15,6 +15,7 @@ import { ExpoAppleButton } from './identity/native/ExpoAppleButton';
 import { expoLocationProvider } from './location/native/expoLocationProvider';
 import { MapboxMapView } from './map/native/MapboxMapView';
 import { expoNotifier } from './notifier/native/expoNotifier';
+import { createMapboxOfflinePacks } from './offlinePacks/native/createMapboxOfflinePacks';
 import { expoPhotoEncoder } from './photos/native/expoPhotoEncoder';
 import { expoPhotoPicker } from './photos/native/expoPhotoPicker';
 import { createWebSocketPush } from './push/createWebSocketPush';
@@ -24,7 +25,8 @@ import { secureTokenStore } from './tokenStore/native/secureTokenStore';
 import { nativeWatchLink } from './watchLink/native/nativeWatchLink';
 
 export function createNativeAdapters(): Adapters {
-  const { apiUrl, appVersion, googleWebClientId, googleIosClientId } = readBuildSettings();
+  const { apiUrl, appVersion, googleWebClientId, googleIosClientId, mapboxAccessToken } =
+    readBuildSettings();
   return {
     apiClient: createApiClient({
       baseUrl: apiUrl,
@@ -41,6 +43,7 @@ export function createNativeAdapters(): Adapters {
     keyValueStore: AsyncStorage,
     locationProvider: expoLocationProvider,
     notifier: expoNotifier,
+    offlinePacks: createMapboxOfflinePacks(mapboxAccessToken),
     photoEncoder: expoPhotoEncoder,
     photoPicker: expoPhotoPicker,
     push: createWebSocketPush({

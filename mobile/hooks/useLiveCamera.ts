@@ -25,6 +25,7 @@ export function useLiveCamera(position: Position | null): LiveCamera {
 
   function handleCameraChange(change: CameraChange): void {
     followCamera.handleCameraChange(change);
+    account.liveCameraStore.setState({ camera: change });
     const nextArea = getQueryArea(queryArea, change);
     if (nextArea !== queryArea) setQueryArea(nextArea);
   }

@@ -1,3 +1,4 @@
+import { createLiveCameraStore, type LiveCameraStore } from '../store/liveCameraStore';
 import type { AccountContext } from './accountContext';
 import { createAccountApiClient } from './api/accountApiClient';
 import { openFindDraftService, type FindDraftService } from './finds/findDraftService';
@@ -8,6 +9,7 @@ import { createHuntService, type HuntService } from './hunts/huntService';
 import { openRecordingService, type RecordingService } from './hunts/recordingService';
 import { openMapSettingsService, type MapSettingsService } from './map/mapSettingsService';
 import { createPhotoService, type PhotoService } from './media/photoService';
+import { openOfflineAreaService, type OfflineAreaService } from './offline/offlineAreaService';
 import { openPermissionService, type PermissionService } from './permissions/permissionService';
 import {
   createPreferencesService,
@@ -27,7 +29,9 @@ export interface Account extends AccountContext {
   findService: FindService;
   flagService: FlagService;
   huntService: HuntService;
+  liveCameraStore: LiveCameraStore;
   mapSettingsService: MapSettingsService;
+  offlineAreaService: OfflineAreaService;
   permissionService: PermissionService;
   photoService: PhotoService;
   preferencesService: PreferencesService;
@@ -84,7 +88,9 @@ export async function openAccount(
     findService,
     flagService: createFlagService(context),
     huntService: createHuntService(context),
+    liveCameraStore: createLiveCameraStore(),
     mapSettingsService: await openMapSettingsService(context),
+    offlineAreaService: await openOfflineAreaService(context),
     permissionService,
     photoService,
     preferencesService,

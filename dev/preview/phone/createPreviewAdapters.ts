@@ -3,6 +3,7 @@ import type { Adapters } from '@furrow/mobile/adapters/adapters';
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { FakeAppleButton } from '../../fakes/FakeAppleButton';
 import { FakeDatePicker } from '../../fakes/FakeDatePicker';
+import { FakeOfflinePacks } from '../../fakes/FakeOfflinePacks';
 import { MapLibreMapView } from '../../map/MapLibreMapView';
 import type { World } from '../world/world';
 import { canvasPhotoEncoder, fileInputPhotoPicker } from './browserPhotos';
@@ -31,7 +32,7 @@ export function createPreviewAdapters(world: World, exitSignal: AbortSignal): Pr
     if (value !== null) checkFreeSpace(key);
   };
 
-  return {
+  const adapters = {
     ...createFakeAdapters(world.clock.getNowMs()),
     ...world.storage,
     ...createNetworkAdapters(world, exitSignal),
@@ -49,4 +50,5 @@ export function createPreviewAdapters(world: World, exitSignal: AbortSignal): Pr
     DatePicker: FakeDatePicker,
     MapView: MapLibreMapView,
   };
+  return { ...adapters, offlinePacks: new FakeOfflinePacks(adapters) };
 }

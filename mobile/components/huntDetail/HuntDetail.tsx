@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useHuntDetail } from '../../hooks/useHuntDetail';
 import { TrackNotice } from '../hunts/TrackNotice';
+import { HeatmapToggle } from '../mapTools/HeatmapToggle';
 import { MarkerSheet } from '../markers/MarkerSheet';
 import { HuntEventList } from './HuntEventList';
 import { HuntFigures } from './HuntFigures';
@@ -34,7 +35,7 @@ export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
           onMarkersPress={setPressedMarkerIds}
         />
       )}
-      <HuntToolbar hunt={hunt} />
+      <HuntToolbar hunt={hunt}>{bounds && hasReplay && <HeatmapToggle />}</HuntToolbar>
       <HuntPanel isExpanded={isExpanded || !bounds}>
         {hasReplay && (
           <ReplayBar

@@ -4,14 +4,15 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { useHuntCoverage } from '../../hooks/useHuntCoverage';
 import { useHuntDetailLayout } from '../../hooks/useHuntDetailLayout';
 import { useMapSettings } from '../../hooks/useMapSettings';
 import { useReplayMarkers } from '../../hooks/useReplayMarkers';
-import { useReplaySources } from '../../hooks/useReplaySources';
 import type { HuntEvent } from '../../services/history/huntEvents';
 import type { ReplayStore } from '../../store/replayStore';
 import { StatusBarScrim } from '../liveHunt/StatusBarScrim';
 import { FieldMap } from '../map/FieldMap';
+import { MapLegend } from '../mapTools/MapLegend';
 
 /** The map continues behind the panel's rounded corners. */
 const PANEL_OVERLAP = RADII.card;
@@ -37,7 +38,7 @@ export function HuntMap({
   const { baseStyle } = useMapSettings();
   const { toolbarBottom, panelTop } = useHuntDetailLayout();
   const progress = useStore(replayStore, (replay) => replay.progress);
-  const sources = useReplaySources(hunt, analysis, progress);
+  const { sources, isHeatmap } = useHuntCoverage(hunt, analysis, progress);
   const markers = useReplayMarkers(hunt, events, progress);
   const padding = {
     top: toolbarBottom,
@@ -56,6 +57,7 @@ export function HuntMap({
         markers={markers}
         ornamentInsets={{ bottom: PANEL_OVERLAP }}
       />
+      <MapLegend hasHeatmap={isHeatmap} ornamentBottom={PANEL_OVERLAP} />
       <StatusBarScrim />
     </View>
   );

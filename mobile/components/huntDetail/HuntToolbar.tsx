@@ -1,5 +1,5 @@
 import type { Hunt } from '@furrow/core';
-import { useState, type ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { IconButton } from '../ui/IconButton';
 import { HuntMenu } from './HuntMenu';
 
 /** The buttons that float over the top of the map. */
-export function HuntToolbar({ hunt }: { hunt: Hunt }): ReactElement {
+export function HuntToolbar({ hunt, children }: PropsWithChildren<{ hunt: Hunt }>): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { toolbarTop } = useHuntDetailLayout();
@@ -21,6 +21,7 @@ export function HuntToolbar({ hunt }: { hunt: Hunt }): ReactElement {
         <IconButton icon="chevron-back" variant="glass" label={t('common.back')} onPress={goBack} />
       </View>
       <View className="absolute right-3 flex-row gap-2" style={{ top: toolbarTop }}>
+        {children}
         <IconButton
           icon="ellipsis-horizontal"
           variant="glass"

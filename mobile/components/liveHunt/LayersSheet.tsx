@@ -6,6 +6,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMapSettings } from '../../hooks/useMapSettings';
 import { useAccount } from '../../hooks/useServices';
 import { BASE_STYLES } from '../../services/map/mapSettingsService';
+import { ProToolsSection } from '../mapTools/ProToolsSection';
 import type { OverlayProps } from '../ui/Overlay';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Sheet } from '../ui/Sheet';
@@ -44,6 +45,7 @@ export function LayersSheet(sheetProps: Pick<OverlayProps, 'isVisible' | 'onClos
           onChange={(areEarlierHuntsVisible) => void updateSettings({ areEarlierHuntsVisible })}
         />
       </View>
+      <ProToolsSection onNavigate={sheetProps.onClose} />
     </Sheet>
   );
 }

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { useEarlierHuntSources } from '../../hooks/useEarlierHuntSources';
+import { useGridLayer } from '../../hooks/useGridLayer';
 import { useLiveCamera } from '../../hooks/useLiveCamera';
+import { useLiveCoverage } from '../../hooks/useLiveCoverage';
 import { useLiveMarkers } from '../../hooks/useLiveMarkers';
-import { useLocationState, useRecordingState } from '../../hooks/useLiveState';
+import { useLocationState } from '../../hooks/useLiveState';
 import { useMapLayout } from '../../hooks/useMapLayout';
 import { useMapSettings } from '../../hooks/useMapSettings';
 import { usePositionSources } from '../../hooks/usePositionSources';
-import { buildChunkedTrailSources } from '../../services/map/trailSources';
 import { FieldMap } from '../map/FieldMap';
+import { MapLegend } from '../mapTools/MapLegend';
 import { MapButtons } from './MapButtons';
 
 interface LiveMapProps {
@@ -20,18 +22,15 @@ export function LiveMap(markerProps: LiveMapProps): ReactElement {
   const { baseStyle, areEarlierHuntsVisible } = useMapSettings();
   const { actionRowTop } = useMapLayout();
   const latestFix = useLocationState((state) => state.latestFix);
-  const trailChunks = useRecordingState((state) => state.trailChunks);
   const { mapRef, ...camera } = useLiveCamera(latestFix);
   const earlierArea = areEarlierHuntsVisible ? camera.queryArea : null;
 
   const markers = useLiveMarkers(earlierArea);
   const earlierHuntSources = useEarlierHuntSources(earlierArea);
+  const coverage = useLiveCoverage(camera.queryArea);
+  const grid = useGridLayer(camera.queryArea);
   const positionSources = usePositionSources(latestFix);
-  const sources = [
-    ...earlierHuntSources,
-    ...buildChunkedTrailSources(trailChunks),
-    ...positionSources,
-  ];
+  const sources = [...earlierHuntSources, ...coverage.sources, ...grid.sources, ...positionSources];
 
   return (
     <>
@@ -45,6 +44,11 @@ export function LiveMap(markerProps: LiveMapProps): ReactElement {
         ornamentInsets={{ bottom: actionRowTop }}
         onCameraChange={camera.handleCameraChange}
         onTouchChange={camera.handleTouchChange}
+      />
+      <MapLegend
+        hasHeatmap={coverage.isHeatmap}
+        gridStatus={grid.status}
+        ornamentBottom={actionRowTop}
       />
       <MapButtons isFollowing={camera.isFollowing} onRecenter={camera.recenterCamera} />
     </>

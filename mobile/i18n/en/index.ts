@@ -9,8 +9,10 @@ import { history } from './history';
 import { hunts } from './hunts';
 import { liveHunt } from './liveHunt';
 import { map } from './map';
+import { mapTools } from './mapTools';
 import { more } from './more';
 import { navigation } from './navigation';
+import { offlineAreas } from './offlineAreas';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
 import { pro } from './pro';
@@ -34,8 +36,10 @@ export const en = {
   hunts,
   liveHunt,
   map,
+  mapTools,
   more,
   navigation,
+  offlineAreas,
   onboarding,
   permissions,
   pro,

@@ -1,3 +1,4 @@
+import { GRID_SIZES_M } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -10,6 +11,10 @@ export const BASE_STYLES = ['satellite', 'outdoors'] as const;
 
 const mapSettingsSchema = z.object({
   baseStyle: z.enum(BASE_STYLES).default('satellite'),
+  gridSizeM: z.literal(GRID_SIZES_M).default(10),
+  isGridVisible: z.boolean().default(false),
+  isLiveHeatmapVisible: z.boolean().default(false),
+  isHuntDetailHeatmapVisible: z.boolean().default(false),
   areEarlierHuntsVisible: z.boolean().default(true),
   arePermissionsVisible: z.boolean().default(true),
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { ServiceAdapters } from '../../adapters/adapters';
 import { getMediaDirectory, getMediaPath } from '../media/mediaPaths';
+import { deleteAccountPacks } from '../offline/storedAreas';
 import { getAccountPrefix } from '../storage/storageKeys';
 import { createStoredValue } from '../storage/storedValue';
 
@@ -12,7 +13,8 @@ interface AccountEraser {
   runScheduledErasure(): Promise<void>;
 }
 
-export function createAccountEraser({ fileStore, keyValueStore }: ServiceAdapters): AccountEraser {
+export function createAccountEraser(adapters: ServiceAdapters): AccountEraser {
+  const { fileStore, keyValueStore } = adapters;
   const storedUserId = createStoredValue(keyValueStore, 'userIdToErase', z.uuid());
 
   return {
@@ -24,6 +26,7 @@ export function createAccountEraser({ fileStore, keyValueStore }: ServiceAdapter
       for (const fileName of await fileStore.listFileNames(getMediaDirectory(userId))) {
         await fileStore.deleteFile(getMediaPath(userId, fileName));
       }
+      await deleteAccountPacks(adapters, userId);
       const keyPrefix = getAccountPrefix(userId);
       const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
       if (keys.length > 0) await keyValueStore.multiRemove(keys);

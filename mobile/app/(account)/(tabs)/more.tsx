@@ -9,6 +9,7 @@ import { BrandFooter } from '../../../components/more/BrandFooter';
 import { SettingsSection } from '../../../components/more/SettingsSection';
 import { UnitsRow } from '../../../components/more/UnitsRow';
 import { UnreadableRecordsNotice } from '../../../components/more/UnreadableRecordsNotice';
+import { OfflineAreasTile } from '../../../components/offline/OfflineAreasTile';
 import { WatchTile } from '../../../components/watch/WatchTile';
 
 export default function MoreScreen(): ReactElement {
@@ -18,6 +19,7 @@ export default function MoreScreen(): ReactElement {
       <UnreadableRecordsNotice />
       <View className="flex-row flex-wrap gap-3">
         <WatchTile />
+        <OfflineAreasTile />
       </View>
       <SettingsSection title={t('more.sections.preferences')}>
         <UnitsRow />
