@@ -6,4 +6,10 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 /** The fields of a user that the phone may write. The record's id is the user's id. */
 export const preferencesPayloadSchema = z.object({
   unitSystem: z.enum(UNIT_SYSTEMS),
+  /** The id of the region whose reporting rules apply. Null until the user has chosen. */
+  region: z
+    .string()
+    .regex(/^[a-z-]{1,40}$/)
+    .nullable()
+    .default(null),
 });

@@ -20,7 +20,10 @@ export function createPreferencesService({
 }: AccountContext): PreferencesService {
   const isImperialRegion = IMPERIAL_REGION_CODES.includes(adapters.device.getRegionCode() ?? '');
   // Defaults are not stored: on a new phone they would overwrite the user's synced choices.
-  const defaultPreferences: Preferences = { unitSystem: isImperialRegion ? 'imperial' : 'metric' };
+  const defaultPreferences: Preferences = {
+    unitSystem: isImperialRegion ? 'imperial' : 'metric',
+    region: null,
+  };
 
   function getStoredPreferences(): Preferences | undefined {
     return stores.preferences.getState().getById(userId);

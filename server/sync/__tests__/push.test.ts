@@ -27,7 +27,7 @@ test('returns every entity exactly as it was pushed', async () => {
     ...hunt,
     entity: 'preferences',
     id: client.user.id,
-    payload: { unitSystem: 'imperial' },
+    payload: { unitSystem: 'imperial', region: 'scotland' },
   };
   const records = [preferences, hunt, buildFindRecord(), buildFlagRecord(hunt.id)];
 

@@ -4,6 +4,7 @@ export const preferencesTable: EntityTable<'preferences'> = {
   tableName: 'preferences',
   columnTypes: {
     unitSystem: 'text',
+    region: 'text',
   },
 
   getRefusalReason({ id, deletedAt }, userId) {
