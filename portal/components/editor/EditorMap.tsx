@@ -1,0 +1,78 @@
+import { getOverlayBoundingBox } from '@furrow/core';
+import type { Map as MapLibreMap } from 'maplibre-gl';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { EditorResources } from '../../api/editorApi';
+import type { Placement } from '../../hooks/usePlacement';
+import { Notice } from '../ui/Notice';
+import { createEditorMap } from './createEditorMap';
+import { MapControls } from './MapControls';
+import { PlacedImage } from './PlacedImage';
+
+interface EditorMapProps {
+  map: MapLibreMap | null;
+  onMapChange: (map: MapLibreMap) => void;
+  resources: EditorResources;
+  placement: Placement;
+  opacity: number;
+}
+
+export function EditorMap({
+  map,
+  onMapChange,
+  resources,
+  placement,
+  opacity,
+}: EditorMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { image, mapStyle } = resources;
+  const [initialArea] = useState(() => getOverlayBoundingBox(placement.bounds));
+  const [isLocked, setIsLocked] = useState(false);
+  const [hasTileError, setHasTileError] = useState(false);
+
+  const attachMap = useCallback(
+    (container: HTMLDivElement) => {
+      const newMap = createEditorMap(container, resources, initialArea);
+      newMap.on('error', () => setHasTileError(true));
+      newMap.on('movestart', () => setHasTileError(false));
+      onMapChange(newMap);
+      return () => newMap.remove();
+    },
+    [resources, initialArea, onMapChange],
+  );
+
+  return (
+    <>
+      {/* Unlike `hidden`, `clip` does not scroll to a focused handle that is out of view. */}
+      <div
+        ref={attachMap}
+        data-testid="editor-map"
+        className="size-full select-none !overflow-clip"
+      />
+      {map && (
+        <>
+          <PlacedImage
+            map={map}
+            image={image}
+            placement={placement}
+            opacity={opacity}
+            isLocked={isLocked}
+          />
+          <MapControls
+            map={map}
+            aspectRatio={image.width / image.height}
+            placement={placement}
+            isLocked={isLocked}
+            onLockChange={setIsLocked}
+          />
+        </>
+      )}
+      {(hasTileError || mapStyle.layers.length === 0) && (
+        <div className="pointer-events-none absolute bottom-8 left-3">
+          <Notice tone="warning" message={t('editor.noBaseMap')} />
+        </div>
+      )}
+    </>
+  );
+}

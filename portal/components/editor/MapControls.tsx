@@ -1,0 +1,74 @@
+import { getOverlayBoundingBox } from '@furrow/core';
+import { Lock, LockOpen, LocateFixed, Minus, Plus, Scan, Undo2 } from 'lucide-react';
+import type { Map as MapLibreMap } from 'maplibre-gl';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { fitImageInBox } from '../../geometry/placement';
+import type { Placement } from '../../hooks/usePlacement';
+import { IconButton } from '../ui/IconButton';
+import { showArea } from './createEditorMap';
+
+/** The part of the viewport that stays free on each side of an image brought into it. */
+const MARGIN_FRACTION = 0.22;
+
+interface MapControlsProps {
+  map: MapLibreMap;
+  aspectRatio: number;
+  placement: Placement;
+  isLocked: boolean;
+  onLockChange: (isLocked: boolean) => void;
+}
+
+export function MapControls({
+  map,
+  aspectRatio,
+  placement,
+  isLocked,
+  onLockChange,
+}: MapControlsProps): ReactElement {
+  const { t } = useTranslation();
+
+  function moveImageIntoView(): void {
+    const { clientWidth, clientHeight } = map.getContainer();
+    const [low, high] = [MARGIN_FRACTION, 1 - MARGIN_FRACTION];
+    const { lng: west, lat: north } = map.unproject([clientWidth * low, clientHeight * low]);
+    const { lng: east, lat: south } = map.unproject([clientWidth * high, clientHeight * high]);
+    placement.startMove();
+    placement.updateBounds(fitImageInBox([west, south, east, north], aspectRatio));
+  }
+
+  return (
+    <div className="pointer-events-none absolute inset-3 bottom-8 flex items-start gap-2">
+      <IconButton
+        icon={Undo2}
+        label={t('editor.undo')}
+        disabled={!placement.hasMoved}
+        onClick={placement.undoMove}
+      />
+      <button
+        onClick={moveImageIntoView}
+        className="pointer-events-auto flex min-h-12 items-center gap-2 rounded-full border border-hairline bg-glass px-4 text-sm font-bold hover:bg-surface active:opacity-70"
+      >
+        <LocateFixed size={18} />
+        {t('editor.bringImage')}
+      </button>
+      <div className="ml-auto flex h-full flex-col gap-2">
+        <IconButton
+          icon={isLocked ? Lock : LockOpen}
+          label={t('editor.lockImage')}
+          aria-pressed={isLocked}
+          onClick={() => onLockChange(!isLocked)}
+        />
+        <div className="grow" />
+        <IconButton
+          icon={Scan}
+          label={t('editor.showImage')}
+          onClick={() => showArea(map, getOverlayBoundingBox(placement.bounds))}
+        />
+        <IconButton icon={Plus} label={t('editor.zoomIn')} onClick={() => map.zoomIn()} />
+        <IconButton icon={Minus} label={t('editor.zoomOut')} onClick={() => map.zoomOut()} />
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,64 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { decodeSimplifiedTrack, type BoundingBox, type PortalSite } from '@furrow/core';
+import { toCoordinates } from '@furrow/mobile/adapters/map/mapSource';
+import { COLORS } from '@furrow/mobile/constants/theme';
+import { Map as MapLibreMap, setWorkerUrl, type LineLayerSpecification } from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-csp-worker.js?url';
+
+import type { EditorResources } from '../../api/editorApi';
+
+// The default worker is a `blob:` script, which the content security policy refuses.
+setWorkerUrl(workerUrl);
+
+/** Keeps the handles clear of the map's buttons. */
+const FIT_OPTIONS = { padding: { top: 88, right: 88, bottom: 48, left: 48 }, maxZoom: 18 };
+
+const PAINT_BY_KIND: Record<PortalSite['kind'], LineLayerSpecification['paint']> = {
+  hunt: { 'line-color': COLORS.accent, 'line-width': 1, 'line-opacity': 0.6 },
+  permission: { 'line-color': COLORS.success, 'line-width': 2, 'line-dasharray': [3, 2] },
+};
+
+function addSiteLayers(map: MapLibreMap, sites: readonly PortalSite[]): void {
+  for (const [kind, paint] of Object.entries(PAINT_BY_KIND)) {
+    const coordinates = sites
+      .filter((site) => site.kind === kind)
+      .flatMap(({ polylines }) => decodeSimplifiedTrack(polylines))
+      .map((line) => line.map(toCoordinates));
+    map.addLayer({
+      id: `site-${kind}`,
+      type: 'line',
+      source: { type: 'geojson', data: { type: 'MultiLineString', coordinates } },
+      paint,
+    });
+  }
+}
+
+export function showArea(map: MapLibreMap, area: BoundingBox): void {
+  map.fitBounds(area, FIT_OPTIONS);
+}
+
+/** A north-up map. Its `container` is marked as busy until the first complete frame. */
+export function createEditorMap(
+  container: HTMLElement,
+  { mapStyle, sites }: EditorResources,
+  initialArea: BoundingBox,
+): MapLibreMap {
+  const map = new MapLibreMap({
+    container,
+    style: mapStyle,
+    bounds: initialArea,
+    fitBoundsOptions: FIT_OPTIONS,
+    maxZoom: 20,
+    maxPitch: 0,
+    dragRotate: false,
+    renderWorldCopies: false,
+    attributionControl: { compact: false },
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  map.on('style.load', () => addSiteLayers(map, sites));
+  container.setAttribute('aria-busy', 'true');
+  map.on('idle', () => container.setAttribute('aria-busy', 'false'));
+  return map;
+}
