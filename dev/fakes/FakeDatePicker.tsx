@@ -9,6 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+const COLUMN_STYLE = { width: '14.28%' } as const;
 
 function DayButton({
   day,
@@ -25,7 +26,8 @@ function DayButton({
       aria-label={day.format('D MMMM YYYY')}
       disabled={isDisabled}
       onPress={() => onChange(dayDate)}
-      className={`w-[14.28%] items-center ${isDisabled ? 'opacity-30' : ''}`}
+      style={COLUMN_STYLE}
+      className={`items-center ${isDisabled ? 'opacity-40' : ''}`}
     >
       <View
         className={`h-10 w-10 items-center justify-center rounded-full ${isSelected ? 'bg-accent' : ''}`}
@@ -60,12 +62,12 @@ export function FakeDatePicker(props: DatePickerProps): ReactElement {
       </View>
       <View className="flex-row flex-wrap gap-y-1">
         {WEEKDAY_NAMES.map((name) => (
-          <Text key={name} variant="overline" className="w-[14.28%] text-center">
+          <Text key={name} variant="overline" style={COLUMN_STYLE} className="text-center">
             {name}
           </Text>
         ))}
         {WEEKDAY_NAMES.slice(0, month.day()).map((name) => (
-          <View key={name} className="w-[14.28%]" />
+          <View key={name} style={COLUMN_STYLE} />
         ))}
         {Array.from({ length: month.daysInMonth() }, (_, index) => (
           <DayButton key={index} {...props} day={month.add(index, 'day')} />

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { PermissionForm } from '../../../components/permissions/PermissionForm';
+
+export default function NewRequestScreen(): ReactElement {
+  return <PermissionForm />;
+}

@@ -1,0 +1,99 @@
+import { getBoundaryProblem, getBoundaryVertices, type Boundary } from '@furrow/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { InitialCamera } from '../../adapters/map/mapView';
+import { SPACING } from '../../constants/theme';
+import { useBoundarySources } from '../../hooks/useBoundarySources';
+import { useDrawing } from '../../hooks/useDrawing';
+import { useAccount } from '../../hooks/useServices';
+import { getInitialCamera } from '../../services/map/initialCamera';
+import { getBoundaryBounds } from '../../services/permissions/boundaryMap';
+import { DrawingEditor, FIELD_ZOOM } from '../drawing/DrawingEditor';
+import { FullScreenModal } from '../layout/FullScreenModal';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+
+/** The space that the editor's title bar and panel cover inside the safe area. */
+const TITLE_BAR_CLEARANCE = 90;
+const PANEL_CLEARANCE = 290;
+
+function useEditorCamera(boundary: Boundary | null): InitialCamera {
+  const account = useAccount();
+  const insets = useSafeAreaInsets();
+  const [camera] = useState(() => getInitialCamera(account));
+  if (!boundary) {
+    return 'zoom' in camera ? { ...camera, zoom: Math.min(camera.zoom, FIELD_ZOOM) } : camera;
+  }
+  const padding = {
+    top: insets.top + TITLE_BAR_CLEARANCE,
+    right: SPACING.xxl,
+    bottom: insets.bottom + PANEL_CLEARANCE,
+    left: SPACING.xxl,
+  };
+  return { bounds: getBoundaryBounds(boundary), padding };
+}
+
+interface BoundaryEditorModalProps {
+  initialBoundary: Boundary | null;
+  /** Does not close the modal. */
+  onConfirm: (boundary: Boundary) => void;
+  onClose: () => void;
+}
+
+/** It opens when it mounts. */
+export function BoundaryEditorModal({
+  initialBoundary,
+  onConfirm,
+  onClose,
+}: BoundaryEditorModalProps): ReactElement {
+  const { t } = useTranslation();
+  const drawing = useDrawing(
+    'polygon',
+    initialBoundary ? getBoundaryVertices(initialBoundary) : [],
+  );
+  const initialCamera = useEditorCamera(initialBoundary);
+  const boundarySources = useBoundarySources();
+  const [discardStep, setDiscardStep] = useState<'asking' | 'confirmed' | null>(null);
+  const { polygon } = drawing.measurement;
+  const problem = polygon && getBoundaryProblem(polygon);
+  // The editor explains a crossing itself.
+  const hasSizeProblem = problem !== null && problem !== 'selfCrossing';
+
+  function requestClose(): void {
+    if (drawing.canUndo) setDiscardStep('asking');
+    else onClose();
+  }
+
+  return (
+    <FullScreenModal isVisible title={t('permissions.boundary.draw')} onClose={requestClose}>
+      <DrawingEditor
+        drawing={drawing}
+        title={t('permissions.boundary.draw')}
+        initialCamera={initialCamera}
+        sources={boundarySources}
+        error={hasSizeProblem ? t(`permissions.problems.${problem}`) : undefined}
+        onClose={requestClose}
+      >
+        <Button
+          label={t('permissions.boundary.confirm')}
+          isDisabled={!polygon || problem !== null}
+          onPress={() => polygon && onConfirm(polygon)}
+        />
+      </DrawingEditor>
+      <ConfirmDialog
+        isDestructive
+        isVisible={discardStep === 'asking'}
+        icon="map-outline"
+        title={t('hunts.discard.title')}
+        message={t('permissions.boundary.discardMessage')}
+        confirmLabel={t('hunts.discard.confirm')}
+        cancelLabel={t('hunts.discard.cancel')}
+        onConfirm={() => setDiscardStep('confirmed')}
+        onClose={() => setDiscardStep(null)}
+        onClosed={() => discardStep === 'confirmed' && onClose()}
+      />
+    </FullScreenModal>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { formatCalendarDate } from '../../services/permissions/permissionTexts';
+import { FieldFrame } from '../form/FieldFrame';
+import { Icon } from '../ui/Icon';
+import { mergeClasses } from '../ui/mergeClasses';
+import { Text } from '../ui/Text';
+
+interface DateFieldProps {
+  label: string;
+  date: string | null;
+  error: string | undefined;
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+export function DateField({ label, date, error, isOpen, onPress }: DateFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const text = date ? formatCalendarDate(date) : t('permissions.form.chooseDate');
+  return (
+    <FieldFrame label={label} error={error} className="flex-1">
+      <Pressable
+        role="button"
+        aria-label={`${label}: ${text}`}
+        aria-expanded={isOpen}
+        onPress={() => onPress()}
+        className={mergeClasses(
+          'min-h-[51px] flex-row items-center justify-between rounded-row border-[1.5px] border-surface bg-surface pl-3 pr-2.5 active:opacity-70',
+          isOpen && 'border-primary',
+          error && 'border-error',
+        )}
+      >
+        <Text color={date ? 'foreground' : 'placeholder'} className="shrink">
+          {text}
+        </Text>
+        <Icon name={isOpen ? 'chevron-up' : 'calendar-outline'} size={16} color="secondary" />
+      </Pressable>
+    </FieldFrame>
+  );
+}

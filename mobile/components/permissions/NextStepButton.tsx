@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PermissionActions } from '../../hooks/usePermissionActions';
+import { useStatusTimeMs } from '../../hooks/usePermissionEntries';
+import type { PermissionEntry } from '../../services/permissions/permissionList';
+import { getSendErrors } from '../../validation/permissionSchemas';
+import { Button } from '../ui/Button';
+
+interface NextStepButtonProps {
+  entry: PermissionEntry;
+  actions: PermissionActions;
+}
+
+/** The main action of a permission that is not granted. */
+export function NextStepButton({ entry, actions }: NextStepButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const nowMs = useStatusTimeMs();
+  const { permission, state, status } = entry;
+
+  if (status === 'requested') {
+    return (
+      <Button
+        icon="paper-plane-outline"
+        label={
+          state === 'unsent' ? t('permissions.detail.sendLink') : t('permissions.detail.sendAgain')
+        }
+        isLoading={actions.isLoadingLink}
+        onPress={actions.reviewLink}
+      />
+    );
+  }
+  if (status !== 'draft') {
+    return (
+      <Button
+        icon="copy-outline"
+        label={t('permissions.detail.copy')}
+        onPress={actions.copyPermission}
+      />
+    );
+  }
+  if (getSendErrors(permission, nowMs).length > 0) {
+    return <Button label={t('permissions.detail.finish')} onPress={actions.editDraft} />;
+  }
+  return (
+    <Button
+      icon="paper-plane-outline"
+      label={t('permissions.detail.send')}
+      onPress={() => actions.setDialog({ type: 'send', shareUrl: null })}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { getBoundaryAreaM2 } from '@furrow/core';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { PermissionEntry } from '../../services/permissions/permissionList';
+import {
+  describePermissionState,
+  getPermissionTitle,
+} from '../../services/permissions/permissionTexts';
+import { joinCaption } from '../../utils/measureFormatters';
+import { GlowCard } from '../ui/GlowCard';
+import { Text } from '../ui/Text';
+import { BoundaryThumbnail } from './BoundaryThumbnail';
+import { PermissionStatusPill } from './PermissionStatusPill';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+export function PermissionCard({ entry }: { entry: PermissionEntry }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatArea } = useFormatters();
+  const { permission, status } = entry;
+  const { boundary, ownerName } = permission;
+  const { tone } = PERMISSION_STATUS_STYLES[status];
+  const title = getPermissionTitle(permission);
+  const area = boundary && formatArea(getBoundaryAreaM2(boundary)).text;
+  const caption = joinCaption([describePermissionState(entry), area?.replace(' ', NO_BREAK_SPACE)]);
+  const labelParts = [title, t(`permissions.status.${status}`), ownerName, caption];
+
+  return (
+    <GlowCard
+      tone={tone}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={() => router.navigate(`/permissions/${permission.id}`)}
+      className="min-h-[158px] flex-row gap-2 p-3 pl-5"
+    >
+      <View className="flex-1 justify-between gap-3 py-2">
+        <View className="gap-1.5">
+          <PermissionStatusPill status={status} />
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        </View>
+        <View>
+          <Text variant="labelBold" numberOfLines={1}>
+            {ownerName}
+          </Text>
+          <Text variant="footnote" color="foreground">
+            {caption}
+          </Text>
+        </View>
+      </View>
+      <View className="w-[28%] overflow-hidden rounded-tile bg-background/60 min-[360px]:w-[34%]">
+        <BoundaryThumbnail boundary={boundary} tone={tone} />
+      </View>
+    </GlowCard>
+  );
+}

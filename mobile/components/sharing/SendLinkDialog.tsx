@@ -1,0 +1,46 @@
+import type { Permission } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLinkAction } from '../../hooks/useLinkAction';
+import { useOverlayFlow } from '../../hooks/useOverlayFlow';
+import { useAccount } from '../../hooks/useServices';
+import { useShareResultToast } from '../../hooks/useShareResultToast';
+import { buildRequestMessage } from '../../services/sharing/shareMessages';
+import { ShareConfirmDialog } from './ShareConfirmDialog';
+
+interface SendLinkDialogProps {
+  permission: Permission;
+  /** Null for a draft, which stays a draft when the dialog is canceled. */
+  shareUrl: string | null;
+  onClose: () => void;
+}
+
+/** It opens when it mounts. */
+export function SendLinkDialog({
+  permission,
+  shareUrl,
+  onClose,
+}: SendLinkDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const { sharingService } = useAccount();
+  const showResultToast = useShareResultToast('request');
+  const flow = useOverlayFlow('confirm', onClose);
+  const [sendLink, isSending] = useLinkAction('sendPermissionLink', async () => {
+    const result = await sharingService.sendPermissionLink(permission);
+    flow.endFlow(() => showResultToast(result));
+  });
+
+  return (
+    <ShareConfirmDialog
+      {...flow.getOverlayProps('confirm')}
+      title={t('sharing.request.title')}
+      note={shareUrl ? undefined : t('sharing.request.freezeNote')}
+      recipientName={permission.ownerName}
+      message={buildRequestMessage(permission, shareUrl)}
+      isPending={isSending}
+      onConfirm={sendLink}
+      onClose={() => flow.endFlow()}
+    />
+  );
+}
