@@ -3,6 +3,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import type { LocationState } from '../store/locationStore';
 import type { RecordingState } from '../store/recordingStore';
+import { useIsInForeground } from './useIsInForeground';
 import { useAccount, useAdapters } from './useServices';
 
 /** Well under a second, so that the timer never skips one. */
@@ -14,12 +15,8 @@ const skipSubscription: Subscribe = () => () => undefined;
 
 /** Subscribes only while the screen is visible: a pocketed phone or a hidden tab renders nothing. */
 function useVisibleSnapshot<T>(subscribe: Subscribe, getSnapshot: () => T): T {
-  const { device } = useAdapters();
   const isFocused = useIsFocused();
-  const isInForeground = useSyncExternalStore(
-    useCallback((listener) => device.onForegroundChange(listener), [device]),
-    () => device.isInForeground(),
-  );
+  const isInForeground = useIsInForeground();
   return useSyncExternalStore(
     isFocused && isInForeground ? subscribe : skipSubscription,
     getSnapshot,

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { i18n } from '../i18n/i18n';
@@ -10,7 +10,8 @@ import {
 } from '../services/watch/arrivals';
 import type { ToastOptions } from '../store/toastStore';
 import { formatWatchItemText } from '../utils/watchItemText';
-import { useAdapters, useServices } from './useServices';
+import { useIsInForeground } from './useIsInForeground';
+import { useServices } from './useServices';
 import { useToast } from './useToast';
 
 /** The platform delivers a backlog one message at a time. Shorter gaps share one toast. */
@@ -57,14 +58,10 @@ function buildToast(summary: ArrivalSummary): ToastOptions {
 
 /** Announces what the watch delivers. Arrivals in the background wait for the foreground. */
 export function useWatchArrivalToasts(): void {
-  const { device } = useAdapters();
   const { watchService } = useServices();
   const { showToast } = useToast();
   const { arrivals } = useStore(watchService.arrivalStore);
-  const isInForeground = useSyncExternalStore(
-    useCallback((listener: () => void) => device.onForegroundChange(listener), [device]),
-    () => device.isInForeground(),
-  );
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     if (!isInForeground || arrivals.length === 0) return;

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { DraftRecovery } from '../../components/findForm/DraftRecovery';
+import { AnswerToasts } from '../../components/permissions/AnswerToasts';
 import { WatchArrivalToasts } from '../../components/watch/WatchArrivalToasts';
 import { CurrentAccountContext } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
@@ -20,8 +21,11 @@ export default function AccountLayout(): ReactElement | null {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="log-find" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="find/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="permissions/new" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="permissions/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="watch/complete" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
+      <AnswerToasts />
       <DraftRecovery />
       <WatchArrivalToasts />
     </CurrentAccountContext>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RADII, SPACING } from '../../constants/theme';
+import { useBoundarySources } from '../../hooks/useBoundarySources';
 import { useHuntCoverage } from '../../hooks/useHuntCoverage';
 import { useHuntDetailLayout } from '../../hooks/useHuntDetailLayout';
 import { useMapSettings } from '../../hooks/useMapSettings';
@@ -38,6 +39,7 @@ export function HuntMap({
   const { baseStyle } = useMapSettings();
   const { toolbarBottom, panelTop } = useHuntDetailLayout();
   const progress = useStore(replayStore, (replay) => replay.progress);
+  const boundarySources = useBoundarySources();
   const { sources, isHeatmap } = useHuntCoverage(hunt, analysis, progress);
   const markers = useReplayMarkers(hunt, events, progress);
   const padding = {
@@ -53,7 +55,7 @@ export function HuntMap({
         {...markerProps}
         baseStyle={baseStyle}
         initialCamera={{ bounds, padding }}
-        sources={sources}
+        sources={[...boundarySources, ...sources]}
         markers={markers}
         ornamentInsets={{ bottom: PANEL_OVERLAP }}
       />

@@ -12,8 +12,15 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SettingsRow } from '../ui/SettingsRow';
 import { Sheet } from '../ui/Sheet';
 
+interface HuntMenuProps {
+  hunt: Hunt;
+  /** Called after the menu has closed. */
+  onShare: () => void;
+  onClose: () => void;
+}
+
 /** The hunt's options, and the sheet and dialogs that they lead to. It opens when it mounts. */
-export function HuntMenu({ hunt, onClose }: { hunt: Hunt; onClose: () => void }): ReactElement {
+export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElement {
   const { t } = useTranslation();
   const { flow, control, ...menu } = useHuntMenu(hunt, onClose);
 
@@ -26,11 +33,18 @@ export function HuntMenu({ hunt, onClose }: { hunt: Hunt; onClose: () => void })
       >
         <View className="gap-2">
           {hunt.status === 'finished' && (
-            <SettingsRow
-              icon="stats-chart-outline"
-              label={t('hunts.menu.summary')}
-              onPress={menu.openSummary}
-            />
+            <>
+              <SettingsRow
+                icon="stats-chart-outline"
+                label={t('hunts.menu.summary')}
+                onPress={menu.openSummary}
+              />
+              <SettingsRow
+                icon="share-outline"
+                label={t('sharing.summary.action')}
+                onPress={() => flow.endFlow(onShare)}
+              />
+            </>
           )}
           {menu.canEdit && (
             <SettingsRow

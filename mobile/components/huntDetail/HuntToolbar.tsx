@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useGoBack } from '../../hooks/useGoBack';
 import { useHuntDetailLayout } from '../../hooks/useHuntDetailLayout';
+import { ShareSummaryFlow } from '../sharing/ShareSummaryFlow';
 import { IconButton } from '../ui/IconButton';
 import { HuntMenu } from './HuntMenu';
 
@@ -14,6 +15,7 @@ export function HuntToolbar({ hunt, children }: PropsWithChildren<{ hunt: Hunt }
   const goBack = useGoBack();
   const { toolbarTop } = useHuntDetailLayout();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isSharing, setIsSharing] = useState(false);
 
   return (
     <>
@@ -29,7 +31,14 @@ export function HuntToolbar({ hunt, children }: PropsWithChildren<{ hunt: Hunt }
           onPress={() => setIsMenuOpen(true)}
         />
       </View>
-      {isMenuOpen && <HuntMenu hunt={hunt} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <HuntMenu
+          hunt={hunt}
+          onShare={() => setIsSharing(true)}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+      {isSharing && <ShareSummaryFlow hunt={hunt} onClose={() => setIsSharing(false)} />}
     </>
   );
 }

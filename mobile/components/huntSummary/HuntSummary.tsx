@@ -8,6 +8,7 @@ import { useHuntRecords } from '../../hooks/useRecords';
 import { getHuntTitle } from '../../services/history/huntTitle';
 import { TrackNotice } from '../hunts/TrackNotice';
 import { ScrollScreen } from '../layout/ScrollScreen';
+import { ShareSummaryButton } from '../sharing/ShareSummaryButton';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { WatchTaskCards } from '../watchReview/WatchTaskCards';
@@ -35,7 +36,12 @@ export function HuntSummary({ hunt }: { hunt: Hunt }): ReactElement {
       <ScrollScreen
         glowTone="accent"
         header={<SummaryHeader hunt={hunt} onGuidePress={() => setIsGuideVisible(true)} />}
-        footer={<Button label={t('hunts.summary.viewHunt')} onPress={openHuntDetail} />}
+        footer={
+          <>
+            <Button label={t('hunts.summary.viewHunt')} onPress={openHuntDetail} />
+            <ShareSummaryButton hunt={hunt} />
+          </>
+        }
         contentClassName="gap-3 pt-0"
       >
         <Text role="heading" variant="largeTitle" numberOfLines={3} className="text-center">

@@ -44,6 +44,13 @@ export function LayersSheet(sheetProps: Pick<OverlayProps, 'isVisible' | 'onClos
           isOn={settings.areEarlierHuntsVisible}
           onChange={(areEarlierHuntsVisible) => void updateSettings({ areEarlierHuntsVisible })}
         />
+        <SwitchRow
+          icon="document-text-outline"
+          label={t('permissions.layer.label')}
+          hint={t('permissions.layer.hint')}
+          isOn={settings.arePermissionsVisible}
+          onChange={(arePermissionsVisible) => void updateSettings({ arePermissionsVisible })}
+        />
       </View>
       <ProToolsSection onNavigate={sheetProps.onClose} />
     </Sheet>

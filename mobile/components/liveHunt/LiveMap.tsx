@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useBoundarySources } from '../../hooks/useBoundarySources';
 import { useEarlierHuntSources } from '../../hooks/useEarlierHuntSources';
 import { useGridLayer } from '../../hooks/useGridLayer';
 import { useLiveCamera } from '../../hooks/useLiveCamera';
@@ -26,11 +27,18 @@ export function LiveMap(markerProps: LiveMapProps): ReactElement {
   const earlierArea = areEarlierHuntsVisible ? camera.queryArea : null;
 
   const markers = useLiveMarkers(earlierArea);
+  const boundarySources = useBoundarySources();
   const earlierHuntSources = useEarlierHuntSources(earlierArea);
   const coverage = useLiveCoverage(camera.queryArea);
   const grid = useGridLayer(camera.queryArea);
   const positionSources = usePositionSources(latestFix);
-  const sources = [...earlierHuntSources, ...coverage.sources, ...grid.sources, ...positionSources];
+  const sources = [
+    ...boundarySources,
+    ...earlierHuntSources,
+    ...coverage.sources,
+    ...grid.sources,
+    ...positionSources,
+  ];
 
   return (
     <>

@@ -3,9 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useHuntPermission } from '../../hooks/useHuntPermission';
 import { useAccount } from '../../hooks/useServices';
 import { playHaptic } from '../../utils/haptics';
 import { TextField } from '../form/TextField';
+import { HuntPermissionField } from '../permissions/HuntPermissionField';
+import { PermissionWarningNotice } from '../permissions/PermissionWarningNotice';
 import { Button } from '../ui/Button';
 import type { OverlayProps } from '../ui/Overlay';
 import { Sheet } from '../ui/Sheet';
@@ -19,14 +22,20 @@ export function StartHuntSheet({
   const { t } = useTranslation();
   const { recordingService } = useAccount();
   const [siteName, setSiteName] = useState('');
+  const huntPermission = useHuntPermission();
+  const { linkedPermission, warning } = huntPermission;
   const [startHunt, isStarting] = useAsyncAction(
     'startHunt',
     async () => {
       // The button stays on screen while the sheet slides out.
       if (!isVisible) return;
-      await recordingService.startHunt({ siteName });
+      await recordingService.startHunt({
+        siteName: siteName.trim() || linkedPermission?.siteName,
+        permissionId: linkedPermission?.id,
+      });
       playHaptic('success');
       setSiteName('');
+      huntPermission.resetSelection();
       onClose();
     },
     t('liveHunt.start.failed'),
@@ -42,10 +51,12 @@ export function StartHuntSheet({
         <Button label={t('liveHunt.start.confirm')} isLoading={isStarting} onPress={startHunt} />
       }
     >
+      {warning && <PermissionWarningNotice {...warning} />}
+      <HuntPermissionField {...huntPermission} />
       <TextField
         label={t('liveHunt.start.siteName')}
         detail={t('common.optional')}
-        placeholder={t('liveHunt.start.siteNamePlaceholder')}
+        placeholder={linkedPermission?.siteName ?? t('liveHunt.start.siteNamePlaceholder')}
         value={siteName}
         onChangeText={setSiteName}
         maxLength={RECORD_LIMITS.nameLength}

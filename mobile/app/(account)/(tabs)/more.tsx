@@ -10,6 +10,7 @@ import { SettingsSection } from '../../../components/more/SettingsSection';
 import { UnitsRow } from '../../../components/more/UnitsRow';
 import { UnreadableRecordsNotice } from '../../../components/more/UnreadableRecordsNotice';
 import { OfflineAreasTile } from '../../../components/offline/OfflineAreasTile';
+import { PermissionsTile } from '../../../components/permissions/PermissionsTile';
 import { WatchTile } from '../../../components/watch/WatchTile';
 
 export default function MoreScreen(): ReactElement {
@@ -18,6 +19,7 @@ export default function MoreScreen(): ReactElement {
     <ScrollScreen header={<TabHeader title={t('navigation.tabs.more')} />}>
       <UnreadableRecordsNotice />
       <View className="flex-row flex-wrap gap-3">
+        <PermissionsTile />
         <WatchTile />
         <OfflineAreasTile />
       </View>
