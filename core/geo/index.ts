@@ -2,4 +2,5 @@ export * from './boundingBox';
 export * from './distance';
 export * from './localProjection';
 export * from './longitude';
+export * from './pathLength';
 export { decodeSimplifiedTrack } from './polyline';
