@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { AppleCredentials } from './auth/appleClient';
+import { parseStoreSettings, type StoreSettings } from './billing/storeSettings';
 
 /** Express's names for the address ranges that a proxy beside the server connects from. */
 export const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
@@ -60,6 +61,7 @@ export interface Config {
   logLevel: string;
   googleClientIds: string[];
   appleCredentials: AppleCredentials | null;
+  storeSettings: StoreSettings;
 }
 
 function getAppleCredentials({
@@ -92,5 +94,6 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     logLevel: values.LOG_LEVEL,
     googleClientIds: values.GOOGLE_CLIENT_IDS,
     appleCredentials: getAppleCredentials(values),
+    storeSettings: parseStoreSettings(environment),
   };
 }

@@ -2,6 +2,7 @@ import express, { type Express } from 'express';
 
 import { createAccountRoutes } from './account/accountRoutes';
 import { createAuthRoutes } from './auth/authRoutes';
+import { createBillingRoutes } from './billing/billingRoutes';
 import type { Dependencies } from './dependencies';
 import { createHealthRoutes } from './health/healthRoutes';
 import { handleError, handleUnknownRoute } from './http/errorHandlers';
@@ -26,6 +27,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createAssetRoutes());
   app.use(createAuthRoutes(dependencies, guards));
   app.use(createAccountRoutes(dependencies, guards));
+  app.use(createBillingRoutes(dependencies, guards));
   app.use(createSyncRoutes(dependencies, guards));
   app.use(createMediaRoutes(dependencies, guards));
   app.use(createPermissionRoutes(dependencies, guards));

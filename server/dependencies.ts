@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import type { AppleClient } from './auth/appleClient';
 import type { GoogleClient } from './auth/googleClient';
+import type { StoreVerifier } from './billing/storeVerifier';
 import type { RateLimits } from './http/guards';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/mediaStore';
@@ -18,6 +19,8 @@ export interface Dependencies {
   /** Null switches the provider off. */
   googleClient: GoogleClient | null;
   appleClient: AppleClient | null;
+  /** A store without a verifier is switched off. */
+  storeVerifiers: StoreVerifier[];
   /** The server's origin as users reach it, without a trailing slash. */
   publicUrl: string;
   /** The prefix that turns a route of the app, such as `verify`, into a link that opens it. */

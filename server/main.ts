@@ -2,6 +2,7 @@ import { createServer } from 'node:http';
 
 import { createAppleClient } from './auth/appleClient';
 import { createGoogleClient } from './auth/googleClient';
+import { createStoreVerifiers } from './billing/storeSettings';
 import { parseConfig, type Config } from './config';
 import { createApp } from './createApp';
 import { migrateDatabase } from './database/migrateDatabase';
@@ -28,6 +29,7 @@ async function createDependencies(config: Config): Promise<Dependencies> {
     mediaStore: await openMediaStore(config.mediaDirectory),
     googleClient: googleClientIds.length > 0 ? createGoogleClient(googleClientIds, clock) : null,
     appleClient: appleCredentials && createAppleClient(appleCredentials, clock),
+    storeVerifiers: createStoreVerifiers(config.storeSettings, clock),
     publicUrl: config.publicUrl,
     appLinkBase: 'furrow://',
     trustedProxies: config.trustedProxies,

@@ -1,9 +1,10 @@
-import type { FileStore } from '@furrow/mobile/adapters/fileStore/fileStore';
+import type { FileStore, TemporaryFile } from '@furrow/mobile/adapters/fileStore/fileStore';
 
 /** An in-memory document directory and cache directory. File contents are strings. */
 export class FakeFileStore implements FileStore {
   readonly contentsByPath = new Map<string, string>();
   readonly cacheContentsByUri = new Map<string, string>();
+  readonly temporaryChunksByUri = new Map<string, Uint8Array[]>();
   documentDirectoryUri = 'file:///documents';
   /** Runs before `contents` is written or the file is deleted (null). Throwing fails that write. */
   beforeWrite: (path: string, contents: string | null) => void = () => undefined;
@@ -15,6 +16,17 @@ export class FakeFileStore implements FileStore {
 
   async readText(path: string): Promise<string | null> {
     return this.contentsByPath.get(path) ?? null;
+  }
+
+  /** One byte per character. */
+  async readBytes(path: string): Promise<Uint8Array | null> {
+    const contents = this.contentsByPath.get(path);
+    if (contents === undefined) return null;
+    return Uint8Array.from(contents, (character) => character.charCodeAt(0));
+  }
+
+  async getSizeBytes(path: string): Promise<number> {
+    return this.contentsByPath.get(path)?.length ?? 0;
   }
 
   async hasFile(path: string): Promise<boolean> {
@@ -43,5 +55,22 @@ export class FakeFileStore implements FileStore {
 
   getUri(path: string): string {
     return `${this.documentDirectoryUri}/${path}`;
+  }
+
+  async createTemporaryFile(fileName: string): Promise<TemporaryFile> {
+    const uri = `file:///cache/${fileName}`;
+    const storedChunks: Uint8Array[] = [];
+    this.temporaryChunksByUri.set(uri, storedChunks);
+    return {
+      appendChunks: async (chunks) => {
+        this.beforeWrite(fileName, '');
+        storedChunks.push(...chunks);
+      },
+      getUri: () => uri,
+    };
+  }
+
+  async deleteTemporaryFiles(): Promise<void> {
+    this.temporaryChunksByUri.clear();
   }
 }

@@ -2,6 +2,7 @@ import type { ServiceAdapters } from '@furrow/mobile/adapters/adapters';
 
 import { createUnpairedLink } from '../watch/createUnpairedLink';
 import { FakeApiClient } from './FakeApiClient';
+import { FakeBilling } from './FakeBilling';
 import { FakeCameraPermission } from './FakeCameraPermission';
 import { FakeClock } from './FakeClock';
 import { FakeConnectivity } from './FakeConnectivity';
@@ -21,6 +22,7 @@ import { createFakeFileTransfer } from './fetchFileTransfer';
 
 export interface FakeAdapters extends ServiceAdapters {
   apiClient: FakeApiClient;
+  billing: FakeBilling;
   cameraPermission: FakeCameraPermission;
   clock: FakeClock;
   connectivity: FakeConnectivity;
@@ -56,6 +58,7 @@ export function createFakeAdapters(
   const apiClient = new FakeApiClient(connectivity, fileStore, createFakeFileTransfer(fileStore));
   return {
     apiClient,
+    billing: new FakeBilling(apiClient, connectivity),
     cameraPermission: new FakeCameraPermission(),
     clock,
     connectivity,
@@ -83,6 +86,7 @@ export function restartFakeAdapters(previousAdapters: FakeAdapters): FakeAdapter
   const { clock, locationProvider, photoPicker } = previousAdapters;
   const adapters = createFakeAdapters(clock.getNowMs(), previousAdapters);
   adapters.apiClient.serverUrl = previousAdapters.apiClient.serverUrl;
+  adapters.billing.storeAccount = previousAdapters.billing.storeAccount;
   adapters.connectivity.hasNetwork = previousAdapters.connectivity.hasNetwork;
   adapters.clock.utcOffsetMinutes = clock.utcOffsetMinutes;
   adapters.locationProvider.access = locationProvider.access;

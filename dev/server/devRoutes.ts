@@ -11,6 +11,7 @@ import type { FakeGoogleIssuer } from './FakeGoogleIssuer';
 import type { MailInbox } from './mailInbox';
 import { createSampleSeeder } from './sampleSeeder';
 import { setProState } from './setProState';
+import type { FakeAppStore } from './stores/FakeAppStore';
 import { createTestSession } from './testLogin';
 
 /** The stand-ins for the services that the server calls. */
@@ -18,11 +19,12 @@ export interface ServerFakes {
   inbox: MailInbox;
   google: FakeGoogleIssuer;
   apple: FakeAppleIssuer;
+  appStore: FakeAppStore;
 }
 
 export function createDevRoutes(
   dependencies: Dependencies,
-  { inbox, google, apple }: ServerFakes,
+  { inbox, google, apple, appStore }: ServerFakes,
 ): Router {
   const seedSampleData = createSampleSeeder(dependencies);
   const router = Router();
@@ -55,6 +57,7 @@ export function createDevRoutes(
 
   router.use('/google', google.createRoutes());
   router.use('/apple', apple.createRoutes());
+  router.use('/app-store', appStore.createRoutes());
   router.use(handleError);
   return router;
 }

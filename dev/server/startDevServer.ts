@@ -22,6 +22,7 @@ import { createDevRoutes, type ServerFakes } from './devRoutes';
 import { FakeAppleIssuer } from './FakeAppleIssuer';
 import { FakeGoogleIssuer } from './FakeGoogleIssuer';
 import { startMailInbox } from './mailInbox';
+import { FakeAppStore } from './stores/FakeAppStore';
 import { createTestSession } from './testLogin';
 
 /** The test logins need no proof, so the server must not be reachable from another machine. */
@@ -66,6 +67,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const inbox = await startMailInbox();
   const google = new FakeGoogleIssuer(clock);
   const apple = new FakeAppleIssuer(clock);
+  const appStore = await FakeAppStore.createStore(clock);
   const mediaStore = await openMediaStore(mediaDirectory);
 
   // The dependencies contain the server's URL, and an ephemeral port is known only once bound.
@@ -80,13 +82,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     mediaStore,
     googleClient: createGoogleClient([google.clientId], clock, `${url}/dev/google/certs`),
     appleClient: createAppleClient(apple.clientCredentials, clock, `${url}/dev/apple`),
+    storeVerifiers: [appStore.createVerifier()],
     publicUrl: url,
     appLinkBase: previewOrigin ? `${previewOrigin}/` : 'furrow://',
     trustedProxies: PRIVATE_NETWORKS,
     rateLimits: DEV_RATE_LIMITS,
     ...overrides,
   };
-  const fakes = { inbox, google, apple };
+  const fakes = { inbox, google, apple, appStore };
 
   if (previewOrigin) app.use(cors({ origin: [previewOrigin] }));
   app.use('/dev', createDevRoutes(dependencies, fakes));

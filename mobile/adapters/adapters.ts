@@ -1,4 +1,5 @@
 import type { ApiClient } from './api/apiClient';
+import type { Billing } from './billing/billing';
 import type { CameraPermission, CameraView } from './camera/camera';
 import type { Clock } from './clock/clock';
 import type { Connectivity } from './connectivity/connectivity';
@@ -21,6 +22,7 @@ import type { WatchLink } from './watchLink/watchLink';
 /** The adapters that work without a user interface. */
 export interface ServiceAdapters {
   apiClient: ApiClient;
+  billing: Billing;
   cameraPermission: CameraPermission;
   clock: Clock;
   connectivity: Connectivity;

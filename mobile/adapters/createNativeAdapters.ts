@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Adapters } from './adapters';
 import { createApiClient } from './api/createApiClient';
 import { expoFileTransfer } from './api/native/expoFileTransfer';
+import { createExpoBilling } from './billing/native/createExpoBilling';
 import { expoCameraPermission } from './camera/native/expoCameraPermission';
 import { ExpoCameraView } from './camera/native/ExpoCameraView';
 import { systemClock } from './clock/native/systemClock';
@@ -34,6 +35,7 @@ export function createNativeAdapters(): Adapters {
       fileStore: expoFileStore,
       fileTransfer: expoFileTransfer,
     }),
+    billing: createExpoBilling(),
     cameraPermission: expoCameraPermission,
     clock: systemClock,
     connectivity: expoConnectivity,

@@ -1,6 +1,8 @@
 import { createLiveCameraStore, type LiveCameraStore } from '../store/liveCameraStore';
 import type { AccountContext } from './accountContext';
 import { createAccountApiClient } from './api/accountApiClient';
+import { createBillingService, type BillingService } from './billing/billingService';
+import { createExportService, type ExportService } from './export/exportService';
 import { openFindDraftService, type FindDraftService } from './finds/findDraftService';
 import { openFindNumberCounter, type FindNumberCounter } from './finds/findNumberCounter';
 import { createFindService, type FindService } from './finds/findService';
@@ -24,6 +26,8 @@ import { openWatchReviewService, type WatchReviewService } from './watch/watchRe
 
 /** One user's records and services. Two accounts on one phone share none of them. */
 export interface Account extends AccountContext {
+  billingService: BillingService;
+  exportService: ExportService;
   findDraftService: FindDraftService;
   findNumberCounter: FindNumberCounter;
   findService: FindService;
@@ -83,6 +87,8 @@ export async function openAccount(
 
   return {
     ...context,
+    billingService: createBillingService(context),
+    exportService: createExportService(context),
     findDraftService,
     findNumberCounter,
     findService,

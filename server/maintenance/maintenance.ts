@@ -1,6 +1,7 @@
 import { purgeDeletedAccounts } from '../account/accountDeletion';
 import { revokeReleasedAppleTokens } from '../auth/appleRefreshTokens';
 import { deleteExpiredMagicLinks } from '../auth/magicLinks';
+import { checkDueSubscriptions } from '../billing/subscriptionChecks';
 import type { Dependencies } from '../dependencies';
 import { eraseReleasedMedia } from '../media/releasedMedia';
 import { MS_PER_DAY, MS_PER_HOUR } from '../time';
@@ -17,6 +18,7 @@ const TASKS: ((dependencies: Dependencies) => Promise<void>)[] = [
   deleteExpiredMagicLinks,
   eraseReleasedMedia,
   deleteAbandonedUploads,
+  checkDueSubscriptions,
 ];
 
 /** Never rejects: a failed task is logged, and the next run retries it. */

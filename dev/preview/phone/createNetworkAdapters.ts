@@ -8,10 +8,11 @@ import { FakeIdentityProvider } from '../../fakes/FakeIdentityProvider';
 import { createBrowserFileTransfer } from '../../fakes/fetchFileTransfer';
 import type { World } from '../world/world';
 import { getTestEmail } from '../world/worldState';
+import { createPreviewBilling } from './createPreviewBilling';
 
 type NetworkAdapters = Pick<
   ServiceAdapters,
-  'apiClient' | 'connectivity' | 'identityProviders' | 'push'
+  'apiClient' | 'billing' | 'connectivity' | 'identityProviders' | 'push'
 >;
 
 /** Connects the phone to the dev server, except in airplane mode. */
@@ -48,6 +49,7 @@ export function createNetworkAdapters(world: World, exitSignal: AbortSignal): Ne
 
   return {
     apiClient,
+    billing: createPreviewBilling(world, { apiClient, connectivity }),
     connectivity,
     // The server's heartbeats follow real time, whatever the speed of the world's clock.
     push: createWebSocketPush({ baseUrl: devServer.url, clock: systemClock, connectivity }),

@@ -1,4 +1,4 @@
-import type { FileStore } from '@furrow/mobile/adapters/fileStore/fileStore';
+import type { FileStore, TemporaryFile } from '@furrow/mobile/adapters/fileStore/fileStore';
 import { clear, createStore, delMany, entries, set } from 'idb-keyval';
 
 type Chunk = string | Blob;
@@ -14,6 +14,7 @@ export class BrowserFileStore implements FileStore {
   private readonly database = createStore('furrow-files', 'chunks');
   private readonly chunksByPath = new Map<string, Chunk[]>();
   private readonly objectUrlsByPath = new Map<string, string>();
+  private readonly temporaryUrls: string[] = [];
   private lastWrite = Promise.resolve();
 
   async loadFiles(): Promise<void> {
@@ -41,6 +42,15 @@ export class BrowserFileStore implements FileStore {
   async readText(path: string): Promise<string | null> {
     const chunks = this.chunksByPath.get(path);
     return chunks ? new Blob(chunks).text() : null;
+  }
+
+  async readBytes(path: string): Promise<Uint8Array | null> {
+    const chunks = this.chunksByPath.get(path);
+    return chunks ? new Uint8Array(await new Blob(chunks).arrayBuffer()) : null;
+  }
+
+  async getSizeBytes(path: string): Promise<number> {
+    return new Blob(this.chunksByPath.get(path)).size;
   }
 
   async hasFile(path: string): Promise<boolean> {
@@ -75,6 +85,26 @@ export class BrowserFileStore implements FileStore {
     const objectUrl = this.objectUrlsByPath.get(path) ?? URL.createObjectURL(new Blob(chunks));
     this.objectUrlsByPath.set(path, objectUrl);
     return objectUrl;
+  }
+
+  async createTemporaryFile(fileName: string): Promise<TemporaryFile> {
+    const parts: Blob[] = [];
+    return {
+      appendChunks: async (chunks) => {
+        this.beforeWrite(fileName);
+        parts.push(new Blob(chunks.map((chunk) => chunk.slice())));
+        await new Promise((resolve) => setTimeout(resolve, 0));
+      },
+      getUri: () => {
+        const objectUrl = URL.createObjectURL(new Blob(parts));
+        this.temporaryUrls.push(objectUrl);
+        return objectUrl;
+      },
+    };
+  }
+
+  async deleteTemporaryFiles(): Promise<void> {
+    for (const objectUrl of this.temporaryUrls.splice(0)) URL.revokeObjectURL(objectUrl);
   }
 
   private appendChunk(path: string, chunk: Chunk): void {

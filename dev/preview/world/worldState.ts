@@ -46,6 +46,11 @@ export const worldStateSchema = z.object({
   /** The system keeps the app's background location task registered across a kill. */
   isLocationTaskRegistered: z.boolean().default(false),
   cameraAccess: z.enum(['undetermined', 'granted', 'denied']).default('granted'),
+  /** The subscription of the phone's App Store account. */
+  storePurchase: z
+    .object({ purchaseToken: z.string(), isFinished: z.boolean() })
+    .nullable()
+    .default(null),
   isAirplaneMode: z.boolean().default(false),
   isStorageFull: z.boolean().default(false),
   ...watchStateSchema.shape,

@@ -1,3 +1,10 @@
+/** A file for another app. It is in the cache directory, so no backup includes it. */
+export interface TemporaryFile {
+  /** Resolves in a later task, so the screen stays responsive during a loop of writes. */
+  appendChunks(chunks: readonly Uint8Array[]): Promise<void>;
+  getUri(): string;
+}
+
 /**
  * Files in the app's document directory. Every `path` is relative to it, because iOS moves that
  * directory during updates. Writes create missing parent directories.
@@ -6,6 +13,10 @@ export interface FileStore {
   appendText(path: string, text: string): Promise<void>;
   /** Resolves to null when the file does not exist, and rejects when it cannot be read. */
   readText(path: string): Promise<string | null>;
+  /** As `readText`. */
+  readBytes(path: string): Promise<Uint8Array | null>;
+  /** Resolves to 0 when the file does not exist. */
+  getSizeBytes(path: string): Promise<number>;
   hasFile(path: string): Promise<boolean>;
   /** Moves a temporary file, such as a resized photo, into the document directory. */
   importFile(sourceUri: string, path: string): Promise<void>;
@@ -15,4 +26,6 @@ export interface FileStore {
   listFileNames(directoryPath: string): Promise<string[]>;
   /** The file's URI for this launch only. Never store it. */
   getUri(path: string): string;
+  createTemporaryFile(fileName: string): Promise<TemporaryFile>;
+  deleteTemporaryFiles(): Promise<void>;
 }

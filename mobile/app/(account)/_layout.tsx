@@ -23,6 +23,7 @@ export default function AccountLayout(): ReactElement | null {
         <Stack.Screen name="find/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="permissions/new" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="permissions/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="watch/complete" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <AnswerToasts />

@@ -3,6 +3,7 @@ import { auth } from './auth';
 import { categories } from './categories';
 import { common } from './common';
 import { drawing } from './drawing';
+import { dataExport } from './dataExport';
 import { findForm } from './findForm';
 import { finds } from './finds';
 import { history } from './history';
@@ -30,6 +31,7 @@ export const en = {
   categories,
   common,
   drawing,
+  dataExport,
   findForm,
   finds,
   history,

@@ -28,6 +28,8 @@ export interface RecordStorage {
   unreadableRecordCount: number;
   /** Includes tombstones. */
   getStoredRecord(entity: Entity, id: string): StoredRecord | undefined;
+  /** Includes tombstones. */
+  getStoredRecords(): StoredRecord[];
   /** The records that are dirty or have media tasks. The reference is stable between writes. */
   getPendingRecords(): readonly StoredRecord[];
   /** Reports writes once they are durable. */
@@ -102,6 +104,7 @@ export async function openRecordStorage(
     stores,
     unreadableRecordCount: keys.length - readableRecords.length,
     getStoredRecord: (entity, id) => storedRecordsByKey.get(getKey({ entity, id })),
+    getStoredRecords: () => [...storedRecordsByKey.values()],
     getPendingRecords: () => (cachedPendingRecords ??= [...pendingRecordsByKey.values()]),
     onWrite: writeEmitter.addListener,
     writeRecords: (buildWrites) =>

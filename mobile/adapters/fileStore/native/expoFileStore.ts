@@ -6,22 +6,40 @@ function getFile(path: string): File {
   return new File(Paths.document, path);
 }
 
+function getTemporaryDirectory(): Directory {
+  return new Directory(Paths.cache, 'outgoing');
+}
+
+/** On a full disk, `File.write` with `append` raises an Objective-C exception. A handle throws. */
+function appendChunks(file: File, chunks: readonly Uint8Array[]): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    for (const chunk of chunks) handle.writeBytes(chunk);
+  } finally {
+    handle.close();
+  }
+}
+
 export const expoFileStore: FileStore = {
-  // On a full disk, `File.write` with `append` raises an Objective-C exception. A handle throws.
   async appendText(path, text) {
     const file = getFile(path);
     if (!file.exists) file.create({ intermediates: true });
-    const handle = file.open(FileMode.Append);
-    try {
-      handle.writeBytes(new TextEncoder().encode(text));
-    } finally {
-      handle.close();
-    }
+    appendChunks(file, [new TextEncoder().encode(text)]);
   },
 
   async readText(path) {
     const file = getFile(path);
     return file.exists ? file.text() : null;
+  },
+
+  async readBytes(path) {
+    const file = getFile(path);
+    return file.exists ? file.bytes() : null;
+  },
+
+  async getSizeBytes(path) {
+    const file = getFile(path);
+    return file.exists ? file.size : 0;
   },
 
   hasFile: async (path) => getFile(path).exists,
@@ -43,4 +61,21 @@ export const expoFileStore: FileStore = {
   },
 
   getUri: (path) => getFile(path).uri,
+
+  async createTemporaryFile(fileName) {
+    const file = new File(getTemporaryDirectory(), fileName);
+    file.create({ intermediates: true, overwrite: true });
+    return {
+      async appendChunks(chunks) {
+        appendChunks(file, chunks);
+        await new Promise((resolve) => setTimeout(resolve, 0));
+      },
+      getUri: () => file.uri,
+    };
+  },
+
+  async deleteTemporaryFiles() {
+    const directory = getTemporaryDirectory();
+    if (directory.exists) directory.delete();
+  },
 };

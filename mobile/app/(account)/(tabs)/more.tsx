@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AccountRow } from '../../../components/account/AccountRow';
+import { ExportRow } from '../../../components/export/ExportRow';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { BrandFooter } from '../../../components/more/BrandFooter';
@@ -11,12 +12,20 @@ import { UnitsRow } from '../../../components/more/UnitsRow';
 import { UnreadableRecordsNotice } from '../../../components/more/UnreadableRecordsNotice';
 import { OfflineAreasTile } from '../../../components/offline/OfflineAreasTile';
 import { PermissionsTile } from '../../../components/permissions/PermissionsTile';
+import { ProBadge } from '../../../components/pro/ProBadge';
+import { ProRow } from '../../../components/pro/ProRow';
 import { WatchTile } from '../../../components/watch/WatchTile';
+import { useProAccess } from '../../../hooks/useProAccess';
 
 export default function MoreScreen(): ReactElement {
   const { t } = useTranslation();
+  const { hasPro } = useProAccess();
   return (
-    <ScrollScreen header={<TabHeader title={t('navigation.tabs.more')} />}>
+    <ScrollScreen
+      header={
+        <TabHeader title={t('navigation.tabs.more')} trailing={hasPro && <ProBadge hasIcon />} />
+      }
+    >
       <UnreadableRecordsNotice />
       <View className="flex-row flex-wrap gap-3">
         <PermissionsTile />
@@ -28,6 +37,10 @@ export default function MoreScreen(): ReactElement {
       </SettingsSection>
       <SettingsSection title={t('account.sections.data')}>
         <AccountRow />
+        <ExportRow />
+      </SettingsSection>
+      <SettingsSection title={t('pro.badge')}>
+        <ProRow />
       </SettingsSection>
       <BrandFooter />
     </ScrollScreen>

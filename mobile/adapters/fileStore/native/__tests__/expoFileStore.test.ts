@@ -31,3 +31,20 @@ test('moves a cache file into the document directory', async () => {
 test('ignores the deletion of a missing file', async () => {
   await expect(expoFileStore.deleteFile('e/media/photo.jpg')).resolves.toBeUndefined();
 });
+
+test('appends chunks to a temporary file in order', async () => {
+  const file = await expoFileStore.createTemporaryFile('first.zip');
+
+  await file.appendChunks([Uint8Array.of(1), Uint8Array.of(2)]);
+  await file.appendChunks([Uint8Array.of(255)]);
+
+  expect([...(await new File(file.getUri()).bytes())]).toEqual([1, 2, 255]);
+});
+
+test('deletes the temporary files', async () => {
+  const file = await expoFileStore.createTemporaryFile('second.zip');
+
+  await expoFileStore.deleteTemporaryFiles();
+
+  expect(new File(file.getUri()).exists).toBe(false);
+});
