@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: [
-      '{core,server,dev}/**/__tests__/*.test.ts',
+      '{core,server,portal,dev}/**/__tests__/*.test.ts',
       '{mobile,wear}/{services,store,utils,validation}/**/__tests__/*.test.ts',
     ],
     testTimeout: 60_000,

@@ -30,6 +30,7 @@ const environmentSchema = z
     HOST: z.string().optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     MAIL_FROM: z.string().optional(),
+    MAPBOX_PUBLIC_TOKEN: z.string().startsWith('pk.', 'Expected a public token').optional(),
     TRUSTED_PROXIES: listSchema.default(PRIVATE_NETWORKS),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     GOOGLE_CLIENT_IDS: listSchema.default([]),
@@ -57,6 +58,7 @@ export interface Config {
   host: string | undefined;
   port: number;
   mailFrom: string;
+  mapboxToken: string | undefined;
   trustedProxies: string[];
   logLevel: string;
   googleClientIds: string[];
@@ -90,6 +92,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     host: values.HOST,
     port: values.PORT,
     mailFrom: values.MAIL_FROM ?? `Furrow <no-reply@${values.PUBLIC_URL.hostname}>`,
+    mapboxToken: values.MAPBOX_PUBLIC_TOKEN,
     trustedProxies: values.TRUSTED_PROXIES,
     logLevel: values.LOG_LEVEL,
     googleClientIds: values.GOOGLE_CLIENT_IDS,

@@ -10,8 +10,10 @@ import { createGuards } from './http/guards';
 import { createSecurityHeaders } from './http/securityHeaders';
 import { createRequestLogger } from './logging/logger';
 import { createMediaRoutes } from './media/mediaRoutes';
+import { createOverlayRoutes } from './overlays/overlayRoutes';
 import { createAssetRoutes } from './pages/assetRoutes';
 import { createPermissionRoutes } from './permissions/permissionRoutes';
+import { createPortalRoutes } from './portal/portalRoutes';
 import { createSyncRoutes } from './sync/syncRoutes';
 
 export function createApp(dependencies: Dependencies): Express {
@@ -30,6 +32,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createBillingRoutes(dependencies, guards));
   app.use(createSyncRoutes(dependencies, guards));
   app.use(createMediaRoutes(dependencies, guards));
+  app.use(createOverlayRoutes(dependencies, guards));
+  app.use(createPortalRoutes(dependencies, guards));
   app.use(createPermissionRoutes(dependencies, guards));
 
   app.use(handleUnknownRoute);

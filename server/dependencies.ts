@@ -7,6 +7,7 @@ import type { StoreVerifier } from './billing/storeVerifier';
 import type { RateLimits } from './http/guards';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/mediaStore';
+import type { PortalMap } from './portal/portalMap';
 import type { Clock } from './time';
 
 /** What an entry hands to `createApp`. */
@@ -16,6 +17,7 @@ export interface Dependencies {
   logger: Logger;
   mailer: Mailer;
   mediaStore: MediaStore;
+  portalMap: PortalMap;
   /** Null switches the provider off. */
   googleClient: GoogleClient | null;
   appleClient: AppleClient | null;

@@ -14,6 +14,7 @@ import { createLogger } from './logging/logger';
 import { createMailer } from './mail/mailer';
 import { scheduleMaintenance } from './maintenance/maintenance';
 import { openMediaStore } from './media/mediaStore';
+import { BLANK_PORTAL_MAP, createMapboxPortalMap } from './portal/portalMap';
 import { startPushServer } from './push/pushServer';
 import { systemClock } from './time';
 
@@ -27,6 +28,7 @@ async function createDependencies(config: Config): Promise<Dependencies> {
     logger,
     mailer: createMailer(config.smtpUrl, config.mailFrom),
     mediaStore: await openMediaStore(config.mediaDirectory),
+    portalMap: config.mapboxToken ? createMapboxPortalMap(config.mapboxToken) : BLANK_PORTAL_MAP,
     googleClient: googleClientIds.length > 0 ? createGoogleClient(googleClientIds, clock) : null,
     appleClient: appleCredentials && createAppleClient(appleCredentials, clock),
     storeVerifiers: createStoreVerifiers(config.storeSettings, clock),

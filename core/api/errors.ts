@@ -16,6 +16,7 @@ const apiErrorCodeSchema = z.enum([
   'purchase_invalid',
   'purchase_in_use',
   'payload_too_large',
+  'too_many_pixels',
   'too_many_records',
   'unsupported_media_type',
   'rate_limited',

@@ -4,6 +4,7 @@ export * from './billing';
 export * from './errors';
 export * from './limits';
 export * from './media';
+export * from './overlays';
 export * from './permissions';
 export * from './push';
 export * from './pushBatches';

@@ -3,4 +3,5 @@ export * from './distance';
 export * from './localProjection';
 export * from './longitude';
 export * from './pathLength';
-export { decodeSimplifiedTrack } from './polyline';
+export * from './overlayBounds';
+export * from './polyline';

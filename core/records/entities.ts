@@ -4,6 +4,7 @@ import { timestampSchema } from './fields';
 import { findPayloadSchema } from './find';
 import { flagPayloadSchema } from './flag';
 import { huntPayloadSchema } from './hunt';
+import { overlayPayloadSchema } from './overlay';
 import { permissionPayloadSchema } from './permission';
 import { preferencesPayloadSchema } from './preferences';
 
@@ -11,6 +12,7 @@ interface PayloadByEntity {
   hunt: z.infer<typeof huntPayloadSchema>;
   find: z.infer<typeof findPayloadSchema>;
   flag: z.infer<typeof flagPayloadSchema>;
+  overlay: z.infer<typeof overlayPayloadSchema>;
   permission: z.infer<typeof permissionPayloadSchema>;
   preferences: z.infer<typeof preferencesPayloadSchema>;
 }
@@ -46,6 +48,10 @@ export const syncRecordSchema: z.ZodType<SyncRecord> = z
     versionSchema.extend({ entity: z.literal('hunt'), payload: huntPayloadSchema.nullable() }),
     versionSchema.extend({ entity: z.literal('find'), payload: findPayloadSchema.nullable() }),
     versionSchema.extend({ entity: z.literal('flag'), payload: flagPayloadSchema.nullable() }),
+    versionSchema.extend({
+      entity: z.literal('overlay'),
+      payload: overlayPayloadSchema.nullable(),
+    }),
     versionSchema.extend({
       entity: z.literal('permission'),
       payload: permissionPayloadSchema.nullable(),

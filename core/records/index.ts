@@ -6,6 +6,7 @@ export * from './flag';
 export * from './hunt';
 export * from './limits';
 export * from './mediaKeys';
+export * from './overlay';
 export * from './parseJson';
 export * from './permission';
 export * from './preferences';

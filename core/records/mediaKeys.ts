@@ -9,6 +9,8 @@ function createKeySchema(prefix: string, extension: string): z.ZodString {
 }
 
 export const photoKeySchema = createKeySchema('photo', 'jpg');
+/** Only the server creates these, so `mediaKeySchema` keeps them out of `PUT /media/:key`. */
+export const overlayImageKeySchema = createKeySchema('overlay', '(jpg|png)');
 
 /** A media key is both the file's name on the phone and its name in `/media/:key`. */
 export const mediaKeySchema = z.union([photoKeySchema, createKeySchema('track', 'csv')]);

@@ -1,4 +1,5 @@
 import { spawn, type ChildProcessByStdio } from 'node:child_process';
+import { once } from 'node:events';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
 
@@ -30,6 +31,23 @@ export function spawnExpo(cliArguments: string[]): NodeProcess {
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
   });
+}
+
+function spawnPortalBuild(cliArguments: string[] = []): NodeProcess {
+  const vitePath = path.join(require.resolve('vite/package.json'), '../bin/vite.js');
+  const vite = spawnNode([vitePath, 'build', '../portal', '--logLevel', 'error', ...cliArguments]);
+  vite.stdout.pipe(process.stdout);
+  return vite;
+}
+
+export async function buildPortal(): Promise<void> {
+  const [exitCode] = await once(spawnPortalBuild(), 'exit');
+  if (exitCode !== 0) throw new Error(`vite build exited with code ${exitCode}`);
+}
+
+/** Builds the portal in the background, and again whenever its source changes. */
+export function watchPortal(): void {
+  spawnPortalBuild(['--watch']);
 }
 
 export function spawnServer(): NodeProcess {

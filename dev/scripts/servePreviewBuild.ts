@@ -6,7 +6,7 @@ import express from 'express';
 
 import { SERVER_ADDRESS_PATH } from '../server/devApi';
 import { startTestServer } from '../server/startTestServer';
-import { PREVIEW_DIRECTORY, spawnExpo } from './childProcesses';
+import { buildPortal, PREVIEW_DIRECTORY, spawnExpo } from './childProcesses';
 import { readPort } from './readPort';
 import { writeSampleUser } from './writeSampleUser';
 
@@ -26,7 +26,7 @@ async function exportPreview(): Promise<void> {
 async function servePreviewBuild(): Promise<void> {
   const port = readPort('PREVIEW_PORT', 8081);
   await writeSampleUser();
-  await exportPreview();
+  await Promise.all([exportPreview(), buildPortal()]);
   const server = await startTestServer({ previewUrl: `http://localhost:${port}` });
   const previewServer = express()
     .get(SERVER_ADDRESS_PATH, (_request, response) => response.json({ url: server.url }))

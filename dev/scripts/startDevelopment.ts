@@ -3,7 +3,13 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { SERVER_ADDRESS_PATH } from '../server/devApi';
-import { PREVIEW_DIRECTORY, spawnExpo, spawnServer, type NodeProcess } from './childProcesses';
+import {
+  PREVIEW_DIRECTORY,
+  spawnExpo,
+  spawnServer,
+  watchPortal,
+  type NodeProcess,
+} from './childProcesses';
 import { readPort } from './readPort';
 import { writeSampleUser } from './writeSampleUser';
 
@@ -43,6 +49,7 @@ function writeServerAddress(): Promise<void> {
 async function startDevelopment(): Promise<void> {
   const previewPort = readPort('PREVIEW_PORT', 8081);
   console.log('Starting the server and Metro, and drawing the sample user’s finds…');
+  watchPortal();
   await Promise.all([
     waitUntilReady(
       spawnServer(),

@@ -6,6 +6,9 @@ import { z } from 'zod';
 export const SERVER_ADDRESS_PATH = '/server.json';
 export const serverAddressSchema = z.object({ url: z.url() });
 
+/** `GET` of this path under `/dev` downloads an image to try in the portal. */
+export const SAMPLE_OLD_MAP_PATH = '/old-map.jpg';
+
 /** `POST /dev/sessions` answers a `Session`: of a new user, or of the user who has `email`. */
 export const testLoginRequestSchema = z.object({
   email: emailSchema.optional(),

@@ -5,7 +5,13 @@ import { parseInput, readJsonBody } from '@furrow/server/http/parseInput';
 import { createRequestLogger } from '@furrow/server/logging/logger';
 import { Router } from 'express';
 
-import { mailQuerySchema, proStateRequestSchema, testLoginRequestSchema } from './devApi';
+import { drawSampleOldMap } from '../sampleData/sampleOldMap';
+import {
+  mailQuerySchema,
+  proStateRequestSchema,
+  SAMPLE_OLD_MAP_PATH,
+  testLoginRequestSchema,
+} from './devApi';
 import type { FakeAppleIssuer } from './FakeAppleIssuer';
 import type { FakeGoogleIssuer } from './FakeGoogleIssuer';
 import type { MailInbox } from './mailInbox';
@@ -43,6 +49,10 @@ export function createDevRoutes(
   router.post('/pro-state', async (request, response) => {
     const { userId, proState } = parseInput(proStateRequestSchema, request.body);
     response.json(await setProState(dependencies, userId, proState));
+  });
+
+  router.get(SAMPLE_OLD_MAP_PATH, async (_request, response) => {
+    response.attachment('Tithe map 1841.jpg').send(await drawSampleOldMap());
   });
 
   router.get('/mail', (request, response) => {

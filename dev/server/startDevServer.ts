@@ -18,6 +18,7 @@ import { systemClock } from '@furrow/server/time';
 import cors from 'cors';
 import express from 'express';
 
+import { buildFarmlandStyle } from '../map/farmlandStyle';
 import { createDevRoutes, type ServerFakes } from './devRoutes';
 import { FakeAppleIssuer } from './FakeAppleIssuer';
 import { FakeGoogleIssuer } from './FakeGoogleIssuer';
@@ -80,6 +81,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     logger,
     mailer: createMailer(inbox.smtpUrl, 'Furrow <no-reply@example.com>'),
     mediaStore,
+    portalMap: { buildStyle: () => buildFarmlandStyle('satellite'), origins: [] },
     googleClient: createGoogleClient([google.clientId], clock, `${url}/dev/google/certs`),
     appleClient: createAppleClient(apple.clientCredentials, clock, `${url}/dev/apple`),
     storeVerifiers: [appStore.createVerifier()],

@@ -47,4 +47,5 @@ export interface Adapters extends ServiceAdapters {
   CameraView: CameraView;
   DatePicker: DatePicker;
   MapView: MapView;
+  portalUrl: string;
 }

@@ -1,3 +1,4 @@
+import { PORTAL_PATH } from '@furrow/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Adapters } from './adapters';
@@ -60,5 +61,6 @@ export function createNativeAdapters(): Adapters {
     CameraView: ExpoCameraView,
     DatePicker: NativeDatePicker,
     MapView: MapboxMapView,
+    portalUrl: `${apiUrl}${PORTAL_PATH}`,
   };
 }

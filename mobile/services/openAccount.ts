@@ -12,6 +12,7 @@ import { openRecordingService, type RecordingService } from './hunts/recordingSe
 import { openMapSettingsService, type MapSettingsService } from './map/mapSettingsService';
 import { createPhotoService, type PhotoService } from './media/photoService';
 import { openOfflineAreaService, type OfflineAreaService } from './offline/offlineAreaService';
+import { openOverlayService, type OverlayService } from './overlays/overlayService';
 import { openPermissionService, type PermissionService } from './permissions/permissionService';
 import {
   createPreferencesService,
@@ -36,6 +37,7 @@ export interface Account extends AccountContext {
   liveCameraStore: LiveCameraStore;
   mapSettingsService: MapSettingsService;
   offlineAreaService: OfflineAreaService;
+  overlayService: OverlayService;
   permissionService: PermissionService;
   photoService: PhotoService;
   preferencesService: PreferencesService;
@@ -97,6 +99,7 @@ export async function openAccount(
     liveCameraStore: createLiveCameraStore(),
     mapSettingsService: await openMapSettingsService(context),
     offlineAreaService: await openOfflineAreaService(context),
+    overlayService: await openOverlayService(context, syncService),
     permissionService,
     photoService,
     preferencesService,

@@ -35,6 +35,7 @@ export async function renderApp({ adapters, services }, initialUrl = '/', routes
     CameraView: FakeCameraView,
     DatePicker: FakeDatePicker,
     MapView: FakeMapView,
+    portalUrl: 'https://furrow.example.com/portal',
   };
   const result = renderRouter(
     { appDir: APP_DIRECTORY, overrides: routes },

@@ -15,6 +15,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   link_expired: 410,
   link_used: 410,
   payload_too_large: 413,
+  too_many_pixels: 413,
   too_many_records: 413,
   unsupported_media_type: 415,
   rate_limited: 429,

@@ -1,4 +1,4 @@
-import { getMediaFormat, mediaKeySchema } from '@furrow/core';
+import { getMediaFormat, mediaKeySchema, overlayImageKeySchema } from '@furrow/core';
 import { Router } from 'express';
 import { z } from 'zod';
 
@@ -10,7 +10,8 @@ import { parseInput } from '../http/parseInput';
 import { readUpload } from './readUpload';
 import { eraseLateUpload, isMediaReleased } from './releasedMedia';
 
-const paramsSchema = z.object({ key: mediaKeySchema });
+const uploadParamsSchema = z.object({ key: mediaKeySchema });
+const downloadParamsSchema = z.object({ key: mediaKeySchema.or(overlayImageKeySchema) });
 
 export function createMediaRoutes(dependencies: Dependencies, guards: Guards): Router {
   const { pool, mediaStore } = dependencies;
@@ -18,7 +19,7 @@ export function createMediaRoutes(dependencies: Dependencies, guards: Guards): R
 
   router.put('/media/:key', guards.media, async (request, response) => {
     const { user } = getSession(request);
-    const { key } = parseInput(paramsSchema, request.params);
+    const { key } = parseInput(uploadParamsSchema, request.params);
     await mediaStore.writeFile(user.id, key, readUpload(request, getMediaFormat(key)));
     await eraseLateUpload(dependencies, user.id, key);
     response.sendStatus(204);
@@ -26,7 +27,7 @@ export function createMediaRoutes(dependencies: Dependencies, guards: Guards): R
 
   router.get('/media/:key', guards.media, async (request, response) => {
     const { user } = getSession(request);
-    const { key } = parseInput(paramsSchema, request.params);
+    const { key } = parseInput(downloadParamsSchema, request.params);
     if (await isMediaReleased(pool, user.id, key)) {
       throw new ApiError('not_found', `${key} was removed from its record`);
     }

@@ -3,6 +3,7 @@ import type { Entity } from '@furrow/core';
 import { findTable } from './entities/findTable';
 import { flagTable } from './entities/flagTable';
 import { huntTable } from './entities/huntTable';
+import { overlayTable } from './entities/overlayTable';
 import { permissionTable } from './entities/permissionTable';
 import { preferencesTable } from './entities/preferencesTable';
 import type { EntityTable } from './entityTable';
@@ -13,6 +14,7 @@ export const ENTITY_TABLES: { [E in Entity]: EntityTable<E> } = {
   hunt: huntTable,
   find: findTable,
   flag: flagTable,
+  overlay: overlayTable,
 };
 
 export const ENTITIES = Object.keys(ENTITY_TABLES) as Entity[];

@@ -7,6 +7,7 @@ import { FieldSection } from './FieldSection';
 import { MailSection } from './MailSection';
 import { NotificationSection } from './NotificationSection';
 import { PhoneSection } from './PhoneSection';
+import { PortalSection } from './PortalSection';
 import { ProSection } from './ProSection';
 import { ShareSection } from './ShareSection';
 import { UserSection } from './UserSection';
@@ -15,6 +16,7 @@ export function ControlPanel(): ReactElement {
   return (
     <aside aria-label="Preview controls" className="flex flex-col gap-3">
       <UserSection />
+      <PortalSection />
       <MailSection />
       <FieldSection />
       <ClockSection />

@@ -1,3 +1,4 @@
+import { PORTAL_PATH } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,8 +8,21 @@ import { PanelSection } from './PanelSection';
 
 const MAX_LISTED_MAIL_COUNT = 3;
 
+function OpenLinkButton({ linkUrl }: { linkUrl: string }): ReactElement {
+  const { control } = usePreview();
+  const { pathname, search } = new URL(linkUrl);
+  return pathname.startsWith(PORTAL_PATH) ? (
+    <PanelButton label="Open link in the portal" onClick={() => window.open(linkUrl)} />
+  ) : (
+    <PanelButton
+      label="Open link in the app"
+      onClick={() => control.openRoute(`/verify${search}`)}
+    />
+  );
+}
+
 export function MailSection(): ReactElement | null {
-  const { world, control } = usePreview();
+  const { world } = usePreview();
   const { url: serverUrl, mailStore } = world.devServer;
   const { receivedMail } = useStore(mailStore);
   if (receivedMail.length === 0) return null;
@@ -29,12 +43,7 @@ export function MailSection(): ReactElement | null {
               label="Read"
               onClick={() => location.assign(`${serverUrl}/dev/mail/${id}`)}
             />
-            {linkUrl && (
-              <PanelButton
-                label="Open link in the app"
-                onClick={() => control.openRoute(`/verify${new URL(linkUrl).search}`)}
-              />
-            )}
+            {linkUrl && <OpenLinkButton linkUrl={linkUrl} />}
           </div>
         </article>
       ))}

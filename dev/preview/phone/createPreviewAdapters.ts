@@ -1,3 +1,4 @@
+import { PORTAL_PATH } from '@furrow/core';
 import type { Adapters } from '@furrow/mobile/adapters/adapters';
 
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
@@ -49,6 +50,7 @@ export function createPreviewAdapters(world: World, exitSignal: AbortSignal): Pr
     CameraView: DrawnCameraView,
     DatePicker: FakeDatePicker,
     MapView: MapLibreMapView,
+    portalUrl: `${world.devServer.url}${PORTAL_PATH}`,
   };
   return { ...adapters, offlinePacks: new FakeOfflinePacks(adapters) };
 }

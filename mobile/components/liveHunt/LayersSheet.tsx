@@ -7,6 +7,7 @@ import { useMapSettings } from '../../hooks/useMapSettings';
 import { useAccount } from '../../hooks/useServices';
 import { BASE_STYLES } from '../../services/map/mapSettingsService';
 import { ProToolsSection } from '../mapTools/ProToolsSection';
+import { OverlayLayersSection } from '../overlays/OverlayLayersSection';
 import type { OverlayProps } from '../ui/Overlay';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Sheet } from '../ui/Sheet';
@@ -53,6 +54,7 @@ export function LayersSheet(sheetProps: Pick<OverlayProps, 'isVisible' | 'onClos
         />
       </View>
       <ProToolsSection onNavigate={sheetProps.onClose} />
+      <OverlayLayersSection onClose={sheetProps.onClose} />
     </Sheet>
   );
 }

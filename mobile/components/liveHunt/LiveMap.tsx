@@ -9,6 +9,7 @@ import { useLiveMarkers } from '../../hooks/useLiveMarkers';
 import { useLocationState } from '../../hooks/useLiveState';
 import { useMapLayout } from '../../hooks/useMapLayout';
 import { useMapSettings } from '../../hooks/useMapSettings';
+import { useOverlaySources } from '../../hooks/useOverlaySources';
 import { usePositionSources } from '../../hooks/usePositionSources';
 import { FieldMap } from '../map/FieldMap';
 import { MapLegend } from '../mapTools/MapLegend';
@@ -28,12 +29,14 @@ export function LiveMap(markerProps: LiveMapProps): ReactElement {
 
   const markers = useLiveMarkers(earlierArea);
   const boundarySources = useBoundarySources();
+  const overlaySources = useOverlaySources(camera.queryArea);
   const earlierHuntSources = useEarlierHuntSources(earlierArea);
   const coverage = useLiveCoverage(camera.queryArea);
   const grid = useGridLayer(camera.queryArea);
   const positionSources = usePositionSources(latestFix);
   const sources = [
     ...boundarySources,
+    ...overlaySources,
     ...earlierHuntSources,
     ...coverage.sources,
     ...grid.sources,

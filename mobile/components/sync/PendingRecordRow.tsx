@@ -48,6 +48,8 @@ function getRecordLabel(record: SyncRecord): RecordLabel {
       const route = `/hunt/${record.payload.huntId}`;
       return { title: i18n.t('sync.records.flag'), icon: 'flag', tone: 'flag', route };
     }
+    case 'overlay':
+      return { title: record.payload.name, icon: 'map-outline', tone: 'accent', route: '/portal' };
     case 'permission': {
       const title = record.payload.siteName || i18n.t('sync.records.permission');
       return { title, icon: 'document-text-outline', tone: 'success', route: `/permissions/${id}` };

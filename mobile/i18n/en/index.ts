@@ -15,6 +15,7 @@ import { more } from './more';
 import { navigation } from './navigation';
 import { offlineAreas } from './offlineAreas';
 import { onboarding } from './onboarding';
+import { overlays } from './overlays';
 import { permissions } from './permissions';
 import { pro } from './pro';
 import { recording } from './recording';
@@ -43,6 +44,7 @@ export const en = {
   navigation,
   offlineAreas,
   onboarding,
+  overlays,
   permissions,
   pro,
   recording,

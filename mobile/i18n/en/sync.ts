@@ -52,11 +52,17 @@ export const sync = {
       hunt: 'Deleted hunt',
       find: 'Deleted find',
       flag: 'Deleted flag',
+      overlay: 'Deleted overlay',
       permission: 'Deleted permission',
       preferences: 'Settings',
     },
   },
-  files: { track: 'Trail', photos_one: '{{count}} photo', photos_other: '{{count}} photos' },
+  files: {
+    image: 'Image',
+    track: 'Trail',
+    photos_one: '{{count}} photo',
+    photos_other: '{{count}} photos',
+  },
   pending: {
     changes: 'Changes to send',
     upload: '{{files}} to upload',

@@ -6,6 +6,7 @@ type MediaKeyGetters = { [E in Entity]?: (id: string, payload: Payload<E>) => re
 const MEDIA_KEY_GETTERS: MediaKeyGetters = {
   find: (_findId, { photoKeys }) => photoKeys,
   hunt: (huntId, { status }) => (status === 'finished' ? [getTrackKey(huntId)] : []),
+  overlay: (_overlayId, { imageKey }) => [imageKey],
 };
 
 export function getMediaKeys<E extends Entity>(record: SyncRecordOf<E>): readonly string[] {

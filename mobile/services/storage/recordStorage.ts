@@ -55,6 +55,7 @@ export async function openRecordStorage(
     hunt: createRecordStore(),
     find: createRecordStore(),
     flag: createRecordStore(),
+    overlay: createRecordStore(),
     permission: createRecordStore(),
     preferences: createRecordStore(),
   };

@@ -1,4 +1,4 @@
-import { photoKeySchema } from '@furrow/core';
+import { overlayImageKeySchema, photoKeySchema } from '@furrow/core';
 
 import { sync } from '../../i18n/en/sync';
 import { i18n } from '../../i18n/i18n';
@@ -35,6 +35,9 @@ function getTaskMessageKey(task: MediaTask): TaskMessageKey {
 }
 
 function describeFiles(tasks: readonly MediaTask[]): string {
+  if (tasks.some(({ mediaKey }) => overlayImageKeySchema.safeParse(mediaKey).success)) {
+    return i18n.t('sync.files.image');
+  }
   const count = tasks.filter(({ mediaKey }) => photoKeySchema.safeParse(mediaKey).success).length;
   return count > 0 ? i18n.t('sync.files.photos', { count }) : i18n.t('sync.files.track');
 }

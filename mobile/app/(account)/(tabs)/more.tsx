@@ -14,6 +14,7 @@ import { OfflineAreasTile } from '../../../components/offline/OfflineAreasTile';
 import { PermissionsTile } from '../../../components/permissions/PermissionsTile';
 import { ProBadge } from '../../../components/pro/ProBadge';
 import { ProRow } from '../../../components/pro/ProRow';
+import { PortalRow } from '../../../components/portal/PortalRow';
 import { WatchTile } from '../../../components/watch/WatchTile';
 import { useProAccess } from '../../../hooks/useProAccess';
 
@@ -41,6 +42,7 @@ export default function MoreScreen(): ReactElement {
       </SettingsSection>
       <SettingsSection title={t('pro.badge')}>
         <ProRow />
+        <PortalRow />
       </SettingsSection>
       <BrandFooter />
     </ScrollScreen>
