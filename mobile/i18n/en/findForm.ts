@@ -23,6 +23,13 @@ export const findForm = {
     estAge: 'Date or period',
     notes: 'Signal, soil, markings…',
   },
+  age: {
+    single_one: 'About 1 year old',
+    single_other: 'About {{years}} years old',
+    range_one: 'Up to 1 year old',
+    range_other: 'Up to {{years}} years old',
+    unknown: 'Counts as age unknown. Try “AD 1500”, “Roman” or “200 years”.',
+  },
   errors: {
     categoryRequired: 'Choose a category.',
     categoryReminder: 'Choose a category to save this find.',

@@ -4,6 +4,12 @@ export const finds = {
   deep: '{{depth}} deep',
   fromWatch: 'from your watch',
   toComplete: 'To complete',
+  age: {
+    single_one: 'about 1 year',
+    single_other: 'about {{years}} years',
+    range_one: 'up to 1 year',
+    range_other: 'up to {{years}} years',
+  },
   photo: {
     label: 'Photo {{position}} of {{photoCount}}',
     missing: 'Photo not on this phone yet',

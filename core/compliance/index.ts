@@ -1,0 +1,2 @@
+export * from './matchRule';
+export * from './readAgeText';

@@ -1,0 +1,45 @@
+const NUMBER_WORDS = [
+  'one',
+  'two',
+  'three',
+  'four',
+  'five',
+  'six',
+  'seven',
+  'eight',
+  'nine',
+  'ten',
+];
+
+/** Applied in order. */
+const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
+  [/['’]/g, ''],
+  [/[‐-―−]/g, '-'],
+  // Without a unit, "1,200" could be a year or an age, so it keeps its separator and is not read.
+  [/(\d)[,.](\d{3})(?=.*(?:y(?:ea)?r|b\.?c))/g, '$1$2'],
+  [/(?<![a-z])b\.?c(?:\.?e)?(?![a-z])\.?/g, ' bc '],
+  [/(?<![a-z])(?:a\.?d|c\.?e)(?![a-z])\.?/g, ' ad '],
+  ...NUMBER_WORDS.map((word, index): [RegExp, string] => [
+    new RegExp(`\\b${word}\\b`, 'g'),
+    String(index + 1),
+  ]),
+  [/(?<=\d) hundred\b/g, '00'],
+  [/(?<=\d) thousand\b/g, '000'],
+  [/~|\b(?:about|around|roughly|approx(?:imately)?|prob(?:ably)?|poss(?:ibly)?|maybe)\b\.?/g, ' '],
+  [/\b(?:the|period|era|king|queen|dated|or later)\b/g, ' '],
+  [/\bbetween (.+) and /g, '$1 - '],
+  [/\b(early|mid)(?:[ /-]|to|or)+(?:mid|late)\b/g, '$1'],
+  [/\b(early|mid|late|post|anglo|romano|iron|bronze)-/g, '$1 '],
+  [/\bc(1?\d|2[01])(?:st|nd|rd|th)?\b/g, '$1th'],
+  [/\b(\d\d?)(?:st|nd|rd|th)(?:[ -]?(?:centuries|century|cent|c)\b\.?)?/g, '$1th'],
+  [/(?<=[a-z]|\d{4}) ?(?:\?|\(\?\))|^\?(?= ?[a-z]| ?\d{4})/g, ' '],
+  [/\s+/g, ' '],
+];
+
+/** Reduces the spellings of an age to one lowercase form: "Mid-17th C. A.D.?" to "mid 17th ad". */
+export function normalizeAgeText(text: string): string {
+  return REWRITE_RULES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.toLowerCase().replace(/\s+/g, ' ').trim(),
+  ).trim();
+}
