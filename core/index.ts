@@ -1,4 +1,5 @@
 export * from './api';
+export * from './compliance';
 export * from './coverage';
 export * from './geo';
 export * from './grid';

@@ -3,6 +3,7 @@ import express, { type Express } from 'express';
 import { createAccountRoutes } from './account/accountRoutes';
 import { createAuthRoutes } from './auth/authRoutes';
 import { createBillingRoutes } from './billing/billingRoutes';
+import { createComplianceRoutes } from './compliance/complianceRoutes';
 import type { Dependencies } from './dependencies';
 import { createHealthRoutes } from './health/healthRoutes';
 import { handleError, handleUnknownRoute } from './http/errorHandlers';
@@ -34,6 +35,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createMediaRoutes(dependencies, guards));
   app.use(createOverlayRoutes(dependencies, guards));
   app.use(createPortalRoutes(dependencies, guards));
+  app.use(createComplianceRoutes(dependencies, guards));
   app.use(createPermissionRoutes(dependencies, guards));
 
   app.use(handleUnknownRoute);

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './auth';
 export * from './billing';
+export * from './compliance';
 export * from './errors';
 export * from './limits';
 export * from './media';

@@ -3,7 +3,7 @@ import { link, mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 
-import type { SyncRecord, User } from '@furrow/core';
+import { preferencesPayloadSchema, type SyncRecord, type User } from '@furrow/core';
 import type { Dependencies } from '@furrow/server/dependencies';
 import type { MediaStore } from '@furrow/server/media/mediaStore';
 import { pullRecords } from '@furrow/server/sync/pullRecords';
@@ -41,6 +41,17 @@ async function importTemplate(mediaStore: MediaStore): Promise<SampleTemplate> {
   return { records: manifest.records, mediaKeys };
 }
 
+/** Dated far back, so that any choice made on a phone wins. */
+function buildPreferencesRecord(userId: string): SyncRecord<'preferences'> {
+  return {
+    entity: 'preferences',
+    id: userId,
+    updatedAt: '2020-01-01T00:00:00.000Z',
+    deletedAt: null,
+    payload: preferencesPayloadSchema.parse({ unitSystem: 'metric', region: 'england-wales' }),
+  };
+}
+
 /** Returns a function that gives a user without records their own copy of the sample season. */
 export function createSampleSeeder(dependencies: Dependencies): (user: User) => Promise<void> {
   const { pool, mediaStore } = dependencies;
@@ -59,6 +70,6 @@ export function createSampleSeeder(dependencies: Dependencies): (user: User) => 
       mediaKeys.map((key) => link(join(templateDirectory, key), join(userDirectory, key))),
     );
     await seedPermissions(dependencies, user.id, records);
-    await pushRecords(dependencies, user.id, records);
+    await pushRecords(dependencies, user.id, [buildPreferencesRecord(user.id), ...records]);
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DraftCommit } from '../services/finds/draftCommit';
 import { useAsyncAction } from './useAsyncAction';
+import { useComplianceToastDetail } from './useComplianceToastDetail';
 import { useAccount } from './useServices';
 import { useToast } from './useToast';
 
@@ -12,6 +13,7 @@ export function useFindSavedToast(): (commit: DraftCommit) => void {
   const router = useRouter();
   const { findDraftService } = useAccount();
   const { showToast } = useToast();
+  const getComplianceDetail = useComplianceToastDetail();
 
   const [undoSave] = useAsyncAction(
     'undoSave',
@@ -28,5 +30,6 @@ export function useFindSavedToast(): (commit: DraftCommit) => void {
     showToast({
       message: t('findForm.saved', { findNumber: commit.find.findNumber }),
       action: { label: t('common.undo'), onPress: () => undoSave(commit) },
+      detail: getComplianceDetail(commit.find),
     });
 }

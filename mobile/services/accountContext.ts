@@ -10,6 +10,8 @@ export interface AccountContext {
   adapters: ServiceAdapters;
   errorLog: ErrorLog;
   locationService: LocationService;
+  /** Whether the user has Pro now. False until the account has finished opening. */
+  hasProAccess: () => boolean;
   userId: string;
   deviceId: string;
   /** Sends requests as this user. `adapters.apiClient` sends them without a session. */

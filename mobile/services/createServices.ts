@@ -1,3 +1,5 @@
+import { hasProAccess } from '@furrow/core';
+
 import type { ServiceAdapters } from '../adapters/adapters';
 import { createAuthService, type AuthService } from './auth/authService';
 import { createErrorLog, type ErrorLog } from './diagnostics/errorLog';
@@ -26,7 +28,16 @@ export function createServices(adapters: ServiceAdapters): Services {
   const locationService = createLocationService(adapters, errorLog);
   const onboardingService = createOnboardingService(adapters, locationService);
   const sessionService: SessionService = createSessionService(adapters, errorLog, (userId) =>
-    openAccount({ adapters, errorLog, locationService }, userId, sessionService.expireSession),
+    openAccount(
+      {
+        adapters,
+        errorLog,
+        locationService,
+        hasProAccess: () => hasProAccess(sessionService.store.getState().user),
+      },
+      userId,
+      sessionService.expireSession,
+    ),
   );
   const authService = createAuthService(adapters, { errorLog, onboardingService, sessionService });
   const watchService = createWatchService(adapters, errorLog, sessionService);

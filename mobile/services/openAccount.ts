@@ -2,6 +2,7 @@ import { createLiveCameraStore, type LiveCameraStore } from '../store/liveCamera
 import type { AccountContext } from './accountContext';
 import { createAccountApiClient } from './api/accountApiClient';
 import { createBillingService, type BillingService } from './billing/billingService';
+import { openComplianceService, type ComplianceService } from './compliance/complianceService';
 import { createExportService, type ExportService } from './export/exportService';
 import { openFindDraftService, type FindDraftService } from './finds/findDraftService';
 import { openFindNumberCounter, type FindNumberCounter } from './finds/findNumberCounter';
@@ -28,6 +29,7 @@ import { openWatchReviewService, type WatchReviewService } from './watch/watchRe
 /** One user's records and services. Two accounts on one phone share none of them. */
 export interface Account extends AccountContext {
   billingService: BillingService;
+  complianceService: ComplianceService;
   exportService: ExportService;
   findDraftService: FindDraftService;
   findNumberCounter: FindNumberCounter;
@@ -49,10 +51,13 @@ export interface Account extends AccountContext {
   closeAccount(): Promise<void>;
 }
 
-type AccountDependencies = Pick<AccountContext, 'adapters' | 'errorLog' | 'locationService'>;
+type AccountDependencies = Pick<
+  AccountContext,
+  'adapters' | 'errorLog' | 'locationService' | 'hasProAccess'
+>;
 
 export async function openAccount(
-  { adapters, errorLog, locationService }: AccountDependencies,
+  { adapters, errorLog, locationService, hasProAccess }: AccountDependencies,
   userId: string,
   onUnauthorized: () => void,
 ): Promise<Account> {
@@ -62,6 +67,7 @@ export async function openAccount(
     adapters,
     errorLog,
     locationService,
+    hasProAccess,
     userId,
     deviceId: await loadDeviceId(adapters),
     apiClient: createAccountApiClient(adapters, closeController.signal, onUnauthorized),
@@ -71,9 +77,10 @@ export async function openAccount(
     closeSignal: closeController.signal,
   };
   const photoService = createPhotoService(context);
-  const findService = createFindService(context, photoService);
-  const findNumberCounter = await openFindNumberCounter(context);
   const preferencesService = createPreferencesService(context);
+  const complianceService = await openComplianceService(context, preferencesService);
+  const findService = createFindService(context, photoService, complianceService);
+  const findNumberCounter = await openFindNumberCounter(context);
   const recordingService = await openRecordingService(context);
   const findDraftService = await openFindDraftService({
     ...context,
@@ -85,12 +92,17 @@ export async function openAccount(
   });
   const syncService = await openSyncService(context, findNumberCounter);
   syncService.onMediaDownload(photoService.reportDownload);
+  syncService.store.subscribe(({ user }, previousState) => {
+    // Each successful pull replaces `user`, so the server is reachable now.
+    if (user !== previousState.user) complianceService.refreshExpiredRules();
+  });
   const permissionService = await openPermissionService(context, syncService);
 
   return {
     ...context,
     billingService: createBillingService(context),
-    exportService: createExportService(context),
+    complianceService,
+    exportService: createExportService(context, complianceService),
     findDraftService,
     findNumberCounter,
     findService,

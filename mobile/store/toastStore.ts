@@ -1,10 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+/** A second row of a toast, which leads to another screen. */
+export interface ToastDetail {
+  title: string;
+  message: string;
+  onPress: () => void;
+}
+
 export interface ToastOptions {
   message: string;
   /** Defaults to `success`. */
   kind?: 'success' | 'error' | 'info' | 'flag';
   action?: { label: string; onPress: () => void };
+  detail?: ToastDetail;
 }
 
 export interface Toast extends ToastOptions {

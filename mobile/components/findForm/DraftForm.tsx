@@ -12,6 +12,7 @@ import { ScrollScreen } from '../layout/ScrollScreen';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { AgeHint } from './AgeHint';
 import { CategoryField } from './CategoryField';
 import { FindspotField } from './FindspotField';
 import { MeasureField } from './MeasureField';
@@ -96,6 +97,7 @@ export function DraftForm({
             <MeasureField control={control} quantity="depth" unitSystem={unitSystem} />
           </View>
         </View>
+        <AgeHint text={content.fields.estAge} />
         <FindspotField
           findspot={content.findspot}
           glyph={glyph}

@@ -14,6 +14,7 @@ import { formatPosition } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { DetailRow } from '../ui/DetailRow';
 import { IconButton } from '../ui/IconButton';
+import { AgeRow } from './AgeRow';
 
 /** One row per field that has a value. */
 export function FindFields({ find }: { find: Find }): ReactElement {
@@ -25,14 +26,7 @@ export function FindFields({ find }: { find: Find }): ReactElement {
 
   return (
     <View>
-      {estAge ? (
-        <DetailRow
-          icon="hourglass-outline"
-          iconColor={category}
-          label={t('finds.detail.estAge')}
-          value={estAge}
-        />
-      ) : null}
+      {estAge ? <AgeRow estAge={estAge} category={category} /> : null}
       {depthCm !== null && (
         <DetailRow
           icon="arrow-down-outline"

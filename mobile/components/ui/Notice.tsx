@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
@@ -15,6 +15,8 @@ interface NoticeProps {
   icon?: IconName;
   action?: { label: string; onPress: () => void; isLoading?: boolean };
   className?: string;
+  /** Displayed below the message. */
+  children?: ReactNode;
 }
 
 /** An inline message. It is opaque, so it also serves as a banner over the map. */
@@ -25,6 +27,7 @@ export function Notice({
   icon = 'information-circle-outline',
   action,
   className,
+  children,
 }: NoticeProps): ReactElement {
   return (
     <View
@@ -42,6 +45,7 @@ export function Notice({
             {message}
           </Text>
         </View>
+        {children}
         {action && <Button {...action} variant="secondary" size="compact" className="self-start" />}
       </View>
     </View>

@@ -3,6 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useComplianceToastDetail } from '../../hooks/useComplianceToastDetail';
+import { usePressThrottle } from '../../hooks/usePressThrottle';
+import { useToast } from '../../hooks/useToast';
+import type { DraftCommit } from '../../services/finds/draftCommit';
 import { FindForm } from '../findForm/FindForm';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Button } from '../ui/Button';
@@ -27,9 +31,24 @@ export function CompletionStep({
   onDiscard,
 }: CompletionStepProps): ReactElement {
   const { t } = useTranslation();
+  const { showToast } = useToast();
+  const getComplianceDetail = useComplianceToastDetail();
+  const [isThrottled, startThrottle] = usePressThrottle();
   const title = t('watchReview.completion.step', { stepNumber, stepCount });
   const saveAction = stepNumber === stepCount ? 'saveAndFinish' : 'saveAndContinue';
   const discardLabel = t('watchReview.discard.label.find', { findNumber: find.findNumber });
+
+  function showNextStep(): void {
+    startThrottle();
+    onNext();
+  }
+
+  function handleSaved(commit: DraftCommit): void {
+    const detail = getComplianceDetail(commit.find);
+    const message = t('findForm.saved', { findNumber: find.findNumber });
+    if (detail) showToast({ message, detail });
+    showNextStep();
+  }
 
   return (
     <FindForm
@@ -55,14 +74,15 @@ export function CompletionStep({
           <Button
             label={t('watchReview.completion.skip')}
             variant="secondary"
-            isDisabled={isSaving}
-            onPress={() => leaveForm(onNext)}
+            isDisabled={isSaving || isThrottled}
+            onPress={() => leaveForm(showNextStep)}
             className="min-w-24"
           />
           <Button
             label={t(`watchReview.completion.${saveAction}`)}
             isLoading={isSaving}
-            onPress={() => saveFind(onNext)}
+            isDisabled={isThrottled}
+            onPress={() => saveFind(handleSaved)}
             className="flex-1"
           />
         </View>

@@ -2,10 +2,12 @@ import { account } from './account';
 import { auth } from './auth';
 import { categories } from './categories';
 import { common } from './common';
+import { compliance } from './compliance';
 import { drawing } from './drawing';
 import { dataExport } from './dataExport';
 import { findForm } from './findForm';
 import { finds } from './finds';
+import { guidance } from './guidance';
 import { history } from './history';
 import { hunts } from './hunts';
 import { liveHunt } from './liveHunt';
@@ -31,10 +33,12 @@ export const en = {
   auth,
   categories,
   common,
+  compliance,
   drawing,
   dataExport,
   findForm,
   finds,
+  guidance,
   history,
   hunts,
   liveHunt,

@@ -10,6 +10,7 @@ import {
 } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
+import type { ComplianceService } from '../compliance/complianceService';
 import { getHuntTitle } from '../history/huntTitle';
 import { getMediaKeys } from '../storage/recordMedia';
 import { formatFieldTime } from './fieldTime';
@@ -78,7 +79,10 @@ function planRecordMedia(record: SyncRecord, reservePath: ReservePath): PlannedM
   }));
 }
 
-export function planExport({ adapters, storage, stores }: AccountContext): ExportPlan {
+export function planExport(
+  { adapters, storage, stores }: AccountContext,
+  { checkFind }: ComplianceService,
+): ExportPlan {
   const reservePath = createPathReserver();
   const hunts = stores.hunt.getState().getAll();
 
@@ -87,7 +91,11 @@ export function planExport({ adapters, storage, stores }: AccountContext): Expor
     recordsByEntity: Object.fromEntries(
       Object.entries(stores).map(([entity, store]) => [entity, store.getState().getAll()]),
     ),
-    finds: stores.find.getState().getAll(),
+    // The stored status predates any later change of region or of Pro access.
+    finds: stores.find
+      .getState()
+      .getAll()
+      .map((find) => ({ ...find, complianceStatus: checkFind(find).status })),
     hunts: hunts.map((hunt) => ({
       hunt,
       finds: stores.find.getState().getByHuntId(hunt.id),

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import type { AccountContext } from '../accountContext';
+import type { ComplianceService } from '../compliance/complianceService';
 import { getMediaPath } from '../media/mediaPaths';
 import { planExport, type PlannedMedia } from './exportPlan';
 import { formatFieldTime } from './fieldTime';
@@ -31,7 +32,10 @@ export interface ExportService {
 
 class ExportCancelledError extends Error {}
 
-export function createExportService(context: AccountContext): ExportService {
+export function createExportService(
+  context: AccountContext,
+  complianceService: ComplianceService,
+): ExportService {
   const { closeSignal, errorLog, userId } = context;
   const { clock, fileStore } = context.adapters;
   const mutex = new Mutex();
@@ -53,7 +57,7 @@ export function createExportService(context: AccountContext): ExportService {
   }
 
   async function buildArchive(options: ExportOptions): Promise<ExportedArchive> {
-    const plan = planExport(context);
+    const plan = planExport(context, complianceService);
     const media = plan.media.filter(({ kind }) => options.includesImages || kind !== 'image');
     await checkImageSize(media);
 

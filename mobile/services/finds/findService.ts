@@ -1,6 +1,7 @@
 import type { Find, Payload } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
+import type { ComplianceService } from '../compliance/complianceService';
 import type { PhotoService } from '../media/photoService';
 
 type FindPayload = Payload<'find'>;
@@ -27,12 +28,15 @@ export interface FindService {
   createFind(input: FindInput): Promise<Find>;
   /** Any edit completes a quick find from the watch. */
   updateFind(findId: string, changes: Partial<FindDetails>): Promise<Find>;
+  /** Stores the current result of the find's check. Does nothing for a deleted find. */
+  recheckFind(findId: string): Promise<void>;
   deleteFind(findId: string): Promise<void>;
 }
 
 export function createFindService(
   { adapters, repository, stores }: AccountContext,
   photoService: PhotoService,
+  { checkFind }: ComplianceService,
 ): FindService {
   /** A watch item can arrive after the phone has left the hunt's time zone. */
   function getUtcOffsetMinutes({ huntId, createdAt }: FindInput): number {
@@ -44,20 +48,29 @@ export function createFindService(
     createFind: (input) =>
       repository.insertRecord('find', input.id, {
         ...input,
-        complianceStatus: 'none',
+        complianceStatus: checkFind(input).status,
         utcOffsetMinutes: getUtcOffsetMinutes(input),
       }),
 
     async updateFind(findId, changes) {
-      const previousPhotoKeys = repository.getRecord('find', findId).photoKeys;
+      const previousFind = repository.getRecord('find', findId);
+      const completedChanges = { ...changes, needsCompletion: false };
       const find = await repository.updateRecord('find', findId, {
-        ...changes,
-        needsCompletion: false,
+        ...completedChanges,
+        complianceStatus: checkFind({ ...previousFind, ...completedChanges }).status,
       });
       await photoService.deletePhotos(
-        previousPhotoKeys.filter((photoKey) => !find.photoKeys.includes(photoKey)),
+        previousFind.photoKeys.filter((photoKey) => !find.photoKeys.includes(photoKey)),
       );
       return find;
+    },
+
+    async recheckFind(findId) {
+      const find = stores.find.getState().getById(findId);
+      if (!find) return;
+      const { status } = checkFind(find);
+      if (status === find.complianceStatus) return;
+      await repository.updateRecord('find', findId, { complianceStatus: status });
     },
 
     async deleteFind(findId) {

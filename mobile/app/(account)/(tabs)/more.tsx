@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AccountRow } from '../../../components/account/AccountRow';
+import { RegionRow } from '../../../components/compliance/RegionRow';
 import { ExportRow } from '../../../components/export/ExportRow';
+import { GuidanceTile } from '../../../components/guidance/GuidanceTile';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { BrandFooter } from '../../../components/more/BrandFooter';
@@ -31,10 +33,12 @@ export default function MoreScreen(): ReactElement {
       <View className="flex-row flex-wrap gap-3">
         <PermissionsTile />
         <WatchTile />
+        <GuidanceTile />
         <OfflineAreasTile />
       </View>
       <SettingsSection title={t('more.sections.preferences')}>
         <UnitsRow />
+        <RegionRow />
       </SettingsSection>
       <SettingsSection title={t('account.sections.data')}>
         <AccountRow />

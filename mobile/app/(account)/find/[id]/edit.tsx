@@ -6,9 +6,11 @@ import { FindForm } from '../../../../components/findForm/FindForm';
 import { FindNotFound } from '../../../../components/finds/FindNotFound';
 import { ScreenHeader } from '../../../../components/layout/ScreenHeader';
 import { Button } from '../../../../components/ui/Button';
+import { useComplianceToastDetail } from '../../../../hooks/useComplianceToastDetail';
 import { useGoBack } from '../../../../hooks/useGoBack';
 import { useRecord } from '../../../../hooks/useRecords';
 import { useToast } from '../../../../hooks/useToast';
+import type { DraftCommit } from '../../../../services/finds/draftCommit';
 
 export default function EditFindScreen(): ReactElement {
   const { t } = useTranslation();
@@ -16,9 +18,10 @@ export default function EditFindScreen(): ReactElement {
   const find = useRecord('find', id);
   const goBack = useGoBack();
   const { showToast } = useToast();
+  const getComplianceDetail = useComplianceToastDetail();
 
-  function handleSaved(): void {
-    showToast({ message: t('findForm.changesSaved') });
+  function handleSaved(commit: DraftCommit): void {
+    showToast({ message: t('findForm.changesSaved'), detail: getComplianceDetail(commit.find) });
     goBack();
   }
 
