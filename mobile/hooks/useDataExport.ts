@@ -5,7 +5,7 @@ import { playHaptic } from '../utils/haptics';
 import { useAccount } from './useServices';
 
 export type ExportState =
-  { status: 'idle' } | { status: 'running'; fraction: number } | ExportResult;
+  { status: 'idle' } | { status: 'running'; percent: number } | ExportResult;
 
 export interface DataExport {
   state: ExportState;
@@ -24,14 +24,24 @@ export function useDataExport(): DataExport {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
+  /** Renders once per percent, however many files there are. */
+  function showProgress(fraction: number): void {
+    const percent = Math.floor(fraction * 100);
+    setState((previousState) =>
+      previousState.status === 'running' && previousState.percent === percent
+        ? previousState
+        : { status: 'running', percent },
+    );
+  }
+
   async function startExport(): Promise<void> {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
-    setState({ status: 'running', fraction: 0 });
+    setState({ status: 'running', percent: 0 });
     const result = await exportService.exportData({
       includesImages,
       signal: controllerRef.current.signal,
-      onProgress: (fraction) => setState({ status: 'running', fraction }),
+      onProgress: showProgress,
     });
     controllerRef.current = null;
     if (result.status === 'ready') playHaptic('success');

@@ -35,12 +35,12 @@ export function ExportCard({ state }: { state: ExportState }): ReactElement {
         <View className="flex-row items-center gap-3 rounded-full bg-glass px-4 py-2">
           <View className="flex-1">
             <ProgressBar
-              fraction={state.fraction}
+              fraction={state.percent / 100}
               accessibilityLabel={t('dataExport.running.title')}
             />
           </View>
           <Text variant="labelBold" isTabular className="min-w-9 text-right">
-            {t('dataExport.percent', { percent: Math.round(state.fraction * 100) })}
+            {t('dataExport.percent', { percent: state.percent })}
           </Text>
         </View>
       )}

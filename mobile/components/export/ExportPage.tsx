@@ -15,6 +15,7 @@ import { ExportButton } from './ExportButton';
 import { ExportCard } from './ExportCard';
 import { ExportContents } from './ExportContents';
 import { ExportNotices } from './ExportNotices';
+import { FirstPullNotice } from './FirstPullNotice';
 
 export function ExportPage(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export function ExportPage(): ReactElement {
 
   const footer = (
     <>
-      <Text variant="caption" className="px-4 text-center">
+      <Text variant="caption" maxFontSizeMultiplier={1.5} className="text-center">
         {t('dataExport.privacy')}
       </Text>
       <ExportButton dataExport={dataExport} />
@@ -47,10 +48,12 @@ export function ExportPage(): ReactElement {
   );
 
   return (
-    <ScrollScreen header={header} footer={footer}>
-      <ExportCard state={state} />
+    // The key returns the scroll position to the top, where the progress and the result are.
+    <ScrollScreen key={state.status} header={header} footer={footer}>
       <ExportNotices state={state} />
+      <FirstPullNotice />
       <UnreadableRecordsNotice />
+      <ExportCard state={state} />
       {state.status !== 'running' && state.status !== 'ready' && (
         <SwitchRow
           icon="images-outline"

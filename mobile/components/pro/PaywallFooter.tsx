@@ -12,7 +12,9 @@ function MainAction({ paywall }: { paywall: Paywall }): ReactElement {
   const goBack = useGoBack();
   const { proState, notice, plans, selectedPlan: plan, isPurchasing, isRestoring } = paywall;
 
-  if (proState === 'active') return <Button label={t('common.done')} onPress={goBack} />;
+  if (proState === 'active' || notice === 'pending') {
+    return <Button label={t('common.done')} onPress={goBack} />;
+  }
   if (notice === 'unconfirmed') {
     return (
       <Button

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
 import type { PaywallNoticeName } from '../../hooks/usePaywall';
 import { useAdapters } from '../../hooks/useServices';
 import type { IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
+
+/** The notice is pinned above the button, where large text would push that off the screen. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.3;
 
 const APPEARANCES: Record<PaywallNoticeName, { tone: Tone; icon: IconName }> = {
   pending: { tone: 'accent', icon: 'time-outline' },
@@ -23,11 +27,14 @@ const APPEARANCES: Record<PaywallNoticeName, { tone: Tone; icon: IconName }> = {
 export function PaywallNotice({ name }: { name: PaywallNoticeName }): ReactElement {
   const { t } = useTranslation();
   const store = t(`pro.stores.${useAdapters().billing.storeName}`);
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   return (
-    <Notice
-      {...APPEARANCES[name]}
-      title={t(`pro.notices.${name}.title`, { store })}
-      message={t(`pro.notices.${name}.message`, { store })}
-    />
+    <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+      <Notice
+        {...APPEARANCES[name]}
+        title={t(`pro.notices.${name}.title`, { store })}
+        message={t(`pro.notices.${name}.message`, { store })}
+      />
+    </ScrollView>
   );
 }

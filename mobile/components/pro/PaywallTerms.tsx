@@ -1,4 +1,5 @@
 import type { StoreName } from '@furrow/core';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
@@ -18,6 +19,7 @@ const TERMS_URLS: Record<StoreName, string> = {
 
 export function PaywallTerms({ paywall }: { paywall: Paywall }): ReactElement {
   const { t } = useTranslation();
+  const router = useRouter();
   const { storeName } = useAdapters().billing;
   const [openTerms] = useAsyncAction(
     'openTerms',
@@ -45,6 +47,12 @@ export function PaywallTerms({ paywall }: { paywall: Paywall }): ReactElement {
       </Text>
       <View className="flex-row flex-wrap justify-center">
         <Button variant="text" size="compact" label={t('pro.terms')} onPress={openTerms} />
+        <Button
+          variant="text"
+          size="compact"
+          label={t('pro.privacy')}
+          onPress={() => router.navigate('/privacy')}
+        />
       </View>
     </View>
   );

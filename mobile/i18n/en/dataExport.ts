@@ -19,7 +19,7 @@ export const dataExport = {
     finds: {
       label_one: '1 find',
       label_other: '{{amount}} finds',
-      hint: 'A spreadsheet with every findspot',
+      hint: 'A spreadsheet with findspots',
     },
     hunts: {
       label_one: '1 hunt',
@@ -34,7 +34,7 @@ export const dataExport = {
     records: { label: 'Every record', hint: 'Permissions and settings too' },
   },
   includePhotos: 'Include photos',
-  privacy: 'The zip holds your exact findspots. Share it only with people you trust.',
+  privacy: 'It holds your exact findspots. Share it with care.',
   start: 'Create export',
   share: 'Save or share',
   shareFailed: 'Couldn’t open the share sheet. Try again.',
@@ -50,6 +50,7 @@ export const dataExport = {
     title: 'Too much for one zip',
     message: 'A zip holds up to 4 GB. Leave out the photos to export everything else.',
   },
+  notSynced: 'This phone hasn’t finished its first sync, so the zip may not have everything.',
   missing: {
     image_one: '1 photo isn’t on this phone',
     image_other: '{{count}} photos aren’t on this phone',

@@ -3,7 +3,7 @@ export const pro = {
   locked: {
     free: {
       title: 'This comes with Furrow Pro',
-      message: 'Your trails, finds and permissions stay free.',
+      message: 'Your trails and finds stay free.',
       action: 'See Furrow Pro',
     },
     lapsed: {
@@ -17,13 +17,13 @@ export const pro = {
   stores: { appStore: 'the App Store', playStore: 'Google Play' },
   headings: {
     free: {
-      title: 'Leave no ground unsearched',
-      message: 'See what you’ve missed, with or without signal.',
+      title: 'See what you missed',
+      message: 'Tools for working a field properly.',
     },
     active: { title: 'You have Furrow Pro', message: 'Every tool is unlocked. Thank you.' },
     lapsed: {
       title: 'Pick up where you left off',
-      message: 'Pro ended on {{date}}. Nothing was deleted.',
+      message: 'Pro ended on {{date}}.\nNothing was deleted.',
     },
   },
   featuresTitle: 'What’s in Pro',
@@ -48,7 +48,7 @@ export const pro = {
   subscribeFor: 'Subscribe for {{price}} {{unit}}',
   renewalSummary: 'Renews automatically. Cancel anytime.',
   renewalTerms:
-    'You pay through {{store}} when you confirm. Your plan renews at the same price unless you cancel there at least 24 hours before it ends. After canceling, you keep Pro for the time you’ve paid for.',
+    'You pay through {{store}} when you confirm. Your plan renews automatically unless you cancel there at least 24 hours before it ends. After canceling, you keep Pro for the time you’ve paid for.',
   restore: 'Restore purchase',
   manage: 'Manage subscription',
   terms: 'Terms of use',
@@ -58,7 +58,7 @@ export const pro = {
     renews: 'Renews on {{date}}',
     runs: 'Runs until {{date}}',
     overdue: 'Was due to renew on {{date}}',
-    billedBy: 'Billed through {{store}}. Change or cancel it there.',
+    billedBy: 'Billed through {{store}}',
   },
   notices: {
     pending: {
@@ -67,11 +67,11 @@ export const pro = {
     },
     cancelled: { title: 'Canceled', message: 'You haven’t been charged.' },
     purchaseFailed: {
-      title: 'The purchase didn’t go through',
+      title: 'That didn’t go through',
       message: 'Check your payment method in {{store}}, then try again.',
     },
     restoreFailed: {
-      title: 'Couldn’t reach {{store}}',
+      title: 'Couldn’t restore right now',
       message: 'Check your signal and try again.',
     },
     inactive: {
@@ -95,7 +95,7 @@ export const pro = {
       message: 'They come from {{store}}. Check your signal and try again.',
     },
     statusUnreachable: {
-      title: 'Couldn’t check your subscription',
+      title: 'Couldn’t check your plan',
       message: 'Pro stays on. Furrow checks again when you have signal.',
     },
   },

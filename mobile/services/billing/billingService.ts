@@ -40,6 +40,10 @@ export interface BillingService {
   submitUnfinishedPurchases(): Promise<void>;
 }
 
+function isUnfinished({ isFinished }: StorePurchase): boolean {
+  return !isFinished;
+}
+
 export function createBillingService(context: AccountContext): BillingService {
   const { apiClient, closeSignal, errorLog, userId } = context;
   const { billing, clock, connectivity, device } = context.adapters;
@@ -65,18 +69,16 @@ export function createBillingService(context: AccountContext): BillingService {
 
   async function submitPurchases(purchases: readonly StorePurchase[]): Promise<PurchaseVerdict> {
     const verdict = await sendPurchases(purchases);
-    const needsResubmit = verdict === 'unconfirmed' && !closeSignal.aborted;
+    const needsResubmit = verdict === 'unconfirmed' && purchases.some(isUnfinished);
     store.setState({ incompletePurchase: needsResubmit ? 'unconfirmed' : null });
     cancelResubmit?.();
-    if (needsResubmit) {
-      cancelResubmit = clock.startTimeout(() => void submitPurchases(purchases), RESUBMIT_DELAY_MS);
-    }
+    if (needsResubmit) cancelResubmit = clock.startTimeout(submitInForeground, RESUBMIT_DELAY_MS);
     return verdict;
   }
 
   async function readStoreStatus(): Promise<void> {
     const { purchases, hasPendingPurchase } = await billing.getStatus();
-    const unfinishedPurchases = purchases.filter(({ isFinished }) => !isFinished);
+    const unfinishedPurchases = purchases.filter(isUnfinished);
     if (unfinishedPurchases.length > 0) await submitPurchases(unfinishedPurchases);
     else store.setState({ incompletePurchase: hasPendingPurchase ? 'pending' : null });
   }
@@ -99,7 +101,10 @@ export function createBillingService(context: AccountContext): BillingService {
 
   async function restorePurchases(): Promise<BillingOutcome> {
     const result = await billing.restore();
-    return result === 'cancelled' ? result : submitPurchases(result);
+    if (result === 'cancelled') return result;
+    const verdict = await submitPurchases(result);
+    // Nothing submits a finished purchase again, so the user has to.
+    return verdict === 'unconfirmed' && !result.some(isUnfinished) ? 'restoreFailed' : verdict;
   }
 
   async function purchasePlan(period: BillingPeriod): Promise<BillingOutcome> {
@@ -113,22 +118,21 @@ export function createBillingService(context: AccountContext): BillingService {
     return typeof result === 'string' ? result : submitPurchases([result]);
   }
 
-  function submitIfActive(isActive: boolean): void {
-    if (isActive) void submitUnfinishedPurchases();
+  /** A hunt that records in the background must not keep the radio on. */
+  function submitInForeground(): void {
+    if (device.isInForeground() && !closeSignal.aborted) void submitUnfinishedPurchases();
   }
 
   const removeListeners = [
     billing.onPurchase((purchase) => void submitPurchases([purchase])),
-    connectivity.onConnectivityChange((isOnline) =>
-      submitIfActive(isOnline && device.isInForeground()),
-    ),
-    device.onForegroundChange(submitIfActive),
+    connectivity.onConnectivityChange((isOnline) => isOnline && submitInForeground()),
+    device.onForegroundChange(submitInForeground),
   ];
   closeSignal.addEventListener('abort', () => {
     cancelResubmit?.();
     for (const removeListener of removeListeners) removeListener();
   });
-  submitIfActive(device.isInForeground());
+  submitInForeground();
 
   return {
     store,

@@ -11,7 +11,7 @@ import type { AccountContext } from '../accountContext';
 
 /**
  * In order of precedence:
- * - `unconfirmed`: the server has not verified a purchase. The store will deliver it again.
+ * - `unconfirmed`: the server has not verified a purchase.
  * - `inUse`: a purchase belongs to another account.
  * - `inactive`: no purchase grants Pro.
  */

@@ -117,6 +117,14 @@ test('reports that there is nothing to restore', async () => {
   expect(await account.billingService.restorePurchases()).toBe('inactive');
 });
 
+test('reports a failed restore when the server is unreachable', async () => {
+  const phone = await signInPhone();
+  await purchaseYear(phone);
+  phone.adapters.apiClient.beforeRequest = dropConnections('/billing');
+
+  expect(await phone.account.billingService.restorePurchases()).toBe('restoreFailed');
+});
+
 test('reports that a restored purchase belongs to another account', async () => {
   const [firstPhone, secondPhone] = [await signInPhone(), await signInPhone()];
   await purchaseYear(firstPhone);
