@@ -1,0 +1,43 @@
+import { test } from '../support/fixtures';
+
+test('export', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/more' });
+  const account = await preview.getAccount();
+  await account.evaluate(({ syncService }) => syncService.syncRecordsAndMedia());
+  await captureScreen('more-pro');
+  await phone.getByRole('button', { name: 'Export everything' }).click();
+  await captureScreen('export');
+
+  await preview.setIsStorageFull(true);
+  await phone.getByRole('button', { name: 'Create export' }).click();
+  await phone.getByText('Couldn’t finish the export').waitFor();
+  await captureScreen('export-failed');
+  await preview.setIsStorageFull(false);
+
+  // Blocks the read of the first photo, which then turns out to be missing.
+  const blockedRead = account.evaluateHandle(({ adapters: { fileStore } }) => {
+    const { readBytes } = fileStore;
+    return new Promise<{ resume(): void }>((resolveHandle) => {
+      fileStore.readBytes = () => {
+        fileStore.readBytes = readBytes;
+        return new Promise((resolve) => resolveHandle({ resume: () => resolve(null) }));
+      };
+    });
+  });
+  await phone.getByRole('button', { name: 'Create export' }).click();
+  const read = await blockedRead;
+  await captureScreen('export-running');
+
+  await read.evaluate(({ resume }) => resume());
+  await phone.getByText('Your export is ready').waitFor({ timeout: 0 });
+  await captureScreen('export-ready');
+});
+
+test('export without records', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/export' });
+  await captureScreen('export-locked');
+
+  await preview.setProState('active');
+  await phone.getByText('Nothing to export yet').waitFor();
+  await captureScreen('export-empty');
+});
