@@ -4,7 +4,14 @@ import { getDistanceM } from '../../geo';
 import { analyzeTrack } from '../analyzeTrack';
 import { getPositionAtTime } from '../positionAtTime';
 import { sampleTimeline } from '../timeline';
-import { buildEntries, buildPosition, buildWalk, buildWalkWithDig, ORIGIN } from './trackFixtures';
+import {
+  buildEntries,
+  buildEntriesPerSecond,
+  buildPosition,
+  buildWalk,
+  buildWalkWithDig,
+  ORIGIN,
+} from './trackFixtures';
 
 test('has no trail or bounding box without fixes', () => {
   expect(analyzeTrack([])).toMatchObject({ segments: [], bbox: null, figures: { distanceM: 0 } });
@@ -36,6 +43,36 @@ test('counts a signal gap during a stop as idle', () => {
   ]);
 
   expect(analyzeTrack(entries.toSpliced(10, 280)).figures.idleSeconds).toBe(900);
+});
+
+test.each([
+  { accuracyM: 4, movedM: 7, activeSeconds: 120 },
+  { accuracyM: 8, movedM: 7, activeSeconds: 0 },
+  { accuracyM: 25, movedM: 11, activeSeconds: 120 },
+])(
+  'counts $movedM m in two minutes at $accuracyM m accuracy as $activeSeconds active seconds',
+  ({ accuracyM, movedM, activeSeconds }) => {
+    const entries = buildEntries([
+      [0, 0, 0],
+      [120, 0, movedM],
+    ]).map((entry) => ({ ...entry, accuracyM }));
+
+    expect(analyzeTrack(entries).figures.activeSeconds).toBe(activeSeconds);
+  },
+);
+
+test('keeps a walk in which every fifth fix jitters by 4 m', () => {
+  const entries = buildEntriesPerSecond(60, (seconds) =>
+    buildPosition(seconds % 5 === 4 ? 4 : 0, seconds),
+  );
+
+  expect(analyzeTrack(entries).figures.activeSeconds).toBe(60);
+});
+
+test('drops a ride at 4 m/s with a fix every second', () => {
+  const entries = buildEntriesPerSecond(60, (seconds) => buildPosition(0, 4 * seconds));
+
+  expect(analyzeTrack(entries).figures.distanceM).toBe(0);
 });
 
 test('drops a jump and keeps the segment whole', () => {

@@ -24,6 +24,15 @@ export function buildEntries(waypoints, origin = ORIGIN) {
   }));
 }
 
+export function buildEntriesPerSecond(durationSeconds, getPosition) {
+  return Array.from({ length: durationSeconds + 1 }, (_, seconds) => ({
+    type: 'fix',
+    ...getPosition(seconds),
+    accuracyM: 4,
+    recordedAtMs: seconds * 1000,
+  }));
+}
+
 /** A walk due north at 1 m/s, whose `northM` equals its time in seconds. */
 export function buildWalk(startSeconds, endSeconds, eastM = 0) {
   return buildEntries([startSeconds, endSeconds].map((seconds) => [seconds, eastM, seconds]));

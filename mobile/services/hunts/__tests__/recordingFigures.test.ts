@@ -11,6 +11,8 @@ import {
   walkNorth,
 } from '../../../test-utils/walking';
 
+const JITTER_SEEDS = Array.from({ length: 50 }, (_, index) => index + 1);
+
 async function endAndLoadTrack({ account }) {
   const hunt = await account.recordingService.endHunt();
   return account.huntService.loadTrack(hunt.id);
@@ -50,23 +52,27 @@ test('leaves a gap without coverage after 20 minutes without fixes', async () =>
   });
 });
 
-test('counts under 20 m for ten minutes of 3 m jitter', async () => {
-  const app = await createRecordingApp();
-  const random = createRandomSource(1);
-  const getJitterM = () => (3 / Math.SQRT2) * random.getGaussian();
-  const fixes = Array.from({ length: 600 }, (_, index) =>
-    buildFix(app, {
-      eastM: getJitterM(),
-      northM: getJitterM(),
-      recordedAtMs: TEST_START_MS + index * 1000,
-    }),
-  );
-  await deliverFixes(app.adapters, fixes);
+test.each(JITTER_SEEDS)(
+  'counts under 20 m for ten minutes of 3 m jitter (seed %i)',
+  async (seed) => {
+    const app = await createRecordingApp();
+    const random = createRandomSource(seed);
+    const getJitterM = () => (3 / Math.SQRT2) * random.getGaussian();
+    const fixes = Array.from({ length: 600 }, (_, index) =>
+      buildFix(app, {
+        eastM: getJitterM(),
+        northM: getJitterM(),
+        recordedAtMs: TEST_START_MS + index * 1000,
+      }),
+    );
+    app.adapters.clock.advanceBy(600_000);
+    await app.adapters.locationProvider.deliverFixes(fixes);
 
-  const { figures } = await endAndLoadTrack(app);
+    const hunt = await app.recordingService.endHunt();
 
-  expect(figures.distanceM).toBeLessThan(20);
-});
+    expect(hunt.distanceM).toBeLessThan(20);
+  },
+);
 
 test('keeps the good fixes that follow a first resumed fix 1 km off', async () => {
   const app = await createRecordingApp();
