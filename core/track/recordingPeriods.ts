@@ -6,19 +6,34 @@ export interface RecordingPeriod {
   endMs: number | null;
 }
 
-/** A pause while paused, or a resume while recording, returns `periods` itself. */
+/**
+ * Returns `periods` itself for a pause while paused, a resume while recording, and a resume from
+ * before the last pause, which a retried append can repeat.
+ */
 export function applyRecordingEvent(
   periods: readonly RecordingPeriod[],
   { type, recordedAtMs }: EventEntry,
 ): readonly RecordingPeriod[] {
   const openPeriod = periods.find(({ endMs }) => endMs === null);
   if (type === 'resume') {
-    return openPeriod ? periods : [...periods, { startMs: recordedAtMs, endMs: null }];
+    const isAfterLastPause = periods.every(({ endMs }) => endMs !== null && endMs <= recordedAtMs);
+    return isAfterLastPause ? [...periods, { startMs: recordedAtMs, endMs: null }] : periods;
   }
   if (!openPeriod) return periods;
 
   const { startMs } = openPeriod;
   return [...periods.slice(0, -1), { startMs, endMs: Math.max(startMs, recordedAtMs) }];
+}
+
+export function shiftPeriods(
+  periods: readonly RecordingPeriod[],
+  offsetMs: number,
+): readonly RecordingPeriod[] {
+  if (offsetMs === 0) return periods;
+  return periods.map(({ startMs, endMs }) => ({
+    startMs: startMs + offsetMs,
+    endMs: endMs === null ? null : endMs + offsetMs,
+  }));
 }
 
 export function isWithinPeriods(periods: readonly RecordingPeriod[], atMs: number): boolean {

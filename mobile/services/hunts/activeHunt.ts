@@ -32,27 +32,13 @@ export function createActiveHunt(
   hunt: Hunt,
   storedEntries: readonly TrackEntry[],
 ): ActiveHunt {
-  const { clock } = context.adapters;
   const { repository } = context;
   const huntId = hunt.id;
   const recorder = createTrackRecorder(context, store, hunt, storedEntries);
   const gpsMonitor = createGpsMonitor(context, store);
 
-  /** The latest time at which the hunt is known to have been recording. */
-  function getLastRecordedMs(): number {
-    const { status, periods, lastFixAtMs } = store.getState();
-    const nowMs = clock.getNowMs();
-    const lastEventMs = Math.max(...periods.map(({ startMs, endMs }) => endMs ?? startMs));
-    const lastActivityMs = status === 'recording' ? nowMs : Math.min(lastFixAtMs ?? 0, nowMs);
-    return Math.max(lastEventMs, lastActivityMs);
-  }
-
-  function recordPause(): Promise<void> {
-    return recorder.recordEvent({ type: 'pause', recordedAtMs: getLastRecordedMs() });
-  }
-
   async function enterRecordingStatus(): Promise<void> {
-    await recorder.recordEvent({ type: 'resume', recordedAtMs: clock.getNowMs() });
+    await recorder.recordResume();
     store.setState({ status: 'recording', huntId });
     await gpsMonitor.startMonitoring();
   }
@@ -60,7 +46,7 @@ export function createActiveHunt(
   function canRecoverAutomatically(): boolean {
     return (
       store.getState().status === 'interrupted' &&
-      clock.getNowMs() - getLastRecordedMs() <= MAX_AUTOMATIC_RECOVERY_MS
+      recorder.getUnrecordedMs() <= MAX_AUTOMATIC_RECOVERY_MS
     );
   }
 
@@ -77,7 +63,7 @@ export function createActiveHunt(
     async restoreRecording() {
       if (hunt.status === 'paused') {
         // The app can die between saving the record and appending the pause.
-        await recordPause();
+        await recorder.recordPause();
         store.setState({ status: 'paused', huntId });
       } else {
         store.setState({ status: 'interrupted', huntId, gpsStatus: 'lost', isStalled: true });
@@ -96,7 +82,7 @@ export function createActiveHunt(
 
     async pauseRecording() {
       await repository.updateRecord('hunt', huntId, { status: 'paused' });
-      await recordPause();
+      await recorder.recordPause();
       store.setState({ status: 'paused' });
       await gpsMonitor.stopMonitoring();
       await stopBackgroundUpdates(context);
@@ -107,13 +93,13 @@ export function createActiveHunt(
         repository.updateRecord('hunt', huntId, { status: 'recording' }),
       );
       // An interruption becomes a pause that began at the last fix.
-      await recordPause();
+      await recorder.recordPause();
       await enterRecordingStatus();
     },
 
     async finishRecord() {
       await recorder.flushFile();
-      return finishHuntRecord(context, huntId, getLastRecordedMs());
+      return finishHuntRecord(context, huntId, recorder.getLastRecordedMs());
     },
 
     async closeRecording() {

@@ -27,10 +27,10 @@ export function createBackgroundFixHandler({
 }: HandlerDependencies): (fixes: LocationFix[]) => Promise<void> {
   let pendingFixes: LocationFix[] = [];
 
-  return async (fixes) => {
-    pendingFixes = [...pendingFixes, ...fixes].slice(-MAX_PENDING_FIX_COUNT);
+  return async (deliveredFixes) => {
     try {
-      locationService.reportFixes(fixes);
+      const fixes = locationService.reportFixes(deliveredFixes);
+      pendingFixes = [...pendingFixes, ...fixes].slice(-MAX_PENDING_FIX_COUNT);
       const account = await sessionService.loadAccount();
       const batch = pendingFixes;
       pendingFixes = [];

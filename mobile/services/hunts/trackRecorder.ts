@@ -6,26 +6,38 @@ import {
   isSampleDue,
   isWithinPeriods,
   parseTrackFile,
+  shiftPeriods,
   TRACK_FILE_HEADER,
   type AccurateFix,
   type EventEntry,
   type HeatmapChunk,
   type Hunt,
   type LocationFix,
+  type RecordingPeriod,
   type TrackEntry,
 } from '@furrow/core';
 
 import type { RecordingStore } from '../../store/recordingStore';
 import type { AccountContext } from '../accountContext';
+import { createTrackClock } from './trackClock';
 import { createTrackWriter } from './trackWriter';
 
-/** Writes one hunt's track file and keeps the store's figures, trail and periods equal to it. */
+/**
+ * Writes one hunt's track file and keeps the store's figures, trail and periods equal to it. The
+ * times of `fixes`, and the store's `periods` and `lastFixAtMs`, are on the phone's clock.
+ */
 interface TrackRecorder {
   createFile(): Promise<void>;
   /** Appends the fixes that are accurate, due, and from a time when the hunt was recording. */
   recordFixes(fixes: readonly LocationFix[]): Promise<void>;
-  /** Does nothing for a pause while paused or a resume while recording. */
-  recordEvent(event: EventEntry): Promise<void>;
+  /** Pauses at `getLastRecordedMs`. Does nothing while paused. */
+  recordPause(): Promise<void>;
+  /** Does nothing while recording. */
+  recordResume(): Promise<void>;
+  /** The latest time in the track at which the hunt is known to have been recording. */
+  getLastRecordedMs(): number;
+  /** The time since `getLastRecordedMs`. */
+  getUnrecordedMs(): number;
   /** Rejects unless the file then holds everything recorded so far. */
   flushFile(): Promise<void>;
   closeFile(): Promise<void>;
@@ -40,19 +52,35 @@ export function createTrackRecorder(
 ): TrackRecorder {
   const writer = createTrackWriter(context, store, hunt.id);
   const analyzer = createTrackAnalyzer();
+  const startedAtMs = Date.parse(hunt.startedAt);
+  const lastEntryMs = storedEntries.reduce(
+    (maxMs, entry) => Math.max(maxMs, entry.recordedAtMs),
+    startedAtMs,
+  );
+  const trackClock = createTrackClock(context.adapters.clock, lastEntryMs);
+  let periods: readonly RecordingPeriod[] = [{ startMs: startedAtMs, endMs: null }];
+  let lastFixAtMs: number | null = null;
   let lastSample: AccurateFix | null = null;
   /** The latest fix that was not due. It becomes the segment's end if recording stops now. */
   let skippedFix: AccurateFix | null = null;
 
   function publishEntries(entries: readonly TrackEntry[]): void {
-    let { periods, lastFixAtMs } = store.getState();
+    const offsetMs = trackClock.getOffsetMs();
     for (const entry of entries) {
       if (entry.type === 'fix') lastFixAtMs = Math.max(lastFixAtMs ?? 0, entry.recordedAtMs);
       else periods = applyRecordingEvent(periods, entry);
     }
     analyzer.addEntries(entries);
-    const figures = analyzer.getFigures();
-    store.setState({ periods, lastFixAtMs, figures, trailChunks: analyzer.getTrailChunks() });
+    store.setState({
+      periods: shiftPeriods(periods, -offsetMs),
+      lastFixAtMs: lastFixAtMs === null ? null : lastFixAtMs - offsetMs,
+      figures: analyzer.getFigures(),
+      trailChunks: analyzer.getTrailChunks(),
+    });
+  }
+
+  function convertToTrackTime(fix: LocationFix): LocationFix {
+    return { ...fix, recordedAtMs: fix.recordedAtMs + trackClock.getOffsetMs() };
   }
 
   async function appendEntries(entries: readonly TrackEntry[]): Promise<void> {
@@ -73,16 +101,26 @@ export function createTrackRecorder(
     if (skippedFix) await appendEntries([takeSample(skippedFix)]);
   }
 
-  store.setState({ periods: [{ startMs: Date.parse(hunt.startedAt), endMs: null }] });
+  async function appendEvent(event: EventEntry): Promise<void> {
+    if (applyRecordingEvent(periods, event) === periods) return;
+    await appendSegmentEnd();
+    lastSample = null;
+    await appendEntries([event]);
+  }
+
+  function getLastRecordedMs(): number {
+    if (store.getState().status === 'recording') return trackClock.getNowMs();
+    return Math.max(lastFixAtMs ?? 0, ...periods.map(({ startMs, endMs }) => endMs ?? startMs));
+  }
+
   publishEntries(storedEntries);
 
   return {
     createFile: () => writer.appendText(TRACK_FILE_HEADER),
 
     recordFixes(fixes) {
-      const { periods } = store.getState();
       const entries: TrackEntry[] = [];
-      for (const fix of fixes) {
+      for (const fix of fixes.map(convertToTrackTime)) {
         if (!isAccurateFix(fix) || !isWithinPeriods(periods, fix.recordedAtMs)) continue;
         if (isSampleDue(lastSample, fix)) entries.push(takeSample(fix));
         else skippedFix = fix;
@@ -90,13 +128,10 @@ export function createTrackRecorder(
       return appendEntries(entries);
     },
 
-    async recordEvent(event) {
-      const { periods } = store.getState();
-      if (applyRecordingEvent(periods, event) === periods) return;
-      await appendSegmentEnd();
-      lastSample = null;
-      await appendEntries([event]);
-    },
+    recordPause: () => appendEvent({ type: 'pause', recordedAtMs: getLastRecordedMs() }),
+    recordResume: () => appendEvent({ type: 'resume', recordedAtMs: trackClock.getNowMs() }),
+    getLastRecordedMs,
+    getUnrecordedMs: () => trackClock.getNowMs() - getLastRecordedMs(),
 
     async flushFile() {
       await appendSegmentEnd();

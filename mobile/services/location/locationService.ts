@@ -4,6 +4,7 @@ import type { ServiceAdapters } from '../../adapters/adapters';
 import type { LocationAccess } from '../../adapters/location/locationProvider';
 import { createLocationStore, type LocationStore } from '../../store/locationStore';
 import type { ErrorLog } from '../diagnostics/errorLog';
+import { createFixTimeConverter } from './fixTimeConverter';
 import { getLocationProblem } from './locationProblem';
 import { createPositionWatcher } from './positionWatcher';
 
@@ -21,8 +22,8 @@ export interface LocationService {
   getCurrentFix(): AccurateFix | null;
   /** Watches the position until there is a current fix. Resolves to null after `timeoutMs`. */
   waitForCurrentFix(timeoutMs: number): Promise<AccurateFix | null>;
-  /** Receives the fixes of the background task. */
-  reportFixes(fixes: readonly LocationFix[]): void;
+  /** Receives the fixes of the background task, and returns them with times on the phone's clock. */
+  reportFixes(fixes: readonly LocationFix[]): LocationFix[];
 }
 
 export function createLocationService(
@@ -30,6 +31,7 @@ export function createLocationService(
   errorLog: ErrorLog,
 ): LocationService {
   const store = createLocationStore();
+  const convertFixTimes = createFixTimeConverter(clock);
   const watcher = createPositionWatcher({
     locationProvider,
     errorLog,
@@ -49,7 +51,8 @@ export function createLocationService(
     return Math.abs(clock.getNowMs() - fix.recordedAtMs);
   }
 
-  function reportFixes(fixes: readonly LocationFix[]): void {
+  function reportFixes(deliveredFixes: readonly LocationFix[]): LocationFix[] {
+    const fixes = convertFixTimes(deliveredFixes);
     let { latestFix, reportedAccuracyM } = store.getState();
     for (const fix of fixes) {
       if (latestFix && getAgeMs(fix) > getAgeMs(latestFix)) continue;
@@ -57,6 +60,7 @@ export function createLocationService(
       if (isAccurateFix(fix)) latestFix = fix;
     }
     store.setState({ latestFix, reportedAccuracyM });
+    return fixes;
   }
 
   function getCurrentFix(): AccurateFix | null {
