@@ -27,16 +27,19 @@ export interface WatchReviewService {
 }
 
 export async function openWatchReviewService(
-  { adapters: { keyValueStore }, repository, storage, userId }: AccountContext,
+  { adapters: { keyValueStore }, errorLog, repository, storage, userId }: AccountContext,
   findService: FindService,
 ): Promise<WatchReviewService> {
   const keyPrefix = `${getAccountPrefix(userId)}unassignedWatchItems/`;
   const store = createRecordStore<UnassignedItem>();
 
+  /** Follows the write of a record or tombstone, which makes a key that remains harmless. */
   async function removeItem(id: string): Promise<void> {
     if (!store.getState().getById(id)) return;
     store.applyChanges([{ id, record: null }]);
-    await keyValueStore.removeItem(keyPrefix + id);
+    await keyValueStore
+      .removeItem(keyPrefix + id)
+      .catch((error: unknown) => errorLog.logError('removeUnassignedItem', error));
   }
 
   const storedItems = (await readPrefixedEntries(keyValueStore, keyPrefix))
