@@ -1,0 +1,3 @@
+export * from './computeAchievements';
+export * from './definitions';
+export * from './increments';

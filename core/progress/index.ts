@@ -1,0 +1,4 @@
+export * from './localCalendar';
+export * from './monthlyTotals';
+export * from './progressTotals';
+export * from './weeklyStreak';

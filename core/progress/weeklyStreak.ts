@@ -1,0 +1,31 @@
+import type { Hunt } from '../records';
+import { getLocalWeekIndex, getStartTime, type LocalTime } from './localCalendar';
+import { isFinishedHunt } from './progressTotals';
+
+interface HuntWeek {
+  weekIndex: number;
+  firstHunt: Hunt;
+  /** The consecutive weeks with a hunt, up to and including this one. */
+  streakWeeks: number;
+}
+
+/** The weeks in which a finished hunt started, oldest first. */
+export function listHuntWeeks(hunts: readonly Hunt[]): HuntWeek[] {
+  const sortedHunts = hunts
+    .filter(isFinishedHunt)
+    .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt));
+  const weeksByIndex = new Map<number, HuntWeek>();
+  for (const hunt of sortedHunts) {
+    const weekIndex = getLocalWeekIndex(getStartTime(hunt));
+    if (weeksByIndex.has(weekIndex)) continue;
+    const streakWeeks = (weeksByIndex.get(weekIndex - 1)?.streakWeeks ?? 0) + 1;
+    weeksByIndex.set(weekIndex, { weekIndex, firstHunt: hunt, streakWeeks });
+  }
+  return [...weeksByIndex.values()];
+}
+
+/** A streak lasts until a whole week has passed without a hunt. */
+export function getCurrentStreakWeeks(hunts: readonly Hunt[], now: LocalTime): number {
+  const lastWeek = listHuntWeeks(hunts).at(-1);
+  return lastWeek && lastWeek.weekIndex >= getLocalWeekIndex(now) - 1 ? lastWeek.streakWeeks : 0;
+}

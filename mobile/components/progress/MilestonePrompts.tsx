@@ -1,0 +1,7 @@
+import { useMilestonePrompts } from '../../hooks/useMilestonePrompts';
+
+/** A component of its own, so that a toast does not render the navigator again. */
+export function MilestonePrompts(): null {
+  useMilestonePrompts();
+  return null;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '../../constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface IconParagraphProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+}
+
+export function IconParagraph({
+  icon,
+  title,
+  message,
+  tone = 'accent',
+}: IconParagraphProps): ReactElement {
+  return (
+    <View accessible className="flex-row gap-3">
+      <Icon name={icon} size={22} color={tone} />
+      <View className="flex-1">
+        <Text variant="bodyBold">{title}</Text>
+        <Text variant="footnote">{message}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+export const contributions = {
+  title: 'Anonymous contributions',
+  on: 'On',
+  off: 'Off',
+  headline: 'Show what detecting gives back',
+  introduction:
+    'Add a few rounded figures from each hunt to the tally of ground searched and trash cleared. Never your name, trail, findspots, photos or notes.',
+  switchLabel: 'Contribute my hunts',
+  offHint: 'Off. Nothing is sent.',
+  onHint: 'Starts with the next hunt you finish.',
+  sentCount: '{{count, number}} sent from this phone',
+  queuedCount: '{{count, number}} waiting',
+  sample: {
+    title: 'Exactly what’s sent',
+    sources: {
+      latestHunt: 'This sample uses your last hunt.',
+      example: 'This sample uses a made-up hunt.',
+    },
+    fields: {
+      lat: 'Latitude',
+      lon: 'Longitude',
+      month: 'Month',
+      activeMinutes: 'Active minutes',
+      areaM2: 'Square meters covered',
+      findCount: 'Finds',
+      trashCount: 'Pieces of trash',
+      id: 'Random ID',
+    },
+    footer:
+      'The position is the middle of your hunt, rounded on your phone to a square about {{distance}} across. It is sent without your sign-in.',
+  },
+  withdrawal: {
+    title: 'Withdraw at any time',
+    message:
+      'Switching off stops uploads and deletes what you sent. Deleting needs the random IDs, which only the phone that recorded each hunt keeps. If you lose that phone or remove Furrow from it first, its contributions stay.',
+    pendingTitle: 'Deleting your contributions',
+    pendingMessage: 'This finishes by itself once you’re online.',
+    dialogTitle: 'Stop contributing?',
+    dialogMessage:
+      'What this phone sent is deleted, and nothing more goes. Your other phones delete theirs when they next sync.',
+    confirm: 'Stop and delete',
+  },
+} as const;

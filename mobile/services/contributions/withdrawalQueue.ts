@@ -1,0 +1,52 @@
+import { MAX_WITHDRAWAL_ID_COUNT } from '@furrow/core';
+import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { ServiceAdapters } from '../../adapters/adapters';
+import type { ErrorLog } from '../diagnostics/errorLog';
+import { createStoredState } from '../storage/storedState';
+import { createStoredValue } from '../storage/storedValue';
+import { createRetryingTask } from '../sync/retryingTask';
+
+const queueSchema = z.object({ queuedIds: z.array(z.uuid()) });
+
+/** Deletes contributions on the server. It outlasts a sign-out and the deletion of the account. */
+export interface WithdrawalQueue {
+  store: StoreApi<z.infer<typeof queueSchema>>;
+  /** Resolves once `contributionIds` are stored. It does not wait for the network. */
+  enqueueIds(contributionIds: readonly string[]): Promise<void>;
+}
+
+export function createWithdrawalQueue(
+  adapters: ServiceAdapters,
+  errorLog: ErrorLog,
+): WithdrawalQueue {
+  const storedQueue = createStoredValue(adapters.keyValueStore, 'withdrawalQueue', queueSchema);
+  const { store, loadState, updateState } = createStoredState(storedQueue, { queuedIds: [] });
+
+  async function sendQueuedIds(): Promise<void> {
+    const ids = (await loadState()).queuedIds.slice(0, MAX_WITHDRAWAL_ID_COUNT);
+    if (ids.length === 0) return;
+    await adapters.apiClient.sendRequest({
+      method: 'POST',
+      path: '/contrib/withdraw',
+      body: { ids },
+      responseSchema: z.unknown(),
+    });
+    await updateState(({ queuedIds }) => ({
+      queuedIds: queuedIds.filter((id) => !ids.includes(id)),
+    }));
+    return sendQueuedIds();
+  }
+
+  const runWithdrawal = createRetryingTask({ adapters, errorLog }, 'sendWithdrawal', sendQueuedIds);
+  void runWithdrawal();
+
+  return {
+    store,
+    async enqueueIds(contributionIds) {
+      await updateState(({ queuedIds }) => ({ queuedIds: [...queuedIds, ...contributionIds] }));
+      void runWithdrawal();
+    },
+  };
+}
