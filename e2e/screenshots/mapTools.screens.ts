@@ -25,7 +25,10 @@ test('live heatmap and grid', async ({ preview, phone, captureScreen }) => {
 test('heatmap of a finished hunt', async ({ preview, phone, captureScreen }) => {
   await preview.startAs('sample', { route: '/history' });
   await preview.setProState('active');
-  await phone.getByRole('button', { name: /^Long Meadow/ }).first().click();
+  await phone
+    .getByRole('button', { name: /^Long Meadow/ })
+    .first()
+    .click();
   await captureScreen('tools-detail-trail');
 
   await phone.getByRole('switch', { name: 'Heatmap' }).click();
@@ -40,7 +43,7 @@ test('measurement', async ({ page, preview, phone, captureScreen }) => {
   await preview.setProState('active');
   await captureScreen('tools-measure-empty');
 
-  await page.mouse.click(60, 150);
+  await page.mouse.click(30, 140);
   await page.mouse.click(260, 160);
   await page.mouse.click(220, 250);
   await captureScreen('tools-measure-distance');

@@ -4,7 +4,7 @@ import type { FrameLocator } from '@playwright/test';
 import { expect } from './fixtures';
 import type { PreviewDriver } from './previewDriver';
 
-const FARM_BOUNDS: BoundingBox = [-1.42, 51.96, -1.36, 52];
+const FARM_BOUNDS: BoundingBox = [-1.399, 51.967, -1.388, 51.976];
 
 export async function toggleLayer(phone: FrameLocator, name: 'Heatmap' | 'Grid'): Promise<void> {
   await phone.getByRole('button', { name: 'Map layers' }).click();

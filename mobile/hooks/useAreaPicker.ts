@@ -6,8 +6,8 @@ import { getFrameBounds } from '../services/map/mercator';
 import { useMapSettings } from './useMapSettings';
 import { useToolCamera } from './useToolCamera';
 
-/** The frame then spans about two kilometers. */
-const FARM_ZOOM = 13;
+/** The frame then spans about a kilometer. */
+const FARM_ZOOM = 14;
 
 export interface AreaPickerState {
   initialCamera: Required<CameraTarget>;

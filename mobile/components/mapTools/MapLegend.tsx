@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { HEATMAP_COLORS } from '../../constants/theme';
+import { HEATMAP_COLORS, SPACING } from '../../constants/theme';
 import type { GridStatus } from '../../hooks/useGridLayer';
 import { useMapSettings } from '../../hooks/useMapSettings';
 import { GlassSurface } from '../ui/GlassSurface';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** Clears the map's logo and attribution, which must stay visible. */
+/** Clears the map's logo and attribution at the bottom left, which must stay visible. */
 const ORNAMENT_CLEARANCE = 36;
 const TEXT_PROPS = { variant: 'caption', color: 'foreground', maxFontSizeMultiplier: 1.3 } as const;
 
@@ -68,18 +68,22 @@ interface MapLegendProps {
   gridStatus?: GridStatus;
   /** The map's `ornamentInsets.bottom`. */
   ornamentBottom: number;
+  side?: 'left' | 'right';
 }
 
 export function MapLegend({
   hasHeatmap,
   gridStatus = 'off',
   ornamentBottom,
+  side = 'left',
 }: MapLegendProps): ReactElement | null {
   if (!hasHeatmap && gridStatus === 'off') return null;
+
+  const bottom = ornamentBottom + (side === 'left' ? ORNAMENT_CLEARANCE : SPACING.xs);
   return (
     <GlassSurface
-      className="pointer-events-none absolute left-3 max-w-[58%] gap-1.5 rounded-row px-2.5 py-2"
-      style={{ bottom: ornamentBottom + ORNAMENT_CLEARANCE }}
+      className="pointer-events-none absolute max-w-[58%] gap-1.5 rounded-row px-2.5 py-2"
+      style={{ bottom, [side]: SPACING.md }}
     >
       {hasHeatmap && <HeatmapScale />}
       {gridStatus !== 'off' && <GridScale isDrawn={gridStatus === 'drawn'} />}

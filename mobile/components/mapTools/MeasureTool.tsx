@@ -1,14 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useBoundarySources } from '../../hooks/useBoundarySources';
 import { useDrawing } from '../../hooks/useDrawing';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useHuntTrailSources } from '../../hooks/useHuntTrailSources';
 import { useRecordingState } from '../../hooks/useLiveState';
 import { useToolCamera } from '../../hooks/useToolCamera';
 import type { DrawingShape } from '../../services/drawing/measureDrawing';
+import { measureGround } from '../../services/map/measureGround';
 import { DrawingEditor, FIELD_ZOOM } from '../drawing/DrawingEditor';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { PreciseFigure } from './PreciseFigure';
 
 const SHAPES: DrawingShape[] = ['line', 'polygon'];
 
@@ -16,18 +19,21 @@ export function MeasureTool(): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const initialCamera = useToolCamera(FIELD_ZOOM);
+  const boundarySources = useBoundarySources();
   const trailSources = useHuntTrailSources(useRecordingState((state) => state.huntId));
   const [shape, setShape] = useState<DrawingShape>('line');
-  const drawing = useDrawing(shape);
+  const { measurement, ...editorState } = useDrawing(shape);
+  const drawing = { ...editorState, measurement: measureGround(measurement) };
 
   return (
     <DrawingEditor
       drawing={drawing}
       title={t('mapTools.measure.title')}
       initialCamera={initialCamera}
-      sources={trailSources}
+      sources={[...boundarySources, ...trailSources]}
       onClose={goBack}
     >
+      <PreciseFigure drawing={drawing} />
       <SegmentedControl
         accessibilityLabel={t('mapTools.measure.title')}
         options={SHAPES.map((value) => ({ value, label: t(`mapTools.measure.shapes.${value}`) }))}

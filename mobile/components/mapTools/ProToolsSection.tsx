@@ -53,7 +53,7 @@ export function ProToolsSection({ onNavigate }: { onNavigate: () => void }): Rea
       <SettingsRow
         icon="analytics-outline"
         label={t('mapTools.measure.title')}
-        value={t('mapTools.measure.hint')}
+        hint={t('mapTools.measure.hint')}
         onPress={() => openTool('/measure')}
       />
       <SettingsRow

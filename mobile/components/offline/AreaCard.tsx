@@ -30,7 +30,7 @@ export function AreaCard({ area, onDeletePress }: AreaCardProps): ReactElement {
 
   return (
     <GlowCard tone={STATUS_STYLES[status].tone} className="gap-2 pt-3">
-      <View className="-mb-2 -mr-2 flex-row items-center gap-2">
+      <View className="-mb-1 -mr-2 flex-row items-center gap-2">
         <StatusPill
           {...STATUS_STYLES[status]}
           label={t(`offlineAreas.status.${status}`)}

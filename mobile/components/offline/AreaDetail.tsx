@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useBoundarySources } from '../../hooks/useBoundarySources';
 import { useLocationState } from '../../hooks/useLiveState';
 import { usePositionSources } from '../../hooks/usePositionSources';
 import { buildAreaOutlinesSource } from '../../services/offline/areaGeometry';
@@ -16,6 +17,7 @@ const PADDING = { top: SPACING.xxl, right: SPACING.xl, bottom: SPACING.xxl, left
 
 export function AreaDetail({ area }: { area: OfflineArea }): ReactElement {
   const outlineSource = useMemo(() => buildAreaOutlinesSource([area]), [area]);
+  const boundarySources = useBoundarySources();
   const positionSources = usePositionSources(useLocationState((state) => state.latestFix));
   return (
     <Screen header={<ScreenHeader title={area.name} />}>
@@ -23,7 +25,7 @@ export function AreaDetail({ area }: { area: OfflineArea }): ReactElement {
         <FieldMap
           baseStyle={area.baseStyle}
           initialCamera={{ bounds: area.bbox, padding: PADDING }}
-          sources={[outlineSource, ...positionSources]}
+          sources={[outlineSource, ...boundarySources, ...positionSources]}
         />
       </View>
       <ScreenFooter>

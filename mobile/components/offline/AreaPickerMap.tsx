@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AreaPickerState } from '../../hooks/useAreaPicker';
+import { useBoundarySources } from '../../hooks/useBoundarySources';
 import { useLocationState } from '../../hooks/useLiveState';
 import { useOfflineAreas } from '../../hooks/useOfflineAreas';
 import { usePositionSources } from '../../hooks/usePositionSources';
+import { usePositionWatch } from '../../hooks/usePositionWatch';
 import { buildAreaOutlinesSource } from '../../services/offline/areaGeometry';
 import { FieldMap } from '../map/FieldMap';
 import { GlassSurface } from '../ui/GlassSurface';
@@ -28,16 +30,18 @@ export function AreaPickerMap({ picker, refusal }: AreaPickerMapProps): ReactEle
   const { t } = useTranslation();
   const areas = useOfflineAreas();
   const outlineSource = useMemo(() => buildAreaOutlinesSource(areas), [areas]);
+  const boundarySources = useBoundarySources();
   const positionSources = usePositionSources(useLocationState((state) => state.latestFix));
   const { baseStyle } = picker.region;
   const otherStyle = baseStyle === 'satellite' ? 'outdoors' : 'satellite';
+  usePositionWatch();
 
   return (
     <View className="flex-1">
       <FieldMap
         baseStyle={baseStyle}
         initialCamera={picker.initialCamera}
-        sources={[outlineSource, ...positionSources]}
+        sources={[outlineSource, ...boundarySources, ...positionSources]}
         ornamentInsets={{ bottom: FRAME_INSET, left: FRAME_INSET }}
         onCameraChange={picker.setCamera}
       />

@@ -2,14 +2,14 @@ export const mapTools = {
   title: 'Tools',
   heatmap: {
     title: 'Heatmap',
-    hint: 'Counts your passes during a hunt',
+    hint: 'Passes in your live hunt',
     passes: 'Passes',
     maxPassCount: '{{passCount}}+',
     legend: 'Heatmap legend: from dark for one pass to bright for four or more',
   },
   grid: {
     title: 'Grid',
-    hint: 'The same squares on every visit',
+    hint: 'The same on every visit',
     sizeLabel: 'Grid size',
     size: { metric: '{{sizeM}} m', imperial: '{{sizeM}} m · {{feet}}' },
     legend: '{{sizeM}} m grid',
@@ -19,5 +19,6 @@ export const mapTools = {
     title: 'Measure',
     shapes: { line: 'Distance', polygon: 'Area' },
     hint: 'Distance and area',
+    precise: 'More precisely, {{value}} {{unit}}',
   },
 } as const;

@@ -1,6 +1,6 @@
 export const offlineAreas = {
   title: 'Offline areas',
-  megabytes: '{{value}} MB',
+  megabytes: '{{value}}\u00A0MB',
   estimate: 'About {{size}}',
   dimensions: '{{width}} × {{height}}',
   zoomRange: 'Zoom {{minZoom}}–{{maxZoom}}',
@@ -37,9 +37,9 @@ export const offlineAreas = {
   limits: {
     areaCount: 'You can keep {{maxAreaCount}} areas. Delete one to add another.',
     totalSizeBytes:
-      'That’s more than the {{freeSize}} left of your {{maxSize}}. Zoom in, or delete an area.',
+      'That’s more than the {{freeSize}} you have left. Frame less ground, or delete an area.',
     tilePackCount:
-      'That’s too much ground to keep in this detail. Zoom in, lower the detail or delete an area.',
+      'That’s too much ground to keep in this detail. Frame less, lower the detail or delete an area.',
   },
   picker: {
     title: 'New offline area',

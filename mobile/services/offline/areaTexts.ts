@@ -36,7 +36,6 @@ export function formatDimensions(bbox: BoundingBox, { formatDistance }: MeasureF
 export function describeLimit(limit: OfflineLimit, areas: readonly OfflineArea[]): string {
   return i18n.t(`offlineAreas.limits.${limit}`, {
     maxAreaCount: OFFLINE_LIMITS.areaCount,
-    maxSize: formatMegabytes(OFFLINE_LIMITS.totalSizeBytes),
     freeSize: formatMegabytes(getFreeOfflineBytes(areas)),
   });
 }

@@ -125,9 +125,13 @@ export async function openOfflineAreaService({
     deleteArea: (areaId) =>
       mutex.runExclusive(async () => {
         await offlinePacks.deletePack(areaId);
-        // If the write below fails, the area must not remain `ready` without its tiles.
-        setStatus(areaId, 'failed');
-        await updateAreas((areas) => areas.filter(({ id }) => id !== areaId));
+        try {
+          await updateAreas((areas) => areas.filter(({ id }) => id !== areaId));
+        } catch (error) {
+          // The area is still listed, and must not be `ready` without its tiles.
+          setStatus(areaId, 'failed');
+          throw error;
+        }
       }),
   };
 }
