@@ -4,7 +4,9 @@ import { createAccountRoutes } from './account/accountRoutes';
 import { createAuthRoutes } from './auth/authRoutes';
 import { createBillingRoutes } from './billing/billingRoutes';
 import { createComplianceRoutes } from './compliance/complianceRoutes';
+import { createContributionRoutes } from './contributions/contributionRoutes';
 import type { Dependencies } from './dependencies';
+import { createFeedbackRoutes } from './feedback/feedbackRoutes';
 import { createHealthRoutes } from './health/healthRoutes';
 import { handleError, handleUnknownRoute } from './http/errorHandlers';
 import { createGuards } from './http/guards';
@@ -31,6 +33,8 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createAuthRoutes(dependencies, guards));
   app.use(createAccountRoutes(dependencies, guards));
   app.use(createBillingRoutes(dependencies, guards));
+  app.use(createFeedbackRoutes(dependencies, guards));
+  app.use(createContributionRoutes(dependencies, guards));
   app.use(createSyncRoutes(dependencies, guards));
   app.use(createMediaRoutes(dependencies, guards));
   app.use(createOverlayRoutes(dependencies, guards));

@@ -12,4 +12,7 @@ export const preferencesPayloadSchema = z.object({
     .regex(/^[a-z-]{1,40}$/)
     .nullable()
     .default(null),
+  contributeAnonData: z.boolean().default(false),
+  /** Counts withdrawals of `contributeAnonData`, so that an offline phone detects each one. */
+  withdrawalCount: z.int32().nonnegative().default(0),
 });

@@ -1,4 +1,4 @@
-import type { Device } from '@furrow/mobile/adapters/device/device';
+import type { Device, DeviceInfo } from '@furrow/mobile/adapters/device/device';
 
 export class FakeDevice implements Device {
   regionCode: string | null = 'GB';
@@ -8,6 +8,10 @@ export class FakeDevice implements Device {
 
   createUuid(): string {
     return crypto.randomUUID();
+  }
+
+  getDeviceInfo(): DeviceInfo {
+    return { appVersion: '0.0.0', deviceModel: 'Fake phone', systemVersion: 'Fake OS 1' };
   }
 
   getRegionCode(): string | null {

@@ -17,6 +17,7 @@ import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePush } from './FakePush';
 import { FakeShareSheet } from './FakeShareSheet';
+import { FakeStoreReview } from './FakeStoreReview';
 import { FakeTokenStore } from './FakeTokenStore';
 import { createFakeFileTransfer } from './fetchFileTransfer';
 
@@ -36,6 +37,7 @@ export interface FakeAdapters extends ServiceAdapters {
   photoPicker: FakePhotoPicker;
   push: FakePush;
   shareSheet: FakeShareSheet;
+  storeReview: FakeStoreReview;
 }
 
 type PersistentAdapters = Pick<FakeAdapters, 'fileStore' | 'keyValueStore' | 'tokenStore'>;
@@ -76,6 +78,7 @@ export function createFakeAdapters(
     photoPicker: new FakePhotoPicker(),
     push: new FakePush(),
     shareSheet: new FakeShareSheet(),
+    storeReview: new FakeStoreReview(),
     tokenStore,
     watchLink: createUnpairedLink(),
   };

@@ -16,6 +16,7 @@ import type { PhotoEncoder } from './photos/photoEncoder';
 import type { PhotoPicker } from './photos/photoPicker';
 import type { Push } from './push/push';
 import type { ShareSheet } from './shareSheet/shareSheet';
+import type { StoreReview } from './storeReview/storeReview';
 import type { TokenStore } from './tokenStore/tokenStore';
 import type { WatchLink } from './watchLink/watchLink';
 
@@ -37,6 +38,7 @@ export interface ServiceAdapters {
   photoPicker: PhotoPicker;
   push: Push;
   shareSheet: ShareSheet;
+  storeReview: StoreReview;
   tokenStore: TokenStore;
   watchLink: WatchLink;
 }

@@ -23,6 +23,7 @@ import { expoPhotoPicker } from './photos/native/expoPhotoPicker';
 import { createWebSocketPush } from './push/createWebSocketPush';
 import { readBuildSettings } from './readBuildSettings';
 import { expoShareSheet } from './shareSheet/native/expoShareSheet';
+import { expoStoreReview } from './storeReview/native/expoStoreReview';
 import { secureTokenStore } from './tokenStore/native/secureTokenStore';
 import { nativeWatchLink } from './watchLink/native/nativeWatchLink';
 
@@ -55,6 +56,7 @@ export function createNativeAdapters(): Adapters {
       connectivity: expoConnectivity,
     }),
     shareSheet: expoShareSheet,
+    storeReview: expoStoreReview,
     tokenStore: secureTokenStore,
     watchLink: nativeWatchLink,
     AppleButton: ExpoAppleButton,

@@ -2,6 +2,7 @@ import { hasProAccess } from '@furrow/core';
 
 import type { ServiceAdapters } from '../adapters/adapters';
 import { createAuthService, type AuthService } from './auth/authService';
+import { createWithdrawalQueue, type WithdrawalQueue } from './contributions/withdrawalQueue';
 import { createErrorLog, type ErrorLog } from './diagnostics/errorLog';
 import { createBackgroundFixHandler } from './hunts/backgroundFixHandler';
 import { createLocationService, type LocationService } from './location/locationService';
@@ -20,6 +21,7 @@ export interface Services {
   onboardingService: OnboardingService;
   sessionService: SessionService;
   watchService: WatchService;
+  withdrawalQueue: WithdrawalQueue;
 }
 
 export function createServices(adapters: ServiceAdapters): Services {
@@ -27,12 +29,14 @@ export function createServices(adapters: ServiceAdapters): Services {
   const errorLog = createErrorLog(adapters.clock);
   const locationService = createLocationService(adapters, errorLog);
   const onboardingService = createOnboardingService(adapters, locationService);
+  const withdrawalQueue = createWithdrawalQueue(adapters, errorLog);
   const sessionService: SessionService = createSessionService(adapters, errorLog, (userId) =>
     openAccount(
       {
         adapters,
         errorLog,
         locationService,
+        withdrawalQueue,
         hasProAccess: () => hasProAccess(sessionService.store.getState().user),
       },
       userId,
@@ -61,5 +65,6 @@ export function createServices(adapters: ServiceAdapters): Services {
     onboardingService,
     sessionService,
     watchService,
+    withdrawalQueue,
   };
 }

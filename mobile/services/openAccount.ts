@@ -3,7 +3,13 @@ import type { AccountContext } from './accountContext';
 import { createAccountApiClient } from './api/accountApiClient';
 import { createBillingService, type BillingService } from './billing/billingService';
 import { openComplianceService, type ComplianceService } from './compliance/complianceService';
+import {
+  openContributionService,
+  type ContributionService,
+} from './contributions/contributionService';
+import type { WithdrawalQueue } from './contributions/withdrawalQueue';
 import { createExportService, type ExportService } from './export/exportService';
+import { openFeedbackService, type FeedbackService } from './feedback/feedbackService';
 import { openFindDraftService, type FindDraftService } from './finds/findDraftService';
 import { openFindNumberCounter, type FindNumberCounter } from './finds/findNumberCounter';
 import { createFindService, type FindService } from './finds/findService';
@@ -19,6 +25,8 @@ import {
   createPreferencesService,
   type PreferencesService,
 } from './preferences/preferencesService';
+import { openAchievementService, type AchievementService } from './progress/achievementService';
+import { openReviewService, type ReviewService } from './review/reviewService';
 import { openSharingService, type SharingService } from './sharing/sharingService';
 import { loadDeviceId } from './storage/deviceId';
 import { createRecordRepository } from './storage/recordRepository';
@@ -28,9 +36,12 @@ import { openWatchReviewService, type WatchReviewService } from './watch/watchRe
 
 /** One user's records and services. Two accounts on one phone share none of them. */
 export interface Account extends AccountContext {
+  achievementService: AchievementService;
   billingService: BillingService;
   complianceService: ComplianceService;
   exportService: ExportService;
+  contributionService: ContributionService;
+  feedbackService: FeedbackService;
   findDraftService: FindDraftService;
   findNumberCounter: FindNumberCounter;
   findService: FindService;
@@ -44,6 +55,7 @@ export interface Account extends AccountContext {
   photoService: PhotoService;
   preferencesService: PreferencesService;
   recordingService: RecordingService;
+  reviewService: ReviewService;
   sharingService: SharingService;
   syncService: SyncService;
   watchReviewService: WatchReviewService;
@@ -54,10 +66,10 @@ export interface Account extends AccountContext {
 type AccountDependencies = Pick<
   AccountContext,
   'adapters' | 'errorLog' | 'locationService' | 'hasProAccess'
->;
+> & { withdrawalQueue: WithdrawalQueue };
 
 export async function openAccount(
-  { adapters, errorLog, locationService, hasProAccess }: AccountDependencies,
+  { adapters, errorLog, locationService, hasProAccess, withdrawalQueue }: AccountDependencies,
   userId: string,
   onUnauthorized: () => void,
 ): Promise<Account> {
@@ -100,9 +112,17 @@ export async function openAccount(
 
   return {
     ...context,
+    achievementService: await openAchievementService(context, syncService.store),
     billingService: createBillingService(context),
     complianceService,
     exportService: createExportService(context, complianceService),
+    contributionService: await openContributionService({
+      ...context,
+      preferencesService,
+      syncStore: syncService.store,
+      withdrawalQueue,
+    }),
+    feedbackService: await openFeedbackService(context),
     findDraftService,
     findNumberCounter,
     findService,
@@ -116,6 +136,7 @@ export async function openAccount(
     photoService,
     preferencesService,
     recordingService,
+    reviewService: await openReviewService(context, syncService.store),
     sharingService: await openSharingService(context, permissionService),
     syncService,
     watchReviewService: await openWatchReviewService(context, findService),

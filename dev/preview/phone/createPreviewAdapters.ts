@@ -14,6 +14,7 @@ import { createPreviewCameraPermission } from './previewCameraPermission';
 import { createPreviewClock } from './previewClock';
 import { PreviewDevice } from './PreviewDevice';
 import { PreviewLocationProvider } from './PreviewLocationProvider';
+import { createPreviewStoreReview } from './previewStoreReview';
 
 interface PreviewAdapters extends Adapters {
   device: PreviewDevice;
@@ -45,6 +46,7 @@ export function createPreviewAdapters(world: World, exitSignal: AbortSignal): Pr
     photoEncoder: canvasPhotoEncoder,
     photoPicker: fileInputPhotoPicker,
     shareSheet: world.shareSheet,
+    storeReview: createPreviewStoreReview(world),
     watchLink: world.watchLink.createPhoneEnd(exitSignal),
     AppleButton: FakeAppleButton,
     CameraView: DrawnCameraView,

@@ -1,6 +1,13 @@
+export interface DeviceInfo {
+  appVersion: string;
+  deviceModel: string;
+  systemVersion: string;
+}
+
 /** Operating system facilities that services need and that Node does not have. */
 export interface Device {
   createUuid(): string;
+  getDeviceInfo(): DeviceInfo;
   /** The ISO 3166-1 code of the region in the phone's settings. */
   getRegionCode(): string | null;
   isInForeground(): boolean;

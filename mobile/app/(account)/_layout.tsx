@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { DraftRecovery } from '../../components/findForm/DraftRecovery';
 import { AnswerToasts } from '../../components/permissions/AnswerToasts';
+import { MilestonePrompts } from '../../components/progress/MilestonePrompts';
 import { WatchArrivalToasts } from '../../components/watch/WatchArrivalToasts';
 import { CurrentAccountContext } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
@@ -28,6 +29,7 @@ export default function AccountLayout(): ReactElement | null {
       </Stack>
       <AnswerToasts />
       <DraftRecovery />
+      <MilestonePrompts />
       <WatchArrivalToasts />
     </CurrentAccountContext>
   );

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { Icon } from '../ui/Icon';
+import { IconParagraph } from '../ui/IconParagraph';
 import type { OverlayProps } from '../ui/Overlay';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 const SWEEP_RADIUS_M = 1;
 const TOPICS = [
@@ -26,13 +24,12 @@ export function FigureGuideSheet(
   return (
     <Sheet {...sheetProps} title={t('hunts.guide.title')}>
       {TOPICS.map(({ name, icon }) => (
-        <View key={name} accessible className="flex-row gap-3">
-          <Icon name={icon} size={22} color="accent" />
-          <View className="flex-1">
-            <Text variant="bodyBold">{t(`hunts.guide.${name}.title`)}</Text>
-            <Text variant="footnote">{t(`hunts.guide.${name}.message`, { sweep })}</Text>
-          </View>
-        </View>
+        <IconParagraph
+          key={name}
+          icon={icon}
+          title={t(`hunts.guide.${name}.title`)}
+          message={t(`hunts.guide.${name}.message`, { sweep })}
+        />
       ))}
     </Sheet>
   );

@@ -1,10 +1,13 @@
+import { about } from './about';
 import { account } from './account';
 import { auth } from './auth';
 import { categories } from './categories';
 import { common } from './common';
 import { compliance } from './compliance';
+import { contributions } from './contributions';
 import { drawing } from './drawing';
 import { dataExport } from './dataExport';
+import { feedback } from './feedback';
 import { findForm } from './findForm';
 import { finds } from './finds';
 import { guidance } from './guidance';
@@ -19,7 +22,9 @@ import { offlineAreas } from './offlineAreas';
 import { onboarding } from './onboarding';
 import { overlays } from './overlays';
 import { permissions } from './permissions';
+import { privacy } from './privacy';
 import { pro } from './pro';
+import { progress } from './progress';
 import { recording } from './recording';
 import { sharing } from './sharing';
 import { sync } from './sync';
@@ -29,13 +34,16 @@ import { watch } from './watch';
 import { watchReview } from './watchReview';
 
 export const en = {
+  about,
   account,
   auth,
   categories,
   common,
   compliance,
-  drawing,
+  contributions,
   dataExport,
+  drawing,
+  feedback,
   findForm,
   finds,
   guidance,
@@ -50,7 +58,9 @@ export const en = {
   onboarding,
   overlays,
   permissions,
+  privacy,
   pro,
+  progress,
   recording,
   sharing,
   sync,

@@ -145,6 +145,8 @@ export function createAuthService(
     async deleteAccount(account) {
       const { restorableUntil } = await requestAccountDeletion(account.apiClient);
       store.setState({ restorableUntil });
+      // The erasure removes the ids without which the contributions cannot be deleted.
+      await account.contributionService.deleteContributions();
       await sessionService.eraseAccount(account.userId);
     },
   };

@@ -27,7 +27,10 @@ export function getUnrecordedSeconds(hunt: Hunt): number {
 }
 
 /** Area per active hour. Null for a hunt that is too short to have a rate. */
-export function computeEfficiencyM2PerHour({ areaM2, activeSeconds }: Hunt): number | null {
+export function computeEfficiencyM2PerHour({
+  areaM2,
+  activeSeconds,
+}: Pick<Hunt, 'areaM2' | 'activeSeconds'>): number | null {
   if (activeSeconds < MIN_EFFICIENCY_SECONDS) return null;
   return (areaM2 * SECONDS_PER_HOUR) / activeSeconds;
 }

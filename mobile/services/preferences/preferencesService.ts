@@ -23,6 +23,8 @@ export function createPreferencesService({
   const defaultPreferences: Preferences = {
     unitSystem: isImperialRegion ? 'imperial' : 'metric',
     region: null,
+    contributeAnonData: false,
+    withdrawalCount: 0,
   };
 
   function getStoredPreferences(): Preferences | undefined {

@@ -27,7 +27,12 @@ test('returns every entity exactly as it was pushed', async () => {
     ...hunt,
     entity: 'preferences',
     id: client.user.id,
-    payload: { unitSystem: 'imperial', region: 'scotland' },
+    payload: {
+      unitSystem: 'imperial',
+      region: 'scotland',
+      contributeAnonData: true,
+      withdrawalCount: 2,
+    },
   };
   const records = [preferences, hunt, buildFindRecord(), buildFlagRecord(hunt.id)];
 

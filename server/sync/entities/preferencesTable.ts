@@ -1,3 +1,4 @@
+import { mergePreferences } from '../../contributions/mergePreferences';
 import type { EntityTable } from '../entityTable';
 
 export const preferencesTable: EntityTable<'preferences'> = {
@@ -5,7 +6,10 @@ export const preferencesTable: EntityTable<'preferences'> = {
   columnTypes: {
     unitSystem: 'text',
     region: 'text',
+    contributeAnonData: 'boolean',
+    withdrawalCount: 'integer',
   },
+  mergeVersions: mergePreferences,
 
   getRefusalReason({ id, deletedAt }, userId) {
     if (id !== userId) return "Expected the user's id as the id of preferences";

@@ -1,11 +1,19 @@
 import { randomUUID } from 'expo-crypto';
+import { modelName, osVersion } from 'expo-device';
 import { getLocales } from 'expo-localization';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
+import { readBuildSettings } from '../../readBuildSettings';
 import type { Device } from '../device';
 
 export const expoDevice: Device = {
   createUuid: randomUUID,
+  getDeviceInfo: () => ({
+    appVersion: readBuildSettings().appVersion,
+    deviceModel: modelName ?? '',
+    // expo-device's `osName` is a build fingerprint on some Android phones.
+    systemVersion: `${Platform.OS === 'ios' ? 'iOS' : 'Android'} ${osVersion ?? ''}`,
+  }),
   getRegionCode: () => getLocales()[0].regionCode,
   isInForeground: () => AppState.currentState === 'active',
   onForegroundChange(listener) {
