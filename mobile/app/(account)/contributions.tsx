@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { ContributionSample } from '../../components/privacy/ContributionSample';
+import { ContributionSwitch } from '../../components/privacy/ContributionSwitch';
+import { PageIntroduction } from '../../components/privacy/PageIntroduction';
+import { WithdrawalNotice } from '../../components/privacy/WithdrawalNotice';
+import { IconParagraph } from '../../components/ui/IconParagraph';
+
+export default function ContributionsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollScreen glowTone="success" header={<ScreenHeader title={t('contributions.title')} />}>
+      <PageIntroduction
+        icon="earth-outline"
+        tone="success"
+        title={t('contributions.headline')}
+        message={t('contributions.introduction')}
+      />
+      <ContributionSwitch />
+      <WithdrawalNotice />
+      <IconParagraph
+        icon="arrow-undo-outline"
+        tone="success"
+        title={t('contributions.withdrawal.title')}
+        message={t('contributions.withdrawal.message')}
+      />
+      <ContributionSample />
+    </ScrollScreen>
+  );
+}
