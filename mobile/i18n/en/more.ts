@@ -1,5 +1,5 @@
 export const more = {
-  sections: { preferences: 'Preferences' },
+  sections: { preferences: 'Preferences', app: 'The app' },
   units: {
     title: 'Units',
     subtitle: 'For trails, depths and weights.',
