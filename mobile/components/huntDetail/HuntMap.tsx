@@ -59,7 +59,7 @@ export function HuntMap({
         markers={markers}
         ornamentInsets={{ bottom: PANEL_OVERLAP }}
       />
-      <MapLegend hasHeatmap={isHeatmap} ornamentBottom={PANEL_OVERLAP} />
+      <MapLegend hasHeatmap={isHeatmap} ornamentBottom={PANEL_OVERLAP} side="right" />
       <StatusBarScrim />
     </View>
   );
