@@ -110,6 +110,17 @@ test('landowner: the link in the preview’s panel opens the request', async ({
   await expect(landownerPage.getByRole('heading', { name: 'Home Close' })).toBeVisible();
 });
 
+test('sending the link again asks again, and shows the same link', async ({ preview, phone }) => {
+  await preview.startAs('new', { route: '/more' });
+  await openCompleteDraft(preview);
+  await pressButton(phone, 'Send request');
+  const shareUrl = await sendLink(preview, phone);
+
+  await pressButton(phone, 'Send the link again');
+
+  await expect(phone.getByRole('dialog').getByText(shareUrl)).toBeVisible();
+});
+
 test('dragging a corner across the opposite edge explains the crossing', async ({
   page,
   preview,

@@ -75,6 +75,7 @@ test('draft and answer', async ({ page, preview, phone, captureScreen }) => {
 
 test('linked hunt and its summary', async ({ preview, phone, captureScreen }) => {
   await preview.startAs('sample');
+  await captureScreen('permission-map');
   await pressButton(phone, 'Start hunt');
   await captureScreen('permission-start-suggestion');
   await pressButton(phone, 'Close');
@@ -92,4 +93,7 @@ test('linked hunt and its summary', async ({ preview, phone, captureScreen }) =>
   await pressButton(phone, 'Preview message');
   await phone.getByText('Send this summary?').waitFor();
   await captureScreen('share-summary-confirm');
+  await pressButton(phone, 'Cancel');
+  await pressButton(phone, 'View hunt');
+  await captureScreen('permission-hunt-detail');
 });

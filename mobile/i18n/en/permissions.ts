@@ -103,12 +103,12 @@ export const permissions = {
     finish: 'Finish request',
     copy: 'Copy into a new request',
     copied: 'Copied into a new draft',
-    unsent: 'The link is ready, but it hasn’t left this phone. Send it to get an answer.',
+    unsent: 'The landowner can’t answer until you send them the link.',
   },
   response: {
     granted: 'Approved and signed by',
     declined: 'Declined and signed by',
-    lapsed: 'This approval no longer applies.',
+    lapsed: 'It no longer applies.',
   },
   revoke: {
     action: 'Revoke permission',

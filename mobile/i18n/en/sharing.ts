@@ -14,7 +14,7 @@ export const sharing = {
   unnamedGreeting: 'Hello,',
   request: {
     title: 'Send this request?',
-    freezeNote: 'Once you send it, the terms can’t be edited.',
+    freezeNote: 'You can’t edit it once it’s sent.',
     subject: 'Permission to metal detect at {{siteName}}',
     question:
       'May I have your permission to metal detect at {{siteName}} from {{validFrom}} to {{validTo}}? You can see the details and approve or decline here, with no account:',

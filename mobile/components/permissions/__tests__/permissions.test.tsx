@@ -126,7 +126,7 @@ describe('the detail', () => {
     await pressButton('Revoke permission');
     await pressButton('Revoke');
 
-    expect(screen.getByText('This approval no longer applies.')).toBeOnTheScreen();
+    expect(screen.getByText('It no longer applies.')).toBeOnTheScreen();
   });
 
   test('deletes after a confirmation', async () => {
