@@ -66,7 +66,7 @@ export const dataExport = {
 finds.csv     Your finds, for a spreadsheet. Grid references cover Great Britain.
 hunts/        A GPX file for each hunt: its trail, finds and flags.
 photos/       Your photos, named by find number, if you included them.
-media/        Each hunt's raw GPS log, and your map overlays.
+media/        Each hunt's raw GPS log and, with the photos, your map overlays.
 records.json  Every record, exactly as Furrow stores it.
 
 Measurements are metric. Latitude and longitude are WGS 84.

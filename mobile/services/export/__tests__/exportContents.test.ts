@@ -52,6 +52,29 @@ test('holds every stored file, byte for byte, including an unfinished hunt’s t
   expect(exportedFiles).toEqual(app.adapters.fileStore.contentsByPath);
 });
 
+test('holds the image of an overlay', async () => {
+  const app = await createTestApp();
+  const { repository, userId } = app.account;
+  const imageKey = `overlay-${crypto.randomUUID()}.png`;
+  await app.adapters.fileStore.appendText(getMediaPath(userId, imageKey), 'tithe map');
+  await repository.insertRecord('overlay', crypto.randomUUID(), {
+    name: 'Tithe map',
+    imageKey,
+    bounds: [
+      [0, 1],
+      [1, 1],
+      [1, 0],
+      [0, 0],
+    ],
+    opacity: 0.5,
+    createdAt: '2027-01-02T09:00:00.000Z',
+  });
+
+  const { readBinary } = await exportAndOpen(app);
+
+  expect(await readBinary(`media/${imageKey}`)).toBe('tithe map');
+});
+
 test('omits a deleted find', async () => {
   const app = await createTestApp();
   const find = await createFindWithPhoto(app, 'pixels');
