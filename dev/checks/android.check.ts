@@ -22,6 +22,7 @@ describe('the Android phone app', () => {
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
+      'com.android.vending.BILLING',
     ]);
   });
 
