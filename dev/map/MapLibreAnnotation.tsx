@@ -13,7 +13,11 @@ interface MapLibreAnnotationProps extends MapAnnotation {
 
 function createMarker(position: Position, isDraggable: boolean): Marker {
   const element = document.createElement('div');
-  if (isDraggable) element.style.zIndex = '1';
+  if (isDraggable) {
+    element.style.zIndex = '1';
+    // On a phone, a tap on a pin selects it and does not reach the map.
+    element.addEventListener('click', (event) => event.stopPropagation());
+  }
   return new Marker({ element, draggable: isDraggable }).setLngLat(position);
 }
 
