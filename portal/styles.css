@@ -10,7 +10,7 @@
   h1,
   h2,
   h3 {
-    @apply font-display font-bold tracking-tight [overflow-wrap:anywhere];
+    @apply font-display font-bold tracking-[-0.015em] [overflow-wrap:anywhere];
   }
 
   :focus-visible {

@@ -11,7 +11,7 @@ export default {
         Object.entries(RADII).map(([name, radius]) => [name, `${radius}px`]),
       ),
       backgroundImage: {
-        'page-glow': 'radial-gradient(max(60%, 380px) 420px at top, var(--tw-gradient-stops))',
+        'page-glow': 'radial-gradient(720px 420px at top, var(--tw-gradient-stops))',
         'card-glow': 'radial-gradient(80% 85% at bottom, var(--tw-gradient-stops))',
       },
     },

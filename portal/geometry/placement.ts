@@ -6,7 +6,7 @@ import {
 } from '@furrow/core';
 
 const SITE_MARGIN_M = 120;
-/** North-west Europe, for a user without a hunt or a permission. */
+/** North-west Europe. It is too wide to save, so the user must find their site. */
 const DEFAULT_AREA: BoundingBox = [-8, 48, 10, 58];
 
 /** The largest upright rectangle inside `bbox` whose width on the ground is `aspectRatio` × its height. */
@@ -26,13 +26,12 @@ export function fitImageInBox(
   ];
 }
 
-/** A new image starts over the first site, which is that of the latest hunt. */
+/** A new image starts over the first site, which is that of the latest hunt, or else at `mapCenter`. */
 export function getInitialBounds(
   [site]: readonly PortalSite[],
+  mapCenter: [lon: number, lat: number] | undefined,
   aspectRatio: number,
 ): OverlayBounds {
-  return fitImageInBox(
-    site ? expandBoundingBox(site.bbox, SITE_MARGIN_M) : DEFAULT_AREA,
-    aspectRatio,
-  );
+  const area: BoundingBox | undefined = site?.bbox ?? (mapCenter && [...mapCenter, ...mapCenter]);
+  return fitImageInBox(area ? expandBoundingBox(area, SITE_MARGIN_M) : DEFAULT_AREA, aspectRatio);
 }

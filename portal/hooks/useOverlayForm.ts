@@ -40,14 +40,14 @@ function getNameError(name: string): string | undefined {
 
 export function useOverlayForm(
   draft: OverlayDraft,
-  { image, sites }: EditorResources,
+  { image, mapStyle, sites }: EditorResources,
 ): OverlayForm {
   const { id, imageKey, name, opacity = DEFAULT_OPACITY } = draft;
   const { control, register, handleSubmit, formState } = useForm({
     defaultValues: { name, opacity },
   });
   const placement = usePlacement(
-    draft.bounds ?? getInitialBounds(sites, image.width / image.height),
+    draft.bounds ?? getInitialBounds(sites, mapStyle.center, image.width / image.height),
   );
   const { bounds } = placement;
   const saving = useMutation({

@@ -131,7 +131,7 @@ export const en = {
     unnamedSite: 'Unnamed site',
     bringImage: 'Bring image here',
     tooWide:
-      'An overlay can be up to {{extentKm}} km across. Zoom in to your site, then choose Bring image here.',
+      'Zoom in to your site, then choose Bring image here. An overlay can be up to {{extentKm}} km across.',
     noBaseMap: 'The base map didn’t load.',
     save: 'Save overlay',
     saveFailed: 'Not saved. Your changes are still here.',
@@ -148,6 +148,12 @@ export const en = {
       bottomLeft: 'Bottom left corner',
       move: 'Move image',
       rotate: 'Turn and resize image',
+    },
+    legend: {
+      move: 'Moves the whole image',
+      rotate: 'Turns and resizes it',
+      lock: 'Holds it still while you pan the map',
+      keys: 'Arrow keys nudge the last handle you used',
     },
     handleHint: 'Drag, or use the arrow keys. Hold Shift for bigger steps.',
   },

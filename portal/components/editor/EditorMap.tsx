@@ -4,7 +4,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorResources } from '../../api/editorApi';
-import type { Placement } from '../../hooks/usePlacement';
+import type { OverlayForm } from '../../hooks/useOverlayForm';
 import { Notice } from '../ui/Notice';
 import { createEditorMap } from './createEditorMap';
 import { MapControls } from './MapControls';
@@ -14,19 +14,15 @@ interface EditorMapProps {
   map: MapLibreMap | null;
   onMapChange: (map: MapLibreMap) => void;
   resources: EditorResources;
-  placement: Placement;
-  opacity: number;
+  form: OverlayForm;
 }
 
-export function EditorMap({
-  map,
-  onMapChange,
-  resources,
-  placement,
-  opacity,
-}: EditorMapProps): ReactElement {
+export function EditorMap({ map, onMapChange, resources, form }: EditorMapProps): ReactElement {
   const { t } = useTranslation();
   const { image, mapStyle } = resources;
+  const { placement, opacity, isTooWide } = form;
+  // An image that has no site yet would cover the map on which the user looks for one.
+  const isImageVisible = !isTooWide || placement.hasMoved;
   const [initialArea] = useState(() => getOverlayBoundingBox(placement.bounds));
   const [isLocked, setIsLocked] = useState(false);
   const [hasTileError, setHasTileError] = useState(false);
@@ -52,13 +48,15 @@ export function EditorMap({
       />
       {map && (
         <>
-          <PlacedImage
-            map={map}
-            image={image}
-            placement={placement}
-            opacity={opacity}
-            isLocked={isLocked}
-          />
+          {isImageVisible && (
+            <PlacedImage
+              map={map}
+              image={image}
+              placement={placement}
+              opacity={opacity}
+              isLocked={isLocked}
+            />
+          )}
           <MapControls
             map={map}
             aspectRatio={image.width / image.height}

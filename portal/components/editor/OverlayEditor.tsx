@@ -1,6 +1,6 @@
-import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useQuery } from '@tanstack/react-query';
 import { ChevronLeft } from 'lucide-react';
+import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, useNavigate } from 'react-router';
@@ -10,6 +10,7 @@ import { useOverlayForm, type OverlayDraft } from '../../hooks/useOverlayForm';
 import { QueryStatusPage } from '../layout/QueryStatusPage';
 import { IconButton } from '../ui/IconButton';
 import { EditorMap } from './EditorMap';
+import { HandleLegend } from './HandleLegend';
 import { OverlayFields } from './OverlayFields';
 import { SiteSelect } from './SiteSelect';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
@@ -34,16 +35,11 @@ function LoadedEditor({
         <h1 className="text-2xl">{t('editor.title')}</h1>
       </header>
       <div className="relative isolate border-hairline bg-surface md:row-span-2 md:border-l">
-        <EditorMap
-          map={map}
-          onMapChange={setMap}
-          resources={resources}
-          placement={form.placement}
-          opacity={form.opacity}
-        />
+        <EditorMap map={map} onMapChange={setMap} resources={resources} form={form} />
       </div>
       <OverlayFields form={form}>
         {resources.sites.length > 0 && <SiteSelect sites={resources.sites} map={map} />}
+        <HandleLegend />
       </OverlayFields>
       {form.hasUnsavedChanges && <UnsavedChangesGuard />}
     </main>
