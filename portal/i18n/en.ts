@@ -134,7 +134,7 @@ export const en = {
       'Zoom in to your site, then choose Bring image here. An overlay can be up to {{extentKm}} km across.',
     noBaseMap: 'The base map didn’t load.',
     save: 'Save overlay',
-    saveFailed: 'Not saved. Your changes are still here.',
+    saveFailed: 'Not saved yet',
     saved: 'Saved. It’s on its way to your phone.',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',

@@ -22,7 +22,7 @@ export function OverlayFields({
       className="flex flex-col gap-4 px-4 pt-4 md:gap-6 md:overflow-y-auto md:px-6 md:pt-2"
     >
       <p className="text-secondary max-md:text-sm">{t('editor.instructions')}</p>
-      <div>
+      <div className="max-md:order-first">
         <div className="flex items-baseline justify-between">
           <label htmlFor={opacityId} className="field-label">
             {t('editor.opacity')}
@@ -48,7 +48,7 @@ export function OverlayFields({
         {...form.nameField}
       />
       {children}
-      <div className="sticky bottom-0 mt-auto flex flex-col gap-3 bg-sheet pb-4 pt-2 md:pb-6">
+      <div className="sticky bottom-0 mt-auto flex flex-col gap-3 border-divider bg-sheet py-3 max-md:-mx-4 max-md:border-t max-md:px-4 md:pb-6">
         {form.isTooWide && <Notice tone="warning" message={t('editor.tooWide', OVERLAY_LIMITS)} />}
         {form.saveError && (
           <Notice title={t('editor.saveFailed')} message={describeError(form.saveError)} />

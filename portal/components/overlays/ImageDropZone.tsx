@@ -21,7 +21,7 @@ export function ImageDropZone({ onSelect }: { onSelect: (file: File) => void }):
 
   return (
     <div
-      className={`relative flex min-h-96 flex-col items-center justify-center rounded-card border-2 border-dashed bg-card-glow p-6 text-center has-[:focus-visible]:border-primary ${isDragOver ? 'border-accent from-glow-accent/40' : 'border-accent/30 from-glow-accent/20 hover:border-accent/70'}`}
+      className={`relative flex sm:min-h-96 flex-col items-center justify-center rounded-card border-2 border-dashed bg-card-glow p-6 text-center has-[:focus-visible]:border-primary ${isDragOver ? 'border-accent from-glow-accent/40' : 'border-accent/30 from-glow-accent/20 hover:border-accent/70'}`}
     >
       <ImageUp size={56} strokeWidth={1.25} className="text-accent" />
       <h2 className="mt-5 text-2xl">{t('upload.prompt')}</h2>

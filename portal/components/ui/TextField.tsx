@@ -18,7 +18,7 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
         id={inputId}
         aria-invalid={Boolean(error)}
         aria-describedby={error && errorId}
-        className="field-input"
+        className="field-input scroll-mb-32"
         {...inputProps}
       />
       {error && (
