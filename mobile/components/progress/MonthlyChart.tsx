@@ -1,69 +1,75 @@
 import type { MonthlyTotal } from '@furrow/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { i18n } from '../../i18n/i18n';
-import { joinCaption } from '../../utils/measureFormatters';
-import { formatDuration, formatLocalTime } from '../../utils/timeFormatters';
+import { formatHours } from '../../services/progress/achievementTexts';
+import { formatLocalTime } from '../../utils/timeFormatters';
 import { mergeClasses } from '../ui/mergeClasses';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 
 const MIN_BAR_HEIGHT = 3;
-const MAX_BAR_HEIGHT = 60;
+const MAX_BAR_HEIGHT = 56;
+/** Twelve columns leave no room for larger labels. */
+const MAX_LABEL_SCALE = 1.2;
 
-function formatMonth(month: string): string {
-  return formatLocalTime(`${month}-01`, 0, 'month');
-}
-
-function describeMonth({ month, huntCount, recordedSeconds }: MonthlyTotal): string {
-  return joinCaption([
-    formatMonth(month),
-    huntCount > 0 && formatDuration(recordedSeconds),
-    i18n.t('progress.chart.huntCount', { count: huntCount }),
-  ]);
+interface MonthColumnProps {
+  total: MonthlyTotal;
+  maxSeconds: number;
+  isCurrent: boolean;
 }
 
 export function MonthlyChart({ monthlyTotals }: { monthlyTotals: MonthlyTotal[] }): ReactElement {
   const { t } = useTranslation();
-  const [selectedIndex, setSelectedIndex] = useState(monthlyTotals.length - 1);
-  const descriptions = monthlyTotals.map(describeMonth);
   const maxSeconds = Math.max(1, ...monthlyTotals.map(({ recordedSeconds }) => recordedSeconds));
 
   return (
-    <View className="rounded-card bg-surface px-5 pb-3 pt-4">
+    <View className="gap-2 rounded-card bg-surface px-5 pb-3 pt-4">
       <SectionHeading title={t('progress.chart.title')} />
-      <Text variant="label">{descriptions[selectedIndex]}</Text>
       <View className="-mx-1.5 flex-row">
-        {monthlyTotals.map(({ month, recordedSeconds }, index) => (
-          <Pressable
-            key={month}
-            role="button"
-            aria-label={descriptions[index]}
-            onPress={() => setSelectedIndex(index)}
-            className="min-h-12 flex-1 items-center justify-end gap-1 pt-3 active:opacity-70"
-          >
-            <View
-              className={mergeClasses(
-                'w-4 rounded-md bg-hairline',
-                recordedSeconds > 0 && 'bg-white/35',
-                index === selectedIndex && 'bg-accent',
-              )}
-              style={{
-                height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * recordedSeconds) / maxSeconds),
-              }}
-            />
-            <Text
-              variant="caption"
-              color={index === selectedIndex ? 'accent' : 'secondary'}
-              maxFontSizeMultiplier={1.5}
-            >
-              {formatMonth(month).charAt(0)}
-            </Text>
-          </Pressable>
+        {monthlyTotals.map((total) => (
+          <MonthColumn
+            key={total.month}
+            total={total}
+            maxSeconds={maxSeconds}
+            isCurrent={total === monthlyTotals.at(-1)}
+          />
         ))}
       </View>
+    </View>
+  );
+}
+
+function MonthColumn({ total, maxSeconds, isCurrent }: MonthColumnProps): ReactElement {
+  const { t } = useTranslation();
+  const { huntCount, recordedSeconds } = total;
+  const month = formatLocalTime(`${total.month}-01`, 0, 'month');
+  const hours = formatHours(recordedSeconds);
+  const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * recordedSeconds) / maxSeconds);
+  const labelProps = {
+    variant: 'caption',
+    color: isCurrent ? 'accent' : 'secondary',
+    maxFontSizeMultiplier: MAX_LABEL_SCALE,
+  } as const;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('progress.chart.column', { month, hours, count: huntCount })}
+      className="flex-1 items-center justify-end gap-1"
+    >
+      {huntCount > 0 && <Text {...labelProps}>{hours}</Text>}
+      <View
+        className={mergeClasses(
+          'w-4 rounded-md bg-hairline',
+          huntCount > 0 && 'bg-white/35',
+          isCurrent && 'bg-accent',
+        )}
+        style={{ height }}
+      />
+      <Text {...labelProps}>{month.charAt(0)}</Text>
     </View>
   );
 }

@@ -26,9 +26,9 @@ export const progress = {
   },
   chart: {
     title: 'Hours each month',
-    huntCount_zero: 'No hunts',
-    huntCount_one: '1 hunt',
-    huntCount_other: '{{count}} hunts',
+    column_zero: '{{month}}: no hunts',
+    column_one: '{{month}}: {{hours}} hours, 1 hunt',
+    column_other: '{{month}}: {{hours}} hours, {{count}} hunts',
   },
   ground: {
     title: 'On the ground',

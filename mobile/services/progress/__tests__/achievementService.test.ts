@@ -1,0 +1,102 @@
+import { expect, test } from 'vitest';
+
+import { insertHunt } from '../../../test-utils/buildFinishedHunt';
+import { createTestApp } from '../../../test-utils/createTestApp';
+import { finishHunts } from '../../../test-utils/finishHunts';
+import { logFind, restartPhone, setUpSyncServer, syncPhones } from '../../../test-utils/syncedApps';
+
+const { signInPhone } = await setUpSyncServer();
+const HEAVY_TRASH = { category: 'trash', weightKg: 1.2 };
+
+function getAnnouncements({ account }) {
+  return account.achievementService.store.getState().unannouncedCodes;
+}
+
+async function insertWeeklyHunts(phone, huntCount) {
+  for (let index = 0; index < huntCount; index += 1) {
+    const startedAt = new Date(Date.UTC(2026, 0, 3 + 7 * index)).toISOString();
+    await insertHunt(phone, { startedAt, areaM2: 5000 });
+  }
+  await syncPhones(phone);
+}
+
+test('announces the achievement that finishing a hunt unlocks', async () => {
+  const phone = await signInPhone();
+
+  await finishHunts(phone);
+
+  expect(getAnnouncements(phone)).toEqual(['firstFurrow']);
+});
+
+test('announces a streak in its fourth week', async () => {
+  const phone = await signInPhone();
+
+  await insertWeeklyHunts(phone, 4);
+
+  expect(getAnnouncements(phone)).toEqual(['firstFurrow', 'fourWeeks']);
+});
+
+test('counts an edited find once', async () => {
+  const phone = await signInPhone();
+  const find = await logFind(phone, { category: 'trash', weightKg: 0.6 });
+
+  await phone.account.repository.updateRecord('find', find.id, { weightKg: 0.7 });
+
+  expect(getAnnouncements(phone)).toEqual([]);
+});
+
+test('keeps an announcement across a restart', async () => {
+  const phone = await signInPhone();
+  await logFind(phone, HEAVY_TRASH);
+
+  expect(getAnnouncements(await restartPhone(phone))).toEqual(['heavyPouch']);
+});
+
+test('cancels an announcement when its find is undone', async () => {
+  const phone = await signInPhone();
+  const find = await logFind(phone, HEAVY_TRASH);
+
+  await phone.account.repository.deleteRecord('find', find.id);
+
+  expect(getAnnouncements(phone)).toEqual([]);
+});
+
+test('does not announce an achievement that is unlocked a second time', async () => {
+  const phone = await signInPhone();
+  const find = await logFind(phone, HEAVY_TRASH);
+  phone.account.achievementService.markAnnounced();
+  await phone.account.repository.deleteRecord('find', find.id);
+  const restartedPhone = await restartPhone(phone);
+
+  await logFind(restartedPhone, HEAVY_TRASH);
+
+  expect(getAnnouncements(restartedPhone)).toEqual([]);
+});
+
+test('announces nothing on restoring 30 hunts, or after one more', async () => {
+  const oldPhone = await signInPhone();
+  await insertWeeklyHunts(oldPhone, 30);
+  const newPhone = await signInPhone(oldPhone.email);
+
+  await finishHunts(newPhone);
+
+  expect(getAnnouncements(newPhone)).toEqual([]);
+});
+
+test('does not announce what another phone has unlocked', async () => {
+  const firstPhone = await signInPhone();
+  const secondPhone = await signInPhone(firstPhone.email);
+  await finishHunts(firstPhone);
+
+  await syncPhones(secondPhone);
+
+  expect(getAnnouncements(secondPhone)).toEqual([]);
+});
+
+test('announces nothing before the first pull', async () => {
+  const phone = await createTestApp();
+
+  await finishHunts(phone);
+
+  expect(getAnnouncements(phone)).toEqual([]);
+});
