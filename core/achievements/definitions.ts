@@ -9,11 +9,11 @@ export const ACHIEVEMENT_DEFINITIONS = [
   { code: 'litterPicker', tier: 'bronze', metric: 'trashItemCount', target: 10 },
   { code: 'heavyPouch', tier: 'bronze', metric: 'trashWeightKg', target: 1 },
   { code: 'cleanGround', tier: 'silver', metric: 'trashItemCount', target: 250 },
-  { code: 'fieldKeeper', tier: 'gold', metric: 'trashWeightKg', target: 10 },
+  { code: 'fieldKeeper', tier: 'gold', metric: 'trashWeightKg', target: 25 },
   { code: 'goodNeighbor', tier: 'bronze', metric: 'grantedPermissionCount', target: 1 },
   { code: 'openBook', tier: 'silver', metric: 'sharedSummaryCount', target: 5 },
-  { code: 'recorder', tier: 'silver', metric: 'documentedFindCount', target: 10 },
-  { code: 'archivist', tier: 'gold', metric: 'documentedFindCount', target: 50 },
+  { code: 'recorder', tier: 'silver', metric: 'documentedFindCount', target: 25 },
+  { code: 'archivist', tier: 'gold', metric: 'documentedFindCount', target: 100 },
 ] as const;
 
 export type AchievementDefinition = (typeof ACHIEVEMENT_DEFINITIONS)[number];

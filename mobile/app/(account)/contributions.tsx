@@ -6,8 +6,8 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ContributionSample } from '../../components/privacy/ContributionSample';
 import { ContributionSwitch } from '../../components/privacy/ContributionSwitch';
 import { PageIntroduction } from '../../components/privacy/PageIntroduction';
+import { ParagraphSection } from '../../components/privacy/ParagraphSection';
 import { WithdrawalNotice } from '../../components/privacy/WithdrawalNotice';
-import { IconParagraph } from '../../components/ui/IconParagraph';
 
 export default function ContributionsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,11 +21,16 @@ export default function ContributionsScreen(): ReactElement {
       />
       <ContributionSwitch />
       <WithdrawalNotice />
-      <IconParagraph
-        icon="arrow-undo-outline"
+      <ParagraphSection
+        title={t('contributions.withdrawal.heading')}
         tone="success"
-        title={t('contributions.withdrawal.title')}
-        message={t('contributions.withdrawal.message')}
+        paragraphs={[
+          {
+            icon: 'arrow-undo-outline',
+            title: t('contributions.withdrawal.title'),
+            message: t('contributions.withdrawal.message'),
+          },
+        ]}
       />
       <ContributionSample />
     </ScrollScreen>

@@ -23,7 +23,7 @@ export function AchievementGrid({ achievements }: { achievements: Achievement[] 
   );
 
   return (
-    <View className="gap-3 pt-1">
+    <View className="gap-3 pb-3 pt-1">
       <SectionHeading
         variant="heading"
         title={t('progress.badges.title')}
@@ -38,9 +38,6 @@ export function AchievementGrid({ achievements }: { achievements: Achievement[] 
           />
         ))}
       </View>
-      <Text variant="caption" className="pt-3 text-center">
-        {t('progress.badges.footer')}
-      </Text>
       {selectedAchievement && (
         <AchievementSheet
           achievement={selectedAchievement}

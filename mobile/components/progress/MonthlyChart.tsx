@@ -11,6 +11,8 @@ import { Text } from '../ui/Text';
 
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 56;
+/** Keeps a first short hunt from filling the chart. */
+const MIN_SCALE_SECONDS = 4 * 3600;
 /** Twelve columns leave no room for larger labels. */
 const MAX_LABEL_SCALE = 1.2;
 
@@ -22,12 +24,15 @@ interface MonthColumnProps {
 
 export function MonthlyChart({ monthlyTotals }: { monthlyTotals: MonthlyTotal[] }): ReactElement {
   const { t } = useTranslation();
-  const maxSeconds = Math.max(1, ...monthlyTotals.map(({ recordedSeconds }) => recordedSeconds));
+  const maxSeconds = Math.max(
+    MIN_SCALE_SECONDS,
+    ...monthlyTotals.map(({ recordedSeconds }) => recordedSeconds),
+  );
 
   return (
     <View className="gap-2 rounded-card bg-surface px-5 pb-3 pt-4">
       <SectionHeading title={t('progress.chart.title')} />
-      <View className="-mx-1.5 flex-row">
+      <View className="-mx-1.5 min-h-24 flex-row">
         {monthlyTotals.map((total) => (
           <MonthColumn
             key={total.month}

@@ -2,7 +2,7 @@ export const contributions = {
   title: 'Anonymous contributions',
   on: 'On',
   off: 'Off',
-  headline: 'Show what detecting gives back',
+  headline: 'Make your hunts count',
   introduction:
     'Add a few rounded figures from each hunt to the tally of ground searched and trash cleared. Never your name, trail, findspots, photos or notes.',
   switchLabel: 'Contribute my hunts',
@@ -30,6 +30,7 @@ export const contributions = {
       'The position is the middle of your hunt, rounded on your phone to a square about {{distance}} across. It is sent without your sign-in.',
   },
   withdrawal: {
+    heading: 'If you change your mind',
     title: 'Withdraw at any time',
     message:
       'Switching off stops uploads and deletes what you sent. Deleting needs the random IDs, which only the phone that recorded each hunt keeps. If you lose that phone or remove Furrow from it first, its contributions stay.',

@@ -8,7 +8,7 @@ export const privacy = {
     location: {
       title: 'Location',
       message:
-        'Your trails, findspots, flags and boundaries, to draw your maps and back them up. A trail is recorded only during a hunt. If you contribute, a rounded position too.',
+        'Your trails, findspots, flags and boundaries, to draw your maps and back them up. Trails are recorded only during a hunt. A contribution, if you opt in, has a rounded position.',
     },
     userContent: {
       title: 'Your content',

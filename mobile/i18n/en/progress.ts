@@ -21,7 +21,7 @@ export const progress = {
     unweighedCount: '{{count, number}} unweighed',
     remaining: '{{weight}} to go for {{name}}',
     noTrash: 'Log the trash you carry out and it adds up here.',
-    noWeights: 'Add a weight when you log trash to earn {{name}}.',
+    noWeights: 'Add weights to earn {{name}}.',
     complete: 'Every piece is one less for livestock, machinery and the next dig.',
   },
   chart: {
@@ -59,7 +59,6 @@ export const progress = {
   },
   badges: {
     title: 'Achievements',
-    footer: 'Only you see this. Nothing is ranked or compared.',
     unlockedLabel: '{{name}}, earned',
     lockedLabel: '{{name}}, {{progress}}',
     unlockedOn: 'Earned {{date}}',
@@ -69,6 +68,7 @@ export const progress = {
     announcement_one: 'Badge earned: {{names}}',
     announcement_other: 'Badges earned: {{names}}',
   },
+  footer: 'Only you see this. Nothing is ranked or compared.',
   fraction: '{{progress}} of {{target}}',
   achievements: {
     firstFurrow: {

@@ -5,7 +5,7 @@ import { sortByTime } from '../history/sortByTime';
 
 const EXAMPLE_VALUES: Omit<Contribution, 'id'> = {
   lat: 52.63,
-  lon: 1.3,
+  lon: 1.29,
   month: '2026-09',
   activeMinutes: 150,
   areaM2: 4200,

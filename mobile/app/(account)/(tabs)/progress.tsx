@@ -11,6 +11,7 @@ import { MonthlyChart } from '../../../components/progress/MonthlyChart';
 import { NoProgress } from '../../../components/progress/NoProgress';
 import { ProgressGuideButton } from '../../../components/progress/ProgressGuideButton';
 import { FirstPullGate } from '../../../components/sync/FirstPullGate';
+import { Text } from '../../../components/ui/Text';
 import { useProgress } from '../../../hooks/useProgress';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 
@@ -38,8 +39,11 @@ export default function ProgressScreen(): ReactElement {
           <HeadlineTotals totals={totals} />
           <EcoImpactCard totals={totals} achievements={achievements} />
           <MonthlyChart monthlyTotals={monthlyTotals} />
-          <GroundTotals totals={totals} />
           <AchievementGrid achievements={achievements} />
+          <GroundTotals totals={totals} />
+          <Text variant="caption" className="pt-1 text-center">
+            {t('progress.footer')}
+          </Text>
         </>
       )}
     </ScrollScreen>

@@ -50,7 +50,7 @@ test('shows the progress of a locked achievement in the user’s units', async (
 
   await pressButton(/Field Keeper/);
 
-  expect(screen.getByText('11 lb of 22 lb')).toBeOnTheScreen();
+  expect(screen.getByText('11 lb of 55.1 lb')).toBeOnTheScreen();
 });
 
 test('announces an achievement only after a toast with Undo has expired', async () => {

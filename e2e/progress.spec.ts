@@ -1,0 +1,41 @@
+import { expect, test } from './support/fixtures';
+import { recordFinishedHunt } from './support/huntRecords';
+import { endHunt, startHunt } from './support/liveHunt';
+
+test('acceptance 10: the third finished hunt shows the review prompt, and the fourth does not', async ({
+  page,
+  preview,
+  phone,
+}) => {
+  const reviewPrompt = page.getByRole('alertdialog', { name: 'Enjoying Furrow?' });
+  await preview.startAs('new');
+  await recordFinishedHunt(preview, [{ walkM: 10 }]);
+  await recordFinishedHunt(preview, [{ walkM: 10 }]);
+
+  await startHunt(phone);
+  await endHunt(phone);
+  await expect(reviewPrompt).toBeVisible();
+  await preview.answerPrompt('Not now');
+
+  await phone.getByRole('button', { name: 'Close summary' }).click();
+  await startHunt(phone);
+  await endHunt(phone);
+  await expect(phone.getByRole('button', { name: 'View hunt' })).toBeVisible();
+
+  // The prompt is delayed, so its absence alone would not show that none is due.
+  const account = await preview.getAccount();
+  const reviewState = await account.evaluate(({ reviewService }) => reviewService.store.getState());
+  expect(reviewState.status).toBe('requested');
+  await expect(reviewPrompt).toBeHidden();
+});
+
+test('announces the first badge and dates it in its sheet', async ({ preview, phone }) => {
+  await preview.startAs('new', { route: '/progress' });
+  await phone.getByText('Your season starts here').waitFor();
+
+  await recordFinishedHunt(preview, [{ walkM: 10 }]);
+
+  await expect(phone.getByText('Badge earned: First Furrow')).toBeVisible();
+  await phone.getByRole('button', { name: 'First Furrow, earned' }).click();
+  await expect(phone.getByText(/^Earned \d/)).toBeVisible();
+});
