@@ -18,7 +18,7 @@ import { systemClock } from '@furrow/server/time';
 import cors from 'cors';
 import express from 'express';
 
-import { buildFarmlandStyle } from '../map/farmlandStyle';
+import { FARMLAND_PORTAL_MAP } from '../map/farmlandPortalMap';
 import { createDevRoutes, type ServerFakes } from './devRoutes';
 import { FakeAppleIssuer } from './FakeAppleIssuer';
 import { FakeGoogleIssuer } from './FakeGoogleIssuer';
@@ -81,7 +81,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     logger,
     mailer: createMailer(inbox.smtpUrl, 'Furrow <no-reply@example.com>'),
     mediaStore,
-    portalMap: { buildStyle: () => buildFarmlandStyle('satellite'), origins: [] },
+    portalMap: FARMLAND_PORTAL_MAP,
     googleClient: createGoogleClient([google.clientId], clock, `${url}/dev/google/certs`),
     appleClient: createAppleClient(apple.clientCredentials, clock, `${url}/dev/apple`),
     storeVerifiers: [appStore.createVerifier()],
