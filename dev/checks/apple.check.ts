@@ -1,3 +1,4 @@
+import appConfig from '@furrow/mobile/app.json';
 import { describe, expect, test } from 'vitest';
 
 import { inspectPrebuild } from './expoCli';
@@ -22,6 +23,10 @@ describe('the iPhone app', () => {
 
   test("removes the development client's usage description from a release", () => {
     expect(project.xcodeProject).toContain('Strip Local Network Keys for Release');
+  });
+
+  test('has the privacy manifest of app.json', () => {
+    expect(project.privacyManifest).toEqual(appConfig.expo.ios.privacyManifests);
   });
 
   test('declares only the expected background modes', () => {

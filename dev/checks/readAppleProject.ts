@@ -16,6 +16,7 @@ const autolinkingSchema = z.object({
 
 interface AppleProject {
   phoneInfo: Plist;
+  privacyManifest: Plist;
   watchInfo: Plist;
   xcodeProject: string;
   hasWatchIcon: boolean;
@@ -35,6 +36,7 @@ export async function readAppleProject(projectDirectory: string): Promise<AppleP
 
   return {
     phoneInfo: await readPlist(`${iosDirectory}/Furrow/Info.plist`),
+    privacyManifest: await readPlist(`${iosDirectory}/Furrow/PrivacyInfo.xcprivacy`),
     watchInfo: await readPlist(`${watchDirectory}/Info.plist`),
     xcodeProject: await readFile(`${iosDirectory}/Furrow.xcodeproj/project.pbxproj`, 'utf8'),
     hasWatchIcon: existsSync(`${watchDirectory}/Assets.xcassets/AppIcon.appiconset/Contents.json`),

@@ -11,7 +11,7 @@ export class FakeDevice implements Device {
   }
 
   getDeviceInfo(): DeviceInfo {
-    return { appVersion: '0.0.0', deviceModel: 'Fake phone', systemVersion: 'Fake OS 1' };
+    return { appVersion: '1.0.0', deviceModel: 'Fake phone', systemVersion: 'Fake OS 1' };
   }
 
   getRegionCode(): string | null {
