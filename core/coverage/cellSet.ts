@@ -1,3 +1,4 @@
+/** Each row of a tile is one 32-bit integer, with a bit for each cell. */
 const TILE_SIDE_CELL_COUNT = 32;
 /** More tiles than a region has along one axis, which makes each tile's key unique. */
 const TILE_KEY_STRIDE = 32_768;
@@ -5,11 +6,11 @@ const TILE_KEY_STRIDE = 32_768;
 /** A set of grid cells, stored in square tiles that exist only where the set has a cell. */
 export class CellSet {
   private cellCount = 0;
-  private readonly tilesByKey = new Map<number, Uint8Array>();
+  private readonly tilesByKey = new Map<number, Int32Array>();
 
   addSpan(regionIndex: number, row: number, firstColumn: number, lastColumn: number): void {
     const tileRow = Math.floor(row / TILE_SIDE_CELL_COUNT);
-    const rowStartIndex = (row - tileRow * TILE_SIDE_CELL_COUNT) * TILE_SIDE_CELL_COUNT;
+    const rowIndex = row - tileRow * TILE_SIDE_CELL_COUNT;
 
     let column = firstColumn;
     while (column <= lastColumn) {
@@ -17,11 +18,11 @@ export class CellSet {
       const tile = this.getOrCreateTile(regionIndex, tileRow, tileColumn);
       const tileFirstColumn = tileColumn * TILE_SIDE_CELL_COUNT;
       const endColumn = Math.min(lastColumn + 1, tileFirstColumn + TILE_SIDE_CELL_COUNT);
-      for (; column < endColumn; column += 1) {
-        const index = rowStartIndex + column - tileFirstColumn;
-        if (tile[index] === 0) this.cellCount += 1;
-        tile[index] = 1;
-      }
+      const spanBits = buildBitMask(column - tileFirstColumn, endColumn - column);
+      const rowBits = tile[rowIndex] ?? 0;
+      this.cellCount += countBits(spanBits & ~rowBits);
+      tile[rowIndex] = rowBits | spanBits;
+      column = endColumn;
     }
   }
 
@@ -30,20 +31,34 @@ export class CellSet {
     let unionCount = this.cellCount;
     for (const [key, otherTile] of other.tilesByKey) {
       const tile = this.tilesByKey.get(key);
-      for (let index = 0; index < otherTile.length; index += 1) {
-        if (otherTile[index] === 1 && tile?.[index] !== 1) unionCount += 1;
-      }
+      otherTile.forEach((otherBits, rowIndex) => {
+        unionCount += countBits(otherBits & ~(tile?.[rowIndex] ?? 0));
+      });
     }
     return unionCount;
   }
 
-  private getOrCreateTile(regionIndex: number, tileRow: number, tileColumn: number): Uint8Array {
+  private getOrCreateTile(regionIndex: number, tileRow: number, tileColumn: number): Int32Array {
     const key = (regionIndex * TILE_KEY_STRIDE + tileRow) * TILE_KEY_STRIDE + tileColumn;
     let tile = this.tilesByKey.get(key);
     if (!tile) {
-      tile = new Uint8Array(TILE_SIDE_CELL_COUNT * TILE_SIDE_CELL_COUNT);
+      tile = new Int32Array(TILE_SIDE_CELL_COUNT);
       this.tilesByKey.set(key, tile);
     }
     return tile;
   }
+}
+
+/** `bitCount`, from 1 to 32, consecutive one bits that start at `firstBitIndex`. */
+function buildBitMask(firstBitIndex: number, bitCount: number): number {
+  return (~0 >>> (32 - bitCount)) << firstBitIndex;
+}
+
+function countBits(bits: number): number {
+  let bitCount = 0;
+  // Each step clears the lowest one bit.
+  for (let remainingBits = bits; remainingBits !== 0; remainingBits &= remainingBits - 1) {
+    bitCount += 1;
+  }
+  return bitCount;
 }

@@ -2,11 +2,9 @@ import type { ProjectedEdge } from './regions';
 
 /** How far the coil reaches to each side of the track. */
 const SWEEP_RADIUS_M = 1;
-/** A longer edge is scanned in pieces, because its bounding box grows with its length squared. */
-const MAX_PIECE_LENGTH_M = 4;
 
 /**
- * Visits, at least once, each cell whose center is within `SWEEP_RADIUS_M` of `edge`. The sweep is
+ * Visits each cell whose center is within `SWEEP_RADIUS_M` of `edge`. The sweep is
  * convex, so its cells form one span in each row.
  */
 export function visitSweptSpans(
@@ -14,22 +12,15 @@ export function visitSweptSpans(
   cellSizeM: number,
   visitSpan: (row: number, firstColumn: number, lastColumn: number) => void,
 ): void {
-  const { from, to, lengthM } = edge;
-  const pieceCount = Math.max(1, Math.ceil(lengthM / MAX_PIECE_LENGTH_M));
-  const pieceEastM = (to.eastM - from.eastM) / pieceCount;
-  const pieceNorthM = (to.northM - from.northM) / pieceCount;
+  const { from, to } = edge;
+  const firstRow = getFirstCell(Math.min(from.northM, to.northM) - SWEEP_RADIUS_M, cellSizeM);
+  const lastRow = getLastCell(Math.max(from.northM, to.northM) + SWEEP_RADIUS_M, cellSizeM);
 
-  for (let pieceIndex = 0; pieceIndex < pieceCount; pieceIndex += 1) {
-    const columns = getCellRange(from.eastM + pieceIndex * pieceEastM, pieceEastM, cellSizeM);
-    const rows = getCellRange(from.northM + pieceIndex * pieceNorthM, pieceNorthM, cellSizeM);
-
-    for (let row = rows.first; row <= rows.last; row += 1) {
-      const northM = (row + 0.5) * cellSizeM;
-      let { first, last } = columns;
-      while (first <= last && !isSwept(edge, (first + 0.5) * cellSizeM, northM)) first += 1;
-      while (first < last && !isSwept(edge, (last + 0.5) * cellSizeM, northM)) last -= 1;
-      if (first <= last) visitSpan(row, first, last);
-    }
+  for (let row = firstRow; row <= lastRow; row += 1) {
+    const northM = (row + 0.5) * cellSizeM;
+    const firstColumn = getFirstCell(getOutlineEastM(edge, northM, -1), cellSizeM);
+    const lastColumn = getLastCell(getOutlineEastM(edge, northM, 1), cellSizeM);
+    if (firstColumn <= lastColumn) visitSpan(row, firstColumn, lastColumn);
   }
 }
 
@@ -44,21 +35,33 @@ export function getNearestFraction(edge: ProjectedEdge, eastM: number, northM: n
   return dotProduct < squaredLength ? dotProduct / squaredLength : 1;
 }
 
-function isSwept(edge: ProjectedEdge, eastM: number, northM: number): boolean {
-  const { from, to } = edge;
-  const fraction = getNearestFraction(edge, eastM, northM);
-  const offsetEastM = eastM - from.eastM - fraction * (to.eastM - from.eastM);
-  const offsetNorthM = northM - from.northM - fraction * (to.northM - from.northM);
-  return offsetEastM * offsetEastM + offsetNorthM * offsetNorthM <= SWEEP_RADIUS_M * SWEEP_RADIUS_M;
+/**
+ * Where the sweep's west (`side` -1) or east (1) outline crosses `northM`. The sweep is a circle
+ * moved along `edge`, and each circle touches the outline at a right angle to `edge`. So the outline
+ * is on the circle that touches it at `northM` or, beyond the ends, on the first or last circle.
+ */
+function getOutlineEastM({ from, to }: ProjectedEdge, northM: number, side: -1 | 1): number {
+  const edgeEastM = to.eastM - from.eastM;
+  const edgeNorthM = to.northM - from.northM;
+  const lengthM = Math.sqrt(edgeEastM * edgeEastM + edgeNorthM * edgeNorthM);
+  const touchOffsetM = (side * SWEEP_RADIUS_M * edgeEastM) / lengthM;
+  const progressM = (northM - from.northM) * Math.sign(edgeNorthM) + touchOffsetM;
+  // Due east or west the quotient is infinite, which selects the end on `side`.
+  const fraction = lengthM > 0 ? Math.min(Math.max(progressM / Math.abs(edgeNorthM), 0), 1) : 0;
+
+  const offsetNorthM = northM - from.northM - fraction * edgeNorthM;
+  const halfChordM = Math.sqrt(
+    Math.max(0, SWEEP_RADIUS_M * SWEEP_RADIUS_M - offsetNorthM * offsetNorthM),
+  );
+  return from.eastM + fraction * edgeEastM + side * halfChordM;
 }
 
-/** Along one axis, the cells whose center is within reach of `startM` to `startM + deltaM`. */
-function getCellRange(
-  startM: number,
-  deltaM: number,
-  cellSizeM: number,
-): { first: number; last: number } {
-  const minM = Math.min(startM, startM + deltaM) - SWEEP_RADIUS_M;
-  const maxM = Math.max(startM, startM + deltaM) + SWEEP_RADIUS_M;
-  return { first: Math.floor(minM / cellSizeM + 0.5), last: Math.floor(maxM / cellSizeM - 0.5) };
+/** Along one axis, the index of the first cell whose center is above `minM`. */
+function getFirstCell(minM: number, cellSizeM: number): number {
+  return Math.floor(minM / cellSizeM + 0.5);
+}
+
+/** Along one axis, the index of the last cell whose center is at most `maxM`. */
+function getLastCell(maxM: number, cellSizeM: number): number {
+  return Math.floor(maxM / cellSizeM - 0.5);
 }
