@@ -7,6 +7,8 @@ import {
 import type { Position } from '../records/fields';
 
 const REGION_RADIUS_M = 50_000;
+/** This far in both latitude and longitude is at most 48 km, so it is within `REGION_RADIUS_M`. */
+const NEARBY_OFFSET_DEG = 0.3;
 const MAX_EDGE_LENGTH_M = 50_000;
 
 export interface Edge {
@@ -35,7 +37,7 @@ export function projectEdge(edge: Edge, regions: Region[]): ProjectedEdge {
     throw new RangeError(`Edge length is ${lengthM} m, expected at most ${MAX_EDGE_LENGTH_M} m`);
   }
 
-  let region = regions.find(({ origin }) => getDistanceM(origin, edge.from) <= REGION_RADIUS_M);
+  let region = regions.find((candidate) => isWithinRegion(candidate, edge.from));
   if (!region) {
     const origin = edge.from;
     region = { index: regions.length, origin, projection: createLocalProjection(origin) };
@@ -43,4 +45,11 @@ export function projectEdge(edge: Edge, regions: Region[]): ProjectedEdge {
   }
   const { toLocalPoint } = region.projection;
   return { region, from: toLocalPoint(edge.from), to: toLocalPoint(edge.to), lengthM };
+}
+
+function isWithinRegion({ origin }: Region, position: Position): boolean {
+  const isNearby =
+    Math.abs(position.lat - origin.lat) <= NEARBY_OFFSET_DEG &&
+    Math.abs(position.lon - origin.lon) <= NEARBY_OFFSET_DEG;
+  return isNearby || getDistanceM(origin, position) <= REGION_RADIUS_M;
 }
