@@ -1,4 +1,4 @@
-import { isAccurateFix, type LocationFix, type TrackFigures } from '@furrow/core';
+import { isAccurateFix, type Hunt, type LocationFix, type TrackFigures } from '@furrow/core';
 import { createServices } from '@furrow/mobile/services/createServices';
 import type { Account } from '@furrow/mobile/services/openAccount';
 
@@ -21,6 +21,18 @@ export async function deliverFixes(
     clock.advanceBy(Math.max(0, fix.recordedAtMs - clock.getNowMs()));
     await locationProvider.deliverFixes([fix]);
   }
+}
+
+/** Records and ends a hunt without computing its live figures for each of `sortedFixes`. */
+export async function recordHuntInOneBatch(
+  adapters: FakeAdapters,
+  sortedFixes: readonly LocationFix[],
+): Promise<Hunt> {
+  const { recordingService } = await startHeadlessHunt(adapters);
+  const startMs = adapters.clock.getNowMs();
+  adapters.clock.advanceBy((sortedFixes.at(-1)?.recordedAtMs ?? startMs) - startMs);
+  await recordingService.recordFixes(sortedFixes);
+  return recordingService.endHunt();
 }
 
 /** Records `fixes` as one hunt and returns the figures that its summary shows. */
