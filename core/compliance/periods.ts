@@ -1,6 +1,7 @@
 /**
  * The first year of each period and reign, negative for BC. Dates are English ones, moved earlier
  * where Scotland or common usage starts earlier. Keys are lowercase and have no hyphens.
+ * "Edwardian" is absent: detectorists also use it for the pennies of Edward I to III.
  */
 export const PERIOD_START_YEARS = new Map(
   Object.entries({
@@ -25,7 +26,6 @@ export const PERIOD_START_YEARS = new Map(
     georgian: 1714,
     regency: 1795,
     victorian: 1837,
-    edwardian: 1901,
     'early modern': 1450,
     'late modern': 1750,
     modern: 1900,

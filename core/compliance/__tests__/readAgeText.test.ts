@@ -92,7 +92,7 @@ test.each([
   expect(estimateMaxAgeYears(text, CURRENT_YEAR)).toBeNull();
 });
 
-test.each(['1500', '1,900', '100-200', 'c. 150', '60s', '17?', '2090', 'AD 50-20 BC'])(
+test.each(['1500', '1,900', '100-200', 'c. 150', '60s', 'Edwardian', '17?', '2090', 'AD 50-20 BC'])(
   'gives no age for the ambiguous or impossible "%s"',
   (text) => {
     expect(estimateMaxAgeYears(text, CURRENT_YEAR)).toBeNull();

@@ -49,7 +49,7 @@ const topics = {
     title: 'Staying safe',
     teaser: 'Ordnance, lead and human remains',
     summary:
-      'If it could be a shell, a grenade or ammunition, put your phone away and walk away first.',
+      'If it could be a shell, a grenade or ammunition, stop and move away before you use your phone.',
     advice: {
       ordnance: [
         'Don’t touch it, move it or dig any further.',
