@@ -1,0 +1,63 @@
+import { logCoin } from '../support/complianceSteps';
+import { openNewFind, pressButton } from '../support/findSteps';
+import { expect, test } from '../support/fixtures';
+
+test('the first check', async ({ preview, phone, captureScreen }) => {
+  test.slow();
+  await preview.startAs('new', { route: '/more' });
+  await preview.setProState('active');
+  await logCoin(phone, 'c. 1600');
+  await expect(phone.getByText('Where do you detect?')).toBeVisible();
+  await captureScreen('compliance-region-prompt');
+
+  await phone.getByText('Where do you detect?').click();
+  await phone.getByRole('radio', { name: 'England and Wales' }).click();
+  await expect(phone.getByText('Possibly reportable')).toBeVisible();
+  await captureScreen('compliance-reportable');
+
+  await pressButton(phone, 'Back');
+  await logCoin(phone, '400 years');
+  await expect(phone.getByText('Possibly reportable')).toBeVisible();
+  await captureScreen('compliance-saved');
+
+  await phone.getByText('Find 2 saved').click();
+  await phone.getByText('Reporting rules').click();
+  await captureScreen('region-picker');
+
+  await preview.openRoute('/log-find');
+  await phone.getByLabel('Estimated age').fill('really old');
+  await phone.getByText('Counts as age unknown').scrollIntoViewIfNeeded();
+  await captureScreen('log-find-age-unknown');
+});
+
+test('other results', async ({ preview, phone, captureScreen }) => {
+  test.slow();
+  await preview.startAs('new', { route: '/region' });
+  await expect(phone.getByText('Denmark')).toBeVisible();
+  await captureScreen('region-picker-free');
+
+  await openNewFind(preview, { title: 'Bun head penny', estAge: 'Victorian' });
+  await captureScreen('compliance-locked');
+
+  await preview.setProState('active');
+  await captureScreen('compliance-region-required');
+
+  await pressButton(phone, 'Choose region');
+  await phone.getByRole('radio', { name: 'Somewhere else' }).click();
+  await captureScreen('compliance-region-unsupported');
+
+  await pressButton(phone, 'Change region');
+  await phone.getByRole('radio', { name: 'England and Wales' }).click();
+  await expect(phone.getByText('No rule matched')).toBeVisible();
+  await captureScreen('compliance-no-match');
+
+  await preview.setIsAirplaneMode(true);
+  const account = await preview.getAccount();
+  await account.evaluate(({ complianceService }) =>
+    complianceService.store.setState({ regions: null }),
+  );
+  await captureScreen('compliance-rules-missing');
+
+  await preview.openRoute('/region');
+  await captureScreen('region-picker-offline');
+});
