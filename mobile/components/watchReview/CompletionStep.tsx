@@ -1,5 +1,5 @@
 import type { Find } from '@furrow/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,11 +7,13 @@ import { useComplianceToastDetail } from '../../hooks/useComplianceToastDetail';
 import { usePressThrottle } from '../../hooks/usePressThrottle';
 import { useToast } from '../../hooks/useToast';
 import type { DraftCommit } from '../../services/finds/draftCommit';
+import { joinCaption } from '../../utils/measureFormatters';
 import { FindForm } from '../findForm/FindForm';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
+import { SettingsRow } from '../ui/SettingsRow';
 import { QuickFindCard } from './QuickFindCard';
 
 interface CompletionStepProps {
@@ -34,6 +36,7 @@ export function CompletionStep({
   const { showToast } = useToast();
   const getComplianceDetail = useComplianceToastDetail();
   const [isThrottled, startThrottle] = usePressThrottle();
+  const [previousCheck, setPreviousCheck] = useState<{ label: string; onPress: () => void }>();
   const title = t('watchReview.completion.step', { stepNumber, stepCount });
   const saveAction = stepNumber === stepCount ? 'saveAndFinish' : 'saveAndContinue';
   const discardLabel = t('watchReview.discard.label.find', { findNumber: find.findNumber });
@@ -46,7 +49,11 @@ export function CompletionStep({
   function handleSaved(commit: DraftCommit): void {
     const detail = getComplianceDetail(commit.find);
     const message = t('findForm.saved', { findNumber: find.findNumber });
-    if (detail) showToast({ message, detail });
+    // Before the last step, a toast would cover the next find and its header.
+    if (detail && stepNumber === stepCount) showToast({ message, detail });
+    setPreviousCheck(
+      detail && { label: joinCaption([message, detail.title]), onPress: detail.onPress },
+    );
     showNextStep();
   }
 
@@ -88,6 +95,7 @@ export function CompletionStep({
         </View>
       )}
     >
+      {previousCheck && <SettingsRow icon="information-circle-outline" {...previousCheck} />}
       <QuickFindCard find={find} />
     </FindForm>
   );
