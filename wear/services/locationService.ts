@@ -25,6 +25,7 @@ export function createLocationService({ adapters, store }: WearContext): Locatio
   let latestFix: AccurateFix | null = null;
   let inactiveAtMs = 0;
   let isRunning = false;
+  let shouldRestart = false;
   let isDenied = false;
   let shouldRequestPermission = true;
 
@@ -52,13 +53,14 @@ export function createLocationService({ adapters, store }: WearContext): Locatio
       text: wearI18n.t('wear:ongoingActivity'),
     });
     isRunning = true;
+    shouldRestart = false;
   }
 
   /** Android starts a location service only from the foreground, so a start waits for a wake. */
   async function reconcileProvider(): Promise<void> {
     const state = store.getState();
     const shouldRun = selectCanLog(state) && clock.getNowMs() < inactiveAtMs;
-    if (shouldRun && !isRunning && !state.isDimmed) {
+    if (shouldRun && (!isRunning || shouldRestart) && !state.isDimmed) {
       await startUpdates();
     } else if (!shouldRun && isRunning) {
       await locationProvider.stopUpdates();
@@ -87,7 +89,10 @@ export function createLocationService({ adapters, store }: WearContext): Locatio
     requestReconciliation();
   }
 
-  function handleStateChange({ outbox }: WearState, previous: WearState): void {
+  function handleStateChange({ outbox, isDimmed }: WearState, previous: WearState): void {
+    // Android can refuse or stop the service after `startUpdates` has resolved.
+    if (previous.isDimmed && !isDimmed) shouldRestart = getRecentFix() === null;
+
     const isNewHuntState =
       outbox.huntState?.publishedAtMs !== previous.outbox.huntState?.publishedAtMs;
     if (isNewHuntState) recordActivity();

@@ -51,6 +51,16 @@ describe('GPS', () => {
     expect(watch.device.locationProvider.isRunning).toBe(true);
   });
 
+  test('restarts on a wrist raise after the system stopped it', async () => {
+    const watch = await createTestWatch();
+    await watch.lowerWrist();
+    watch.device.locationProvider.isRunning = false;
+
+    await watch.raiseWrist();
+
+    expect(watch.device.locationProvider.isRunning).toBe(true);
+  });
+
   test('stops when the hunt ends', async () => {
     const watch = await createTestWatch();
 
