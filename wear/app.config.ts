@@ -29,13 +29,14 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // Mods run in reverse order, and this one edits the theme that expo-splash-screen writes.
+    './plugins/withWearOs',
     ['expo-build-properties', { android: { minSdkVersion: WEAR_OS_3_API_LEVEL } }],
     // Wear OS app quality guidelines require a 48 dp icon on black.
     [
       'expo-splash-screen',
       { image: '../mobile/assets/splash-icon.png', imageWidth: 48, backgroundColor: '#000000' },
     ],
-    './plugins/withWearOs',
   ],
 };
 

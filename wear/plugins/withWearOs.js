@@ -12,6 +12,8 @@ const {
 const { Manifest, Permissions, Styles } = AndroidConfig;
 
 const DEBUG_BUILD_TYPES = ['debug', 'debugOptimized'];
+/** The activity's theme in the manifest, and the one that it switches to. Neither extends the other. */
+const THEME_NAMES = ['Theme.App.SplashScreen', 'AppTheme'];
 
 function withWatchManifest(config) {
   return withAndroidManifest(config, (modConfig) => {
@@ -31,12 +33,14 @@ function withWatchManifest(config) {
 /** A sleeve that brushes the display must not close the app during a hunt. */
 function withoutSwipeToDismiss(config) {
   return withAndroidStyles(config, (modConfig) => {
-    modConfig.modResults = Styles.assignStylesValue(modConfig.modResults, {
-      add: true,
-      parent: Styles.getAppThemeGroup(),
-      name: 'android:windowSwipeToDismiss',
-      value: 'false',
-    });
+    for (const themeName of THEME_NAMES) {
+      modConfig.modResults = Styles.assignStylesValue(modConfig.modResults, {
+        add: true,
+        parent: { name: themeName },
+        name: 'android:windowSwipeToDismiss',
+        value: 'false',
+      });
+    }
     return modConfig;
   });
 }
