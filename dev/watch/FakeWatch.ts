@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { FakeKeyValueStore } from '../fakes/FakeKeyValueStore';
 import { FakeDisplay } from './FakeDisplay';
 import { FakeWearLocationProvider } from './FakeWearLocationProvider';
+import { Listeners } from './Listeners';
 
 type FakeWatchOptions = Pick<WearAdapters, 'clock' | 'phoneLink'> &
   Partial<Pick<WearAdapters, 'keyValueStore'>>;
@@ -19,6 +20,7 @@ interface AppProcess {
 
 /** A headless watch that runs the real Wear services. Call `launchApp` to start them. */
 export class FakeWatch {
+  readonly backPressListeners = new Listeners();
   readonly display = new FakeDisplay();
   readonly locationProvider = new FakeWearLocationProvider();
   readonly processStore = createStore<AppProcess>(() => ({ processId: 0, services: null }));
@@ -60,13 +62,19 @@ export class FakeWatch {
     const { clock, phoneLink, keyValueStore } = this.options;
     const { processId } = this.processStore.getState();
     const isKilled = (): boolean => this.processStore.getState().processId !== processId;
+    const device = {
+      createUuid: (): string => crypto.randomUUID(),
+      exitApp: async (): Promise<void> => this.killApp(),
+      onBackPress: (listener: () => void): (() => void) =>
+        this.backPressListeners.addListener(listener),
+    };
 
     return {
       clock,
       phoneLink,
       display: this.display,
       locationProvider: this.locationProvider,
-      device: { createUuid: () => crypto.randomUUID(), exitApp: async () => this.killApp() },
+      device,
       keyValueStore: {
         getItem: (key) => keyValueStore.getItem(key),
         // The pending work of a killed process must not continue past its next write.
