@@ -69,6 +69,7 @@ export function subscribeToHuntChanges(
       if (status !== previous.status) listener();
     }),
   ];
-  for (const unsubscribe of unsubscribeFunctions)
-    closeSignal.addEventListener('abort', unsubscribe);
+  closeSignal.addEventListener('abort', () => {
+    for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+  });
 }
