@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useWearServices } from './useWearServices';
 
@@ -10,8 +10,18 @@ interface PageControls {
 
 /** Dimming returns to the face, so that a tap after any wrist raise is a gesture. */
 export function usePage(): PageControls {
-  const { store, gestureService } = useWearServices();
+  const { store, gestureService, onBackPress } = useWearServices();
   const [page, setPage] = useState<PageControls['page']>('face');
+
+  const showFace = useCallback((): void => {
+    gestureService.restartWakeGuard();
+    setPage('face');
+  }, [gestureService]);
+
+  useEffect(
+    () => (page === 'controls' ? onBackPress(showFace) : undefined),
+    [page, onBackPress, showFace],
+  );
 
   useEffect(
     () =>
@@ -23,10 +33,7 @@ export function usePage(): PageControls {
 
   return {
     page,
-    showFace() {
-      gestureService.restartWakeGuard();
-      setPage('face');
-    },
+    showFace,
     showControls() {
       if (!store.getState().isDimmed) setPage('controls');
     },

@@ -1,4 +1,5 @@
 import type { WearAdapters } from '../adapters/adapters';
+import type { WearDevice } from '../adapters/device/device';
 import { createWearStore, type WearStore } from '../store/wearStore';
 import { startDisplayMonitor } from './displayMonitor';
 import { createGestureService, type GestureService } from './gestureService';
@@ -20,6 +21,7 @@ export interface WearServices {
   /** Also stops the GPS. Queued messages stay in storage and in the transport. */
   stopServices(): void;
   exitApp(): void;
+  onBackPress: WearDevice['onBackPress'];
 }
 
 export function createWearServices(adapters: WearAdapters): WearServices {
@@ -43,6 +45,7 @@ export function createWearServices(adapters: WearAdapters): WearServices {
     itemService,
     locationService,
     stopServices,
+    onBackPress: (listener) => adapters.device.onBackPress(listener),
 
     startServices() {
       stopRunningServices ??= combineStops([

@@ -118,6 +118,14 @@ describe('controls page', () => {
     expect(screen.getByRole('timer')).toBeOnTheScreen();
   });
 
+  test('closes on the hardware back button', async () => {
+    const watch = await renderControls();
+
+    act(() => watch.device.backPressListeners.emitValue());
+
+    expect(screen.getByRole('timer')).toBeOnTheScreen();
+  });
+
   test('asks for a denied location again', async () => {
     const watch = await renderControls({ isLocationGranted: false });
 
