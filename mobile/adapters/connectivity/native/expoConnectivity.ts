@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Connectivity } from '../connectivity';
 
@@ -10,7 +11,13 @@ function hasNetwork({ isConnected }: NetworkState): boolean {
 export const expoConnectivity: Connectivity = {
   isOnline: async () => hasNetwork(await getNetworkStateAsync()),
   onConnectivityChange(listener) {
-    const subscription = addNetworkStateListener((state) => listener(hasNetwork(state)));
+    let previousState: NetworkState | null = null;
+    const subscription = addNetworkStateListener((state) => {
+      // Android repeats the state whenever the signal strength or the bandwidth estimate changes.
+      if (shallow(state, previousState)) return;
+      previousState = state;
+      listener(hasNetwork(state));
+    });
     return () => subscription.remove();
   },
 };

@@ -7,6 +7,17 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(),
 }));
 
+const CELLULAR = { type: 'CELLULAR', isConnected: true, isInternetReachable: true };
+
+/** Returns the values that a listener receives when the phone emits `states`. */
+function collectReports(states) {
+  const reports = [];
+  expoConnectivity.onConnectivityChange((isOnline) => reports.push(isOnline));
+  const [emitState] = addNetworkStateListener.mock.lastCall;
+  for (const state of states) emitState({ ...state });
+  return reports;
+}
+
 test('counts a network that Android has not validated as online', async () => {
   getNetworkStateAsync.mockResolvedValue({ isConnected: true, isInternetReachable: false });
 
@@ -14,10 +25,19 @@ test('counts a network that Android has not validated as online', async () => {
 });
 
 test('reports the loss of the network', () => {
-  const listener = jest.fn();
-  expoConnectivity.onConnectivityChange(listener);
+  expect(collectReports([{ isConnected: false }])).toEqual([false]);
+});
 
-  addNetworkStateListener.mock.calls[0][0]({ isConnected: false });
+test('ignores a repeat of the same state', () => {
+  expect(collectReports([CELLULAR, CELLULAR, CELLULAR])).toEqual([true]);
+});
 
-  expect(listener).toHaveBeenCalledWith(false);
+test('reports a change of network', () => {
+  expect(collectReports([CELLULAR, { ...CELLULAR, type: 'WIFI' }])).toEqual([true, true]);
+});
+
+test('reports a network again once Android has validated it', () => {
+  const unvalidatedState = { ...CELLULAR, isInternetReachable: false };
+
+  expect(collectReports([unvalidatedState, CELLULAR])).toEqual([true, true]);
 });
