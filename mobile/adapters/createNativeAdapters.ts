@@ -1,5 +1,4 @@
 import { PORTAL_PATH } from '@furrow/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Adapters } from './adapters';
 import { createApiClient } from './api/createApiClient';
@@ -14,6 +13,7 @@ import { expoDevice } from './device/native/expoDevice';
 import { expoFileStore } from './fileStore/native/expoFileStore';
 import { createIdentityProviders } from './identity/native/createIdentityProviders';
 import { ExpoAppleButton } from './identity/native/ExpoAppleButton';
+import { asyncKeyValueStore } from './keyValueStore/native/asyncKeyValueStore';
 import { expoLocationProvider } from './location/native/expoLocationProvider';
 import { MapboxMapView } from './map/native/MapboxMapView';
 import { expoNotifier } from './notifier/native/expoNotifier';
@@ -44,7 +44,7 @@ export function createNativeAdapters(): Adapters {
     device: expoDevice,
     fileStore: expoFileStore,
     identityProviders: createIdentityProviders({ googleWebClientId, googleIosClientId }),
-    keyValueStore: AsyncStorage,
+    keyValueStore: asyncKeyValueStore,
     locationProvider: expoLocationProvider,
     notifier: expoNotifier,
     offlinePacks: createMapboxOfflinePacks(mapboxAccessToken),
