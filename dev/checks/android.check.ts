@@ -26,6 +26,10 @@ describe('the Android phone app', () => {
     ]);
   });
 
+  test("gives the system's controls the accent color", () => {
+    expect(phone.valuesXml).toContain('<item name="colorAccent">#FFC24B</item>');
+  });
+
   test('links the watch transport', () => {
     expect(phone.linkedClassNames).toContain('app.furrow.watchlink.WatchLinkModule');
   });

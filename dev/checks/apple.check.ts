@@ -7,7 +7,7 @@ import { readAppleProject } from './readAppleProject';
 const project = await inspectPrebuild('mobile', 'ios', readAppleProject);
 
 describe('the iPhone app', () => {
-  test('has a usage description for exactly the permissions that it uses', () => {
+  test('has a usage description for exactly the protected APIs that it links', () => {
     const entries = Object.entries(project.phoneInfo);
 
     const descriptions = entries.filter(([key]) => key.endsWith('UsageDescription'));
@@ -17,6 +17,8 @@ describe('the iPhone app', () => {
       NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher /),
       NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringMatching(/^Furrow /),
       NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Furrow /),
+      // expo-location links Core Motion, and App Store Connect rejects that without a description.
+      NSMotionUsageDescription: expect.stringMatching(/^Furrow /),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/^Furrow /),
     });
   });
