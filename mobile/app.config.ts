@@ -5,6 +5,8 @@ const environmentSchema = z
   .object({
     // An unset variant gets the release rules.
     APP_VARIANT: z.enum(['development', 'release']).default('release'),
+    // Expo sets `production` for a release bundle, even if .env selects the development variant.
+    NODE_ENV: z.string().optional(),
     API_URL: z.url({ protocol: /^https?$/, error: "Expected the server's address" }),
     MAPBOX_ACCESS_TOKEN: z
       .string({ error: 'Expected a public Mapbox token, which starts with "pk."' })
@@ -14,7 +16,9 @@ const environmentSchema = z
     GOOGLE_IOS_CLIENT_ID: z.string().optional(),
   })
   .refine(
-    ({ APP_VARIANT, API_URL }) => APP_VARIANT === 'development' || API_URL.startsWith('https://'),
+    ({ APP_VARIANT, NODE_ENV, API_URL }) =>
+      (APP_VARIANT === 'development' && NODE_ENV !== 'production') ||
+      API_URL.startsWith('https://'),
     {
       path: ['API_URL'],
       error: 'Expected an https:// address in a release',

@@ -15,6 +15,16 @@ test('refuses a release with a plain HTTP address', () => {
   );
 });
 
+test('refuses plain HTTP in a release bundle of the development variant', () => {
+  const environment = {
+    APP_VARIANT: 'development',
+    NODE_ENV: 'production',
+    API_URL: 'http://localhost:3000',
+  };
+
+  expect(() => buildConfigWith(environment)).toThrow('Expected an https:// address');
+});
+
 test.each(['API_URL', 'MAPBOX_ACCESS_TOKEN'])('refuses a release without %s', (variableName) => {
   expect(() => buildConfigWith({ [variableName]: undefined })).toThrow(variableName);
 });
