@@ -20,6 +20,8 @@ module.exports = {
     fontWeight: {},
     extend: {
       colors: COLORS,
+      // `border-hairline` is a color. On a phone, NativeWind's preset also makes it a width.
+      borderWidth: { hairline: undefined },
       fontFamily: FONT_FAMILIES,
       fontSize: mapValues(FONT_SIZES, (size) => [`${size.fontSize}px`, `${size.lineHeight}px`]),
       borderRadius: mapValues(RADII, (radius) => `${radius}px`),
