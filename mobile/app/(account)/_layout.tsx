@@ -18,7 +18,8 @@ export default function AccountLayout(): ReactElement | null {
   return (
     // The key discards all screen state when another user signs in.
     <CurrentAccountContext key={session.user.id} value={session.account}>
-      <Stack screenOptions={{ headerShown: false }}>
+      {/* iOS 26 otherwise goes back on a swipe anywhere, which competes with maps and sliders. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="log-find" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="find/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
