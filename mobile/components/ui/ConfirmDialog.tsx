@@ -16,8 +16,10 @@ interface ConfirmDialogProps extends OverlayProps {
   cancelLabel?: string;
   onConfirm: () => void;
   isDestructive?: boolean;
-  /** Shows a spinner and prevents dismissal. */
+  /** Shows a spinner. */
   isPending?: boolean;
+  /** Defaults to true, except while `isPending`. */
+  canCancel?: boolean;
 }
 
 export function ConfirmDialog({
@@ -29,6 +31,7 @@ export function ConfirmDialog({
   onClose,
   isDestructive = false,
   isPending = false,
+  canCancel = !isPending,
   children,
   ...overlayProps
 }: ConfirmDialogProps): ReactElement {
@@ -37,7 +40,7 @@ export function ConfirmDialog({
   const tone = isDestructive ? 'error' : 'accent';
 
   function handleClose(): void {
-    if (!isPending) onClose();
+    if (canCancel) onClose();
   }
 
   function handleConfirm(): void {
@@ -85,7 +88,7 @@ export function ConfirmDialog({
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="secondary"
-            isDisabled={isPending}
+            isDisabled={!canCancel}
             onPress={handleClose}
           />
         </View>

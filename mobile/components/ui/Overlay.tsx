@@ -51,6 +51,8 @@ export function Overlay({
       backdropTransitionInTiming={OPEN_DURATION_MS}
       backdropTransitionOutTiming={CLOSE_DURATION_MS}
       customBackdrop={<View className="flex-1 bg-background" />}
+      // On the JavaScript driver, the backdrop flashes when the modal closes.
+      useNativeDriverForBackdrop
       deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent

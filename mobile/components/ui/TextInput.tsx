@@ -1,5 +1,5 @@
 import type { ComponentPropsWithRef, ReactElement } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { Platform, TextInput as NativeTextInput } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
 import { mergeClasses } from './mergeClasses';
@@ -12,7 +12,8 @@ export function TextInput({ className, ...inputProps }: TextInputProps): ReactEl
     <NativeTextInput
       keyboardAppearance="dark"
       placeholderTextColor={COLORS.placeholder}
-      cursorColor={COLORS.accent}
+      // Android would make this highlight opaque. It takes the accent from the app's theme.
+      selectionColor={Platform.select({ ios: COLORS.accent })}
       maxFontSizeMultiplier={2}
       // `text-base` would add a line height, which moves the text off center on iOS.
       className={mergeClasses(
