@@ -36,6 +36,17 @@ test('announces a streak in its fourth week', async () => {
   expect(getAnnouncements(phone)).toEqual(['firstFurrow', 'fourWeeks']);
 });
 
+test('announces an approval that arrives from the server', async () => {
+  const phone = await signInPhone();
+  const respondedAt = '2027-01-02T09:00:00.000Z';
+  const payload = { status: 'granted', answer: 'granted', respondedAt };
+  const record = { entity: 'permission', id: crypto.randomUUID(), updatedAt: respondedAt, payload };
+
+  await phone.account.storage.writeRecords(() => [{ record, isDirty: false }]);
+
+  expect(getAnnouncements(phone)).toEqual(['goodNeighbor']);
+});
+
 test('counts an edited find once', async () => {
   const phone = await signInPhone();
   const find = await logFind(phone, { category: 'trash', weightKg: 0.6 });
