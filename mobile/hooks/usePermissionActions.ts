@@ -28,7 +28,9 @@ export function usePermissionActions(permissionId: string): PermissionActions {
   const [dialog, setDialog] = useState<PermissionDialog | null>(null);
 
   const [reviewLink, isLoadingLink] = useLinkAction('requestPermission', async () => {
-    setDialog({ type: 'send', shareUrl: await permissionService.requestPermission(permissionId) });
+    const shareUrl = await permissionService.requestPermission(permissionId);
+    // A dialog that opened during the request stays: iOS cannot replace one modal with another.
+    setDialog((openDialog) => openDialog ?? { type: 'send', shareUrl });
   });
   const [copyPermission] = useAsyncAction('copyPermission', async () => {
     const draft = await permissionService.copyPermission(permissionId);

@@ -1,5 +1,5 @@
 import type { Permission } from '@furrow/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLinkAction } from '../../hooks/useLinkAction';
@@ -26,8 +26,12 @@ export function SendLinkDialog({
   const { sharingService } = useAccount();
   const showResultToast = useShareResultToast('request');
   const flow = useOverlayFlow('confirm', onClose);
+  const [isComposerOpen, setIsComposerOpen] = useState(false);
   const [sendLink, isSending] = useLinkAction('sendPermissionLink', async () => {
-    const result = await sharingService.sendPermissionLink(permission);
+    setIsComposerOpen(false);
+    const result = await sharingService.sendPermissionLink(permission, () =>
+      setIsComposerOpen(true),
+    );
     flow.endFlow(() => showResultToast(result));
   });
 
@@ -39,6 +43,7 @@ export function SendLinkDialog({
       recipientName={permission.ownerName}
       message={buildRequestMessage(permission, shareUrl)}
       isPending={isSending}
+      canCancel={!isSending || isComposerOpen}
       onConfirm={sendLink}
       onClose={() => flow.endFlow()}
     />

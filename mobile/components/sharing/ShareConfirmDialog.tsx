@@ -20,6 +20,8 @@ interface ShareConfirmDialogProps extends Omit<OverlayProps, 'children'> {
   /** Displayed below the title. */
   note?: string;
   isPending: boolean;
+  /** Must be true once the composer is open, because `shareMessage` may never settle. */
+  canCancel: boolean;
   onConfirm: () => void;
 }
 

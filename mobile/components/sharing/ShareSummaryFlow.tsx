@@ -75,6 +75,7 @@ export function ShareSummaryFlow({ hunt, onClose }: ShareSummaryFlowProps): Reac
           {...preview}
           title={t('sharing.summary.title')}
           isPending={sharing.isSending}
+          canCancel
           onConfirm={sharing.sendSummary}
           onClose={() => flow.endFlow()}
         />

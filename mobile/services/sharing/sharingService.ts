@@ -14,7 +14,7 @@ export interface SharingService {
   /** `unsentLinkIds` are the permissions whose link this phone requested but has not shared. */
   store: StoreApi<{ unsentLinkIds: string[] }>;
   /** Requests the link, which freezes a draft, and opens the composer. Needs a connection. */
-  sendPermissionLink(permission: Permission): Promise<ShareResult>;
+  sendPermissionLink(permission: Permission, onComposerOpen?: () => void): Promise<ShareResult>;
   /** Sets `summarySharedAt` unless the composer reports a dismissal. */
   sendHuntSummary(huntId: string, message: ShareMessage): Promise<ShareResult>;
 }
@@ -41,10 +41,11 @@ export async function openSharingService(
   return {
     store,
 
-    async sendPermissionLink(permission) {
+    async sendPermissionLink(permission, onComposerOpen) {
       // Stored first, because the response can be lost or the app killed before the composer opens.
       if (permission.status === 'draft') await setIsLinkUnsent(permission.id, true);
       const shareUrl = await permissionService.requestPermission(permission.id);
+      onComposerOpen?.();
       const result = await shareSheet.shareMessage(buildRequestMessage(permission, shareUrl));
       if (result === 'shared') await setIsLinkUnsent(permission.id, false);
       return result;
