@@ -59,7 +59,7 @@ export interface Account extends AccountContext {
   sharingService: SharingService;
   syncService: SyncService;
   watchReviewService: WatchReviewService;
-  /** Finishes the hunt and ends all other work on behalf of this account. Its data stays on the phone. */
+  /** Finishes the hunt and ends all other work of this account. Its data stays on the phone. */
   closeAccount(): Promise<void>;
 }
 
@@ -68,12 +68,12 @@ type AccountDependencies = Pick<
   'adapters' | 'errorLog' | 'locationService' | 'hasProAccess'
 > & { withdrawalQueue: WithdrawalQueue };
 
-export async function openAccount(
+async function openAccountServices(
   { adapters, errorLog, locationService, hasProAccess, withdrawalQueue }: AccountDependencies,
   userId: string,
   onUnauthorized: () => void,
+  closeController: AbortController,
 ): Promise<Account> {
-  const closeController = new AbortController();
   const storage = await openRecordStorage(adapters.keyValueStore, userId);
   const context: AccountContext = {
     adapters,
@@ -145,4 +145,19 @@ export async function openAccount(
       closeController.abort();
     },
   };
+}
+
+export async function openAccount(
+  dependencies: AccountDependencies,
+  userId: string,
+  onUnauthorized: () => void,
+): Promise<Account> {
+  const closeController = new AbortController();
+  try {
+    return await openAccountServices(dependencies, userId, onUnauthorized, closeController);
+  } catch (error) {
+    // The services that did open would overwrite the next attempt's records with outdated ones.
+    closeController.abort();
+    throw error;
+  }
 }
