@@ -59,6 +59,16 @@ interface AuthDependencies {
   sessionService: SessionService;
 }
 
+/** A restored account would resume a hunt that the server holds as unfinished. */
+async function finishHuntOnServer({ recordingService, syncService }: Account): Promise<void> {
+  if (recordingService.store.getState().huntId === null) return;
+  // When the server is unreachable the deletion fails too, and must leave the hunt recording.
+  const failureCode = await syncService.syncRecords();
+  if (failureCode) return;
+  await recordingService.endActiveHunt();
+  await syncService.syncRecordsAndMedia();
+}
+
 export function createAuthService(
   { apiClient, keyValueStore }: ServiceAdapters,
   { errorLog, onboardingService, sessionService }: AuthDependencies,
@@ -143,6 +153,7 @@ export function createAuthService(
     },
 
     async deleteAccount(account) {
+      await finishHuntOnServer(account);
       const { restorableUntil } = await requestAccountDeletion(account.apiClient);
       store.setState({ restorableUntil });
       // The erasure removes the ids without which the contributions cannot be deleted.

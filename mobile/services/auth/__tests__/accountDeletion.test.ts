@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { generateTestEmail } from '../../../../dev/server/testLogin';
 import { relaunchPhone, setUpSignInServer } from '../../../test-utils/signInApps';
 import {
+  disconnectPhone,
   getFinds,
   JPEG_CONTENTS,
   logFind,
@@ -100,4 +101,27 @@ test('reports that there is no account to restore', async () => {
   await phone.authService.openLink(await requestLink(phone, generateTestEmail(), 'restore'));
 
   expect(phone.attempt.problem.failure).toBe('accountNotFound');
+});
+
+test('does not resume the hunt of an account that was deleted during it and restored', async () => {
+  const phone = await createSignedInPhone();
+  const { email } = phone.session.user;
+  const { id } = await phone.account.recordingService.startHunt();
+  await waitUntilIdle(phone);
+  await phone.authService.deleteAccount(phone.account);
+
+  await phone.authService.openLink(await requestLink(phone, email, 'restore'));
+  await waitUntilIdle(phone);
+
+  expect(phone.account.repository.getRecord('hunt', id).status).toBe('finished');
+});
+
+test('keeps recording when a deletion fails offline', async () => {
+  const phone = await createSignedInPhone();
+  await phone.account.recordingService.startHunt();
+  await disconnectPhone(phone);
+
+  await expect(phone.authService.deleteAccount(phone.account)).rejects.toThrow('no network');
+
+  expect(phone.account.recordingService.store.getState().status).toBe('recording');
 });
