@@ -2,53 +2,56 @@ import { z } from 'zod';
 
 import type { AppleCredentials } from './auth/appleClient';
 import { parseStoreSettings, type StoreSettings } from './billing/storeSettings';
+import {
+  groupTextSchema,
+  parseVariableGroup,
+  parseVariables,
+  privateKeySchema,
+  type Environment,
+} from './environment';
 
 /** Express's names for the address ranges that a proxy beside the server connects from. */
 export const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
 
-const APPLE_VARIABLES = [
-  'APPLE_BUNDLE_ID',
-  'APPLE_TEAM_ID',
-  'APPLE_KEY_ID',
-  'APPLE_PRIVATE_KEY',
-] as const;
-
 const listSchema = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(PRIVATE_NETWORKS)],
+  'Expected an IP address or a subnet',
+);
 
-const environmentSchema = z
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a postgres:// URL' }),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL' }),
+  PUBLIC_URL: z
+    .url({ error: 'Expected an https:// URL' })
+    .regex(
+      /^(https:\/\/[^/?#]+|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?)\/?$/i,
+      'Expected an https:// URL without a path',
+    )
+    .transform((url) => new URL(url)),
+  MEDIA_DIRECTORY: z.string({ error: 'Expected the path of a directory' }),
+  HOST: z.string().optional(),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  MAIL_FROM: z.string().optional(),
+  MAPBOX_PUBLIC_TOKEN: z.string().startsWith('pk.', 'Expected a public token').optional(),
+  TRUSTED_PROXIES: listSchema.pipe(z.array(proxySchema)).default(PRIVATE_NETWORKS),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  GOOGLE_CLIENT_IDS: listSchema.default([]),
+});
+
+const appleSchema = z
   .object({
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a postgres:// URL' }),
-    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL' }),
-    PUBLIC_URL: z
-      .url({ error: 'Expected an https:// URL' })
-      .regex(
-        /^(https:\/\/[^/?#]+|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?)\/?$/i,
-        'Expected an https:// URL without a path',
-      )
-      .transform((url) => new URL(url)),
-    MEDIA_DIRECTORY: z.string({ error: 'Expected the path of a directory' }),
-    HOST: z.string().optional(),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    MAIL_FROM: z.string().optional(),
-    MAPBOX_PUBLIC_TOKEN: z.string().startsWith('pk.', 'Expected a public token').optional(),
-    TRUSTED_PROXIES: listSchema.default(PRIVATE_NETWORKS),
-    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-    GOOGLE_CLIENT_IDS: listSchema.default([]),
-    APPLE_BUNDLE_ID: z.string().optional(),
-    APPLE_TEAM_ID: z.string().optional(),
-    APPLE_KEY_ID: z.string().optional(),
-    APPLE_PRIVATE_KEY: z
-      .string()
-      .startsWith('-----BEGIN PRIVATE KEY-----', 'Expected the contents of a .p8 file')
-      .transform((key) => key.replaceAll('\\n', '\n'))
-      .optional(),
+    APPLE_BUNDLE_ID: groupTextSchema,
+    APPLE_TEAM_ID: groupTextSchema,
+    APPLE_KEY_ID: groupTextSchema,
+    APPLE_PRIVATE_KEY: privateKeySchema,
   })
-  .refine(
-    (values) =>
-      APPLE_VARIABLES.every((name) => values[name]) ||
-      APPLE_VARIABLES.every((name) => !values[name]),
-    `Expected all or none of ${APPLE_VARIABLES.join(', ')}`,
-  );
+  .transform((values): AppleCredentials => ({
+    bundleId: values.APPLE_BUNDLE_ID,
+    teamId: values.APPLE_TEAM_ID,
+    keyId: values.APPLE_KEY_ID,
+    privateKey: values.APPLE_PRIVATE_KEY,
+  }));
 
 export interface Config {
   databaseUrl: string;
@@ -66,24 +69,8 @@ export interface Config {
   storeSettings: StoreSettings;
 }
 
-function getAppleCredentials({
-  APPLE_BUNDLE_ID: bundleId,
-  APPLE_TEAM_ID: teamId,
-  APPLE_KEY_ID: keyId,
-  APPLE_PRIVATE_KEY: privateKey,
-}: z.infer<typeof environmentSchema>): AppleCredentials | null {
-  return bundleId && teamId && keyId && privateKey ? { bundleId, teamId, keyId, privateKey } : null;
-}
-
-/** A blank variable counts as unset. The error names every invalid variable and no value. */
-export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const entries = Object.entries(environment).map(([name, value]) => [
-    name,
-    value?.trim() || undefined,
-  ]);
-  const { data: values, error } = environmentSchema.safeParse(Object.fromEntries(entries));
-  if (error) throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
-
+export function parseConfig(environment: Environment): Config {
+  const values = parseVariables(environment, environmentSchema);
   return {
     databaseUrl: values.DATABASE_URL,
     smtpUrl: values.SMTP_URL,
@@ -96,7 +83,7 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     trustedProxies: values.TRUSTED_PROXIES,
     logLevel: values.LOG_LEVEL,
     googleClientIds: values.GOOGLE_CLIENT_IDS,
-    appleCredentials: getAppleCredentials(values),
+    appleCredentials: parseVariableGroup(environment, appleSchema),
     storeSettings: parseStoreSettings(environment),
   };
 }

@@ -6,7 +6,7 @@ const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://furrow:secret@localhost/furrow',
   SMTP_URL: 'smtps://localhost',
   PUBLIC_URL: 'https://furrow.example.com',
-  MEDIA_DIRECTORY: 'media',
+  MEDIA_DIRECTORY: '/srv/furrow/media',
 };
 
 test.each(Object.keys(REQUIRED_VARIABLES))('names a missing %s', (name) => {
@@ -17,10 +17,16 @@ test.each([
   ['PUBLIC_URL', 'http://furrow.example.com'],
   ['PUBLIC_URL', 'https://example.com/furrow'],
   ['DATABASE_URL', 'mysql://localhost/furrow'],
+  ['TRUSTED_PROXIES', 'true'],
   ['PORT', 'eighty'],
-  ['APPLE_BUNDLE_ID', 'app.furrow'],
 ])('refuses %s=%s', (name, value) => {
   expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(name);
+});
+
+test('names the missing variable of a partly configured provider', () => {
+  const environment = { ...REQUIRED_VARIABLES, APPLE_BUNDLE_ID: 'app.furrow' };
+
+  expect(() => parseConfig(environment)).toThrow('APPLE_PRIVATE_KEY');
 });
 
 test('switches off a provider whose variables are blank', () => {

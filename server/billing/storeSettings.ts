@@ -1,29 +1,26 @@
 import { z } from 'zod';
 
+import {
+  groupTextSchema,
+  parseVariableGroup,
+  privateKeySchema,
+  type Environment,
+} from '../environment';
 import type { Clock } from '../time';
 import { createAppStoreVerifier, type AppStoreSettings } from './appStoreVerifier';
 import { createPlayStoreVerifier, type PlayStoreSettings } from './playStoreVerifier';
 import type { StoreVerifier } from './storeVerifier';
 
-type Environment = Record<string, string | undefined>;
-
-const textSchema = z
-  .string({ error: 'Expected a value, as the store has other variables' })
-  .trim()
-  .min(1);
-const privateKeySchema = textSchema
-  .startsWith('-----BEGIN PRIVATE KEY-----', 'Expected a PEM private key')
-  .transform((key) => key.replaceAll('\\n', '\n'));
-const certificatesSchema = textSchema
+const certificatesSchema = groupTextSchema
   .transform((text) => text.replace(/\s/g, '').split(','))
   .pipe(z.array(z.base64('Expected comma-separated base64 DER certificates').min(1)));
 
 const appStoreSchema = z
   .object({
-    APP_STORE_BUNDLE_ID: textSchema,
-    APP_STORE_APP_ID: textSchema.regex(/^\d+$/, 'Expected the numeric Apple ID of the app'),
-    APP_STORE_ISSUER_ID: textSchema,
-    APP_STORE_KEY_ID: textSchema,
+    APP_STORE_BUNDLE_ID: groupTextSchema,
+    APP_STORE_APP_ID: groupTextSchema.regex(/^\d+$/, 'Expected the numeric Apple ID of the app'),
+    APP_STORE_ISSUER_ID: groupTextSchema,
+    APP_STORE_KEY_ID: groupTextSchema,
     APP_STORE_PRIVATE_KEY: privateKeySchema,
     APP_STORE_ROOT_CERTIFICATES: certificatesSchema,
   })
@@ -38,8 +35,8 @@ const appStoreSchema = z
 
 const playStoreSchema = z
   .object({
-    PLAY_STORE_PACKAGE_NAME: textSchema,
-    PLAY_STORE_CLIENT_EMAIL: textSchema,
+    PLAY_STORE_PACKAGE_NAME: groupTextSchema,
+    PLAY_STORE_CLIENT_EMAIL: groupTextSchema,
     PLAY_STORE_PRIVATE_KEY: privateKeySchema,
   })
   .transform((values): PlayStoreSettings => ({
@@ -54,21 +51,10 @@ export interface StoreSettings {
   playStore: PlayStoreSettings | null;
 }
 
-function parseGroup<T>(environment: Environment, prefix: string, schema: z.ZodType<T>): T | null {
-  const isConfigured = Object.entries(environment).some(
-    ([name, value]) => name.startsWith(prefix) && value?.trim(),
-  );
-  if (!isConfigured) return null;
-  const { data: settings, error } = schema.safeParse(environment);
-  if (error) throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
-  return settings;
-}
-
-/** A store takes all of its variables or none. The error names each invalid one and no value. */
 export function parseStoreSettings(environment: Environment): StoreSettings {
   return {
-    appStore: parseGroup(environment, 'APP_STORE_', appStoreSchema),
-    playStore: parseGroup(environment, 'PLAY_STORE_', playStoreSchema),
+    appStore: parseVariableGroup(environment, appStoreSchema),
+    playStore: parseVariableGroup(environment, playStoreSchema),
   };
 }
 

@@ -15,6 +15,10 @@ test('switches off a store whose variables are missing or blank', () => {
   expect(getEnabledStoreNames({ APP_STORE_KEY_ID: ' ' })).toEqual([]);
 });
 
+test("ignores another tool's variable that has a store's prefix", () => {
+  expect(getEnabledStoreNames({ APP_STORE_CONNECT_TEAM_ID: '123' })).toEqual([]);
+});
+
 test('names the missing variable of a partly configured store', () => {
   expect(() => parseStoreSettings({ APP_STORE_KEY_ID: 'key' })).toThrow(
     'APP_STORE_ROOT_CERTIFICATES',
