@@ -10,11 +10,12 @@ import {
 import { RECORD_LIMITS } from './limits';
 
 /** One encoded polyline per segment. */
-const simplifiedTrackSchema = z
-  .array(z.string().min(1))
-  .refine((polylines) => polylines.join('').length <= RECORD_LIMITS.simplifiedTrackLength, {
-    message: `Expected at most ${RECORD_LIMITS.simplifiedTrackLength} characters in total`,
-  });
+const simplifiedTrackSchema = z.array(z.string().min(1)).superRefine((polylines, context) => {
+  const maximum = RECORD_LIMITS.simplifiedTrackLength;
+  if (polylines.join('').length > maximum) {
+    context.addIssue({ code: 'too_big', origin: 'string', maximum, inclusive: true });
+  }
+});
 
 export const huntPayloadSchema = z.object({
   siteName: nameSchema.nullable(),

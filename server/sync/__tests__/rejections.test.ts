@@ -20,6 +20,11 @@ test.each([
   ['invalid_date', 'payload.createdAt', buildFindRecord({ createdAt: '0000-01-01T00:00:00Z' })],
   ['invalid_date', 'updatedAt', { ...buildFindRecord(), updatedAt: '9999-12-31T23:59:59.999Z' }],
   ['limit_exceeded', 'payload.notes', buildFindRecord({ notes: 'a'.repeat(5001) })],
+  [
+    'limit_exceeded',
+    'payload.simplifiedTrack',
+    buildHuntRecord({ simplifiedTrack: ['a'.repeat(20_000), 'a'] }),
+  ],
   ['invalid_record', 'payload.category', buildFindRecord({ category: 'meteorite' })],
   ['invalid_record', 'entity', { ...buildFindRecord(), entity: 'user' }],
   ['invalid_record', 'id', { ...buildFindRecord(), id: UPPERCASE_ID }],
