@@ -31,13 +31,11 @@ async function createDeletedAccount() {
   return { user: client.user, find, photoKey };
 }
 
-async function listTablesWithUser(userId: string) {
+async function listTablesContaining(text: string) {
   const { rows } = await pool.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
   const tableNames = [];
   for (const { tablename } of rows) {
-    const { rowCount } = await pool.query(`SELECT FROM ${tablename} t WHERE t::text ~ $1`, [
-      userId,
-    ]);
+    const { rowCount } = await pool.query(`SELECT FROM ${tablename} t WHERE t::text ~ $1`, [text]);
     if (rowCount > 0) tableNames.push(tablename);
   }
   return tableNames;
@@ -112,7 +110,7 @@ test('does not purge a restored account', async () => {
 
   await runMaintenance(server.dependencies);
 
-  expect(await listTablesWithUser(user.id)).toContain('finds');
+  expect(await listTablesContaining(user.id)).toContain('finds');
 });
 
 test('refuses to restore after 30 days, even before the purge', async () => {
@@ -148,8 +146,37 @@ test('purges every row and file 30 days after the deletion', async () => {
 
   await runMaintenance(server.dependencies);
 
-  expect(await listTablesWithUser(user.id)).toEqual([]);
+  expect(await listTablesContaining(user.id)).toEqual([]);
   expect(listUserFiles(server, user.id)).toEqual([]);
+});
+
+test('the deletion of a user cascades to all but the known tables', async () => {
+  const { rows } = await pool.query(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND NOT EXISTS (
+       SELECT FROM pg_constraint
+       WHERE conrelid = to_regclass(tablename) AND confrelid = 'users'::regclass AND confdeltype = 'c'
+     ) ORDER BY tablename`,
+  );
+
+  expect(rows.map(({ tablename }) => tablename)).toEqual([
+    'apple_refresh_tokens',
+    'compliance_regions',
+    'compliance_rules',
+    'contributions',
+    'magic_links',
+    'migrations',
+    'users',
+  ]);
+});
+
+test("the purge leaves the user's address in no table", async () => {
+  const { user } = await createDeletedAccount();
+  await requestLinkToken(server, user.email);
+  clock.advanceBy(30 * MS_PER_DAY);
+
+  await runMaintenance(server.dependencies);
+
+  expect(await listTablesContaining(user.email)).toEqual([]);
 });
 
 test('keeps the last sync time and the app version as usage data', async () => {
