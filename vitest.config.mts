@@ -7,6 +7,7 @@ export default defineConfig({
       '{core,server,portal,dev}/**/__tests__/*.test.ts',
       '{mobile,wear}/{services,store,utils,validation}/**/__tests__/*.test.ts',
     ],
+    setupFiles: ['dev/raiseListenerLimit.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
