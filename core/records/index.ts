@@ -10,4 +10,6 @@ export * from './overlay';
 export * from './parseJson';
 export * from './permission';
 export * from './preferences';
+export * from './recordMedia';
 export * from './user';
+export * from './versions';

@@ -1,4 +1,4 @@
-import { formatTimestamp, type Payload, type SyncRecordOf } from '@furrow/core';
+import { getNextUpdatedAt, type Payload, type SyncRecordOf } from '@furrow/core';
 
 import type { Queryable } from '../database/pool';
 import { selectLiveRecords } from '../sync/recordRows';
@@ -20,15 +20,12 @@ export async function findPermission(
   return { ...row.record, payload: row.record.payload };
 }
 
-/** The new `updatedAt` exceeds the previous one, even if a phone with a fast clock wrote that. */
 export async function updatePermission(
   transaction: RecordTransaction,
   previous: PermissionRecord,
   changes: Partial<Payload<'permission'>>,
 ): Promise<PermissionRecord> {
-  const updatedAt = formatTimestamp(
-    Math.max(transaction.nowMs, Date.parse(previous.updatedAt) + 1),
-  );
+  const updatedAt = getNextUpdatedAt(previous, transaction.nowMs);
   const next = { ...previous, updatedAt, payload: { ...previous.payload, ...changes } };
   await writeRecords(transaction, [{ previous, next }]);
   return next;

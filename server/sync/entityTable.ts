@@ -27,8 +27,6 @@ export interface EntityTable<E extends Entity> {
   columnTypes: Record<keyof Payload<E>, ColumnType>;
   /** Records of this entity are deleted with the record whose id is in `column`. */
   parent?: { entity: Entity; column: string };
-  /** The files that are erased when the record no longer refers to them. */
-  getMediaKeys?(id: string, payload: Payload<E>): readonly string[];
   /** Returns why a client may not push `record`, or null when it may. */
   getRefusalReason?(record: SyncRecordOf<E>, userId: string): string | null;
   /**

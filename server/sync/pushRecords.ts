@@ -1,6 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { API_LIMITS, type Entity, type PushResponse, type SyncRecord } from '@furrow/core';
+import {
+  API_LIMITS,
+  getRecordKey,
+  type Entity,
+  type PushResponse,
+  type SyncRecord,
+} from '@furrow/core';
 import pg, { type DatabaseError } from 'pg';
 
 import type { Dependencies } from '../dependencies';
@@ -41,10 +47,6 @@ async function mergeRecords(
     .filter(({ previous, next }) => !isDeepStrictEqual(previous, next));
   await writeRecords(transaction, changes);
   return winners;
-}
-
-function getRecordKey({ entity, id }: SyncRecord): string {
-  return `${entity}/${id}`;
 }
 
 async function applyRecords(

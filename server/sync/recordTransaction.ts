@@ -1,4 +1,4 @@
-import { formatTimestamp, type Entity, type SyncRecord } from '@furrow/core';
+import { getMediaKeys, getNextUpdatedAt, type Entity, type SyncRecord } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { runTransaction } from '../database/pool';
@@ -68,11 +68,6 @@ export async function readRecords(
   return [...liveRecords, ...tombstones].map(({ record }) => record);
 }
 
-function getMediaKeys<E extends Entity>(record: SyncRecord<E> | undefined): readonly string[] {
-  if (!record?.payload) return [];
-  return ENTITY_TABLES[record.entity].getMediaKeys?.(record.id, record.payload) ?? [];
-}
-
 /** Resolves to the first of `count` consecutive change numbers. */
 async function reserveChangeNumbers(
   { client, userId }: RecordTransaction,
@@ -117,9 +112,9 @@ export async function writeRecords(
   await updateReleasedMedia(client, userId, mediaChanges, nowMs);
 }
 
-function buildTombstone({ entity, id, updatedAt }: SyncRecord, nowMs: number): SyncRecord {
-  const deletedAt = formatTimestamp(Math.max(nowMs, Date.parse(updatedAt) + 1));
-  return { entity, id, updatedAt: deletedAt, deletedAt, payload: null };
+function buildTombstone(record: SyncRecord, nowMs: number): SyncRecord {
+  const deletedAt = getNextUpdatedAt(record, nowMs);
+  return { ...record, updatedAt: deletedAt, deletedAt, payload: null };
 }
 
 /** Deletes the records whose `parent` is deleted, and resolves to their tombstones. */

@@ -1,4 +1,4 @@
-import type { Entity, SyncRecord } from '@furrow/core';
+import { isNewerVersion, type Entity, type SyncRecord } from '@furrow/core';
 
 import type { EntityTable } from './entityTable';
 
@@ -18,5 +18,5 @@ export function resolveConflict<E extends Entity>(
     );
     return { ...pushed, updatedAt, payload };
   }
-  return stored && Date.parse(stored.updatedAt) >= Date.parse(pushed.updatedAt) ? stored : pushed;
+  return !stored || isNewerVersion(pushed, stored) ? pushed : stored;
 }

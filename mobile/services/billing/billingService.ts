@@ -6,11 +6,11 @@ import {
 } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { hasApiErrorCode } from '../../adapters/api/apiError';
 import type { ProPlan, StorePurchase } from '../../adapters/billing/billing';
 import type { CancelTimeout } from '../../adapters/clock/clock';
 import type { AccountContext } from '../accountContext';
 import { coalesceCalls } from '../sync/coalesceCalls';
+import { reportFailure } from '../sync/syncFailure';
 import { createPurchaseSubmitter, type PurchaseVerdict } from './purchaseSubmitter';
 
 const RESUBMIT_DELAY_MS = 60_000;
@@ -45,7 +45,7 @@ function isUnfinished({ isFinished }: StorePurchase): boolean {
 }
 
 export function createBillingService(context: AccountContext): BillingService {
-  const { apiClient, closeSignal, errorLog, userId } = context;
+  const { apiClient, closeSignal, userId } = context;
   const { billing, clock, connectivity, device } = context.adapters;
   const store = createStore<BillingState>(() => ({
     plans: 'loading',
@@ -62,7 +62,7 @@ export function createBillingService(context: AccountContext): BillingService {
 
   async function runWithFallback<T>(operation: string, task: Promise<T>, fallback: T): Promise<T> {
     return task.catch((error: unknown) => {
-      if (!hasApiErrorCode(error, 'offline', 'aborted')) errorLog.logError(operation, error);
+      reportFailure(context, operation, error);
       return fallback;
     });
   }

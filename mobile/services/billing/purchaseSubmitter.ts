@@ -8,6 +8,7 @@ import {
 import { hasApiErrorCode } from '../../adapters/api/apiError';
 import type { StorePurchase } from '../../adapters/billing/billing';
 import type { AccountContext } from '../accountContext';
+import { reportFailure } from '../sync/syncFailure';
 
 /**
  * In order of precedence:
@@ -35,7 +36,7 @@ export function createPurchaseSubmitter(
       return hasProAccess(status.user) ? 'active' : 'inactive';
     } catch (error) {
       if (hasApiErrorCode(error, 'purchase_in_use')) return 'inUse';
-      if (!hasApiErrorCode(error, 'offline', 'aborted')) errorLog.logError('verifyPurchase', error);
+      reportFailure({ errorLog }, 'verifyPurchase', error);
       return 'unconfirmed';
     }
   }

@@ -1,6 +1,6 @@
 import {
   formatTimestamp,
-  getTrackKey,
+  getMediaKeys,
   type Entity,
   type EntityRecord,
   type Find,
@@ -12,7 +12,6 @@ import {
 import type { AccountContext } from '../accountContext';
 import type { ComplianceService } from '../compliance/complianceService';
 import { getHuntTitle } from '../history/huntTitle';
-import { getMediaKeys } from '../storage/recordMedia';
 import { formatFieldTime } from './fieldTime';
 
 const MAX_TITLE_LENGTH = 50;
@@ -64,14 +63,9 @@ function getHuntStem(hunt: Hunt): string {
 }
 
 function planRecordMedia(record: SyncRecord, reservePath: ReservePath): PlannedMedia[] {
-  // `getMediaKeys` omits the track of an unfinished hunt.
-  if (record.entity === 'hunt') {
-    const mediaKey = getTrackKey(record.id);
-    return [{ mediaKey, kind: 'track', path: `media/${mediaKey}` }];
-  }
   return getMediaKeys(record).map((mediaKey, index) => ({
     mediaKey,
-    kind: 'image',
+    kind: record.entity === 'hunt' ? 'track' : 'image',
     path:
       record.entity === 'find'
         ? reservePath(`photos/find-${record.payload?.findNumber}-${index + 1}`, 'jpg')
@@ -102,8 +96,6 @@ export function planExport(
       flags: stores.flag.getState().getByHuntId(hunt.id),
       path: reservePath(`hunts/${getHuntStem(hunt)}`, 'gpx'),
     })),
-    media: storage
-      .getStoredRecords()
-      .flatMap(({ record }) => (record.payload ? planRecordMedia(record, reservePath) : [])),
+    media: storage.getStoredRecords().flatMap(({ record }) => planRecordMedia(record, reservePath)),
   };
 }

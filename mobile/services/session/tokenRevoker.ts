@@ -4,8 +4,9 @@ import { z } from 'zod';
 import type { ServiceAdapters } from '../../adapters/adapters';
 import { hasApiErrorCode } from '../../adapters/api/apiError';
 import type { ErrorLog } from '../diagnostics/errorLog';
+import { createRetryingTask } from '../sync/retryingTask';
 
-/** Ends sessions on the server. It retries on reconnecting and on returning to the foreground. */
+/** Ends sessions on the server, and retries until that succeeds. */
 interface TokenRevoker {
   /** Resolves once `sessionToken` is queued in the keychain. It does not wait for the network. */
   enqueueToken(sessionToken: string): Promise<void>;
@@ -13,10 +14,8 @@ interface TokenRevoker {
   revokeQueuedTokens(): Promise<void>;
 }
 
-export function createTokenRevoker(
-  { apiClient, connectivity, device, tokenStore }: ServiceAdapters,
-  errorLog: ErrorLog,
-): TokenRevoker {
+export function createTokenRevoker(adapters: ServiceAdapters, errorLog: ErrorLog): TokenRevoker {
+  const { apiClient, tokenStore } = adapters;
   const queueMutex = new Mutex();
 
   function updateQueue(getNextTokens: (tokens: string[]) => string[]): Promise<void> {
@@ -27,10 +26,9 @@ export function createTokenRevoker(
 
   async function revokeToken(sessionToken: string): Promise<void> {
     try {
-      const path = '/auth/sign-out';
       await apiClient.sendRequest({
         method: 'POST',
-        path,
+        path: '/auth/sign-out',
         sessionToken,
         responseSchema: z.unknown(),
       });
@@ -40,20 +38,13 @@ export function createTokenRevoker(
     await updateQueue((tokens) => tokens.filter((token) => token !== sessionToken));
   }
 
-  async function revokeQueuedTokens(): Promise<void> {
-    try {
+  const revokeQueuedTokens = createRetryingTask(
+    { adapters, errorLog },
+    'revokeTokens',
+    async () => {
       for (const token of await tokenStore.readRevocationQueue()) await revokeToken(token);
-    } catch (error) {
-      if (!hasApiErrorCode(error, 'offline')) errorLog.logError('revokeQueuedTokens', error);
-    }
-  }
-
-  connectivity.onConnectivityChange((isOnline) => {
-    if (isOnline) void revokeQueuedTokens();
-  });
-  device.onForegroundChange((isInForeground) => {
-    if (isInForeground) void revokeQueuedTokens();
-  });
+    },
+  );
 
   return {
     revokeQueuedTokens,

@@ -1,5 +1,5 @@
 import {
-  formatTimestamp,
+  getNextUpdatedAt,
   syncRecordSchema,
   type Entity,
   type EntityRecord,
@@ -36,11 +36,9 @@ export function createRecordRepository(storage: RecordStorage, clock: Clock): Re
     return record;
   }
 
-  /** `updatedAt` always increases, so an edit wins over its predecessor if the clock goes back. */
   function buildNextVersion(entity: Entity, id: string, payload: object | null): StoredRecord {
     const previous = storage.getStoredRecord(entity, id);
-    const previousMs = previous ? Date.parse(previous.record.updatedAt) : 0;
-    const updatedAt = formatTimestamp(Math.max(clock.getNowMs(), previousMs + 1));
+    const updatedAt = getNextUpdatedAt(previous?.record, clock.getNowMs());
     const deletedAt = payload ? null : updatedAt;
     const record = syncRecordSchema.parse({ entity, id, updatedAt, deletedAt, payload });
     return buildStoredRecord(previous, record, 'local');

@@ -1,4 +1,5 @@
 import {
+  getRecordKey,
   parseJson,
   type Entity,
   type EntityRecord,
@@ -60,8 +61,8 @@ export async function openRecordStorage(
     preferences: createRecordStore(),
   };
 
-  function getKey({ entity, id }: Pick<SyncRecord, 'entity' | 'id'>): string {
-    return `${keyPrefix}${entity}/${id}`;
+  function getKey(record: Pick<SyncRecord, 'entity' | 'id'>): string {
+    return `${keyPrefix}${getRecordKey(record)}`;
   }
 
   function updateStore<E extends Entity>(entity: E, records: SyncRecordOf<Entity>[]): void {

@@ -1,7 +1,7 @@
 import { syncRecordSchema, type SyncRecord } from '@furrow/core';
 import { z } from 'zod';
 
-import { getMediaKeys } from './recordMedia';
+import { getFinalMediaKeys } from './recordMedia';
 
 const mediaTaskSchema = z.object({
   mediaKey: z.string(),
@@ -30,8 +30,8 @@ export function buildStoredRecord(
   record: SyncRecord,
   origin: 'local' | 'server',
 ): StoredRecord {
-  const previousKeys = previous ? getMediaKeys(previous.record) : [];
-  const nextKeys = getMediaKeys(record);
+  const previousKeys = getFinalMediaKeys(previous?.record);
+  const nextKeys = getFinalMediaKeys(record);
   const tasksByKey = new Map(previous?.mediaTasks?.map((task) => [task.mediaKey, task]));
 
   for (const mediaKey of nextKeys.filter((key) => !previousKeys.includes(key))) {

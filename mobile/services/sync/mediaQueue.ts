@@ -1,8 +1,7 @@
-import { getMediaFormat } from '@furrow/core';
+import { getMediaFormat, getMediaKeys } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
-import { getMediaKeys } from '../storage/recordMedia';
 import type { MediaTask, StoredRecord } from '../storage/storedRecord';
 import { coalesceCalls } from './coalesceCalls';
 import {
@@ -61,8 +60,7 @@ export function createMediaQueue(
         return [];
       case 'download': {
         await apiClient.downloadFile(request);
-        const owner = getOwner(entry);
-        const isStillReferenced = owner && getMediaKeys(owner.record).includes(mediaKey);
+        const isStillReferenced = getMediaKeys(getOwner(entry)?.record).includes(mediaKey);
         if (!isStillReferenced) await fileStore.deleteFile(filePath);
         return [];
       }

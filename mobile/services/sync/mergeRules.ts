@@ -1,4 +1,4 @@
-import type { PushResponse, SyncRecord } from '@furrow/core';
+import { getRecordKey, isNewerVersion, type PushResponse, type SyncRecord } from '@furrow/core';
 
 import { buildStoredRecord, type StoredRecord } from '../storage/storedRecord';
 
@@ -15,17 +15,12 @@ export function mergeRemoteRecord(
   // The server resolves this conflict at the next push, by the rules of the entity.
   if (stored.isDirty && !stored.rejection) return null;
 
-  const { deletedAt, updatedAt } = stored.record;
-  const doesStoredWin = deletedAt !== null || Date.parse(updatedAt) > Date.parse(remote.updatedAt);
+  const doesStoredWin = stored.record.deletedAt !== null || isNewerVersion(stored.record, remote);
   // A clean record wins only after the server was restored from a backup, so it is pushed again.
   return doesStoredWin ? { ...stored, isDirty: true } : adopted;
 }
 
 type PushMerger = (stored: StoredRecord | undefined, sent: SyncRecord) => StoredRecord | null;
-
-function getRecordKey({ entity, id }: { entity: string | null; id: string | null }): string {
-  return `${entity}/${id}`;
-}
 
 /** The merger returns the value to store for one record of the push, or null to keep `stored`. */
 export function createPushMerger(response: PushResponse): PushMerger {

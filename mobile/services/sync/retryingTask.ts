@@ -1,8 +1,8 @@
-import { hasApiErrorCode } from '../../adapters/api/apiError';
 import type { CancelTimeout } from '../../adapters/clock/clock';
 import type { AccountContext } from '../accountContext';
 import { getRetryDelayMs } from './backoff';
 import { coalesceCalls } from './coalesceCalls';
+import { reportFailure } from './syncFailure';
 
 const MAX_RETRY_DELAY_MS = 15 * 60_000;
 
@@ -31,8 +31,7 @@ export function createRetryingTask(
       await task();
       failureCount = 0;
     } catch (error) {
-      const isRoutine = hasApiErrorCode(error, 'offline', 'aborted', 'unauthorized');
-      if (!isRoutine) errorLog.logError(operation, error);
+      reportFailure({ errorLog }, operation, error);
       failureCount += 1;
       const delayMs = getRetryDelayMs(failureCount, MAX_RETRY_DELAY_MS);
       cancelRetry = clock.startTimeout(() => void runTask(), delayMs);

@@ -8,7 +8,7 @@ const ROUTINE_CODES: SyncFailureCode[] = ['offline', 'aborted', 'unauthorized', 
 
 /** Returns the code of `error`, and logs it unless it is routine. */
 export function reportFailure(
-  { errorLog }: AccountContext,
+  { errorLog }: Pick<AccountContext, 'errorLog'>,
   operation: string,
   error: unknown,
 ): SyncFailureCode {

@@ -1,5 +1,3 @@
-import type { SyncRecord } from '@furrow/core';
-
 import { ApiError } from '../../adapters/api/apiError';
 import type { CancelTimeout } from '../../adapters/clock/clock';
 import { createEmitter, type AddListener } from '../../utils/createEmitter';
@@ -17,11 +15,6 @@ import { createSyncStore, type SyncStore } from './syncState';
 
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-interface ServerChange {
-  previous: SyncRecord | undefined;
-  next: SyncRecord;
-}
-
 /** Records sync one run at a time. Files follow in their own queues, and never delay a record. */
 export interface SyncService {
   /** Read it with the selectors of `syncState.ts`. */
@@ -33,20 +26,12 @@ export interface SyncService {
   syncRecords(): Promise<SyncFailureCode | null>;
   /** Like `syncRecords`, but also waits for one attempt at each file. */
   syncRecordsAndMedia(): Promise<void>;
-  /** Reports stored versions that came from the server, but not the echo of a local edit. */
-  onServerChanges: AddListener<ServerChange[]>;
   /** Reports the key of each file that has arrived. */
   onMediaDownload: AddListener<string>;
 }
 
 function needsPush({ previous, next }: RecordWrite): boolean {
   return next.isDirty && !(previous?.isDirty && previous.record === next.record);
-}
-
-function getServerChanges(writes: readonly RecordWrite[]): ServerChange[] {
-  return writes
-    .filter(({ previous, next }) => !next.isDirty && previous?.record !== next.record)
-    .map(({ previous, next }) => ({ previous: previous?.record, next: next.record }));
 }
 
 export async function openSyncService(
@@ -151,11 +136,6 @@ export async function openSyncService(
       return recordExchange;
     },
     syncRecordsAndMedia: () => runSyncWithoutBackoff(),
-    onServerChanges: (listener) =>
-      storage.onWrite((writes) => {
-        const changes = getServerChanges(writes);
-        if (changes.length > 0) listener(changes);
-      }),
     onMediaDownload: downloadEmitter.addListener,
   };
 }

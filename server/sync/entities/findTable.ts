@@ -21,7 +21,6 @@ export const findTable: EntityTable<'find'> = {
     createdAt: 'timestamptz',
     utcOffsetMinutes: 'integer',
   },
-  getMediaKeys: (_findId, { photoKeys }) => photoKeys,
 
   async onWrite(client, userId, payloads) {
     await client.query(

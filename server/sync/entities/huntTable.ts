@@ -1,5 +1,3 @@
-import { getTrackKey } from '@furrow/core';
-
 import type { EntityTable } from '../entityTable';
 
 export const huntTable: EntityTable<'hunt'> = {
@@ -21,5 +19,4 @@ export const huntTable: EntityTable<'hunt'> = {
     summarySharedAt: 'timestamptz',
     recordingDeviceId: 'uuid',
   },
-  getMediaKeys: (huntId) => [getTrackKey(huntId)],
 };

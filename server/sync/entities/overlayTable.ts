@@ -9,7 +9,6 @@ export const overlayTable: EntityTable<'overlay'> = {
     opacity: 'float8',
     createdAt: 'timestamptz',
   },
-  getMediaKeys: (_overlayId, { imageKey }) => [imageKey],
   // A push would bypass the checks of Pro access and of the image.
   getRefusalReason: () => 'Overlays change only through /overlays',
 };

@@ -1,4 +1,9 @@
-import { formatTimestamp, isKnownTimeZone, UNREQUESTED_FIELDS } from '@furrow/core';
+import {
+  getNextUpdatedAt,
+  isKnownTimeZone,
+  isNewerVersion,
+  UNREQUESTED_FIELDS,
+} from '@furrow/core';
 
 import type { EntityTable } from '../entityTable';
 
@@ -30,15 +35,14 @@ export const permissionTable: EntityTable<'permission'> = {
   /** A push can edit a draft or revoke. It changes nothing else, whatever its `updatedAt`. */
   mergeVersions(pushed, stored) {
     const isRevocation = pushed.payload.status === 'revoked';
-    const pushedMs = Date.parse(pushed.updatedAt);
-    const storedMs = stored ? Date.parse(stored.updatedAt) : -Infinity;
-    const updatedAt = pushedMs > storedMs ? pushed.updatedAt : formatTimestamp(storedMs + 1);
+    const isPushedNewer = !stored || isNewerVersion(pushed, stored);
+    const updatedAt = isPushedNewer ? pushed.updatedAt : getNextUpdatedAt(stored);
 
     if (stored && stored.payload.status !== 'draft') {
       if (!isRevocation || stored.payload.status === 'revoked') return stored;
       return { updatedAt, payload: { ...stored.payload, status: 'revoked' } };
     }
-    if (stored && storedMs >= pushedMs && !isRevocation) return stored;
+    if (!isPushedNewer && !isRevocation) return stored;
     const status = isRevocation ? 'revoked' : 'draft';
     return { updatedAt, payload: { ...pushed.payload, ...UNREQUESTED_FIELDS, status } };
   },
