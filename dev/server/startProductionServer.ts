@@ -15,7 +15,7 @@ import { startMailInbox, type MailInbox } from './mailInbox';
 import { createTemporaryStorage } from './startTestServer';
 import { createTestSession } from './testLogin';
 
-const SERVER_DIRECTORY = join(__dirname, '../../server');
+const ROOT_DIRECTORY = join(__dirname, '../..');
 
 const listeningLineSchema = z.object({
   msg: z.literal('Server listening'),
@@ -35,16 +35,19 @@ export interface ProductionServer {
   stop(): Promise<number | null>;
 }
 
-/** Builds the production entry and runs it in a child process, on temporary storage. */
+/** Builds the production entry and runs it through `npm start`, on temporary storage. */
 export async function startProductionServer(): Promise<ProductionServer> {
-  await promisify(execFile)('npm', ['run', 'build'], { cwd: SERVER_DIRECTORY });
+  await promisify(execFile)('npm', ['run', 'build', '--workspace', 'server'], {
+    cwd: ROOT_DIRECTORY,
+  });
   const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
   const inbox = await startMailInbox();
   const pool = createPool(databaseUrl, createLogger('error'));
-  const child = spawn(process.execPath, ['--enable-source-maps', 'dist/main.js'], {
-    cwd: SERVER_DIRECTORY,
+  const child = spawn('npm', ['start'], {
+    cwd: ROOT_DIRECTORY,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
+      PATH: process.env.PATH,
       NODE_ENV: 'production',
       DATABASE_URL: databaseUrl,
       SMTP_URL: inbox.smtpUrl,
