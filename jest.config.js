@@ -22,6 +22,6 @@ module.exports = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
   ),
-  setupFiles: ['react-native-gesture-handler/jestSetup', './mobile/jest.setup.js'],
+  setupFiles: ['./mobile/jest.setup.js'],
   testTimeout: 60_000,
 };

@@ -1,0 +1,38 @@
+// knip evaluates mobile/app.config.ts, which throws without these build variables.
+process.env.API_URL ??= 'https://api.example.com';
+process.env.MAPBOX_ACCESS_TOKEN ??= 'pk.lint';
+
+/** The test runners are configured at the root, so knip does not find a workspace's tests. */
+const TEST_FILES = '**/__tests__/*.test.{ts,tsx}';
+
+module.exports = {
+  // Loading a NativeWind Metro configuration empties the style cache of a running Metro.
+  metro: false,
+  ignoreExportsUsedInFile: { interface: true, type: true },
+  workspaces: {
+    core: { entry: [TEST_FILES] },
+    mobile: { entry: [TEST_FILES, '*.config.js', 'plugins/*.js'] },
+    wear: {
+      entry: [TEST_FILES, 'plugins/*.js'],
+      // An optional peer, because a dependency would autolink the phone's native modules.
+      ignoreDependencies: ['@furrow/mobile'],
+    },
+    server: {
+      entry: [TEST_FILES, 'main.ts'],
+      // Font files are resolved by a computed path.
+      ignoreDependencies: ['@fontsource/.+'],
+    },
+    portal: { entry: [TEST_FILES] },
+    dev: {
+      entry: [
+        TEST_FILES,
+        '*.config.js',
+        'benchmarks/*.bench.ts',
+        'checks/*.check.ts',
+        'scripts/{renderAppIcons,servePreviewBuild}.ts',
+        'server/main.ts',
+      ],
+    },
+    e2e: { entry: ['screenshots/*.*.ts'] },
+  },
+};
