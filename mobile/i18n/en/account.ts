@@ -20,7 +20,7 @@ export const account = {
     title: 'Delete your account?',
     message:
       'This phone’s copy is erased now. You can restore the account for {{days}} days, then it’s gone for good.',
-    endsHunt: 'The hunt you’re on isn’t backed up. It will be lost, even if you restore.',
+    endsHunt: 'Your hunt will be ended. Anything not backed up will be lost, even if you restore.',
     unsynced: 'Some changes aren’t backed up. They will be lost, even if you restore.',
     subscription: 'This doesn’t cancel Furrow Pro. Cancel it in your app store.',
     failed: 'Couldn’t delete your account. Check your signal and try again.',
