@@ -133,6 +133,7 @@ export const en = {
     tooWide:
       'Zoom in to your site, then choose Bring image here. An overlay can be up to {{extentKm}} km across.',
     noBaseMap: 'The base map didn’t load.',
+    mapboxLogo: 'Mapbox logo',
     save: 'Save overlay',
     saveFailed: 'Not saved yet',
     saved: 'Saved. It’s on its way to your phone.',

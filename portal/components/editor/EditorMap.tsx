@@ -7,6 +7,7 @@ import type { EditorResources } from '../../api/editorApi';
 import type { OverlayForm } from '../../hooks/useOverlayForm';
 import { Notice } from '../ui/Notice';
 import { createEditorMap } from './createEditorMap';
+import { MapboxLogo } from './MapboxLogo';
 import { MapControls } from './MapControls';
 import { PlacedImage } from './PlacedImage';
 
@@ -66,11 +67,12 @@ export function EditorMap({ map, onMapChange, resources, form }: EditorMapProps)
           />
         </>
       )}
-      {(hasTileError || mapStyle.layers.length === 0) && (
-        <div className="pointer-events-none absolute bottom-8 left-3">
+      <div className="pointer-events-none absolute bottom-8 left-3 right-20 flex flex-col items-start gap-2">
+        {(hasTileError || mapStyle.layers.length === 0) && (
           <Notice tone="warning" message={t('editor.noBaseMap')} />
-        </div>
-      )}
+        )}
+        <MapboxLogo mapStyle={mapStyle} />
+      </div>
     </>
   );
 }

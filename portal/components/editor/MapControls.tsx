@@ -7,10 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { fitImageInBox } from '../../geometry/placement';
 import type { Placement } from '../../hooks/usePlacement';
 import { IconButton } from '../ui/IconButton';
-import { showArea } from './createEditorMap';
-
-/** The part of the viewport that stays free on each side of an image brought into it. */
-const MARGIN_FRACTION = 0.22;
+import { getUnobstructedArea, showArea } from './createEditorMap';
 
 interface MapControlsProps {
   map: MapLibreMap;
@@ -30,12 +27,8 @@ export function MapControls({
   const { t } = useTranslation();
 
   function moveImageIntoView(): void {
-    const { clientWidth, clientHeight } = map.getContainer();
-    const [low, high] = [MARGIN_FRACTION, 1 - MARGIN_FRACTION];
-    const { lng: west, lat: north } = map.unproject([clientWidth * low, clientHeight * low]);
-    const { lng: east, lat: south } = map.unproject([clientWidth * high, clientHeight * high]);
     placement.startMove();
-    placement.updateBounds(fitImageInBox([west, south, east, north], aspectRatio));
+    placement.updateBounds(fitImageInBox(getUnobstructedArea(map), aspectRatio));
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { PortalSite } from '@furrow/core';
 import { ChevronDown } from 'lucide-react';
 import type { Map as MapLibreMap } from 'maplibre-gl';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showArea } from './createEditorMap';
@@ -13,18 +13,23 @@ interface SiteSelectProps {
 
 export function SiteSelect({ sites, map }: SiteSelectProps): ReactElement {
   const { t } = useTranslation();
+  const [selectedId, setSelectedId] = useState('');
   const kinds = [...new Set(sites.map(({ kind }) => kind))];
 
   function showSite(siteId: string): void {
     const site = sites.find(({ id }) => id === siteId);
-    if (site && map) showArea(map, site.bbox);
+    if (!site || !map) return;
+    showArea(map, site.bbox);
+    setSelectedId(siteId);
+    // Selecting the current option fires no event, so the selection ends when the map moves again.
+    void map.once('movestart', () => setSelectedId(''));
   }
 
   return (
     <label className="relative flex flex-col gap-2">
       <span className="field-label">{t('editor.site')}</span>
       <select
-        defaultValue=""
+        value={selectedId}
         onChange={({ target }) => showSite(target.value)}
         className="field-input cursor-pointer appearance-none truncate pr-12"
       >

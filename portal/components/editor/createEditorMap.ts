@@ -11,8 +11,8 @@ import type { EditorResources } from '../../api/editorApi';
 // The default worker is a `blob:` script, which the content security policy refuses.
 setWorkerUrl(workerUrl);
 
-/** Keeps the handles clear of the map's buttons. */
-const FIT_OPTIONS = { padding: { top: 88, right: 88, bottom: 48, left: 48 }, maxZoom: 18 };
+/** Keeps the handles clear of the map's buttons and logo. */
+const FIT_OPTIONS = { padding: { top: 88, right: 88, bottom: 80, left: 48 }, maxZoom: 18 };
 
 const PAINT_BY_KIND: Record<PortalSite['kind'], LineLayerSpecification['paint']> = {
   hunt: { 'line-color': COLORS.accent, 'line-width': 1, 'line-opacity': 0.6 },
@@ -36,6 +36,15 @@ function addSiteLayers(map: MapLibreMap, sites: readonly PortalSite[]): void {
 
 export function showArea(map: MapLibreMap, area: BoundingBox): void {
   map.fitBounds(area, FIT_OPTIONS);
+}
+
+/** The part of the viewport that `showArea` fills. */
+export function getUnobstructedArea(map: MapLibreMap): BoundingBox {
+  const { clientWidth, clientHeight } = map.getContainer();
+  const { top, right, bottom, left } = FIT_OPTIONS.padding;
+  const { lng: west, lat: north } = map.unproject([left, top]);
+  const { lng: east, lat: south } = map.unproject([clientWidth - right, clientHeight - bottom]);
+  return [west, south, east, north];
 }
 
 /** A north-up map. Its `container` is marked as busy until the first complete frame. */

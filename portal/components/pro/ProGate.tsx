@@ -35,12 +35,13 @@ function AccountGate(): ReactElement {
 /** Shows its child routes to a signed-in Pro user, and the Pro features to anyone else. */
 export function ProGate(): ReactElement {
   const { session } = useSessionStore();
-  if (!session)
+  if (!session) {
     return (
       <ProOverview>
         <SignInForm />
       </ProOverview>
     );
+  }
 
   return (
     <>
