@@ -49,7 +49,7 @@ const documentTest = test.extend({
     }),
 });
 
-async function captureStates(page: Page, captureScreen: (name: string) => Promise<void>) {
+documentTest('landowner page', async ({ page, captureScreen }) => {
   const shareUrl = await openRequest(page);
   await captureScreen('request');
 
@@ -73,23 +73,12 @@ async function captureStates(page: Page, captureScreen: (name: string) => Promis
   });
   await submitAnswer(page, 'Decline');
   await captureScreen('declined-long-names');
-}
+});
 
-documentTest('landowner page', ({ page, captureScreen }) => captureStates(page, captureScreen));
-
-documentTest.describe('wider than a phone', () => {
-  documentTest.skip(({ viewport }) => viewport?.width !== 390, 'One project captures these');
-
-  documentTest('landowner page on a desktop', async ({ page, captureScreen }) => {
-    await page.setViewportSize({ width: 1280, height: 800 });
-    await captureStates(page, captureScreen);
-  });
-
-  documentTest('landowner page on paper', async ({ page, captureScreen }) => {
-    await openRequest(page);
-    await submitAnswer(page, 'Approve');
-    await page.setViewportSize({ width: 720, height: 1020 });
-    await page.emulateMedia({ media: 'print' });
-    await captureScreen('printed');
-  });
+documentTest('landowner page on paper', { tag: '@desktop' }, async ({ page, captureScreen }) => {
+  await openRequest(page);
+  await submitAnswer(page, 'Approve');
+  await page.setViewportSize({ width: 720, height: 1020 });
+  await page.emulateMedia({ media: 'print' });
+  await captureScreen('printed');
 });
