@@ -12,7 +12,16 @@ export default defineConfig({
   ...testConfig,
   testMatch: 'screenshots/*.screens.ts',
   projects: [
-    ...VIEWPORTS.map((viewport) => ({ name: String(viewport.width), use: { viewport } })),
+    ...VIEWPORTS.map((viewport) => ({
+      name: String(viewport.width),
+      grepInvert: /@desktop/,
+      use: { viewport },
+    })),
+    {
+      name: '1280',
+      testMatch: 'screenshots/{landowner,portal}.screens.ts',
+      use: { viewport: { width: 1280, height: 800 } },
+    },
     { name: 'wear', testMatch: 'screenshots/*.wear.ts' },
   ],
 });
