@@ -20,6 +20,6 @@ export function createTestSession(
   return runTransaction(pool, async (client) => {
     await client.query('UPDATE users SET deleted_at = NULL WHERE email = $1', [email]);
     const user = await resolveUser(client, getEmailIdentity(email), 'signIn', nowMs);
-    return createSession(client, user, nowMs);
+    return createSession(client, user, 'app', nowMs);
   });
 }

@@ -13,12 +13,10 @@ import type { Dependencies } from '../dependencies';
 import type { Guards } from '../http/guards';
 import { parseInput, readJsonBody } from '../http/parseInput';
 import { getSession } from './authenticator';
-import { getMagicLinkStatus, sendMagicLink } from './magicLinks';
+import { getMagicLinkStatus, LINK_PAGE_PATHS, sendMagicLink } from './magicLinks';
 import { renderOpenAppPage } from './openAppPage';
 import { deleteSession } from './sessions';
 import { exchangeProofForSession } from './signIn';
-
-const OPEN_APP_PATH = '/auth/open';
 
 export function createAuthRoutes(dependencies: Dependencies, guards: Guards): Router {
   const { pool, clock, appLinkBase } = dependencies;
@@ -30,12 +28,12 @@ export function createAuthRoutes(dependencies: Dependencies, guards: Guards): Ro
 
   router.post('/auth/magic', guards.anonymous, readJsonBody, async (request, response) => {
     const { email } = parseInput(magicLinkRequestSchema, request.body);
-    await sendMagicLink(dependencies, email, OPEN_APP_PATH);
+    await sendMagicLink(dependencies, { email, audience: 'app' });
     response.sendStatus(204);
   });
 
   // Mail scanners fetch links, so this route only reads the token's status.
-  router.get(OPEN_APP_PATH, guards.anonymous, async (request, response) => {
+  router.get(LINK_PAGE_PATHS.app, guards.anonymous, async (request, response) => {
     const token = typeof request.query.token === 'string' ? request.query.token : '';
     const status = await getMagicLinkStatus(pool, token, clock.getNowMs());
     response.status(status === 'valid' ? 200 : 410);

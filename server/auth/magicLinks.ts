@@ -1,4 +1,4 @@
-import { MAGIC_LINK_LIFETIME_MINUTES } from '@furrow/core';
+import { MAGIC_LINK_LIFETIME_MINUTES, PORTAL_PATH } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { acquireAdvisoryLock, runTransaction, type Queryable } from '../database/pool';
@@ -6,13 +6,25 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '../time';
 import { renderMagicLinkMail } from './magicLinkMail';
+import type { Audience } from './sessions';
 import { generateToken, hashToken } from './tokens';
+
+/** The page that a mailed link opens. */
+export const LINK_PAGE_PATHS: Record<Audience, string> = {
+  app: '/auth/open',
+  portal: `${PORTAL_PATH}/verify`,
+};
 
 export type MagicLinkStatus = 'valid' | 'expired' | 'used' | 'unknown';
 
+interface MagicLink {
+  email: string;
+  audience: Audience;
+}
+
 async function insertMagicLink(
   { pool, clock, rateLimits }: Dependencies,
-  email: string,
+  { email, audience }: MagicLink,
   token: string,
 ): Promise<void> {
   const nowMs = clock.getNowMs();
@@ -30,25 +42,22 @@ async function insertMagicLink(
         retryAfterSeconds: Math.ceil((Date.parse(oldestLink.expiresAt) - nowMs) / MS_PER_SECOND),
       });
     }
+    const expiresAt = new Date(nowMs + MAGIC_LINK_LIFETIME_MINUTES * MS_PER_MINUTE);
     await client.query(
-      'INSERT INTO magic_links (token_hash, email, expires_at) VALUES ($1, $2, $3)',
-      [hashToken(token), email, new Date(nowMs + MAGIC_LINK_LIFETIME_MINUTES * MS_PER_MINUTE)],
+      'INSERT INTO magic_links (token_hash, email, audience, expires_at) VALUES ($1, $2, $3, $4)',
+      [hashToken(token), email, audience, expiresAt],
     );
   });
 }
 
-/** Mails a link to the page at `pagePath`. It reads no account, so it cannot reveal one. */
-export async function sendMagicLink(
-  dependencies: Dependencies,
-  email: string,
-  pagePath: string,
-): Promise<void> {
+/** It reads no account, so it cannot reveal one. */
+export async function sendMagicLink(dependencies: Dependencies, link: MagicLink): Promise<void> {
   const { pool, mailer, publicUrl } = dependencies;
   const token = generateToken();
-  await insertMagicLink(dependencies, email, token);
+  await insertMagicLink(dependencies, link, token);
   try {
-    const mail = await renderMagicLinkMail(`${publicUrl}${pagePath}?token=${token}`);
-    await mailer.sendMail(email, mail);
+    const linkUrl = `${publicUrl}${LINK_PAGE_PATHS[link.audience]}?token=${token}`;
+    await mailer.sendMail(link.email, await renderMagicLinkMail(linkUrl));
   } catch (cause) {
     // An unsent link must not count toward `pendingLinksPerEmail`.
     await pool.query('DELETE FROM magic_links WHERE token_hash = $1', [hashToken(token)]);
@@ -72,18 +81,18 @@ export async function getMagicLinkStatus(
   return link.isExpired ? 'expired' : 'valid';
 }
 
-/** Resolves to the link's address. Rolling the transaction back leaves the link usable. */
+/** Rolling the transaction back leaves the link usable. */
 export async function consumeMagicLink(
   client: PoolClient,
   token: string,
   nowMs: number,
-): Promise<string> {
-  const { rows } = await client.query<{ email: string }>(
+): Promise<MagicLink> {
+  const { rows } = await client.query<MagicLink>(
     `UPDATE magic_links SET is_used = true
-     WHERE token_hash = $1 AND NOT is_used AND expires_at > $2 RETURNING email`,
+     WHERE token_hash = $1 AND NOT is_used AND expires_at > $2 RETURNING email, audience`,
     [hashToken(token), new Date(nowMs)],
   );
-  if (rows[0]) return rows[0].email;
+  if (rows[0]) return rows[0];
 
   const status = await getMagicLinkStatus(client, token, nowMs);
   if (status === 'used') throw new ApiError('link_used', 'token has already been used');

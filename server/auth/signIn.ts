@@ -8,7 +8,7 @@ import { ApiError } from '../http/apiError';
 import { storeAppleRefreshToken } from './appleRefreshTokens';
 import { getEmailIdentity, type Identity } from './identity';
 import { consumeMagicLink } from './magicLinks';
-import { createSession } from './sessions';
+import { createSession, type Audience } from './sessions';
 
 function requireProvider<T>(providerClient: T | null, providerName: string): T {
   if (providerClient) return providerClient;
@@ -24,15 +24,20 @@ export async function exchangeProofForSession(
   const { pool, clock, googleClient, appleClient } = dependencies;
   const nowMs = clock.getNowMs();
 
-  async function openSession(client: PoolClient, identity: Identity): Promise<Session> {
-    return createSession(client, await resolveUser(client, identity, intent, nowMs), nowMs);
+  async function openSession(
+    client: PoolClient,
+    identity: Identity,
+    audience: Audience = 'app',
+  ): Promise<Session> {
+    const user = await resolveUser(client, identity, intent, nowMs);
+    return createSession(client, user, audience, nowMs);
   }
 
   switch (proof.provider) {
     case 'email':
       return runTransaction(pool, async (client) => {
-        const email = await consumeMagicLink(client, proof.token, nowMs);
-        return openSession(client, getEmailIdentity(email));
+        const { email, audience } = await consumeMagicLink(client, proof.token, nowMs);
+        return openSession(client, getEmailIdentity(email), audience);
       });
     case 'google': {
       const identity = await requireProvider(googleClient, 'Google').verifyIdentity(proof);

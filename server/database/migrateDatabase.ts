@@ -18,8 +18,6 @@ export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void>
       direction: 'up',
       singleTransaction: true,
       advisoryLockMode: 'wait',
-      // Migrations of independent features can be merged in any order.
-      checkOrder: false,
       logger,
     });
   } finally {

@@ -46,10 +46,12 @@ function createRateLimiter(
   });
 }
 
-export function createGuards({ pool, rateLimits }: Dependencies): Guards {
+export function createGuards(dependencies: Dependencies): Guards {
+  const { rateLimits } = dependencies;
+
   function createUserGuard(limit: number): RequestHandler {
     return Router().use(
-      createAuthenticator(pool),
+      createAuthenticator(dependencies),
       createRateLimiter(limit, (request) => getSession(request).user.id),
     );
   }

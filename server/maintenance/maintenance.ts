@@ -1,6 +1,7 @@
 import { purgeDeletedAccounts } from '../account/accountDeletion';
 import { revokeReleasedAppleTokens } from '../auth/appleRefreshTokens';
 import { deleteExpiredMagicLinks } from '../auth/magicLinks';
+import { deleteExpiredSessions } from '../auth/sessions';
 import { checkDueSubscriptions } from '../billing/subscriptionChecks';
 import type { Dependencies } from '../dependencies';
 import { eraseReleasedMedia } from '../media/releasedMedia';
@@ -16,6 +17,7 @@ const TASKS: ((dependencies: Dependencies) => Promise<void>)[] = [
   purgeDeletedAccounts,
   revokeReleasedAppleTokens,
   deleteExpiredMagicLinks,
+  deleteExpiredSessions,
   eraseReleasedMedia,
   deleteAbandonedUploads,
   checkDueSubscriptions,

@@ -50,7 +50,7 @@ export function createPortalRoutes(dependencies: Dependencies, guards: Guards): 
     readJsonBody,
     async (request, response) => {
       const { email } = parseInput(magicLinkRequestSchema, request.body);
-      await sendMagicLink(dependencies, email, `${PORTAL_PATH}/verify`);
+      await sendMagicLink(dependencies, { email, audience: 'portal' });
       response.sendStatus(204);
     },
   );

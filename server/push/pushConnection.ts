@@ -17,10 +17,11 @@ const INTERNAL_ERROR_CLOSE_CODE = 1011;
 
 /** Serves one socket until it closes. `topics` emits an event named after each notified topic. */
 export function servePushConnection(
-  { pool, logger }: Dependencies,
+  dependencies: Dependencies,
   topics: EventEmitter,
   socket: WebSocket,
 ): void {
+  const { logger } = dependencies;
   /** Set by the registration, then by each pong. A socket has one interval for either. */
   let hasResponded = false;
 
@@ -41,7 +42,7 @@ export function servePushConnection(
 
     // Subscribing first catches a sign-out that commits while the session is being read.
     subscribeToTopic(getSessionTopic(registration.sessionToken), closeAsUnauthorized);
-    const session = await findSession(pool, registration.sessionToken);
+    const session = await findSession(dependencies, registration.sessionToken);
     if (!session) return closeAsUnauthorized();
 
     hasResponded = true;

@@ -11,8 +11,12 @@ export function postJson(server: Pick<DevServer, 'url'>, path: string, body: obj
 }
 
 /** Requests a magic link and reads its token from the received mail. */
-export async function requestLinkToken(server: Pick<DevServer, 'url' | 'inbox'>, email: string) {
-  await postJson(server, '/auth/magic', { email }).expect(204);
+export async function requestLinkToken(
+  server: Pick<DevServer, 'url' | 'inbox'>,
+  email: string,
+  requestPath = '/auth/magic',
+) {
+  await postJson(server, requestPath, { email }).expect(204);
   const [mail] = server.inbox.listMail();
   return new URL(mail.linkUrl).searchParams.get('token');
 }

@@ -1,7 +1,3 @@
-ALTER TABLE preferences
-  ADD contribute_anon_data boolean NOT NULL DEFAULT false,
-  ADD withdrawal_count integer NOT NULL DEFAULT 0 CHECK (withdrawal_count >= 0);
-
 CREATE TABLE feedback (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   id uuid NOT NULL,

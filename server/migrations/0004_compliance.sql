@@ -1,6 +1,3 @@
--- Not a foreign key: a user can choose a region that has no rules.
-ALTER TABLE preferences ADD COLUMN region text;
-
 CREATE TABLE compliance_regions (
   id text PRIMARY KEY CHECK (id ~ '^[a-z-]{1,40}$' AND id <> 'other'),
   name text NOT NULL UNIQUE,

@@ -1,7 +1,3 @@
-ALTER TABLE users
-  ADD COLUMN last_change_number bigint NOT NULL DEFAULT 0,
-  ADD COLUMN highest_find_number integer NOT NULL DEFAULT 0;
-
 -- Phones choose record ids, so an id is unique only within its user. Records arrive in any order,
 -- so one record's reference to another has no foreign key.
 
@@ -90,5 +86,68 @@ CREATE TABLE preferences (
   updated_at timestamptz NOT NULL,
   change_number bigint NOT NULL,
   unit_system text NOT NULL CHECK (unit_system IN ('metric', 'imperial')),
+  -- Not a foreign key: a user can choose a region that has no rules.
+  region text,
+  contribute_anon_data boolean NOT NULL,
+  withdrawal_count integer NOT NULL CHECK (withdrawal_count >= 0),
   PRIMARY KEY (user_id, id)
 );
+
+CREATE TABLE permissions (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id uuid NOT NULL,
+  updated_at timestamptz NOT NULL,
+  change_number bigint NOT NULL,
+  requester_name text NOT NULL,
+  owner_name text NOT NULL,
+  owner_contact text NOT NULL,
+  site_name text NOT NULL,
+  boundary jsonb,
+  valid_from date,
+  valid_to date,
+  conditions text NOT NULL,
+  time_zone text NOT NULL,
+  status text NOT NULL CHECK (status IN ('draft', 'requested', 'granted', 'declined', 'revoked')),
+  -- Not hashed, because the same link must be available to send again.
+  share_token text UNIQUE,
+  answer text CHECK (answer IN ('granted', 'declined')),
+  responded_at timestamptz,
+  signature_name text,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, id),
+  CONSTRAINT request_is_complete CHECK (
+    status IN ('draft', 'revoked')
+    OR (num_nulls(boundary, valid_from, valid_to, share_token) = 0 AND valid_from <= valid_to)
+  ),
+  CONSTRAINT answer_is_signed CHECK (num_nulls(answer, responded_at, signature_name) IN (0, 3)),
+  CONSTRAINT status_matches_answer CHECK (
+    status NOT IN ('granted', 'declined') OR answer IS NOT DISTINCT FROM status
+  )
+);
+CREATE INDEX ON permissions (user_id, change_number);
+
+CREATE TABLE overlays (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  id uuid NOT NULL,
+  updated_at timestamptz NOT NULL,
+  change_number bigint NOT NULL,
+  name text NOT NULL CHECK (name <> ''),
+  image_key text NOT NULL,
+  bounds jsonb NOT NULL CHECK (jsonb_array_length(bounds) = 4),
+  opacity float8 NOT NULL CHECK (opacity BETWEEN 0 AND 1),
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, id)
+);
+CREATE INDEX ON overlays (user_id, change_number);
+
+-- Media that its record no longer refers to. A row outlives its file, so that an upload which
+-- arrives after the deletion is erased too.
+CREATE TABLE released_media (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  media_key text NOT NULL,
+  record_id uuid NOT NULL,
+  erase_at timestamptz NOT NULL,
+  is_erased boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (user_id, media_key)
+);
+CREATE INDEX ON released_media (erase_at) WHERE NOT is_erased;
