@@ -1,5 +1,5 @@
 import {
-  formatTimestamp,
+  getNextUpdatedAt,
   overlaySchema,
   type Overlay,
   type OverlayInput,
@@ -12,19 +12,15 @@ import { ApiError } from '../http/apiError';
 import { notifyUser } from '../push/topics';
 import { selectLiveRecords } from '../sync/recordRows';
 import {
+  buildTombstone,
   readRecords,
   runRecordTransaction,
   writeRecords,
-  type RecordTransaction,
 } from '../sync/recordTransaction';
 import { requireImagePath } from './overlayImages';
 
 function convertToOverlay({ id, updatedAt, payload }: SyncRecord): Overlay {
   return overlaySchema.parse({ id, updatedAt, ...payload });
-}
-
-function getNextUpdatedAt({ nowMs }: RecordTransaction, previous?: SyncRecord): string {
-  return formatTimestamp(previous ? Math.max(nowMs, Date.parse(previous.updatedAt) + 1) : nowMs);
 }
 
 export async function listOverlays(database: Queryable, userId: string): Promise<Overlay[]> {
@@ -48,7 +44,7 @@ export async function saveOverlay(
     if (previous?.deletedAt) throw new ApiError('not_found', `Overlay ${id} was deleted`);
     await requireImagePath(dependencies, userId, input.imageKey);
 
-    const updatedAt = getNextUpdatedAt(transaction, previous);
+    const updatedAt = getNextUpdatedAt(previous, transaction.nowMs);
     const createdAt = previous ? convertToOverlay(previous).createdAt : updatedAt;
     const payload = { ...input, createdAt };
     const next: SyncRecord = { entity: 'overlay', id, updatedAt, deletedAt: null, payload };
@@ -68,8 +64,7 @@ export function deleteOverlay(
     const [previous] = await readRecords(transaction, 'overlay', [id]);
     if (!previous || previous.deletedAt) return;
 
-    const deletedAt = getNextUpdatedAt(transaction, previous);
-    const next = { ...previous, updatedAt: deletedAt, deletedAt, payload: null };
+    const next = buildTombstone(previous, transaction.nowMs);
     await writeRecords(transaction, [{ previous, next }]);
     await notifyUser(transaction.client, userId);
   });

@@ -66,6 +66,8 @@ export function createPortalRoutes(dependencies: Dependencies, guards: Guards): 
     response.json({ sites: await listPortalSites(pool, user.id) });
   });
 
+  router.use(`${PORTAL_PATH}/api`, handleUnknownRoute);
+
   // Vite puts a hash of its contents in the name of each asset.
   router.use(
     `${PORTAL_PATH}/assets`,

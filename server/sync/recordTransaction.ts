@@ -112,7 +112,7 @@ export async function writeRecords(
   await updateReleasedMedia(client, userId, mediaChanges, nowMs);
 }
 
-function buildTombstone(record: SyncRecord, nowMs: number): SyncRecord {
+export function buildTombstone(record: SyncRecord, nowMs: number): SyncRecord {
   const deletedAt = getNextUpdatedAt(record, nowMs);
   return { ...record, updatedAt: deletedAt, deletedAt, payload: null };
 }

@@ -23,6 +23,12 @@ export function buildTombstone(record: SyncRecord, offsetMs = 1) {
   return { ...record, updatedAt, deletedAt: updatedAt, payload: null };
 }
 
+export function buildPreferencesRecord(userId: string, fields = {}) {
+  const payload = { unitSystem: 'metric', ...fields };
+  const updatedAt = '2027-01-02T10:00:00.000Z';
+  return { entity: 'preferences', id: userId, updatedAt, deletedAt: null, payload };
+}
+
 export function generatePhotoKey() {
   return getPhotoKey(randomUUID());
 }

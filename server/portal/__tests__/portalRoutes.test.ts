@@ -47,11 +47,14 @@ test('the page may run only its own scripts and reach only the server and the ma
   );
 });
 
-test('a missing asset is not answered with the page', async () => {
-  const { status } = await http.get('/portal/assets/missing.js');
+test.each(['/portal/assets/missing.js', '/portal/api/missing'])(
+  '%s is not answered with the page',
+  async (path) => {
+    const { status } = await http.get(path);
 
-  expect(status).toBe(404);
-});
+    expect(status).toBe(404);
+  },
+);
 
 test("serves the entry's map style with its attribution", async () => {
   const client = await createOverlayClient(server);

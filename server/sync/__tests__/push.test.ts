@@ -5,11 +5,11 @@ import {
   buildFindRecord,
   buildFlagRecord,
   buildHuntRecord,
+  buildPreferencesRecord,
   buildTombstone,
 } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { createUserClient } from '../../test-utils/testClient';
-import { resolveConflict } from '../resolveConflict';
 
 const { server } = await setUpTestServer();
 
@@ -23,17 +23,11 @@ async function createClientWithFind() {
 test('returns every entity exactly as it was pushed', async () => {
   const client = await createUserClient(server);
   const hunt = buildHuntRecord();
-  const preferences = {
-    ...hunt,
-    entity: 'preferences',
-    id: client.user.id,
-    payload: {
-      unitSystem: 'imperial',
-      region: 'scotland',
-      contributeAnonData: true,
-      withdrawalCount: 2,
-    },
-  };
+  const preferences = buildPreferencesRecord(client.user.id, {
+    region: 'scotland',
+    contributeAnonData: true,
+    withdrawalCount: 2,
+  });
   const records = [preferences, hunt, buildFindRecord(), buildFlagRecord(hunt.id)];
 
   await client.pushRecords(records);
@@ -169,15 +163,14 @@ test.each([
   },
 );
 
-test("lets an entity's own rule replace last-write-wins", () => {
-  const stored = buildFindRecord({ findNumber: 7 });
-  const pushed = buildEdit(stored, { findNumber: 8, title: 'Groat' });
-  const mergeVersions = (pushedVersion, storedVersion) => ({
-    ...pushedVersion,
-    payload: { ...pushedVersion.payload, findNumber: storedVersion.payload.findNumber },
-  });
+test('keeps a withdrawal of consent when a later edit of the preferences has missed it', async () => {
+  const client = await createUserClient(server);
+  const consent = buildPreferencesRecord(client.user.id, { contributeAnonData: true });
+  await client.pushRecords([buildEdit(consent, { contributeAnonData: false, withdrawalCount: 1 })]);
 
-  const { payload } = resolveConflict(pushed, stored, { mergeVersions });
+  await client.pushRecords([buildEdit(consent, { unitSystem: 'imperial' }, 1000)]);
 
-  expect(payload).toMatchObject({ findNumber: 7, title: 'Groat' });
+  expect(await client.getStoredRecords()).toMatchObject([
+    { payload: { unitSystem: 'imperial', contributeAnonData: false } },
+  ]);
 });

@@ -1,17 +1,17 @@
 import { expect, test } from 'vitest';
 
-import { buildFindRecord, buildHuntRecord, buildTombstone } from '../../test-utils/records';
+import {
+  buildFindRecord,
+  buildHuntRecord,
+  buildPreferencesRecord,
+  buildTombstone,
+} from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { createUserClient } from '../../test-utils/testClient';
 
 const { server } = await setUpTestServer();
 
 const UPPERCASE_ID = 'ABCDEF00-0000-4000-8000-000000000000';
-
-function buildPreferencesRecord(id: string, extraFields = {}) {
-  const payload = { unitSystem: 'metric', ...extraFields };
-  return { ...buildFindRecord(), entity: 'preferences', id, payload };
-}
 
 test.each([
   ['invalid_text', 'payload.notes', buildFindRecord({ notes: 'a\0b' })],
