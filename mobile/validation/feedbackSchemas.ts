@@ -2,19 +2,11 @@ import { FEEDBACK_LIMITS, feedbackSchema } from '@furrow/core';
 import { z } from 'zod';
 
 import { i18n } from '../i18n/i18n';
-import { formatNumber } from '../utils/measureFormatters';
-
-const { messageLength } = FEEDBACK_LIMITS;
+import { createTextSchema } from './textSchema';
 
 export const feedbackFormSchema = z.object({
   topic: feedbackSchema.shape.topic,
-  message: z
-    .string()
-    .trim()
-    .min(1, { error: () => i18n.t('feedback.message.missing') })
-    .max(messageLength, {
-      error: () => i18n.t('hunts.form.tooLong', { maxLength: formatNumber(messageLength) }),
-    }),
+  message: createTextSchema(FEEDBACK_LIMITS.messageLength).min(1, { error: () => i18n.t('feedback.message.missing') }),
   shouldAttachDiagnostics: z.boolean(),
 });
 export type FeedbackFormValues = z.infer<typeof feedbackFormSchema>;

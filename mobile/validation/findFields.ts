@@ -2,13 +2,13 @@ import { FIND_CATEGORIES, RECORD_LIMITS, type Find, type UnitSystem } from '@fur
 import { z } from 'zod';
 
 import { i18n } from '../i18n/i18n';
-import { formatNumber } from '../utils/measureFormatters';
 import {
   createDepthSchema,
   createWeightSchema,
   formatDepthInput,
   formatWeightInput,
 } from './findMeasures';
+import { createTextSchema } from './textSchema';
 
 /** The form's fields as typed, valid or not. */
 export const findFieldsSchema = z.object({
@@ -34,11 +34,6 @@ export const EMPTY_FIND_FIELDS: FindFields = {
   weight: '',
   notes: '',
 };
-
-function createTextSchema(maxLength: number): z.ZodString {
-  const message = i18n.t('findForm.errors.tooLong', { maxLength: formatNumber(maxLength) });
-  return z.string().trim().max(maxLength, message);
-}
 
 export function createFindFormSchema(
   unitSystem: UnitSystem,

@@ -1,17 +1,7 @@
 import { RECORD_LIMITS } from '@furrow/core';
 import { z } from 'zod';
 
-import { i18n } from '../i18n/i18n';
-import { formatNumber } from '../utils/measureFormatters';
-
-export function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, {
-      error: () => i18n.t('hunts.form.tooLong', { maxLength: formatNumber(maxLength) }),
-    });
-}
+import { createTextSchema } from './textSchema';
 
 export const huntFormSchema = z.object({
   siteName: createTextSchema(RECORD_LIMITS.nameLength),

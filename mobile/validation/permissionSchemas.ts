@@ -14,7 +14,7 @@ import {
   type PermissionInput,
 } from '../services/permissions/permissionService';
 import { parseShareTarget } from '../services/sharing/recipients';
-import { createTextSchema } from './huntSchemas';
+import { createTextSchema } from './textSchema';
 
 const { boundary, validFrom, validTo } = permissionPayloadSchema.shape;
 

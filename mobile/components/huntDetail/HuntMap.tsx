@@ -11,8 +11,8 @@ import { useMapSettings } from '../../hooks/useMapSettings';
 import { useReplayMarkers } from '../../hooks/useReplayMarkers';
 import type { HuntEvent } from '../../services/history/huntEvents';
 import type { ReplayStore } from '../../store/replayStore';
-import { StatusBarScrim } from '../liveHunt/StatusBarScrim';
 import { FieldMap } from '../map/FieldMap';
+import { StatusBarScrim } from '../map/StatusBarScrim';
 import { MapLegend } from '../mapTools/MapLegend';
 
 /** The map continues behind the panel's rounded corners. */

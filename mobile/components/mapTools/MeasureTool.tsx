@@ -8,7 +8,6 @@ import { useHuntTrailSources } from '../../hooks/useHuntTrailSources';
 import { useRecordingState } from '../../hooks/useLiveState';
 import { useToolCamera } from '../../hooks/useToolCamera';
 import type { DrawingShape } from '../../services/drawing/measureDrawing';
-import { measureGround } from '../../services/map/measureGround';
 import { DrawingEditor, FIELD_ZOOM } from '../drawing/DrawingEditor';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { PreciseFigure } from './PreciseFigure';
@@ -22,8 +21,7 @@ export function MeasureTool(): ReactElement {
   const boundarySources = useBoundarySources();
   const trailSources = useHuntTrailSources(useRecordingState((state) => state.huntId));
   const [shape, setShape] = useState<DrawingShape>('line');
-  const { measurement, ...editorState } = useDrawing(shape);
-  const drawing = { ...editorState, measurement: measureGround(measurement) };
+  const drawing = useDrawing(shape);
 
   return (
     <DrawingEditor

@@ -2,7 +2,7 @@ import {
   buildBoundary,
   findSelfCrossings,
   getBoundaryAreaM2,
-  getDistanceM,
+  getPathLengthM,
   type Boundary,
   type Position,
 } from '@furrow/core';
@@ -29,10 +29,6 @@ export function measureDrawing(
   const polygon = shape === 'polygon' ? buildBoundary(vertices) : null;
   const path = polygon ? [...vertices, ...vertices.slice(0, 1)] : vertices;
   const crossings = polygon ? findSelfCrossings(polygon) : [];
-  const lengthM = path.reduce(
-    (totalM, vertex, index) => totalM + getDistanceM(path[index - 1] ?? vertex, vertex),
-    0,
-  );
   const areaM2 = polygon && crossings.length === 0 ? getBoundaryAreaM2(polygon) : null;
-  return { path, polygon, lengthM, areaM2, crossings };
+  return { path, polygon, lengthM: getPathLengthM(path), areaM2, crossings };
 }

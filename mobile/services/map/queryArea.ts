@@ -31,3 +31,7 @@ export function getQueryArea(
   const radiusM = viewportRadiusM * RADIUS_RATIO;
   return { center, radiusM, bbox: getBoundingBoxAround(center, radiusM) };
 }
+
+export function isInQueryArea(position: Position, { center, radiusM }: QueryArea): boolean {
+  return getDistanceM(center, position) <= radiusM;
+}

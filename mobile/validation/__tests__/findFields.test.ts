@@ -30,9 +30,9 @@ test('treats blank fields as absent', () => {
 });
 
 test.each([
-  ['title', 121, 'Keep this to 120 characters.'],
-  ['estAge', 121, 'Keep this to 120 characters.'],
-  ['notes', 5001, 'Keep this to 5,000 characters.'],
+  ['title', 121, 'Use 120 characters or fewer.'],
+  ['estAge', 121, 'Use 120 characters or fewer.'],
+  ['notes', 5001, 'Use 5,000 characters or fewer.'],
 ])('refuses a %s of %i characters', (name, length, expectedMessage) => {
   expect(getMessages({ [name]: 'x'.repeat(length) })).toEqual([expectedMessage]);
 });

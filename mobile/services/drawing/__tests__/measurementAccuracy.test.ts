@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { measureDrawing } from '../../drawing/measureDrawing';
-import { measureGround } from '../measureGround';
+import { measureDrawing } from '../measureDrawing';
 
 const MAX_RELATIVE_ERROR = 0.005;
 const SPAN_DEG = 0.01;
@@ -12,10 +11,6 @@ const KNOWN_RECTANGLES = [
   { lat: 60, heightM: 1114.12, widthM: 558.0, areaM2: 621_679 },
 ];
 
-function measureShape(shape, vertices) {
-  return measureGround(measureDrawing(shape, vertices));
-}
-
 function getRelativeError(measured, expected) {
   return Math.abs(measured / expected - 1);
 }
@@ -25,7 +20,7 @@ describe.each(KNOWN_RECTANGLES)('at latitude $lat', ({ lat, heightM, widthM, are
   const [west, east] = [10, 10 + SPAN_DEG];
 
   test('measures a line from south to north within 0.5%', () => {
-    const { lengthM } = measureShape('line', [
+    const { lengthM } = measureDrawing('line', [
       { lat: south, lon: west },
       { lat: north, lon: west },
     ]);
@@ -34,7 +29,7 @@ describe.each(KNOWN_RECTANGLES)('at latitude $lat', ({ lat, heightM, widthM, are
   });
 
   test('measures a line from west to east within 0.5%', () => {
-    const { lengthM } = measureShape('line', [
+    const { lengthM } = measureDrawing('line', [
       { lat, lon: west },
       { lat, lon: east },
     ]);
@@ -43,7 +38,7 @@ describe.each(KNOWN_RECTANGLES)('at latitude $lat', ({ lat, heightM, widthM, are
   });
 
   test('measures an area within 0.5%', () => {
-    const measurement = measureShape('polygon', [
+    const measurement = measureDrawing('polygon', [
       { lat: south, lon: west },
       { lat: south, lon: east },
       { lat: north, lon: east },
