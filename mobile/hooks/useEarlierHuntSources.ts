@@ -1,7 +1,7 @@
 import { decodeSimplifiedTrack } from '@furrow/core';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { shallow, useShallow } from 'zustand/shallow';
 
 import type { MapSource } from '../adapters/map/mapSource';
 import { buildEarlierFlagsSource } from '../services/map/pointSources';
@@ -15,10 +15,13 @@ export function useEarlierHuntSources(area: QueryArea | null): MapSource[] {
   const { huntService, stores } = useAccount();
   const allHunts = useRecords('hunt');
   // Not a store selector, which would search every hunt again on each fix.
-  const hunts = useMemo(
+  const nearbyHunts = useMemo(
     () => (area && allHunts.length > 0 ? huntService.getFinishedHuntsNear(area.bbox) : []),
     [allHunts, area, huntService],
   );
+  // A pause or a pan usually finds the same hunts, whose trails must not be sent to the map again.
+  const [hunts, setHunts] = useState(nearbyHunts);
+  if (!shallow(hunts, nearbyHunts)) setHunts(nearbyHunts);
   const flags = useStore(
     stores.flag,
     useShallow(({ getByHuntId }) => hunts.flatMap(({ id }) => getByHuntId(id))),

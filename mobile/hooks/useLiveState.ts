@@ -1,27 +1,12 @@
-import { useIsFocused } from 'expo-router';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
 import type { LocationState } from '../store/locationStore';
 import type { RecordingState } from '../store/recordingStore';
-import { useIsInForeground } from './useIsInForeground';
 import { useAccount, useAdapters } from './useServices';
+import { useVisibleSnapshot, type Subscribe } from './useVisibleSnapshot';
 
 /** Well under a second, so that the timer never skips one. */
 const TICK_INTERVAL_MS = 250;
-
-type Subscribe = (listener: () => void) => () => void;
-
-const skipSubscription: Subscribe = () => () => undefined;
-
-/** Subscribes only while the screen is visible: a pocketed phone or a hidden tab renders nothing. */
-function useVisibleSnapshot<T>(subscribe: Subscribe, getSnapshot: () => T): T {
-  const isFocused = useIsFocused();
-  const isInForeground = useIsInForeground();
-  return useSyncExternalStore(
-    isFocused && isInForeground ? subscribe : skipSubscription,
-    getSnapshot,
-  );
-}
 
 export function useRecordingState<T>(selector: (state: RecordingState) => T): T {
   const { store } = useAccount().recordingService;

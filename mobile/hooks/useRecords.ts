@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import type { RecordStore } from '../store/recordStore';
 import { useAccount } from './useServices';
+import { useVisibleSnapshot } from './useVisibleSnapshot';
 
 function useRecordStore<E extends Entity>(entity: E): RecordStore<EntityRecord<E>> {
   return useAccount().stores[entity];
@@ -15,9 +16,13 @@ export function useRecord<E extends Entity>(
   return useStore(useRecordStore(entity), (records) => (id ? records.getById(id) : undefined));
 }
 
-/** The order of the records is unspecified. */
+/**
+ * The order of the records is unspecified. A hidden screen stays mounted, so it is not rendered
+ * again until it is visible: otherwise every write would repeat its work on all records.
+ */
 export function useRecords<E extends Entity>(entity: E): readonly EntityRecord<E>[] {
-  return useStore(useRecordStore(entity), (records) => records.getAll());
+  const store = useRecordStore(entity);
+  return useVisibleSnapshot(store.subscribe, () => store.getState().getAll());
 }
 
 /** The order of the records is unspecified. */

@@ -1,10 +1,10 @@
 import type { Position } from '@furrow/core';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { CameraChange, MapAnnotation, MapViewProps } from '../../adapters/map/mapView';
 import { useMarkerStacks } from '../../hooks/useMarkerStacks';
 import { useAdapters } from '../../hooks/useServices';
+import { i18n } from '../../i18n/i18n';
 import type { MapMarker, MarkerStack } from '../../services/map/markerStacks';
 import { buildMarkerDotsSource } from '../../services/map/pointSources';
 import { MarkerDisc } from './MarkerDisc';
@@ -19,6 +19,26 @@ interface FieldMapProps extends Omit<MapViewProps, 'annotations'> {
   onMarkersPress?: (markerIds: string[]) => void;
 }
 
+function buildAnnotation(
+  { topMarker, markers }: MarkerStack,
+  selectedMarkerId: FieldMapProps['selectedMarkerId'],
+): MapAnnotation {
+  const label = topMarker.getAccessibilityLabel();
+  const hiddenCount = markers.length - 1;
+  return {
+    id: topMarker.id,
+    position: topMarker.position,
+    accessibilityLabel: hiddenCount > 0 ? i18n.t('map.markerStack', { label, hiddenCount }) : label,
+    content: (
+      <MarkerDisc
+        glyph={topMarker.glyph}
+        markerCount={markers.length}
+        isHighlighted={markers.some(({ id }) => id === selectedMarkerId)}
+      />
+    ),
+  };
+}
+
 /** The injected map, with find and flag markers. It fills its parent. */
 export function FieldMap({
   markers = NO_MARKERS,
@@ -30,7 +50,6 @@ export function FieldMap({
   ...mapProps
 }: FieldMapProps): ReactElement {
   const { MapView } = useAdapters();
-  const { t } = useTranslation();
   const { stacks, viewStacks, trackCamera, findMarkersAt } = useMarkerStacks(
     markers,
     mapProps.initialCamera,
@@ -39,23 +58,10 @@ export function FieldMap({
     () => buildMarkerDotsSource(stacks.map(({ topMarker }) => topMarker)),
     [stacks],
   );
-
-  function buildAnnotation(stack: MarkerStack): MapAnnotation {
-    const { id, position, glyph, accessibilityLabel: label } = stack.topMarker;
-    const hiddenCount = stack.markers.length - 1;
-    return {
-      id,
-      position,
-      accessibilityLabel: hiddenCount > 0 ? t('map.markerStack', { label, hiddenCount }) : label,
-      content: (
-        <MarkerDisc
-          glyph={glyph}
-          markerCount={stack.markers.length}
-          isHighlighted={stack.markers.some((marker) => marker.id === selectedMarkerId)}
-        />
-      ),
-    };
-  }
+  const annotations = useMemo(
+    () => viewStacks.map((stack) => buildAnnotation(stack, selectedMarkerId)),
+    [selectedMarkerId, viewStacks],
+  );
 
   function handleCameraChange(change: CameraChange): void {
     trackCamera(change);
@@ -72,7 +78,7 @@ export function FieldMap({
     <MapView
       {...mapProps}
       sources={[dotsSource, ...sources]}
-      annotations={viewStacks.map(buildAnnotation)}
+      annotations={annotations}
       onCameraChange={handleCameraChange}
       onPress={onMarkersPress || onPress ? handlePress : undefined}
     />

@@ -1,4 +1,4 @@
-import type { Find, Hunt } from '@furrow/core';
+import { FIND_CATEGORIES, type Find, type Hunt } from '@furrow/core';
 
 import { i18n } from '../../i18n/i18n';
 import { getHuntTitle } from './huntTitle';
@@ -42,6 +42,21 @@ function splitIntoTerms(query: string): string[] {
   return normalizeText(query).split(/\s+/).filter(Boolean);
 }
 
+function createFindPredicate(term: string, hunts: readonly Hunt[]): (find: Find) => boolean {
+  const findNumber = Number(term);
+  const categories = FIND_CATEGORIES.filter((category) =>
+    i18n.t(`categories.plural.${category}`).toLowerCase().startsWith(term),
+  );
+  const huntIds = new Set<string | null>(
+    hunts.filter(({ siteName }) => normalizeText(siteName ?? '').includes(term)).map(({ id }) => id),
+  );
+  return (find) =>
+    find.findNumber === findNumber ||
+    categories.includes(find.category) ||
+    huntIds.has(find.huntId) ||
+    getSearchText(find).includes(term);
+}
+
 /** Keeps the finds that have every term of `query` in their text, category, site name or number. */
 export function searchFinds(
   finds: readonly Find[],
@@ -54,19 +69,8 @@ export function searchFinds(
   const numberMatch = FIND_NUMBER_PATTERN.exec(terms.join(' '));
   if (numberMatch) return finds.filter((find) => find.findNumber === Number(numberMatch[1]));
 
-  const categoryNames = i18n.t('categories.plural', { returnObjects: true });
-  const siteNamesByHuntId = new Map<string | null, string>(
-    hunts.map(({ id, siteName }) => [id, normalizeText(siteName ?? '')]),
-  );
-  return finds.filter((find) =>
-    terms.every(
-      (term) =>
-        getSearchText(find).includes(term) ||
-        siteNamesByHuntId.get(find.huntId)?.includes(term) ||
-        categoryNames[find.category].toLowerCase().startsWith(term) ||
-        find.findNumber === Number(term),
-    ),
-  );
+  const predicates = terms.map((term) => createFindPredicate(term, hunts));
+  return finds.filter((find) => predicates.every((isMatch) => isMatch(find)));
 }
 
 /** Keeps the hunts that have every term of `query` in their name or notes, or a matching find. */

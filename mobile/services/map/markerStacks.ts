@@ -12,7 +12,8 @@ export interface MapMarker {
   id: string;
   position: Position;
   glyph: GlyphName;
-  accessibilityLabel: string;
+  /** Lazy, because only a few of thousands of markers get a view. */
+  getAccessibilityLabel: () => string;
 }
 
 /** Overlapping markers, drawn as `topMarker` with a count. */
@@ -21,18 +22,37 @@ export interface MarkerStack {
   markers: MapMarker[];
 }
 
+interface StackEntry {
+  point: ScreenPoint;
+  stack: MarkerStack;
+}
+
 /** The first of several overlapping `markers` is the top of their stack. */
 export function stackMarkers(markers: readonly MapMarker[], zoom: number): MarkerStack[] {
-  const entries: { point: ScreenPoint; stack: MarkerStack }[] = [];
+  const stacks: MarkerStack[] = [];
+  // A marker can overlap only the stacks in its own row of the screen and the two adjacent rows.
+  const entriesByRow = new Map<number, StackEntry[]>();
+
+  function findStack(row: number, point: ScreenPoint): MarkerStack | undefined {
+    return entriesByRow
+      .get(row)
+      ?.find((entry) => getScreenDistance(entry.point, point) < STACK_DISTANCE_POINTS)?.stack;
+  }
+
+  function addStack(row: number, point: ScreenPoint, topMarker: MapMarker): void {
+    const stack = { topMarker, markers: [topMarker] };
+    stacks.push(stack);
+    entriesByRow.set(row, [...(entriesByRow.get(row) ?? []), { point, stack }]);
+  }
+
   for (const marker of markers) {
     const point = projectToScreen(marker.position, zoom);
-    const overlapped = entries.find(
-      (entry) => getScreenDistance(entry.point, point) < STACK_DISTANCE_POINTS,
-    );
-    if (overlapped) overlapped.stack.markers.push(marker);
-    else entries.push({ point, stack: { topMarker: marker, markers: [marker] } });
+    const row = Math.floor(point.y / STACK_DISTANCE_POINTS);
+    const stack = findStack(row, point) ?? findStack(row - 1, point) ?? findStack(row + 1, point);
+    if (stack) stack.markers.push(marker);
+    else addStack(row, point, marker);
   }
-  return entries.map(({ stack }) => stack);
+  return stacks;
 }
 
 /** The stacks within `radiusPoints` of `position` on screen, nearest first. */

@@ -14,7 +14,7 @@ const CENTER = { lat: 52, lon: 0 };
 const MAP_PROPS = { baseStyle: 'satellite', initialCamera: { center: CENTER, zoom: 18 } } as const;
 
 function buildMarker(id: string, position = CENTER): MapMarker {
-  return { id, position, glyph: 'coin', accessibilityLabel: id };
+  return { id, position, glyph: 'coin', getAccessibilityLabel: () => id };
 }
 
 function renderWithAdapters(element: ReactElement) {

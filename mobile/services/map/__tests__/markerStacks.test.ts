@@ -4,7 +4,7 @@ import { findPressedMarkers, stackMarkers, type MapMarker } from '../markerStack
 
 /** At zoom 18, 0.0001° of longitude spans 37 points. */
 function buildMarker(id: string, lon: number): MapMarker {
-  return { id, position: { lat: 52, lon }, glyph: 'coin', accessibilityLabel: id };
+  return { id, position: { lat: 52, lon }, glyph: 'coin', getAccessibilityLabel: () => id };
 }
 
 function getPressedIds(markers: MapMarker[], lon: number, zoom = 18) {
@@ -39,4 +39,16 @@ test('reports a hidden marker when the opposite edge of its stack is pressed', (
     'a',
     'b',
   ]);
+});
+
+test.each([0.00004, -0.00004])('stacks pairs in a column with a step of %d° of latitude', (stepDeg) => {
+  // The step spans 24 points.
+  const markers = Array.from({ length: 10 }, (_, index) => ({
+    ...buildMarker(String(index), 0),
+    position: { lat: 52 + index * stepDeg, lon: 0 },
+  }));
+
+  const stacks = stackMarkers(markers, 18);
+
+  expect(stacks.map((stack) => stack.markers.length)).toEqual([2, 2, 2, 2, 2]);
 });
