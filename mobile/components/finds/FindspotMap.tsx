@@ -32,7 +32,12 @@ export function FindspotMap({
   const [barHeight, setBarHeight] = useState(0);
   const markers = useMemo(
     () => [
-      { id: 'findspot', position: { lat, lon }, glyph, getAccessibilityLabel: () => t('finds.pin.label') },
+      {
+        id: 'findspot',
+        position: { lat, lon },
+        glyph,
+        getAccessibilityLabel: () => t('finds.pin.label'),
+      },
     ],
     [glyph, lat, lon, t],
   );

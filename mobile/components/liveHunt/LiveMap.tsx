@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useBoundarySources } from '../../hooks/useBoundarySources';
 import { useEarlierHuntSources } from '../../hooks/useEarlierHuntSources';
@@ -15,14 +16,21 @@ import { FieldMap } from '../map/FieldMap';
 import { MapLegend } from '../mapTools/MapLegend';
 import { MapButtons } from './MapButtons';
 
+/** The minimum distance from the top panel to the center of the position dot. */
+const POSITION_CLEARANCE = 28;
+
 interface LiveMapProps {
+  topPanelBottom: number;
   selectedMarkerId: string | null;
   onMarkersPress: (markerIds: string[]) => void;
 }
 
-export function LiveMap(markerProps: LiveMapProps): ReactElement {
+export function LiveMap({ topPanelBottom, ...markerProps }: LiveMapProps): ReactElement {
   const { baseStyle, areEarlierHuntsVisible } = useMapSettings();
   const { actionRowTop } = useMapLayout();
+  const screenHeight = useWindowDimensions().height;
+  // The camera centers the position. Extending the map below the screen moves that center down.
+  const overflowHeight = Math.max(0, 2 * (topPanelBottom + POSITION_CLEARANCE) - screenHeight);
   const latestFix = useLocationState((state) => state.latestFix);
   const { mapRef, ...camera } = useLiveCamera(latestFix);
   const earlierArea = areEarlierHuntsVisible ? camera.queryArea : null;
@@ -45,17 +53,19 @@ export function LiveMap(markerProps: LiveMapProps): ReactElement {
 
   return (
     <>
-      <FieldMap
-        {...markerProps}
-        ref={mapRef}
-        baseStyle={baseStyle}
-        initialCamera={camera.initialCamera}
-        sources={sources}
-        markers={markers}
-        ornamentInsets={{ bottom: actionRowTop }}
-        onCameraChange={camera.handleCameraChange}
-        onTouchChange={camera.handleTouchChange}
-      />
+      <View className="absolute left-0 right-0 top-0" style={{ bottom: -overflowHeight }}>
+        <FieldMap
+          {...markerProps}
+          ref={mapRef}
+          baseStyle={baseStyle}
+          initialCamera={camera.initialCamera}
+          sources={sources}
+          markers={markers}
+          ornamentInsets={{ bottom: actionRowTop + overflowHeight }}
+          onCameraChange={camera.handleCameraChange}
+          onTouchChange={camera.handleTouchChange}
+        />
+      </View>
       <MapLegend
         hasHeatmap={coverage.isHeatmap}
         gridStatus={grid.status}

@@ -48,7 +48,9 @@ function createFindPredicate(term: string, hunts: readonly Hunt[]): (find: Find)
     i18n.t(`categories.plural.${category}`).toLowerCase().startsWith(term),
   );
   const huntIds = new Set<string | null>(
-    hunts.filter(({ siteName }) => normalizeText(siteName ?? '').includes(term)).map(({ id }) => id),
+    hunts
+      .filter(({ siteName }) => normalizeText(siteName ?? '').includes(term))
+      .map(({ id }) => id),
   );
   return (find) =>
     find.findNumber === findNumber ||

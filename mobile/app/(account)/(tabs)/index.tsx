@@ -21,13 +21,18 @@ export default function MapScreen(): ReactElement {
   const huntId = useRecordingState((state) => state.huntId);
   const [overlay, setOverlay] = useState<'start' | 'end' | null>(null);
   const [markerIds, setMarkerIds] = useState<string[]>([]);
+  const [topPanelBottom, setTopPanelBottom] = useState(0);
   usePositionWatch();
 
   return (
-    <View className="flex-1 bg-background">
-      <LiveMap selectedMarkerId={markerIds[0] ?? null} onMarkersPress={setMarkerIds} />
+    <View className="flex-1 overflow-hidden bg-background">
+      <LiveMap
+        topPanelBottom={topPanelBottom}
+        selectedMarkerId={markerIds[0] ?? null}
+        onMarkersPress={setMarkerIds}
+      />
       <StatusBarScrim />
-      <TopPanel>
+      <TopPanel onBottomChange={setTopPanelBottom}>
         {huntId ? <LiveCard huntId={huntId} onEndPress={() => setOverlay('end')} /> : <IdleCard />}
         <UnsavedTrackBanner />
         <LocationBanner />

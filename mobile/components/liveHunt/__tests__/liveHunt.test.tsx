@@ -174,7 +174,43 @@ describe('map', () => {
   });
 });
 
+describe('last hunt row', () => {
+  async function dragRow(distancePoints) {
+    const row = screen.getByRole('button', { name: /Last hunt/ });
+    fireEvent(row, 'pressIn', { nativeEvent: { pageY: 150 } });
+    fireEvent.press(row, { nativeEvent: { pageY: 150 + distancePoints } });
+    await advanceTimers(500);
+  }
+
+  test('opens the hunt on a tap', async () => {
+    const { getPathname } = await renderApp(await createAppWithFinishedHunt());
+
+    await dragRow(2);
+
+    expect(getPathname()).toMatch(/^\/hunt\//);
+  });
+
+  test('stays on the map after a pull', async () => {
+    const { getPathname } = await renderApp(await createAppWithFinishedHunt());
+
+    await dragRow(80);
+
+    expect(getPathname()).toBe('/');
+  });
+});
+
 describe('rendering', () => {
+  test('does not rebuild the earlier trails when a hunt starts', async () => {
+    const app = await createAppWithFinishedHunt();
+    await renderApp(app);
+    reportViewport(FIELD_ORIGIN);
+    const source = getMap().props.sources.find(({ id }) => id === 'earlier-trails');
+
+    await act(() => app.account.recordingService.startHunt());
+
+    expect(getMap().props.sources).toContain(source);
+  });
+
   test('advances the timer without rendering the map', async () => {
     const app = await createRecordingApp();
     await renderApp(app);

@@ -6,7 +6,11 @@ import { buildMapMarkers } from '../mapMarkers';
 const FLAG = { id: 'flag', lat: 52, lon: -1, note: null };
 
 test('orders finds before flags, and flags before trash', () => {
-  const events = [buildFindInput({ category: 'trash' }), FLAG, buildFindInput({ category: 'coin' })];
+  const events = [
+    buildFindInput({ category: 'trash' }),
+    FLAG,
+    buildFindInput({ category: 'coin' }),
+  ];
 
   expect(buildMapMarkers(events).map(({ glyph }) => glyph)).toEqual(['coin', 'flag', 'trash']);
 });

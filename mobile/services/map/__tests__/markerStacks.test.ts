@@ -41,14 +41,17 @@ test('reports a hidden marker when the opposite edge of its stack is pressed', (
   ]);
 });
 
-test.each([0.00004, -0.00004])('stacks pairs in a column with a step of %d° of latitude', (stepDeg) => {
-  // The step spans 24 points.
-  const markers = Array.from({ length: 10 }, (_, index) => ({
-    ...buildMarker(String(index), 0),
-    position: { lat: 52 + index * stepDeg, lon: 0 },
-  }));
+test.each([0.00004, -0.00004])(
+  'stacks pairs in a column with a step of %d° of latitude',
+  (stepDeg) => {
+    // The step spans 24 points.
+    const markers = Array.from({ length: 10 }, (_, index) => ({
+      ...buildMarker(String(index), 0),
+      position: { lat: 52 + index * stepDeg, lon: 0 },
+    }));
 
-  const stacks = stackMarkers(markers, 18);
+    const stacks = stackMarkers(markers, 18);
 
-  expect(stacks.map((stack) => stack.markers.length)).toEqual([2, 2, 2, 2, 2]);
-});
+    expect(stacks.map((stack) => stack.markers.length)).toEqual([2, 2, 2, 2, 2]);
+  },
+);
