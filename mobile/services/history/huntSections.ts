@@ -1,4 +1,4 @@
-import type { Hunt } from '@furrow/core';
+import { isFinishedHunt, type Hunt } from '@furrow/core';
 
 import { i18n } from '../../i18n/i18n';
 import { formatLocalTime } from '../../utils/timeFormatters';
@@ -18,8 +18,8 @@ function getSectionKey({ status, startedAt, utcOffsetMinutes }: Hunt): string {
 /** Unfinished hunts, then one section per month as it was in the field. Newest first. */
 export function buildHuntSections(hunts: readonly Hunt[]): HuntSection[] {
   const sortedHunts = sortByTime(hunts, (hunt) => hunt.startedAt).reverse();
-  const unfinishedHunts = sortedHunts.filter((hunt) => hunt.status !== 'finished');
-  const finishedHunts = sortedHunts.filter((hunt) => hunt.status === 'finished');
+  const unfinishedHunts = sortedHunts.filter((hunt) => !isFinishedHunt(hunt));
+  const finishedHunts = sortedHunts.filter(isFinishedHunt);
 
   const sectionsByKey = new Map<string, HuntSection>();
   for (const hunt of [...unfinishedHunts, ...finishedHunts]) {

@@ -1,8 +1,7 @@
-import type { Hunt } from '@furrow/core';
+import { isFinishedHunt, type Hunt } from '@furrow/core';
 
 import { sortByTime } from '../history/sortByTime';
 
 export function findLatestFinishedHunt(hunts: readonly Hunt[]): Hunt | undefined {
-  const finishedHunts = hunts.filter(({ status }) => status === 'finished');
-  return sortByTime(finishedHunts, ({ startedAt }) => startedAt).at(-1);
+  return sortByTime(hunts.filter(isFinishedHunt), ({ startedAt }) => startedAt).at(-1);
 }
