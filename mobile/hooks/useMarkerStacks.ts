@@ -10,7 +10,7 @@ import {
   type MapMarker,
   type MarkerStack,
 } from '../services/map/markerStacks';
-import { getScreenDistance, projectToScreen } from '../services/map/mercator';
+import { getBoundsCenter, getScreenDistance, projectToScreen } from '../services/map/mercator';
 
 /** A phone repositions every marker view on each frame. Further stacks draw as dots. */
 const MAX_VIEW_COUNT = 60;
@@ -32,8 +32,7 @@ interface MarkerStacks {
 /** Stands in for the camera until the map first reports it. */
 function estimateCamera(initialCamera: InitialCamera): Camera {
   if ('center' in initialCamera) return initialCamera;
-  const [west, south, east, north] = initialCamera.bounds;
-  return { center: { lat: (south + north) / 2, lon: (west + east) / 2 }, zoom: RECENTER_ZOOM };
+  return { center: getBoundsCenter(initialCamera.bounds), zoom: RECENTER_ZOOM };
 }
 
 /** Lays `markers` out again at steps of pan and zoom, never on every frame. */

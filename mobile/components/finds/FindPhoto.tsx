@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
+import { useMediaDownload } from '../../hooks/useMediaDownload';
 import { useAccount } from '../../hooks/useServices';
 import { Glow } from '../ui/Glow';
 import { Icon } from '../ui/Icon';
@@ -23,9 +23,10 @@ export function FindPhoto({
   placeholder = <MissingPhotoMessage />,
 }: FindPhotoProps): ReactElement {
   const { photoService } = useAccount();
-  const isDownloaded = useStore(photoService.downloadStore, (keys) => photoKey in keys);
+  const [downloadCount, setDownloadCount] = useState(0);
+  useMediaDownload(photoKey, () => setDownloadCount(downloadCount + 1));
   // A download changes `loadKey`, which retries a load that has failed.
-  const loadKey = `${photoKey}:${isDownloaded}`;
+  const loadKey = `${photoKey}:${downloadCount}`;
   const [failedLoadKey, setFailedLoadKey] = useState<string | null>(null);
 
   if (failedLoadKey === loadKey) return placeholder;

@@ -33,7 +33,6 @@ export const findForm = {
   errors: {
     categoryRequired: 'Choose a category.',
     categoryReminder: 'Choose a category to save this find.',
-    tooLong: 'Keep this to {{maxLength}} characters.',
     notANumber: 'Enter a number, like 12 or 7.5.',
     ambiguous: 'Is that {{wholeNumber}} or about {{decimal}}? Type one of those.',
     depthUnit: 'Use mm, cm, m, in or ft.',

@@ -67,11 +67,15 @@ export async function openFindDraftService(dependencies: Dependencies): Promise<
     });
   }
 
+  function isAboveAllFindNumbers(findNumber: number): boolean {
+    const finds = stores.find.getState().getAll();
+    return finds.every((find) => find.findNumber < findNumber);
+  }
+
   async function takeFindNumber(): Promise<number> {
     const findNumber = unusedFindNumber;
     unusedFindNumber = null;
-    const finds = stores.find.getState().getAll();
-    if (findNumber && finds.every((find) => find.findNumber < findNumber)) return findNumber;
+    if (findNumber && isAboveAllFindNumbers(findNumber)) return findNumber;
     return findNumberCounter.reserveFindNumber();
   }
 

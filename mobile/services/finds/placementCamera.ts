@@ -1,5 +1,6 @@
 import type { InitialCamera } from '../../adapters/map/mapView';
 import { getInitialCamera } from '../map/initialCamera';
+import { getBoundsCenter } from '../map/mercator';
 import type { Account } from '../openAccount';
 
 const SITE_ZOOM = 17;
@@ -8,6 +9,5 @@ const SITE_ZOOM = 17;
 export function getPlacementCamera(account: Account, huntId: string | null): InitialCamera {
   const bbox = huntId && account.stores.hunt.getState().getById(huntId)?.bbox;
   if (!bbox) return getInitialCamera(account);
-  const [west, south, east, north] = bbox;
-  return { center: { lat: (south + north) / 2, lon: (west + east) / 2 }, zoom: SITE_ZOOM };
+  return { center: getBoundsCenter(bbox), zoom: SITE_ZOOM };
 }

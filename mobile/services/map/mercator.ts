@@ -42,6 +42,12 @@ export function getFrameBounds(
   return [west, south, wrapLongitude(center.lon + halfSpanDeg), north];
 }
 
+/** `west` is greater than `east` for bounds that cross the antimeridian. */
+export function getBoundsCenter([west, south, east, north]: BoundingBox): Position {
+  const spanDeg = west > east ? east - west + 360 : east - west;
+  return { lat: (south + north) / 2, lon: wrapLongitude(west + spanDeg / 2) };
+}
+
 export function getPointsPerMeter(lat: number, zoom: number): number {
   return (WORLD_SIZE_POINTS * 2 ** zoom) / (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180));
 }

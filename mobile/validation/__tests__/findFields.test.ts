@@ -2,8 +2,13 @@ import { describe, expect, test } from 'vitest';
 
 import { createFindFormSchema, EMPTY_FIND_FIELDS, formatFindFields } from '../findFields';
 
+const SCHEMAS = {
+  metric: createFindFormSchema('metric'),
+  imperial: createFindFormSchema('imperial'),
+};
+
 function parseFields(fields, unitSystem = 'metric') {
-  return createFindFormSchema(unitSystem).safeParse({
+  return SCHEMAS[unitSystem].safeParse({
     ...EMPTY_FIND_FIELDS,
     category: 'coin',
     ...fields,
