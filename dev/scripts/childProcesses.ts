@@ -33,21 +33,20 @@ export function spawnExpo(cliArguments: string[]): NodeProcess {
   });
 }
 
-function spawnPortalBuild(cliArguments: string[] = []): NodeProcess {
+export function spawnPortalBuild(cliArguments: string[]): NodeProcess {
   const vitePath = path.join(require.resolve('vite/package.json'), '../bin/vite.js');
-  const vite = spawnNode([vitePath, 'build', '../portal', '--logLevel', 'error', ...cliArguments]);
-  vite.stdout.pipe(process.stdout);
-  return vite;
+  return spawnNode([vitePath, 'build', '../portal', ...cliArguments]);
 }
 
-export async function buildPortal(): Promise<void> {
-  const [exitCode] = await once(spawnPortalBuild(), 'exit');
-  if (exitCode !== 0) throw new Error(`vite build exited with code ${exitCode}`);
+/** Passes the output of `child` through, and rejects unless it exits with code 0. */
+export async function waitForSuccess(child: NodeProcess, commandName: string): Promise<void> {
+  child.stdout.pipe(process.stdout);
+  const [exitCode] = await once(child, 'exit');
+  if (exitCode !== 0) throw new Error(`${commandName} exited with code ${exitCode}`);
 }
 
-/** Builds the portal in the background, and again whenever its source changes. */
-export function watchPortal(): void {
-  spawnPortalBuild(['--watch']);
+export function buildPortal(): Promise<void> {
+  return waitForSuccess(spawnPortalBuild(['--logLevel', 'error']), 'vite build');
 }
 
 export function spawnServer(): NodeProcess {

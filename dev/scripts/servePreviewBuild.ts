@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import path from 'node:path';
 
 import { waitForShutdownSignal } from '@furrow/server/http/lifecycle';
@@ -6,17 +5,15 @@ import express from 'express';
 
 import { SERVER_ADDRESS_PATH } from '../server/devApi';
 import { startTestServer } from '../server/startTestServer';
-import { buildPortal, PREVIEW_DIRECTORY, spawnExpo } from './childProcesses';
+import { buildPortal, PREVIEW_DIRECTORY, spawnExpo, waitForSuccess } from './childProcesses';
 import { readPort } from './readPort';
 import { writeSampleUser } from './writeSampleUser';
 
 const OUTPUT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 
-async function exportPreview(): Promise<void> {
+function exportPreview(): Promise<void> {
   const expo = spawnExpo(['export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY]);
-  expo.stdout.pipe(process.stdout);
-  await once(expo, 'exit');
-  if (expo.exitCode !== 0) throw new Error(`expo export exited with code ${expo.exitCode}`);
+  return waitForSuccess(expo, 'expo export');
 }
 
 /**

@@ -3,11 +3,12 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { SERVER_ADDRESS_PATH } from '../server/devApi';
+import { buildBundles } from './buildBundles';
 import {
   PREVIEW_DIRECTORY,
   spawnExpo,
+  spawnPortalBuild,
   spawnServer,
-  watchPortal,
   type NodeProcess,
 } from './childProcesses';
 import { readPort } from './readPort';
@@ -46,25 +47,33 @@ function writeServerAddress(): Promise<void> {
   );
 }
 
+/** Starts Metro, and resolves to the preview's URL once its bundles are built. */
+async function startMetro(): Promise<string> {
+  const port = readPort('PREVIEW_PORT', 8081);
+  const previewUrl = `http://localhost:${port}`;
+  await waitUntilReady(
+    spawnExpo(['start', '--localhost', '--port', String(port)]),
+    'Logs for your project',
+    `Metro did not start on port ${port}. Set PREVIEW_PORT to use another port.`,
+  );
+  await buildBundles(previewUrl);
+  return previewUrl;
+}
+
 async function startDevelopment(): Promise<void> {
-  const previewPort = readPort('PREVIEW_PORT', 8081);
-  console.log('Starting the server and Metro, and drawing the sample user’s finds…');
-  watchPortal();
-  await Promise.all([
+  console.log('Starting the server and building the app. The first build takes a few minutes.');
+  const [previewUrl] = await Promise.all([
+    startMetro(),
     waitUntilReady(
       spawnServer(),
       'Server listening',
       'The server did not start. It reads DATABASE_URL and SERVER_PORT.',
     ),
-    waitUntilReady(
-      spawnExpo(['start', '--localhost', '--port', String(previewPort)]),
-      'Logs for your project',
-      `Metro did not start on port ${previewPort}. Set PREVIEW_PORT to use another port.`,
-    ),
+    waitUntilReady(spawnPortalBuild(['--watch']), 'built in', 'The portal did not build.'),
     writeSampleUser(),
     writeServerAddress(),
   ]);
-  console.log(`\nFurrow is running at http://localhost:${previewPort}\n`);
+  console.log(`\nFurrow is running at ${previewUrl}\n`);
 }
 
 void startDevelopment();
