@@ -8,7 +8,7 @@ const STEPS = [
   { action: 'Double-tap the watch.', detail: 'A find lands on the map. One tap drops a flag.' },
   { action: 'Walk lanes', detail: 'in the controls, at 10× to see the trail grow.' },
   { action: 'Stop and dig,', detail: 'then log a find with a photo.' },
-  { action: 'Kill and relaunch the app.', detail: 'The hunt is still there.' },
+  { action: 'Kill and relaunch the app.', detail: 'Nothing is lost.' },
   { action: 'End hunt', detail: 'for its summary, and replay it from History.' },
 ];
 

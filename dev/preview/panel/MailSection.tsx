@@ -21,14 +21,18 @@ function OpenLinkButton({ linkUrl }: { linkUrl: string }): ReactElement {
   );
 }
 
-export function MailSection(): ReactElement | null {
+export function MailSection(): ReactElement {
   const { world } = usePreview();
   const { url: serverUrl, mailStore } = world.devServer;
   const { receivedMail } = useStore(mailStore);
-  if (receivedMail.length === 0) return null;
 
   return (
     <PanelSection title="Mail" status={`${receivedMail.length} received`}>
+      {receivedMail.length === 0 && (
+        <p className="text-sm text-secondary">
+          Sign-in links for the app and the portal arrive here.
+        </p>
+      )}
       {receivedMail.slice(0, MAX_LISTED_MAIL_COUNT).map(({ id, subject, to, linkUrl }) => (
         <article
           key={id}
