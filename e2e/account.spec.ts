@@ -1,16 +1,11 @@
 import { expect, test } from './support/fixtures';
-import type { PreviewDriver } from './support/previewDriver';
+import { getHunts } from './support/huntRecords';
 import {
   confirmAccountAction,
   continueWithProvider,
   expireSession,
   requestLink,
 } from './support/signIn';
-
-async function getHuntCount(preview: PreviewDriver) {
-  const account = await preview.getAccount();
-  return account.evaluate(({ stores }) => stores.hunt.getState().getAll().length);
-}
 
 test('keeps recording a hunt while the session is expired', async ({ page, preview, phone }) => {
   await preview.startAs('new');
@@ -46,7 +41,7 @@ test('offers to restore a deleted account at sign-in', async ({ page, preview, p
   await phone.getByRole('button', { name: 'Restore account' }).click();
   await phone.getByRole('tab', { name: 'Map' }).waitFor();
 
-  await expect.poll(() => getHuntCount(preview)).toBe(20);
+  await expect.poll(() => getHunts(preview)).toHaveLength(20);
 });
 
 test('restores an account by a restore link after a relaunch', async ({ page, preview, phone }) => {
@@ -70,5 +65,5 @@ test('brings the hunts to a second phone', async ({ page, preview, phone }) => {
   await preview.openRoute(appRoute);
   await phone.getByRole('tab', { name: 'Map' }).waitFor();
 
-  await expect.poll(() => getHuntCount(preview)).toBe(20);
+  await expect.poll(() => getHunts(preview)).toHaveLength(20);
 });

@@ -89,10 +89,17 @@ test.describe('a finished hunt with two finds and a flag', () => {
     await expect(phone.getByRole('button', { name: /^Top Field,/ })).toBeVisible();
   });
 
-  test('keeps the finds when the hunt is deleted, and says so', async ({ phone }) => {
+  test('says before a deletion that the finds are kept', async ({ phone }) => {
+    await phone.getByRole('button', { name: 'Hunt options' }).click();
+
+    await phone.getByRole('button', { name: 'Delete hunt' }).click();
+
+    await expect(phone.getByText('Its 2 finds are kept in History.')).toBeVisible();
+  });
+
+  test('keeps the finds when the hunt is deleted', async ({ phone }) => {
     await phone.getByRole('button', { name: 'Hunt options' }).click();
     await phone.getByRole('button', { name: 'Delete hunt' }).click();
-    await expect(phone.getByText('Its 2 finds are kept in History.')).toBeVisible();
 
     await phone.getByRole('button', { name: 'Delete', exact: true }).click();
 

@@ -1,4 +1,6 @@
 import { expect, test } from './support/fixtures';
+import { getHunts } from './support/huntRecords';
+import { keepToastsOpen } from './support/keepToastsOpen';
 import { endHunt, pressFlag, readFigure, startHunt } from './support/liveHunt';
 
 test.beforeEach(async ({ preview, phone }) => {
@@ -44,6 +46,7 @@ test('opens the sheet of a flag from its marker', async ({ phone }) => {
 
 test('removes a flag on Undo', async ({ phone }) => {
   const marker = phone.getByRole('button', { name: 'Flag marker' });
+  await keepToastsOpen(phone);
   await pressFlag(phone);
   await marker.waitFor();
 
@@ -95,8 +98,7 @@ test.describe('after the app was killed', () => {
   test('finishes the hunt at its last fix', async ({ preview, phone }) => {
     await endHunt(phone);
 
-    const account = await preview.getAccount();
-    const [hunt] = await account.evaluate(({ stores }) => stores.hunt.getState().getAll());
+    const [hunt] = await getHunts(preview);
     expect(hunt?.endedAt).toContain('T09:41:58');
   });
 });

@@ -1,9 +1,9 @@
+import { pressButton } from './support/findSteps';
 import { expect, test } from './support/fixtures';
 import { recordFinishedHunt } from './support/huntRecords';
 import {
   fillRequest,
   openCompleteDraft,
-  pressButton,
   sendAndAnswer,
   sendLink,
   signAnswer,
@@ -61,64 +61,62 @@ test('landowner: approves a new request, and the phone shows the signature', asy
   await expect(phone.getByText('Hill Farm Office')).toBeVisible();
 });
 
-test('landowner: declines, and the phone shows the signed refusal', async ({
-  page,
-  preview,
-  phone,
-}) => {
-  await preview.startAs('new', { route: '/more' });
-  await openCompleteDraft(preview);
+test.describe('a complete draft', () => {
+  test.beforeEach(async ({ preview }) => {
+    await preview.startAs('new', { route: '/more' });
+    await openCompleteDraft(preview);
+  });
 
-  await sendAndAnswer({ page, phone, preview }, 'Decline');
+  test('landowner: declines, and the phone shows the signed refusal', async ({
+    page,
+    preview,
+    phone,
+  }) => {
+    await sendAndAnswer({ page, phone, preview }, 'Decline');
 
-  await expect(phone.getByText('Declined and signed by')).toBeVisible();
-});
+    await expect(phone.getByText('Declined and signed by')).toBeVisible();
+  });
 
-test('landowner: an approval is on the phone after a relaunch without signal', async ({
-  page,
-  preview,
-  phone,
-}) => {
-  await preview.startAs('new', { route: '/more' });
-  await openCompleteDraft(preview);
-  await sendAndAnswer({ page, phone, preview }, 'Approve');
-  await phone.getByText('Approved and signed by').waitFor();
+  test('landowner: an approval is on the phone after a relaunch without signal', async ({
+    page,
+    preview,
+    phone,
+  }) => {
+    await sendAndAnswer({ page, phone, preview }, 'Approve');
+    await phone.getByText('Approved and signed by').waitFor();
 
-  await preview.setIsAirplaneMode(true);
-  await preview.relaunchApp('/permissions');
-  await pressButton(phone, /^Home Close, Granted/);
+    await preview.setIsAirplaneMode(true);
+    await preview.relaunchApp('/permissions');
+    await pressButton(phone, /^Home Close, Granted/);
 
-  await expect(phone.getByText('Hill Farm Office')).toBeVisible();
-});
+    await expect(phone.getByText('Hill Farm Office')).toBeVisible();
+  });
 
-test('landowner: the link in the preview’s panel opens the request', async ({
-  page,
-  panel,
-  preview,
-  phone,
-}) => {
-  await preview.startAs('new', { route: '/more' });
-  await openCompleteDraft(preview);
-  await pressButton(phone, 'Send request');
-  const shareUrl = await sendLink(preview, phone);
-  await page.getByRole('button', { name: 'Open preview controls' }).click();
-  const landownerPagePromise = page.context().waitForEvent('page');
+  test('landowner: the link in the preview’s panel opens the request', async ({
+    page,
+    panel,
+    preview,
+    phone,
+  }) => {
+    await pressButton(phone, 'Send request');
+    const shareUrl = await sendLink(preview, phone);
+    await page.getByRole('button', { name: 'Open preview controls' }).click();
+    const landownerPagePromise = page.context().waitForEvent('page');
 
-  await panel.getByRole('link', { name: shareUrl }).click();
+    await panel.getByRole('link', { name: shareUrl }).click();
 
-  const landownerPage = await landownerPagePromise;
-  await expect(landownerPage.getByRole('heading', { name: 'Home Close' })).toBeVisible();
-});
+    const landownerPage = await landownerPagePromise;
+    await expect(landownerPage.getByRole('heading', { name: 'Home Close' })).toBeVisible();
+  });
 
-test('sending the link again asks again, and shows the same link', async ({ preview, phone }) => {
-  await preview.startAs('new', { route: '/more' });
-  await openCompleteDraft(preview);
-  await pressButton(phone, 'Send request');
-  const shareUrl = await sendLink(preview, phone);
+  test('sending the link again asks again, and shows the same link', async ({ preview, phone }) => {
+    await pressButton(phone, 'Send request');
+    const shareUrl = await sendLink(preview, phone);
 
-  await pressButton(phone, 'Send the link again');
+    await pressButton(phone, 'Send the link again');
 
-  await expect(phone.getByRole('dialog').getByText(shareUrl)).toBeVisible();
+    await expect(phone.getByRole('dialog').getByText(shareUrl)).toBeVisible();
+  });
 });
 
 test('dragging a corner across the opposite edge explains the crossing', async ({

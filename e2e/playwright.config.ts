@@ -11,6 +11,7 @@ const baseURL = runningPreviewUrl ?? `http://localhost:${buildPort}`;
 export default defineConfig({
   testMatch: '*.spec.ts',
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -1,8 +1,10 @@
 import { expect, test } from './support/fixtures';
+import { getHunts } from './support/huntRecords';
+import { DESKTOP_VIEWPORT } from './support/watch';
 
 const PHOTO_URI = `data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="4096" height="64"/>`;
 
-test.use({ viewport: { width: 1280, height: 900 } });
+test.use({ viewport: DESKTOP_VIEWPORT });
 
 test('gives the app a window of 390 by 844 points', async ({ preview, phone }) => {
   await preview.startAs('firstLaunch');
@@ -21,7 +23,7 @@ test('keeps the clock and the walker across a reload', async ({ preview, panel }
 });
 
 test('keeps a resized photo across a reload', async ({ preview }) => {
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/more' });
   const account = await preview.getAccount();
   const photoKey = await account.evaluate(
     ({ photoService }, uri) => photoService.importPhoto(uri),
@@ -41,16 +43,15 @@ test('keeps a resized photo across a reload', async ({ preview }) => {
 });
 
 test('loads the season when the sample user is selected', async ({ preview, panel }) => {
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/more' });
 
   await panel.getByRole('radio', { name: 'Sample user' }).check();
 
-  const account = await preview.getAccount();
-  expect(await account.evaluate(({ stores }) => stores.hunt.getState().getAll().length)).toBe(20);
+  expect(await getHunts(preview)).toHaveLength(20);
 });
 
 test('returns to onboarding after a reset', async ({ preview, panel, phone }) => {
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/more' });
 
   await panel.getByRole('button', { name: 'Reset to first launch' }).click();
   await panel.getByRole('button', { name: 'Erase and reset' }).click();
@@ -59,7 +60,7 @@ test('returns to onboarding after a reset', async ({ preview, panel, phone }) =>
 });
 
 test('fails writes while the storage is full', async ({ preview }) => {
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/more' });
   const account = await preview.getAccount();
 
   await preview.setIsStorageFull(true);
@@ -70,7 +71,7 @@ test('fails writes while the storage is full', async ({ preview }) => {
 });
 
 test('opens a route in the running app', async ({ preview, phone }) => {
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/more' });
 
   await preview.openRoute('/no-such-screen');
 

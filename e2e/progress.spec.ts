@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { recordFinishedHunt } from './support/huntRecords';
+import { keepToastsOpen } from './support/keepToastsOpen';
 import { endHunt, startHunt } from './support/liveHunt';
 
 test('acceptance 10: the third finished hunt shows the review prompt, and the fourth does not', async ({
@@ -29,13 +30,21 @@ test('acceptance 10: the third finished hunt shows the review prompt, and the fo
   await expect(reviewPrompt).toBeHidden();
 });
 
-test('announces the first badge and dates it in its sheet', async ({ preview, phone }) => {
-  await preview.startAs('new', { route: '/progress' });
-  await phone.getByText('Your season starts here').waitFor();
+test.describe('the badge for a first hunt', () => {
+  test.beforeEach(async ({ preview, phone }) => {
+    await preview.startAs('new', { route: '/progress' });
+    await phone.getByText('Your season starts here').waitFor();
+    await keepToastsOpen(phone);
+    await recordFinishedHunt(preview, [{ walkM: 10 }]);
+  });
 
-  await recordFinishedHunt(preview, [{ walkM: 10 }]);
+  test('is announced', async ({ phone }) => {
+    await expect(phone.getByText('Badge earned: First Furrow')).toBeVisible();
+  });
 
-  await expect(phone.getByText('Badge earned: First Furrow')).toBeVisible();
-  await phone.getByRole('button', { name: 'First Furrow, earned' }).click();
-  await expect(phone.getByText(/^Earned \d/)).toBeVisible();
+  test('is dated in its sheet', async ({ phone }) => {
+    await phone.getByRole('button', { name: 'First Furrow, earned' }).click();
+
+    await expect(phone.getByText(/^Earned \d/)).toBeVisible();
+  });
 });

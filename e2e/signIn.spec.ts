@@ -5,6 +5,7 @@ import {
   requestLink,
   requestLinkRemotely,
 } from './support/signIn';
+import { DESKTOP_VIEWPORT } from './support/watch';
 
 test('signs in from a cold start through the mail and its page', async ({
   page,
@@ -23,7 +24,7 @@ test('signs in from a cold start through the mail and its page', async ({
 
 test('signs in when the link reaches the running app', async ({ page, preview, phone, panel }) => {
   const email = generateEmail();
-  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.setViewportSize(DESKTOP_VIEWPORT);
   await preview.startAs('signedOut');
   await requestLink(page, email);
 
@@ -51,7 +52,7 @@ test('signs in during onboarding once an unrequested link is confirmed', async (
 });
 
 test('keeps the account when a switch is canceled', async ({ page, preview, phone }) => {
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/more' });
   const { appRoute } = await requestLinkRemotely(page, generateEmail());
 
   await preview.relaunchApp(appRoute);
@@ -63,7 +64,7 @@ test('keeps the account when a switch is canceled', async ({ page, preview, phon
 
 test('switches accounts after a confirmation', async ({ page, preview, phone }) => {
   const email = generateEmail();
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/more' });
   const { appRoute } = await requestLinkRemotely(page, email);
 
   await preview.openRoute(appRoute);

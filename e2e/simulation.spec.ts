@@ -12,12 +12,12 @@ const GPX_TEXT = `<gpx><trk><trkseg>${TRACK_POINTS.join('')}</trkseg></trk></gpx
 test('records the distance that the walker covers on both sides of a relaunch', async ({
   preview,
 }) => {
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/more' });
   const account = await preview.getAccount();
   await account.evaluate(({ recordingService }) => recordingService.startHunt());
 
   await preview.walkMeters(25);
-  await preview.relaunchApp();
+  await preview.relaunchApp('/more');
   await preview.walkMeters(25);
 
   const reopenedAccount = await preview.getAccount();
@@ -27,7 +27,7 @@ test('records the distance that the walker covers on both sides of a relaunch', 
 
 test('replays a GPX file to the figures of the command line', async ({ preview }) => {
   const { segmentCount, ...expectedFigures } = await replayFixes(parseGpx(GPX_TEXT));
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/more' });
   const account = await preview.getAccount();
 
   await preview.loadReplay('walk.gpx', GPX_TEXT);

@@ -1,3 +1,4 @@
+import { endHunt } from './support/liveHunt';
 import { DESKTOP_VIEWPORT, expect, getButton, test } from './support/watch';
 
 test.use({ viewport: DESKTOP_VIEWPORT });
@@ -64,8 +65,7 @@ test('watch: a find that arrives after the hunt ended joins its summary', async 
 }) => {
   await preview.updateWatch({ watchLinkStatus: 'outOfRange' });
   await watch.tapDisplay(2);
-  await getButton(phone, 'End hunt').click();
-  await getButton(phone, 'End and save').click();
+  await endHunt(phone);
   await getButton(phone, 'View hunt').waitFor();
 
   await preview.updateWatch({ watchLinkStatus: 'linked' });

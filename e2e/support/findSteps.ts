@@ -4,7 +4,7 @@ import { expect, type FrameLocator } from '@playwright/test';
 
 import type { PreviewDriver } from './previewDriver';
 
-export async function pressButton(phone: FrameLocator, name: string): Promise<void> {
+export async function pressButton(phone: FrameLocator, name: string | RegExp): Promise<void> {
   await phone.getByRole('button', { name, exact: true }).click();
 }
 

@@ -26,6 +26,11 @@ export const STACKED_MARKERS: HuntStep[] = [
   { flagNote: 'More below' },
 ];
 
+export async function getHunts(preview: PreviewDriver) {
+  const account = await preview.getAccount();
+  return account.evaluate(({ stores }) => stores.hunt.getState().getAll());
+}
+
 async function logMarker(preview: PreviewDriver, huntId: string, step: HuntStep) {
   const account = await preview.getAccount();
   await account.evaluate(

@@ -72,7 +72,7 @@ export async function openCompleteDraft(preview: PreviewDriver): Promise<void> {
 export async function sendLink(preview: PreviewDriver, phone: FrameLocator): Promise<string> {
   await pressButton(phone, 'Send by email');
   await preview.answerPrompt('Send');
-  await phone.getByText('Request shared').waitFor();
+  await phone.getByRole('button', { name: 'Send the link again' }).waitFor();
   const [message] = await preview.getSentMessages();
   const shareUrl = message?.body.match(/http\S+/)?.[0];
   if (!shareUrl) throw new Error(`Expected a link in the sent message: ${message?.body}`);

@@ -7,13 +7,16 @@ import {
   type ProState,
 } from '@furrow/core';
 import { drawSampleOldMap, SAMPLE_OLD_MAP_BOUNDS } from '@furrow/dev/sampleData/sampleOldMap';
-import { SERVER_ADDRESS_PATH, type TestLoginRequest } from '@furrow/dev/server/devApi';
+import type { TestLoginRequest } from '@furrow/dev/server/devApi';
 import { test, type Locator, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { getServerUrl, readLatestMail } from './signIn';
+
 /** A Pro user, and requests as that user which bypass the portal's page. */
-export async function createPortalUser({ request }: Page, login: TestLoginRequest = {}) {
-  const { url } = await (await request.get(SERVER_ADDRESS_PATH)).json();
+export async function createPortalUser(page: Page, login: TestLoginRequest = {}) {
+  const { request } = page;
+  const url = await getServerUrl(page);
   const sessionResponse = await request.post(`${url}/dev/sessions`, { data: login });
   const { sessionToken, user } = sessionSchema.parse(await sessionResponse.json());
   const headers = { Authorization: `Bearer ${sessionToken}` };
@@ -30,8 +33,7 @@ export async function createPortalUser({ request }: Page, login: TestLoginReques
     setProState,
 
     async getMailedLink(): Promise<string> {
-      const response = await request.get(`${url}/dev/mail`, { params: { to: email } });
-      return (await response.json())[0].linkUrl;
+      return (await readLatestMail(page, email)).linkUrl;
     },
 
     async listOverlays() {

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ReceivedMail } from '@furrow/dev/server/devApi';
+import {
+  receivedMailSchema,
+  SERVER_ADDRESS_PATH,
+  serverAddressSchema,
+} from '@furrow/dev/server/devApi';
 import type { Page } from '@playwright/test';
 
 import { createPreviewDriver, getPhoneLocator } from './previewDriver';
@@ -9,14 +13,15 @@ export function generateEmail() {
   return `digger-${randomUUID().slice(0, 8)}@example.com`;
 }
 
-export function getServerUrl(page: Page) {
-  return page.evaluate(() => window.furrowPreview.world.devServer.url);
+export async function getServerUrl({ request }: Page) {
+  const response = await request.get(SERVER_ADDRESS_PATH);
+  return serverAddressSchema.parse(await response.json()).url;
 }
 
 export async function readLatestMail(page: Page, email: string) {
   const mailListUrl = `${await getServerUrl(page)}/dev/mail`;
   const response = await page.request.get(mailListUrl, { params: { to: email } });
-  const [mail]: ReceivedMail[] = await response.json();
+  const [mail] = receivedMailSchema.array().parse(await response.json());
   if (!mail?.linkUrl) throw new Error(`No link was mailed to ${email}`);
   return {
     mailUrl: `${mailListUrl}/${mail.id}`,
