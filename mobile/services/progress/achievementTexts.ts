@@ -13,10 +13,10 @@ interface AchievementTexts {
   progress: string;
 }
 
-/** Rounds down, so that 100 never appears beside a locked achievement for 100 hours. */
+/** Whole hours round down, so that 100 never appears beside a locked achievement for 100 hours. */
 export function formatHours(totalSeconds: number): string {
-  const hours = Math.floor((totalSeconds * 10) / SECONDS_PER_HOUR) / 10;
-  return formatNumber(hours < MAX_FRACTIONAL_HOURS ? hours : Math.floor(hours));
+  const hours = totalSeconds / SECONDS_PER_HOUR;
+  return formatNumber(hours < MAX_FRACTIONAL_HOURS ? Math.round(hours * 10) / 10 : Math.floor(hours));
 }
 
 function formatAmount(
