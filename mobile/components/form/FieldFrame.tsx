@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { mergeClasses } from '../ui/mergeClasses';
 import { Text } from '../ui/Text';
 
@@ -23,6 +24,8 @@ export function FieldFrame({
   className,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <View className={mergeClasses('gap-1.5', className)}>
       <View className="flex-row justify-between gap-2">
@@ -33,7 +36,7 @@ export function FieldFrame({
       </View>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" className="font-medium text-error">
+        <Text role="alert" variant="caption" className="font-medium text-error">
           {error}
         </Text>
       ) : null}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from './Button';
 import { getOutlineStyle } from './getOutlineStyle';
 import { Icon, type IconName } from './Icon';
@@ -29,6 +30,9 @@ export function Notice({
   className,
   children,
 }: NoticeProps): ReactElement {
+  const isProblem = tone === 'warning' || tone === 'error';
+  useAnnouncement(isProblem ? (title ?? message) : undefined);
+
   return (
     <View
       className={mergeClasses(
@@ -39,7 +43,7 @@ export function Notice({
     >
       <Icon name={icon} size={22} color={tone} />
       <View className="flex-1 justify-center gap-2">
-        <View accessible role={tone === 'error' ? 'alert' : 'status'} aria-live="polite">
+        <View accessible role={tone === 'error' ? 'alert' : 'status'}>
           {title ? <Text variant="bodyBold">{title}</Text> : null}
           <Text variant="footnote" color={title ? 'secondary' : 'foreground'}>
             {message}
