@@ -1,9 +1,9 @@
+import { pressButton } from '../support/findSteps';
 import { test } from '../support/fixtures';
 import {
   FIELD_CORNERS,
   fillRequest,
   openCompleteDraft,
-  pressButton,
   sendAndAnswer,
   tapCorners,
 } from '../support/permissionSteps';

@@ -1,5 +1,6 @@
 import type { FrameLocator, Page } from '@playwright/test';
 
+import { pressButton } from './findSteps';
 import type { PreviewDriver } from './previewDriver';
 
 /** Fractions of the viewport's width and height, between the editor's title bar and its panel. */
@@ -9,10 +10,6 @@ export const FIELD_CORNERS = [
   { x: 0.75, y: 0.43 },
   { x: 0.2, y: 0.4 },
 ];
-
-export function pressButton(phone: FrameLocator, name: string | RegExp): Promise<void> {
-  return phone.getByRole('button', { name, exact: true }).click();
-}
 
 export async function tapCorners(
   page: Page,
