@@ -1,4 +1,23 @@
+import type { FrameLocator } from '@playwright/test';
+
 import { test } from '../support/fixtures';
+import type { PreviewDriver } from '../support/previewDriver';
+
+/** Blocks the read of the first photo. After `resume`, that photo is missing. */
+async function startBlockedExport(preview: PreviewDriver, phone: FrameLocator) {
+  const account = await preview.getAccount();
+  const blockedRead = account.evaluateHandle(({ adapters: { fileStore } }) => {
+    const { readBytes } = fileStore;
+    return new Promise<{ resume(): void }>((resolveHandle) => {
+      fileStore.readBytes = () => {
+        fileStore.readBytes = readBytes;
+        return new Promise((resolve) => resolveHandle({ resume: () => resolve(null) }));
+      };
+    });
+  });
+  await phone.getByRole('button', { name: 'Create export' }).click();
+  return blockedRead;
+}
 
 test('export', async ({ preview, phone, captureScreen }) => {
   await preview.startAs('sample', { route: '/more' });
@@ -14,20 +33,15 @@ test('export', async ({ preview, phone, captureScreen }) => {
   await captureScreen('export-failed');
   await preview.setIsStorageFull(false);
 
-  // Blocks the read of the first photo, which then turns out to be missing.
-  const blockedRead = account.evaluateHandle(({ adapters: { fileStore } }) => {
-    const { readBytes } = fileStore;
-    return new Promise<{ resume(): void }>((resolveHandle) => {
-      fileStore.readBytes = () => {
-        fileStore.readBytes = readBytes;
-        return new Promise((resolve) => resolveHandle({ resume: () => resolve(null) }));
-      };
-    });
-  });
-  await phone.getByRole('button', { name: 'Create export' }).click();
-  const read = await blockedRead;
+  const canceledRead = await startBlockedExport(preview, phone);
   await captureScreen('export-running');
 
+  await phone.getByRole('button', { name: 'Cancel' }).click();
+  await canceledRead.evaluate(({ resume }) => resume());
+  await phone.getByText('Export canceled').waitFor();
+  await captureScreen('export-canceled');
+
+  const read = await startBlockedExport(preview, phone);
   await read.evaluate(({ resume }) => resume());
   await phone.getByText('Your export is ready').waitFor({ timeout: 0 });
   await captureScreen('export-ready');

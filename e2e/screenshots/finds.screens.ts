@@ -47,6 +47,15 @@ test('log find with problems', async ({ preview, phone, captureScreen }) => {
   await pressButton(phone, 'Camera');
   await captureScreen('log-find-camera-denied');
 
+  const account = await preview.getAccount();
+  await account.evaluate(({ adapters: { cameraPermission } }) => {
+    cameraPermission.getAccess = () => Promise.reject(new Error('The camera is in use'));
+  });
+  await preview.setIsInForeground(false);
+  await preview.setIsInForeground(true);
+  await expect(phone.getByText('The camera didn’t start')).toBeVisible();
+  await captureScreen('log-find-camera-failed');
+
   await preview.relaunchApp('/more');
   await expect(phone.getByText('This find isn’t saved yet')).toBeVisible();
   await captureScreen('log-find-restored');

@@ -36,6 +36,8 @@ test('hunt summary states', async ({ preview, phone, captureScreen }) => {
   ]);
   await preview.setGpsSignal('off');
   const noFixHuntId = await recordFinishedHunt(preview, [{ digMinutes: 3 }]);
+  // The third finished hunt opens the review prompt.
+  await preview.answerPrompt('Not now');
 
   for (const [name, huntId] of Object.entries({
     short: shortHuntId,
@@ -52,6 +54,17 @@ test('hunt summary states', async ({ preview, phone, captureScreen }) => {
 
   await preview.openRoute(`/hunt/${noFixHuntId}`);
   await captureScreen('hunt-detail-no-fix');
+
+  const account = await preview.getAccount();
+  await account.evaluate(({ adapters: { fileStore } }) => {
+    fileStore.readText = (path) => Promise.reject(new Error(`Cannot read ${path}`));
+  });
+  await preview.openRoute(`/hunt/${pausedHuntId}/summary`);
+  await phone.getByText('Couldn’t open the full trail').scrollIntoViewIfNeeded();
+  await captureScreen('hunt-summary-unreadable-track');
+
+  await phone.getByRole('button', { name: 'View hunt' }).click();
+  await captureScreen('hunt-detail-unreadable-track');
 });
 
 test.describe('hunt sheets', () => {

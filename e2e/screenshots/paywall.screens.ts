@@ -37,11 +37,11 @@ test('paywall states', async ({ page, preview, phone, captureScreen }) => {
 
   await preview.setIsAirplaneMode(true);
   await preview.setIsInForeground(true);
-  await phone.getByText('Couldn’t check your subscription').waitFor();
+  await phone.getByText('Couldn’t check your plan').waitFor();
   await captureScreen('paywall-active-offline');
 
   await preview.setIsAirplaneMode(false);
-  await phone.getByText('Couldn’t check your subscription').waitFor({ state: 'hidden' });
+  await phone.getByText('Couldn’t check your plan').waitFor({ state: 'hidden' });
   await preview.setProState('lapsed');
   await phone.getByText('Pro ended on').waitFor();
   await captureScreen('paywall-lapsed');
@@ -51,4 +51,25 @@ test('paywall states', async ({ page, preview, phone, captureScreen }) => {
     billingService.store.setState({ plans: 'loading' }),
   );
   await captureScreen('paywall-loading');
+});
+
+test('paywall refusals', async ({ page, preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/paywall' });
+  await phone.getByRole('radio', { name: 'Yearly' }).waitFor();
+  await preview.setIsAirplaneMode(true);
+  await phone.getByRole('button', { name: 'Subscribe for' }).click();
+  await phone.getByText('Couldn’t subscribe').waitFor();
+  await captureScreen('paywall-unavailable');
+
+  await phone.getByRole('button', { name: 'Restore purchase' }).click();
+  await phone.getByText('Couldn’t restore right now').waitFor();
+  await captureScreen('paywall-restore-failed');
+
+  await preview.setIsAirplaneMode(false);
+  await page.route('**/billing/purchases', (route) =>
+    route.fulfill({ status: 409, json: { error: { code: 'purchase_in_use', message: '' } } }),
+  );
+  await subscribeToPro(preview, phone);
+  await phone.getByText('Pro is on another account').waitFor();
+  await captureScreen('paywall-other-account');
 });

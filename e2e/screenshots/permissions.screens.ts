@@ -5,6 +5,7 @@ import {
   fillRequest,
   openCompleteDraft,
   sendAndAnswer,
+  sendLink,
   tapCorners,
 } from '../support/permissionSteps';
 
@@ -71,6 +72,22 @@ test('draft and answer', async ({ page, preview, phone, captureScreen }) => {
   await captureScreen('permission-declined');
   await preview.openRoute('/permissions/unknown');
   await captureScreen('permission-not-found');
+});
+
+test('request without a reply', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/more' });
+  await openCompleteDraft(preview);
+  await pressButton(phone, 'Edit');
+  await phone.getByRole('textbox', { name: 'Site name' }).fill('Home Close East');
+  await pressButton(phone, 'Close');
+  await captureScreen('permission-form-discard');
+  await pressButton(phone, 'Discard');
+  await pressButton(phone, 'Send request');
+  await sendLink(preview, phone);
+  await phone.getByText('Request shared').click();
+  await captureScreen('permission-waiting');
+  await pressButton(phone, 'Delete permission');
+  await captureScreen('permission-delete');
 });
 
 test('linked hunt and its summary', async ({ preview, phone, captureScreen }) => {
