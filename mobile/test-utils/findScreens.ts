@@ -5,14 +5,7 @@ import { createTestApp } from './createTestApp';
 import { reportFix } from './findDrafts';
 import { advanceTimers, renderApp } from './renderApp';
 
-const TRANSITION_MS = 500;
-
-/** Also waits for the writes and the dialog transition that the press starts. */
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(0);
-  await advanceTimers(TRANSITION_MS);
-}
+export { pressControl } from './pressButton';
 
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

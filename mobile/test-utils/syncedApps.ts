@@ -9,6 +9,8 @@ import { getSyncStatus } from '../services/sync/syncState';
 import { buildFindInput } from './buildFindInput';
 import { createTestApp, TEST_START_MS } from './createTestApp';
 
+export { getFinds } from './findDrafts';
+
 export const JPEG_CONTENTS = '\xff\xd8\xff\xe0 pixels';
 
 /** Starts the real server on its own database for one test file. */
@@ -68,10 +70,6 @@ export async function restartPhone(phone) {
 
 export function getStatus({ account }) {
   return getSyncStatus(account.syncService.store.getState());
-}
-
-export function getFinds({ account }) {
-  return account.stores.find.getState().getAll();
 }
 
 export function readMedia({ adapters, account }, mediaKey) {
