@@ -33,6 +33,7 @@ export function ExportPage(): ReactElement {
         title={t('dataExport.empty.title')}
         message={t('dataExport.empty.message')}
       >
+        <FirstPullNotice />
         <Button label={t('dataExport.empty.action')} onPress={() => router.dismissTo('/')} />
       </MessageScreen>
     );

@@ -45,7 +45,7 @@ export function PermissionList(): ReactElement {
         renderItem={({ item }) => <PermissionCard entry={item} />}
         refreshControl={<SyncRefreshControl />}
         ListEmptyComponent={
-          <FirstPullGate layout="hunts">
+          <FirstPullGate layout="permissions">
             <EmptyState
               illustration="permission"
               title={t('permissions.list.emptyTitle')}

@@ -10,14 +10,21 @@ import { Text } from '../ui/Text';
 
 const PLACEHOLDER_COUNT = 4;
 
+const LAYOUTS = {
+  hunts: { Placeholder: CardPlaceholder, subject: 'huntsAndFinds' },
+  finds: { Placeholder: TilePlaceholder, subject: 'huntsAndFinds' },
+  permissions: { Placeholder: CardPlaceholder, subject: 'permissions' },
+} as const;
+
 /** Holds back an empty state until the first pull has shown that the account is empty. */
 export function FirstPullGate({
   layout,
   children,
-}: PropsWithChildren<{ layout: 'hunts' | 'finds' }>): ReactElement {
+}: PropsWithChildren<{ layout: keyof typeof LAYOUTS }>): ReactElement {
   const { t } = useTranslation();
   const isPulled = useSyncState(hasCompletedFirstPull);
   const hasFailed = useSyncState(({ failureCode }) => failureCode !== null);
+  const { Placeholder, subject } = LAYOUTS[layout];
 
   if (isPulled || hasFailed) {
     return (
@@ -27,7 +34,7 @@ export function FirstPullGate({
             tone="neutral"
             icon="cloud-offline-outline"
             title={t('sync.firstPull.title')}
-            message={t('sync.firstPull.message')}
+            message={t(`sync.firstPull.${subject}.message`)}
             className="mt-2"
           />
         )}
@@ -36,11 +43,10 @@ export function FirstPullGate({
     );
   }
 
-  const Placeholder = layout === 'hunts' ? HuntPlaceholder : FindPlaceholder;
   return (
     <View>
       <Text role="status" variant="overline" className="pb-3 pt-2">
-        {t('sync.firstPull.loading')}
+        {t(`sync.firstPull.${subject}.loading`)}
       </Text>
       <View className="flex-row flex-wrap gap-3">
         {Array.from({ length: PLACEHOLDER_COUNT }, (_, index) => (
@@ -51,7 +57,7 @@ export function FirstPullGate({
   );
 }
 
-function HuntPlaceholder(): ReactElement {
+function CardPlaceholder(): ReactElement {
   return (
     <View className="h-[148px] w-full flex-row gap-4 rounded-card border border-divider p-3 pl-5">
       <View className="flex-1 gap-2.5 pb-1 pt-2">
@@ -65,7 +71,7 @@ function HuntPlaceholder(): ReactElement {
   );
 }
 
-function FindPlaceholder(): ReactElement {
+function TilePlaceholder(): ReactElement {
   return (
     <View className="grow basis-2/5 gap-2 pb-1">
       <Skeleton className="aspect-[4/3] w-full rounded-tile" />

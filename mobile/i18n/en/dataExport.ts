@@ -50,7 +50,8 @@ export const dataExport = {
     title: 'Too much for one zip',
     message: 'A zip holds up to 4 GB. Leave out the photos to export everything else.',
   },
-  notSynced: 'This phone hasn’t finished its first sync, so the zip may not have everything.',
+  notSynced:
+    'This phone hasn’t finished its first sync, so earlier hunts and finds may be missing.',
   missing: {
     image_one: '1 photo isn’t on this phone',
     image_other: '{{count}} photos aren’t on this phone',

@@ -87,7 +87,7 @@ export const pro = {
       message: 'No need to pay again. Furrow keeps trying, and unlocks Pro as soon as it can.',
     },
     unavailable: {
-      title: 'Can’t start a purchase right now',
+      title: 'Couldn’t subscribe',
       message: 'You haven’t been charged. Check your signal, or try again later.',
     },
     pricesUnreachable: {

@@ -24,7 +24,7 @@ export const sync = {
     },
     offline: {
       title: 'You’re offline',
-      message: 'Everything is saved on this phone, and syncs when you have a connection.',
+      message: 'Everything is saved on this phone, and syncs when you have signal.',
     },
     problems: {
       title: 'Some things didn’t sync',
@@ -92,8 +92,14 @@ export const sync = {
     failed: 'Couldn’t sync. Everything is saved on this phone.',
   },
   firstPull: {
-    loading: 'Getting your hunts and finds…',
     title: 'Used Furrow before?',
-    message: 'Your earlier hunts and finds appear once this phone has synced.',
+    huntsAndFinds: {
+      loading: 'Getting your hunts and finds…',
+      message: 'Your earlier hunts and finds appear once this phone has synced.',
+    },
+    permissions: {
+      loading: 'Getting your permissions…',
+      message: 'Your earlier permissions appear once this phone has synced.',
+    },
   },
 } as const;

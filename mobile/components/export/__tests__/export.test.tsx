@@ -56,3 +56,12 @@ test('warns before the first sync has finished', async () => {
 
   expect(screen.getByText(/hasn’t finished its first sync/)).toBeOnTheScreen();
 });
+
+test('warns that an empty account has not finished its first sync', async () => {
+  const app = await createTestApp();
+  await setProState(app, 'active');
+
+  await renderApp(app, '/export');
+
+  expect(screen.getByText(/hasn’t finished its first sync/)).toBeOnTheScreen();
+});

@@ -23,6 +23,12 @@ function getRecords({ account }, entity) {
 }
 
 describe('the list', () => {
+  test('says that earlier permissions arrive with the first sync', async () => {
+    await renderApp(await createTestApp(), '/permissions');
+
+    expect(screen.getByText(/Your earlier permissions appear/)).toBeOnTheScreen();
+  });
+
   test('filters by status', async () => {
     const app = await createAppWithPermission(GRANTED);
     await insertPermission(app, { siteName: 'Home Close' });

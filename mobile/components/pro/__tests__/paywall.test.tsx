@@ -29,7 +29,7 @@ test('starts no purchase while the server is unreachable', async () => {
 
   await pressButton(/Subscribe for/);
 
-  expect(screen.getByText('Can’t start a purchase right now')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t subscribe')).toBeOnTheScreen();
 });
 
 test('says that there is nothing to restore', async () => {
