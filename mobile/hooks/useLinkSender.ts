@@ -16,13 +16,13 @@ export function useLinkSender(onSent: () => void): LinkSender {
   const { authService, errorLog } = useServices();
   const [problem, setProblem] = useState<SignInProblem | null>(null);
 
-  const [sendLink, isSending] = useAsyncAction('Send link', async (request: LinkRequest) => {
+  const [sendLink, isSending] = useAsyncAction('sendLink', async (request: LinkRequest) => {
     setProblem(null);
     try {
       await authService.sendLink(request.email, request.intent);
       onSent();
     } catch (error) {
-      errorLog.logError('Send link', error);
+      errorLog.logError('sendLink', error);
       setProblem(getSignInProblem(error));
     }
   });

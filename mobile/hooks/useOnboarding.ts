@@ -23,7 +23,7 @@ export function useOnboardingStatus(): OnboardingStatus {
       .isCompleted()
       .then((isCompleted) => setStatus(isCompleted ? 'completed' : 'pending'))
       .catch((error: unknown) => {
-        errorLog.logError('Read onboarding status', error);
+        errorLog.logError('readOnboardingStatus', error);
         setStatus('pending');
       });
   }, [errorLog, onboardingService]);
@@ -37,7 +37,7 @@ export function useOnboardingStep(step: OnboardingStep): OnboardingStepActions {
   const router = useRouter();
   const { onboardingService } = useServices();
 
-  const [finishStep] = useAsyncAction('Finish onboarding step', async () => {
+  const [finishStep] = useAsyncAction('finishOnboardingStep', async () => {
     const nextStep = await onboardingService.finishStep(step);
     if (nextStep) {
       router.navigate(`/onboarding/${nextStep}`);
@@ -48,7 +48,7 @@ export function useOnboardingStep(step: OnboardingStep): OnboardingStepActions {
   });
 
   const [acceptStep, isAccepting] = useAsyncAction(
-    'Request permission',
+    'requestSystemPermission',
     async () => {
       await onboardingService.requestPermission(step);
       await finishStep();

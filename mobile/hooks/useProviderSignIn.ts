@@ -16,7 +16,7 @@ export function useProviderSignIn(provider: IdentityProvider, intent: SignInInte
   const textValues = { provider: t(`auth.providers.${provider.name}`) };
 
   const [startSignIn] = useAsyncAction(
-    'Request identity proof',
+    'requestIdentityProof',
     async () => {
       const proof = await provider.requestProof();
       if (!proof) {

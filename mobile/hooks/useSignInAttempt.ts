@@ -29,7 +29,7 @@ export function useSignInAttempt(): VerifyScreenState {
   useEffect(() => {
     if (token) void authService.openLink(token);
     return () => {
-      authService.discardAttempt().catch((error) => errorLog.logError('Discard sign-in', error));
+      authService.discardAttempt().catch((error) => errorLog.logError('discardAttempt', error));
     };
   }, [authService, errorLog, token]);
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRecords } from '../../hooks/useRecords';
+import { useRecordCounts } from '../../hooks/useRecordCounts';
 import { useAdapters } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { getAccountName } from '../../services/auth/authTexts';
@@ -13,21 +13,17 @@ import { GlowCard } from '../ui/GlowCard';
 import { Stat } from '../ui/Stat';
 import { Text } from '../ui/Text';
 
+const STAT_NAMES = ['hunts', 'finds', 'photos'] as const;
+
 export function AccountCard(): ReactElement | null {
   const { t } = useTranslation();
   const { clock } = useAdapters();
   const { user } = useSession();
-  const hunts = useRecords('hunt');
-  const finds = useRecords('find');
+  const counts = useRecordCounts();
   if (!user) return null;
 
   const createdAtMs = Date.parse(user.createdAt);
   const month = formatLocalTime(createdAtMs, clock.getUtcOffsetMinutes(createdAtMs), 'month');
-  const stats = [
-    { label: t('account.stats.hunts'), count: hunts.length },
-    { label: t('account.stats.finds'), count: finds.length },
-    { label: t('account.stats.photos'), count: finds.flatMap((find) => find.photoKeys).length },
-  ];
 
   return (
     <GlowCard tone="accent" className="gap-5 pt-6">
@@ -43,11 +39,11 @@ export function AccountCard(): ReactElement | null {
         </Text>
       </View>
       <View className="flex-row border-t border-hairline pt-4">
-        {stats.map(({ label, count }) => (
+        {STAT_NAMES.map((name) => (
           <Stat
-            key={label}
-            label={label}
-            value={formatNumber(count)}
+            key={name}
+            label={t(`account.stats.${name}`)}
+            value={formatNumber(counts[name])}
             size="medium"
             isCentered
             className="flex-1"

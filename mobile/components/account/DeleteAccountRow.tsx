@@ -15,7 +15,7 @@ export function DeleteAccountRow(): ReactElement {
   const account = useAccount();
   const { user } = useSession();
   const { openDialog, dialogProps, warning } = useAccountExit(
-    'Delete account',
+    'deleteAccount',
     () => authService.deleteAccount(account),
     t('account.deletion.failed'),
   );

@@ -11,7 +11,7 @@ export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const { sessionService } = useServices();
   const { openDialog, dialogProps, warning } = useAccountExit(
-    'Sign out',
+    'endSession',
     sessionService.endSession,
   );
 

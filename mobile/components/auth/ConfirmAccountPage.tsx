@@ -20,7 +20,7 @@ export function ConfirmAccountPage({ nextUser, onBack }: ConfirmAccountPageProps
   const { authService, sessionService } = useServices();
   // Read once, so that the text does not change while the switch signs this user out.
   const [{ user, account }] = useState(sessionService.store.getState);
-  const [confirmAttempt, isPending] = useAsyncAction('Confirm sign-in', authService.confirmAttempt);
+  const [confirmAttempt, isPending] = useAsyncAction('confirmAttempt', authService.confirmAttempt);
   const hasHunt = Boolean(account?.recordingService.store.getState().huntId);
 
   return (

@@ -13,7 +13,7 @@ export function OpenHuntNotice({ account }: { account: Account }): ReactElement 
   const { recordingService } = account;
   const status = useStore(recordingService.store, (state) => state.status);
   const [isConfirming, setIsConfirming] = useState(false);
-  const [endHunt, isEnding] = useAsyncAction('End hunt', async () => {
+  const [endHunt, isEnding] = useAsyncAction('endHunt', async () => {
     await recordingService.endActiveHunt();
     setIsConfirming(false);
   });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRecords } from '../../hooks/useRecords';
+import { useRecordCounts } from '../../hooks/useRecordCounts';
 import { formatNumber } from '../../utils/measureFormatters';
 import { FeatureRow } from '../pro/FeatureRow';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -17,10 +17,7 @@ const PARTS = [
 
 export function ExportContents({ includesImages }: { includesImages: boolean }): ReactElement {
   const { t } = useTranslation();
-  const finds = useRecords('find');
-  const hunts = useRecords('hunt');
-  const photoKeys = finds.flatMap((find) => find.photoKeys);
-  const counts = { finds: finds.length, hunts: hunts.length, photos: photoKeys.length };
+  const counts = useRecordCounts();
   const parts = PARTS.filter(({ name }) => includesImages || name !== 'photos');
 
   function getLabel(name: (typeof PARTS)[number]['name']): string {

@@ -2,34 +2,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRecords } from '../../hooks/useRecords';
+import { useRecordCounts } from '../../hooks/useRecordCounts';
 import { useSyncState } from '../../hooks/useSyncState';
 import { hasCompletedFirstPull } from '../../services/sync/syncState';
+import { formatNumber } from '../../utils/measureFormatters';
 import { Icon } from '../ui/Icon';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 
+const TOTALS = [
+  { name: 'hunts', icon: 'footsteps-outline' },
+  { name: 'finds', icon: 'pricetag-outline' },
+  { name: 'photos', icon: 'images-outline' },
+] as const;
+
 /** What the server holds. Only true while no record is pending. */
 export function SyncTotals(): ReactElement | null {
   const { t } = useTranslation();
-  const hunts = useRecords('hunt');
-  const finds = useRecords('find');
+  const counts = useRecordCounts();
   if (!useSyncState(hasCompletedFirstPull)) return null;
-
-  const totals = [
-    { name: 'hunts', icon: 'footsteps-outline', count: hunts.length },
-    { name: 'finds', icon: 'pricetag-outline', count: finds.length },
-    {
-      name: 'photos',
-      icon: 'images-outline',
-      count: finds.flatMap((find) => find.photoKeys).length,
-    },
-  ] as const;
 
   return (
     <View className="gap-2">
       <SectionHeading title={t('sync.sections.backedUp')} className="pb-1 pt-5" />
-      {totals.map(({ name, icon, count }) => (
+      {TOTALS.map(({ name, icon }) => (
         <View
           key={name}
           accessible
@@ -37,7 +33,7 @@ export function SyncTotals(): ReactElement | null {
         >
           <Icon name={icon} />
           <Text className="flex-1">{t(`sync.totals.${name}`)}</Text>
-          <Text variant="bodyBold">{count}</Text>
+          <Text variant="bodyBold">{formatNumber(counts[name])}</Text>
         </View>
       ))}
     </View>

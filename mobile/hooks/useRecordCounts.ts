@@ -1,0 +1,8 @@
+import { useRecords } from './useRecords';
+
+export function useRecordCounts(): Record<'hunts' | 'finds' | 'photos', number> {
+  const hunts = useRecords('hunt');
+  const finds = useRecords('find');
+  const photoKeys = finds.flatMap((find) => find.photoKeys);
+  return { hunts: hunts.length, finds: finds.length, photos: photoKeys.length };
+}
