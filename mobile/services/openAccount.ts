@@ -103,7 +103,6 @@ async function openAccountServices(
     recordingService,
   });
   const syncService = await openSyncService(context, findNumberCounter);
-  syncService.onMediaDownload(photoService.reportDownload);
   syncService.store.subscribe(({ user }, previousState) => {
     // Each successful pull replaces `user`, so the server is reachable now.
     if (user !== previousState.user) complianceService.refreshExpiredRules();

@@ -1,5 +1,5 @@
 import { getTrackKey } from '@furrow/core';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import {
   captureRequests,
@@ -43,12 +43,14 @@ test('uploads a photo after a restart that follows the push of its find', async 
 
 test('retries a download that answered 404 and reports its arrival', async () => {
   const { first, second, photoKey } = await createPhonesWithPendingUpload();
+  const downloadListener = vi.fn();
+  second.account.syncService.onMediaDownload(downloadListener);
   await restartPhone(first);
 
   second.adapters.clock.advanceBy(5000);
   await waitUntilIdle(second);
 
-  expect(second.account.photoService.downloadStore.getState()).toEqual({ [photoKey]: true });
+  expect(downloadListener.mock.calls).toEqual([[photoKey]]);
 });
 
 test('stops waiting for a photo that its phone never uploads', async () => {
