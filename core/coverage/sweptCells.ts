@@ -1,7 +1,7 @@
 import type { ProjectedEdge } from './regions';
 
 /** How far the coil reaches to each side of the track. */
-const SWEEP_RADIUS_M = 1;
+export const SWEEP_RADIUS_M = 1;
 /** Replaces a `deltaNorthM` of 0, which is a divisor. */
 const MIN_DELTA_M = 1e-9;
 

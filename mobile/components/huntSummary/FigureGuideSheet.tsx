@@ -1,3 +1,4 @@
+import { SWEEP_RADIUS_M } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,6 @@ import { IconParagraph } from '../ui/IconParagraph';
 import type { OverlayProps } from '../ui/Overlay';
 import { Sheet } from '../ui/Sheet';
 
-const SWEEP_RADIUS_M = 1;
 const TOPICS = [
   { name: 'ring', icon: 'time-outline' },
   { name: 'area', icon: 'scan-outline' },
