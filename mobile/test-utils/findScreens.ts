@@ -5,8 +5,6 @@ import { createTestApp } from './createTestApp';
 import { reportFix } from './findDrafts';
 import { advanceTimers, renderApp } from './renderApp';
 
-export { pressControl } from './pressButton';
-
 export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTimers(0);

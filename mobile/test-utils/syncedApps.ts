@@ -9,8 +9,6 @@ import { getSyncStatus } from '../services/sync/syncState';
 import { buildFindInput } from './buildFindInput';
 import { createTestApp, TEST_START_MS } from './createTestApp';
 
-export { getFinds } from './findDrafts';
-
 export const JPEG_CONTENTS = '\xff\xd8\xff\xe0 pixels';
 
 /** Starts the real server on its own database for one test file. */

@@ -95,6 +95,7 @@ export async function revertCommit(
 
   if (draftCopy) await draftStorage.writeDraft(draftCopy);
   if (flag) await repository.insertRecord('flag', flag.id, flag);
+  // Last, so that an interruption leaves both the find and its flag rather than neither.
   await findService.deleteFind(find.id);
   return draftCopy;
 }

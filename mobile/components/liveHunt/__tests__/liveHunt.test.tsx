@@ -6,6 +6,7 @@ import {
   restartTestApp,
   throwStorageError,
 } from '../../../test-utils/createTestApp';
+import { pressControl } from '../../../test-utils/pressButton';
 import { advanceTimers, renderApp } from '../../../test-utils/renderApp';
 import {
   createRecordingApp,
@@ -13,11 +14,6 @@ import {
   FIELD_ORIGIN,
   walkNorth,
 } from '../../../test-utils/walking';
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers(500);
-}
 
 function getMap() {
   return screen.getByTestId('map', { includeHiddenElements: true });

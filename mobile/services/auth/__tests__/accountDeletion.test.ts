@@ -2,9 +2,9 @@ import { expect, test, vi } from 'vitest';
 
 import { generateTestEmail } from '../../../../dev/server/testLogin';
 import { relaunchPhone, setUpSignInServer } from '../../../test-utils/signInApps';
+import { getFinds } from '../../../test-utils/findDrafts';
 import {
   disconnectPhone,
-  getFinds,
   JPEG_CONTENTS,
   logFind,
   logFindWithPhoto,

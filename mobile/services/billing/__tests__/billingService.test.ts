@@ -2,10 +2,10 @@ import { getProState } from '@furrow/core';
 import { expect, test, vi } from 'vitest';
 
 import { setProState } from '../../../../dev/server/setProState';
+import { getFinds } from '../../../test-utils/findDrafts';
 import {
   disconnectPhone,
   dropConnections,
-  getFinds,
   logFind,
   restartPhone,
   setUpSyncServer,

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
 import { setProState } from '../../../test-utils/setProState';
+import { getFinds } from '../../../test-utils/findDrafts';
 import {
   captureRequests,
   disconnectPhone,
-  getFinds,
   logFind,
   restartPhone,
   setUpSyncServer,

@@ -2,9 +2,9 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { buildFlagRecord } from '../../../../dev/server/buildSyncRecords';
+import { getFinds } from '../../../test-utils/findDrafts';
 import {
   disconnectPhone,
-  getFinds,
   JPEG_CONTENTS,
   logFind,
   logFindWithPhoto,

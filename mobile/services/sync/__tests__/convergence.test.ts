@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
 import { createRandomSource } from '../../../../dev/simulation/randomSource';
+import { getFinds } from '../../../test-utils/findDrafts';
 import {
   dropConnections,
-  getFinds,
   getStatus,
   JPEG_CONTENTS,
   logFindWithPhoto,

@@ -2,11 +2,11 @@ import { expect, test } from 'vitest';
 
 import { buildFindRecord } from '../../../../dev/server/buildSyncRecords';
 import { throwStorageError } from '../../../test-utils/createTestApp';
+import { getFinds } from '../../../test-utils/findDrafts';
 import {
   captureRequests,
   disconnectPhone,
   dropConnections,
-  getFinds,
   getStatus,
   logFind,
   reconnectPhone,

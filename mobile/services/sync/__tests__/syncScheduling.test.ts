@@ -2,11 +2,11 @@ import { expect, test } from 'vitest';
 
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { TEST_START_MS } from '../../../test-utils/createTestApp';
+import { getFinds } from '../../../test-utils/findDrafts';
 import {
   captureRequests,
   disconnectPhone,
   dropConnections,
-  getFinds,
   getStatus,
   logFind,
   reconnectPhone,
