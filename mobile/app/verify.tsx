@@ -4,7 +4,7 @@ import { ConfirmAccountPage } from '../components/auth/ConfirmAccountPage';
 import { DeletedAccountPage } from '../components/auth/DeletedAccountPage';
 import { FailurePage } from '../components/auth/FailurePage';
 import { PendingPage } from '../components/auth/PendingPage';
-import { useSignInAttempt } from '../hooks/useSignInAttempt';
+import { useSignInAttempt } from '../hooks/account/useSignInAttempt';
 
 /** Outside both route groups, because a link can arrive whether or not a user is signed in. */
 export default function VerifyScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FindForm } from '../../components/findForm/FindForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Button } from '../../components/ui/Button';
-import { useFindSavedToast } from '../../hooks/useFindSavedToast';
+import { useFindSavedToast } from '../../hooks/finds/useFindSavedToast';
 import { useGoBack } from '../../hooks/useGoBack';
 import type { DraftCommit } from '../../services/finds/draftCommit';
 import type { DraftSource } from '../../services/finds/findDraftService';

@@ -9,7 +9,7 @@ import { PaywallTerms } from '../../components/pro/PaywallTerms';
 import { PlanPicker } from '../../components/pro/PlanPicker';
 import { ProFeatures } from '../../components/pro/ProFeatures';
 import { SubscriptionCard } from '../../components/pro/SubscriptionCard';
-import { usePaywall } from '../../hooks/usePaywall';
+import { usePaywall } from '../../hooks/pro/usePaywall';
 
 export default function PaywallScreen(): ReactElement {
   const { t } = useTranslation();

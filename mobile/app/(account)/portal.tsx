@@ -13,7 +13,7 @@ import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { COLORS } from '../../constants/theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useProAccess } from '../../hooks/useProAccess';
+import { useProAccess } from '../../hooks/pro/useProAccess';
 import { useRecords } from '../../hooks/useRecords';
 import { useAdapters } from '../../hooks/useServices';
 

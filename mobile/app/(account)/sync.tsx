@@ -12,8 +12,8 @@ import { SyncTotals } from '../../components/sync/SyncTotals';
 import { Button } from '../../components/ui/Button';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { SPACING } from '../../constants/theme';
-import { usePendingSections } from '../../hooks/usePendingSections';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { usePendingSections } from '../../hooks/sync/usePendingSections';
+import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
 
 export default function SyncScreen(): ReactElement {
   const { t } = useTranslation();

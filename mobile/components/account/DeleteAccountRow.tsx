@@ -2,7 +2,7 @@ import { RESTORE_PERIOD_DAYS } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountExit } from '../../hooks/useAccountExit';
+import { useAccountExit } from '../../hooks/account/useAccountExit';
 import { useAccount, useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountExit } from '../../hooks/useAccountExit';
+import { useAccountExit } from '../../hooks/account/useAccountExit';
 import { useServices } from '../../hooks/useServices';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Notice } from '../ui/Notice';

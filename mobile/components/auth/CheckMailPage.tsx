@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGoBack } from '../../hooks/useGoBack';
-import { useLinkSender } from '../../hooks/useLinkSender';
+import { useLinkSender } from '../../hooks/account/useLinkSender';
 import { useToast } from '../../hooks/useToast';
 import type { LinkRequest } from '../../services/auth/authService';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { IdentityProvider } from '../../adapters/identity/identityProvider';
-import { useProviderSignIn } from '../../hooks/useProviderSignIn';
+import { useProviderSignIn } from '../../hooks/account/useProviderSignIn';
 import { useAdapters } from '../../hooks/useServices';
 import type { SignInIntent } from '../../services/auth/authApi';
 import { GoogleButton } from './GoogleButton';

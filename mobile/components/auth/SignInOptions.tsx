@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useEmailForm } from '../../hooks/useEmailForm';
+import { useEmailForm } from '../../hooks/account/useEmailForm';
 import { useAdapters } from '../../hooks/useServices';
 import type { SignInIntent } from '../../services/auth/authApi';
 import { ControlledTextField } from '../form/ControlledTextField';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCameraStatus } from '../../hooks/useCameraStatus';
+import { useCameraStatus } from '../../hooks/finds/useCameraStatus';
 import { FullScreenModal } from '../layout/FullScreenModal';
 import { MessageScreen } from '../layout/MessageScreen';
 import { Screen } from '../layout/Screen';

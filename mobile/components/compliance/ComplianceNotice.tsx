@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useComplianceResult } from '../../hooks/useComplianceResult';
-import { useProAccess } from '../../hooks/useProAccess';
+import { useComplianceResult } from '../../hooks/compliance/useComplianceResult';
+import { useProAccess } from '../../hooks/pro/useProAccess';
 import { useAccount } from '../../hooks/useServices';
 import { ProBadge } from '../pro/ProBadge';
 import { Notice } from '../ui/Notice';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Drawing } from '../../hooks/useDrawing';
+import type { Drawing } from '../../hooks/map/useDrawing';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { drawing as drawingTexts } from '../../i18n/en/drawing';
 import { hasMaxVertexCount } from '../../services/drawing/drawingState';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { DataExport } from '../../hooks/useDataExport';
+import type { DataExport } from '../../hooks/pro/useDataExport';
 import { useAdapters } from '../../hooks/useServices';
 import type { ExportedArchive } from '../../services/export/exportService';
 import { Button } from '../ui/Button';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ExportState } from '../../hooks/useDataExport';
+import type { ExportState } from '../../hooks/pro/useDataExport';
 import { i18n } from '../../i18n/i18n';
 import { formatNumber, joinCaption } from '../../utils/measureFormatters';
 import { GlowCard } from '../ui/GlowCard';

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ExportState } from '../../hooks/useDataExport';
+import type { ExportState } from '../../hooks/pro/useDataExport';
 import { Notice } from '../ui/Notice';
 
 const MEDIA_KINDS = ['image', 'track'] as const;

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDataExport } from '../../hooks/useDataExport';
+import { useDataExport } from '../../hooks/pro/useDataExport';
 import { useHasRecords } from '../../hooks/useHasRecords';
 import { MessageScreen } from '../layout/MessageScreen';
 import { ScreenHeader } from '../layout/ScreenHeader';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSyncState } from '../../hooks/useSyncState';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { hasCompletedFirstPull } from '../../services/sync/syncState';
 import { Notice } from '../ui/Notice';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedbackForm } from '../../hooks/useFeedbackForm';
+import { useFeedbackForm } from '../../hooks/account/useFeedbackForm';
 import { ControlledTextField } from '../form/ControlledTextField';
 import { DiscardChangesDialog } from '../hunts/DiscardChangesDialog';
 import { ScreenHeader } from '../layout/ScreenHeader';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAgeReading } from '../../hooks/useAgeReading';
+import { useAgeReading } from '../../hooks/compliance/useAgeReading';
 import { formatNumber } from '../../utils/measureFormatters';
 import { Text } from '../ui/Text';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
-import type { FindFormControl } from '../../hooks/useFindForm';
+import type { FindFormControl } from '../../hooks/finds/useFindForm';
 import { playHaptic } from '../../utils/haptics';
 import { Glyph } from '../ui/Glyph';
 import { mergeClasses } from '../ui/mergeClasses';

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFindForm } from '../../hooks/useFindForm';
+import { useDiscardGuard } from '../../hooks/finds/useDiscardGuard';
+import { useFindForm } from '../../hooks/finds/useFindForm';
 import type { DraftCommit } from '../../services/finds/draftCommit';
 import type { DraftEditor } from '../../services/finds/draftEditor';
 import { PinPlacementModal } from '../finds/PinPlacementModal';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDraftEditor } from '../../hooks/useDraftEditor';
+import { useDraftEditor } from '../../hooks/finds/useDraftEditor';
 import type { DraftSource } from '../../services/finds/findDraftService';
 import { FindNotFound } from '../finds/FindNotFound';
 import { MessageScreen } from '../layout/MessageScreen';

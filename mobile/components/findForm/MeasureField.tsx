@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { FindFormControl } from '../../hooks/useFindForm';
+import type { FindFormControl } from '../../hooks/finds/useFindForm';
 import { hasUnitSuffix, INPUT_UNITS, type FindQuantity } from '../../validation/findMeasures';
 import { ControlledTextField } from '../form/ControlledTextField';
 

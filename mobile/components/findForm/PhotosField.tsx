@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDraftPhotos } from '../../hooks/useDraftPhotos';
+import { useDraftPhotos } from '../../hooks/finds/useDraftPhotos';
 import type { DraftEditor } from '../../services/finds/draftEditor';
 import { CameraModal } from '../camera/CameraModal';
 import { PhotoViewerModal } from '../finds/PhotoViewerModal';

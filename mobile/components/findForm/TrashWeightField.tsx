@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { FindFormControl } from '../../hooks/useFindForm';
+import type { FindFormControl } from '../../hooks/finds/useFindForm';
 import { createMeasureFormatters } from '../../utils/measureFormatters';
 import { INPUT_UNITS } from '../../validation/findMeasures';
 import { Chip } from '../ui/Chip';

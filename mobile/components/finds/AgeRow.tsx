@@ -2,7 +2,7 @@ import type { FindCategory } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAgeReading } from '../../hooks/useAgeReading';
+import { useAgeReading } from '../../hooks/compliance/useAgeReading';
 import { formatNumber, joinCaption } from '../../utils/measureFormatters';
 import { DetailRow } from '../ui/DetailRow';
 

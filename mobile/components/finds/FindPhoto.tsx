@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useMediaDownload } from '../../hooks/useMediaDownload';
+import { useMediaDownload } from '../../hooks/sync/useMediaDownload';
 import { useAccount } from '../../hooks/useServices';
 import { Glow } from '../ui/Glow';
 import { Icon } from '../ui/Icon';

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import type { GlyphName } from '../../constants/glyphs';
 import { SPACING } from '../../constants/theme';
-import { useHuntTrailSources } from '../../hooks/useHuntTrailSources';
-import { useMapSettings } from '../../hooks/useMapSettings';
+import { useHuntTrailSources } from '../../hooks/hunts/useHuntTrailSources';
+import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { FINDSPOT_ZOOM } from '../../services/finds/findspot';
 import { FieldMap } from '../map/FieldMap';
 import { GlassSurface } from '../ui/GlassSurface';

@@ -3,8 +3,8 @@ import { router, useScrollToTop } from 'expo-router';
 import { memo, useRef, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { useHistoryListProps } from '../../hooks/useHistoryListProps';
-import { useFilteredFinds } from '../../hooks/useHistoryLists';
+import { useHistoryListProps } from '../../hooks/history/useHistoryListProps';
+import { useFilteredFinds } from '../../hooks/history/useHistoryLists';
 import { FindTile } from '../finds/FindTile';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { HistoryTab } from '../../hooks/useHistoryScreen';
+import type { HistoryTab } from '../../hooks/history/useHistoryScreen';
 import { TabHeader } from '../layout/TabHeader';
 import { Button } from '../ui/Button';
 import { SyncStatusButton } from '../sync/SyncStatusButton';

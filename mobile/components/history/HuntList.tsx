@@ -3,8 +3,8 @@ import { useScrollToTop } from 'expo-router';
 import { memo, useRef, type ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
 
-import { useHistoryListProps } from '../../hooks/useHistoryListProps';
-import { useHuntSections } from '../../hooks/useHistoryLists';
+import { useHistoryListProps } from '../../hooks/history/useHistoryListProps';
+import { useHuntSections } from '../../hooks/history/useHistoryLists';
 import type { HuntSection } from '../../services/history/huntSections';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';

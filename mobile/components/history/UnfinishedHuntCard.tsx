@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRecordingState } from '../../hooks/useLiveState';
+import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
 import { useHuntRecords } from '../../hooks/useRecords';
 import { getHuntTitle } from '../../services/history/huntTitle';
 import { joinCaption } from '../../utils/measureFormatters';

@@ -2,7 +2,7 @@ import type { Hunt } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useHuntDetail } from '../../hooks/useHuntDetail';
+import { useHuntDetail } from '../../hooks/hunts/useHuntDetail';
 import { TrackNotice } from '../hunts/TrackNotice';
 import { HeatmapToggle } from '../mapTools/HeatmapToggle';
 import { MarkerSheet } from '../markers/MarkerSheet';

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RADII, SPACING } from '../../constants/theme';
-import { useBoundarySources } from '../../hooks/useBoundarySources';
-import { useHuntCoverage } from '../../hooks/useHuntCoverage';
-import { useHuntDetailLayout } from '../../hooks/useHuntDetailLayout';
-import { useMapSettings } from '../../hooks/useMapSettings';
-import { useReplayMarkers } from '../../hooks/useReplayMarkers';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
+import { useHuntCoverage } from '../../hooks/hunts/useHuntCoverage';
+import { useHuntDetailLayout } from '../../hooks/hunts/useHuntDetailLayout';
+import { useMapSettings } from '../../hooks/map/useMapSettings';
+import { useReplayMarkers } from '../../hooks/hunts/useReplayMarkers';
 import type { HuntEvent } from '../../services/history/huntEvents';
 import type { ReplayStore } from '../../store/replayStore';
 import { FieldMap } from '../map/FieldMap';

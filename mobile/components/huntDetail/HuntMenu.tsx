@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useHuntMenu } from '../../hooks/useHuntMenu';
+import { useHuntMenu } from '../../hooks/hunts/useHuntMenu';
 import { getHuntTitle } from '../../services/history/huntTitle';
 import { ControlledTextField } from '../form/ControlledTextField';
 import { DiscardChangesDialog } from '../hunts/DiscardChangesDialog';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { SPACING } from '../../constants/theme';
-import { useHuntDetailLayout } from '../../hooks/useHuntDetailLayout';
+import { useHuntDetailLayout } from '../../hooks/hunts/useHuntDetailLayout';
 import { IconButton } from '../ui/IconButton';
 
 interface HuntPanelProps {

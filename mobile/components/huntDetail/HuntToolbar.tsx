@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useGoBack } from '../../hooks/useGoBack';
-import { useHuntDetailLayout } from '../../hooks/useHuntDetailLayout';
+import { useHuntDetailLayout } from '../../hooks/hunts/useHuntDetailLayout';
 import { ShareSummaryFlow } from '../sharing/ShareSummaryFlow';
 import { IconButton } from '../ui/IconButton';
 import { HuntMenu } from './HuntMenu';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { COLORS } from '../../constants/theme';
-import type { HuntTrack } from '../../hooks/useHuntTrack';
+import type { HuntTrack } from '../../hooks/hunts/useHuntTrack';
 import {
   buildActivityTicks,
   getDurationSeconds,

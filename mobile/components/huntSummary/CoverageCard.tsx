@@ -2,7 +2,7 @@ import type { Hunt } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { HuntTrack } from '../../hooks/useHuntTrack';
+import type { HuntTrack } from '../../hooks/hunts/useHuntTrack';
 import { TrailThumbnail } from '../hunts/TrailThumbnail';
 import { getOutlineStyle } from '../ui/getOutlineStyle';
 import { Glow } from '../ui/Glow';

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useHuntTrack } from '../../hooks/useHuntTrack';
+import { useHuntTrack } from '../../hooks/hunts/useHuntTrack';
 import { useHuntRecords } from '../../hooks/useRecords';
 import { getHuntTitle } from '../../services/history/huntTitle';
 import { TrackNotice } from '../hunts/TrackNotice';

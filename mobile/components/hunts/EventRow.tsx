@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { useFlagCaption } from '../../hooks/useFlagCaption';
+import { useFlagCaption } from '../../hooks/flags/useFlagCaption';
 import { isFind, type HuntEvent } from '../../services/history/huntEvents';
 import { joinCaption } from '../../utils/measureFormatters';
 import { FindRow } from '../finds/FindRow';

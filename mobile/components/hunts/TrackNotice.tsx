@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HuntTrack } from '../../hooks/useHuntTrack';
+import type { HuntTrack } from '../../hooks/hunts/useHuntTrack';
 import { Notice } from '../ui/Notice';
 
 const NOTICE_STYLES = {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useRecordingState } from '../../hooks/useLiveState';
+import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
 import { HuntActions } from './HuntActions';
 import { RecoveryActions } from './RecoveryActions';
 import { StartHuntButton } from './StartHuntButton';

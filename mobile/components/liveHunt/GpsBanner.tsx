@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLiveValue } from '../../hooks/useLiveState';
+import { useLiveValue } from '../../hooks/liveHunt/useLiveState';
 import { useAccount } from '../../hooks/useServices';
 import { getGpsWarning } from '../../services/map/gpsSignal';
 import { Notice } from '../ui/Notice';

@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFlagAction } from '../../hooks/useFlagAction';
-import { useMapLayout } from '../../hooks/useMapLayout';
+import { useFlagAction } from '../../hooks/flags/useFlagAction';
+import { useMapLayout } from '../../hooks/liveHunt/useMapLayout';
 import { playHaptic } from '../../utils/haptics';
 import { Button } from '../ui/Button';
 

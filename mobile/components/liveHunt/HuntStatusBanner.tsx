@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRecordingState } from '../../hooks/useLiveState';
+import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
 import { useRecord } from '../../hooks/useRecords';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { Notice } from '../ui/Notice';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useMapSettings } from '../../hooks/useMapSettings';
+import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { useAccount } from '../../hooks/useServices';
 import { BASE_STYLES } from '../../services/map/mapSettingsService';
 import { ProToolsSection } from '../mapTools/ProToolsSection';

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useLiveValue, useRecordingState } from '../../hooks/useLiveState';
-import { useMapLayout } from '../../hooks/useMapLayout';
+import { useLiveValue, useRecordingState } from '../../hooks/liveHunt/useLiveState';
+import { useMapLayout } from '../../hooks/liveHunt/useMapLayout';
 import { useAccount } from '../../hooks/useServices';
 import { Stat } from '../ui/Stat';
 

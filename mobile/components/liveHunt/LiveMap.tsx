@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useBoundarySources } from '../../hooks/useBoundarySources';
-import { useEarlierHuntSources } from '../../hooks/useEarlierHuntSources';
-import { useGridLayer } from '../../hooks/useGridLayer';
-import { useLiveCamera } from '../../hooks/useLiveCamera';
-import { useLiveCoverage } from '../../hooks/useLiveCoverage';
-import { useLiveMarkers } from '../../hooks/useLiveMarkers';
-import { useLocationState } from '../../hooks/useLiveState';
-import { useMapLayout } from '../../hooks/useMapLayout';
-import { useMapSettings } from '../../hooks/useMapSettings';
-import { useOverlaySources } from '../../hooks/useOverlaySources';
-import { usePositionSources } from '../../hooks/usePositionSources';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
+import { useEarlierHuntSources } from '../../hooks/liveHunt/useEarlierHuntSources';
+import { useGridLayer } from '../../hooks/map/useGridLayer';
+import { useLiveCamera } from '../../hooks/liveHunt/useLiveCamera';
+import { useLiveCoverage } from '../../hooks/liveHunt/useLiveCoverage';
+import { useLiveMarkers } from '../../hooks/liveHunt/useLiveMarkers';
+import { useLocationState } from '../../hooks/liveHunt/useLiveState';
+import { useMapLayout } from '../../hooks/liveHunt/useMapLayout';
+import { useMapSettings } from '../../hooks/map/useMapSettings';
+import { useOverlaySources } from '../../hooks/map/useOverlaySources';
+import { usePositionSources } from '../../hooks/liveHunt/usePositionSources';
 import { FieldMap } from '../map/FieldMap';
 import { MapLegend } from '../mapTools/MapLegend';
 import { MapButtons } from './MapButtons';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLocationState } from '../../hooks/useLiveState';
-import { useLocationProblem } from '../../hooks/useLocationProblem';
+import { useLocationState } from '../../hooks/liveHunt/useLiveState';
+import { useLocationProblem } from '../../hooks/liveHunt/useLocationProblem';
 import { useAccount } from '../../hooks/useServices';
 import { Notice } from '../ui/Notice';
 

@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMapLayout } from '../../hooks/useMapLayout';
+import { useMapLayout } from '../../hooks/liveHunt/useMapLayout';
 import { IconButton } from '../ui/IconButton';
 import { mergeClasses } from '../ui/mergeClasses';
 import { LayersSheet } from './LayersSheet';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
-import { useIsHuntInProgress } from '../../hooks/useIsHuntInProgress';
+import { useIsHuntInProgress } from '../../hooks/liveHunt/useIsHuntInProgress';
 import { PullToSync } from '../sync/PullToSync';
 import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { GlassSurface } from '../ui/GlassSurface';

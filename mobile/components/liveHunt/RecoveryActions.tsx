@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMapLayout } from '../../hooks/useMapLayout';
-import { useResumeHunt } from '../../hooks/useResumeHunt';
+import { useMapLayout } from '../../hooks/liveHunt/useMapLayout';
+import { useResumeHunt } from '../../hooks/liveHunt/useResumeHunt';
 import { Button } from '../ui/Button';
 
 export function RecoveryActions({ onEndPress }: { onEndPress: () => void }): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useLocationProblem } from '../../hooks/useLocationProblem';
+import { useLocationProblem } from '../../hooks/liveHunt/useLocationProblem';
 import { useAccount } from '../../hooks/useServices';
 import { getLocationProblem } from '../../services/location/locationProblem';
 import { Button } from '../ui/Button';

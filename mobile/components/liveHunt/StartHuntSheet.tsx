@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useHuntPermission } from '../../hooks/useHuntPermission';
+import { useHuntPermission } from '../../hooks/permissions/useHuntPermission';
 import { useAccount } from '../../hooks/useServices';
 import { playHaptic } from '../../utils/haptics';
 import { TextField } from '../form/TextField';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useRecordingState } from '../../hooks/useLiveState';
+import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
 import { useAdapters } from '../../hooks/useServices';
 import { Notice } from '../ui/Notice';
 

@@ -2,7 +2,7 @@ import type { Position } from '@furrow/core';
 import { useMemo, type ReactElement } from 'react';
 
 import type { CameraChange, MapAnnotation, MapViewProps } from '../../adapters/map/mapView';
-import { useMarkerStacks } from '../../hooks/useMarkerStacks';
+import { useMarkerStacks } from '../../hooks/map/useMarkerStacks';
 import { useAdapters } from '../../hooks/useServices';
 import { i18n } from '../../i18n/i18n';
 import type { MapMarker, MarkerStack } from '../../services/map/markerStacks';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { COLORS } from '../../constants/theme';
-import { useMapSettings } from '../../hooks/useMapSettings';
+import { useMapSettings } from '../../hooks/map/useMapSettings';
 
 const FADE_HEIGHT = 96;
 const OPACITY_BY_STYLE = { satellite: 0.3, outdoors: 0.6 };

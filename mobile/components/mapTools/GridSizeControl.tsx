@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMapSettings } from '../../hooks/useMapSettings';
+import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useAccount } from '../../hooks/useServices';
 import { SegmentedControl } from '../ui/SegmentedControl';

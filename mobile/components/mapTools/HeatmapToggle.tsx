@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { useMapLayout } from '../../hooks/useMapLayout';
-import { useProLayer } from '../../hooks/useProLayer';
+import { useMapLayout } from '../../hooks/liveHunt/useMapLayout';
+import { useProLayer } from '../../hooks/pro/useProLayer';
 import { playHaptic } from '../../utils/haptics';
 import { ProBadge } from '../pro/ProBadge';
 import { Icon } from '../ui/Icon';

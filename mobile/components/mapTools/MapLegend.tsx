@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HEATMAP_COLORS, SPACING } from '../../constants/theme';
-import type { GridStatus } from '../../hooks/useGridLayer';
-import { useMapSettings } from '../../hooks/useMapSettings';
+import type { GridStatus } from '../../hooks/map/useGridLayer';
+import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { GlassSurface } from '../ui/GlassSurface';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

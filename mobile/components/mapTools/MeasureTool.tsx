@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBoundarySources } from '../../hooks/useBoundarySources';
-import { useDrawing } from '../../hooks/useDrawing';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
+import { useDrawing } from '../../hooks/map/useDrawing';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useHuntTrailSources } from '../../hooks/useHuntTrailSources';
-import { useRecordingState } from '../../hooks/useLiveState';
-import { useToolCamera } from '../../hooks/useToolCamera';
+import { useHuntTrailSources } from '../../hooks/hunts/useHuntTrailSources';
+import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
+import { useToolCamera } from '../../hooks/map/useToolCamera';
 import type { DrawingShape } from '../../services/drawing/measureDrawing';
 import { DrawingEditor, FIELD_ZOOM } from '../drawing/DrawingEditor';
 import { SegmentedControl } from '../ui/SegmentedControl';

@@ -2,7 +2,7 @@ import { convertToUnit, getDisplayMeasure } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Drawing } from '../../hooks/useDrawing';
+import type { Drawing } from '../../hooks/map/useDrawing';
 import { usePreferences } from '../../hooks/usePreferences';
 import { formatNumber } from '../../utils/measureFormatters';
 import { Text } from '../ui/Text';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useProAccess } from '../../hooks/useProAccess';
-import { useProLayer } from '../../hooks/useProLayer';
+import { useProAccess } from '../../hooks/pro/useProAccess';
+import { useProLayer } from '../../hooks/pro/useProLayer';
 import { ProBadge } from '../pro/ProBadge';
 import { SectionHeading } from '../ui/SectionHeading';
 import { SettingsRow } from '../ui/SettingsRow';

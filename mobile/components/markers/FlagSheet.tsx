@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFlagCaption } from '../../hooks/useFlagCaption';
-import { useFlagSheet } from '../../hooks/useFlagSheet';
+import { useFlagCaption } from '../../hooks/flags/useFlagCaption';
+import { useFlagSheet } from '../../hooks/flags/useFlagSheet';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ControlledTextField } from '../form/ControlledTextField';
 import { DiscardChangesDialog } from '../hunts/DiscardChangesDialog';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useOfflineAreas } from '../../hooks/useOfflineAreas';
+import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
 import { describeLimit, formatMegabytes } from '../../services/offline/areaTexts';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAreaPicker } from '../../hooks/useAreaPicker';
+import { useAreaPicker } from '../../hooks/offline/useAreaPicker';
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOfflineAreas } from '../../hooks/useOfflineAreas';
+import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
 import { useAccount } from '../../hooks/useServices';
 import {
   describeLimit,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDownloadPercent } from '../../hooks/useOfflineAreas';
+import { useDownloadPercent } from '../../hooks/offline/useOfflineAreas';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 

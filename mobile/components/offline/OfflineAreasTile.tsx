@@ -3,8 +3,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOfflineAreas } from '../../hooks/useOfflineAreas';
-import { useProAccess } from '../../hooks/useProAccess';
+import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
+import { useProAccess } from '../../hooks/pro/useProAccess';
 import { formatMegabytes } from '../../services/offline/areaTexts';
 import { FeatureTile } from '../more/FeatureTile';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOnboardingStep } from '../../hooks/useOnboarding';
+import { useOnboardingStep } from '../../hooks/account/useOnboarding';
 import type { OnboardingStep } from '../../services/onboarding/onboardingService';
 import { CameraScene } from '../illustrations/CameraScene';
 import { LocationScene, PrivacyScene } from '../illustrations/FieldScenes';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useProAccess } from '../../hooks/useProAccess';
+import { useProAccess } from '../../hooks/pro/useProAccess';
 import { ProBadge } from '../pro/ProBadge';
 import { SectionHeading } from '../ui/SectionHeading';
 import { SettingsRow } from '../ui/SettingsRow';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useProAccess } from '../../hooks/useProAccess';
+import { useProAccess } from '../../hooks/pro/useProAccess';
 import { useRecords } from '../../hooks/useRecords';
 import { useAccount } from '../../hooks/useServices';
 import { Notice } from '../ui/Notice';

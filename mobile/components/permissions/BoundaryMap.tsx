@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SPACING, type ColorName } from '../../constants/theme';
-import { useMapSettings } from '../../hooks/useMapSettings';
+import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { buildBoundarySource, getBoundaryBounds } from '../../services/permissions/boundaryMap';
 import { FieldMap } from '../map/FieldMap';
 

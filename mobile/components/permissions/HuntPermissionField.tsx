@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HuntPermission } from '../../hooks/useHuntPermission';
+import type { HuntPermission } from '../../hooks/permissions/useHuntPermission';
 import { joinCaption } from '../../utils/measureFormatters';
 import { FieldFrame } from '../form/FieldFrame';
 import { OptionList } from '../ui/OptionList';

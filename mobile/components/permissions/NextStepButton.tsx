@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PermissionActions } from '../../hooks/usePermissionActions';
-import { useStatusTimeMs } from '../../hooks/usePermissionEntries';
+import type { PermissionActions } from '../../hooks/permissions/usePermissionActions';
+import { useStatusTimeMs } from '../../hooks/permissions/usePermissionEntries';
 import type { PermissionEntry } from '../../services/permissions/permissionList';
 import { getSendErrors } from '../../validation/permissionSchemas';
 import { Button } from '../ui/Button';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { ISO_DATE_FORMAT } from '../../adapters/datePicker/datePicker';
-import { useStatusTimeMs } from '../../hooks/usePermissionEntries';
+import { useStatusTimeMs } from '../../hooks/permissions/usePermissionEntries';
 import { useAdapters } from '../../hooks/useServices';
 import type { PermissionFormValues } from '../../validation/permissionSchemas';
 import { FilterChips } from '../ui/FilterChips';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PermissionActions } from '../../hooks/usePermissionActions';
+import type { PermissionActions } from '../../hooks/permissions/usePermissionActions';
 import { SettingsRow } from '../ui/SettingsRow';
 
 interface PermissionActionRowsProps {

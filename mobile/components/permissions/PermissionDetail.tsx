@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
-import { usePermissionActions } from '../../hooks/usePermissionActions';
-import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { usePermissionActions } from '../../hooks/permissions/usePermissionActions';
+import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
 import type { PermissionEntry } from '../../services/permissions/permissionList';
 import {
   describePermissionState,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePermissionForm } from '../../hooks/usePermissionForm';
+import { usePermissionForm } from '../../hooks/permissions/usePermissionForm';
 import { ControlledTextField } from '../form/ControlledTextField';
 import { DiscardChangesDialog } from '../hunts/DiscardChangesDialog';
 import { ScreenHeader } from '../layout/ScreenHeader';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
-import { usePermissionEntries } from '../../hooks/usePermissionEntries';
+import { usePermissionEntries } from '../../hooks/permissions/usePermissionEntries';
 import { STATUS_ORDER } from '../../services/permissions/permissionList';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePermissionEntries } from '../../hooks/usePermissionEntries';
+import { usePermissionEntries } from '../../hooks/permissions/usePermissionEntries';
 import { summarizePermissions } from '../../services/permissions/permissionTexts';
 import { FeatureTile } from '../more/FeatureTile';
 

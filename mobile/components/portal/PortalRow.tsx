@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProAccess } from '../../hooks/useProAccess';
+import { useProAccess } from '../../hooks/pro/useProAccess';
 import { ProBadge } from '../pro/ProBadge';
 import { SettingsRow } from '../ui/SettingsRow';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
-import type { PaywallNoticeName } from '../../hooks/usePaywall';
+import type { PaywallNoticeName } from '../../hooks/pro/usePaywall';
 import { useAdapters } from '../../hooks/useServices';
 import type { IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { Paywall } from '../../hooks/usePaywall';
+import type { Paywall } from '../../hooks/pro/usePaywall';
 import { useAdapters } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { ProPlan } from '../../adapters/billing/billing';
-import type { Paywall } from '../../hooks/usePaywall';
+import type { Paywall } from '../../hooks/pro/usePaywall';
 import { getYearlySavingPercent } from '../../services/billing/yearlySaving';
 import { playHaptic } from '../../utils/haptics';
 import { Glow } from '../ui/Glow';

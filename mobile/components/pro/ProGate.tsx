@@ -2,7 +2,7 @@ import { getProState } from '@furrow/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProAccess } from '../../hooks/useProAccess';
+import { useProAccess } from '../../hooks/pro/useProAccess';
 import { useSession } from '../../hooks/useSession';
 import { MessageScreen } from '../layout/MessageScreen';
 import { ScreenHeader } from '../layout/ScreenHeader';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Paywall } from '../../hooks/usePaywall';
+import type { Paywall } from '../../hooks/pro/usePaywall';
 import { useAdapters } from '../../hooks/useServices';
 import { GlowCard } from '../ui/GlowCard';
 import { StatusPill } from '../ui/StatusPill';

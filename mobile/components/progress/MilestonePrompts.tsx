@@ -1,4 +1,4 @@
-import { useMilestonePrompts } from '../../hooks/useMilestonePrompts';
+import { useMilestonePrompts } from '../../hooks/progress/useMilestonePrompts';
 
 /** A component of its own, so that a toast does not render the navigator again. */
 export function MilestonePrompts(): null {

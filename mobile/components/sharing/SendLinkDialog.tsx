@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useLinkAction } from '../../hooks/useLinkAction';
 import { useOverlayFlow } from '../../hooks/useOverlayFlow';
 import { useAccount } from '../../hooks/useServices';
-import { useShareResultToast } from '../../hooks/useShareResultToast';
+import { useShareResultToast } from '../../hooks/permissions/useShareResultToast';
 import { buildRequestMessage } from '../../services/sharing/shareMessages';
 import { ShareConfirmDialog } from './ShareConfirmDialog';
 

@@ -2,7 +2,7 @@ import type { Hunt } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSummarySharing } from '../../hooks/useSummarySharing';
+import { useSummarySharing } from '../../hooks/permissions/useSummarySharing';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { TextField } from '../form/TextField';

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSyncState } from '../../hooks/useSyncState';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { hasCompletedFirstPull } from '../../services/sync/syncState';
 import { Notice } from '../ui/Notice';
 import { Skeleton } from '../ui/Skeleton';

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { COLORS } from '../../constants/theme';
-import { usePullToSync } from '../../hooks/usePullToSync';
+import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 
-import { useSyncRefresh } from '../../hooks/useSyncRefresh';
+import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
 import { RefreshControl } from '../layout/RefreshControl';
 
 /** For a list's `refreshControl`. Android passes the list and its style through `viewProps`. */

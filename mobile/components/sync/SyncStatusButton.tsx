@@ -5,7 +5,7 @@ import { Pressable } from 'react-native';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { SYNC_STATUS_STYLES } from '../../constants/syncStatus';
-import { useSyncState } from '../../hooks/useSyncState';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { getSyncStatus } from '../../services/sync/syncState';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

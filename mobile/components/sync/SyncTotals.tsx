@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRecordCounts } from '../../hooks/useRecordCounts';
-import { useSyncState } from '../../hooks/useSyncState';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { hasCompletedFirstPull } from '../../services/sync/syncState';
 import { formatNumber } from '../../utils/measureFormatters';
 import { Icon } from '../ui/Icon';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { WATCH_LINK_STYLES } from '../../constants/watchItems';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAdapters, useServices } from '../../hooks/useServices';
-import { useWatchLink } from '../../hooks/useWatchLink';
+import { useWatchLink } from '../../hooks/watch/useWatchLink';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';

@@ -1,4 +1,4 @@
-import { useWatchArrivalToasts } from '../../hooks/useWatchArrivalToasts';
+import { useWatchArrivalToasts } from '../../hooks/watch/useWatchArrivalToasts';
 
 /** A component of its own, so that an arrival does not render the navigator again. */
 export function WatchArrivalToasts(): null {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWatchLink } from '../../hooks/useWatchLink';
+import { useWatchLink } from '../../hooks/watch/useWatchLink';
 import { StatusLabel } from '../liveHunt/StatusLabel';
 
 /** Shows nothing to a user who has not set up a watch. */

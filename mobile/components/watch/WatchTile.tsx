@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWatchLink } from '../../hooks/useWatchLink';
+import { useWatchLink } from '../../hooks/watch/useWatchLink';
 import { FeatureTile } from '../more/FeatureTile';
 
 export function WatchTile(): ReactElement {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useComplianceToastDetail } from '../../hooks/useComplianceToastDetail';
+import { useComplianceToastDetail } from '../../hooks/compliance/useComplianceToastDetail';
 import { usePressThrottle } from '../../hooks/usePressThrottle';
 import { useToast } from '../../hooks/useToast';
 import type { DraftCommit } from '../../services/finds/draftCommit';

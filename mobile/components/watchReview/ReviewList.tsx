@@ -4,8 +4,8 @@ import { FlatList, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useUnassignedItems } from '../../hooks/useUnassignedItems';
-import type { WatchReview } from '../../hooks/useWatchReview';
+import { useUnassignedItems } from '../../hooks/watch/useUnassignedItems';
+import type { WatchReview } from '../../hooks/watch/useWatchReview';
 import { Text } from '../ui/Text';
 import { WatchHeadline } from '../watch/WatchHeadline';
 import { ReviewCard } from './ReviewCard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { WATCH_ITEM_STYLES } from '../../constants/watchItems';
-import type { WatchReview } from '../../hooks/useWatchReview';
+import type { WatchReview } from '../../hooks/watch/useWatchReview';
 import { PinPlacementModal } from '../finds/PinPlacementModal';
 import { DiscardItemDialog } from './DiscardItemDialog';
 import { HuntChoiceSheet } from './HuntChoiceSheet';

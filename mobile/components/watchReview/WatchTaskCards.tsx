@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
 import { useRecords } from '../../hooks/useRecords';
-import { useUnassignedItems } from '../../hooks/useUnassignedItems';
+import { useUnassignedItems } from '../../hooks/watch/useUnassignedItems';
 import { selectQuickFinds } from '../../services/watch/quickFinds';
 import { GlowCard } from '../ui/GlowCard';
 import { Icon, type IconName } from '../ui/Icon';

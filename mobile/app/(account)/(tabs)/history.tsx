@@ -4,7 +4,7 @@ import { FindGrid } from '../../../components/history/FindGrid';
 import { HistoryHeader } from '../../../components/history/HistoryHeader';
 import { HuntList } from '../../../components/history/HuntList';
 import { Screen } from '../../../components/layout/Screen';
-import { useHistoryScreen } from '../../../hooks/useHistoryScreen';
+import { useHistoryScreen } from '../../../hooks/history/useHistoryScreen';
 
 export default function HistoryScreen(): ReactElement {
   const { tab, searchText, query, category, setTab, setSearchText, setCategory } =

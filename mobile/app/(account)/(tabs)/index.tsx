@@ -14,8 +14,8 @@ import { TopPanel } from '../../../components/liveHunt/TopPanel';
 import { UnsavedTrackBanner } from '../../../components/liveHunt/UnsavedTrackBanner';
 import { StatusBarScrim } from '../../../components/map/StatusBarScrim';
 import { MarkerSheet } from '../../../components/markers/MarkerSheet';
-import { useRecordingState } from '../../../hooks/useLiveState';
-import { usePositionWatch } from '../../../hooks/usePositionWatch';
+import { useRecordingState } from '../../../hooks/liveHunt/useLiveState';
+import { usePositionWatch } from '../../../hooks/liveHunt/usePositionWatch';
 
 export default function MapScreen(): ReactElement {
   const huntId = useRecordingState((state) => state.huntId);

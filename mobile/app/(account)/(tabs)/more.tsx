@@ -22,7 +22,7 @@ import { ProBadge } from '../../../components/pro/ProBadge';
 import { ProRow } from '../../../components/pro/ProRow';
 import { PortalRow } from '../../../components/portal/PortalRow';
 import { WatchTile } from '../../../components/watch/WatchTile';
-import { useProAccess } from '../../../hooks/useProAccess';
+import { useProAccess } from '../../../hooks/pro/useProAccess';
 
 export default function MoreScreen(): ReactElement {
   const { t } = useTranslation();

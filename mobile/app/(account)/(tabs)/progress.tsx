@@ -12,8 +12,8 @@ import { NoProgress } from '../../../components/progress/NoProgress';
 import { ProgressGuideButton } from '../../../components/progress/ProgressGuideButton';
 import { FirstPullGate } from '../../../components/sync/FirstPullGate';
 import { Text } from '../../../components/ui/Text';
-import { useProgress } from '../../../hooks/useProgress';
-import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
+import { useProgress } from '../../../hooks/progress/useProgress';
+import { useSyncRefresh } from '../../../hooks/sync/useSyncRefresh';
 
 export default function ProgressScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { AreaDetail } from '../../../components/offline/AreaDetail';
 import { ProGate } from '../../../components/pro/ProGate';
-import { useOfflineAreas } from '../../../hooks/useOfflineAreas';
+import { useOfflineAreas } from '../../../hooks/offline/useOfflineAreas';
 
 export default function OfflineAreaScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { CompletionResult } from '../../../components/watchReview/CompletionResult';
 import { CompletionStep } from '../../../components/watchReview/CompletionStep';
 import { DiscardItemDialog } from '../../../components/watchReview/DiscardItemDialog';
-import { useCompletionFlow } from '../../../hooks/useCompletionFlow';
+import { useCompletionFlow } from '../../../hooks/watch/useCompletionFlow';
 
 export default function CompleteWatchFindsScreen(): ReactElement {
   const { huntId } = useLocalSearchParams<{ huntId?: string }>();

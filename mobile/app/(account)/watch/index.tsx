@@ -10,7 +10,7 @@ import { PracticePad } from '../../../components/watch/PracticePad';
 import { WatchSettings } from '../../../components/watch/WatchSettings';
 import { WatchTaskCards } from '../../../components/watchReview/WatchTaskCards';
 import { WATCH_LINK_STYLES } from '../../../constants/watchItems';
-import { useWatchLink } from '../../../hooks/useWatchLink';
+import { useWatchLink } from '../../../hooks/watch/useWatchLink';
 
 export default function WatchScreen(): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ReviewList } from '../../../components/watchReview/ReviewList';
 import { ReviewOverlays } from '../../../components/watchReview/ReviewOverlays';
-import { useWatchReview } from '../../../hooks/useWatchReview';
+import { useWatchReview } from '../../../hooks/watch/useWatchReview';
 
 export default function ReviewWatchItemsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../../../components/layout/Screen';
 import { WelcomePage } from '../../../components/onboarding/WelcomePage';
-import { useOnboardingStatus } from '../../../hooks/useOnboarding';
+import { useOnboardingStatus } from '../../../hooks/account/useOnboarding';
 
 export default function OnboardingScreen(): ReactElement {
   const status = useOnboardingStatus();

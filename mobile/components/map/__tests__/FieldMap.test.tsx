@@ -4,7 +4,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { useFollowCamera } from '../../../hooks/useFollowCamera';
+import { useFollowCamera } from '../../../hooks/map/useFollowCamera';
 import { AdaptersContext } from '../../../hooks/useServices';
 import { i18n } from '../../../i18n/i18n';
 import type { MapMarker } from '../../../services/map/markerStacks';

@@ -6,7 +6,7 @@ import { FindForm } from '../../../../components/findForm/FindForm';
 import { FindNotFound } from '../../../../components/finds/FindNotFound';
 import { ScreenHeader } from '../../../../components/layout/ScreenHeader';
 import { Button } from '../../../../components/ui/Button';
-import { useComplianceToastDetail } from '../../../../hooks/useComplianceToastDetail';
+import { useComplianceToastDetail } from '../../../../hooks/compliance/useComplianceToastDetail';
 import { useGoBack } from '../../../../hooks/useGoBack';
 import { useRecord } from '../../../../hooks/useRecords';
 import { useToast } from '../../../../hooks/useToast';

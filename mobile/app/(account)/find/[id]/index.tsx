@@ -14,8 +14,8 @@ import { ScrollScreen } from '../../../../components/layout/ScrollScreen';
 import { ConfirmDialog } from '../../../../components/ui/ConfirmDialog';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Notice } from '../../../../components/ui/Notice';
-import { useFindDetail } from '../../../../hooks/useFindDetail';
-import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
+import { useFindDetail } from '../../../../hooks/finds/useFindDetail';
+import { useSyncRefresh } from '../../../../hooks/sync/useSyncRefresh';
 
 export default function FindDetailScreen(): ReactElement {
   const { t } = useTranslation();

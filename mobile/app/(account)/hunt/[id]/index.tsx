@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { HuntDetail } from '../../../../components/huntDetail/HuntDetail';
 import { HuntNotFound } from '../../../../components/hunts/HuntNotFound';
-import { useRouteHunt } from '../../../../hooks/useRouteHunt';
+import { useRouteHunt } from '../../../../hooks/hunts/useRouteHunt';
 
 export default function HuntDetailScreen(): ReactElement {
   const hunt = useRouteHunt();

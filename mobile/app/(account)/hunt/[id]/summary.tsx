@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { HuntNotFound } from '../../../../components/hunts/HuntNotFound';
 import { HuntSummary } from '../../../../components/huntSummary/HuntSummary';
-import { useRouteHunt } from '../../../../hooks/useRouteHunt';
+import { useRouteHunt } from '../../../../hooks/hunts/useRouteHunt';
 
 export default function HuntSummaryScreen(): ReactElement {
   const hunt = useRouteHunt();

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { PermissionDetail } from '../../../../components/permissions/PermissionDetail';
 import { PermissionNotFound } from '../../../../components/permissions/PermissionNotFound';
-import { usePermissionEntries } from '../../../../hooks/usePermissionEntries';
+import { usePermissionEntries } from '../../../../hooks/permissions/usePermissionEntries';
 
 export default function PermissionDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

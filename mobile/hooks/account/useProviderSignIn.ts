@@ -1,0 +1,33 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { IdentityProvider } from '../../adapters/identity/identityProvider';
+import type { SignInIntent } from '../../services/auth/authApi';
+import { useAsyncAction } from '../useAsyncAction';
+import { useServices } from '../useServices';
+import { useToast } from '../useToast';
+
+/** Returns the press handler of the provider's button. The verify screen shows the outcome. */
+export function useProviderSignIn(provider: IdentityProvider, intent: SignInIntent): () => void {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { authService } = useServices();
+  const { showToast } = useToast();
+  const textValues = { provider: t(`auth.providers.${provider.name}`) };
+
+  const [startSignIn] = useAsyncAction(
+    'requestIdentityProof',
+    async () => {
+      const proof = await provider.requestProof();
+      if (!proof) {
+        showToast({ kind: 'info', message: t('auth.providers.canceled', textValues) });
+        return;
+      }
+      void authService.submitProof(proof, intent);
+      router.navigate('/verify');
+    },
+    t('auth.providers.failed', textValues),
+  );
+
+  return startSignIn;
+}

@@ -1,0 +1,21 @@
+import type { Find } from '@furrow/core';
+import { useStore } from 'zustand';
+
+import {
+  getComplianceResult,
+  type ComplianceResult,
+} from '../../services/compliance/complianceResult';
+import { getCurrentYear } from '../../services/compliance/currentYear';
+import { usePreferences } from '../usePreferences';
+import { useProAccess } from '../pro/useProAccess';
+import { useAccount } from '../useServices';
+
+/** Follows the region, the rules and Pro access, which the stored `complianceStatus` does not. */
+export function useComplianceResult(find: Find): ComplianceResult {
+  const { adapters, complianceService } = useAccount();
+  const { regions } = useStore(complianceService.store);
+  const { region: regionId } = usePreferences();
+  const { hasPro } = useProAccess();
+  const currentYear = getCurrentYear(adapters.clock);
+  return getComplianceResult(find, { hasPro, regionId, regions, currentYear });
+}

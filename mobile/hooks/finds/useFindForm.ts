@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+
+import type { DraftCommit } from '../../services/finds/draftCommit';
+import type { DraftEditor, DraftState } from '../../services/finds/draftEditor';
+import { shouldRestoreDraft } from '../../services/finds/findDraft';
+import type { Findspot } from '../../services/finds/findspot';
+import { playHaptic } from '../../utils/haptics';
+import {
+  createFindFormSchema,
+  type FindFields,
+  type ParsedFindFields,
+} from '../../validation/findFields';
+import { useAsyncAction } from '../useAsyncAction';
+
+export type FindFormControl = Control<FindFields, unknown, ParsedFindFields>;
+type SaveListener = (commit: DraftCommit) => void;
+
+interface FindFormState extends DraftState {
+  control: FindFormControl;
+  /** The form opened on earlier input, after a relaunch or an undo. */
+  isRestored: boolean;
+  isSaving: boolean;
+  hasCategoryError: boolean;
+  isPlacingPin: boolean;
+  saveFind: (onSaved: SaveListener) => Promise<void>;
+  openPinPlacement: () => void;
+  closePinPlacement: () => void;
+  confirmFindspot: (findspot: Findspot) => void;
+}
+
+export function useFindForm(editor: DraftEditor): FindFormState {
+  const state = useStore(editor.store);
+  const { content, unitSystem } = state.draft;
+  const [isRestored] = useState(() => shouldRestoreDraft(state.draft));
+  const [isPlacingPin, setIsPlacingPin] = useState(false);
+  const resolver = useMemo(() => zodResolver(createFindFormSchema(unitSystem)), [unitSystem]);
+  const { control, formState, handleSubmit, subscribe } = useForm({
+    resolver,
+    defaultValues: content.fields,
+    mode: 'onTouched',
+  });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => void editor.updateFields(values),
+      }),
+    [editor, subscribe],
+  );
+
+  function openPinPlacement(): void {
+    Keyboard.dismiss();
+    setIsPlacingPin(true);
+  }
+
+  async function saveValidFields(onSaved: SaveListener): Promise<void> {
+    const { draft, isClosed } = editor.store.getState();
+    // The button stays on screen during the closing transition.
+    if (isClosed) return;
+    if (!draft.content.findspot) return openPinPlacement();
+
+    const commit = await editor.saveDraft();
+    Keyboard.dismiss();
+    playHaptic('success');
+    onSaved(commit);
+  }
+
+  const [saveFind, isSaving] = useAsyncAction('saveFind', (onSaved: SaveListener) =>
+    handleSubmit(
+      () => saveValidFields(onSaved),
+      () => playHaptic('error'),
+    )(),
+  );
+
+  return {
+    ...state,
+    control,
+    isRestored,
+    isSaving,
+    hasCategoryError: formState.errors.category !== undefined,
+    isPlacingPin,
+    saveFind,
+    openPinPlacement,
+    closePinPlacement: () => setIsPlacingPin(false),
+    confirmFindspot(findspot) {
+      void editor.setFindspot(findspot);
+      setIsPlacingPin(false);
+    },
+  };
+}

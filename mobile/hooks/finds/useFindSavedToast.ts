@@ -1,0 +1,35 @@
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { DraftCommit } from '../../services/finds/draftCommit';
+import { useAsyncAction } from '../useAsyncAction';
+import { useComplianceToastDetail } from '../compliance/useComplianceToastDetail';
+import { useAccount } from '../useServices';
+import { useToast } from '../useToast';
+
+/** Returns a function that confirms a new find. Its Undo reopens the form if details were entered. */
+export function useFindSavedToast(): (commit: DraftCommit) => void {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { findDraftService } = useAccount();
+  const { showToast } = useToast();
+  const getComplianceDetail = useComplianceToastDetail();
+
+  const [undoSave] = useAsyncAction(
+    'undoSave',
+    async (commit: DraftCommit) => {
+      const draft = await findDraftService.undoSave(commit);
+      const { findNumber } = commit.find;
+      if (draft) router.push(`/log-find?draftId=${draft.findId}`);
+      else showToast({ kind: 'info', message: t('findForm.undone', { findNumber }) });
+    },
+    t('findForm.undoFailed'),
+  );
+
+  return (commit) =>
+    showToast({
+      message: t('findForm.saved', { findNumber: commit.find.findNumber }),
+      action: { label: t('common.undo'), onPress: () => undoSave(commit) },
+      detail: getComplianceDetail(commit.find),
+    });
+}

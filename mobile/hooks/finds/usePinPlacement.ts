@@ -1,0 +1,61 @@
+import type { Position } from '@furrow/core';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useStore } from 'zustand';
+
+import type { CameraTarget, InitialCamera, MapHandle } from '../../adapters/map/mapView';
+import { extractFindspot, FINDSPOT_ZOOM, type Findspot } from '../../services/finds/findspot';
+import { getPlacementCamera } from '../../services/finds/placementCamera';
+import { playHaptic } from '../../utils/haptics';
+import { useAccount } from '../useServices';
+
+interface PinPlacement {
+  mapRef: RefObject<MapHandle | null>;
+  initialCamera: InitialCamera;
+  findspot: Findspot | null;
+  hasCurrentFix: boolean;
+  trackCamera: (camera: CameraTarget) => void;
+  placePin: (position: Position) => void;
+  placePinAtCenter: () => void;
+  placePinAtCurrentFix: () => void;
+}
+
+export function usePinPlacement(
+  initialFindspot: Findspot | null,
+  huntId: string | null,
+): PinPlacement {
+  const account = useAccount();
+  const { locationService } = account;
+  const currentFix = useStore(locationService.store, locationService.getCurrentFix);
+  const [findspot, setFindspot] = useState(initialFindspot && extractFindspot(initialFindspot));
+  const [initialCamera] = useState(() =>
+    findspot ? { center: findspot, zoom: FINDSPOT_ZOOM } : getPlacementCamera(account, huntId),
+  );
+  const mapRef = useRef<MapHandle>(null);
+  const centerRef = useRef('center' in initialCamera ? initialCamera.center : null);
+
+  useEffect(() => locationService.watchPosition(), [locationService]);
+
+  function placePin({ lat, lon }: Position): void {
+    playHaptic('selection');
+    setFindspot({ lat, lon, accuracyM: null });
+  }
+
+  return {
+    mapRef,
+    initialCamera,
+    findspot,
+    hasCurrentFix: currentFix !== null,
+    placePin,
+    placePinAtCenter() {
+      if (centerRef.current) placePin(centerRef.current);
+    },
+    trackCamera({ center }) {
+      centerRef.current = center;
+    },
+    placePinAtCurrentFix() {
+      if (!currentFix) return;
+      setFindspot(extractFindspot(currentFix));
+      mapRef.current?.moveCamera({ center: currentFix, zoom: FINDSPOT_ZOOM });
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import type { Flag } from '@furrow/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRouter } from 'expo-router';
+import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { flagFormSchema, type FlagFormValues } from '../../validation/huntSchemas';
+import { useAsyncAction } from '../useAsyncAction';
+import { useOverlayFlow, type OverlayFlow } from '../useOverlayFlow';
+import { useAccount } from '../useServices';
+import { useToast } from '../useToast';
+
+type FlagOverlay = 'details' | 'delete' | 'discard';
+
+interface FlagSheetState {
+  flow: OverlayFlow<FlagOverlay>;
+  control: Control<FlagFormValues>;
+  isDirty: boolean;
+  isSaving: boolean;
+  isDeleting: boolean;
+  saveNote: () => void;
+  logAsFind: () => void;
+  deleteFlag: () => void;
+  requestClose: () => void;
+}
+
+export function useFlagSheet(flag: Flag, onClose: () => void): FlagSheetState {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { flagService } = useAccount();
+  const { showToast } = useToast();
+  const flow = useOverlayFlow<FlagOverlay>('details', onClose);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(flagFormSchema),
+    defaultValues: { note: flag.note ?? '' },
+  });
+  const { isDirty } = formState;
+
+  const [saveAndClose, isSaving] = useAsyncAction('updateFlagNote', (nextAction: () => void) =>
+    handleSubmit(async ({ note }) => {
+      if (isDirty) await flagService.updateFlagNote(flag.id, note);
+      flow.endFlow(nextAction);
+    })(),
+  );
+  const [deleteFlag, isDeleting] = useAsyncAction('deleteFlag', async () => {
+    await flagService.deleteFlag(flag.id);
+    flow.endFlow(() => showToast({ message: t('hunts.flag.deleted') }));
+  });
+
+  return {
+    flow,
+    control,
+    isDirty,
+    isSaving,
+    isDeleting,
+    deleteFlag,
+    saveNote: () => saveAndClose(() => showToast({ message: t('hunts.flag.noteSaved') })),
+    logAsFind: () => saveAndClose(() => router.push(`/log-find?flagId=${flag.id}`)),
+    requestClose: () => (isDirty ? flow.switchOverlay('discard') : flow.endFlow()),
+  };
+}

@@ -1,0 +1,27 @@
+import type { Hunt, TrackAnalysis } from '@furrow/core';
+import { useMemo } from 'react';
+
+import type { MapSource } from '../../adapters/map/mapSource';
+import { buildHeatmapSource } from '../../services/map/heatmapSources';
+import { useProLayer } from '../pro/useProLayer';
+import { useReplaySources } from './useReplaySources';
+
+interface HuntCoverage {
+  isHeatmap: boolean;
+  sources: MapSource[];
+}
+
+/** The heatmap replaces the whole trail, which would hide it. A replay still draws over it. */
+export function useHuntCoverage(
+  hunt: Hunt,
+  analysis: TrackAnalysis | null,
+  progress: number,
+): HuntCoverage {
+  const { isVisible } = useProLayer('isHuntDetailHeatmapVisible');
+  const trailSources = useReplaySources(hunt, analysis, progress);
+  const cells = isVisible ? analysis?.heatmapCells : undefined;
+  const heatmapSource = useMemo(() => cells && buildHeatmapSource('heatmap', cells), [cells]);
+
+  if (!heatmapSource) return { isHeatmap: false, sources: trailSources };
+  return { isHeatmap: true, sources: [heatmapSource, ...(progress < 1 ? trailSources : [])] };
+}

@@ -1,0 +1,52 @@
+import type { BoundingBox, Hunt } from '@furrow/core';
+import { useRouter } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { computeHuntBounds } from '../../services/history/huntBounds';
+import { isFind, sortEventsByTime, type HuntEvent } from '../../services/history/huntEvents';
+import type { ReplayStore } from '../../store/replayStore';
+import { useHuntTrack, type HuntTrack } from './useHuntTrack';
+import { useHuntRecords } from '../useRecords';
+import { useReplayStore } from './useReplayStore';
+import { useAccount } from '../useServices';
+
+interface HuntDetailState {
+  /** The hunt's finds and flags, oldest first. */
+  events: HuntEvent[];
+  /** Null when there is nothing to show on a map. */
+  bounds: BoundingBox | null;
+  track: HuntTrack;
+  replayStore: ReplayStore;
+  pressedMarkerIds: string[];
+  setPressedMarkerIds: (markerIds: string[]) => void;
+  openEvent: (event: HuntEvent) => void;
+}
+
+export function useHuntDetail(hunt: Hunt): HuntDetailState {
+  const router = useRouter();
+  const { recordingService } = useAccount();
+  const finds = useHuntRecords('find', hunt.id);
+  const flags = useHuntRecords('flag', hunt.id);
+  const events = useMemo(() => sortEventsByTime([...finds, ...flags]), [finds, flags]);
+  const [pressedMarkerIds, setPressedMarkerIds] = useState<string[]>([]);
+  const bounds = useMemo(() => {
+    // The camera is set once, so the live trail needs no subscription.
+    const { huntId, trailChunks } = recordingService.store.getState();
+    const liveChunks = huntId === hunt.id ? trailChunks : [];
+    const livePoints = liveChunks.flatMap(({ segments }) => segments.flat());
+    return computeHuntBounds(hunt, [...livePoints, ...events]);
+  }, [events, hunt, recordingService]);
+
+  return {
+    events,
+    bounds,
+    track: useHuntTrack(hunt),
+    replayStore: useReplayStore(hunt),
+    pressedMarkerIds,
+    setPressedMarkerIds,
+    openEvent(event) {
+      if (isFind(event)) router.push(`/find/${event.id}`);
+      else setPressedMarkerIds([event.id]);
+    },
+  };
+}

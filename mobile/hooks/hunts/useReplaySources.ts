@@ -1,0 +1,48 @@
+import { getPositionAtTime, type Hunt, type TrackAnalysis } from '@furrow/core';
+import { useMemo } from 'react';
+
+import type { MapSource } from '../../adapters/map/mapSource';
+import { getHuntTimeRange } from '../../services/history/huntFigures';
+import { getTimeAtProgress, sliceTrail } from '../../services/history/huntReplay';
+import { buildReplayPositionSource } from '../../services/map/pointSources';
+import { buildFaintTrailSource, buildTrailSource } from '../../services/map/trailSources';
+import { useHuntTrailSources } from './useHuntTrailSources';
+
+/** A frame sends the map only the trail since the latest of these evenly spaced times. */
+const CHECKPOINT_COUNT = 32;
+
+/** The trail at `progress`. Without an `analysis` it is the whole simplified or live trail. */
+export function useReplaySources(
+  hunt: Hunt,
+  analysis: TrackAnalysis | null,
+  progress: number,
+): MapSource[] {
+  const fallbackSources = useHuntTrailSources(hunt.id);
+  const segments = analysis?.segments;
+  const range = useMemo(() => getHuntTimeRange(hunt), [hunt]);
+  const checkpointProgress = Math.floor(progress * CHECKPOINT_COUNT) / CHECKPOINT_COUNT;
+
+  const upcomingSource = useMemo(
+    () => buildFaintTrailSource('trail-upcoming', segments ?? []),
+    [segments],
+  );
+  const checkpoint = useMemo(() => {
+    const atMs = getTimeAtProgress(range, checkpointProgress);
+    const trail = sliceTrail(segments ?? [], { startMs: range.startMs, endMs: atMs });
+    return { atMs, source: buildTrailSource('trail', trail) };
+  }, [checkpointProgress, range, segments]);
+
+  if (!segments) return fallbackSources;
+  const atMs = getTimeAtProgress(range, progress);
+  const position = getPositionAtTime(segments, atMs);
+  if (!position) return fallbackSources;
+  if (progress === 1) return [checkpoint.source];
+
+  const recentTrail = sliceTrail(segments, { startMs: checkpoint.atMs, endMs: atMs });
+  return [
+    upcomingSource,
+    checkpoint.source,
+    buildTrailSource('trail-recent', recentTrail),
+    buildReplayPositionSource(position),
+  ];
+}

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { MapSource } from '../../adapters/map/mapSource';
+import { buildGridSource, isGridLegible } from '../../services/map/gridSource';
+import type { QueryArea } from '../../services/map/queryArea';
+import { useMapSettings } from './useMapSettings';
+import { useProLayer } from '../pro/useProLayer';
+import { useAccount } from '../useServices';
+
+export type GridStatus = 'off' | 'drawn' | 'zoomedOut';
+
+interface GridLayer {
+  status: GridStatus;
+  sources: MapSource[];
+}
+
+export function useGridLayer(area: QueryArea | null): GridLayer {
+  const { baseStyle, gridSizeM } = useMapSettings();
+  const { isVisible } = useProLayer('isGridVisible');
+  const status = useStore(useAccount().liveCameraStore, ({ camera }): GridStatus => {
+    if (!isVisible || !camera) return 'off';
+    return isGridLegible(gridSizeM, camera) ? 'drawn' : 'zoomedOut';
+  });
+
+  const sources = useMemo(
+    () => (area && status === 'drawn' ? [buildGridSource(area.bbox, gridSizeM, baseStyle)] : []),
+    [area, baseStyle, gridSizeM, status],
+  );
+
+  return { status, sources };
+}

@@ -1,0 +1,8 @@
+import { useStore } from 'zustand';
+
+import type { MapSettings } from '../../services/map/mapSettingsService';
+import { useAccount } from '../useServices';
+
+export function useMapSettings(): MapSettings {
+  return useStore(useAccount().mapSettingsService.store);
+}

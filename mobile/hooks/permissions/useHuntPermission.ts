@@ -1,0 +1,42 @@
+import { checkPermissionsAt, type Permission, type PositionCheck } from '@furrow/core';
+import { useState } from 'react';
+
+import { useLocationState } from '../liveHunt/useLiveState';
+import { usePermissionEntries, useStatusTimeMs } from './usePermissionEntries';
+import { useAccount } from '../useServices';
+
+export interface HuntPermission extends PositionCheck {
+  /** The permissions that are valid now, with `suggestion` first. */
+  validPermissions: Permission[];
+  /** The user's selection, and `suggestion` until there is one. */
+  linkedPermission: Permission | null;
+  selectPermission: (permissionId: string | null) => void;
+  resetSelection: () => void;
+}
+
+/** The permission to link to a hunt that starts at the current position. */
+export function useHuntPermission(): HuntPermission {
+  const entries = usePermissionEntries();
+  const nowMs = useStatusTimeMs();
+  const currentFix = useLocationState(useAccount().locationService.getCurrentFix);
+  const [selection, setSelection] = useState<{ id: string | null } | null>(null);
+
+  const permissions = entries.map(({ permission }) => permission);
+  const { suggestion, warning } = currentFix
+    ? checkPermissionsAt(permissions, currentFix, nowMs)
+    : { suggestion: null, warning: null };
+  const otherPermissions = entries
+    .filter(({ permission, state }) => state === 'granted' && permission !== suggestion)
+    .map(({ permission }) => permission);
+  const validPermissions = suggestion ? [suggestion, ...otherPermissions] : otherPermissions;
+  const linkedId = (selection ?? suggestion)?.id;
+
+  return {
+    suggestion,
+    warning,
+    validPermissions,
+    linkedPermission: validPermissions.find(({ id }) => id === linkedId) ?? null,
+    selectPermission: (id) => setSelection({ id }),
+    resetSelection: () => setSelection(null),
+  };
+}

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import {
+  listPermissionEntries,
+  type PermissionEntry,
+} from '../../services/permissions/permissionList';
+import { useLiveValue } from '../liveHunt/useLiveState';
+import { useRecords } from '../useRecords';
+import { useAccount, useAdapters } from '../useServices';
+
+/** Midnight falls on a quarter hour of UTC in every time zone. */
+const QUARTER_HOUR_MS = 900_000;
+
+/** The current time, rounded down so that it changes only when a permission's status can. */
+export function useStatusTimeMs(): number {
+  const { clock } = useAdapters();
+  return useLiveValue(() => Math.floor(clock.getNowMs() / QUARTER_HOUR_MS) * QUARTER_HOUR_MS);
+}
+
+export function usePermissionEntries(): PermissionEntry[] {
+  const permissions = useRecords('permission');
+  const nowMs = useStatusTimeMs();
+  const { unsentLinkIds } = useStore(useAccount().sharingService.store);
+  return useMemo(
+    () => listPermissionEntries(permissions, nowMs, unsentLinkIds),
+    [nowMs, permissions, unsentLinkIds],
+  );
+}

@@ -1,0 +1,98 @@
+import type { Permission } from '@furrow/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import dayjs from 'dayjs';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { ISO_DATE_FORMAT } from '../../adapters/datePicker/datePicker';
+import type { Account } from '../../services/openAccount';
+import { sortNewestFirst } from '../../services/permissions/permissionList';
+import {
+  createPermissionFormSchema,
+  type PermissionFormValues,
+} from '../../validation/permissionSchemas';
+import { useAsyncAction } from '../useAsyncAction';
+import { useGoBack } from '../useGoBack';
+import { useAccount } from '../useServices';
+import { useToast } from '../useToast';
+import { useUnsavedChangesGuard, type UnsavedChangesGuard } from '../useUnsavedChangesGuard';
+
+interface PermissionFormState {
+  control: Control<PermissionFormValues>;
+  /** The saved draft, while its confirm dialog is open. */
+  reviewedDraft: Permission | null;
+  discardDialogProps: UnsavedChangesGuard['dialogProps'];
+  submitForm: (intent: PermissionFormValues['intent']) => void;
+  endReview: () => void;
+}
+
+function buildDefaultValues(account: Account, draft: Permission | undefined): PermissionFormValues {
+  const permissions = sortNewestFirst(account.stores.permission.getState().getAll());
+  const lastRequesterName = permissions.find(({ requesterName }) => requesterName)?.requesterName;
+  const today = dayjs(account.adapters.clock.getNowMs()).format(ISO_DATE_FORMAT);
+  return {
+    intent: 'send',
+    siteName: draft?.siteName ?? '',
+    ownerName: draft?.ownerName ?? '',
+    ownerContact: draft?.ownerContact ?? '',
+    requesterName: draft?.requesterName ?? lastRequesterName ?? '',
+    conditions: draft?.conditions ?? '',
+    boundary: draft?.boundary ?? null,
+    validFrom: draft?.validFrom ?? today,
+    validTo: draft?.validTo ?? null,
+  };
+}
+
+export function usePermissionForm(initialDraft: Permission | undefined): PermissionFormState {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const goBack = useGoBack();
+  const { showToast } = useToast();
+  const account = useAccount();
+  const { adapters, permissionService, stores } = account;
+  const [draftId, setDraftId] = useState(initialDraft?.id);
+  const [reviewedDraft, setReviewedDraft] = useState<Permission | null>(null);
+  const { control, formState, handleSubmit, reset, setValue } = useForm({
+    resolver: zodResolver(createPermissionFormSchema(adapters.clock)),
+    defaultValues: buildDefaultValues(account, initialDraft),
+  });
+  const { dialogProps, disableGuard } = useUnsavedChangesGuard(formState.isDirty);
+
+  async function saveValues(values: PermissionFormValues): Promise<void> {
+    const draft = draftId
+      ? await permissionService.updateDraft(draftId, values)
+      : await permissionService.createDraft(values);
+    setDraftId(draft.id);
+    reset(values);
+    Keyboard.dismiss();
+    if (values.intent === 'send') {
+      setReviewedDraft(draft);
+      return;
+    }
+    showToast({ message: t('permissions.form.draftSaved') });
+    disableGuard();
+    goBack();
+  }
+
+  const [submitForm] = useAsyncAction(
+    'savePermission',
+    (intent: PermissionFormValues['intent']) => {
+      setValue('intent', intent);
+      return handleSubmit(saveValues, () =>
+        showToast({ kind: 'error', message: t('permissions.form.invalid') }),
+      )();
+    },
+    t('permissions.form.saveFailed'),
+  );
+
+  function endReview(): void {
+    setReviewedDraft(null);
+    const isFrozen = draftId && stores.permission.getState().getById(draftId)?.status !== 'draft';
+    if (isFrozen) router.dismissTo(`/permissions/${draftId}`);
+  }
+
+  return { control, reviewedDraft, discardDialogProps: dialogProps, submitForm, endReview };
+}

@@ -1,0 +1,85 @@
+import type { Hunt, Permission } from '@furrow/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ShareMessage } from '../../adapters/shareSheet/shareSheet';
+import {
+  getLandownerRecipient,
+  listLandownerPermissions,
+  parseShareTarget,
+} from '../../services/sharing/recipients';
+import { buildSummaryMessage } from '../../services/sharing/shareMessages';
+import { useAsyncAction } from '../useAsyncAction';
+import { useFormatters } from '../useFormatters';
+import { useOverlayFlow, type OverlayFlow } from '../useOverlayFlow';
+import { useHuntRecords, useRecords } from '../useRecords';
+import { useAccount } from '../useServices';
+import { useShareResultToast } from './useShareResultToast';
+
+interface SummarySharing {
+  flow: OverlayFlow<'recipient' | 'confirm'>;
+  landownerPermissions: Permission[];
+  /** Null selects the typed `contact`. */
+  selectedId: string | null;
+  contact: string;
+  contactError: string | undefined;
+  /** Null while `contact` is selected and invalid. */
+  preview: { recipientName: string; message: ShareMessage } | null;
+  isSending: boolean;
+  selectLandowner: (permissionId: string | null) => void;
+  setContact: (contact: string) => void;
+  reviewMessage: () => void;
+  sendSummary: () => void;
+}
+
+export function useSummarySharing(hunt: Hunt, onClose: () => void): SummarySharing {
+  const { t } = useTranslation();
+  const { sharingService } = useAccount();
+  const formatters = useFormatters();
+  const showResultToast = useShareResultToast('summary');
+  const finds = useHuntRecords('find', hunt.id);
+  const landownerPermissions = listLandownerPermissions(
+    useRecords('permission'),
+    hunt.permissionId,
+  );
+  const flow = useOverlayFlow<'recipient' | 'confirm'>('recipient', onClose);
+  const [selectedId, selectLandowner] = useState(hunt.permissionId);
+  const [contact, setContact] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const permission = landownerPermissions.find(({ id }) => id === selectedId);
+  const typedTarget = parseShareTarget(contact);
+  const typedRecipient = typedTarget && { name: '', target: typedTarget };
+  const recipient = permission ? getLandownerRecipient(permission) : typedRecipient;
+  const preview = recipient && {
+    recipientName: recipient.name,
+    message: buildSummaryMessage(hunt, finds, recipient, formatters),
+  };
+
+  const [sendSummary, isSending] = useAsyncAction(
+    'sendHuntSummary',
+    async () => {
+      if (!preview) return;
+      const result = await sharingService.sendHuntSummary(hunt.id, preview.message);
+      flow.endFlow(() => showResultToast(result));
+    },
+    t('sharing.summary.failed'),
+  );
+
+  return {
+    flow,
+    landownerPermissions,
+    selectedId: permission?.id ?? null,
+    contact,
+    contactError: isSubmitted && !typedTarget ? t('sharing.contact.invalid') : undefined,
+    preview,
+    isSending,
+    selectLandowner,
+    setContact,
+    sendSummary,
+    reviewMessage() {
+      setIsSubmitted(true);
+      if (preview) flow.switchOverlay('confirm');
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { playHaptic } from '../../utils/haptics';
+import { useIsHuntInProgress } from '../liveHunt/useIsHuntInProgress';
+import { useIsInForeground } from '../useIsInForeground';
+import { useAccount } from '../useServices';
+import { useToast } from '../useToast';
+
+/** Lets the action that reached the milestone display its own toast or screen first. */
+const PROMPT_DELAY_MS = 1500;
+
+/** Announces achievements, then requests a due review. Both wait until no toast or modal is open. */
+export function useMilestonePrompts(): void {
+  const { t } = useTranslation();
+  const { achievementService, reviewService } = useAccount();
+  const toastStore = useToast();
+  const { unannouncedCodes } = useStore(achievementService.store);
+  const isReviewDue = useStore(reviewService.store, ({ status }) => status === 'due');
+  const hasOverlay = useStore(toastStore, ({ toast, modalIds }) => !!toast || modalIds.length > 0);
+  const isHuntInProgress = useIsHuntInProgress();
+  const isScreenIdle = useIsInForeground() && !hasOverlay;
+  const shouldAnnounce = isScreenIdle && unannouncedCodes.length > 0;
+  const shouldRequestReview = isScreenIdle && isReviewDue && !shouldAnnounce && !isHuntInProgress;
+
+  useEffect(() => {
+    if (!shouldAnnounce) return;
+    const timeoutId = setTimeout(() => {
+      // A toast can open between the last render and this timeout.
+      if (toastStore.getState().toast) return;
+      const names = unannouncedCodes.map((code) => t(`progress.achievements.${code}.name`));
+      const values = { count: names.length, names: names.join(', ') };
+      toastStore.showToast({ message: t('progress.badges.announcement', values) });
+      playHaptic('success');
+      achievementService.markAnnounced();
+    }, PROMPT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [achievementService, shouldAnnounce, t, toastStore, unannouncedCodes]);
+
+  useEffect(() => {
+    if (!shouldRequestReview) return;
+    const timeoutId = setTimeout(reviewService.requestDueReview, PROMPT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [reviewService, shouldRequestReview]);
+}

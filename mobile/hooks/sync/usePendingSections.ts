@@ -1,0 +1,30 @@
+import { useMemo, useSyncExternalStore } from 'react';
+
+import type { StoredRecord } from '../../services/storage/storedRecord';
+import { getTransferTasks } from '../../services/sync/describePendingRecord';
+import { hasSyncProblem } from '../../services/sync/syncState';
+import { useAccount } from '../useServices';
+
+interface PendingSection {
+  key: 'problems' | 'waiting';
+  data: StoredRecord[];
+}
+
+/** The records that are not fully synced, newest first. Empty sections are left out. */
+export function usePendingSections(): PendingSection[] {
+  const { storage } = useAccount();
+  const pendingRecords = useSyncExternalStore(storage.onWrite, storage.getPendingRecords);
+
+  return useMemo(() => {
+    const listedRecords = pendingRecords
+      .filter((stored) => stored.isDirty || getTransferTasks(stored).length > 0)
+      .sort(
+        (first, second) => Date.parse(second.record.updatedAt) - Date.parse(first.record.updatedAt),
+      );
+    const sections: PendingSection[] = [
+      { key: 'problems', data: listedRecords.filter(hasSyncProblem) },
+      { key: 'waiting', data: listedRecords.filter((stored) => !hasSyncProblem(stored)) },
+    ];
+    return sections.filter(({ data }) => data.length > 0);
+  }, [pendingRecords]);
+}

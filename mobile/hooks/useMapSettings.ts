@@ -1,8 +1,0 @@
-import { useStore } from 'zustand';
-
-import type { MapSettings } from '../services/map/mapSettingsService';
-import { useAccount } from './useServices';
-
-export function useMapSettings(): MapSettings {
-  return useStore(useAccount().mapSettingsService.store);
-}
