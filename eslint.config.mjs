@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/__tests__/**', '**/test-utils/**', '**/jest.setup.*', 'e2e/**'];
@@ -41,6 +41,13 @@ export default defineConfig(
     rules: {
       'no-nested-ternary': 'error',
       'no-empty': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // TypeScript reports these, and each of them parses every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

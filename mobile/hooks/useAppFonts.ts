@@ -1,9 +1,9 @@
 // Each weight is imported by its own path, because a package's index bundles all of its fonts.
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { InterTight_700Bold } from '@expo-google-fonts/inter-tight/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 
 import { FONT_FAMILIES } from '../constants/theme';

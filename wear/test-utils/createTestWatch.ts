@@ -1,10 +1,10 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { DEFAULT_WATCH_SETTINGS } from '@furrow/core';
 import { FakeClock } from '@furrow/dev/fakes/FakeClock';
 import { FakeKeyValueStore } from '@furrow/dev/fakes/FakeKeyValueStore';
 import { createFakeWearClock } from '@furrow/dev/watch/createFakeWearClock';
 import { FakeLink } from '@furrow/dev/watch/FakeLink';
 import { FakeWatch } from '@furrow/dev/watch/FakeWatch';
-import { setImmediate as flushPromises } from 'node:timers/promises';
 
 export const START_MS = new Date(2027, 0, 8, 11, 22).getTime();
 export const USER_ID = 'a0000000-0000-4000-8000-000000000001';

@@ -12,8 +12,8 @@ import { PortalSteps } from '../../components/portal/PortalSteps';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { COLORS } from '../../constants/theme';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProAccess } from '../../hooks/pro/useProAccess';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecords } from '../../hooks/useRecords';
 import { useAdapters } from '../../hooks/useServices';
 

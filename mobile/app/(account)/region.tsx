@@ -11,8 +11,8 @@ import { ProBadge } from '../../components/pro/ProBadge';
 import { Button } from '../../components/ui/Button';
 import { SettingsRow } from '../../components/ui/SettingsRow';
 import { Text } from '../../components/ui/Text';
-import { useProAccess } from '../../hooks/pro/useProAccess';
 import { useRegionPicker } from '../../hooks/compliance/useRegionPicker';
+import { useProAccess } from '../../hooks/pro/useProAccess';
 import { OTHER_REGION_ID } from '../../services/compliance/complianceResult';
 
 export default function RegionScreen(): ReactElement {

@@ -2,8 +2,8 @@ import { MAGIC_LINK_LIFETIME_MINUTES } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGoBack } from '../../hooks/useGoBack';
 import { useLinkSender } from '../../hooks/account/useLinkSender';
+import { useGoBack } from '../../hooks/useGoBack';
 import { useToast } from '../../hooks/useToast';
 import type { LinkRequest } from '../../services/auth/authService';
 import { Button } from '../ui/Button';

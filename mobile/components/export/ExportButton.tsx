@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { DataExport } from '../../hooks/pro/useDataExport';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAdapters } from '../../hooks/useServices';
 import type { ExportedArchive } from '../../services/export/exportService';
 import { Button } from '../ui/Button';

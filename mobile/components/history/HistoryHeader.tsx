@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import type { HistoryTab } from '../../hooks/history/useHistoryScreen';
 import { TabHeader } from '../layout/TabHeader';
-import { Button } from '../ui/Button';
 import { SyncStatusButton } from '../sync/SyncStatusButton';
+import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RADII, SPACING } from '../../constants/theme';
-import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useHuntCoverage } from '../../hooks/hunts/useHuntCoverage';
 import { useHuntDetailLayout } from '../../hooks/hunts/useHuntDetailLayout';
-import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { useReplayMarkers } from '../../hooks/hunts/useReplayMarkers';
+import { useMapSettings } from '../../hooks/map/useMapSettings';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import type { HuntEvent } from '../../services/history/huntEvents';
 import type { ReplayStore } from '../../store/replayStore';
 import { FieldMap } from '../map/FieldMap';

@@ -3,8 +3,8 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useGoBack } from '../../hooks/useGoBack';
 import { useHuntDetailLayout } from '../../hooks/hunts/useHuntDetailLayout';
+import { useGoBack } from '../../hooks/useGoBack';
 import { ShareSummaryFlow } from '../sharing/ShareSummaryFlow';
 import { IconButton } from '../ui/IconButton';
 import { HuntMenu } from './HuntMenu';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { HuntActions } from './HuntActions';
 import { RecoveryActions } from './RecoveryActions';
 import { StartHuntButton } from './StartHuntButton';

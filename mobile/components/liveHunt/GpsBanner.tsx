@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLiveValue } from '../../hooks/liveHunt/useLiveState';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAccount } from '../../hooks/useServices';
 import { getGpsWarning } from '../../services/map/gpsSignal';
 import { Notice } from '../ui/Notice';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import { useLiveValue, useLocationState } from '../../hooks/liveHunt/useLiveState';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useAccount } from '../../hooks/useServices';
 import { getGpsSignal } from '../../services/map/gpsSignal';
 import { StatusLabel } from './StatusLabel';

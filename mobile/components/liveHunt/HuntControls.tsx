@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
 import { useMapLayout } from '../../hooks/liveHunt/useMapLayout';
 import { useResumeHunt } from '../../hooks/liveHunt/useResumeHunt';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAccount } from '../../hooks/useServices';
 import { playHaptic } from '../../utils/haptics';
 import { Button } from '../ui/Button';

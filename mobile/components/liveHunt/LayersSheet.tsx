@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useMapSettings } from '../../hooks/map/useMapSettings';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAccount } from '../../hooks/useServices';
 import { BASE_STYLES } from '../../services/map/mapSettingsService';
 import { ProToolsSection } from '../mapTools/ProToolsSection';

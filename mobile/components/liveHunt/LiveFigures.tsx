@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useLiveValue, useRecordingState } from '../../hooks/liveHunt/useLiveState';
 import { useMapLayout } from '../../hooks/liveHunt/useMapLayout';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useAccount } from '../../hooks/useServices';
 import { Stat } from '../ui/Stat';
 

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useEarlierHuntSources } from '../../hooks/liveHunt/useEarlierHuntSources';
-import { useGridLayer } from '../../hooks/map/useGridLayer';
 import { useLiveCamera } from '../../hooks/liveHunt/useLiveCamera';
 import { useLiveCoverage } from '../../hooks/liveHunt/useLiveCoverage';
 import { useLiveMarkers } from '../../hooks/liveHunt/useLiveMarkers';
 import { useLocationState } from '../../hooks/liveHunt/useLiveState';
 import { useMapLayout } from '../../hooks/liveHunt/useMapLayout';
+import { usePositionSources } from '../../hooks/liveHunt/usePositionSources';
+import { useGridLayer } from '../../hooks/map/useGridLayer';
 import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { useOverlaySources } from '../../hooks/map/useOverlaySources';
-import { usePositionSources } from '../../hooks/liveHunt/usePositionSources';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { FieldMap } from '../map/FieldMap';
 import { MapLegend } from '../mapTools/MapLegend';
 import { MapButtons } from './MapButtons';

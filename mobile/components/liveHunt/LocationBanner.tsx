@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocationState } from '../../hooks/liveHunt/useLiveState';
 import { useLocationProblem } from '../../hooks/liveHunt/useLocationProblem';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAccount } from '../../hooks/useServices';
 import { Notice } from '../ui/Notice';
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLocationProblem } from '../../hooks/liveHunt/useLocationProblem';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAccount } from '../../hooks/useServices';
 import { getLocationProblem } from '../../services/location/locationProblem';
 import { Button } from '../ui/Button';

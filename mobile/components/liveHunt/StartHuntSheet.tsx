@@ -2,8 +2,8 @@ import { RECORD_LIMITS } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useHuntPermission } from '../../hooks/permissions/useHuntPermission';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAccount } from '../../hooks/useServices';
 import { playHaptic } from '../../utils/haptics';
 import { TextField } from '../form/TextField';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAdapters } from '../../hooks/useServices';
 import { Notice } from '../ui/Notice';
 

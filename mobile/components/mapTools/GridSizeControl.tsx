@@ -2,9 +2,9 @@ import { GRID_SIZES_M } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useAccount } from '../../hooks/useServices';
 import { SegmentedControl } from '../ui/SegmentedControl';

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
-import { useDrawing } from '../../hooks/map/useDrawing';
-import { useGoBack } from '../../hooks/useGoBack';
 import { useHuntTrailSources } from '../../hooks/hunts/useHuntTrailSources';
 import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
+import { useDrawing } from '../../hooks/map/useDrawing';
 import { useToolCamera } from '../../hooks/map/useToolCamera';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
+import { useGoBack } from '../../hooks/useGoBack';
 import type { DrawingShape } from '../../services/drawing/measureDrawing';
 import { DrawingEditor, FIELD_ZOOM } from '../drawing/DrawingEditor';
 import { SegmentedControl } from '../ui/SegmentedControl';

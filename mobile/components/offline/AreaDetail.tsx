@@ -3,9 +3,9 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useLocationState } from '../../hooks/liveHunt/useLiveState';
 import { usePositionSources } from '../../hooks/liveHunt/usePositionSources';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { buildAreaOutlinesSource } from '../../services/offline/areaGeometry';
 import { Screen } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';

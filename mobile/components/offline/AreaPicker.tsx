@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAreaPicker } from '../../hooks/offline/useAreaPicker';
+import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
 import { useAccount } from '../../hooks/useServices';
 import {
   describeLimit,

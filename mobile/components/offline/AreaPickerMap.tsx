@@ -2,12 +2,12 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { AreaPickerState } from '../../hooks/offline/useAreaPicker';
-import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useLocationState } from '../../hooks/liveHunt/useLiveState';
-import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
 import { usePositionSources } from '../../hooks/liveHunt/usePositionSources';
 import { usePositionWatch } from '../../hooks/liveHunt/usePositionWatch';
+import type { AreaPickerState } from '../../hooks/offline/useAreaPicker';
+import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { buildAreaOutlinesSource } from '../../services/offline/areaGeometry';
 import { FieldMap } from '../map/FieldMap';
 import { GlassSurface } from '../ui/GlassSurface';

@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useProAccess } from '../../hooks/pro/useProAccess';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecords } from '../../hooks/useRecords';
 import { useAccount } from '../../hooks/useServices';
 import { Notice } from '../ui/Notice';

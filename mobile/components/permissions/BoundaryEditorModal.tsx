@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { InitialCamera } from '../../adapters/map/mapView';
 import { SPACING } from '../../constants/theme';
-import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useDrawing } from '../../hooks/map/useDrawing';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useAccount } from '../../hooks/useServices';
 import { getInitialCamera } from '../../services/map/initialCamera';
 import { getBoundaryBounds } from '../../services/permissions/boundaryMap';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { Paywall } from '../../hooks/pro/usePaywall';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAdapters } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 

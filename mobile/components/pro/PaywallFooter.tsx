@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useGoBack } from '../../hooks/useGoBack';
 import type { Paywall } from '../../hooks/pro/usePaywall';
+import { useGoBack } from '../../hooks/useGoBack';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { PaywallNotice } from './PaywallNotice';

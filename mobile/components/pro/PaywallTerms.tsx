@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { Paywall } from '../../hooks/pro/usePaywall';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAdapters } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';

@@ -2,10 +2,10 @@ import type { Permission } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShareResultToast } from '../../hooks/permissions/useShareResultToast';
 import { useLinkAction } from '../../hooks/useLinkAction';
 import { useOverlayFlow } from '../../hooks/useOverlayFlow';
 import { useAccount } from '../../hooks/useServices';
-import { useShareResultToast } from '../../hooks/permissions/useShareResultToast';
 import { buildRequestMessage } from '../../services/sharing/shareMessages';
 import { ShareConfirmDialog } from './ShareConfirmDialog';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SYNC_STATUS_STYLES } from '../../constants/syncStatus';
-import { useAdapters } from '../../hooks/useServices';
 import { useSyncState } from '../../hooks/sync/useSyncState';
+import { useAdapters } from '../../hooks/useServices';
 import type { sync } from '../../i18n/en/sync';
 import { getSyncStatus, type SyncState } from '../../services/sync/syncState';
 import { formatLocalTime } from '../../utils/timeFormatters';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRecordCounts } from '../../hooks/useRecordCounts';
 import { useSyncState } from '../../hooks/sync/useSyncState';
+import { useRecordCounts } from '../../hooks/useRecordCounts';
 import { hasCompletedFirstPull } from '../../services/sync/syncState';
 import { formatNumber } from '../../utils/measureFormatters';
 import { Icon } from '../ui/Icon';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getUnsyncedCount } from '../../services/sync/syncState';
-import { useAsyncAction } from '../useAsyncAction';
 import { useIsHuntInProgress } from '../liveHunt/useIsHuntInProgress';
+import { useAsyncAction } from '../useAsyncAction';
 import { useAccount } from '../useServices';
 
 interface AccountExit {

@@ -6,8 +6,8 @@ import { Keyboard } from 'react-native';
 import type { SignInIntent } from '../../services/auth/authApi';
 import type { SignInProblem } from '../../services/auth/signInFailure';
 import { signInFormSchema, type SignInFormValues } from '../../validation/signInSchemas';
-import { useLinkSender } from './useLinkSender';
 import { useSession } from '../useSession';
+import { useLinkSender } from './useLinkSender';
 
 interface EmailForm {
   control: Control<SignInFormValues>;

@@ -6,8 +6,8 @@ import {
   type ComplianceResult,
 } from '../../services/compliance/complianceResult';
 import { getCurrentYear } from '../../services/compliance/currentYear';
-import { usePreferences } from '../usePreferences';
 import { useProAccess } from '../pro/useProAccess';
+import { usePreferences } from '../usePreferences';
 import { useAccount } from '../useServices';
 
 /** Follows the region, the rules and Pro access, which the stored `complianceStatus` does not. */

@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftCommit } from '../../services/finds/draftCommit';
-import { useAsyncAction } from '../useAsyncAction';
 import { useComplianceToastDetail } from '../compliance/useComplianceToastDetail';
+import { useAsyncAction } from '../useAsyncAction';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 

@@ -5,10 +5,10 @@ import { useMemo, useState } from 'react';
 import { computeHuntBounds } from '../../services/history/huntBounds';
 import { isFind, sortEventsByTime, type HuntEvent } from '../../services/history/huntEvents';
 import type { ReplayStore } from '../../store/replayStore';
-import { useHuntTrack, type HuntTrack } from './useHuntTrack';
 import { useHuntRecords } from '../useRecords';
-import { useReplayStore } from './useReplayStore';
 import { useAccount } from '../useServices';
+import { useHuntTrack, type HuntTrack } from './useHuntTrack';
+import { useReplayStore } from './useReplayStore';
 
 interface HuntDetailState {
   /** The hunt's finds and flags, oldest first. */

@@ -2,9 +2,9 @@ import type { MapSource } from '../../adapters/map/mapSource';
 import { buildChunkedHeatmapSources } from '../../services/map/heatmapSources';
 import type { QueryArea } from '../../services/map/queryArea';
 import { buildChunkedTrailSources } from '../../services/map/trailSources';
-import { useRecordingState } from './useLiveState';
 import { useProLayer } from '../pro/useProLayer';
 import { useAccount } from '../useServices';
+import { useRecordingState } from './useLiveState';
 
 interface LiveCoverage {
   isHeatmap: boolean;

@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 import { buildMapMarkers } from '../../services/map/mapMarkers';
 import type { MapMarker } from '../../services/map/markerStacks';
 import { isInQueryArea, type QueryArea } from '../../services/map/queryArea';
-import { useRecordingState } from './useLiveState';
 import { useAccount } from '../useServices';
 import { useVisibleSnapshot } from '../useVisibleSnapshot';
+import { useRecordingState } from './useLiveState';
 
 const NO_FLAGS: readonly Flag[] = [];
 

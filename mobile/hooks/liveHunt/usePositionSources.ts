@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import type { MapSource } from '../../adapters/map/mapSource';
 import { getGpsSignal } from '../../services/map/gpsSignal';
 import { buildPositionSource } from '../../services/map/pointSources';
-import { useLiveValue } from './useLiveState';
 import { useAccount } from '../useServices';
+import { useLiveValue } from './useLiveState';
 
 /** The user's position, which turns gray once `latestFix` is too old to log with. */
 export function usePositionSources(latestFix: AccurateFix | null): MapSource[] {

@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import type { MapSource } from '../../adapters/map/mapSource';
 import { buildGridSource, isGridLegible } from '../../services/map/gridSource';
 import type { QueryArea } from '../../services/map/queryArea';
-import { useMapSettings } from './useMapSettings';
 import { useProLayer } from '../pro/useProLayer';
 import { useAccount } from '../useServices';
+import { useMapSettings } from './useMapSettings';
 
 export type GridStatus = 'off' | 'drawn' | 'zoomedOut';
 

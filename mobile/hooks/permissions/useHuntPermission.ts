@@ -2,8 +2,8 @@ import { checkPermissionsAt, type Permission, type PositionCheck } from '@furrow
 import { useState } from 'react';
 
 import { useLocationState } from '../liveHunt/useLiveState';
-import { usePermissionEntries, useStatusTimeMs } from './usePermissionEntries';
 import { useAccount } from '../useServices';
+import { usePermissionEntries, useStatusTimeMs } from './usePermissionEntries';
 
 export interface HuntPermission extends PositionCheck {
   /** The permissions that are valid now, with `suggestion` first. */

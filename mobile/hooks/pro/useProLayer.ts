@@ -1,7 +1,7 @@
-import { useAsyncAction } from '../useAsyncAction';
 import { useMapSettings } from '../map/useMapSettings';
-import { useProAccess } from './useProAccess';
+import { useAsyncAction } from '../useAsyncAction';
 import { useAccount } from '../useServices';
+import { useProAccess } from './useProAccess';
 
 type ProLayerSetting = 'isGridVisible' | 'isLiveHeatmapVisible' | 'isHuntDetailHeatmapVisible';
 

@@ -16,7 +16,9 @@ interface AchievementTexts {
 /** Whole hours round down, so that 100 never appears beside a locked achievement for 100 hours. */
 export function formatHours(totalSeconds: number): string {
   const hours = totalSeconds / SECONDS_PER_HOUR;
-  return formatNumber(hours < MAX_FRACTIONAL_HOURS ? Math.round(hours * 10) / 10 : Math.floor(hours));
+  return formatNumber(
+    hours < MAX_FRACTIONAL_HOURS ? Math.round(hours * 10) / 10 : Math.floor(hours),
+  );
 }
 
 function formatAmount(

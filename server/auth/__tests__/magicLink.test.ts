@@ -2,11 +2,11 @@ import supertest from 'supertest';
 import { expect, test, vi } from 'vitest';
 
 import { RATE_LIMITS } from '../../http/guards';
+import { runMaintenance } from '../../maintenance/maintenance';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { generateTestEmail, postJson, requestLinkToken } from '../../test-utils/signInRequests';
 import { createClient } from '../../test-utils/testClient';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../time';
-import { runMaintenance } from '../../maintenance/maintenance';
 
 const { server, clock } = await setUpTestServer({ rateLimits: RATE_LIMITS });
 

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useWearState } from '../../hooks/useWearServices';
 import { selectElapsedMs } from '../../store/selectors';
 import { WearText } from '../ui/WearText';
-import { StatusBadge } from './StatusBadge';
 import { FaceLayout } from './FaceLayout';
 import { GestureLegend } from './GestureLegend';
+import { StatusBadge } from './StatusBadge';
 import { StatusLine } from './StatusLine';
 
 /** A separate component, so that each second renders only this text. */

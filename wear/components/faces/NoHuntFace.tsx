@@ -5,9 +5,9 @@ import { useTotalsText } from '../../hooks/useTotalsText';
 import { useWearState } from '../../hooks/useWearServices';
 import { selectHasHuntJustEnded } from '../../store/selectors';
 import { WearText } from '../ui/WearText';
-import { StatusBadge } from './StatusBadge';
 import { FaceLayout } from './FaceLayout';
 import { FaceMessage } from './FaceMessage';
+import { StatusBadge } from './StatusBadge';
 
 export function NoHuntFace(): ReactElement {
   const { t } = useTranslation('wear');

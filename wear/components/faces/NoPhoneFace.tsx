@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Stack } from '../ui/Stack';
 import { WearText } from '../ui/WearText';
-import { StatusBadge } from './StatusBadge';
 import { FaceLayout } from './FaceLayout';
 import { GestureLegend } from './GestureLegend';
+import { StatusBadge } from './StatusBadge';
 import { StatusLine } from './StatusLine';
 
 /** No hunt is known and the phone cannot be asked. Gestures work, and their items wait. */

@@ -16,11 +16,11 @@ import { UnitsRow } from '../../../components/more/UnitsRow';
 import { UnreadableRecordsNotice } from '../../../components/more/UnreadableRecordsNotice';
 import { OfflineAreasTile } from '../../../components/offline/OfflineAreasTile';
 import { PermissionsTile } from '../../../components/permissions/PermissionsTile';
+import { PortalRow } from '../../../components/portal/PortalRow';
 import { ContributionsRow } from '../../../components/privacy/ContributionsRow';
 import { PrivacyRow } from '../../../components/privacy/PrivacyRow';
 import { ProBadge } from '../../../components/pro/ProBadge';
 import { ProRow } from '../../../components/pro/ProRow';
-import { PortalRow } from '../../../components/portal/PortalRow';
 import { WatchTile } from '../../../components/watch/WatchTile';
 import { useProAccess } from '../../../hooks/pro/useProAccess';
 

@@ -5,8 +5,8 @@ import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { createTestApp, TEST_START_MS } from '../../../test-utils/createTestApp';
 import { reportFix } from '../../../test-utils/findDrafts';
-import { pressControl } from '../../../test-utils/pressButton';
 import { openLogFind, openScreen, typeText } from '../../../test-utils/findScreens';
+import { pressControl } from '../../../test-utils/pressButton';
 import { setProState } from '../../../test-utils/setProState';
 
 const RULE = {

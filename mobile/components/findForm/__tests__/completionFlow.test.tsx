@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { createTestApp } from '../../../test-utils/createTestApp';
-import { pressControl } from '../../../test-utils/pressButton';
 import { openScreen } from '../../../test-utils/findScreens';
+import { pressControl } from '../../../test-utils/pressButton';
 import { advanceTimers } from '../../../test-utils/renderApp';
 
 const DOUBLE_TAP_INTERVAL_MS = 200;

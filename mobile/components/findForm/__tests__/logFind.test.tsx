@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 
 import { createTestApp, restartTestApp } from '../../../test-utils/createTestApp';
 import { allowWrites, failWritesTo, getFinds, openEditDraft } from '../../../test-utils/findDrafts';
-import { pressControl } from '../../../test-utils/pressButton';
 import { openLogFind, openScreen, typeText } from '../../../test-utils/findScreens';
+import { pressControl } from '../../../test-utils/pressButton';
 import { advanceTimers } from '../../../test-utils/renderApp';
 
 describe('saving', () => {

@@ -4,8 +4,8 @@ import * as Clipboard from 'expo-clipboard';
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { createTestApp } from '../../../test-utils/createTestApp';
 import { getFinds } from '../../../test-utils/findDrafts';
-import { pressControl } from '../../../test-utils/pressButton';
 import { openScreen } from '../../../test-utils/findScreens';
+import { pressControl } from '../../../test-utils/pressButton';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { createTestApp } from '../../../test-utils/createTestApp';
-import { pressControl } from '../../../test-utils/pressButton';
 import { openScreen } from '../../../test-utils/findScreens';
+import { pressControl } from '../../../test-utils/pressButton';
 
 function getHeadings() {
   return screen.getAllByRole('heading').map(({ props }) => props.children);

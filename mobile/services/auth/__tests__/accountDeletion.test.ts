@@ -1,8 +1,8 @@
 import { expect, test, vi } from 'vitest';
 
 import { generateTestEmail } from '../../../../dev/server/testLogin';
-import { relaunchPhone, setUpSignInServer } from '../../../test-utils/signInApps';
 import { getFinds } from '../../../test-utils/findDrafts';
+import { relaunchPhone, setUpSignInServer } from '../../../test-utils/signInApps';
 import {
   disconnectPhone,
   JPEG_CONTENTS,

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { setProState } from '../../../test-utils/setProState';
 import { getFinds } from '../../../test-utils/findDrafts';
+import { setProState } from '../../../test-utils/setProState';
 import {
   captureRequests,
   disconnectPhone,

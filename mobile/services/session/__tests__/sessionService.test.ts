@@ -2,8 +2,8 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { restartFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { throwStorageError } from '../../../test-utils/createTestApp';
-import { relaunchPhone, setUpSignInServer } from '../../../test-utils/signInApps';
 import { getFinds } from '../../../test-utils/findDrafts';
+import { relaunchPhone, setUpSignInServer } from '../../../test-utils/signInApps';
 import {
   disconnectPhone,
   getStatus,
