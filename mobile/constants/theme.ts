@@ -1,6 +1,6 @@
 // Plain data without imports: Tailwind, the map layers, the watch and Node scripts read this file.
 
-export const CATEGORY_COLORS = {
+const CATEGORY_COLORS = {
   coin: '#FFC24B',
   relic: '#FF9466',
   jewelry: '#F78FE0',
