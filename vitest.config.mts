@@ -8,6 +8,8 @@ export default defineConfig({
       '{mobile,wear}/{services,store,utils,validation}/**/__tests__/*.test.ts',
     ],
     setupFiles: ['dev/raiseListenerLimit.ts'],
+    // Many tests inject errors, which the services log.
+    silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
