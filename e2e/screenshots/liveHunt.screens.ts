@@ -6,7 +6,7 @@ test('live hunt', async ({ preview, phone, captureScreen }) => {
   await captureScreen('map-idle');
 
   await phone.getByRole('button', { name: 'Start hunt' }).click();
-  await phone.getByRole('radio', { name: 'Long Meadow' }).click();
+  await phone.getByRole('radio', { name: 'Long Meadow', exact: true }).click();
   await captureScreen('map-start-sheet');
 
   await phone.getByRole('button', { name: 'Start recording' }).click();
