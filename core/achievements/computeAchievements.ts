@@ -1,5 +1,5 @@
 import { getCurrentStreakWeeks, listHuntWeeks, type LocalTime } from '../progress';
-import type { Hunt } from '../records';
+import { sortByTime, type Hunt } from '../records';
 import {
   ACHIEVEMENT_DEFINITIONS,
   isTargetReached,
@@ -36,9 +36,7 @@ function computeStreakState(
 
 /** Nothing is stored, so every phone that holds `records` gets the same result. */
 export function computeAchievements(records: AchievementRecords, now: LocalTime): Achievement[] {
-  const sortedIncrements = listAllIncrements(records)
-    .map((increment) => ({ ...increment, occurredAtMs: Date.parse(increment.occurredAt) }))
-    .sort((first, second) => first.occurredAtMs - second.occurredAtMs);
+  const sortedIncrements = sortByTime(listAllIncrements(records), ({ occurredAt }) => occurredAt);
 
   function computeState({ metric, target }: AchievementDefinition): AchievementState {
     if (metric === 'streakWeeks') return computeStreakState(records.hunts, target, now);

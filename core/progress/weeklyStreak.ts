@@ -1,4 +1,4 @@
-import type { Hunt } from '../records';
+import { sortByTime, type Hunt } from '../records';
 import { getLocalWeekIndex, getStartTime, type LocalTime } from './localCalendar';
 import { isFinishedHunt } from './progressTotals';
 
@@ -11,9 +11,7 @@ interface HuntWeek {
 
 /** The weeks in which a finished hunt started, oldest first. */
 export function listHuntWeeks(hunts: readonly Hunt[]): HuntWeek[] {
-  const sortedHunts = hunts
-    .filter(isFinishedHunt)
-    .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt));
+  const sortedHunts = sortByTime(hunts.filter(isFinishedHunt), ({ startedAt }) => startedAt);
   const weeksByIndex = new Map<number, HuntWeek>();
   for (const hunt of sortedHunts) {
     const weekIndex = getLocalWeekIndex(getStartTime(hunt));

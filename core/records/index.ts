@@ -11,5 +11,6 @@ export * from './parseJson';
 export * from './permission';
 export * from './preferences';
 export * from './recordMedia';
+export * from './sortByTime';
 export * from './user';
 export * from './versions';

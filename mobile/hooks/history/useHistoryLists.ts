@@ -1,9 +1,8 @@
-import type { Find, FindCategory } from '@furrow/core';
+import { sortByTime, type Find, type FindCategory } from '@furrow/core';
 import { useMemo } from 'react';
 
 import { searchFinds, searchHunts } from '../../services/history/historySearch';
 import { buildHuntSections, type HuntSection } from '../../services/history/huntSections';
-import { sortByTime } from '../../services/history/sortByTime';
 import { useRecords } from '../useRecords';
 
 export function useHuntSections(query: string): { sections: HuntSection[]; hasHunts: boolean } {

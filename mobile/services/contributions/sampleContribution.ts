@@ -1,7 +1,6 @@
-import { buildContribution, isFinishedHunt, type Contribution } from '@furrow/core';
+import { buildContribution, isFinishedHunt, sortByTime, type Contribution } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
-import { sortByTime } from '../history/sortByTime';
 
 const EXAMPLE_VALUES: Omit<Contribution, 'id'> = {
   lat: 52.63,

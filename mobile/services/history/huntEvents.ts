@@ -1,6 +1,4 @@
-import type { Find, FindCategory, Flag } from '@furrow/core';
-
-import { sortByTime } from './sortByTime';
+import { sortByTime, type Find, type FindCategory, type Flag } from '@furrow/core';
 
 /** Something logged at one position and time. */
 export type HuntEvent = Find | Flag;

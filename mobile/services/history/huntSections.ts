@@ -1,8 +1,7 @@
-import { isFinishedHunt, type Hunt } from '@furrow/core';
+import { isFinishedHunt, sortByTime, type Hunt } from '@furrow/core';
 
 import { i18n } from '../../i18n/i18n';
 import { formatLocalTime } from '../../utils/timeFormatters';
-import { sortByTime } from './sortByTime';
 
 export interface HuntSection {
   /** Also the section's heading. */

@@ -1,6 +1,4 @@
-import { isFinishedHunt, type Hunt } from '@furrow/core';
-
-import { sortByTime } from '../history/sortByTime';
+import { isFinishedHunt, sortByTime, type Hunt } from '@furrow/core';
 
 export function findLatestFinishedHunt(hunts: readonly Hunt[]): Hunt | undefined {
   return sortByTime(hunts.filter(isFinishedHunt), ({ startedAt }) => startedAt).at(-1);
