@@ -1,4 +1,4 @@
-import { clear, createStore, del, entries, setMany } from 'idb-keyval';
+import { clear, createStore, del, entries, get, setMany } from 'idb-keyval';
 
 import { FakeKeyValueStore } from '../../fakes/FakeKeyValueStore';
 
@@ -15,6 +15,11 @@ export class BrowserKeyValueStore extends FakeKeyValueStore {
   async eraseValues(): Promise<void> {
     await clear(this.database);
     this.valuesByKey.clear();
+  }
+
+  /** Resolves after every earlier write, because IndexedDB starts a read only after them. */
+  async flushWrites(): Promise<void> {
+    await get('', this.database);
   }
 
   override setItem(key: string, value: string): Promise<void> {

@@ -62,7 +62,7 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
 
   async function advanceClock(durationMs: number): Promise<void> {
     await simulation.advanceTime(durationMs);
-    await storage.fileStore.flushWrites();
+    await Promise.all([storage.fileStore.flushWrites(), storage.keyValueStore.flushWrites()]);
   }
 
   function setIsInForeground(isInForeground: boolean): void {
