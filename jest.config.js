@@ -25,4 +25,6 @@ module.exports = {
   setupFiles: ['./mobile/jest.setup.js'],
   // With an empty cache, the first render transforms the whole app.
   testTimeout: 300_000,
+  // Each screen suite loads the whole app, which adds up when one worker runs them all.
+  workerIdleMemoryLimit: '2GB',
 };
