@@ -11,6 +11,10 @@ const DEV_IMPORTS = {
   regex: '^@furrow/dev|^(\\.\\./)+dev/',
   message: 'Only dev/ and tests import dev/.',
 };
+const PROGRAM_IMPORTS = {
+  regex: '^@furrow/(mobile|wear|server|portal)',
+  message: 'Programs share code only through core, theme and watch-link.',
+};
 const NATIVE_ADAPTER_IMPORTS = {
   regex: 'adapters/(.+/native/|createNativeAdapters)',
   message: 'Only an entry imports a real adapter. Use the injected one.',
@@ -74,14 +78,14 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  restrictImports(['{mobile,wear,watch-link,server,portal}/**'], [DEV_IMPORTS]),
+  restrictImports(['{mobile,wear,watch-link,server,portal}/**'], [DEV_IMPORTS, PROGRAM_IMPORTS]),
   restrictImports(
     ['{mobile,wear}/{app,components,hooks}/**', '{mobile,wear}/*App.tsx'],
-    [DEV_IMPORTS, NATIVE_ADAPTER_IMPORTS],
+    [DEV_IMPORTS, PROGRAM_IMPORTS, NATIVE_ADAPTER_IMPORTS],
   ),
   restrictImports(
-    ['core/**', '{mobile,wear}/{services,store}/**'],
-    [DEV_IMPORTS, NATIVE_ADAPTER_IMPORTS, PLATFORM_IMPORTS],
+    ['{core,theme}/**', '{mobile,wear}/{services,store}/**'],
+    [DEV_IMPORTS, PROGRAM_IMPORTS, NATIVE_ADAPTER_IMPORTS, PLATFORM_IMPORTS],
   ),
   {
     files: ['mobile/**'],

@@ -12,11 +12,7 @@ module.exports = {
   workspaces: {
     core: { entry: [TEST_FILES] },
     mobile: { entry: [TEST_FILES, '*.config.js', 'plugins/*.js'] },
-    wear: {
-      entry: [TEST_FILES, 'plugins/*.js'],
-      // An optional peer, because a dependency would autolink the phone's native modules.
-      ignoreDependencies: ['@furrow/mobile'],
-    },
+    wear: { entry: [TEST_FILES, 'plugins/*.js'] },
     server: {
       entry: [TEST_FILES, 'main.ts'],
       // Font files are resolved by a computed path.

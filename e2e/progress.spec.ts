@@ -25,7 +25,9 @@ test('acceptance 10: the third finished hunt shows the review prompt, and the fo
 
   // The prompt is delayed, so its absence alone would not show that none is due.
   const account = await preview.getAccount();
-  const reviewState = await account.evaluate(({ reviewService }) => reviewService.store.getState());
+  const reviewState = await account.evaluate(({ storeRatingService }) =>
+    storeRatingService.store.getState(),
+  );
   expect(reviewState.status).toBe('requested');
   await expect(reviewPrompt).toBeHidden();
 });

@@ -1,7 +1,7 @@
 /* global __dirname */
 const path = require('node:path');
 
-const { COLORS, FONT_FAMILIES, FONT_SIZES, RADII } = require('./constants/theme');
+const { COLORS, FONT_FAMILIES, FONT_SIZES, RADII } = require('@furrow/theme');
 
 function mapValues(object, mapValue) {
   return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));

@@ -1,4 +1,4 @@
-import { COLORS, GLOW_COLORS, RADII } from '@furrow/mobile/constants/theme';
+import { COLORS, GLOW_COLORS, RADII } from '@furrow/theme';
 import type { Config } from 'tailwindcss';
 
 export default {

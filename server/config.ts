@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { AppleCredentials } from './auth/appleClient';
+import type { AppleCredentials } from './account/auth/appleClient';
 import { parseStoreSettings, type StoreSettings } from './billing/storeSettings';
 import {
   groupTextSchema,

@@ -1,7 +1,7 @@
 import express, { type Express } from 'express';
 
 import { createAccountRoutes } from './account/accountRoutes';
-import { createAuthRoutes } from './auth/authRoutes';
+import { createAuthRoutes } from './account/auth/authRoutes';
 import { createBillingRoutes } from './billing/billingRoutes';
 import { createComplianceRoutes } from './compliance/complianceRoutes';
 import { createContributionRoutes } from './contributions/contributionRoutes';
@@ -14,9 +14,9 @@ import { createSecurityHeaders } from './http/securityHeaders';
 import { createRequestLogger } from './logging/logger';
 import { createMediaRoutes } from './media/mediaRoutes';
 import { createOverlayRoutes } from './overlays/overlayRoutes';
+import { createPortalRoutes } from './overlays/portal/portalRoutes';
 import { createAssetRoutes } from './pages/assetRoutes';
 import { createPermissionRoutes } from './permissions/permissionRoutes';
-import { createPortalRoutes } from './portal/portalRoutes';
 import { createSyncRoutes } from './sync/syncRoutes';
 
 export function createApp(dependencies: Dependencies): Express {

@@ -1,13 +1,13 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
-import type { AppleClient } from './auth/appleClient';
-import type { GoogleClient } from './auth/googleClient';
+import type { AppleClient } from './account/auth/appleClient';
+import type { GoogleClient } from './account/auth/googleClient';
 import type { StoreVerifier } from './billing/storeVerifier';
-import type { RateLimits } from './http/guards';
+import type { RateLimits } from './http/rateLimits';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/mediaStore';
-import type { PortalMap } from './portal/portalMap';
+import type { PortalMap } from './overlays/portal/portalMap';
 import type { Clock } from './time';
 
 /** What an entry hands to `createApp`. */

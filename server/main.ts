@@ -1,20 +1,20 @@
 import { createServer } from 'node:http';
 
-import { createAppleClient } from './auth/appleClient';
-import { createGoogleClient } from './auth/googleClient';
+import { createAppleClient } from './account/auth/appleClient';
+import { createGoogleClient } from './account/auth/googleClient';
 import { createStoreVerifiers } from './billing/storeSettings';
 import { parseConfig, type Config } from './config';
 import { createApp } from './createApp';
 import { migrateDatabase } from './database/migrateDatabase';
 import { createPool } from './database/pool';
 import type { Dependencies } from './dependencies';
-import { RATE_LIMITS } from './http/guards';
 import { startListening, stopListening, waitForShutdownSignal } from './http/lifecycle';
+import { RATE_LIMITS } from './http/rateLimits';
 import { createLogger } from './logging/logger';
 import { createMailer } from './mail/mailer';
 import { scheduleMaintenance } from './maintenance/maintenance';
 import { openMediaStore } from './media/mediaStore';
-import { BLANK_PORTAL_MAP, createMapboxPortalMap } from './portal/portalMap';
+import { BLANK_PORTAL_MAP, createMapboxPortalMap } from './overlays/portal/portalMap';
 import { startPushServer } from './push/pushServer';
 import { systemClock } from './time';
 

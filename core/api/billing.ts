@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { BILLING_PERIODS } from '../pro';
+import { BILLING_PERIODS } from '../billing';
 import { userSchema } from '../records';
 
 const storeNameSchema = z.enum(['appStore', 'playStore']);

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './apiError';
 export * from './auth';
 export * from './billing';
 export * from './compliance';

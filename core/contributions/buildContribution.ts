@@ -1,7 +1,8 @@
 import { CONTRIBUTION_PRECISION, type Contribution } from '../api';
+import { computeTrashTotals } from '../finds';
 import { wrapLongitude } from '../geo/longitude';
 import { formatLocalMonth, getStartTime } from '../progress';
-import { computeTrashTotals, type Find, type Hunt } from '../records';
+import type { Find, Hunt } from '../records';
 import { roundToDigits } from '../units';
 
 function roundToStep(value: number, step: number): number {

@@ -1,3 +1,4 @@
+export * from './achievements';
 export * from './localCalendar';
 export * from './monthlyTotals';
 export * from './progressTotals';

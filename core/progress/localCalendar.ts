@@ -1,5 +1,5 @@
-const MS_PER_MINUTE = 60_000;
-const MS_PER_WEEK = 7 * 24 * 60 * MS_PER_MINUTE;
+import { MS_PER_MINUTE, MS_PER_WEEK } from '../time';
+
 const FIRST_MONDAY_MS = Date.UTC(1970, 0, 5);
 
 /** An instant, with the UTC offset of the location where it occurred. */

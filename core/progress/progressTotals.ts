@@ -1,4 +1,5 @@
-import { computeTrashTotals, type Find, type Hunt, type TrashTotals } from '../records';
+import { computeTrashTotals, type TrashTotals } from '../finds';
+import type { Find, Hunt } from '../records';
 
 export interface ProgressTotals {
   huntCount: number;

@@ -1,4 +1,5 @@
-import { sortByTime, type Hunt } from '../records';
+import type { Hunt } from '../records';
+import { sortByTime } from '../time';
 import { getLocalWeekIndex, getStartTime, type LocalTime } from './localCalendar';
 import { isFinishedHunt } from './progressTotals';
 

@@ -25,6 +25,25 @@ const UNIT_SIZES = {
 };
 
 export type Unit = keyof typeof UNIT_SIZES;
+
+export const UNIT_SYMBOLS = {
+  meter: 'm',
+  kilometer: 'km',
+  foot: 'ft',
+  mile: 'mi',
+  squareMeter: 'm²',
+  hectare: 'ha',
+  squareFoot: 'ft²',
+  acre: 'ac',
+  millimeter: 'mm',
+  centimeter: 'cm',
+  inch: 'in',
+  gram: 'g',
+  kilogram: 'kg',
+  ounce: 'oz',
+  pound: 'lb',
+} as const satisfies Record<Unit, string>;
+
 export type Quantity = 'distance' | 'area' | 'depth' | 'weight';
 
 export interface Measure {

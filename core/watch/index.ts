@@ -5,3 +5,5 @@ export * from './outbox';
 export * from './phoneMessage';
 export { getSpanDistanceMs } from './selectItemHunt';
 export * from './watchMessage';
+export * from './gestureResponder';
+export * from './watchLink';

@@ -1,5 +1,5 @@
+import { isAccurateFix, type LocationFix } from '../hunts/track/locationFix';
 import type { Position } from '../records/fields';
-import { isAccurateFix, type LocationFix } from '../track/locationFix';
 import type { WatchItem } from './watchMessage';
 
 const MAX_TRACK_OFFSET_MS = 30_000;

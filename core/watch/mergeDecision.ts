@@ -1,6 +1,6 @@
+import type { LocationFix } from '../hunts/track/locationFix';
 import type { Entity, SyncRecord } from '../records/entities';
-import { parseJson } from '../records/parseJson';
-import type { LocationFix } from '../track/locationFix';
+import { parseJson } from '../storage/parseJson';
 import { findTrackPosition, getWatchItemPosition, type WatchItemPosition } from './itemPosition';
 import { selectItemHuntId, type HuntCandidates } from './selectItemHunt';
 import {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { latitudeSchema, longitudeSchema } from '../records/fields';
-import { parseJson } from '../records/parseJson';
+import { parseJson } from '../storage/parseJson';
 
 /** Later instants have no four-digit year, which a record's timestamp requires. */
 const MAX_EPOCH_MS = Date.UTC(9999, 11, 31);

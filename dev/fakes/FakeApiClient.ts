@@ -1,3 +1,4 @@
+import { ApiError } from '@furrow/core';
 import type {
   ApiClient,
   ApiRequest,
@@ -5,7 +6,6 @@ import type {
   JsonRequest,
   UploadRequest,
 } from '@furrow/mobile/adapters/api/apiClient';
-import { ApiError } from '@furrow/mobile/adapters/api/apiError';
 import { createApiClient } from '@furrow/mobile/adapters/api/createApiClient';
 import type { FileTransfer } from '@furrow/mobile/adapters/api/fileTransfer';
 import type { Connectivity } from '@furrow/mobile/adapters/connectivity/connectivity';

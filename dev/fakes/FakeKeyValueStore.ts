@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@furrow/mobile/adapters/keyValueStore/keyValueStore';
+import type { KeyValueStore } from '@furrow/core';
 
 export class FakeKeyValueStore implements KeyValueStore {
   readonly valuesByKey = new Map<string, string>();

@@ -1,6 +1,5 @@
-import { formatTimestamp, type ProFields, type ProState } from '@furrow/core';
+import { formatTimestamp, MS_PER_DAY, type ProFields, type ProState } from '@furrow/core';
 
-const MS_PER_DAY = 24 * 60 * 60_000;
 const DAYS_UNTIL_EXPIRY = { active: 240, lapsed: -3 };
 
 export function buildProFields(proState: ProState, nowMs: number): ProFields {

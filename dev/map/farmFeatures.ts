@@ -1,4 +1,4 @@
-import { toCoordinates, type Coordinates } from '@furrow/mobile/adapters/map/mapSource';
+import { toCoordinates, type Coordinates } from '@furrow/core';
 import type { Feature } from 'geojson';
 
 import { toPosition, type FarmPoint } from './farmGrid';

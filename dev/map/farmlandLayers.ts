@@ -1,5 +1,5 @@
 import type { BaseStyle } from '@furrow/mobile/adapters/map/mapView';
-import { buildGroundSize } from '@furrow/mobile/services/map/mercator';
+import { buildGroundSize } from '@furrow/mobile/utils/map/mercator';
 import type {
   CircleLayerSpecification,
   ExpressionSpecification,

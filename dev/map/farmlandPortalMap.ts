@@ -1,5 +1,5 @@
-import { toCoordinates } from '@furrow/mobile/adapters/map/mapSource';
-import type { PortalMap } from '@furrow/server/portal/portalMap';
+import { toCoordinates } from '@furrow/core';
+import type { PortalMap } from '@furrow/server/overlays/portal/portalMap';
 
 import { FARM_ORIGIN } from './farmGrid';
 import { buildFarmlandStyle } from './farmlandStyle';

@@ -1,4 +1,4 @@
-import { LOGO } from '@furrow/mobile/constants/logo';
+import { LOGO } from '@furrow/theme';
 import type { ReactElement } from 'react';
 
 /** A DOM drawing of the logo, which keeps the app's UI libraries out of the page's bundle. */

@@ -2,6 +2,7 @@ import {
   formatTimestamp,
   getPhotoKey,
   getTrackKey,
+  MS_PER_DAY,
   type AccurateFix,
   type Payload,
   type SyncRecord,
@@ -17,7 +18,6 @@ import { SEASON_PLAN, type HuntPlan } from './seasonPlan';
 import { simulateSampleHunt } from './simulateSampleHunt';
 
 const SEED = 1279;
-const MS_PER_DAY = 86_400_000;
 const DIG_OUTCOMES = ['trash', 'trash', 'trash', 'find', 'find', 'find', 'find', 'flag'] as const;
 const QUICK_FIND: FindTemplate = { category: 'other', title: '' };
 

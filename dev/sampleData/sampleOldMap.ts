@@ -1,5 +1,4 @@
-import type { OverlayBounds } from '@furrow/core';
-import { toCoordinates } from '@furrow/mobile/adapters/map/mapSource';
+import { toCoordinates, type OverlayBounds } from '@furrow/core';
 import sharp from 'sharp';
 
 import { buildArray } from '../map/farmFeatures';

@@ -2,6 +2,7 @@ import {
   buildBoundary,
   formatTimestamp,
   getLocalDate,
+  MS_PER_DAY,
   UNREQUESTED_FIELDS,
   type Payload,
   type SyncRecord,
@@ -10,7 +11,6 @@ import {
 import { getCellCorners, toPosition } from '../map/farmGrid';
 import { HEADLAND_FRACTION, SAMPLE_FIELDS, type SampleField } from '../map/sampleFields';
 
-const MS_PER_DAY = 86_400_000;
 const TIME_ZONE = 'UTC';
 const [longMeadow, churchPiece, millGround] = SAMPLE_FIELDS;
 

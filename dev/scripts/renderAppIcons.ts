@@ -1,7 +1,6 @@
 import path from 'node:path';
 
-import { LOGO } from '@furrow/mobile/constants/logo';
-import { COLORS, GLOW_COLORS } from '@furrow/mobile/constants/theme';
+import { COLORS, GLOW_COLORS, LOGO } from '@furrow/theme';
 import sharp from 'sharp';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../mobile/assets');

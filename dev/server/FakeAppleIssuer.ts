@@ -1,7 +1,7 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 
 import type { AppleSignInRequest } from '@furrow/core';
-import type { AppleCredentials } from '@furrow/server/auth/appleClient';
+import type { AppleCredentials } from '@furrow/server/account/auth/appleClient';
 import { parseInput } from '@furrow/server/http/parseInput';
 import type { Clock } from '@furrow/server/time';
 import express, { Router, type RequestHandler } from 'express';

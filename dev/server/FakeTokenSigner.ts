@@ -1,7 +1,8 @@
 import { generateKeyPair, randomUUID, type KeyPairKeyObjectResult } from 'node:crypto';
 import { promisify } from 'node:util';
+import { MS_PER_MINUTE } from '@furrow/core';
 
-import { MS_PER_MINUTE, type Clock } from '@furrow/server/time';
+import type { Clock } from '@furrow/server/time';
 import { exportJWK, SignJWT, type JSONWebKeySet, type JWTPayload } from 'jose';
 
 const TOKEN_LIFETIME_MS = 10 * MS_PER_MINUTE;

@@ -1,5 +1,5 @@
 import type { SyncRecord } from '@furrow/core';
-import { generateToken } from '@furrow/server/auth/tokens';
+import { generateToken } from '@furrow/server/account/auth/tokens';
 import type { Dependencies } from '@furrow/server/dependencies';
 import { runRecordTransaction, writeRecords } from '@furrow/server/sync/recordTransaction';
 

@@ -1,15 +1,15 @@
 import { createServer } from 'node:http';
 
 import type { Session } from '@furrow/core';
-import { createAppleClient } from '@furrow/server/auth/appleClient';
-import { createGoogleClient } from '@furrow/server/auth/googleClient';
+import { createAppleClient } from '@furrow/server/account/auth/appleClient';
+import { createGoogleClient } from '@furrow/server/account/auth/googleClient';
 import { PRIVATE_NETWORKS } from '@furrow/server/config';
 import { createApp } from '@furrow/server/createApp';
 import { migrateDatabase } from '@furrow/server/database/migrateDatabase';
 import { createPool } from '@furrow/server/database/pool';
 import type { Dependencies } from '@furrow/server/dependencies';
-import type { RateLimits } from '@furrow/server/http/guards';
 import { startListening, stopListening } from '@furrow/server/http/lifecycle';
+import type { RateLimits } from '@furrow/server/http/rateLimits';
 import { createLogger } from '@furrow/server/logging/logger';
 import { createMailer } from '@furrow/server/mail/mailer';
 import { openMediaStore } from '@furrow/server/media/mediaStore';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Session } from '@furrow/core';
+import { getEmailIdentity } from '@furrow/server/account/auth/identity';
+import { createSession } from '@furrow/server/account/auth/sessions';
 import { resolveUser } from '@furrow/server/account/users';
-import { getEmailIdentity } from '@furrow/server/auth/identity';
-import { createSession } from '@furrow/server/auth/sessions';
 import { runTransaction } from '@furrow/server/database/pool';
 import type { Dependencies } from '@furrow/server/dependencies';
 

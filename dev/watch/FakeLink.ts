@@ -1,4 +1,4 @@
-import type { WatchLink, WatchLinkStatus } from '@furrow/mobile/adapters/watchLink/watchLink';
+import type { WatchLink, WatchLinkStatus } from '@furrow/core';
 import type { PhoneLink } from '@furrow/wear/adapters/phoneLink/phoneLink';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';

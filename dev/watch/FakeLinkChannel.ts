@@ -1,4 +1,4 @@
-import type { WatchInboxEntry } from '@furrow/mobile/adapters/watchLink/watchLink';
+import type { WatchInboxEntry } from '@furrow/core';
 
 import { Listeners } from './Listeners';
 

@@ -1,4 +1,4 @@
-import { COLORS, FONT_FAMILIES } from '@furrow/mobile/constants/theme';
+import { COLORS, FONT_FAMILIES } from '@furrow/theme';
 import { DISPLAY_BLACK } from '@furrow/wear/constants/colors';
 import { WearApp } from '@furrow/wear/WearApp';
 import type { ReactElement } from 'react';

@@ -1,4 +1,4 @@
-import type { WatchLink } from '@furrow/mobile/adapters/watchLink/watchLink';
+import type { WatchLink } from '@furrow/core';
 
 import { FakeLink } from './FakeLink';
 

@@ -1,4 +1,4 @@
-import { createMapboxPortalMap } from '@furrow/server/portal/portalMap';
+import { createMapboxPortalMap } from '@furrow/server/overlays/portal/portalMap';
 import type { Page } from '@playwright/test';
 
 import { createSolidPng } from './portalSteps';

@@ -1,3 +1,4 @@
+import type { KeyValueStore, WatchLink } from '@furrow/core';
 import type { ApiClient } from './api/apiClient';
 import type { Billing } from './billing/billing';
 import type { CameraPermission, CameraView } from './camera/camera';
@@ -7,7 +8,6 @@ import type { DatePicker } from './datePicker/datePicker';
 import type { Device } from './device/device';
 import type { FileStore } from './fileStore/fileStore';
 import type { AppleButton, IdentityProvider } from './identity/identityProvider';
-import type { KeyValueStore } from './keyValueStore/keyValueStore';
 import type { LocationProvider } from './location/locationProvider';
 import type { MapView } from './map/mapView';
 import type { Notifier } from './notifier/notifier';
@@ -18,7 +18,6 @@ import type { Push } from './push/push';
 import type { ShareSheet } from './shareSheet/shareSheet';
 import type { StoreReview } from './storeReview/storeReview';
 import type { TokenStore } from './tokenStore/tokenStore';
-import type { WatchLink } from './watchLink/watchLink';
 
 /** The adapters that work without a user interface. */
 export interface ServiceAdapters {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmAccountPage } from '../components/auth/ConfirmAccountPage';
-import { DeletedAccountPage } from '../components/auth/DeletedAccountPage';
-import { FailurePage } from '../components/auth/FailurePage';
-import { PendingPage } from '../components/auth/PendingPage';
+import { ConfirmAccountPage } from '../components/account/auth/ConfirmAccountPage';
+import { DeletedAccountPage } from '../components/account/auth/DeletedAccountPage';
+import { FailurePage } from '../components/account/auth/FailurePage';
+import { PendingPage } from '../components/account/auth/PendingPage';
 import { useSignInAttempt } from '../hooks/account/useSignInAttempt';
 
 /** Outside both route groups, because a link can arrive whether or not a user is signed in. */

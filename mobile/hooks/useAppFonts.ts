@@ -4,9 +4,8 @@ import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_500Medium } from '@expo-google-fonts/dm-sans/500Medium';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
 import { InterTight_700Bold } from '@expo-google-fonts/inter-tight/700Bold';
+import { FONT_FAMILIES } from '@furrow/theme';
 import { useFonts } from 'expo-font';
-
-import { FONT_FAMILIES } from '../constants/theme';
 
 /** Returns true once loading has ended. After a failure the app runs with the system font. */
 export function useAppFonts(): boolean {

@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import type { SessionState } from '../services/session/sessionService';
+import type { SessionState } from '../services/account/session/sessionService';
 import { useAppFonts } from './useAppFonts';
 import { useServices } from './useServices';
 import { useSession } from './useSession';

@@ -1,6 +1,6 @@
+import { hasApiErrorCode } from '@furrow/core';
 import { useTranslation } from 'react-i18next';
 
-import { hasApiErrorCode } from '../adapters/api/apiError';
 import { useAsyncAction } from './useAsyncAction';
 import { useToast } from './useToast';
 
@@ -14,13 +14,17 @@ export function useLinkAction(
 
   function handleError(error: unknown): void {
     if (hasApiErrorCode(error, 'offline')) {
-      showToast({ kind: 'info', message: t('sharing.request.offline') });
+      showToast({ kind: 'info', message: t('permissions.sharing.request.offline') });
     } else if (hasApiErrorCode(error, 'link_used', 'link_expired')) {
-      showToast({ kind: 'info', message: t('sharing.request.closed') });
+      showToast({ kind: 'info', message: t('permissions.sharing.request.closed') });
     } else {
       throw error;
     }
   }
 
-  return useAsyncAction(operation, () => action().catch(handleError), t('sharing.request.failed'));
+  return useAsyncAction(
+    operation,
+    () => action().catch(handleError),
+    t('permissions.sharing.request.failed'),
+  );
 }

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { Preferences } from '../services/preferences/preferencesService';
+import type { Preferences } from '../services/account/preferencesService';
 import { useAccount } from './useServices';
 
 export function usePreferences(): Preferences {

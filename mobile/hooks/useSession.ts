@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { SessionState } from '../services/session/sessionService';
+import type { SessionState } from '../services/account/session/sessionService';
 import { useServices } from './useServices';
 
 export function useSession(): SessionState {

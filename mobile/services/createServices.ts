@@ -1,15 +1,15 @@
 import { hasProAccess } from '@furrow/core';
 
 import type { ServiceAdapters } from '../adapters/adapters';
-import { createAuthService, type AuthService } from './auth/authService';
+import { createAuthService, type AuthService } from './account/auth/authService';
+import { createOnboardingService, type OnboardingService } from './account/onboardingService';
+import { createSessionService, type SessionService } from './account/session/sessionService';
 import { createWithdrawalQueue, type WithdrawalQueue } from './contributions/withdrawalQueue';
 import { createErrorLog, type ErrorLog } from './diagnostics/errorLog';
 import { createBackgroundFixHandler } from './hunts/backgroundFixHandler';
 import { createLocationService, type LocationService } from './location/locationService';
-import { createOnboardingService, type OnboardingService } from './onboarding/onboardingService';
 import { openAccount } from './openAccount';
-import { syncOnPush } from './push/syncOnPush';
-import { createSessionService, type SessionService } from './session/sessionService';
+import { syncOnPush } from './sync/syncOnPush';
 import { syncOnSignIn } from './sync/syncOnSignIn';
 import { createWatchService, type WatchService } from './watch/watchService';
 

@@ -1,6 +1,7 @@
 import { createLiveCameraStore, type LiveCameraStore } from '../store/liveCameraStore';
+import { createAccountApiClient } from './account/accountApiClient';
+import { createPreferencesService, type PreferencesService } from './account/preferencesService';
 import type { AccountContext } from './accountContext';
-import { createAccountApiClient } from './api/accountApiClient';
 import { createBillingService, type BillingService } from './billing/billingService';
 import { openComplianceService, type ComplianceService } from './compliance/complianceService';
 import {
@@ -10,6 +11,7 @@ import {
 import type { WithdrawalQueue } from './contributions/withdrawalQueue';
 import { createExportService, type ExportService } from './export/exportService';
 import { openFeedbackService, type FeedbackService } from './feedback/feedbackService';
+import { openStoreRatingService, type StoreRatingService } from './feedback/storeRatingService';
 import { openFindDraftService, type FindDraftService } from './finds/findDraftService';
 import { openFindNumberCounter, type FindNumberCounter } from './finds/findNumberCounter';
 import { createFindService, type FindService } from './finds/findService';
@@ -21,13 +23,8 @@ import { createPhotoService, type PhotoService } from './media/photoService';
 import { openOfflineAreaService, type OfflineAreaService } from './offline/offlineAreaService';
 import { openOverlayService, type OverlayService } from './overlays/overlayService';
 import { openPermissionService, type PermissionService } from './permissions/permissionService';
-import {
-  createPreferencesService,
-  type PreferencesService,
-} from './preferences/preferencesService';
+import { openSharingService, type SharingService } from './permissions/sharing/sharingService';
 import { openAchievementService, type AchievementService } from './progress/achievementService';
-import { openReviewService, type ReviewService } from './review/reviewService';
-import { openSharingService, type SharingService } from './sharing/sharingService';
 import { loadDeviceId } from './storage/deviceId';
 import { createRecordRepository } from './storage/recordRepository';
 import { openRecordStorage } from './storage/recordStorage';
@@ -55,7 +52,7 @@ export interface Account extends AccountContext {
   photoService: PhotoService;
   preferencesService: PreferencesService;
   recordingService: RecordingService;
-  reviewService: ReviewService;
+  storeRatingService: StoreRatingService;
   sharingService: SharingService;
   syncService: SyncService;
   watchReviewService: WatchReviewService;
@@ -135,7 +132,7 @@ async function openAccountServices(
     photoService,
     preferencesService,
     recordingService,
-    reviewService: await openReviewService(context, syncService.store),
+    storeRatingService: await openStoreRatingService(context, syncService.store),
     sharingService: await openSharingService(context, permissionService),
     syncService,
     watchReviewService: await openWatchReviewService(context, findService),

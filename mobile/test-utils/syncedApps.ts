@@ -1,8 +1,8 @@
+import { ApiError } from '@furrow/core';
 import { afterAll } from 'vitest';
 
 import { createFakeAdapters, restartFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { startTestServer } from '../../dev/server/startTestServer';
-import { ApiError } from '../adapters/api/apiError';
 import { createServices } from '../services/createServices';
 import { getMediaPath } from '../services/media/mediaPaths';
 import { getSyncStatus } from '../services/sync/syncState';

@@ -41,7 +41,7 @@ export function createFindFormSchema(
   return z
     .object({
       category: findFieldsSchema.shape.category.pipe(
-        z.enum(FIND_CATEGORIES, i18n.t('findForm.errors.categoryRequired')),
+        z.enum(FIND_CATEGORIES, i18n.t('finds.form.errors.categoryRequired')),
       ),
       title: createTextSchema(RECORD_LIMITS.nameLength),
       estAge: createTextSchema(RECORD_LIMITS.nameLength).transform((text) => text || null),

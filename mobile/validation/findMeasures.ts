@@ -55,7 +55,7 @@ export function hasUnitSuffix(text: string): boolean {
 }
 
 function getAmbiguityMessage(numberText: string): string {
-  return i18n.t('findForm.errors.ambiguous', {
+  return i18n.t('finds.form.errors.ambiguous', {
     wholeNumber: numberText.replace(/[.,]/, ''),
     decimal: numberText.slice(0, -1),
   });
@@ -75,9 +75,9 @@ function createMeasureSchema(quantity: FindQuantity, unitSystem: UnitSystem): Me
         : convertFromUnit(1, INPUT_UNITS[quantity][unitSystem]);
       if (decimal.status === 'valid' && unitSize) return decimal.value * unitSize;
 
-      if (decimal.status === 'invalid') context.addIssue(i18n.t('findForm.errors.notANumber'));
+      if (decimal.status === 'invalid') context.addIssue(i18n.t('finds.form.errors.notANumber'));
       else if (decimal.status === 'ambiguous') context.addIssue(getAmbiguityMessage(numberText));
-      else context.addIssue(i18n.t(`findForm.errors.${quantity}Unit`));
+      else context.addIssue(i18n.t(`finds.form.errors.${quantity}Unit`));
       return z.NEVER;
     });
 }
@@ -90,7 +90,7 @@ export function createDepthSchema(unitSystem: UnitSystem): MeasureSchema {
     .pipe(
       z
         .number()
-        .max(RECORD_LIMITS.depthCm, i18n.t('findForm.errors.tooLarge', { maxMeasure }))
+        .max(RECORD_LIMITS.depthCm, i18n.t('finds.form.errors.tooLarge', { maxMeasure }))
         .nullable(),
     );
 }
@@ -103,8 +103,8 @@ export function createWeightSchema(unitSystem: UnitSystem): MeasureSchema {
     .pipe(
       z
         .number()
-        .positive(i18n.t('findForm.errors.zeroWeight'))
-        .max(RECORD_LIMITS.weightKg, i18n.t('findForm.errors.tooLarge', { maxMeasure }))
+        .positive(i18n.t('finds.form.errors.zeroWeight'))
+        .max(RECORD_LIMITS.weightKg, i18n.t('finds.form.errors.tooLarge', { maxMeasure }))
         .nullable(),
     );
 }

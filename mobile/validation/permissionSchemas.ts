@@ -13,7 +13,7 @@ import {
   buildPermissionTerms,
   type PermissionInput,
 } from '../services/permissions/permissionService';
-import { parseShareTarget } from '../services/sharing/recipients';
+import { parseShareTarget } from '../services/permissions/sharing/recipients';
 import { createTextSchema } from './textSchema';
 
 const { boundary, validFrom, validTo } = permissionPayloadSchema.shape;
@@ -46,7 +46,10 @@ function toFieldError({ field, code }: RequestProblem): FieldError {
 export function getSendErrors(input: PermissionInput, nowMs: number): FieldError[] {
   const errors = getRequestProblems(buildPermissionTerms(input), nowMs).map(toFieldError);
   if (parseShareTarget(input.ownerContact)) return errors;
-  return [...errors, { field: 'ownerContact', message: i18n.t('sharing.contact.invalid') }];
+  return [
+    ...errors,
+    { field: 'ownerContact', message: i18n.t('permissions.sharing.contact.invalid') },
+  ];
 }
 
 export function createPermissionFormSchema(clock: Clock): typeof fieldsSchema {

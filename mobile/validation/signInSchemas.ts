@@ -9,10 +9,10 @@ export const signInFormSchema = z.object({
   email: z
     .string()
     .trim()
-    .min(1, { error: () => i18n.t('auth.email.missing') })
-    .max(maxLength, { error: () => i18n.t('auth.email.tooLong', { maxLength }) })
+    .min(1, { error: () => i18n.t('account.auth.email.missing') })
+    .max(maxLength, { error: () => i18n.t('account.auth.email.tooLong', { maxLength }) })
     .refine((email) => emailSchema.safeParse(email).success, {
-      error: () => i18n.t('auth.email.invalid'),
+      error: () => i18n.t('account.auth.email.invalid'),
     })
     .pipe(emailSchema),
 });

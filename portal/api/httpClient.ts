@@ -1,5 +1,4 @@
-import { errorResponseSchema } from '@furrow/core';
-import { ApiError } from '@furrow/mobile/adapters/api/apiError';
+import { ApiError, errorResponseSchema } from '@furrow/core';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   MAX_OVERLAY_UPLOAD_BYTES,
   OVERLAY_UPLOAD_CONTENT_TYPE,
   overlayListSchema,
@@ -7,7 +8,6 @@ import {
   type OverlayInput,
   type OverlayUpload,
 } from '@furrow/core';
-import { ApiError } from '@furrow/mobile/adapters/api/apiError';
 import { queryOptions } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';

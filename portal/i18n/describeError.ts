@@ -1,5 +1,9 @@
-import { MAGIC_LINK_LIFETIME_MINUTES, OVERLAY_LIMITS, RESTORE_PERIOD_DAYS } from '@furrow/core';
-import { ApiError } from '@furrow/mobile/adapters/api/apiError';
+import {
+  ApiError,
+  MAGIC_LINK_LIFETIME_MINUTES,
+  OVERLAY_LIMITS,
+  RESTORE_PERIOD_DAYS,
+} from '@furrow/core';
 
 import { en } from './en';
 import { i18n } from './i18n';

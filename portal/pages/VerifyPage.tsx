@@ -1,4 +1,4 @@
-import { hasApiErrorCode } from '@furrow/mobile/adapters/api/apiError';
+import { hasApiErrorCode } from '@furrow/core';
 import { useMutation } from '@tanstack/react-query';
 import { KeyRound, Unlink } from 'lucide-react';
 import type { ReactElement } from 'react';

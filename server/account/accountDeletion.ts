@@ -1,9 +1,9 @@
 import { formatTimestamp, type DeleteAccountResponse } from '@furrow/core';
 
-import { releaseAppleToken, revokeAppleToken } from '../auth/appleRefreshTokens';
-import { deleteUserSessions } from '../auth/sessions';
 import { runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
+import { releaseAppleToken, revokeAppleToken } from './auth/appleRefreshTokens';
+import { deleteUserSessions } from './auth/sessions';
 import { RESTORE_PERIOD_MS } from './restorePeriod';
 
 /** Ends all access to the account at once. Its rows and media stay until the purge. */

@@ -1,10 +1,10 @@
 import type { AccountResponse } from '@furrow/core';
 import { Router } from 'express';
 
-import { getSession } from '../auth/authenticator';
 import type { Dependencies } from '../dependencies';
 import type { Guards } from '../http/guards';
 import { deleteAccount } from './accountDeletion';
+import { getSession } from './auth/authenticator';
 
 export function createAccountRoutes(dependencies: Dependencies, guards: Guards): Router {
   const router = Router();

@@ -1,9 +1,9 @@
 import { formatTimestamp, userSchema, type User } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
-import type { Identity } from '../auth/identity';
 import { acquireAdvisoryLock } from '../database/pool';
 import { ApiError } from '../http/apiError';
+import type { Identity } from './auth/identity';
 import { RESTORE_PERIOD_MS } from './restorePeriod';
 
 /** Selects a `User` from `users`. */

@@ -6,8 +6,8 @@ import {
 } from '@furrow/core';
 import { Router } from 'express';
 
+import { getSession } from '../account/auth/authenticator';
 import { USER_COLUMNS } from '../account/users';
-import { getSession } from '../auth/authenticator';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import type { Guards } from '../http/guards';

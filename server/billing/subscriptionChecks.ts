@@ -1,9 +1,8 @@
-import type { StoreName } from '@furrow/core';
+import { MS_PER_MINUTE, type StoreName } from '@furrow/core';
 
 import { runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
-import { MS_PER_MINUTE } from '../time';
 import type { PurchaseReference, StoreVerifier } from './storeVerifier';
 import { saveSubscription, updateProFields } from './subscriptions';
 

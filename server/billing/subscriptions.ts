@@ -1,10 +1,10 @@
+import { MS_PER_DAY, MS_PER_HOUR } from '@furrow/core';
 import type { PoolClient } from 'pg';
 import { z } from 'zod';
 
 import { acquireAdvisoryLock, runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { notifyUser } from '../push/topics';
-import { MS_PER_DAY, MS_PER_HOUR } from '../time';
 import type { StoreSubscription } from './storeVerifier';
 
 /** Both stores retry a failed payment for up to this long, and revive the subscription on success. */

@@ -1,7 +1,7 @@
 import { feedbackSchema } from '@furrow/core';
 import { Router } from 'express';
 
-import { getSession } from '../auth/authenticator';
+import { getSession } from '../account/auth/authenticator';
 import type { Dependencies } from '../dependencies';
 import type { Guards } from '../http/guards';
 import { parseInput, readJsonBody } from '../http/parseInput';

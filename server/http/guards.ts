@@ -1,21 +1,10 @@
+import { MS_PER_MINUTE } from '@furrow/core';
 import { Router, type Request, type RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 
-import { createAuthenticator, getSession } from '../auth/authenticator';
+import { createAuthenticator, getSession } from '../account/auth/authenticator';
 import type { Dependencies } from '../dependencies';
-import { MS_PER_MINUTE } from '../time';
 import { ApiError } from './apiError';
-
-export const RATE_LIMITS = {
-  /** Per IP address. Many phones share one address at a rally or behind a carrier's NAT. */
-  anonymousRequestsPerMinute: 120,
-  userRequestsPerMinute: 600,
-  /** Per user, and above what a phone that restores its photos over fast Wi-Fi reaches. */
-  mediaRequestsPerMinute: 20_000,
-  /** Unused, unexpired links. It is counted in the database, so it holds across instances. */
-  pendingLinksPerEmail: 5,
-};
-export type RateLimits = typeof RATE_LIMITS;
 
 /** The first handler of a route. It runs before the body is read. */
 export interface Guards {

@@ -1,11 +1,11 @@
+import { MS_PER_DAY, MS_PER_HOUR } from '@furrow/core';
 import { purgeDeletedAccounts } from '../account/accountDeletion';
-import { revokeReleasedAppleTokens } from '../auth/appleRefreshTokens';
-import { deleteExpiredMagicLinks } from '../auth/magicLinks';
-import { deleteExpiredSessions } from '../auth/sessions';
+import { revokeReleasedAppleTokens } from '../account/auth/appleRefreshTokens';
+import { deleteExpiredMagicLinks } from '../account/auth/magicLinks';
+import { deleteExpiredSessions } from '../account/auth/sessions';
 import { checkDueSubscriptions } from '../billing/subscriptionChecks';
 import type { Dependencies } from '../dependencies';
 import { eraseReleasedMedia } from '../media/releasedMedia';
-import { MS_PER_DAY, MS_PER_HOUR } from '../time';
 
 /** An upload's temporary file remains only when its process was killed. */
 function deleteAbandonedUploads({ mediaStore, clock }: Dependencies): Promise<void> {

@@ -2,7 +2,7 @@ import { getMediaFormat, mediaKeySchema, overlayImageKeySchema } from '@furrow/c
 import { Router } from 'express';
 import { z } from 'zod';
 
-import { getSession } from '../auth/authenticator';
+import { getSession } from '../account/auth/authenticator';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import type { Guards } from '../http/guards';

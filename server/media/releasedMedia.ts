@@ -1,8 +1,8 @@
+import { MS_PER_DAY } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { runTransaction, type Queryable } from '../database/pool';
 import type { Dependencies } from '../dependencies';
-import { MS_PER_DAY } from '../time';
 
 /**
  * How long a file outlives the edit that removed it. A later edit from a phone that was offline

@@ -11,7 +11,7 @@ import { Semaphore } from 'async-mutex';
 import { Router, type Request } from 'express';
 import { z } from 'zod';
 
-import { getSession } from '../auth/authenticator';
+import { getSession } from '../account/auth/authenticator';
 import { requireProAccess } from '../billing/requireProAccess';
 import type { Dependencies } from '../dependencies';
 import type { Guards } from '../http/guards';

@@ -1,4 +1,4 @@
-import { COLORS } from '@furrow/mobile/constants/theme';
+import { COLORS } from '@furrow/theme';
 
 import { html, type Html } from './html';
 import { renderLogo } from './logo';

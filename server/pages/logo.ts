@@ -1,5 +1,4 @@
-import { LOGO } from '@furrow/mobile/constants/logo';
-import { COLORS } from '@furrow/mobile/constants/theme';
+import { COLORS, LOGO } from '@furrow/theme';
 
 import { html, type Html } from './html';
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { COLORS, FONT_SIZES, GLOW_COLORS, RADII, SPACING } from '@furrow/mobile/constants/theme';
+import { COLORS, FONT_SIZES, GLOW_COLORS, RADII, SPACING } from '@furrow/theme';
 
 export const PAGE_TONES = ['accent', 'success', 'warning', 'error', 'neutral'] as const;
 export type PageTone = (typeof PAGE_TONES)[number];

@@ -2,7 +2,7 @@ import { API_LIMITS } from '@furrow/core';
 import express, { Router, type Response } from 'express';
 import { z } from 'zod';
 
-import { getSession } from '../auth/authenticator';
+import { getSession } from '../account/auth/authenticator';
 import type { Dependencies } from '../dependencies';
 import type { Guards } from '../http/guards';
 import { parseInput } from '../http/parseInput';

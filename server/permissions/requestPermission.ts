@@ -4,7 +4,7 @@ import {
   type PermissionRequestResponse,
 } from '@furrow/core';
 
-import { generateToken } from '../auth/tokens';
+import { generateToken } from '../account/auth/tokens';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { runRecordTransaction, type RecordTransaction } from '../sync/recordTransaction';

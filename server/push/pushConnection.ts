@@ -9,7 +9,7 @@ import {
 } from '@furrow/core';
 import type { WebSocket } from 'ws';
 
-import { findSession } from '../auth/sessions';
+import { findSession } from '../account/auth/sessions';
 import type { Dependencies } from '../dependencies';
 import { getSessionTopic, getUserTopic } from './topics';
 

@@ -1,4 +1,4 @@
-import { hashToken } from '../auth/tokens';
+import { hashToken } from '../account/auth/tokens';
 import type { Queryable } from '../database/pool';
 
 /** The PostgreSQL channel that all server instances listen to. Each payload is a topic. */

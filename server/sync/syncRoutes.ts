@@ -9,8 +9,8 @@ import {
 import { Semaphore } from 'async-mutex';
 import express, { Router } from 'express';
 
+import { getSession } from '../account/auth/authenticator';
 import { recordUsage } from '../account/usageData';
-import { getSession } from '../auth/authenticator';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import type { Guards } from '../http/guards';

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@furrow/mobile/adapters/keyValueStore/keyValueStore';
+import type { KeyValueStore } from '@furrow/core';
 
 import type { WearClock } from './clock/clock';
 import type { WearDevice } from './device/device';

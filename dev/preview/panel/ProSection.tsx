@@ -1,5 +1,5 @@
 import { getProState } from '@furrow/core';
-import type { SessionService } from '@furrow/mobile/services/session/sessionService';
+import type { SessionService } from '@furrow/mobile/services/account/session/sessionService';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 

@@ -1,4 +1,4 @@
-import type { ProState } from '@furrow/core';
+import { MS_PER_MINUTE, type ProState } from '@furrow/core';
 import type { LocalNotification } from '@furrow/mobile/adapters/notifier/notifier';
 import type { ShareMessage } from '@furrow/mobile/adapters/shareSheet/shareSheet';
 
@@ -15,8 +15,6 @@ import {
   type TestUser,
   type WorldState,
 } from './worldState';
-
-const MS_PER_MINUTE = 60_000;
 
 /** The commands of the control panel and the end-to-end tests. Arguments and results are JSON. */
 export interface PreviewControl {

@@ -1,8 +1,7 @@
-// The browser preview imports this file, so it imports no Node API.
-import { BILLING_PERIODS, type BillingPeriod } from '@furrow/core';
-import { z } from 'zod';
+import { BILLING_PERIODS, MS_PER_DAY, type BillingPeriod } from '@furrow/core';
 
-const MS_PER_DAY = 24 * 60 * 60_000;
+// The browser preview imports this file, so it imports no Node API.
+import { z } from 'zod';
 
 export const PERIOD_DURATIONS_MS: Record<BillingPeriod, number> = {
   year: 365 * MS_PER_DAY,

@@ -1,9 +1,14 @@
-import { APP_VERSION_HEADER, errorResponseSchema, parseJson } from '@furrow/core';
+import {
+  ApiError,
+  APP_VERSION_HEADER,
+  errorResponseSchema,
+  parseJson,
+  type ApiFailureCode,
+} from '@furrow/core';
 import axios from 'axios';
 
 import type { FileStore } from '../fileStore/fileStore';
 import type { ApiClient, ApiRequest } from './apiClient';
-import { ApiError, type ApiFailureCode } from './apiError';
 import type { FileTransfer, HttpRequest, HttpResponse } from './fileTransfer';
 
 const JSON_TIMEOUT_MS = 30_000;

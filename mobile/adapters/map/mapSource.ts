@@ -1,4 +1,4 @@
-import type { Position } from '@furrow/core';
+import type { Coordinates } from '@furrow/core';
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 
 /** The stacking order, bottom first. Inside one slot, a layer added later draws on top. */
@@ -15,9 +15,6 @@ export const MAP_SLOTS = [
   'position',
 ] as const;
 export type MapSlot = (typeof MAP_SLOTS)[number];
-
-/** Longitude, latitude. */
-export type Coordinates = [number, number];
 
 type PropertyExpression = ['get', string];
 export type ZoomExpression = [
@@ -82,10 +79,6 @@ export interface ImageMapSource {
 }
 
 export type MapSource = GeoJsonMapSource | ImageMapSource;
-
-export function toCoordinates({ lat, lon }: Position): Coordinates {
-  return [lon, lat];
-}
 
 /** Each slot ends in an invisible anchor layer, below which the slot's layers are inserted. */
 export function getAnchorLayerId(slot: MapSlot): string {

@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { DraftRecovery } from '../../components/findForm/DraftRecovery';
+import { DraftRecovery } from '../../components/finds/form/DraftRecovery';
 import { AnswerToasts } from '../../components/permissions/AnswerToasts';
 import { MilestonePrompts } from '../../components/progress/MilestonePrompts';
 import { WatchArrivalToasts } from '../../components/watch/WatchArrivalToasts';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppIdentity } from '../../components/about/AppIdentity';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { AppIdentity } from '../../components/more/about/AppIdentity';
 import { SettingsSection } from '../../components/more/SettingsSection';
-import { ParagraphSection } from '../../components/privacy/ParagraphSection';
-import { ValueTable } from '../../components/privacy/ValueTable';
+import { ParagraphSection } from '../../components/ui/ParagraphSection';
+import { ValueTable } from '../../components/ui/ValueTable';
 
 const PRINCIPLES = [
   { name: 'durability', icon: 'cloud-done-outline' },
@@ -19,19 +19,23 @@ export default function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const principles = PRINCIPLES.map(({ name, icon }) => ({
     icon,
-    title: t(`about.principles.${name}.title`),
-    message: t(`about.principles.${name}.message`),
+    title: t(`more.about.principles.${name}.title`),
+    message: t(`more.about.principles.${name}.message`),
   }));
   const credits = CREDIT_NAMES.map((name) => ({
-    label: t(`about.credits.${name}.label`),
-    value: t(`about.credits.${name}.value`),
+    label: t(`more.about.credits.${name}.label`),
+    value: t(`more.about.credits.${name}.value`),
   }));
 
   return (
-    <ScrollScreen glowTone="accent" header={<ScreenHeader title={t('about.title')} />}>
+    <ScrollScreen glowTone="accent" header={<ScreenHeader title={t('more.about.title')} />}>
       <AppIdentity />
-      <ParagraphSection title={t('about.principlesTitle')} tone="accent" paragraphs={principles} />
-      <SettingsSection title={t('about.creditsTitle')}>
+      <ParagraphSection
+        title={t('more.about.principlesTitle')}
+        tone="accent"
+        paragraphs={principles}
+      />
+      <SettingsSection title={t('more.about.creditsTitle')}>
         <ValueTable rows={credits} />
       </SettingsSection>
     </ScrollScreen>

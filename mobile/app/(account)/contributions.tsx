@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContributionSample } from '../../components/contributions/ContributionSample';
+import { ContributionSwitch } from '../../components/contributions/ContributionSwitch';
+import { WithdrawalNotice } from '../../components/contributions/WithdrawalNotice';
+import { PageIntroduction } from '../../components/layout/PageIntroduction';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { ContributionSample } from '../../components/privacy/ContributionSample';
-import { ContributionSwitch } from '../../components/privacy/ContributionSwitch';
-import { PageIntroduction } from '../../components/privacy/PageIntroduction';
-import { ParagraphSection } from '../../components/privacy/ParagraphSection';
-import { WithdrawalNotice } from '../../components/privacy/WithdrawalNotice';
+import { ParagraphSection } from '../../components/ui/ParagraphSection';
 
 export default function ContributionsScreen(): ReactElement {
   const { t } = useTranslation();

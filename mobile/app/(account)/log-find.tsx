@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FindForm } from '../../components/findForm/FindForm';
+import { FindForm } from '../../components/finds/form/FindForm';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Button } from '../../components/ui/Button';
 import { useFindSavedToast } from '../../hooks/finds/useFindSavedToast';
@@ -31,11 +31,11 @@ export default function LogFindScreen(): ReactElement {
     <FindForm
       source={source}
       renderHeader={({ findNumber }) => (
-        <ScreenHeader leading="close" title={t('findForm.newTitle', { findNumber })} />
+        <ScreenHeader leading="close" title={t('finds.form.newTitle', { findNumber })} />
       )}
       renderFooter={({ isSaving, saveFind }) => (
         <Button
-          label={t('findForm.saveFind')}
+          label={t('finds.form.saveFind')}
           isLoading={isSaving}
           onPress={() => saveFind(handleSaved)}
         />

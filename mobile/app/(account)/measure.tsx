@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MeasureTool } from '../../components/mapTools/MeasureTool';
-import { ProGate } from '../../components/pro/ProGate';
+import { ProGate } from '../../components/billing/ProGate';
+import { MeasureTool } from '../../components/map/tools/MeasureTool';
 
 export default function MeasureScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ProGate title={t('mapTools.measure.title')}>
+    <ProGate title={t('map.tools.measure.title')}>
       <MeasureTool />
     </ProGate>
   );

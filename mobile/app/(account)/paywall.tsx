@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PaywallFooter } from '../../components/billing/PaywallFooter';
+import { PaywallHeading } from '../../components/billing/PaywallHeading';
+import { PaywallTerms } from '../../components/billing/PaywallTerms';
+import { PlanPicker } from '../../components/billing/PlanPicker';
+import { ProFeatures } from '../../components/billing/ProFeatures';
+import { SubscriptionCard } from '../../components/billing/SubscriptionCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { PaywallFooter } from '../../components/pro/PaywallFooter';
-import { PaywallHeading } from '../../components/pro/PaywallHeading';
-import { PaywallTerms } from '../../components/pro/PaywallTerms';
-import { PlanPicker } from '../../components/pro/PlanPicker';
-import { ProFeatures } from '../../components/pro/ProFeatures';
-import { SubscriptionCard } from '../../components/pro/SubscriptionCard';
-import { usePaywall } from '../../hooks/pro/usePaywall';
+import { usePaywall } from '../../hooks/billing/usePaywall';
 
 export default function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export default function PaywallScreen(): ReactElement {
       // The key returns the scroll position to the top when a purchase completes.
       key={paywall.proState}
       glowTone="accent"
-      header={<ScreenHeader leading="close" title={t('pro.name')} />}
+      header={<ScreenHeader leading="close" title={t('billing.name')} />}
       footer={<PaywallFooter paywall={paywall} />}
     >
       <PaywallHeading paywall={paywall} />

@@ -3,12 +3,12 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContributionsRow } from '../../components/contributions/ContributionsRow';
+import { PageIntroduction } from '../../components/layout/PageIntroduction';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SettingsSection } from '../../components/more/SettingsSection';
-import { ContributionsRow } from '../../components/privacy/ContributionsRow';
-import { PageIntroduction } from '../../components/privacy/PageIntroduction';
-import { ParagraphSection } from '../../components/privacy/ParagraphSection';
+import { ParagraphSection } from '../../components/ui/ParagraphSection';
 import { SettingsRow } from '../../components/ui/SettingsRow';
 import { DATA_CATEGORIES, DATA_RECIPIENTS } from '../../constants/privacy';
 
@@ -17,31 +17,39 @@ export default function PrivacyScreen(): ReactElement {
   const router = useRouter();
   const categories = DATA_CATEGORIES.map(({ name, icon }) => ({
     icon,
-    title: t(`privacy.collected.${name}.title`),
-    message: t(`privacy.collected.${name}.message`),
+    title: t(`account.privacy.collected.${name}.title`),
+    message: t(`account.privacy.collected.${name}.message`),
   }));
   const recipients = DATA_RECIPIENTS.map(({ name, icon }) => ({
     icon,
-    title: t(`privacy.recipients.${name}.title`),
-    message: t(`privacy.recipients.${name}.message`),
+    title: t(`account.privacy.recipients.${name}.title`),
+    message: t(`account.privacy.recipients.${name}.message`),
   }));
 
   return (
-    <ScrollScreen glowTone="info" header={<ScreenHeader title={t('privacy.title')} />}>
+    <ScrollScreen glowTone="info" header={<ScreenHeader title={t('account.privacy.title')} />}>
       <PageIntroduction
         icon="lock-closed-outline"
         tone="info"
-        title={t('privacy.headline')}
-        message={t('privacy.introduction')}
+        title={t('account.privacy.headline')}
+        message={t('account.privacy.introduction')}
       />
-      <ParagraphSection title={t('privacy.collectedTitle')} tone="info" paragraphs={categories} />
-      <ParagraphSection title={t('privacy.recipientsTitle')} tone="info" paragraphs={recipients} />
-      <SettingsSection title={t('privacy.choicesTitle')}>
+      <ParagraphSection
+        title={t('account.privacy.collectedTitle')}
+        tone="info"
+        paragraphs={categories}
+      />
+      <ParagraphSection
+        title={t('account.privacy.recipientsTitle')}
+        tone="info"
+        paragraphs={recipients}
+      />
+      <SettingsSection title={t('account.privacy.choicesTitle')}>
         <ContributionsRow />
         <SettingsRow
           icon="person-circle-outline"
-          label={t('privacy.deleteAccount')}
-          hint={t('privacy.deleteAccountHint', { days: RESTORE_PERIOD_DAYS })}
+          label={t('account.privacy.deleteAccount')}
+          hint={t('account.privacy.deleteAccountHint', { days: RESTORE_PERIOD_DAYS })}
           onPress={() => router.navigate('/account')}
         />
       </SettingsSection>

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ProBadge } from '../../components/billing/ProBadge';
 import { RegionOption } from '../../components/compliance/RegionOption';
 import { MessageScreen } from '../../components/layout/MessageScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { ProBadge } from '../../components/pro/ProBadge';
 import { Button } from '../../components/ui/Button';
 import { SettingsRow } from '../../components/ui/SettingsRow';
 import { Text } from '../../components/ui/Text';
+import { useProAccess } from '../../hooks/billing/useProAccess';
 import { useRegionPicker } from '../../hooks/compliance/useRegionPicker';
-import { useProAccess } from '../../hooks/pro/useProAccess';
 import { OTHER_REGION_ID } from '../../services/compliance/complianceResult';
 
 export default function RegionScreen(): ReactElement {

@@ -1,3 +1,4 @@
+import { SPACING } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
@@ -11,7 +12,6 @@ import { SyncSummary } from '../../components/sync/SyncSummary';
 import { SyncTotals } from '../../components/sync/SyncTotals';
 import { Button } from '../../components/ui/Button';
 import { SectionHeading } from '../../components/ui/SectionHeading';
-import { SPACING } from '../../constants/theme';
 import { usePendingSections } from '../../hooks/sync/usePendingSections';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
 

@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { CheckMailPage } from '../../components/auth/CheckMailPage';
+import { CheckMailPage } from '../../components/account/auth/CheckMailPage';
 import { useServices } from '../../hooks/useServices';
 
 export default function CheckMailScreen(): ReactElement {

@@ -2,8 +2,8 @@ import { RESTORE_PERIOD_DAYS } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AuthHero } from '../../components/auth/AuthHero';
-import { SignInOptions } from '../../components/auth/SignInOptions';
+import { AuthHero } from '../../components/account/auth/AuthHero';
+import { SignInOptions } from '../../components/account/auth/SignInOptions';
 import { PrivacyScene } from '../../components/illustrations/FieldScenes';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
@@ -11,11 +11,14 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 export default function RestoreScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollScreen header={<ScreenHeader title={t('auth.restore.action')} />} glowTone="success">
+    <ScrollScreen
+      header={<ScreenHeader title={t('account.auth.restore.action')} />}
+      glowTone="success"
+    >
       <AuthHero
         scene={<PrivacyScene />}
-        title={t('auth.restore.title')}
-        message={t('auth.restore.message', { days: RESTORE_PERIOD_DAYS })}
+        title={t('account.auth.restore.title')}
+        message={t('account.auth.restore.message', { days: RESTORE_PERIOD_DAYS })}
       />
       <SignInOptions intent="restore" />
     </ScrollScreen>

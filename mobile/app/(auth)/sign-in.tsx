@@ -2,10 +2,10 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AuthHero } from '../../components/auth/AuthHero';
-import { DeletionNotice } from '../../components/auth/DeletionNotice';
-import { OpenHuntNotice } from '../../components/auth/OpenHuntNotice';
-import { SignInOptions } from '../../components/auth/SignInOptions';
+import { AuthHero } from '../../components/account/auth/AuthHero';
+import { DeletionNotice } from '../../components/account/auth/DeletionNotice';
+import { OpenHuntNotice } from '../../components/account/auth/OpenHuntNotice';
+import { SignInOptions } from '../../components/account/auth/SignInOptions';
 import { WelcomeScene } from '../../components/illustrations/FieldScenes';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Button } from '../../components/ui/Button';
@@ -15,7 +15,7 @@ export default function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const session = useSession();
-  const textKey = session.status === 'expired' ? 'auth.expired' : 'auth.signIn';
+  const textKey = session.status === 'expired' ? 'account.auth.expired' : 'account.auth.signIn';
 
   return (
     <ScrollScreen glowTone="accent" contentClassName="pb-0 pt-3">
@@ -28,7 +28,7 @@ export default function SignInScreen(): ReactElement {
       <DeletionNotice />
       <SignInOptions intent="signIn" />
       <Button
-        label={t('auth.restore.action')}
+        label={t('account.auth.restore.action')}
         variant="text"
         size="compact"
         className="-mt-3"

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useRecordCounts } from '../../hooks/useRecordCounts';
 import { useAdapters } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { getAccountName } from '../../services/auth/authTexts';
+import { getAccountName } from '../../utils/account/authTexts';
 import { formatNumber } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { Logo } from '../illustrations/Logo';

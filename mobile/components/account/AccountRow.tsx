@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../../hooks/useSession';
-import { getAccountName } from '../../services/auth/authTexts';
+import { getAccountName } from '../../utils/account/authTexts';
 import { SettingsRow } from '../ui/SettingsRow';
 
 export function AccountRow(): ReactElement {

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useProAccess } from '../../hooks/billing/useProAccess';
 import { useComplianceResult } from '../../hooks/compliance/useComplianceResult';
-import { useProAccess } from '../../hooks/pro/useProAccess';
 import { useAccount } from '../../hooks/useServices';
-import { ProBadge } from '../pro/ProBadge';
+import { ProBadge } from '../billing/ProBadge';
 import { Notice } from '../ui/Notice';
 import { SettingsRow } from '../ui/SettingsRow';
 import { Text } from '../ui/Text';

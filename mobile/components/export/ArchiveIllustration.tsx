@@ -1,8 +1,8 @@
+import { COLORS, ILLUSTRATION_COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
-import { COLORS, ILLUSTRATION_COLORS } from '../../constants/theme';
 import { GlyphShape, Sparkle, Stroke } from '../illustrations/Shapes';
 import { CornerBadge, OUTLINE } from '../illustrations/StateScenes';
 

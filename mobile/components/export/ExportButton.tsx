@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DataExport } from '../../hooks/pro/useDataExport';
+import type { DataExport } from '../../hooks/export/useDataExport';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAdapters } from '../../hooks/useServices';
 import type { ExportedArchive } from '../../services/export/exportService';
@@ -14,7 +14,7 @@ export function ExportButton({ dataExport }: { dataExport: DataExport }): ReactE
   const [shareArchive] = useAsyncAction(
     'shareArchive',
     ({ file }: ExportedArchive) => shareSheet.shareFile(file),
-    t('dataExport.shareFailed'),
+    t('export.shareFailed'),
   );
 
   if (state.status === 'running') {
@@ -24,10 +24,10 @@ export function ExportButton({ dataExport }: { dataExport: DataExport }): ReactE
     return (
       <Button
         icon="share-outline"
-        label={t('dataExport.share')}
+        label={t('export.share')}
         onPress={() => shareArchive(state.archive)}
       />
     );
   }
-  return <Button icon="archive-outline" label={t('dataExport.start')} onPress={startExport} />;
+  return <Button icon="archive-outline" label={t('export.start')} onPress={startExport} />;
 }

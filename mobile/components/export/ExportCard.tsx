@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ExportState } from '../../hooks/pro/useDataExport';
+import type { ExportState } from '../../hooks/export/useDataExport';
 import { i18n } from '../../i18n/i18n';
 import { formatNumber, joinCaption } from '../../utils/measureFormatters';
 import { GlowCard } from '../ui/GlowCard';
@@ -12,8 +12,8 @@ import { ArchiveIllustration } from './ArchiveIllustration';
 
 function formatFileSize(sizeBytes: number): string {
   const sizeKb = Math.ceil(sizeBytes / 1000);
-  if (sizeKb < 1000) return i18n.t('dataExport.kilobytes', { amount: sizeKb });
-  return i18n.t('dataExport.megabytes', { amount: formatNumber(Math.round(sizeKb / 1000)) });
+  if (sizeKb < 1000) return i18n.t('export.kilobytes', { amount: sizeKb });
+  return i18n.t('export.megabytes', { amount: formatNumber(Math.round(sizeKb / 1000)) });
 }
 
 export function ExportCard({ state }: { state: ExportState }): ReactElement {
@@ -25,10 +25,10 @@ export function ExportCard({ state }: { state: ExportState }): ReactElement {
       <ArchiveIllustration isComplete={stage === 'ready'} />
       <View aria-live="polite" className="gap-1">
         <Text role="heading" variant="title" className="text-center">
-          {t(`dataExport.${stage}.title`)}
+          {t(`export.${stage}.title`)}
         </Text>
         <Text variant="footnote" color="foreground" className="text-center">
-          {t(`dataExport.${stage}.message`)}
+          {t(`export.${stage}.message`)}
         </Text>
       </View>
       {state.status === 'running' && (
@@ -36,11 +36,11 @@ export function ExportCard({ state }: { state: ExportState }): ReactElement {
           <View className="flex-1">
             <ProgressBar
               fraction={state.percent / 100}
-              accessibilityLabel={t('dataExport.running.title')}
+              accessibilityLabel={t('export.running.title')}
             />
           </View>
           <Text variant="labelBold" isTabular className="min-w-9 text-right">
-            {t('dataExport.percent', { percent: state.percent })}
+            {t('export.percent', { percent: state.percent })}
           </Text>
         </View>
       )}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useRecordCounts } from '../../hooks/useRecordCounts';
 import { formatNumber } from '../../utils/measureFormatters';
-import { FeatureRow } from '../pro/FeatureRow';
+import { FeatureRow } from '../billing/FeatureRow';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 
@@ -21,21 +21,21 @@ export function ExportContents({ includesImages }: { includesImages: boolean }):
   const parts = PARTS.filter(({ name }) => includesImages || name !== 'photos');
 
   function getLabel(name: (typeof PARTS)[number]['name']): string {
-    if (name === 'records') return t('dataExport.contents.records.label');
+    if (name === 'records') return t('export.contents.records.label');
     const count = counts[name];
-    return t(`dataExport.contents.${name}.label`, { count, amount: formatNumber(count) });
+    return t(`export.contents.${name}.label`, { count, amount: formatNumber(count) });
   }
 
   return (
     <View className="gap-3">
-      <SectionHeading title={t('dataExport.contents.title')} />
+      <SectionHeading title={t('export.contents.title')} />
       {parts.map(({ name, format, icon, tone }) => (
         <FeatureRow
           key={name}
           icon={icon}
           tone={tone}
           title={getLabel(name)}
-          hint={t(`dataExport.contents.${name}.hint`)}
+          hint={t(`export.contents.${name}.hint`)}
           trailing={<Text variant="overline">{format}</Text>}
         />
       ))}

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ExportState } from '../../hooks/pro/useDataExport';
+import type { ExportState } from '../../hooks/export/useDataExport';
 import { Notice } from '../ui/Notice';
 
 const MEDIA_KINDS = ['image', 'track'] as const;
@@ -16,8 +16,8 @@ export function ExportNotices({ state }: { state: ExportState }): ReactNode {
     return (
       <Notice
         tone={state.status === 'cancelled' ? 'neutral' : 'error'}
-        title={t(`dataExport.${state.status}.title`)}
-        message={t(`dataExport.${state.status}.message`)}
+        title={t(`export.${state.status}.title`)}
+        message={t(`export.${state.status}.message`)}
       />
     );
   }
@@ -27,9 +27,9 @@ export function ExportNotices({ state }: { state: ExportState }): ReactNode {
     <Notice
       key={kind}
       icon="cloud-download-outline"
-      title={t(`dataExport.missing.${kind}`, { count: missingCounts[kind] })}
-      message={t('dataExport.missing.message')}
-      action={{ label: t('dataExport.missing.action'), onPress: () => router.replace('/sync') }}
+      title={t(`export.missing.${kind}`, { count: missingCounts[kind] })}
+      message={t('export.missing.message')}
+      action={{ label: t('export.missing.action'), onPress: () => router.replace('/sync') }}
     />
   ));
 }

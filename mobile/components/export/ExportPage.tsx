@@ -2,12 +2,12 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDataExport } from '../../hooks/pro/useDataExport';
+import { useDataExport } from '../../hooks/export/useDataExport';
 import { useHasRecords } from '../../hooks/useHasRecords';
 import { MessageScreen } from '../layout/MessageScreen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
-import { UnreadableRecordsNotice } from '../more/UnreadableRecordsNotice';
+import { UnreadableRecordsNotice } from '../sync/UnreadableRecordsNotice';
 import { Button } from '../ui/Button';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
@@ -23,18 +23,18 @@ export function ExportPage(): ReactElement {
   const hasRecords = useHasRecords();
   const dataExport = useDataExport();
   const { state, includesImages, setIncludesImages } = dataExport;
-  const header = <ScreenHeader title={t('dataExport.title')} />;
+  const header = <ScreenHeader title={t('export.title')} />;
 
   if (!hasRecords) {
     return (
       <MessageScreen
         header={header}
         illustration="noHunts"
-        title={t('dataExport.empty.title')}
-        message={t('dataExport.empty.message')}
+        title={t('export.empty.title')}
+        message={t('export.empty.message')}
       >
         <FirstPullNotice />
-        <Button label={t('dataExport.empty.action')} onPress={() => router.dismissTo('/')} />
+        <Button label={t('export.empty.action')} onPress={() => router.dismissTo('/')} />
       </MessageScreen>
     );
   }
@@ -42,7 +42,7 @@ export function ExportPage(): ReactElement {
   const footer = (
     <>
       <Text variant="caption" maxFontSizeMultiplier={1.5} className="text-center">
-        {t('dataExport.privacy')}
+        {t('export.privacy')}
       </Text>
       <ExportButton dataExport={dataExport} />
     </>
@@ -58,7 +58,7 @@ export function ExportPage(): ReactElement {
       {state.status !== 'running' && state.status !== 'ready' && (
         <SwitchRow
           icon="images-outline"
-          label={t('dataExport.includePhotos')}
+          label={t('export.includePhotos')}
           isOn={includesImages}
           onChange={setIncludesImages}
         />

@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProAccess } from '../../hooks/pro/useProAccess';
-import { ProBadge } from '../pro/ProBadge';
+import { useProAccess } from '../../hooks/billing/useProAccess';
+import { ProBadge } from '../billing/ProBadge';
 import { SettingsRow } from '../ui/SettingsRow';
 
 export function ExportRow(): ReactElement {
@@ -13,7 +13,7 @@ export function ExportRow(): ReactElement {
   return (
     <SettingsRow
       icon="archive-outline"
-      label={t('dataExport.title')}
+      label={t('export.title')}
       trailing={!hasPro && <ProBadge />}
       onPress={() => runProAction(() => router.navigate('/export'))}
     />

@@ -9,5 +9,5 @@ export function FirstPullNotice(): ReactElement | null {
   const { t } = useTranslation();
   const isPulled = useSyncState(hasCompletedFirstPull);
   if (isPulled) return null;
-  return <Notice icon="cloud-offline-outline" message={t('dataExport.notSynced')} />;
+  return <Notice icon="cloud-offline-outline" message={t('export.notSynced')} />;
 }

@@ -6,7 +6,7 @@ import { useAdapters } from '../../hooks/useServices';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { SettingsSection } from '../more/SettingsSection';
-import { ValueTable } from '../privacy/ValueTable';
+import { ValueTable } from '../ui/ValueTable';
 
 const DEVICE_FIELDS = ['appVersion', 'deviceModel', 'systemVersion'] as const;
 

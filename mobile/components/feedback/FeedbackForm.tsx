@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedbackForm } from '../../hooks/account/useFeedbackForm';
+import { useFeedbackForm } from '../../hooks/feedback/useFeedbackForm';
 import { ControlledTextField } from '../form/ControlledTextField';
-import { DiscardChangesDialog } from '../hunts/DiscardChangesDialog';
+import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { Button } from '../ui/Button';

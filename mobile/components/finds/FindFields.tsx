@@ -9,7 +9,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
-import { getHuntTitle } from '../../services/history/huntTitle';
+import { getHuntTitle } from '../../utils/hunts/huntTitle';
 import { formatPosition } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { DetailRow } from '../ui/DetailRow';

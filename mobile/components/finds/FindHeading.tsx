@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getFindTitle } from '../../services/finds/findTitle';
+import { getFindTitle } from '../../utils/finds/findTitle';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
 
@@ -11,7 +11,7 @@ export function FindHeading({ find }: { find: Find }): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-1.5">
-      <StatusPill label={t(`categories.singular.${find.category}`)} tone={find.category} />
+      <StatusPill label={t(`finds.categories.singular.${find.category}`)} tone={find.category} />
       <Text role="heading" variant="largeTitle">
         {getFindTitle(find)}
       </Text>

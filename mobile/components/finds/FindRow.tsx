@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { getFindTitle } from '../../services/finds/findTitle';
+import { getFindTitle } from '../../utils/finds/findTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { Icon } from '../ui/Icon';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useRecord } from '../../hooks/useRecords';
-import { getFindTitle } from '../../services/finds/findTitle';
+import { getFindTitle } from '../../utils/finds/findTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { mergeClasses } from '../ui/mergeClasses';
 import { StatusPill } from '../ui/StatusPill';

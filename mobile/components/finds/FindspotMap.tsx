@@ -1,10 +1,9 @@
 import type { Position } from '@furrow/core';
+import { SPACING, type GlyphName } from '@furrow/theme';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { GlyphName } from '../../constants/glyphs';
-import { SPACING } from '../../constants/theme';
 import { useHuntTrailSources } from '../../hooks/hunts/useHuntTrailSources';
 import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { FINDSPOT_ZOOM } from '../../services/finds/findspot';

@@ -1,7 +1,7 @@
+import type { GlyphName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { GlyphName } from '../../constants/glyphs';
 import { Glow } from '../ui/Glow';
 import { Glyph } from '../ui/Glyph';
 

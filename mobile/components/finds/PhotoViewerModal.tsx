@@ -8,9 +8,9 @@ import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Icon } from '../ui/Icon';
 import { mergeClasses } from '../ui/mergeClasses';
+import { ZoomableView } from '../ui/ZoomableView';
 import { FindPhoto } from './FindPhoto';
 import { PhotoPages } from './PhotoPages';
-import { ZoomableView } from './ZoomableView';
 
 interface PhotoViewerProps {
   photoKeys: readonly string[];

@@ -1,11 +1,10 @@
+import { SPACING, type GlyphName } from '@furrow/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapPin } from '../../adapters/map/mapView';
-import type { GlyphName } from '../../constants/glyphs';
-import { SPACING } from '../../constants/theme';
 import { usePinPlacement } from '../../hooks/finds/usePinPlacement';
 import { useHuntTrailSources } from '../../hooks/hunts/useHuntTrailSources';
 import { useMapSettings } from '../../hooks/map/useMapSettings';

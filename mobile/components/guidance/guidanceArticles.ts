@@ -1,6 +1,6 @@
 import { FIND_CATEGORIES } from '@furrow/core';
 
-import type { Tone } from '../../constants/theme';
+import type { Tone } from '@furrow/theme';
 import type { IconName } from '../ui/Icon';
 import type { GUIDANCE_SOURCES } from './guidanceSources';
 import type { Metal } from './MetalList';

@@ -15,7 +15,7 @@ export function CategoryFilter({ category, onChange }: CategoryFilterProps): Rea
   const { t } = useTranslation();
   const categoryOptions = FIND_CATEGORIES.map((value) => ({
     value,
-    label: t(`categories.singular.${value}`),
+    label: t(`finds.categories.singular.${value}`),
     tone: value,
   }));
 

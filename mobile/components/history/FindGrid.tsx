@@ -8,7 +8,7 @@ import { useFilteredFinds } from '../../hooks/history/useHistoryLists';
 import { FindTile } from '../finds/FindTile';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';
-import { WatchTaskCards } from '../watchReview/WatchTaskCards';
+import { WatchTaskCards } from '../watch/triage/WatchTaskCards';
 import { CategoryFilter } from './CategoryFilter';
 import { NoFinds, NoMatchingFinds } from './HistoryEmptyStates';
 

@@ -59,7 +59,9 @@ interface NoMatchingFindsProps {
 export function NoMatchingFinds({ category, onClearCategory }: NoMatchingFindsProps): ReactElement {
   const { t } = useTranslation();
   const message = category
-    ? t('history.noResults.categoryMessage', { category: t(`categories.singular.${category}`) })
+    ? t('history.noResults.categoryMessage', {
+        category: t(`finds.categories.singular.${category}`),
+      })
     : t('history.noResults.findsMessage');
 
   return (

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHuntRecords } from '../../hooks/useRecords';
-import { getDurationSeconds } from '../../services/history/huntFigures';
-import { getHuntTitle } from '../../services/history/huntTitle';
+import { getDurationSeconds } from '../../utils/hunts/huntFigures';
+import { getHuntTitle } from '../../utils/hunts/huntTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatDuration, formatLocalTime } from '../../utils/timeFormatters';
 import { TrailThumbnail } from '../hunts/TrailThumbnail';

@@ -5,11 +5,11 @@ import { SectionList, View } from 'react-native';
 
 import { useHistoryListProps } from '../../hooks/history/useHistoryListProps';
 import { useHuntSections } from '../../hooks/history/useHistoryLists';
-import type { HuntSection } from '../../services/history/huntSections';
+import type { HuntSection } from '../../utils/history/huntSections';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { SectionHeading } from '../ui/SectionHeading';
-import { WatchTaskCards } from '../watchReview/WatchTaskCards';
+import { WatchTaskCards } from '../watch/triage/WatchTaskCards';
 import { NoHunts, NoMatchingHunts } from './HistoryEmptyStates';
 import { HuntCard } from './HuntCard';
 import { UnfinishedHuntCard } from './UnfinishedHuntCard';

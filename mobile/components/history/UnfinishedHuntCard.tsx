@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRecordingState } from '../../hooks/liveHunt/useLiveState';
+import { useRecordingState } from '../../hooks/hunts/live/useLiveState';
 import { useHuntRecords } from '../../hooks/useRecords';
-import { getHuntTitle } from '../../services/history/huntTitle';
+import { getHuntTitle } from '../../utils/hunts/huntTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { GlowCard } from '../ui/GlowCard';

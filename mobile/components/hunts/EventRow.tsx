@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useFlagCaption } from '../../hooks/flags/useFlagCaption';
-import { isFind, type HuntEvent } from '../../services/history/huntEvents';
+import { isFind, type HuntEvent } from '../../utils/hunts/huntEvents';
 import { joinCaption } from '../../utils/measureFormatters';
 import { FindRow } from '../finds/FindRow';
 import { GlowingGlyph } from '../finds/GlowingGlyph';

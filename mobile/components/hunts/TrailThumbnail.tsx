@@ -1,11 +1,11 @@
 import type { Find } from '@furrow/core';
+import { COLORS } from '@furrow/theme';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { COLORS } from '../../constants/theme';
-import { buildTrailDrawing, TRAIL_DRAWING_SIZE } from '../../services/history/trailDrawing';
+import { buildTrailDrawing, TRAIL_DRAWING_SIZE } from '../../utils/hunts/trailDrawing';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 

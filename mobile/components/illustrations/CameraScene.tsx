@@ -1,7 +1,7 @@
+import { COLORS, ILLUSTRATION_COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { COLORS, ILLUSTRATION_COLORS } from '../../constants/theme';
 import { GlowEllipse } from '../ui/GlowEllipse';
 import { Sparkle, Stroke } from './Shapes';
 

@@ -1,7 +1,7 @@
+import { COLORS, ILLUSTRATION_COLORS } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
-import { COLORS, ILLUSTRATION_COLORS } from '../../constants/theme';
 import { GlowEllipse } from '../ui/GlowEllipse';
 import { GlyphShape, Stroke } from './Shapes';
 

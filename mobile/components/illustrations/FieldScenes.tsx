@@ -1,7 +1,7 @@
+import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { COLORS } from '../../constants/theme';
 import { GlowEllipse } from '../ui/GlowEllipse';
 import { FieldBlock } from './FieldBlock';
 import { MapPin, Sparkle, Stroke } from './Shapes';

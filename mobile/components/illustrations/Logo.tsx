@@ -1,9 +1,8 @@
+import { COLORS, LOGO } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { LOGO } from '../../constants/logo';
-import { COLORS } from '../../constants/theme';
 import { Stroke } from './Shapes';
 
 export function Logo({ size }: { size: number }): ReactElement {

@@ -1,8 +1,6 @@
+import { COLORS, GLYPH_PATHS, GLYPH_SIZE, type GlyphName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { Ellipse, G, Path, type PathProps } from 'react-native-svg';
-
-import { GLYPH_PATHS, GLYPH_SIZE, type GlyphName } from '../../constants/glyphs';
-import { COLORS } from '../../constants/theme';
 
 interface Point {
   x: number;

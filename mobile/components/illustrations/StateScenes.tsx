@@ -1,7 +1,7 @@
+import { COLORS, ILLUSTRATION_COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
-import { COLORS, ILLUSTRATION_COLORS } from '../../constants/theme';
 import { GlyphShape, Sparkle, Stroke } from './Shapes';
 
 const { stone, stoneLight } = ILLUSTRATION_COLORS;

@@ -1,8 +1,8 @@
+import { COLORS } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { COLORS } from '../../constants/theme';
 import { ModalToastHost } from '../ui/ToastHost';
 
 interface FullScreenModalProps {

@@ -1,7 +1,6 @@
+import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { RefreshControl as NativeRefreshControl, type RefreshControlProps } from 'react-native';
-
-import { COLORS } from '../../constants/theme';
 
 /** For a list's `refreshControl`. Android passes the list itself through `children`. */
 export function RefreshControl(props: RefreshControlProps): ReactElement {

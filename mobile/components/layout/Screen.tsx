@@ -1,8 +1,8 @@
+import type { Tone } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Tone } from '../../constants/theme';
 import { Glow } from '../ui/Glow';
 
 export interface ScreenProps {

@@ -1,8 +1,8 @@
+import { SPACING } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { SPACING } from '../../constants/theme';
 import { useBottomInset } from '../../hooks/useBottomInset';
 
 /** Holds a screen's main buttons at its bottom edge, and rises with the keyboard. */

@@ -1,8 +1,8 @@
+import { COLORS } from '@furrow/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { COLORS } from '../../constants/theme';
 import { ToastProvider } from '../ui/ToastProvider';
 
 /** The safe-area provider is not here, because `ExpoRoot` mounts one. */

@@ -5,8 +5,8 @@ import type { CameraChange, MapAnnotation, MapViewProps } from '../../adapters/m
 import { useMarkerStacks } from '../../hooks/map/useMarkerStacks';
 import { useAdapters } from '../../hooks/useServices';
 import { i18n } from '../../i18n/i18n';
-import type { MapMarker, MarkerStack } from '../../services/map/markerStacks';
-import { buildMarkerDotsSource } from '../../services/map/pointSources';
+import type { MapMarker, MarkerStack } from '../../utils/map/markerStacks';
+import { buildMarkerDotsSource } from '../../utils/map/pointSources';
 import { MarkerDisc } from './MarkerDisc';
 
 const NO_MARKERS: readonly MapMarker[] = [];

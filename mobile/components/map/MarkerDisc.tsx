@@ -1,8 +1,7 @@
+import { COLORS, type GlyphName } from '@furrow/theme';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { GlyphName } from '../../constants/glyphs';
-import { COLORS } from '../../constants/theme';
 import { Glyph } from '../ui/Glyph';
 import { Text } from '../ui/Text';
 

@@ -1,9 +1,9 @@
+import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { COLORS } from '../../constants/theme';
 import { useMapSettings } from '../../hooks/map/useMapSettings';
 
 const FADE_HEIGHT = 96;

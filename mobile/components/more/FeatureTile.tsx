@@ -1,7 +1,7 @@
+import type { Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Tone } from '../../constants/theme';
 import { GlowCard } from '../ui/GlowCard';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';

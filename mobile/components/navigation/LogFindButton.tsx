@@ -1,3 +1,4 @@
+import { SPACING } from '@furrow/theme';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 
 import { SPRINGS } from '../../constants/motion';
 import { TAB_BAR_HEIGHT } from '../../constants/tabBar';
-import { SPACING } from '../../constants/theme';
 import { playHaptic } from '../../utils/haptics';
 import { IconButton } from '../ui/IconButton';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TAB_BAR_HEIGHT, TAB_BAR_MARGIN, TABS } from '../../constants/tabBar';
-import { useIsHuntInProgress } from '../../hooks/liveHunt/useIsHuntInProgress';
+import { useIsHuntInProgress } from '../../hooks/hunts/live/useIsHuntInProgress';
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
 import { GlassSurface } from '../ui/GlassSurface';
 import { SlidingTrack } from '../ui/SlidingTrack';

@@ -1,6 +1,5 @@
+import { COLORS } from '@furrow/theme';
 import { DarkTheme, type Theme } from 'expo-router';
-
-import { COLORS } from '../../constants/theme';
 
 export const NAVIGATION_THEME: Theme = {
   ...DarkTheme,

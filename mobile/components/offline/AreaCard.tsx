@@ -33,21 +33,21 @@ export function AreaCard({ area, onDeletePress }: AreaCardProps): ReactElement {
       <View className="-mb-1 -mr-2 flex-row items-center gap-2">
         <StatusPill
           {...STATUS_STYLES[status]}
-          label={t(`offlineAreas.status.${status}`)}
+          label={t(`offline.status.${status}`)}
           className="flex-1"
         />
         <IconButton
           icon="map-outline"
           iconSize={20}
           variant="secondary"
-          label={t('offlineAreas.viewLabel', { name })}
+          label={t('offline.viewLabel', { name })}
           onPress={() => router.navigate(`/offline-areas/${id}`)}
         />
         <IconButton
           icon="trash-outline"
           iconSize={20}
           variant="secondary"
-          label={t('offlineAreas.delete.label', { name })}
+          label={t('offline.delete.label', { name })}
           onPress={onDeletePress}
         />
       </View>

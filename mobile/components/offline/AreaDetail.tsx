@@ -1,12 +1,12 @@
 import type { OfflineArea } from '@furrow/core';
+import { SPACING } from '@furrow/theme';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { useLocationState } from '../../hooks/liveHunt/useLiveState';
-import { usePositionSources } from '../../hooks/liveHunt/usePositionSources';
+import { useLocationState } from '../../hooks/hunts/live/useLiveState';
+import { usePositionSources } from '../../hooks/map/live/usePositionSources';
 import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
-import { buildAreaOutlinesSource } from '../../services/offline/areaGeometry';
+import { buildAreaOutlinesSource } from '../../utils/offline/areaGeometry';
 import { Screen } from '../layout/Screen';
 import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenHeader } from '../layout/ScreenHeader';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatAreaSize, formatDimensions } from '../../services/offline/areaTexts';
 import { joinCaption } from '../../utils/measureFormatters';
+import { formatAreaSize, formatDimensions } from '../../utils/offline/areaTexts';
 import { Text } from '../ui/Text';
 
 export function AreaFacts({ area }: { area: OfflineArea }): ReactElement {
@@ -19,8 +19,8 @@ export function AreaFacts({ area }: { area: OfflineArea }): ReactElement {
       </Text>
       <Text variant="footnote" color="foreground">
         {joinCaption([
-          t(`liveHunt.layers.baseStyles.${baseStyle}`),
-          t('offlineAreas.zoomRange', { minZoom, maxZoom }),
+          t(`hunts.live.layers.baseStyles.${baseStyle}`),
+          t('offline.zoomRange', { minZoom, maxZoom }),
         ])}
       </Text>
     </View>

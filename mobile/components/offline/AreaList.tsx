@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
-import { describeLimit, formatMegabytes } from '../../services/offline/areaTexts';
+import { describeLimit, formatMegabytes } from '../../utils/offline/areaTexts';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { Button } from '../ui/Button';
@@ -24,16 +24,16 @@ function UsageSummary({ areas }: { areas: readonly OfflineArea[] }): ReactElemen
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="footnote">
           <Text variant="largeTitle">{formatMegabytes(usedBytes)} </Text>
-          {t('offlineAreas.usage.maxSize', { maxSize: formatMegabytes(totalSizeBytes) })}
+          {t('offline.usage.maxSize', { maxSize: formatMegabytes(totalSizeBytes) })}
         </Text>
         <Text variant="footnote">
-          {t('offlineAreas.usage.areaCount', { areaCount: areas.length, maxAreaCount })}
+          {t('offline.usage.areaCount', { areaCount: areas.length, maxAreaCount })}
         </Text>
       </View>
       <ProgressBar
         color="info"
         fraction={usedBytes / totalSizeBytes}
-        accessibilityLabel={t('offlineAreas.usage.label')}
+        accessibilityLabel={t('offline.usage.label')}
       />
     </View>
   );
@@ -55,7 +55,7 @@ export function AreaList(): ReactElement {
       )}
       <Button
         icon="add"
-        label={t('offlineAreas.add')}
+        label={t('offline.add')}
         isDisabled={isFull}
         onPress={() => router.navigate('/offline-areas/new')}
       />
@@ -65,7 +65,7 @@ export function AreaList(): ReactElement {
   return (
     <>
       <ScrollScreen
-        header={<ScreenHeader title={t('offlineAreas.title')} />}
+        header={<ScreenHeader title={t('offline.title')} />}
         footer={footer}
         contentClassName="gap-3"
       >
@@ -74,8 +74,8 @@ export function AreaList(): ReactElement {
         ) : (
           <EmptyState
             illustration="offlineMap"
-            title={t('offlineAreas.empty.title')}
-            message={t('offlineAreas.empty.message')}
+            title={t('offline.empty.title')}
+            message={t('offline.empty.message')}
           />
         )}
         {areas.map((area) => (

@@ -39,20 +39,20 @@ export function AreaNameSheet({
   return (
     <Sheet
       {...sheetProps}
-      title={t('offlineAreas.picker.nameTitle')}
+      title={t('offline.picker.nameTitle')}
       onClosed={() => isCreated && router.dismissTo('/offline-areas')}
       footer={
         <Button
           icon="cloud-download-outline"
-          label={t('offlineAreas.picker.download')}
+          label={t('offline.picker.download')}
           isLoading={isPending}
           onPress={createArea}
         />
       }
     >
       <TextField
-        label={t('offlineAreas.picker.name')}
-        hint={t('offlineAreas.picker.downloadHint')}
+        label={t('offline.picker.name')}
+        hint={t('offline.picker.downloadHint')}
         value={typedName ?? suggestedName}
         placeholder={suggestedName}
         maxLength={RECORD_LIMITS.nameLength}

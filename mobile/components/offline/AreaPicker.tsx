@@ -8,14 +8,14 @@ import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAccount } from '../../hooks/useServices';
+import { suggestAreaName } from '../../services/offline/suggestAreaName';
+import { joinCaption } from '../../utils/measureFormatters';
 import {
   describeLimit,
   formatDimensions,
   formatEstimate,
   formatMegabytes,
-} from '../../services/offline/areaTexts';
-import { suggestAreaName } from '../../services/offline/suggestAreaName';
-import { joinCaption } from '../../utils/measureFormatters';
+} from '../../utils/offline/areaTexts';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Button } from '../ui/Button';
@@ -49,7 +49,7 @@ export function AreaPicker(): ReactElement {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('offlineAreas.picker.title')} />}>
+    <Screen header={<ScreenHeader title={t('offline.picker.title')} />}>
       <AreaPickerMap picker={picker} refusal={limit && describeLimit(limit, areas)} />
       <View className="gap-3 px-4 pt-3" style={{ paddingBottom }}>
         {/* Wrapped text would resize the frame, which would change that text again. */}
@@ -60,13 +60,13 @@ export function AreaPicker(): ReactElement {
           <Text {...TEXT_PROPS} variant="footnote" isTabular numberOfLines={1}>
             {joinCaption([
               formatDimensions(region.bbox, formatters),
-              t('offlineAreas.picker.freeSize', { freeSize }),
+              t('offline.picker.freeSize', { freeSize }),
             ])}
           </Text>
         </View>
         <ZoomStepper {...TEXT_PROPS} region={region} onMaxZoomChange={picker.setMaxZoom} />
         <Button
-          label={t('offlineAreas.picker.next')}
+          label={t('offline.picker.next')}
           isDisabled={limit !== null}
           onPress={openNameSheet}
         />

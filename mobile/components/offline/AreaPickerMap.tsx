@@ -2,13 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLocationState } from '../../hooks/liveHunt/useLiveState';
-import { usePositionSources } from '../../hooks/liveHunt/usePositionSources';
-import { usePositionWatch } from '../../hooks/liveHunt/usePositionWatch';
+import { useLocationState } from '../../hooks/hunts/live/useLiveState';
+import { usePositionWatch } from '../../hooks/location/usePositionWatch';
+import { usePositionSources } from '../../hooks/map/live/usePositionSources';
 import type { AreaPickerState } from '../../hooks/offline/useAreaPicker';
 import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
 import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
-import { buildAreaOutlinesSource } from '../../services/offline/areaGeometry';
+import { buildAreaOutlinesSource } from '../../utils/offline/areaGeometry';
 import { FieldMap } from '../map/FieldMap';
 import { GlassSurface } from '../ui/GlassSurface';
 import { IconButton } from '../ui/IconButton';
@@ -67,7 +67,7 @@ export function AreaPickerMap({ picker, refusal }: AreaPickerMapProps): ReactEle
         ) : (
           <GlassSurface className="px-3 py-1.5">
             <Text variant="caption" color="foreground" maxFontSizeMultiplier={1.3}>
-              {t('offlineAreas.picker.hint')}
+              {t('offline.picker.hint')}
             </Text>
           </GlassSurface>
         )}
@@ -75,7 +75,7 @@ export function AreaPickerMap({ picker, refusal }: AreaPickerMapProps): ReactEle
       <IconButton
         icon="layers-outline"
         variant="glass"
-        label={t(`offlineAreas.picker.switchStyle.${otherStyle}`)}
+        label={t(`offline.picker.switchStyle.${otherStyle}`)}
         className="absolute bottom-9 right-9"
         onPress={() => picker.setBaseStyle(otherStyle)}
       />

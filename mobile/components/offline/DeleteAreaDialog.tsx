@@ -21,7 +21,7 @@ export function DeleteAreaDialog({ area, onClosed }: DeleteAreaDialogProps): Rea
       await offlineAreaService.deleteArea(area.id);
       setIsVisible(false);
     },
-    t('offlineAreas.delete.failed'),
+    t('offline.delete.failed'),
   );
 
   return (
@@ -30,9 +30,9 @@ export function DeleteAreaDialog({ area, onClosed }: DeleteAreaDialogProps): Rea
       isVisible={isVisible}
       isPending={isPending}
       icon="trash-outline"
-      title={t('offlineAreas.delete.title')}
-      message={t('offlineAreas.delete.message', { name: area.name })}
-      confirmLabel={t('offlineAreas.delete.confirm')}
+      title={t('offline.delete.title')}
+      message={t('offline.delete.message', { name: area.name })}
+      confirmLabel={t('offline.delete.confirm')}
       onConfirm={deleteArea}
       onClose={() => setIsVisible(false)}
       onClosed={onClosed}

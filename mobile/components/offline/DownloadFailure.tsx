@@ -15,19 +15,19 @@ export function DownloadFailure({ area }: { area: OfflineArea }): ReactElement {
   const { showToast } = useToast();
   const [retryDownload] = useAsyncAction('retryOfflineArea', async () => {
     if (await adapters.connectivity.isOnline()) await offlineAreaService.retryDownload(area.id);
-    else showToast({ kind: 'info', message: t('offlineAreas.stillOffline') });
+    else showToast({ kind: 'info', message: t('offline.stillOffline') });
   });
 
   return (
     <View className="gap-3">
       <Text role="alert" variant="footnote" color="foreground">
-        {t('offlineAreas.failure')}
+        {t('offline.failure')}
       </Text>
       <Button
         icon="refresh"
         size="compact"
         label={t('common.tryAgain')}
-        accessibilityLabel={t('offlineAreas.retryLabel', { name: area.name })}
+        accessibilityLabel={t('offline.retryLabel', { name: area.name })}
         onPress={retryDownload}
       />
     </View>

@@ -15,11 +15,11 @@ export function DownloadProgress({ area }: { area: OfflineArea }): ReactElement 
       <View className="flex-1">
         <ProgressBar
           fraction={percent / 100}
-          accessibilityLabel={t('offlineAreas.progressLabel', { name: area.name })}
+          accessibilityLabel={t('offline.progressLabel', { name: area.name })}
         />
       </View>
       <Text variant="labelBold" isTabular className="min-w-9 text-right">
-        {t('offlineAreas.percent', { percent })}
+        {t('offline.percent', { percent })}
       </Text>
     </View>
   );

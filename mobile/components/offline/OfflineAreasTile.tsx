@@ -3,9 +3,9 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useProAccess } from '../../hooks/billing/useProAccess';
 import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
-import { useProAccess } from '../../hooks/pro/useProAccess';
-import { formatMegabytes } from '../../services/offline/areaTexts';
+import { formatMegabytes } from '../../utils/offline/areaTexts';
 import { FeatureTile } from '../more/FeatureTile';
 
 export function OfflineAreasTile(): ReactElement {
@@ -15,10 +15,10 @@ export function OfflineAreasTile(): ReactElement {
   const areas = useOfflineAreas();
 
   function getStatus(): string {
-    if (!hasPro) return t('offlineAreas.tile.locked');
-    if (areas.length === 0) return t('offlineAreas.tile.empty');
-    if (areas.some(({ status }) => status === 'failed')) return t('offlineAreas.tile.failed');
-    return t('offlineAreas.tile.usage', {
+    if (!hasPro) return t('offline.tile.locked');
+    if (areas.length === 0) return t('offline.tile.empty');
+    if (areas.some(({ status }) => status === 'failed')) return t('offline.tile.failed');
+    return t('offline.tile.usage', {
       areaCount: areas.length,
       maxAreaCount: OFFLINE_LIMITS.areaCount,
       size: formatMegabytes(getUsedOfflineBytes(areas)),
@@ -29,7 +29,7 @@ export function OfflineAreasTile(): ReactElement {
     <FeatureTile
       icon="cloud-download-outline"
       tone="info"
-      title={t('offlineAreas.title')}
+      title={t('offline.title')}
       status={getStatus()}
       onPress={() => runProAction(() => router.navigate('/offline-areas'))}
     />

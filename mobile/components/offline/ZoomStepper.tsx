@@ -24,22 +24,22 @@ export function ZoomStepper({
       <IconButton
         icon="remove"
         variant="secondary"
-        label={t('offlineAreas.picker.lessDetail')}
+        label={t('offline.picker.lessDetail')}
         isDisabled={maxZoom <= minZoom}
         onPress={() => onMaxZoomChange(maxZoom - 1)}
       />
       <View accessible aria-live="polite" className="flex-1 items-center">
         <Text {...textProps} variant="labelBold" isTabular>
-          {t('offlineAreas.zoomRange', { minZoom, maxZoom })}
+          {t('offline.zoomRange', { minZoom, maxZoom })}
         </Text>
         <Text {...textProps} variant="caption">
-          {t(`offlineAreas.picker.detail.${hasDetailBand(region) ? 'full' : 'overview'}`)}
+          {t(`offline.picker.detail.${hasDetailBand(region) ? 'full' : 'overview'}`)}
         </Text>
       </View>
       <IconButton
         icon="add"
         variant="secondary"
-        label={t('offlineAreas.picker.moreDetail')}
+        label={t('offline.picker.moreDetail')}
         isDisabled={maxZoom >= OFFLINE_MAX_ZOOM}
         onPress={() => onMaxZoomChange(maxZoom + 1)}
       />

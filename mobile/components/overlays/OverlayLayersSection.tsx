@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useProAccess } from '../../hooks/pro/useProAccess';
-import { ProBadge } from '../pro/ProBadge';
+import { useProAccess } from '../../hooks/billing/useProAccess';
+import { ProBadge } from '../billing/ProBadge';
 import { SectionHeading } from '../ui/SectionHeading';
 import { SettingsRow } from '../ui/SettingsRow';
 import { OverlaySwitches } from './OverlaySwitches';

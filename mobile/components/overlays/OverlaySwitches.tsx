@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useProAccess } from '../../hooks/pro/useProAccess';
+import { useProAccess } from '../../hooks/billing/useProAccess';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRecords } from '../../hooks/useRecords';
 import { useAccount } from '../../hooks/useServices';

@@ -1,17 +1,17 @@
 import { getBoundaryProblem, getBoundaryVertices, type Boundary } from '@furrow/core';
+import { SPACING } from '@furrow/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { InitialCamera } from '../../adapters/map/mapView';
-import { SPACING } from '../../constants/theme';
 import { useDrawing } from '../../hooks/map/useDrawing';
 import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useAccount } from '../../hooks/useServices';
 import { getInitialCamera } from '../../services/map/initialCamera';
-import { getBoundaryBounds } from '../../services/permissions/boundaryMap';
-import { DrawingEditor, FIELD_ZOOM } from '../drawing/DrawingEditor';
+import { getBoundaryBounds } from '../../utils/permissions/boundaryMap';
 import { FullScreenModal } from '../layout/FullScreenModal';
+import { DrawingEditor, FIELD_ZOOM } from '../map/drawing/DrawingEditor';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

@@ -1,11 +1,11 @@
 import type { Boundary } from '@furrow/core';
+import { SPACING, type ColorName } from '@furrow/theme';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SPACING, type ColorName } from '../../constants/theme';
 import { useMapSettings } from '../../hooks/map/useMapSettings';
-import { buildBoundarySource, getBoundaryBounds } from '../../services/permissions/boundaryMap';
+import { buildBoundarySource, getBoundaryBounds } from '../../utils/permissions/boundaryMap';
 import { FieldMap } from '../map/FieldMap';
 
 const FILL_OPACITY = 0.2;

@@ -1,9 +1,9 @@
 import { drawBoundary, type Boundary } from '@furrow/core';
+import { COLORS, type Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { COLORS, type Tone } from '../../constants/theme';
 import { Icon } from '../ui/Icon';
 
 const FRAME = { width: 114, height: 132, padding: 17 };

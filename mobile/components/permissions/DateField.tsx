@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import { formatCalendarDate } from '../../services/permissions/permissionTexts';
+import { formatCalendarDate } from '../../utils/permissions/permissionTexts';
 import { FieldFrame } from '../form/FieldFrame';
 import { Icon } from '../ui/Icon';
 import { mergeClasses } from '../ui/mergeClasses';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PermissionActions } from '../../hooks/permissions/usePermissionActions';
 import { useStatusTimeMs } from '../../hooks/permissions/usePermissionEntries';
-import type { PermissionEntry } from '../../services/permissions/permissionList';
+import type { PermissionEntry } from '../../utils/permissions/permissionList';
 import { getSendErrors } from '../../validation/permissionSchemas';
 import { Button } from '../ui/Button';
 

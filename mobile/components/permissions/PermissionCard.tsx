@@ -6,12 +6,12 @@ import { View } from 'react-native';
 
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { PermissionEntry } from '../../services/permissions/permissionList';
+import { joinCaption } from '../../utils/measureFormatters';
+import type { PermissionEntry } from '../../utils/permissions/permissionList';
 import {
   describePermissionState,
   getPermissionTitle,
-} from '../../services/permissions/permissionTexts';
-import { joinCaption } from '../../utils/measureFormatters';
+} from '../../utils/permissions/permissionTexts';
 import { GlowCard } from '../ui/GlowCard';
 import { Text } from '../ui/Text';
 import { BoundaryThumbnail } from './BoundaryThumbnail';

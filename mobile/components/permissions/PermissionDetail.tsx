@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { usePermissionActions } from '../../hooks/permissions/usePermissionActions';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
-import type { PermissionEntry } from '../../services/permissions/permissionList';
+import type { PermissionEntry } from '../../utils/permissions/permissionList';
 import {
   describePermissionState,
   getPermissionTitle,
-} from '../../services/permissions/permissionTexts';
+} from '../../utils/permissions/permissionTexts';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
-import { SendLinkDialog } from '../sharing/SendLinkDialog';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -21,6 +20,7 @@ import { NextStepButton } from './NextStepButton';
 import { PermissionActionRows } from './PermissionActionRows';
 import { PermissionStatusPill } from './PermissionStatusPill';
 import { RemovalDialog } from './RemovalDialog';
+import { SendLinkDialog } from './sharing/SendLinkDialog';
 import { SignedResponse } from './SignedResponse';
 import { TermsList } from './TermsList';
 

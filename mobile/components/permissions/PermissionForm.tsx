@@ -5,15 +5,15 @@ import { View } from 'react-native';
 
 import { usePermissionForm } from '../../hooks/permissions/usePermissionForm';
 import { ControlledTextField } from '../form/ControlledTextField';
-import { DiscardChangesDialog } from '../hunts/DiscardChangesDialog';
+import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
-import { CONTACT_INPUT_PROPS } from '../sharing/contactInputProps';
-import { SendLinkDialog } from '../sharing/SendLinkDialog';
 import { Button } from '../ui/Button';
 import { BoundaryField } from './BoundaryField';
 import { ConditionsField } from './ConditionsField';
 import { PeriodFields } from './PeriodFields';
+import { CONTACT_INPUT_PROPS } from './sharing/contactInputProps';
+import { SendLinkDialog } from './sharing/SendLinkDialog';
 
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
 
@@ -67,7 +67,7 @@ export function PermissionForm({ initialDraft }: { initialDraft?: Permission }):
           name="ownerContact"
           label={t('permissions.form.ownerContact')}
           detail={t('common.optional')}
-          hint={t('sharing.contact.hint')}
+          hint={t('permissions.sharing.contact.hint')}
         />
         <ControlledTextField
           {...NAME_INPUT_PROPS}

@@ -5,7 +5,7 @@ import { FlatList, View } from 'react-native';
 
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { usePermissionEntries } from '../../hooks/permissions/usePermissionEntries';
-import { STATUS_ORDER } from '../../services/permissions/permissionList';
+import { STATUS_ORDER } from '../../utils/permissions/permissionList';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { EmptyState } from '../ui/EmptyState';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePermissionEntries } from '../../hooks/permissions/usePermissionEntries';
-import { summarizePermissions } from '../../services/permissions/permissionTexts';
+import { summarizePermissions } from '../../utils/permissions/permissionTexts';
 import { FeatureTile } from '../more/FeatureTile';
 
 export function PermissionsTile(): ReactElement {

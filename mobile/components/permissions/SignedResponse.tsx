@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { useAdapters } from '../../hooks/useServices';
-import type { PermissionEntry } from '../../services/permissions/permissionList';
+import type { PermissionEntry } from '../../utils/permissions/permissionList';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { GlowCard } from '../ui/GlowCard';
 import { Icon } from '../ui/Icon';

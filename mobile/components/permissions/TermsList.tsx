@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatPeriod } from '../../services/permissions/permissionTexts';
 import { formatPosition, joinCaption } from '../../utils/measureFormatters';
+import { formatPeriod } from '../../utils/permissions/permissionTexts';
 import { DetailRow } from '../ui/DetailRow';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';

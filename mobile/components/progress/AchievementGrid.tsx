@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { describeAchievement } from '../../services/progress/achievementTexts';
+import { describeAchievement } from '../../utils/progress/achievementTexts';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 import { AchievementSheet } from './AchievementSheet';

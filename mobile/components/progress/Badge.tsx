@@ -1,10 +1,10 @@
 import type { Achievement } from '@furrow/core';
+import { COLORS } from '@furrow/theme';
 import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, RadialGradient, Stop } from 'react-native-svg';
 
 import { BADGES, METAL_COLORS } from '../../constants/badges';
-import { COLORS } from '../../constants/theme';
 import { Icon } from '../ui/Icon';
 
 /** The disc has a radius of 50 around the origin. The rest of the view box holds its glow. */

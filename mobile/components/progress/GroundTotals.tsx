@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { computeEfficiencyM2PerHour } from '../../services/history/huntFigures';
+import { computeEfficiencyM2PerHour } from '../../utils/hunts/huntFigures';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Stat } from '../ui/Stat';
 

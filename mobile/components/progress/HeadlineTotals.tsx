@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatHours } from '../../services/progress/achievementTexts';
 import { formatNumber } from '../../utils/measureFormatters';
+import { formatHours } from '../../utils/progress/achievementTexts';
 import { Stat } from '../ui/Stat';
 
 export function HeadlineTotals({ totals }: { totals: ProgressTotals }): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatHours } from '../../services/progress/achievementTexts';
+import { formatHours } from '../../utils/progress/achievementTexts';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { mergeClasses } from '../ui/mergeClasses';
 import { SectionHeading } from '../ui/SectionHeading';

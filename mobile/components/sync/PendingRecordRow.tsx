@@ -1,15 +1,15 @@
 import type { SyncRecord } from '@furrow/core';
+import type { Tone } from '@furrow/theme';
 import { useRouter } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Tone } from '../../constants/theme';
 import { i18n } from '../../i18n/i18n';
-import { getFindTitle } from '../../services/finds/findTitle';
-import { getHuntTitle } from '../../services/history/huntTitle';
 import type { StoredRecord } from '../../services/storage/storedRecord';
-import { describePendingRecord } from '../../services/sync/describePendingRecord';
 import { hasSyncProblem } from '../../services/sync/syncState';
+import { getFindTitle } from '../../utils/finds/findTitle';
+import { getHuntTitle } from '../../utils/hunts/huntTitle';
+import { describePendingRecord } from '../../utils/sync/describePendingRecord';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 

@@ -1,3 +1,4 @@
+import { COLORS } from '@furrow/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
@@ -5,7 +6,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
-import { COLORS } from '../../constants/theme';
 import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

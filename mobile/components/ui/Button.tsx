@@ -1,7 +1,7 @@
+import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { COLORS } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
+import { COLORS, type Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { COLORS, type Tone } from '../../constants/theme';
 import { playHaptic } from '../../utils/haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
+import type { ColorName } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { ColorName } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

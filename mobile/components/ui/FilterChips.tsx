@@ -1,7 +1,7 @@
+import type { Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import type { Tone } from '../../constants/theme';
 import { Chip } from './Chip';
 
 interface FilterChipsProps<T> {

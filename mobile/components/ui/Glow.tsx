@@ -1,8 +1,8 @@
+import type { Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import type { Tone } from '../../constants/theme';
 import { GlowEllipse } from './GlowEllipse';
 
 interface GlowProps {

@@ -1,7 +1,7 @@
+import type { Tone } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Tone } from '../../constants/theme';
 import { getOutlineStyle } from './getOutlineStyle';
 import { Glow } from './Glow';
 import { mergeClasses } from './mergeClasses';

@@ -1,7 +1,6 @@
+import { GLOW_COLORS, type Tone } from '@furrow/theme';
 import { useId, type ReactElement } from 'react';
 import { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
-
-import { GLOW_COLORS, type Tone } from '../../constants/theme';
 
 const FALLOFF_STOPS = [
   { offset: 0, opacity: 1 },

@@ -1,9 +1,7 @@
+import { COLORS, GLYPH_PATHS, GLYPH_SIZE, type ColorName, type GlyphName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-
-import { GLYPH_PATHS, GLYPH_SIZE, type GlyphName } from '../../constants/glyphs';
-import { COLORS, type ColorName } from '../../constants/theme';
 
 interface GlyphProps {
   name: GlyphName;

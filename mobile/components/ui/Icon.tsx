@@ -1,8 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { COLORS, GLYPH_PATHS, type ColorName, type GlyphName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 
-import { GLYPH_PATHS, type GlyphName } from '../../constants/glyphs';
-import { COLORS, type ColorName } from '../../constants/theme';
 import { Glyph } from './Glyph';
 
 /** A find category, `flag`, or the name of an Ionicon. */

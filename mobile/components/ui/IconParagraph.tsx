@@ -1,7 +1,7 @@
+import type { Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Tone } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -1,7 +1,7 @@
+import type { Tone } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Tone } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from './Button';
 import { getOutlineStyle } from './getOutlineStyle';

@@ -1,3 +1,4 @@
+import { SPACING } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,7 +7,6 @@ import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../constants/theme';
 import { ModalToastHost } from './ToastHost';
 
 const OPEN_DURATION_MS = 260;

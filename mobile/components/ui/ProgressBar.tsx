@@ -1,7 +1,6 @@
+import { COLORS, type ColorName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
-import { COLORS, type ColorName } from '../../constants/theme';
 
 interface ProgressBarProps {
   /** Clamped to the range 0 to 1. */

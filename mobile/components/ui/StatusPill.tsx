@@ -1,7 +1,7 @@
+import { COLORS, type Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { COLORS, type Tone } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';

@@ -1,7 +1,7 @@
+import { COLORS, type ColorName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { COLORS, type ColorName } from '../../constants/theme';
 import { mergeClasses } from './mergeClasses';
 
 // Large type scales less than body text, as in the system's own styles.

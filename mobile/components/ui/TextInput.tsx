@@ -1,7 +1,7 @@
+import { COLORS } from '@furrow/theme';
 import type { ComponentPropsWithRef, ReactElement } from 'react';
 import { Platform, TextInput as NativeTextInput } from 'react-native';
 
-import { COLORS } from '../../constants/theme';
 import { mergeClasses } from './mergeClasses';
 
 export type TextInputProps = ComponentPropsWithRef<typeof NativeTextInput>;

@@ -1,10 +1,10 @@
+import { SPACING } from '@furrow/theme';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPRINGS } from '../../constants/motion';
-import { SPACING } from '../../constants/theme';
 import { useToast } from '../../hooks/useToast';
 import type { Toast } from '../../store/toastStore';
 import { Button } from './Button';

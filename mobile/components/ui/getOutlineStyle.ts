@@ -1,6 +1,5 @@
+import { COLORS, type Tone } from '@furrow/theme';
 import type { ViewStyle } from 'react-native';
-
-import { COLORS, type Tone } from '../../constants/theme';
 
 /** 40% opacity, as the last byte of a hexadecimal color. */
 const OUTLINE_ALPHA = '66';

@@ -1,6 +1,5 @@
+import { RADII } from '@furrow/theme';
 import { extendTailwindMerge } from 'tailwind-merge';
-
-import { RADII } from '../../constants/theme';
 
 /** Joins class names, skipping falsy ones. Of two conflicting utilities, the last one is kept. */
 export const mergeClasses = extendTailwindMerge({

@@ -1,8 +1,8 @@
 import type { WatchItemType } from '@furrow/core';
+import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { COLORS } from '../../constants/theme';
 import { WATCH_ITEM_STYLES } from '../../constants/watchItems';
 import { Glyph } from '../ui/Glyph';
 

@@ -1,10 +1,10 @@
+import { buildGestureResponder } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WATCH_ITEM_STYLES } from '../../constants/watchItems';
 import { usePracticePad } from '../../hooks/watch/usePracticePad';
-import { buildGestureResponder } from '../../utils/gestureResponder';
 import { Glow } from '../ui/Glow';
 import { Icon } from '../ui/Icon';
 import { mergeClasses } from '../ui/mergeClasses';

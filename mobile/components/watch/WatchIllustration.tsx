@@ -1,8 +1,7 @@
+import { COLORS, ILLUSTRATION_COLORS } from '@furrow/theme';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-
-import { COLORS, ILLUSTRATION_COLORS } from '../../constants/theme';
 
 /** The drawing's size in display diameters. */
 const WIDTH_RATIO = 1.3;

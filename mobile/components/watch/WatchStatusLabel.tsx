@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWatchLink } from '../../hooks/watch/useWatchLink';
-import { StatusLabel } from '../liveHunt/StatusLabel';
+import { StatusLabel } from '../ui/StatusLabel';
 
 /** Shows nothing to a user who has not set up a watch. */
 export function WatchStatusLabel(): ReactElement | null {

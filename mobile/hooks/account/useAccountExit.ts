@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getUnsyncedCount } from '../../services/sync/syncState';
-import { useIsHuntInProgress } from '../liveHunt/useIsHuntInProgress';
+import { useIsHuntInProgress } from '../hunts/live/useIsHuntInProgress';
 import { useAsyncAction } from '../useAsyncAction';
 import { useAccount } from '../useServices';
 

@@ -3,8 +3,8 @@ import { useRouter } from 'expo-router';
 import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import type { SignInIntent } from '../../services/auth/authApi';
-import type { SignInProblem } from '../../services/auth/signInFailure';
+import type { SignInIntent } from '../../services/account/auth/authApi';
+import type { SignInProblem } from '../../services/account/auth/signInFailure';
 import { signInFormSchema, type SignInFormValues } from '../../validation/signInSchemas';
 import { useSession } from '../useSession';
 import { useLinkSender } from './useLinkSender';

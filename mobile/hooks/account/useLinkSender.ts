@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { LinkRequest } from '../../services/auth/authService';
-import { getSignInProblem, type SignInProblem } from '../../services/auth/signInFailure';
+import type { LinkRequest } from '../../services/account/auth/authService';
+import { getSignInProblem, type SignInProblem } from '../../services/account/auth/signInFailure';
 import { useAsyncAction } from '../useAsyncAction';
 import { useServices } from '../useServices';
 

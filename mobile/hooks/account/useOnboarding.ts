@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OnboardingStep } from '../../services/onboarding/onboardingService';
+import type { OnboardingStep } from '../../services/account/onboardingService';
 import { useAsyncAction } from '../useAsyncAction';
 import { useServices } from '../useServices';
 
@@ -53,7 +53,7 @@ export function useOnboardingStep(step: OnboardingStep): OnboardingStepActions {
       await onboardingService.requestPermission(step);
       await finishStep();
     },
-    t('onboarding.requestFailed'),
+    t('account.onboarding.requestFailed'),
   );
 
   return { acceptStep, skipStep: finishStep, isAccepting };

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { IdentityProvider } from '../../adapters/identity/identityProvider';
-import type { SignInIntent } from '../../services/auth/authApi';
+import type { SignInIntent } from '../../services/account/auth/authApi';
 import { useAsyncAction } from '../useAsyncAction';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
@@ -13,20 +13,20 @@ export function useProviderSignIn(provider: IdentityProvider, intent: SignInInte
   const router = useRouter();
   const { authService } = useServices();
   const { showToast } = useToast();
-  const textValues = { provider: t(`auth.providers.${provider.name}`) };
+  const textValues = { provider: t(`account.auth.providers.${provider.name}`) };
 
   const [startSignIn] = useAsyncAction(
     'requestIdentityProof',
     async () => {
       const proof = await provider.requestProof();
       if (!proof) {
-        showToast({ kind: 'info', message: t('auth.providers.canceled', textValues) });
+        showToast({ kind: 'info', message: t('account.auth.providers.canceled', textValues) });
         return;
       }
       void authService.submitProof(proof, intent);
       router.navigate('/verify');
     },
-    t('auth.providers.failed', textValues),
+    t('account.auth.providers.failed', textValues),
   );
 
   return startSignIn;

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { SignInAttempt } from '../../services/auth/authService';
+import type { SignInAttempt } from '../../services/account/auth/authService';
 import { useServices } from '../useServices';
 
 interface VerifyScreenState {

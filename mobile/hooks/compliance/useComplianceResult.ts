@@ -6,7 +6,7 @@ import {
   type ComplianceResult,
 } from '../../services/compliance/complianceResult';
 import { getCurrentYear } from '../../services/compliance/currentYear';
-import { useProAccess } from '../pro/useProAccess';
+import { useProAccess } from '../billing/useProAccess';
 import { usePreferences } from '../usePreferences';
 import { useAccount } from '../useServices';
 

@@ -27,7 +27,7 @@ export function useDraftPhotos(editor: DraftEditor): DraftPhotos {
   const [openGallery] = useAsyncAction(
     'pickPhotos',
     editor.pickPhotos,
-    t('findForm.photos.failed'),
+    t('finds.form.photos.failed'),
   );
 
   return {
@@ -50,7 +50,7 @@ export function useDraftPhotos(editor: DraftEditor): DraftPhotos {
       void editor.removePhoto(photoKey);
       showToast({
         kind: 'info',
-        message: t('findForm.photos.removed'),
+        message: t('finds.form.photos.removed'),
         action: { label: t('common.undo'), onPress: () => editor.restorePhoto(photoKey, index) },
       });
     },

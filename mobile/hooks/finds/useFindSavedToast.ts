@@ -21,14 +21,14 @@ export function useFindSavedToast(): (commit: DraftCommit) => void {
       const draft = await findDraftService.undoSave(commit);
       const { findNumber } = commit.find;
       if (draft) router.push(`/log-find?draftId=${draft.findId}`);
-      else showToast({ kind: 'info', message: t('findForm.undone', { findNumber }) });
+      else showToast({ kind: 'info', message: t('finds.form.undone', { findNumber }) });
     },
-    t('findForm.undoFailed'),
+    t('finds.form.undoFailed'),
   );
 
   return (commit) =>
     showToast({
-      message: t('findForm.saved', { findNumber: commit.find.findNumber }),
+      message: t('finds.form.saved', { findNumber: commit.find.findNumber }),
       action: { label: t('common.undo'), onPress: () => undoSave(commit) },
       detail: getComplianceDetail(commit.find),
     });

@@ -16,14 +16,14 @@ export function useFlagAction(huntId: string): () => Promise<void> {
     const fix = locationService.getCurrentFix();
     if (!fix) {
       playHaptic('error');
-      showToast({ kind: 'error', message: t('liveHunt.flag.noFix') });
+      showToast({ kind: 'error', message: t('hunts.live.flag.noFix') });
       return;
     }
     const flag = await flagService.createFlag(huntId, fix);
     playHaptic('success');
     showToast({
       kind: 'flag',
-      message: t('liveHunt.flag.saved'),
+      message: t('hunts.live.flag.saved'),
       action: { label: t('common.undo'), onPress: () => void undoFlag(flag.id) },
     });
   });

@@ -1,6 +1,6 @@
+import { SPACING } from '@furrow/theme';
 import type { ScrollViewProps } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { useBottomInset } from '../useBottomInset';
 
 /** In screen heights. The default of 21 would keep some 200 photos decoded. */

@@ -1,8 +1,8 @@
 import { sortByTime, type Find, type FindCategory } from '@furrow/core';
 import { useMemo } from 'react';
 
-import { searchFinds, searchHunts } from '../../services/history/historySearch';
-import { buildHuntSections, type HuntSection } from '../../services/history/huntSections';
+import { searchFinds, searchHunts } from '../../utils/history/historySearch';
+import { buildHuntSections, type HuntSection } from '../../utils/history/huntSections';
 import { useRecords } from '../useRecords';
 
 export function useHuntSections(query: string): { sections: HuntSection[]; hasHunts: boolean } {

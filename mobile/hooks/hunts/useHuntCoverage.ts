@@ -2,8 +2,8 @@ import type { Hunt, TrackAnalysis } from '@furrow/core';
 import { useMemo } from 'react';
 
 import type { MapSource } from '../../adapters/map/mapSource';
-import { buildHeatmapSource } from '../../services/map/heatmapSources';
-import { useProLayer } from '../pro/useProLayer';
+import { buildHeatmapSource } from '../../utils/map/heatmapSources';
+import { useProLayer } from '../billing/useProLayer';
 import { useReplaySources } from './useReplaySources';
 
 interface HuntCoverage {

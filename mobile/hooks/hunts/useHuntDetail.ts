@@ -2,9 +2,9 @@ import type { BoundingBox, Hunt } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { computeHuntBounds } from '../../services/history/huntBounds';
-import { isFind, sortEventsByTime, type HuntEvent } from '../../services/history/huntEvents';
 import type { ReplayStore } from '../../store/replayStore';
+import { computeHuntBounds } from '../../utils/hunts/huntBounds';
+import { isFind, sortEventsByTime, type HuntEvent } from '../../utils/hunts/huntEvents';
 import { useHuntRecords } from '../useRecords';
 import { useAccount } from '../useServices';
 import { useHuntTrack, type HuntTrack } from './useHuntTrack';

@@ -1,6 +1,5 @@
+import { SPACING } from '@furrow/theme';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { SPACING } from '../../constants/theme';
 
 const MAP_HEIGHT_RATIO = 0.55;
 const TOOLBAR_HEIGHT = 48;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { MapSource } from '../../adapters/map/mapSource';
-import { buildChunkedTrailSources, buildTrailSource } from '../../services/map/trailSources';
+import { buildChunkedTrailSources, buildTrailSource } from '../../utils/map/trailSources';
 import { useRecord } from '../useRecords';
 import { useAccount } from '../useServices';
 

@@ -1,11 +1,11 @@
 import type { Hunt } from '@furrow/core';
 import { useMemo } from 'react';
 
-import type { HuntEvent } from '../../services/history/huntEvents';
-import { getHuntTimeRange } from '../../services/history/huntFigures';
-import { getProgressAtTime } from '../../services/history/huntReplay';
-import { buildMapMarkers } from '../../services/map/mapMarkers';
-import type { MapMarker } from '../../services/map/markerStacks';
+import type { HuntEvent } from '../../utils/hunts/huntEvents';
+import { getHuntTimeRange } from '../../utils/hunts/huntFigures';
+import { getProgressAtTime } from '../../utils/hunts/huntReplay';
+import { buildMapMarkers } from '../../utils/map/mapMarkers';
+import type { MapMarker } from '../../utils/map/markerStacks';
 
 /** The markers of the `events`, which are in time order, that were logged by `progress`. */
 export function useReplayMarkers(

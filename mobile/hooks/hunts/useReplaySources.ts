@@ -2,10 +2,10 @@ import { getPositionAtTime, type Hunt, type TrackAnalysis } from '@furrow/core';
 import { useMemo } from 'react';
 
 import type { MapSource } from '../../adapters/map/mapSource';
-import { getHuntTimeRange } from '../../services/history/huntFigures';
-import { getTimeAtProgress, sliceTrail } from '../../services/history/huntReplay';
-import { buildReplayPositionSource } from '../../services/map/pointSources';
-import { buildFaintTrailSource, buildTrailSource } from '../../services/map/trailSources';
+import { getHuntTimeRange } from '../../utils/hunts/huntFigures';
+import { getTimeAtProgress, sliceTrail } from '../../utils/hunts/huntReplay';
+import { buildReplayPositionSource } from '../../utils/map/pointSources';
+import { buildFaintTrailSource, buildTrailSource } from '../../utils/map/trailSources';
 import { useHuntTrailSources } from './useHuntTrailSources';
 
 /** A frame sends the map only the trail since the latest of these evenly spaced times. */

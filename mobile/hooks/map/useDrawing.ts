@@ -1,17 +1,17 @@
 import type { Position } from '@furrow/core';
 import { useMemo, useReducer } from 'react';
 
+import { playHaptic } from '../../utils/haptics';
 import {
   createDrawingState,
   reduceDrawing,
   type DrawingAction,
-} from '../../services/drawing/drawingState';
+} from '../../utils/map/drawing/drawingState';
 import {
   measureDrawing,
   type DrawingMeasurement,
   type DrawingShape,
-} from '../../services/drawing/measureDrawing';
-import { playHaptic } from '../../utils/haptics';
+} from '../../utils/map/drawing/measureDrawing';
 
 export interface Drawing {
   shape: DrawingShape;

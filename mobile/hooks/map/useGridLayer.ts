@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { MapSource } from '../../adapters/map/mapSource';
-import { buildGridSource, isGridLegible } from '../../services/map/gridSource';
-import type { QueryArea } from '../../services/map/queryArea';
-import { useProLayer } from '../pro/useProLayer';
+import { buildGridSource, isGridLegible } from '../../utils/map/gridSource';
+import type { QueryArea } from '../../utils/map/queryArea';
+import { useProLayer } from '../billing/useProLayer';
 import { useAccount } from '../useServices';
 import { useMapSettings } from './useMapSettings';
 

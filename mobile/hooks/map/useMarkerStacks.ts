@@ -9,8 +9,8 @@ import {
   stackMarkers,
   type MapMarker,
   type MarkerStack,
-} from '../../services/map/markerStacks';
-import { getBoundsCenter, getScreenDistance, projectToScreen } from '../../services/map/mercator';
+} from '../../utils/map/markerStacks';
+import { getBoundsCenter, getScreenDistance, projectToScreen } from '../../utils/map/mercator';
 
 /** A phone repositions every marker view on each frame. Further stacks draw as dots. */
 const MAX_VIEW_COUNT = 60;

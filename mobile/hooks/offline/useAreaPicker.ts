@@ -2,7 +2,7 @@ import { OFFLINE_MAX_ZOOM, OFFLINE_MIN_ZOOM, type OfflineRegion } from '@furrow/
 import { useState } from 'react';
 
 import type { BaseStyle, CameraTarget } from '../../adapters/map/mapView';
-import { getFrameBounds } from '../../services/map/mercator';
+import { getFrameBounds } from '../../utils/map/mercator';
 import { useMapSettings } from '../map/useMapSettings';
 import { useToolCamera } from '../map/useToolCamera';
 

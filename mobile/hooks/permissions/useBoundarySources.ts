@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { MapSource } from '../../adapters/map/mapSource';
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
-import { buildBoundarySource } from '../../services/permissions/boundaryMap';
+import { buildBoundarySource } from '../../utils/permissions/boundaryMap';
 import { useMapSettings } from '../map/useMapSettings';
 import { usePermissionEntries } from './usePermissionEntries';
 

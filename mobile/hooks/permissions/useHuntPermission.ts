@@ -1,7 +1,7 @@
 import { checkPermissionsAt, type Permission, type PositionCheck } from '@furrow/core';
 import { useState } from 'react';
 
-import { useLocationState } from '../liveHunt/useLiveState';
+import { useLocationState } from '../hunts/live/useLiveState';
 import { useAccount } from '../useServices';
 import { usePermissionEntries, useStatusTimeMs } from './usePermissionEntries';
 

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import {
   listPermissionEntries,
   type PermissionEntry,
-} from '../../services/permissions/permissionList';
-import { useLiveValue } from '../liveHunt/useLiveState';
+} from '../../utils/permissions/permissionList';
+import { useLiveValue } from '../hunts/live/useLiveState';
 import { useRecords } from '../useRecords';
 import { useAccount, useAdapters } from '../useServices';
 

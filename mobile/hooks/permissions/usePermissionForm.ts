@@ -9,7 +9,7 @@ import { Keyboard } from 'react-native';
 
 import { ISO_DATE_FORMAT } from '../../adapters/datePicker/datePicker';
 import type { Account } from '../../services/openAccount';
-import { sortNewestFirst } from '../../services/permissions/permissionList';
+import { sortNewestFirst } from '../../utils/permissions/permissionList';
 import {
   createPermissionFormSchema,
   type PermissionFormValues,

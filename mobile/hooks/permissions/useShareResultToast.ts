@@ -7,7 +7,7 @@ export function useShareResultToast(kind: 'request' | 'summary'): (result: Share
   const { t } = useTranslation();
   const { showToast } = useToast();
   return (result) => {
-    if (result === 'shared') showToast({ message: t(`sharing.${kind}.shared`) });
-    else showToast({ kind: 'info', message: t('sharing.dismissed') });
+    if (result === 'shared') showToast({ message: t(`permissions.sharing.${kind}.shared`) });
+    else showToast({ kind: 'info', message: t('permissions.sharing.dismissed') });
   };
 }

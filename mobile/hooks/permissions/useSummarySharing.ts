@@ -7,8 +7,8 @@ import {
   getLandownerRecipient,
   listLandownerPermissions,
   parseShareTarget,
-} from '../../services/sharing/recipients';
-import { buildSummaryMessage } from '../../services/sharing/shareMessages';
+} from '../../services/permissions/sharing/recipients';
+import { buildSummaryMessage } from '../../utils/permissions/shareMessages';
 import { useAsyncAction } from '../useAsyncAction';
 import { useFormatters } from '../useFormatters';
 import { useOverlayFlow, type OverlayFlow } from '../useOverlayFlow';
@@ -63,7 +63,7 @@ export function useSummarySharing(hunt: Hunt, onClose: () => void): SummaryShari
       const result = await sharingService.sendHuntSummary(hunt.id, preview.message);
       flow.endFlow(() => showResultToast(result));
     },
-    t('sharing.summary.failed'),
+    t('permissions.sharing.summary.failed'),
   );
 
   return {
@@ -71,7 +71,8 @@ export function useSummarySharing(hunt: Hunt, onClose: () => void): SummaryShari
     landownerPermissions,
     selectedId: permission?.id ?? null,
     contact,
-    contactError: isSubmitted && !typedTarget ? t('sharing.contact.invalid') : undefined,
+    contactError:
+      isSubmitted && !typedTarget ? t('permissions.sharing.contact.invalid') : undefined,
     preview,
     isSending,
     selectLandowner,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { playHaptic } from '../../utils/haptics';
-import { useIsHuntInProgress } from '../liveHunt/useIsHuntInProgress';
+import { useIsHuntInProgress } from '../hunts/live/useIsHuntInProgress';
 import { useIsInForeground } from '../useIsInForeground';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
@@ -14,10 +14,10 @@ const PROMPT_DELAY_MS = 1500;
 /** Announces achievements, then requests a due review. Both wait until no toast or modal is open. */
 export function useMilestonePrompts(): void {
   const { t } = useTranslation();
-  const { achievementService, reviewService } = useAccount();
+  const { achievementService, storeRatingService } = useAccount();
   const toastStore = useToast();
   const { unannouncedCodes } = useStore(achievementService.store);
-  const isReviewDue = useStore(reviewService.store, ({ status }) => status === 'due');
+  const isReviewDue = useStore(storeRatingService.store, ({ status }) => status === 'due');
   const hasOverlay = useStore(toastStore, ({ toast, modalIds }) => !!toast || modalIds.length > 0);
   const isHuntInProgress = useIsHuntInProgress();
   const isScreenIdle = useIsInForeground() && !hasOverlay;
@@ -40,7 +40,7 @@ export function useMilestonePrompts(): void {
 
   useEffect(() => {
     if (!shouldRequestReview) return;
-    const timeoutId = setTimeout(reviewService.requestDueReview, PROMPT_DELAY_MS);
+    const timeoutId = setTimeout(storeRatingService.requestDueReview, PROMPT_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [reviewService, shouldRequestReview]);
+  }, [storeRatingService, shouldRequestReview]);
 }

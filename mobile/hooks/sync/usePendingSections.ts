@@ -1,8 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import type { StoredRecord } from '../../services/storage/storedRecord';
-import { getTransferTasks } from '../../services/sync/describePendingRecord';
 import { hasSyncProblem } from '../../services/sync/syncState';
+import { getTransferTasks } from '../../utils/sync/describePendingRecord';
 import { useAccount } from '../useServices';
 
 interface PendingSection {

@@ -9,7 +9,7 @@ import {
   type WatchArrival,
 } from '../../services/watch/arrivals';
 import type { ToastOptions } from '../../store/toastStore';
-import { formatWatchItemText } from '../../utils/watchItemText';
+import { formatWatchItemText } from '../../utils/watch/watchItemText';
 import { useIsInForeground } from '../useIsInForeground';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';

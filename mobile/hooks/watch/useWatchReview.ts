@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ItemPlacement } from '../../services/watch/watchRecords';
 import type { UnassignedItem } from '../../services/watch/watchReviewService';
 import { playHaptic } from '../../utils/haptics';
-import { formatWatchItemText } from '../../utils/watchItemText';
+import { formatWatchItemText } from '../../utils/watch/watchItemText';
 import { useAsyncAction } from '../useAsyncAction';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
@@ -44,7 +44,7 @@ export function useWatchReview(): WatchReview {
     await watchReviewService.saveItem(item, placement);
     setStep('closed');
     playHaptic('success');
-    showToast({ message: formatWatchItemText('watchReview.review.saved', item.findNumber) });
+    showToast({ message: formatWatchItemText('watch.triage.review.saved', item.findNumber) });
   });
 
   const [confirmDiscard, isDiscarding] = useAsyncAction('discardWatchItem', async () => {

@@ -1,21 +1,7 @@
+import { UNIT_SYMBOLS } from '@furrow/core';
+
 export const units = {
-  symbols: {
-    meter: 'm',
-    kilometer: 'km',
-    foot: 'ft',
-    mile: 'mi',
-    squareMeter: 'm²',
-    hectare: 'ha',
-    squareFoot: 'ft²',
-    acre: 'ac',
-    millimeter: 'mm',
-    centimeter: 'cm',
-    inch: 'in',
-    gram: 'g',
-    kilogram: 'kg',
-    ounce: 'oz',
-    pound: 'lb',
-  },
+  symbols: UNIT_SYMBOLS,
   measure: '{{value}} {{unit}}',
   accuracy: '±{{distance}}',
   hoursAndMinutes: '{{hours}}h {{minutes}}m',

@@ -8,8 +8,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ProPlan, StorePurchase } from '../../adapters/billing/billing';
 import type { CancelTimeout } from '../../adapters/clock/clock';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 import type { AccountContext } from '../accountContext';
-import { coalesceCalls } from '../sync/coalesceCalls';
 import { reportFailure } from '../sync/syncFailure';
 import { createPurchaseSubmitter, type PurchaseVerdict } from './purchaseSubmitter';
 

@@ -1,11 +1,11 @@
 import {
   billingStatusSchema,
+  hasApiErrorCode,
   hasProAccess,
   type BillingStatus,
   type PurchaseRequest,
 } from '@furrow/core';
 
-import { hasApiErrorCode } from '../../adapters/api/apiError';
 import type { StorePurchase } from '../../adapters/billing/billing';
 import type { AccountContext } from '../accountContext';
 import { reportFailure } from '../sync/syncFailure';

@@ -1,10 +1,10 @@
 import { complianceResponseSchema, type ComplianceRegion } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { coalesceCalls } from '../../utils/coalesceCalls';
+import type { PreferencesService } from '../account/preferencesService';
 import type { AccountContext } from '../accountContext';
-import type { PreferencesService } from '../preferences/preferencesService';
 import { createStoredValue } from '../storage/storedValue';
-import { coalesceCalls } from '../sync/coalesceCalls';
 import { reportFailure } from '../sync/syncFailure';
 import { getComplianceResult, type CheckedFields, type ComplianceResult } from './complianceResult';
 import { getCurrentYear } from './currentYear';

@@ -3,9 +3,9 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { PreferencesService } from '../account/preferencesService';
 import type { AccountContext } from '../accountContext';
 import { onHuntFinish } from '../hunts/onHuntFinish';
-import type { PreferencesService } from '../preferences/preferencesService';
 import { getAccountPrefix } from '../storage/storageKeys';
 import { createStoredState } from '../storage/storedState';
 import { createStoredValue } from '../storage/storedValue';

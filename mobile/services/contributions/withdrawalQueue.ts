@@ -4,9 +4,9 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { ServiceAdapters } from '../../adapters/adapters';
 import type { ErrorLog } from '../diagnostics/errorLog';
+import { createRetryingTask } from '../retryingTask';
 import { createStoredState } from '../storage/storedState';
 import { createStoredValue } from '../storage/storedValue';
-import { createRetryingTask } from '../sync/retryingTask';
 
 const queueSchema = z.object({ queuedIds: z.array(z.uuid()) });
 

@@ -9,9 +9,9 @@ import {
   type SyncRecord,
 } from '@furrow/core';
 
+import { getHuntTitle } from '../../utils/hunts/huntTitle';
 import type { AccountContext } from '../accountContext';
 import type { ComplianceService } from '../compliance/complianceService';
-import { getHuntTitle } from '../history/huntTitle';
 import { formatFieldTime } from './fieldTime';
 
 const MAX_TITLE_LENGTH = 50;

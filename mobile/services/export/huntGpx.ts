@@ -8,8 +8,8 @@ import {
 } from '@furrow/core';
 
 import { i18n } from '../../i18n/i18n';
-import { getFindTitle } from '../finds/findTitle';
-import { getHuntTitle } from '../history/huntTitle';
+import { getFindTitle } from '../../utils/finds/findTitle';
+import { getHuntTitle } from '../../utils/hunts/huntTitle';
 
 /** XML 1.0 cannot represent these characters, even as references. */
 const INVALID_XML_PATTERN = /[^\t\n\r\u0020-\uFFFD]/g;
@@ -53,7 +53,7 @@ function formatFind(find: Find): string {
 }
 
 function formatFlag(flag: Flag): string {
-  const name = i18n.t('dataExport.flagName');
+  const name = i18n.t('export.flagName');
   return formatPoint('wpt', flag, { time: flag.createdAt, name, desc: flag.note, type: 'flag' });
 }
 

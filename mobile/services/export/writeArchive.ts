@@ -41,10 +41,10 @@ function buildFindRows(
 }
 
 function formatReadme(missingMedia: readonly PlannedMedia[]): string {
-  const contents = i18n.t('dataExport.readme.contents');
+  const contents = i18n.t('export.readme.contents');
   if (missingMedia.length === 0) return contents;
   const missingPaths = missingMedia.map(({ path }) => path);
-  return [contents, i18n.t('dataExport.readme.missing'), ...missingPaths].join('\n');
+  return [contents, i18n.t('export.readme.missing'), ...missingPaths].join('\n');
 }
 
 /**

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AccountContext } from '../accountContext';
+import { createRetryingTask } from '../retryingTask';
 import { getAccountPrefix } from '../storage/storageKeys';
 import { createStoredState } from '../storage/storedState';
 import { createStoredValue } from '../storage/storedValue';
-import { createRetryingTask } from '../sync/retryingTask';
 import { assertAccountOpen } from '../sync/syncFailure';
 
 const queueSchema = z.object({ queuedFeedback: z.array(feedbackSchema) });

@@ -1,8 +1,8 @@
 import { formatTimestamp, type Find, type Flag } from '@furrow/core';
 
 import { EMPTY_FIND_FIELDS, formatFindFields } from '../../validation/findFields';
+import type { PreferencesService } from '../account/preferencesService';
 import type { RecordingService } from '../hunts/recordingService';
-import type { PreferencesService } from '../preferences/preferencesService';
 import { cleanUpDraft, isDraftObsolete, revertCommit, type DraftCommit } from './draftCommit';
 import type { DraftContext } from './draftContext';
 import { createDraftEditor, type DraftEditor } from './draftEditor';

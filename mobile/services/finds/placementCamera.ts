@@ -1,6 +1,6 @@
 import type { InitialCamera } from '../../adapters/map/mapView';
+import { getBoundsCenter } from '../../utils/map/mercator';
 import { getInitialCamera } from '../map/initialCamera';
-import { getBoundsCenter } from '../map/mercator';
 import type { Account } from '../openAccount';
 
 const SITE_ZOOM = 17;

@@ -1,9 +1,9 @@
 import type { LocationFix } from '@furrow/core';
 
 import type { LocationProvider } from '../../adapters/location/locationProvider';
+import type { SessionService } from '../account/session/sessionService';
 import type { ErrorLog } from '../diagnostics/errorLog';
 import type { LocationService } from '../location/locationService';
-import type { SessionService } from '../session/sessionService';
 
 /** Six hours at one fix per second. */
 const MAX_PENDING_FIX_COUNT = 21_600;

@@ -11,8 +11,8 @@ export async function startBackgroundUpdates({
   if (problem) throw new LocationAccessError(problem);
 
   await adapters.locationProvider.startBackgroundUpdates({
-    title: i18n.t('recording.ongoingNotification.title'),
-    body: i18n.t('recording.ongoingNotification.body'),
+    title: i18n.t('hunts.recording.ongoingNotification.title'),
+    body: i18n.t('hunts.recording.ongoingNotification.body'),
   });
 }
 

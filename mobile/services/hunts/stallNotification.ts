@@ -38,8 +38,8 @@ export function createStallNotification({ adapters, errorLog }: AccountContext):
     if (dueAtMs === null) return;
     await notifier.scheduleNotification({
       id: NOTIFICATION_ID,
-      title: i18n.t('recording.stalledNotification.title'),
-      body: i18n.t('recording.stalledNotification.body'),
+      title: i18n.t('hunts.recording.stalledNotification.title'),
+      body: i18n.t('hunts.recording.stalledNotification.body'),
       delayMs: Math.max(dueAtMs - clock.getNowMs(), STALL_TIMEOUT_MS),
     });
   }

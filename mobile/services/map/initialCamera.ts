@@ -1,9 +1,9 @@
 import { decodeSimplifiedTrack, type Position } from '@furrow/core';
 
 import type { CameraTarget } from '../../adapters/map/mapView';
+import { findLatestFinishedHunt } from '../hunts/latestHunt';
 import type { Account } from '../openAccount';
 import { RECENTER_ZOOM } from './followController';
-import { findLatestFinishedHunt } from './latestHunt';
 
 const OVERVIEW_LAT = 25;
 const OVERVIEW_ZOOM = 1.5;

@@ -1,7 +1,7 @@
 import type { BoundingBox } from '@furrow/core';
 
 import { i18n } from '../../i18n/i18n';
-import { findLatestFinishedHunt } from '../map/latestHunt';
+import { findLatestFinishedHunt } from '../hunts/latestHunt';
 import type { Account } from '../openAccount';
 
 /** The latest site hunted inside `bbox`, or a numbered name. No other area has the result. */
@@ -16,7 +16,7 @@ export function suggestAreaName(
 
   let name = findLatestFinishedHunt(hunts)?.siteName;
   for (let areaNumber = 1; !name || usedNames.has(name); areaNumber += 1) {
-    name = i18n.t('offlineAreas.picker.numberedName', { areaNumber });
+    name = i18n.t('offline.picker.numberedName', { areaNumber });
   }
   return name;
 }

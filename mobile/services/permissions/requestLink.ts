@@ -1,6 +1,5 @@
-import { permissionRequestResponseSchema } from '@furrow/core';
+import { ApiError, permissionRequestResponseSchema } from '@furrow/core';
 
-import { ApiError } from '../../adapters/api/apiError';
 import type { AccountContext } from '../accountContext';
 import { mergeRemoteRecord } from '../sync/mergeRules';
 import { assertAccountOpen } from '../sync/syncFailure';

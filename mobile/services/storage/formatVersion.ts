@@ -1,6 +1,6 @@
+import type { KeyValueStore } from '@furrow/core';
 import { z } from 'zod';
 
-import type { KeyValueStore } from '../../adapters/keyValueStore/keyValueStore';
 import { createStoredValue } from './storedValue';
 
 const FORMAT_VERSION = 1;

@@ -3,12 +3,12 @@ import {
   parseJson,
   type Entity,
   type EntityRecord,
+  type KeyValueStore,
   type SyncRecord,
   type SyncRecordOf,
 } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 
-import type { KeyValueStore } from '../../adapters/keyValueStore/keyValueStore';
 import { createRecordStore, type RecordStore } from '../../store/recordStore';
 import { createEmitter, type AddListener } from '../../utils/createEmitter';
 import { getAccountPrefix } from './storageKeys';

@@ -1,7 +1,5 @@
-import { parseJson } from '@furrow/core';
+import { parseJson, type KeyValueStore } from '@furrow/core';
 import type { z } from 'zod';
-
-import type { KeyValueStore } from '../../adapters/keyValueStore/keyValueStore';
 
 export interface StoredValue<T> {
   /** Resolves to null when the key is missing or fails the schema. A storage error rejects. */

@@ -1,9 +1,9 @@
 import { getMediaFormat, getMediaKeys } from '@furrow/core';
 
+import { coalesceCalls } from '../../utils/coalesceCalls';
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
 import type { MediaTask, StoredRecord } from '../storage/storedRecord';
-import { coalesceCalls } from './coalesceCalls';
 import {
   compareMediaTasks,
   getRemainingDelayMs,

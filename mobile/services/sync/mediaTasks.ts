@@ -1,8 +1,8 @@
 import type { SyncRecord } from '@furrow/core';
 
+import { getRetryDelayMs } from '../../utils/backoff';
 import type { RecordStorage } from '../storage/recordStorage';
 import type { MediaTask } from '../storage/storedRecord';
-import { getRetryDelayMs } from './backoff';
 
 const MAX_RETRY_DELAY_MS = 60 * 60_000;
 /** A lost phone never uploads its files, and must not keep the status at `waiting` forever. */

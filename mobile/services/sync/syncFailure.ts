@@ -1,4 +1,4 @@
-import { ApiError, type ApiFailureCode } from '../../adapters/api/apiError';
+import { ApiError, type ApiFailureCode } from '@furrow/core';
 import type { AccountContext } from '../accountContext';
 
 export type SyncFailureCode = ApiFailureCode | 'storage_error';

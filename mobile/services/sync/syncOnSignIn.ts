@@ -1,4 +1,4 @@
-import type { SessionService } from '../session/sessionService';
+import type { SessionService } from '../account/session/sessionService';
 
 /** Starts a sync at launch and after each sign-in, including the one that follows a 401. */
 export function syncOnSignIn(sessionService: SessionService): void {

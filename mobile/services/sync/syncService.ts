@@ -1,11 +1,11 @@
-import { ApiError } from '../../adapters/api/apiError';
+import { ApiError } from '@furrow/core';
 import type { CancelTimeout } from '../../adapters/clock/clock';
+import { getRetryDelayMs, MIN_RETRY_DELAY_MS } from '../../utils/backoff';
+import { coalesceCalls } from '../../utils/coalesceCalls';
 import { createEmitter, type AddListener } from '../../utils/createEmitter';
 import type { AccountContext } from '../accountContext';
 import type { FindNumberCounter } from '../finds/findNumberCounter';
 import type { RecordWrite } from '../storage/recordStorage';
-import { getRetryDelayMs, MIN_RETRY_DELAY_MS } from './backoff';
-import { coalesceCalls } from './coalesceCalls';
 import { createMediaQueue } from './mediaQueue';
 import { getRemainingDelayMs, listMediaTasks } from './mediaTasks';
 import { pushDirtyRecords } from './pushDirtyRecords';

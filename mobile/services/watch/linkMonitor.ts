@@ -1,8 +1,8 @@
+import type { WatchLinkStatus } from '@furrow/core';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ServiceAdapters } from '../../adapters/adapters';
-import type { WatchLinkStatus } from '../../adapters/watchLink/watchLink';
 import type { ErrorLog } from '../diagnostics/errorLog';
 import { createStoredValue } from '../storage/storedValue';
 

@@ -1,6 +1,5 @@
-import type { WatchAcknowledgement } from '@furrow/core';
+import type { WatchAcknowledgement, WatchInboxEntry } from '@furrow/core';
 
-import type { WatchInboxEntry } from '../../adapters/watchLink/watchLink';
 import type { Account } from '../openAccount';
 import type { WatchArrival } from './arrivals';
 import { createMessageMerger } from './messageMerger';

@@ -1,10 +1,9 @@
-import type { WatchMessage } from '@furrow/core';
+import type { KeyValueStore, WatchMessage } from '@furrow/core';
 import { z } from 'zod';
 
-import type { KeyValueStore } from '../../adapters/keyValueStore/keyValueStore';
+import { readPrefixedEntries, type StoredEntry } from '../storage/readPrefixedEntries';
 import { getAccountPrefix } from '../storage/storageKeys';
 import { createStoredValue } from '../storage/storedValue';
-import { readPrefixedEntries, type StoredEntry } from './readPrefixedEntries';
 
 const MAX_QUARANTINED_COUNT = 100;
 const MAX_QUARANTINED_LENGTH = 2000;

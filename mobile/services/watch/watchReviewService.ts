@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { createRecordStore, type RecordStore } from '../../store/recordStore';
 import type { AccountContext } from '../accountContext';
 import type { FindService } from '../finds/findService';
+import { readPrefixedEntries } from '../storage/readPrefixedEntries';
 import { getAccountPrefix } from '../storage/storageKeys';
-import { readPrefixedEntries } from './readPrefixedEntries';
 import { insertWatchRecord, receivedItemSchema, type ItemPlacement } from './watchRecords';
 
 const unassignedItemSchema = receivedItemSchema.and(

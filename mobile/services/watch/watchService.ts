@@ -2,10 +2,10 @@ import type { WatchAcknowledgement } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ServiceAdapters } from '../../adapters/adapters';
+import { coalesceCalls } from '../../utils/coalesceCalls';
+import type { SessionService } from '../account/session/sessionService';
 import type { ErrorLog } from '../diagnostics/errorLog';
 import type { Account } from '../openAccount';
-import type { SessionService } from '../session/sessionService';
-import { coalesceCalls } from '../sync/coalesceCalls';
 import type { WatchArrival } from './arrivals';
 import { buildWatchHunt, subscribeToHuntChanges } from './huntState';
 import { createLinkMonitor, type WatchLinkState } from './linkMonitor';

@@ -1,8 +1,12 @@
-import { DEFAULT_WATCH_SETTINGS, watchSettingsSchema, type WatchSettings } from '@furrow/core';
+import {
+  DEFAULT_WATCH_SETTINGS,
+  watchSettingsSchema,
+  type KeyValueStore,
+  type WatchSettings,
+} from '@furrow/core';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStore } from '../../adapters/keyValueStore/keyValueStore';
 import { createStoredValue } from '../storage/storedValue';
 
 /** A watch is paired with the phone, so its settings belong to no account. */

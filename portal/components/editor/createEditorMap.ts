@@ -1,8 +1,12 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
-import { decodeSimplifiedTrack, type BoundingBox, type PortalSite } from '@furrow/core';
-import { toCoordinates } from '@furrow/mobile/adapters/map/mapSource';
-import { COLORS } from '@furrow/mobile/constants/theme';
+import {
+  decodeSimplifiedTrack,
+  toCoordinates,
+  type BoundingBox,
+  type PortalSite,
+} from '@furrow/core';
+import { COLORS } from '@furrow/theme';
 import { Map as MapLibreMap, setWorkerUrl, type LineLayerSpecification } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-csp-worker.js?url';
 

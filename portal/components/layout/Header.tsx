@@ -1,4 +1,4 @@
-import { LOGO } from '@furrow/mobile/constants/logo';
+import { LOGO } from '@furrow/theme';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

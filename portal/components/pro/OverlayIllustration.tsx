@@ -1,4 +1,4 @@
-import { OVERLAY_SCENE } from '@furrow/mobile/constants/overlayScene';
+import { OVERLAY_SCENE } from '@furrow/theme';
 import type { ReactElement } from 'react';
 
 export function OverlayIllustration(): ReactElement {

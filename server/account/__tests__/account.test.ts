@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@furrow/core';
 import { expect, test } from 'vitest';
 
 import { runMaintenance } from '../../maintenance/maintenance';
@@ -16,7 +17,6 @@ import {
   requestLinkToken,
 } from '../../test-utils/signInRequests';
 import { createClient, createUserClient } from '../../test-utils/testClient';
-import { MS_PER_DAY } from '../../time';
 
 const { server, clock } = await setUpTestServer();
 const { pool } = server.dependencies;

@@ -1,9 +1,9 @@
+import { MS_PER_DAY } from '@furrow/core';
 import { expect, test } from 'vitest';
 
 import { runMaintenance } from '../../maintenance/maintenance';
 import { createBuyer, createSubscriber } from '../../test-utils/purchases';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
-import { MS_PER_DAY } from '../../time';
 
 const { server, clock } = await setUpTestServer();
 

@@ -1,10 +1,10 @@
 import { Status } from '@apple/app-store-server-library';
+import { MS_PER_DAY, MS_PER_HOUR } from '@furrow/core';
 import { afterEach, expect, test } from 'vitest';
 
 import { runMaintenance } from '../../maintenance/maintenance';
 import { createSubscriber } from '../../test-utils/purchases';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
-import { MS_PER_DAY, MS_PER_HOUR } from '../../time';
 
 const { server, clock } = await setUpTestServer();
 

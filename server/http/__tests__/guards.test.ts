@@ -5,7 +5,7 @@ import { generatePhotoKey } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { postJson } from '../../test-utils/signInRequests';
 import { createUserClient } from '../../test-utils/testClient';
-import { RATE_LIMITS } from '../guards';
+import { RATE_LIMITS } from '../rateLimits';
 
 const { server } = await setUpTestServer({
   rateLimits: { ...RATE_LIMITS, anonymousRequestsPerMinute: 1, userRequestsPerMinute: 1 },

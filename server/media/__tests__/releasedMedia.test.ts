@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { MS_PER_DAY } from '@furrow/core';
 
 import { expect, test } from 'vitest';
 
@@ -14,7 +15,6 @@ import {
 } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { createUserClient } from '../../test-utils/testClient';
-import { MS_PER_DAY } from '../../time';
 
 const { server, clock } = await setUpTestServer();
 

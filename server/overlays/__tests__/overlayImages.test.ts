@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@furrow/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
@@ -5,7 +6,6 @@ import { eraseReleasedMedia } from '../../media/releasedMedia';
 import { listUserFiles } from '../../test-utils/mediaFiles';
 import { createImage, createOverlayClient } from '../../test-utils/overlays';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
-import { MS_PER_DAY } from '../../time';
 
 const { server, clock } = await setUpTestServer();
 

@@ -1,10 +1,10 @@
+import { MS_PER_DAY } from '@furrow/core';
 import { describe, expect, test } from 'vitest';
 
 import { buildPermissionRecord, createRequest } from '../../test-utils/permissions';
 import { buildEdit } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { createUserClient } from '../../test-utils/testClient';
-import { MS_PER_DAY } from '../../time';
 
 const { server } = await setUpTestServer();
 /** Later than anything that the server writes. */

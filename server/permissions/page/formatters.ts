@@ -1,5 +1,10 @@
-import { getDisplayMeasure, UNIT_SYSTEMS, type Quantity, type UnitSystem } from '@furrow/core';
-import { units } from '@furrow/mobile/i18n/en/units';
+import {
+  getDisplayMeasure,
+  UNIT_SYMBOLS,
+  UNIT_SYSTEMS,
+  type Quantity,
+  type UnitSystem,
+} from '@furrow/core';
 
 import { html, type Html } from '../../pages/html';
 
@@ -16,7 +21,7 @@ export function formatMeasure(
   unitSystem: UnitSystem,
 ): string {
   const { value, unit } = getDisplayMeasure(quantity, storedValue, unitSystem);
-  return `${value.toLocaleString('en')} ${units.symbols[unit]}`;
+  return `${value.toLocaleString('en')} ${UNIT_SYMBOLS[unit]}`;
 }
 
 /** The landowner's preferred units are unknown, so it has both. */

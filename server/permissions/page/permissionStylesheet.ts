@@ -1,4 +1,4 @@
-import { COLORS, RADII, SPACING } from '@furrow/mobile/constants/theme';
+import { COLORS, RADII, SPACING } from '@furrow/theme';
 
 import { formatFont, getStylesheetPath, PAGE_TONES } from '../../pages/stylesheet';
 

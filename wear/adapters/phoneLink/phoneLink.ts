@@ -1,4 +1,4 @@
-import type { WatchLink } from '@furrow/mobile/adapters/watchLink/watchLink';
+import type { WatchLink } from '@furrow/core';
 
 /** The watch's end of the transport. It reads the state that the phone's end publishes. */
 export interface PhoneLink extends Omit<WatchLink, 'publishState'> {

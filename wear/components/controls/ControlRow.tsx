@@ -1,4 +1,4 @@
-import { COLORS, type Tone } from '@furrow/mobile/constants/theme';
+import { COLORS, type Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

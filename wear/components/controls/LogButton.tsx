@@ -1,5 +1,5 @@
 import type { WatchItemType } from '@furrow/core';
-import { COLORS } from '@furrow/mobile/constants/theme';
+import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-import type { Tone } from '@furrow/mobile/constants/theme';
+import type { Tone } from '@furrow/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { COLORS } from '@furrow/mobile/constants/theme';
+import { COLORS } from '@furrow/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Easing, Pressable, StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Tone } from '@furrow/mobile/constants/theme';
+import type { Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import { buildGestureResponder } from '@furrow/mobile/utils/gestureResponder';
+import { buildGestureResponder } from '@furrow/core';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { COLORS, type ColorName } from '@furrow/mobile/constants/theme';
+import { COLORS, type ColorName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 
 import { useScale } from '../../hooks/useScale';

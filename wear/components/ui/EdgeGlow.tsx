@@ -1,4 +1,4 @@
-import { GLOW_COLORS, type Tone } from '@furrow/mobile/constants/theme';
+import { GLOW_COLORS, type Tone } from '@furrow/theme';
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';

@@ -1,7 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { WatchItemType } from '@furrow/core';
-import { GLYPH_PATHS, GLYPH_SIZE } from '@furrow/mobile/constants/glyphs';
-import { COLORS, type ColorName } from '@furrow/mobile/constants/theme';
+import { COLORS, GLYPH_PATHS, GLYPH_SIZE, type ColorName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';

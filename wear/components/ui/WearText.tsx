@@ -1,4 +1,4 @@
-import { COLORS, FONT_FAMILIES, type ColorName } from '@furrow/mobile/constants/theme';
+import { COLORS, FONT_FAMILIES, type ColorName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 

@@ -1,9 +1,9 @@
+import { COLORS } from '@furrow/theme';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { COLORS } from '../../../constants/theme';
 import { ISO_DATE_FORMAT, type DatePickerProps } from '../datePicker';
 
 /** Day.js parses a date as local midnight. `new Date` would parse it as midnight in UTC. */

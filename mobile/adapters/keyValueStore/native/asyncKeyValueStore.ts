@@ -1,6 +1,5 @@
+import type { KeyValueStore } from '@furrow/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
-import type { KeyValueStore } from '../keyValueStore';
 
 /** `AsyncStorage.multiGet` deduplicates its keys with `indexOf`, which takes quadratic time. */
 const READ_BATCH_SIZE = 200;

@@ -1,8 +1,8 @@
 import type { LocationFix } from '@furrow/core';
+import { COLORS } from '@furrow/theme';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
-import { COLORS } from '../../../constants/theme';
 import type { LocationAccess, LocationProvider } from '../locationProvider';
 
 const TASK_NAME = 'furrow-hunt-recording';

@@ -1,8 +1,8 @@
+import { toCoordinates } from '@furrow/core';
 import { MarkerView, PointAnnotation } from '@rnmapbox/maps';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { toCoordinates } from '../mapSource';
 import type { MapViewProps } from '../mapView';
 import { parsePosition } from './mapboxCamera';
 

@@ -1,7 +1,6 @@
-import type { Position } from '@furrow/core';
+import { toCoordinates, type Position } from '@furrow/core';
 import type { CameraStop, MapState } from '@rnmapbox/maps';
 
-import { toCoordinates } from '../mapSource';
 import type { BoundsTarget, CameraTarget, MapViewport } from '../mapView';
 
 /** Mapbox keeps the padding of an earlier stop unless a later one resets it. */

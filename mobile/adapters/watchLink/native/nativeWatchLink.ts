@@ -1,3 +1,4 @@
+import type { WatchLink } from '@furrow/core';
 import {
   getStatus,
   onArrival,
@@ -7,8 +8,6 @@ import {
   removeInboxEntries,
   sendMessage,
 } from '@furrow/watch-link';
-
-import type { WatchLink } from '../watchLink';
 
 /** WatchConnectivity on iOS, the Wearable Data Layer on Android. */
 export const nativeWatchLink: WatchLink = {

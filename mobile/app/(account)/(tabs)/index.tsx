@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ActionRow } from '../../../components/liveHunt/ActionRow';
-import { EndHuntDialog } from '../../../components/liveHunt/EndHuntDialog';
-import { GpsBanner } from '../../../components/liveHunt/GpsBanner';
-import { HuntStatusBanner } from '../../../components/liveHunt/HuntStatusBanner';
-import { IdleCard } from '../../../components/liveHunt/IdleCard';
-import { LiveCard } from '../../../components/liveHunt/LiveCard';
-import { LiveMap } from '../../../components/liveHunt/LiveMap';
-import { LocationBanner } from '../../../components/liveHunt/LocationBanner';
-import { StartHuntSheet } from '../../../components/liveHunt/StartHuntSheet';
-import { TopPanel } from '../../../components/liveHunt/TopPanel';
-import { UnsavedTrackBanner } from '../../../components/liveHunt/UnsavedTrackBanner';
+import { ActionRow } from '../../../components/hunts/live/ActionRow';
+import { EndHuntDialog } from '../../../components/hunts/live/EndHuntDialog';
+import { GpsBanner } from '../../../components/hunts/live/GpsBanner';
+import { HuntStatusBanner } from '../../../components/hunts/live/HuntStatusBanner';
+import { IdleCard } from '../../../components/hunts/live/IdleCard';
+import { LiveCard } from '../../../components/hunts/live/LiveCard';
+import { LocationBanner } from '../../../components/hunts/live/LocationBanner';
+import { StartHuntSheet } from '../../../components/hunts/live/StartHuntSheet';
+import { TopPanel } from '../../../components/hunts/live/TopPanel';
+import { UnsavedTrackBanner } from '../../../components/hunts/live/UnsavedTrackBanner';
+import { LiveMap } from '../../../components/map/live/LiveMap';
+import { MarkerSheet } from '../../../components/map/markers/MarkerSheet';
 import { StatusBarScrim } from '../../../components/map/StatusBarScrim';
-import { MarkerSheet } from '../../../components/markers/MarkerSheet';
-import { useRecordingState } from '../../../hooks/liveHunt/useLiveState';
-import { usePositionWatch } from '../../../hooks/liveHunt/usePositionWatch';
+import { useRecordingState } from '../../../hooks/hunts/live/useLiveState';
+import { usePositionWatch } from '../../../hooks/location/usePositionWatch';
 
 export default function MapScreen(): ReactElement {
   const huntId = useRecordingState((state) => state.huntId);

@@ -2,27 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AboutRow } from '../../../components/about/AboutRow';
 import { AccountRow } from '../../../components/account/AccountRow';
+import { PrivacyRow } from '../../../components/account/PrivacyRow';
+import { ProBadge } from '../../../components/billing/ProBadge';
+import { ProRow } from '../../../components/billing/ProRow';
 import { RegionRow } from '../../../components/compliance/RegionRow';
+import { ContributionsRow } from '../../../components/contributions/ContributionsRow';
 import { ExportRow } from '../../../components/export/ExportRow';
 import { FeedbackRow } from '../../../components/feedback/FeedbackRow';
 import { GuidanceTile } from '../../../components/guidance/GuidanceTile';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
+import { AboutRow } from '../../../components/more/about/AboutRow';
 import { BrandFooter } from '../../../components/more/BrandFooter';
 import { SettingsSection } from '../../../components/more/SettingsSection';
 import { UnitsRow } from '../../../components/more/UnitsRow';
-import { UnreadableRecordsNotice } from '../../../components/more/UnreadableRecordsNotice';
 import { OfflineAreasTile } from '../../../components/offline/OfflineAreasTile';
+import { PortalRow } from '../../../components/overlays/PortalRow';
 import { PermissionsTile } from '../../../components/permissions/PermissionsTile';
-import { PortalRow } from '../../../components/portal/PortalRow';
-import { ContributionsRow } from '../../../components/privacy/ContributionsRow';
-import { PrivacyRow } from '../../../components/privacy/PrivacyRow';
-import { ProBadge } from '../../../components/pro/ProBadge';
-import { ProRow } from '../../../components/pro/ProRow';
+import { UnreadableRecordsNotice } from '../../../components/sync/UnreadableRecordsNotice';
 import { WatchTile } from '../../../components/watch/WatchTile';
-import { useProAccess } from '../../../hooks/pro/useProAccess';
+import { useProAccess } from '../../../hooks/billing/useProAccess';
 
 export default function MoreScreen(): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +50,7 @@ export default function MoreScreen(): ReactElement {
         <ContributionsRow />
         <PrivacyRow />
       </SettingsSection>
-      <SettingsSection title={t('pro.badge')}>
+      <SettingsSection title={t('billing.badge')}>
         <ProRow />
         <PortalRow />
       </SettingsSection>

@@ -32,7 +32,7 @@ export default function GuidanceScreen(): ReactElement {
               key={category}
               icon={category}
               tone={category}
-              title={t(`categories.plural.${category}`)}
+              title={t(`finds.categories.plural.${category}`)}
               status={t(`guidance.articles.${category}.teaser`)}
               onPress={() => router.navigate(`/guidance/${category}`)}
             />

@@ -1,8 +1,8 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ProGate } from '../../../components/billing/ProGate';
 import { AreaDetail } from '../../../components/offline/AreaDetail';
-import { ProGate } from '../../../components/pro/ProGate';
 import { useOfflineAreas } from '../../../hooks/offline/useOfflineAreas';
 
 export default function OfflineAreaScreen(): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProGate } from '../../../components/billing/ProGate';
 import { AreaList } from '../../../components/offline/AreaList';
-import { ProGate } from '../../../components/pro/ProGate';
 
 export default function OfflineAreasScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <ProGate title={t('offlineAreas.title')}>
+    <ProGate title={t('offline.title')}>
       <AreaList />
     </ProGate>
   );

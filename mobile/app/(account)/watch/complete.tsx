@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { CompletionResult } from '../../../components/watchReview/CompletionResult';
-import { CompletionStep } from '../../../components/watchReview/CompletionStep';
-import { DiscardItemDialog } from '../../../components/watchReview/DiscardItemDialog';
+import { CompletionResult } from '../../../components/watch/triage/CompletionResult';
+import { CompletionStep } from '../../../components/watch/triage/CompletionStep';
+import { DiscardItemDialog } from '../../../components/watch/triage/DiscardItemDialog';
 import { useCompletionFlow } from '../../../hooks/watch/useCompletionFlow';
 
 export default function CompleteWatchFindsScreen(): ReactElement {

@@ -7,8 +7,8 @@ import { Notice } from '../../../components/ui/Notice';
 import { GestureGuide } from '../../../components/watch/GestureGuide';
 import { LinkSummary } from '../../../components/watch/LinkSummary';
 import { PracticePad } from '../../../components/watch/PracticePad';
+import { WatchTaskCards } from '../../../components/watch/triage/WatchTaskCards';
 import { WatchSettings } from '../../../components/watch/WatchSettings';
-import { WatchTaskCards } from '../../../components/watchReview/WatchTaskCards';
 import { WATCH_LINK_STYLES } from '../../../constants/watchItems';
 import { useWatchLink } from '../../../hooks/watch/useWatchLink';
 

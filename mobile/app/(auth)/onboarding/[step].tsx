@@ -1,8 +1,8 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { StepPage } from '../../../components/onboarding/StepPage';
-import { ONBOARDING_STEPS } from '../../../services/onboarding/onboardingService';
+import { StepPage } from '../../../components/account/onboarding/StepPage';
+import { ONBOARDING_STEPS } from '../../../services/account/onboardingService';
 
 export default function OnboardingStepScreen(): ReactElement {
   const params = useLocalSearchParams<{ step: string }>();

@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { WelcomePage } from '../../../components/account/onboarding/WelcomePage';
 import { Screen } from '../../../components/layout/Screen';
-import { WelcomePage } from '../../../components/onboarding/WelcomePage';
 import { useOnboardingStatus } from '../../../hooks/account/useOnboarding';
 
 export default function OnboardingScreen(): ReactElement {

@@ -7,7 +7,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useFollowCamera } from '../../../hooks/map/useFollowCamera';
 import { AdaptersContext } from '../../../hooks/useServices';
 import { i18n } from '../../../i18n/i18n';
-import type { MapMarker } from '../../../services/map/markerStacks';
+import type { MapMarker } from '../../../utils/map/markerStacks';
 import { FieldMap } from '../FieldMap';
 
 const CENTER = { lat: 52, lon: 0 };

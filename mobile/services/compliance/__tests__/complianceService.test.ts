@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '@furrow/core';
 import { expect, test } from 'vitest';
 
 import { getFinds } from '../../../test-utils/findDrafts';
@@ -13,7 +14,6 @@ import {
 
 const { signInPhone } = await setUpSyncServer();
 const OLD_COIN = { category: 'coin', estAge: '400 years' };
-const MS_PER_DAY = 86_400_000;
 
 async function signInWithRules() {
   const phone = await signInPhone();

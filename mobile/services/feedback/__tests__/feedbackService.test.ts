@@ -7,7 +7,7 @@ import {
   restartPhone,
   setUpSyncServer,
 } from '../../../test-utils/syncedApps';
-import { buildDiagnostics } from '../../diagnostics/buildDiagnostics';
+import { buildDiagnostics } from '../buildDiagnostics';
 
 const { server, signInPhone } = await setUpSyncServer();
 const { pool } = server.dependencies;

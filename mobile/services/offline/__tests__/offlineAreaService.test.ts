@@ -6,7 +6,7 @@ import {
   restartTestApp,
   throwStorageError,
 } from '../../../test-utils/createTestApp';
-import { createAccountEraser } from '../../session/accountEraser';
+import { createAccountEraser } from '../../account/session/accountEraser';
 import { suggestAreaName } from '../suggestAreaName';
 
 const REGION: OfflineRegion = {

@@ -8,7 +8,7 @@ import {
   setUpSyncServer,
   syncPhones,
 } from '../../../test-utils/syncedApps';
-import { buildOverlaySources } from '../overlaySources';
+import { buildOverlaySources } from '../../../utils/overlays/overlaySources';
 
 const { server, signInPhone } = await setUpSyncServer();
 const FIELD_AREA = [-1.393, 51.971, -1.391, 51.973];

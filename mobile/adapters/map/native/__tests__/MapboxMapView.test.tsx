@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { View } from 'react-native';
 
-import { buildReplayPositionSource } from '../../../../services/map/pointSources';
+import { buildReplayPositionSource } from '../../../../utils/map/pointSources';
 import type { MapHandle, MapViewProps } from '../../mapView';
 import { configureMapbox } from '../configureMapbox';
 import { MapboxMapView } from '../MapboxMapView';

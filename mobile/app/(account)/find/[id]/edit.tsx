@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FindForm } from '../../../../components/findForm/FindForm';
 import { FindNotFound } from '../../../../components/finds/FindNotFound';
+import { FindForm } from '../../../../components/finds/form/FindForm';
 import { ScreenHeader } from '../../../../components/layout/ScreenHeader';
 import { Button } from '../../../../components/ui/Button';
 import { useComplianceToastDetail } from '../../../../hooks/compliance/useComplianceToastDetail';
@@ -21,7 +21,7 @@ export default function EditFindScreen(): ReactElement {
   const getComplianceDetail = useComplianceToastDetail();
 
   function handleSaved(commit: DraftCommit): void {
-    showToast({ message: t('findForm.changesSaved'), detail: getComplianceDetail(commit.find) });
+    showToast({ message: t('finds.form.changesSaved'), detail: getComplianceDetail(commit.find) });
     goBack();
   }
 
@@ -31,11 +31,11 @@ export default function EditFindScreen(): ReactElement {
     <FindForm
       source={{ type: 'find', id }}
       renderHeader={({ findNumber }) => (
-        <ScreenHeader leading="close" title={t('findForm.editTitle', { findNumber })} />
+        <ScreenHeader leading="close" title={t('finds.form.editTitle', { findNumber })} />
       )}
       renderFooter={({ isSaving, saveFind }) => (
         <Button
-          label={t('findForm.saveChanges')}
+          label={t('finds.form.saveChanges')}
           isLoading={isSaving}
           onPress={() => saveFind(handleSaved)}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { HuntDetail } from '../../../../components/huntDetail/HuntDetail';
+import { HuntDetail } from '../../../../components/hunts/detail/HuntDetail';
 import { HuntNotFound } from '../../../../components/hunts/HuntNotFound';
 import { useRouteHunt } from '../../../../hooks/hunts/useRouteHunt';
 

@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { HuntNotFound } from '../../../../components/hunts/HuntNotFound';
-import { HuntSummary } from '../../../../components/huntSummary/HuntSummary';
+import { HuntSummary } from '../../../../components/hunts/summary/HuntSummary';
 import { useRouteHunt } from '../../../../hooks/hunts/useRouteHunt';
 
 export default function HuntSummaryScreen(): ReactElement {

@@ -1,0 +1,56 @@
+import type { User } from '@furrow/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useServices } from '../../../hooks/useServices';
+import { getAccountName } from '../../../utils/account/authTexts';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { AddressCard } from './AddressCard';
+import { OutcomePage } from './OutcomePage';
+
+interface ConfirmAccountPageProps {
+  nextUser: User;
+  onBack: () => void;
+}
+
+export function ConfirmAccountPage({ nextUser, onBack }: ConfirmAccountPageProps): ReactElement {
+  const { t } = useTranslation();
+  const { authService, sessionService } = useServices();
+  // Read once, so that the text does not change while the switch signs this user out.
+  const [{ user, account }] = useState(sessionService.store.getState);
+  const [confirmAttempt, isPending] = useAsyncAction('confirmAttempt', authService.confirmAttempt);
+  const hasHunt = Boolean(account?.recordingService.store.getState().huntId);
+
+  return (
+    <OutcomePage
+      illustration="account"
+      title={t(user ? 'account.auth.verify.switchTitle' : 'account.auth.verify.confirmTitle')}
+      message={
+        user
+          ? t('account.auth.verify.switchMessage', { name: getAccountName(user) })
+          : t('account.auth.verify.confirmMessage')
+      }
+      onBack={onBack}
+      details={
+        <>
+          <AddressCard
+            label={t('account.auth.verify.nextAccount')}
+            address={getAccountName(nextUser)}
+          />
+          {hasHunt && (
+            <Notice icon="stop-circle-outline" message={t('account.auth.verify.switchEndsHunt')} />
+          )}
+        </>
+      }
+    >
+      <Button
+        label={t(user ? 'account.auth.verify.switch' : 'account.auth.verify.confirm')}
+        isLoading={isPending}
+        onPress={confirmAttempt}
+      />
+      <Button label={t('common.cancel')} variant="text" isDisabled={isPending} onPress={onBack} />
+    </OutcomePage>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import type { Account } from '../../../services/openAccount';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { Notice } from '../../ui/Notice';
+
+/** The hunt of an expired session. A user who cannot sign in yet can still stop the GPS. */
+export function OpenHuntNotice({ account }: { account: Account }): ReactElement {
+  const { t } = useTranslation();
+  const { recordingService } = account;
+  const status = useStore(recordingService.store, (state) => state.status);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [endHunt, isEnding] = useAsyncAction('endHunt', async () => {
+    await recordingService.endActiveHunt();
+    setIsConfirming(false);
+  });
+
+  return (
+    <>
+      {status !== 'idle' && (
+        <Notice
+          tone="success"
+          icon={status === 'recording' ? 'radio-button-on' : 'pause-circle-outline'}
+          title={t(
+            status === 'recording'
+              ? 'account.auth.expired.recording'
+              : 'account.auth.expired.waiting',
+          )}
+          message={t('account.auth.expired.huntMessage')}
+          action={{
+            label: t('account.auth.expired.endHunt'),
+            onPress: () => setIsConfirming(true),
+          }}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={isConfirming}
+        icon="stop-circle-outline"
+        title={t('account.auth.expired.endHuntTitle')}
+        message={t('account.auth.expired.endHuntMessage')}
+        confirmLabel={t('account.auth.expired.endHunt')}
+        isPending={isEnding}
+        onConfirm={endHunt}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

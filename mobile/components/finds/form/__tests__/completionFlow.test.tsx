@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildFindInput } from '../../../../test-utils/buildFindInput';
+import { createTestApp } from '../../../../test-utils/createTestApp';
+import { openScreen } from '../../../../test-utils/findScreens';
+import { pressControl } from '../../../../test-utils/pressButton';
+import { advanceTimers } from '../../../../test-utils/renderApp';
+
+const DOUBLE_TAP_INTERVAL_MS = 200;
+
+async function openThreeQuickFinds() {
+  const app = await createTestApp();
+  for (const findNumber of [1, 2, 3]) {
+    await app.account.findService.createFind(
+      buildFindInput({ findNumber, category: 'other', source: 'watch', needsCompletion: true }),
+    );
+  }
+  await openScreen(app, '/watch/complete');
+  return app;
+}
+
+function countCompletedFinds({ account }) {
+  const finds = account.stores.find.getState().getAll();
+  return finds.filter(({ needsCompletion }) => !needsCompletion).length;
+}
+
+test('saves one find for a double tap on "Save and next"', async () => {
+  const app = await openThreeQuickFinds();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save and next' }));
+  await advanceTimers(0);
+  await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
+  await pressControl('Save and next');
+
+  expect(countCompletedFinds(app)).toBe(1);
+});
+
+test('saves two finds for two separate taps on "Save and next"', async () => {
+  const app = await openThreeQuickFinds();
+
+  await pressControl('Save and next');
+  await pressControl('Save and next');
+
+  expect(countCompletedFinds(app)).toBe(2);
+});

@@ -1,0 +1,66 @@
+import type { Hunt } from '@furrow/core';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useHuntDetail } from '../../../hooks/hunts/useHuntDetail';
+import { MarkerSheet } from '../../map/markers/MarkerSheet';
+import { HeatmapToggle } from '../../map/tools/HeatmapToggle';
+import { TrackNotice } from '../TrackNotice';
+import { HuntEventList } from './HuntEventList';
+import { HuntFigures } from './HuntFigures';
+import { HuntHeading } from './HuntHeading';
+import { HuntMap } from './HuntMap';
+import { HuntNotes } from './HuntNotes';
+import { HuntPanel, PanelToggle } from './HuntPanel';
+import { HuntToolbar } from './HuntToolbar';
+import { ReplayBar } from './ReplayBar';
+import { UnfinishedHuntNotice } from './UnfinishedHuntNotice';
+
+export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
+  const { events, bounds, track, replayStore, pressedMarkerIds, setPressedMarkerIds, openEvent } =
+    useHuntDetail(hunt);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hasReplay = track.status === 'loading' || track.status === 'loaded';
+
+  return (
+    <View className="flex-1 bg-background">
+      {bounds && (
+        <HuntMap
+          hunt={hunt}
+          events={events}
+          bounds={bounds}
+          analysis={track.analysis}
+          replayStore={replayStore}
+          selectedMarkerId={pressedMarkerIds[0]}
+          onMarkersPress={setPressedMarkerIds}
+        />
+      )}
+      <HuntToolbar hunt={hunt}>{bounds && hasReplay && <HeatmapToggle />}</HuntToolbar>
+      <HuntPanel isExpanded={isExpanded || !bounds}>
+        {hasReplay && (
+          <ReplayBar
+            hunt={hunt}
+            events={events}
+            replayStore={replayStore}
+            isLoading={track.status === 'loading'}
+          />
+        )}
+        <HuntEventList events={events} onEventPress={openEvent}>
+          <HuntHeading hunt={hunt}>
+            {bounds && <PanelToggle isExpanded={isExpanded} onChange={setIsExpanded} />}
+          </HuntHeading>
+          {hunt.status === 'finished' ? (
+            <>
+              <HuntFigures hunt={hunt} />
+              <TrackNotice track={track} />
+            </>
+          ) : (
+            <UnfinishedHuntNotice hunt={hunt} />
+          )}
+          <HuntNotes notes={hunt.notes} />
+        </HuntEventList>
+      </HuntPanel>
+      <MarkerSheet markerIds={pressedMarkerIds} onClose={() => setPressedMarkerIds([])} />
+    </View>
+  );
+}

@@ -1,0 +1,105 @@
+import type { Hunt } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useHuntMenu } from '../../../hooks/hunts/useHuntMenu';
+import { getHuntTitle } from '../../../utils/hunts/huntTitle';
+import { ControlledTextField } from '../../form/ControlledTextField';
+import { DiscardChangesDialog } from '../../form/DiscardChangesDialog';
+import { Button } from '../../ui/Button';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { SettingsRow } from '../../ui/SettingsRow';
+import { Sheet } from '../../ui/Sheet';
+
+interface HuntMenuProps {
+  hunt: Hunt;
+  /** Called after the menu has closed. */
+  onShare: () => void;
+  onClose: () => void;
+}
+
+/** The hunt's options, and the sheet and dialogs that they lead to. It opens when it mounts. */
+export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { flow, control, ...menu } = useHuntMenu(hunt, onClose);
+
+  return (
+    <>
+      <Sheet
+        {...flow.getOverlayProps('menu')}
+        title={getHuntTitle(hunt)}
+        onClose={() => flow.endFlow()}
+      >
+        <View className="gap-2">
+          {hunt.status === 'finished' && (
+            <>
+              <SettingsRow
+                icon="stats-chart-outline"
+                label={t('hunts.menu.summary')}
+                onPress={menu.openSummary}
+              />
+              <SettingsRow
+                icon="share-outline"
+                label={t('permissions.sharing.summary.action')}
+                onPress={() => flow.endFlow(onShare)}
+              />
+            </>
+          )}
+          {menu.canEdit && (
+            <SettingsRow
+              icon="create-outline"
+              label={t('hunts.menu.edit')}
+              onPress={() => flow.switchOverlay('edit')}
+            />
+          )}
+          <SettingsRow
+            isDestructive
+            icon="trash-outline"
+            label={t('hunts.menu.delete')}
+            onPress={() => flow.switchOverlay('delete')}
+          />
+        </View>
+      </Sheet>
+      <Sheet
+        {...flow.getOverlayProps('edit')}
+        title={t('hunts.form.title')}
+        footer={
+          <Button label={t('common.save')} isLoading={menu.isSaving} onPress={menu.saveHunt} />
+        }
+        onClose={menu.requestEditorClose}
+      >
+        <ControlledTextField
+          control={control}
+          name="siteName"
+          label={t('hunts.form.siteName')}
+          placeholder={t('common.optional')}
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <ControlledTextField
+          control={control}
+          name="notes"
+          label={t('hunts.form.notes')}
+          placeholder={t('hunts.form.notesPlaceholder')}
+          multiline
+        />
+      </Sheet>
+      <DiscardChangesDialog
+        {...flow.getOverlayProps('discard')}
+        onConfirm={() => flow.endFlow()}
+        onClose={() => flow.switchOverlay('edit')}
+      />
+      <ConfirmDialog
+        {...flow.getOverlayProps('delete')}
+        isDestructive
+        icon="trash-outline"
+        title={t('hunts.deletion.title')}
+        message={t('hunts.deletion.message', { count: menu.findCount })}
+        confirmLabel={t('common.delete')}
+        onConfirm={menu.confirmDeletion}
+        onClose={() => flow.endFlow()}
+      />
+    </>
+  );
+}

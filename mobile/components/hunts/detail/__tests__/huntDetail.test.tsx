@@ -1,0 +1,127 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { insertHunt } from '../../../../test-utils/buildFinishedHunt';
+import { createTestApp, throwStorageError } from '../../../../test-utils/createTestApp';
+import { pressButton } from '../../../../test-utils/pressButton';
+import { advanceTimers, renderApp } from '../../../../test-utils/renderApp';
+import { createRecordingApp, walkNorth } from '../../../../test-utils/walking';
+
+const EMPTY_MAP_TAB = { '(account)/(tabs)/index': () => null };
+
+async function renderInsertedHunt(overrides = {}) {
+  const app = await createTestApp();
+  const hunt = await insertHunt(app, overrides);
+  await renderApp(app, `/hunt/${hunt.id}`, EMPTY_MAP_TAB);
+  return { ...app, hunt };
+}
+
+/** A walk from 09:00 to 09:20. */
+async function renderWalk({ hasTrackFile = true } = {}) {
+  const app = await createRecordingApp();
+  await walkNorth(app, { distanceM: 1200 });
+  await app.recordingService.endHunt();
+  if (!hasTrackFile) app.adapters.fileStore.contentsByPath.clear();
+  await renderApp(app, `/hunt/${app.hunt.id}`, EMPTY_MAP_TAB);
+}
+
+async function typeInEditor(label, text) {
+  await pressButton('Hunt options');
+  await pressButton('Edit name and notes');
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+describe('replay', () => {
+  test('plays from the start of the hunt', async () => {
+    await renderWalk();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Play replay' }));
+    await advanceTimers(3100);
+
+    expect(screen.getByLabelText('Replay time')).toHaveAccessibilityValue({ text: '09:10' });
+  });
+
+  test('holds its time while paused', async () => {
+    await renderWalk();
+    fireEvent.press(screen.getByRole('button', { name: 'Play replay' }));
+    await advanceTimers(1600);
+
+    await pressButton('Pause replay');
+
+    expect(screen.getByLabelText('Replay time')).toHaveAccessibilityValue({ text: '09:05' });
+  });
+
+  test('steps back with a screen reader', async () => {
+    await renderWalk();
+    const scrubber = screen.getByLabelText('Replay time');
+
+    fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+
+    expect(scrubber).toHaveAccessibilityValue({ text: '09:19' });
+  });
+
+  test('is replaced by the simplified track when the track file is not on this phone', async () => {
+    await renderWalk({ hasTrackFile: false });
+
+    const trail = screen.getByTestId('map').props.sources.find(({ id }) => id === 'trail');
+    expect(trail.data.coordinates[0]).toHaveLength(2);
+    expect(screen.queryByRole('button', { name: 'Play replay' })).toBeNull();
+  });
+});
+
+describe('editing', () => {
+  test('shows the saved notes', async () => {
+    await renderInsertedHunt();
+    await typeInEditor('Notes', 'Damp soil');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Damp soil')).toBeOnTheScreen();
+  });
+
+  test('names the limit of a site name that is too long', async () => {
+    await renderInsertedHunt();
+    await typeInEditor('Site name', 'x'.repeat(121));
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Use 120 characters or fewer.')).toBeOnTheScreen();
+  });
+
+  test('keeps the text when the save fails', async () => {
+    const { adapters } = await renderInsertedHunt();
+    await typeInEditor('Notes', 'Damp soil');
+    adapters.keyValueStore.beforeWrite = throwStorageError;
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/Couldn’t save that/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Damp soil')).toBeOnTheScreen();
+  });
+
+  test('keeps the text when discarding is declined', async () => {
+    await renderInsertedHunt();
+    await typeInEditor('Notes', 'Damp soil');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('Damp soil')).toBeOnTheScreen();
+  });
+
+  test('is not offered for an unfinished hunt from another phone', async () => {
+    await renderInsertedHunt({ status: 'recording', endedAt: null });
+
+    await pressButton('Hunt options');
+
+    expect(screen.getByRole('button', { name: 'Delete hunt' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit name and notes' })).toBeNull();
+  });
+});
+
+test('says that the hunt is gone when a sync deletes it', async () => {
+  const { account, hunt } = await renderInsertedHunt();
+
+  await act(() => account.huntService.deleteHunt(hunt.id));
+
+  expect(screen.getByText('This hunt isn’t here')).toBeOnTheScreen();
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useRecordingState } from '../../../hooks/hunts/live/useLiveState';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { HuntActions } from './HuntActions';
+import { RecoveryActions } from './RecoveryActions';
+import { StartHuntButton } from './StartHuntButton';
+
+interface ActionRowProps {
+  huntId: string | null;
+  onStartPress: () => void;
+  onEndPress: () => void;
+}
+
+/** The large buttons above the tab capsule. */
+export function ActionRow({ huntId, onStartPress, onEndPress }: ActionRowProps): ReactElement {
+  const bottom = useBottomInset();
+  const isInterrupted = useRecordingState(({ status }) => status === 'interrupted');
+
+  function renderActions(): ReactElement {
+    if (!huntId) return <StartHuntButton onReady={onStartPress} />;
+    if (isInterrupted) return <RecoveryActions onEndPress={onEndPress} />;
+    return <HuntActions huntId={huntId} />;
+  }
+
+  return (
+    <View className="absolute left-3 right-3 flex-row gap-2" style={{ bottom }}>
+      {renderActions()}
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { formatElapsedTime, getElapsedSeconds } from '@furrow/core';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MAP_CARD_MAX_FONT_SCALE } from '../../../constants/mapCard';
+import { useLiveValue, useRecordingState } from '../../../hooks/hunts/live/useLiveState';
+import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useAccount } from '../../../hooks/useServices';
+import { Stat } from '../../ui/Stat';
+
+function LiveStat(
+  statProps: Pick<ComponentProps<typeof Stat>, 'label' | 'value' | 'unit'>,
+): ReactElement {
+  const { isNarrow } = useMapLayout();
+  return (
+    <Stat
+      {...statProps}
+      isLive
+      size={isNarrow ? 'small' : 'medium'}
+      maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
+      className="min-w-[26%]"
+    />
+  );
+}
+
+function TimeStat(): ReactElement {
+  const { t } = useTranslation();
+  const { adapters, recordingService } = useAccount();
+  const elapsedSeconds = useLiveValue(() => {
+    const { status, periods, lastFixAtMs } = recordingService.store.getState();
+    // An interrupted hunt's last period is still open, but the time since its last fix never counts.
+    const endMs = status === 'interrupted' ? (lastFixAtMs ?? 0) : adapters.clock.getNowMs();
+    return getElapsedSeconds(periods, endMs);
+  });
+  return <LiveStat label={t('hunts.live.card.time')} value={formatElapsedTime(elapsedSeconds)} />;
+}
+
+function DistanceStat(): ReactElement {
+  const { t } = useTranslation();
+  const distanceM = useRecordingState(({ figures }) => figures.distanceM);
+  const { value, unit } = useFormatters().formatDistance(distanceM);
+  return <LiveStat label={t('hunts.live.card.distance')} value={value} unit={unit} />;
+}
+
+function AreaStat(): ReactElement {
+  const { t } = useTranslation();
+  const areaM2 = useRecordingState(({ figures }) => figures.areaM2);
+  const { value, unit } = useFormatters().formatArea(areaM2);
+  return <LiveStat label={t('hunts.live.card.covered')} value={value} unit={unit} />;
+}
+
+/** Each figure has its own subscription, so that a tick or a fix renders only what it changes. */
+export function LiveFigures(): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-x-5 pb-3 pl-[18px] pr-1">
+      <TimeStat />
+      <DistanceStat />
+      <AreaStat />
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { RECORD_LIMITS } from '@furrow/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHuntPermission } from '../../../hooks/permissions/useHuntPermission';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAccount } from '../../../hooks/useServices';
+import { playHaptic } from '../../../utils/haptics';
+import { TextField } from '../../form/TextField';
+import { HuntPermissionField } from '../../permissions/HuntPermissionField';
+import { PermissionWarningNotice } from '../../permissions/PermissionWarningNotice';
+import { RecentSites } from '../../sites/RecentSites';
+import { Button } from '../../ui/Button';
+import type { OverlayProps } from '../../ui/Overlay';
+import { Sheet } from '../../ui/Sheet';
+
+/** The typed site name survives closing the sheet, and is cleared once a hunt has started. */
+export function StartHuntSheet({
+  isVisible,
+  onClose,
+}: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
+  const { t } = useTranslation();
+  const { recordingService } = useAccount();
+  const [siteName, setSiteName] = useState('');
+  const huntPermission = useHuntPermission();
+  const { linkedPermission, warning } = huntPermission;
+  const [startHunt, isStarting] = useAsyncAction(
+    'startHunt',
+    async () => {
+      // The button stays on screen while the sheet slides out.
+      if (!isVisible) return;
+      await recordingService.startHunt({
+        siteName: siteName.trim() || linkedPermission?.siteName,
+        permissionId: linkedPermission?.id,
+      });
+      playHaptic('success');
+      setSiteName('');
+      huntPermission.resetSelection();
+      onClose();
+    },
+    t('hunts.live.start.failed'),
+  );
+
+  return (
+    <Sheet
+      title={t('hunts.live.start.title')}
+      subtitle={t('hunts.live.start.subtitle')}
+      isVisible={isVisible}
+      onClose={onClose}
+      footer={
+        <Button label={t('hunts.live.start.confirm')} isLoading={isStarting} onPress={startHunt} />
+      }
+    >
+      {warning && <PermissionWarningNotice {...warning} />}
+      <HuntPermissionField {...huntPermission} />
+      <TextField
+        label={t('hunts.live.start.siteName')}
+        detail={t('common.optional')}
+        placeholder={linkedPermission?.siteName ?? t('hunts.live.start.siteNamePlaceholder')}
+        value={siteName}
+        onChangeText={setSiteName}
+        maxLength={RECORD_LIMITS.nameLength}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="go"
+        onSubmitEditing={() => void startHunt()}
+      />
+      <RecentSites siteName={siteName} onSelect={setSiteName} />
+    </Sheet>
+  );
+}

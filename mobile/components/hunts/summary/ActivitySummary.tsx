@@ -1,0 +1,83 @@
+import type { Hunt, TrackActivity } from '@furrow/core';
+import { COLORS } from '@furrow/theme';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { HuntTrack } from '../../../hooks/hunts/useHuntTrack';
+import {
+  buildActivityTicks,
+  getDurationSeconds,
+  getUnrecordedSeconds,
+} from '../../../utils/hunts/huntFigures';
+import { formatDuration } from '../../../utils/timeFormatters';
+import { Text } from '../../ui/Text';
+import { TickRing } from './TickRing';
+
+const TICK_COUNT = 60;
+/** Less than this is the usual wait for the first fix. */
+const MIN_BREAK_SECONDS = 60;
+/** The lengths differ too, so that color is not the only cue. */
+const TICK_STYLES = {
+  active: { color: 'accent', length: 11 },
+  idle: { color: 'placeholder', length: 7 },
+  unrecorded: { color: 'info', length: 0.5 },
+} as const;
+const LOADING_TICK_STYLE = { color: 'hairline', length: 11 } as const;
+
+/** The hunt's duration inside a ring of its timeline, with the time spent on each activity. */
+export function ActivitySummary({ hunt, track }: { hunt: Hunt; track: HuntTrack }): ReactElement {
+  const { t } = useTranslation();
+  const activities = buildActivityTicks(hunt, track.analysis?.timeline ?? null, TICK_COUNT);
+  const ticks = activities.map((activity) =>
+    track.status === 'loading' ? LOADING_TICK_STYLE : TICK_STYLES[activity],
+  );
+  const unrecordedSeconds = getUnrecordedSeconds(hunt);
+  const hasBreak = unrecordedSeconds >= MIN_BREAK_SECONDS;
+
+  return (
+    <View className="items-center gap-2">
+      <TickRing ticks={ticks}>
+        <Text
+          variant="largeTitle"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.1}
+        >
+          {formatDuration(getDurationSeconds(hunt))}
+        </Text>
+        <Text variant="overline" maxFontSizeMultiplier={1.1} className="text-center">
+          {hasBreak ? t('hunts.summary.startToFinish') : t('hunts.summary.inTheField')}
+        </Text>
+      </TickRing>
+      <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
+        <LegendItem activity="active" seconds={hunt.activeSeconds} />
+        <LegendItem activity="idle" seconds={hunt.idleSeconds} />
+        {(hasBreak || activities.includes('unrecorded')) && (
+          <LegendItem activity="unrecorded" seconds={unrecordedSeconds} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function LegendItem({
+  activity,
+  seconds,
+}: {
+  activity: TrackActivity;
+  seconds: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View
+        className="h-2 w-2 rounded-full"
+        style={{ backgroundColor: COLORS[TICK_STYLES[activity].color] }}
+      />
+      <Text variant="caption">
+        {t(`hunts.summary.activities.${activity}`, { duration: formatDuration(seconds) })}
+      </Text>
+    </View>
+  );
+}

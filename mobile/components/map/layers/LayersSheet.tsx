@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useMapSettings } from '../../../hooks/map/useMapSettings';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useAccount } from '../../../hooks/useServices';
+import { BASE_STYLES } from '../../../services/map/mapSettingsService';
+import { OverlayLayersSection } from '../../overlays/OverlayLayersSection';
+import type { OverlayProps } from '../../ui/Overlay';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { Sheet } from '../../ui/Sheet';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { ProToolsSection } from '../tools/ProToolsSection';
+import { BaseStyleTile } from './BaseStyleTile';
+
+export function LayersSheet(sheetProps: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
+  const { t } = useTranslation();
+  const { mapSettingsService } = useAccount();
+  const settings = useMapSettings();
+  const [updateSettings] = useAsyncAction('updateMapSettings', mapSettingsService.updateSettings);
+
+  return (
+    <Sheet {...sheetProps} title={t('hunts.live.layers.title')}>
+      <View
+        role="radiogroup"
+        aria-label={t('hunts.live.layers.baseStyle')}
+        className="flex-row gap-3"
+      >
+        {BASE_STYLES.map((baseStyle) => (
+          <BaseStyleTile
+            key={baseStyle}
+            baseStyle={baseStyle}
+            isSelected={baseStyle === settings.baseStyle}
+            onPress={() => void updateSettings({ baseStyle })}
+          />
+        ))}
+      </View>
+      <View className="gap-2">
+        <SectionHeading title={t('hunts.live.layers.overlays')} />
+        <SwitchRow
+          icon="footsteps-outline"
+          label={t('hunts.live.layers.earlierHunts')}
+          hint={t('hunts.live.layers.earlierHuntsHint')}
+          isOn={settings.areEarlierHuntsVisible}
+          onChange={(areEarlierHuntsVisible) => void updateSettings({ areEarlierHuntsVisible })}
+        />
+        <SwitchRow
+          icon="document-text-outline"
+          label={t('permissions.layer.label')}
+          hint={t('permissions.layer.hint')}
+          isOn={settings.arePermissionsVisible}
+          onChange={(arePermissionsVisible) => void updateSettings({ arePermissionsVisible })}
+        />
+      </View>
+      <ProToolsSection onNavigate={sheetProps.onClose} />
+      <OverlayLayersSection onClose={sheetProps.onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+
+import { useOverlayFlow } from '../../../hooks/useOverlayFlow';
+import { useAccount } from '../../../hooks/useServices';
+import { isFind, sortEventsByTime } from '../../../utils/hunts/huntEvents';
+import { FlagSheet } from '../../flags/FlagSheet';
+import { FindSheet } from './FindSheet';
+import { MarkerListSheet } from './MarkerListSheet';
+
+interface MarkerSheetProps {
+  /** The ids of the pressed finds and flags. While it is empty, no sheet is shown. */
+  markerIds: readonly string[];
+  /** Called once the sheet has left the screen. The caller then empties `markerIds`. */
+  onClose: () => void;
+}
+
+/** The details of one find or flag, or a list when several markers overlap. */
+export function MarkerSheet({ markerIds, onClose }: MarkerSheetProps): ReactElement | null {
+  if (markerIds.length === 0) return null;
+  return <OpenMarkerSheet key={markerIds.join()} markerIds={markerIds} onClose={onClose} />;
+}
+
+function OpenMarkerSheet({ markerIds, onClose }: MarkerSheetProps): ReactElement {
+  const { stores } = useAccount();
+  // Read once, so that a sheet keeps its content while it closes after a deletion.
+  const [events] = useState(() =>
+    sortEventsByTime(
+      markerIds.flatMap(
+        (id) => stores.find.getState().getById(id) ?? stores.flag.getState().getById(id) ?? [],
+      ),
+    ),
+  );
+  const [selectedEvent, setSelectedEvent] = useState(events[0]);
+  const flow = useOverlayFlow(events.length > 1 ? 'list' : 'details', onClose);
+
+  if (selectedEvent && flow.getOverlayProps('details').isVisible) {
+    if (isFind(selectedEvent)) return <FindSheet find={selectedEvent} onClose={onClose} />;
+    return <FlagSheet flag={selectedEvent} onClose={onClose} />;
+  }
+  return (
+    <MarkerListSheet
+      {...flow.getOverlayProps('list')}
+      events={events}
+      onClose={() => flow.endFlow()}
+      onSelect={(event) => {
+        setSelectedEvent(event);
+        flow.switchOverlay('details');
+      }}
+    />
+  );
+}

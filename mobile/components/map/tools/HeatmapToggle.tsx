@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { useProLayer } from '../../../hooks/billing/useProLayer';
+import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
+import { playHaptic } from '../../../utils/haptics';
+import { ProBadge } from '../../billing/ProBadge';
+import { Icon } from '../../ui/Icon';
+import { mergeClasses } from '../../ui/mergeClasses';
+import { Text } from '../../ui/Text';
+
+export function HeatmapToggle(): ReactElement {
+  const { t } = useTranslation();
+  const { isVisible, toggleLayer } = useProLayer('isHuntDetailHeatmapVisible');
+  // With large text, the label would push the toggle over the back button.
+  const hasLabel = useMapLayout().hasActionIcons;
+  const contentColor = isVisible ? 'background' : 'foreground';
+
+  function handlePress(): void {
+    playHaptic('selection');
+    toggleLayer();
+  }
+
+  return (
+    <Pressable
+      role="switch"
+      aria-label={t('map.tools.heatmap.title')}
+      aria-checked={isVisible}
+      onPress={handlePress}
+      className={mergeClasses(
+        'h-12 flex-row items-center gap-2 rounded-full border border-hairline bg-glass px-3 active:opacity-70',
+        isVisible && 'bg-primary',
+      )}
+    >
+      <Icon name={isVisible ? 'flame' : 'flame-outline'} size={18} color={contentColor} />
+      {hasLabel && (
+        <Text variant="labelBold" color={contentColor}>
+          {t('map.tools.heatmap.title')}
+        </Text>
+      )}
+      <ProBadge />
+    </Pressable>
+  );
+}

@@ -1,0 +1,92 @@
+import { HEATMAP_COLORS, SPACING } from '@furrow/theme';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { GridStatus } from '../../../hooks/map/useGridLayer';
+import { useMapSettings } from '../../../hooks/map/useMapSettings';
+import { GlassSurface } from '../../ui/GlassSurface';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+
+/** Clears the map's logo and attribution at the bottom left, which must stay visible. */
+const ORNAMENT_CLEARANCE = 36;
+const TEXT_PROPS = { variant: 'caption', color: 'foreground', maxFontSizeMultiplier: 1.3 } as const;
+
+function HeatmapScale(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('map.tools.heatmap.legend')}
+      className="flex-row items-center gap-2"
+    >
+      <Text {...TEXT_PROPS}>{t('map.tools.heatmap.passes')}</Text>
+      <View className="flex-row gap-0.5">
+        {HEATMAP_COLORS.map((backgroundColor, index) => (
+          <View
+            key={backgroundColor}
+            className="min-w-6 items-center rounded-md px-1 py-0.5"
+            style={{ backgroundColor }}
+          >
+            <Text
+              {...TEXT_PROPS}
+              color={index === 0 ? 'foreground' : 'background'}
+              className="font-bold"
+            >
+              {index === HEATMAP_COLORS.length - 1
+                ? t('map.tools.heatmap.maxPassCount', { passCount: index + 1 })
+                : index + 1}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function GridScale({ isDrawn }: { isDrawn: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { gridSizeM } = useMapSettings();
+  return (
+    <View aria-live="polite" className="flex-row items-center gap-1.5">
+      <Icon
+        name={isDrawn ? 'grid-outline' : 'search'}
+        size={14}
+        color={isDrawn ? 'secondary' : 'accent'}
+      />
+      <Text {...TEXT_PROPS} className="shrink">
+        {t(isDrawn ? 'map.tools.grid.legend' : 'map.tools.grid.zoomHint', { sizeM: gridSizeM })}
+      </Text>
+    </View>
+  );
+}
+
+interface MapLegendProps {
+  hasHeatmap: boolean;
+  gridStatus?: GridStatus;
+  /** The map's `ornamentInsets.bottom`. */
+  ornamentBottom: number;
+  side?: 'left' | 'right';
+}
+
+export function MapLegend({
+  hasHeatmap,
+  gridStatus = 'off',
+  ornamentBottom,
+  side = 'left',
+}: MapLegendProps): ReactElement | null {
+  if (!hasHeatmap && gridStatus === 'off') return null;
+
+  const bottom = ornamentBottom + (side === 'left' ? ORNAMENT_CLEARANCE : SPACING.xs);
+  return (
+    <GlassSurface
+      className="pointer-events-none absolute max-w-[58%] gap-1.5 rounded-row px-2.5 py-2"
+      style={{ bottom, [side]: SPACING.md }}
+    >
+      {hasHeatmap && <HeatmapScale />}
+      {gridStatus !== 'off' && <GridScale isDrawn={gridStatus === 'drawn'} />}
+    </GlassSurface>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ColorName } from '@furrow/theme';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface StatusLabelProps {
+  icon: IconName;
+  label: string;
+  color: ColorName;
+}
+
+/** One item of the status row in `MapCard`. */
+export function StatusLabel({ icon, label, color }: StatusLabelProps): ReactElement {
+  return (
+    <View className="max-w-full flex-row items-center gap-1">
+      <Icon name={icon} size={14} color={color} />
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
+        className="shrink"
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Find } from '@furrow/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRecord } from '../../../hooks/useRecords';
+import { getHuntTitle } from '../../../utils/hunts/huntTitle';
+import { formatLocalTime } from '../../../utils/timeFormatters';
+import { GlowCard } from '../../ui/GlowCard';
+import { Text } from '../../ui/Text';
+import { TrailPosition } from './TrailPosition';
+
+/** What the user has for matching a bag to a quick find: its number, time and position. */
+export function QuickFindCard({ find }: { find: Find }): ReactElement {
+  const { t } = useTranslation();
+  const hunt = useRecord('hunt', find.huntId);
+  const { createdAt, findNumber, utcOffsetMinutes } = find;
+
+  return (
+    <GlowCard tone="flag" className="flex-row items-center gap-3 p-3 pl-5">
+      <View accessible aria-live="polite" className="flex-1 gap-0.5">
+        <Text variant="overline" numberOfLines={2}>
+          {hunt ? getHuntTitle(hunt) : t('watch.triage.completion.noHunt')}
+        </Text>
+        <Text variant="largeTitle">{t('watch.triage.completion.bag', { findNumber })}</Text>
+        <Text variant="footnote" color="foreground">
+          {formatLocalTime(createdAt, utcOffsetMinutes, 'dateTime')}
+        </Text>
+      </View>
+      <TrailPosition position={find} simplifiedTrack={hunt?.simplifiedTrack} />
+    </GlowCard>
+  );
+}

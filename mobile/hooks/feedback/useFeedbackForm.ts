@@ -1,0 +1,48 @@
+import type { Diagnostics } from '@furrow/core';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { buildDiagnostics } from '../../services/feedback/buildDiagnostics';
+import { playHaptic } from '../../utils/haptics';
+import { feedbackFormSchema, type FeedbackFormValues } from '../../validation/feedbackSchemas';
+import { useAsyncAction } from '../useAsyncAction';
+import { useAccount } from '../useServices';
+import { useUnsavedChangesGuard, type UnsavedChangesGuard } from '../useUnsavedChangesGuard';
+
+interface FeedbackFormState {
+  control: Control<FeedbackFormValues>;
+  /** Captured once, so that what is attached equals what was displayed. */
+  diagnostics: Diagnostics;
+  discardDialogProps: UnsavedChangesGuard['dialogProps'];
+  isSaving: boolean;
+  submitForm: () => void;
+}
+
+export function useFeedbackForm(onQueued: (feedbackId: string) => void): FeedbackFormState {
+  const { adapters, errorLog, feedbackService } = useAccount();
+  const [diagnostics] = useState(() => buildDiagnostics(adapters.device, errorLog));
+  const { control, handleSubmit } = useForm<FeedbackFormValues>({
+    resolver: zodResolver(feedbackFormSchema),
+    defaultValues: { topic: 'problem', message: '', shouldAttachDiagnostics: false },
+  });
+  const hasMessage = useWatch({ control, name: 'message' }).trim() !== '';
+  const discardDialogProps = useUnsavedChangesGuard(hasMessage).dialogProps;
+
+  const [saveFeedback, isSaving] = useAsyncAction(
+    'enqueueFeedback',
+    async ({ shouldAttachDiagnostics, ...fields }: FeedbackFormValues) => {
+      const feedbackId = await feedbackService.enqueueFeedback({
+        ...fields,
+        diagnostics: shouldAttachDiagnostics ? diagnostics : null,
+      });
+      Keyboard.dismiss();
+      playHaptic('success');
+      onQueued(feedbackId);
+    },
+  );
+
+  const submitForm = handleSubmit((values) => saveFeedback(values));
+  return { control, diagnostics, discardDialogProps, isSaving, submitForm };
+}

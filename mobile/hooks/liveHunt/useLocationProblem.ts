@@ -1,6 +1,0 @@
-import { getLocationProblem, type LocationProblem } from '../../services/location/locationProblem';
-import { useLocationState } from './useLiveState';
-
-export function useLocationProblem(): LocationProblem | null {
-  return useLocationState(({ access }) => access && getLocationProblem(access));
-}

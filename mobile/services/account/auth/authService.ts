@@ -1,0 +1,163 @@
+import { ApiError, type Session, type SignInProof } from '@furrow/core';
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ServiceAdapters } from '../../../adapters/adapters';
+import type { ErrorLog } from '../../diagnostics/errorLog';
+import type { Account } from '../../openAccount';
+import { createStoredValue } from '../../storage/storedValue';
+import type { OnboardingService } from '../onboardingService';
+import type { SessionService } from '../session/sessionService';
+import {
+  requestAccountDeletion,
+  requestMagicLink,
+  requestSession,
+  signInIntentSchema,
+  type SignInIntent,
+} from './authApi';
+import { getSignInProblem, type SignInProblem } from './signInFailure';
+
+const linkRequestSchema = z.object({ email: z.string(), intent: signInIntentSchema });
+export type LinkRequest = z.infer<typeof linkRequestSchema>;
+
+/** `unconfirmed`: the session would replace another user's, or came from an unrequested link. */
+export type SignInAttempt =
+  | { status: 'pending' | 'signedIn' }
+  | { status: 'unconfirmed'; session: Session }
+  | { status: 'accountDeleted'; proof: SignInProof; restorableUntil: string }
+  | { status: 'failed'; proof: SignInProof; intent: SignInIntent; problem: SignInProblem };
+
+interface AuthState {
+  attempt: SignInAttempt | null;
+  /** The last link that was mailed since launch. */
+  linkRequest: LinkRequest | null;
+  /** Set from the deletion of an account until the next sign-in. */
+  restorableUntil: string | null;
+}
+
+/** Attempts run one at a time. The server's refusals are reported in `store`, not thrown. */
+export interface AuthService {
+  store: StoreApi<AuthState>;
+  /** `email` is the output of `emailSchema`. Rejects with an `ApiError`. */
+  sendLink(email: string, intent: SignInIntent): Promise<void>;
+  /** Submits a mailed link's `token` with the intent that the last link was requested with. */
+  openLink(token: string): Promise<void>;
+  submitProof(proof: SignInProof, intent: SignInIntent): Promise<void>;
+  /** Starts the session of an `unconfirmed` attempt. */
+  confirmAttempt(): Promise<void>;
+  /** Clears the attempt, and revokes its session if it is `unconfirmed`. */
+  discardAttempt(): Promise<void>;
+  /** Erases the phone's copy only after the server has confirmed the deletion. */
+  deleteAccount(account: Account): Promise<void>;
+}
+
+interface AuthDependencies {
+  errorLog: ErrorLog;
+  onboardingService: OnboardingService;
+  sessionService: SessionService;
+}
+
+/** A restored account would resume a hunt that the server holds as unfinished. */
+async function finishHuntOnServer({ recordingService, syncService }: Account): Promise<void> {
+  if (recordingService.store.getState().huntId === null) return;
+  // When the server is unreachable the deletion fails too, and must leave the hunt recording.
+  const failureCode = await syncService.syncRecords();
+  if (failureCode) return;
+  await recordingService.endActiveHunt();
+  await syncService.syncRecordsAndMedia();
+}
+
+export function createAuthService(
+  { apiClient, keyValueStore }: ServiceAdapters,
+  { errorLog, onboardingService, sessionService }: AuthDependencies,
+): AuthService {
+  const store = createStore<AuthState>(() => ({
+    attempt: null,
+    linkRequest: null,
+    restorableUntil: null,
+  }));
+  // Stored, because the system can kill the app while the user reads the mail.
+  const storedLinkRequest = createStoredValue(keyValueStore, 'linkRequest', linkRequestSchema);
+  const mutex = new Mutex();
+
+  /** Whoever sends an unrequested link owns its account, and would see every find logged in it. */
+  async function needsConfirmation({ user }: Session, proof: SignInProof): Promise<boolean> {
+    const account = await sessionService.loadAccount();
+    if (account) return account.userId !== user.id;
+    if (proof.provider !== 'email') return false;
+    return (await storedLinkRequest.readValue())?.email !== user.email;
+  }
+
+  async function startSession(session: Session): Promise<void> {
+    await onboardingService.completeOnboarding();
+    await storedLinkRequest.removeValue();
+    await sessionService.startSession(session);
+    store.setState({ attempt: { status: 'signedIn' }, linkRequest: null, restorableUntil: null });
+  }
+
+  async function replaceAttempt(nextAttempt: SignInAttempt | null): Promise<void> {
+    const { attempt } = store.getState();
+    store.setState({ attempt: nextAttempt });
+    if (attempt?.status === 'unconfirmed') await sessionService.discardSession(attempt.session);
+  }
+
+  function buildRefusal(error: unknown, proof: SignInProof, intent: SignInIntent): SignInAttempt {
+    const restorableUntil = error instanceof ApiError && error.details.restorableUntil;
+    if (restorableUntil) return { status: 'accountDeleted', proof, restorableUntil };
+    const problem = getSignInProblem(error);
+    if (problem.failure === 'unknown') errorLog.logError('submitProof', error);
+    return { status: 'failed', proof, intent, problem };
+  }
+
+  async function runAttempt(proof: SignInProof, requestedIntent?: SignInIntent): Promise<void> {
+    let intent: SignInIntent = 'signIn';
+    try {
+      await replaceAttempt({ status: 'pending' });
+      intent = requestedIntent ?? (await storedLinkRequest.readValue())?.intent ?? intent;
+      const session = await requestSession(apiClient, proof, intent);
+      if (await needsConfirmation(session, proof)) {
+        store.setState({ attempt: { status: 'unconfirmed', session } });
+      } else {
+        await startSession(session);
+      }
+    } catch (error) {
+      store.setState({ attempt: buildRefusal(error, proof, intent) });
+    }
+  }
+
+  /** `attempt` is non-null as soon as this returns, so a screen can open on it at once. */
+  function enqueueAttempt(proof: SignInProof, intent?: SignInIntent): Promise<void> {
+    store.setState(({ attempt }) => ({ attempt: attempt ?? { status: 'pending' } }));
+    return mutex.runExclusive(() => runAttempt(proof, intent));
+  }
+
+  return {
+    store,
+    openLink: (token) => enqueueAttempt({ provider: 'email', token }),
+    submitProof: enqueueAttempt,
+    discardAttempt: () => mutex.runExclusive(() => replaceAttempt(null)),
+
+    confirmAttempt: () =>
+      mutex.runExclusive(async () => {
+        const { attempt } = store.getState();
+        if (attempt?.status === 'unconfirmed') await startSession(attempt.session);
+      }),
+
+    async sendLink(email, intent) {
+      await requestMagicLink(apiClient, email);
+      const linkRequest = { email, intent };
+      await storedLinkRequest.writeValue(linkRequest);
+      store.setState({ linkRequest });
+    },
+
+    async deleteAccount(account) {
+      await finishHuntOnServer(account);
+      const { restorableUntil } = await requestAccountDeletion(account.apiClient);
+      store.setState({ restorableUntil });
+      // The erasure removes the ids without which the contributions cannot be deleted.
+      await account.contributionService.deleteContributions();
+      await sessionService.eraseAccount(account.userId);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import type { Session } from '@furrow/core';
+import type { Request, RequestHandler } from 'express';
+
+import type { Dependencies } from '../../dependencies';
+import { ApiError } from '../../http/apiError';
+import { findSession } from './sessions';
+
+const sessionByRequest = new WeakMap<Request, Session>();
+
+export function createAuthenticator(dependencies: Dependencies): RequestHandler {
+  return async (request, response, next) => {
+    const sessionToken = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
+    const session = sessionToken ? await findSession(dependencies, sessionToken) : null;
+    if (!session) {
+      response.set('WWW-Authenticate', 'Bearer');
+      throw new ApiError('unauthorized', 'The session token is missing, unknown or ended');
+    }
+    sessionByRequest.set(request, session);
+    next();
+  };
+}
+
+export function getSession(request: Request): Session {
+  const session = sessionByRequest.get(request);
+  if (!session) throw new Error('Cannot get the session: the route has no user guard');
+  return session;
+}

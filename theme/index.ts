@@ -1,0 +1,4 @@
+export * from './glyphs';
+export * from './logo';
+export * from './overlayScene';
+export * from './tokens';
