@@ -8,6 +8,9 @@ export default defineConfig({
       '{mobile,wear}/{services,store,utils,validation}/**/__tests__/*.test.ts',
     ],
     setupFiles: ['dev/raiseListenerLimit.ts'],
+    // No test mocks a module, and importing the app again for each file doubles the run time.
+    isolate: false,
+    restoreMocks: true,
     // Many tests inject errors, which the services log.
     silent: 'passed-only',
     testTimeout: 60_000,
