@@ -3,6 +3,7 @@ export * from './billing';
 export * from './compliance';
 export * from './contributions';
 export * from './finds';
+export * from './flags';
 export * from './geo';
 export * from './hunts';
 export * from './map';

@@ -14,7 +14,7 @@ test('acceptance 6: a coin aged 400 years saves with a "possibly reportable" not
   await logCoin(phone, '400 years');
 
   await expect(phone.getByText('Possibly reportable')).toBeVisible();
-  await expect(phone.getByText(/^Find \d+ saved$/)).toBeVisible();
+  await expect(phone.getByText(/^No\. \d+ saved$/)).toBeVisible();
   const savedFinds = (await getFinds(preview)).filter(({ estAge }) => estAge === '400 years');
   expect(savedFinds).toMatchObject([{ category: 'coin', complianceStatus: 'possibly_reportable' }]);
 });

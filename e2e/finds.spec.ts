@@ -19,7 +19,7 @@ test('logs a find in three taps', async ({ preview, phone }) => {
   await phone.getByRole('radio', { name: 'Coin' }).click();
   await pressButton(phone, 'Save find');
 
-  await expect(phone.getByText('Find 1 saved')).toBeVisible();
+  await expect(phone.getByText('No. 1 saved')).toBeVisible();
   expect(await getFinds(preview)).toMatchObject([{ category: 'coin', findNumber: 1 }]);
 });
 

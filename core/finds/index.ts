@@ -1,1 +1,2 @@
+export * from './findNumber';
 export * from './findTotals';

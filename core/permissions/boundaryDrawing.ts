@@ -1,6 +1,6 @@
 import { createLocalProjection } from '../geo/localProjection';
+import type { Boundary } from '../records/boundary';
 import type { Position } from '../records/fields';
-import type { Boundary } from '../records/permission';
 import { roundToDigits } from '../units/measures';
 import { getBoundaryVertices } from './boundary';
 

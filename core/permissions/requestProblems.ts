@@ -1,6 +1,7 @@
 import { computeBoundingBox } from '../geo/boundingBox';
 import { getDistanceM } from '../geo/distance';
-import { PERMISSION_LIMITS, type Boundary, type PermissionTerms } from '../records/permission';
+import { BOUNDARY_LIMITS, type Boundary } from '../records/boundary';
+import type { PermissionTerms } from '../records/permission';
 import { findSelfCrossings, getBoundaryAreaM2, getBoundaryVertices } from './boundary';
 import { hasPeriodEnded } from './permissionStatus';
 
@@ -28,7 +29,7 @@ function getExtentM(boundary: Boundary): number {
 }
 
 export function getBoundaryProblem(boundary: Boundary): BoundaryProblem | null {
-  const { maxVertexCount, maxExtentM, minAreaM2 } = PERMISSION_LIMITS;
+  const { maxVertexCount, maxExtentM, minAreaM2 } = BOUNDARY_LIMITS;
   if (getBoundaryVertices(boundary).length > maxVertexCount) return 'tooManyVertices';
   if (findSelfCrossings(boundary).length > 0) return 'selfCrossing';
   if (getExtentM(boundary) > maxExtentM) return 'tooLarge';

@@ -7,6 +7,7 @@ import { huntPayloadSchema } from './hunt';
 import { overlayPayloadSchema } from './overlay';
 import { permissionPayloadSchema } from './permission';
 import { preferencesPayloadSchema } from './preferences';
+import { sitePayloadSchema } from './site';
 
 interface PayloadByEntity {
   hunt: z.infer<typeof huntPayloadSchema>;
@@ -15,6 +16,7 @@ interface PayloadByEntity {
   overlay: z.infer<typeof overlayPayloadSchema>;
   permission: z.infer<typeof permissionPayloadSchema>;
   preferences: z.infer<typeof preferencesPayloadSchema>;
+  site: z.infer<typeof sitePayloadSchema>;
 }
 
 export type Entity = keyof PayloadByEntity;
@@ -25,6 +27,7 @@ export type Hunt = EntityRecord<'hunt'>;
 export type Find = EntityRecord<'find'>;
 export type Flag = EntityRecord<'flag'>;
 export type Permission = EntityRecord<'permission'>;
+export type Site = EntityRecord<'site'>;
 
 /** A record as it is stored and synced. A tombstone has a `deletedAt` and a null `payload`. */
 export interface SyncRecordOf<E extends Entity> {
@@ -60,6 +63,7 @@ export const syncRecordSchema: z.ZodType<SyncRecord> = z
       entity: z.literal('preferences'),
       payload: preferencesPayloadSchema.nullable(),
     }),
+    versionSchema.extend({ entity: z.literal('site'), payload: sitePayloadSchema.nullable() }),
   ])
   .refine(({ deletedAt, payload }) => (deletedAt === null) !== (payload === null), {
     message: 'Expected exactly one of deletedAt and payload to be null',

@@ -1,3 +1,4 @@
+export * from './boundary';
 export * from './entities';
 export * from './fields';
 export * from './find';
@@ -9,5 +10,6 @@ export * from './overlay';
 export * from './permission';
 export * from './preferences';
 export * from './recordMedia';
+export * from './site';
 export * from './user';
 export * from './versions';

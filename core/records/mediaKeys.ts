@@ -9,16 +9,18 @@ function createKeySchema(prefix: string, extension: string): z.ZodString {
 }
 
 export const photoKeySchema = createKeySchema('photo', 'jpg');
+export const trackKeySchema = createKeySchema('track', 'csv');
 /** Only the server creates these, so `mediaKeySchema` keeps them out of `PUT /media/:key`. */
 export const overlayImageKeySchema = createKeySchema('overlay', '(jpg|png)');
 
 /** A media key is both the file's name on the phone and its name in `/media/:key`. */
-export const mediaKeySchema = z.union([photoKeySchema, createKeySchema('track', 'csv')]);
+export const mediaKeySchema = z.union([photoKeySchema, trackKeySchema]);
 
 export function getPhotoKey(photoId: string): string {
   return `photo-${photoId}.jpg`;
 }
 
-export function getTrackKey(huntId: string): string {
-  return `track-${huntId}.csv`;
+/** The `trackId` of a hunt's first track is the hunt's id. */
+export function getTrackKey(trackId: string): string {
+  return `track-${trackId}.csv`;
 }

@@ -1,40 +1,21 @@
 import { z } from 'zod';
+import { boundarySchema } from './boundary';
 
 import {
-  latitudeSchema,
-  longitudeSchema,
+  importSourceSchema,
   nameSchema,
+  NOT_IMPORTED,
   notesSchema,
+  photoSetSchema,
   timestampSchema,
 } from './fields';
-
-/** Names and conditions have the limits of `RECORD_LIMITS`. */
-export const PERMISSION_LIMITS = {
-  contactLength: 254,
-  minVertexCount: 3,
-  maxVertexCount: 200,
-  minAreaM2: 10,
-  /** The diagonal of the boundary's bounding box. */
-  maxExtentM: 50_000,
-} as const;
-
-const ringSchema = z
-  .array(z.tuple([longitudeSchema, latitudeSchema]))
-  .min(PERMISSION_LIMITS.minVertexCount + 1)
-  .max(PERMISSION_LIMITS.maxVertexCount + 1)
-  .refine((ring) => String(ring[0]) === String(ring.at(-1)), {
-    message: 'Expected the last position to equal the first',
-  });
-
-/** A GeoJSON Polygon without holes. */
-const boundarySchema = z.object({ type: z.literal('Polygon'), coordinates: z.tuple([ringSchema]) });
-export type Boundary = z.infer<typeof boundarySchema>;
+import { RECORD_LIMITS } from './limits';
 
 /** What the landowner agrees to. In a draft, any text may be empty and any other value null. */
 const permissionTermsSchema = z.object({
   requesterName: nameSchema,
   ownerName: nameSchema,
-  ownerContact: z.string().max(PERMISSION_LIMITS.contactLength),
+  ownerContact: z.string().max(RECORD_LIMITS.contactLength),
   siteName: nameSchema,
   boundary: boundarySchema.nullable(),
   /** `validFrom` and `validTo` are inclusive `YYYY-MM-DD` dates in `timeZone`. */
@@ -50,6 +31,10 @@ export type PermissionAnswer = z.infer<typeof permissionAnswerSchema>;
 
 export const permissionPayloadSchema = z.object({
   ...permissionTermsSchema.shape,
+  ...photoSetSchema.shape,
+  ...importSourceSchema.shape,
+  /** Null until there is an agreement. Only the landowner's page can produce `signed`. */
+  agreementType: z.enum(['signed', 'verbal', 'paper']).nullable(),
   /** Display `getPermissionStatus` instead, which derives `expired`. */
   status: z.enum(['draft', 'requested', 'granted', 'declined', 'revoked']),
   shareToken: nameSchema.nullable(),
@@ -67,3 +52,13 @@ export const UNREQUESTED_FIELDS = {
   respondedAt: null,
   signatureName: null,
 } as const;
+
+/** The fields of a new draft, apart from its terms and `createdAt`. */
+export const PERMISSION_DEFAULTS = {
+  ...UNREQUESTED_FIELDS,
+  ...NOT_IMPORTED,
+  photoKeys: [],
+  removedPhotoKeys: [],
+  agreementType: null,
+  status: 'draft',
+} satisfies Partial<z.infer<typeof permissionPayloadSchema>>;

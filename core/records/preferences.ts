@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { regionIdSchema } from './fields';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
@@ -7,11 +8,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export const preferencesPayloadSchema = z.object({
   unitSystem: z.enum(UNIT_SYSTEMS),
   /** The id of the region whose reporting rules apply. Null until the user has chosen. */
-  region: z
-    .string()
-    .regex(/^[a-z-]{1,40}$/)
-    .nullable()
-    .default(null),
+  region: regionIdSchema.nullable().default(null),
   contributeAnonData: z.boolean().default(false),
   /** Counts withdrawals of `contributeAnonData`, so that an offline phone detects each one. */
   withdrawalCount: z.int32().nonnegative().default(0),

@@ -1,7 +1,10 @@
 import {
+  FIND_DEFAULTS,
+  FLAG_DEFAULTS,
   formatTimestamp,
   getPhotoKey,
   getTrackKey,
+  HUNT_DEFAULTS,
   MS_PER_DAY,
   type AccurateFix,
   type Payload,
@@ -28,10 +31,19 @@ interface SampleUser {
   photoSvgsByKey: Record<string, string>;
 }
 
-type Findspot = Omit<Payload<'flag'>, 'note'>;
+type Findspot = Pick<
+  Payload<'flag'>,
+  'lat' | 'lon' | 'accuracyM' | 'huntId' | 'source' | 'createdAt' | 'utcOffsetMinutes'
+>;
 
 function buildFindspot(huntId: string, { recordedAtMs, ...position }: AccurateFix): Findspot {
-  return { ...position, huntId, source: 'phone', createdAt: formatTimestamp(recordedAtMs) };
+  return {
+    ...position,
+    huntId,
+    source: 'phone',
+    createdAt: formatTimestamp(recordedAtMs),
+    utcOffsetMinutes: 0,
+  };
 }
 
 /** A season that ends the day before `nowMs`. Only its dates depend on `nowMs`. */
@@ -40,6 +52,7 @@ export function buildSampleUser(nowMs: number): SampleUser {
   const recordingDeviceId = createSeededUuid(random);
   const user: SampleUser = { records: [], trackTextsByKey: {}, photoSvgsByKey: {} };
   let lastFindNumber = 0;
+  let lastFlagNumber = 0;
 
   function buildVersion(updatedAt: string): Omit<SyncRecord, 'entity' | 'payload'> {
     return { id: createSeededUuid(random), updatedAt, deletedAt: null };
@@ -57,17 +70,13 @@ export function buildSampleUser(nowMs: number): SampleUser {
     const hasDepth = details.category !== 'trash' && !needsCompletion;
     lastFindNumber += 1;
     const payload: Payload<'find'> = {
-      notes: '',
-      estAge: null,
-      weightKg: null,
+      ...FIND_DEFAULTS,
       ...details,
       ...findspot,
       findNumber: lastFindNumber,
       depthCm: hasDepth ? random.getInteger(6, 24) : null,
       photoKeys: photoSubjects.map(addPhoto),
-      complianceStatus: 'none',
       needsCompletion,
-      utcOffsetMinutes: 0,
     };
     user.records.push({ ...buildVersion(findspot.createdAt), entity: 'find', payload });
   }
@@ -75,7 +84,13 @@ export function buildSampleUser(nowMs: number): SampleUser {
   function addRandomDig(findspot: Findspot): void {
     const outcome = random.pickItem(DIG_OUTCOMES);
     if (outcome === 'flag') {
-      const payload = { ...findspot, note: random.pickItem(FLAG_NOTES) };
+      lastFlagNumber += 1;
+      const payload = {
+        ...FLAG_DEFAULTS,
+        ...findspot,
+        flagNumber: lastFlagNumber,
+        note: random.pickItem(FLAG_NOTES),
+      };
       user.records.push({ ...buildVersion(findspot.createdAt), entity: 'flag', payload });
     } else {
       addFind(findspot, random.pickItem(outcome === 'trash' ? TRASH_FINDS : COMMON_FINDS));
@@ -90,7 +105,9 @@ export function buildSampleUser(nowMs: number): SampleUser {
     const endedAt = formatTimestamp(fixes.at(-1)?.recordedAtMs ?? startedAtMs);
     const version = buildVersion(endedAt);
     const payload: Payload<'hunt'> = {
+      ...HUNT_DEFAULTS,
       ...summary,
+      trackKey: getTrackKey(version.id),
       siteName: plan.field.name,
       notes: plan.notes ?? '',
       permissionId: getSamplePermissionId(plan.field),
@@ -98,11 +115,10 @@ export function buildSampleUser(nowMs: number): SampleUser {
       startedAt: formatTimestamp(startedAtMs),
       endedAt,
       utcOffsetMinutes: 0,
-      summarySharedAt: null,
       recordingDeviceId,
     };
     user.records.push({ ...version, entity: 'hunt', payload });
-    user.trackTextsByKey[getTrackKey(version.id)] = trackText;
+    user.trackTextsByKey[payload.trackKey] = trackText;
 
     const notableDigIndex = random.getInteger(0, digFixes.length - 1);
     const otherFixes = digFixes.filter((_fix, index) => index !== notableDigIndex);

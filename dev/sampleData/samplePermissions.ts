@@ -3,7 +3,7 @@ import {
   formatTimestamp,
   getLocalDate,
   MS_PER_DAY,
-  UNREQUESTED_FIELDS,
+  PERMISSION_DEFAULTS,
   type Payload,
   type SyncRecord,
 } from '@furrow/core';
@@ -63,7 +63,7 @@ function buildPermission(plan: PermissionPlan, nowMs: number): SyncRecord<'permi
   const updatedAt = formatTimestamp(getOffsetMs(dayOffsets.created + 1));
   const request: Payload<'permission'> = {
     ...terms,
-    ...UNREQUESTED_FIELDS,
+    ...PERMISSION_DEFAULTS,
     requesterName: 'Sample Detectorist',
     siteName: field.name,
     boundary: buildBoundary(getCellCorners(field, HEADLAND_FRACTION / 4).map(toPosition)),
@@ -74,7 +74,14 @@ function buildPermission(plan: PermissionPlan, nowMs: number): SyncRecord<'permi
     createdAt: formatTimestamp(getOffsetMs(dayOffsets.created)),
   };
   const payload: Payload<'permission'> = signatureName
-    ? { ...request, status: 'granted', answer: 'granted', signatureName, respondedAt: updatedAt }
+    ? {
+        ...request,
+        status: 'granted',
+        answer: 'granted',
+        agreementType: 'signed',
+        signatureName,
+        respondedAt: updatedAt,
+      }
     : request;
   return { entity: 'permission', id, updatedAt, deletedAt: null, payload };
 }

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Payload, SyncRecord } from '@furrow/core';
+import {
+  FIND_DEFAULTS,
+  FLAG_DEFAULTS,
+  getTrackKey,
+  HUNT_DEFAULTS,
+  type Payload,
+  type SyncRecord,
+} from '@furrow/core';
 
 const TIMESTAMP = '2027-01-02T10:00:00.000Z';
 
@@ -13,9 +20,9 @@ export function buildFindRecord(overrides: Partial<Payload<'find'>> = {}): SyncR
     entity: 'find',
     ...buildVersion(),
     payload: {
+      ...FIND_DEFAULTS,
       lat: 52.6309123,
       lon: 1.2974456,
-      huntId: null,
       findNumber: 1,
       category: 'coin',
       title: 'Hammered penny',
@@ -24,10 +31,7 @@ export function buildFindRecord(overrides: Partial<Payload<'find'>> = {}): SyncR
       depthCm: 14,
       weightKg: 0.0014,
       accuracyM: 3.8,
-      photoKeys: [],
-      complianceStatus: 'none',
       source: 'phone',
-      needsCompletion: false,
       createdAt: TIMESTAMP,
       utcOffsetMinutes: 60,
       ...overrides,
@@ -36,13 +40,14 @@ export function buildFindRecord(overrides: Partial<Payload<'find'>> = {}): SyncR
 }
 
 export function buildHuntRecord(overrides: Partial<Payload<'hunt'>> = {}): SyncRecord<'hunt'> {
+  const version = buildVersion();
   return {
     entity: 'hunt',
-    ...buildVersion(),
+    ...version,
     payload: {
+      ...HUNT_DEFAULTS,
+      trackKey: getTrackKey(version.id),
       siteName: 'Long Meadow',
-      notes: '',
-      permissionId: null,
       status: 'finished',
       startedAt: '2027-01-02T08:00:00.000Z',
       endedAt: TIMESTAMP,
@@ -53,7 +58,6 @@ export function buildHuntRecord(overrides: Partial<Payload<'hunt'>> = {}): SyncR
       areaM2: 3980.5,
       bbox: [1.297, 52.63, 1.299, 52.632],
       simplifiedTrack: ['_p~iF~ps|U\\{?}`@'],
-      summarySharedAt: null,
       recordingDeviceId: randomUUID(),
       ...overrides,
     },
@@ -65,11 +69,12 @@ export function buildFlagRecord(huntId: string): SyncRecord<'flag'> {
     entity: 'flag',
     ...buildVersion(),
     payload: {
+      ...FLAG_DEFAULTS,
       lat: 52.631,
       lon: 1.298,
       huntId,
-      accuracyM: null,
-      note: null,
+      flagNumber: 1,
+      utcOffsetMinutes: 60,
       source: 'watch',
       createdAt: TIMESTAMP,
     },

@@ -20,7 +20,7 @@ test('the first check', async ({ preview, phone, captureScreen }) => {
   await expect(phone.getByText('Possibly reportable')).toBeVisible();
   await captureScreen('compliance-saved');
 
-  await phone.getByText('Find 2 saved').click();
+  await phone.getByText('No. 2 saved').click();
   await phone.getByText('Reporting rules').click();
   await captureScreen('region-picker');
 

@@ -1,10 +1,14 @@
+import { getTrackKey, HUNT_DEFAULTS } from '@furrow/core';
+
 /** A hunt from another phone, with totals but no trail. */
 export function buildFinishedHunt(overrides = {}) {
+  const id = overrides.id ?? crypto.randomUUID();
   return {
-    id: crypto.randomUUID(),
+    ...HUNT_DEFAULTS,
+    id,
+    trackKey: getTrackKey(id),
     recordingDeviceId: crypto.randomUUID(),
     siteName: 'Long Meadow',
-    notes: '',
     status: 'finished',
     startedAt: '2027-01-02T09:00:00.000Z',
     endedAt: '2027-01-02T10:00:00.000Z',
@@ -13,10 +17,6 @@ export function buildFinishedHunt(overrides = {}) {
     idleSeconds: 900,
     distanceM: 900,
     areaM2: 1500,
-    bbox: null,
-    simplifiedTrack: [],
-    permissionId: null,
-    summarySharedAt: null,
     ...overrides,
   };
 }

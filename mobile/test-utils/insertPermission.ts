@@ -9,6 +9,7 @@ import { FIELD_ORIGIN } from './walking';
 export const GRANTED = {
   status: 'granted',
   answer: 'granted',
+  agreementType: 'signed',
   signatureName: 'Farm Office',
   respondedAt: '2027-01-01T12:00:00.000Z',
 } as const;

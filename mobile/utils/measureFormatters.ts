@@ -2,6 +2,8 @@ import {
   formatCoordinates,
   formatGridReference,
   getDisplayMeasure,
+  hasPosition,
+  type OptionalPosition,
   type Position,
   type Quantity,
   type UnitSystem,
@@ -25,8 +27,8 @@ export interface MeasureFormatters {
   formatWeight(weightKg: number): FormattedMeasure;
   /** "±3 m" */
   formatAccuracy(accuracyM: number): string;
-  /** "SP 41827 30564 · ±3 m". A null `accuracyM` is omitted. */
-  formatFindspot(findspot: Position & { accuracyM: number | null }): string;
+  /** "SP 41827 30564 · ±3 m", or "No position". A null `accuracyM` is omitted. */
+  formatFindspot(findspot: OptionalPosition): string;
 }
 
 // Intl's `unit` style is not used: Hermes on iOS converts the value to the locale's unit.
@@ -65,7 +67,13 @@ export function createMeasureFormatters(unitSystem: UnitSystem): MeasureFormatte
     formatDepth: (depthCm) => formatMeasure('depth', depthCm),
     formatWeight: (weightKg) => formatMeasure('weight', weightKg),
     formatAccuracy,
-    formatFindspot: ({ accuracyM, ...position }) =>
-      joinCaption([formatPosition(position), accuracyM !== null && formatAccuracy(accuracyM)]),
+    formatFindspot: (findspot) => {
+      if (!hasPosition(findspot)) return i18n.t('finds.noPosition');
+      const { accuracyM } = findspot;
+      return joinCaption([
+        formatPosition(findspot),
+        accuracyM !== null && formatAccuracy(accuracyM),
+      ]);
+    },
   };
 }

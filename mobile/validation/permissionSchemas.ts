@@ -1,6 +1,5 @@
 import {
   getRequestProblems,
-  PERMISSION_LIMITS,
   permissionPayloadSchema,
   RECORD_LIMITS,
   type RequestProblem,
@@ -23,7 +22,7 @@ const fieldsSchema = z.object({
   intent: z.enum(['send', 'saveDraft']),
   siteName: createTextSchema(RECORD_LIMITS.nameLength),
   ownerName: createTextSchema(RECORD_LIMITS.nameLength),
-  ownerContact: createTextSchema(PERMISSION_LIMITS.contactLength),
+  ownerContact: createTextSchema(RECORD_LIMITS.contactLength),
   requesterName: createTextSchema(RECORD_LIMITS.nameLength),
   conditions: createTextSchema(RECORD_LIMITS.notesLength),
   boundary,

@@ -57,6 +57,7 @@ export function recordAnswer(
     const { payload } = await updatePermission(transaction, link.record, {
       status: answer,
       answer,
+      agreementType: answer === 'granted' ? 'signed' : null,
       signatureName,
       respondedAt: formatTimestamp(nowMs),
     });

@@ -1,5 +1,5 @@
 import { offsetPosition } from '../../geo';
-import { UNREQUESTED_FIELDS, type Payload } from '../../records';
+import { PERMISSION_DEFAULTS, type Payload } from '../../records';
 import { buildBoundary } from '../boundary';
 
 export const FIELD_CORNER = { lat: 52.63, lon: 1.297 };
@@ -38,7 +38,7 @@ export function buildPermissionPayload(
     conditions: 'Fill every hole.',
     timeZone: 'Europe/London',
     status: 'draft',
-    ...UNREQUESTED_FIELDS,
+    ...PERMISSION_DEFAULTS,
     createdAt: '2027-01-01T10:00:00.000Z',
     ...overrides,
   };

@@ -30,9 +30,7 @@ export default function LogFindScreen(): ReactElement {
   return (
     <FindForm
       source={source}
-      renderHeader={({ findNumber }) => (
-        <ScreenHeader leading="close" title={t('finds.form.newTitle', { findNumber })} />
-      )}
+      renderHeader={({ findLabel }) => <ScreenHeader leading="close" title={findLabel} />}
       renderFooter={({ isSaving, saveFind }) => (
         <Button
           label={t('finds.form.saveFind')}

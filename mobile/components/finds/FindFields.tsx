@@ -1,4 +1,4 @@
-import type { Find } from '@furrow/core';
+import { hasPosition, type Find } from '@furrow/core';
 import * as Clipboard from 'expo-clipboard';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -64,7 +64,7 @@ export function FindFields({ find }: { find: Find }): ReactElement {
         iconColor={category}
         label={t('finds.detail.findspot')}
         value={formatFindspot(find)}
-        trailing={<CopyFindspotButton text={formatPosition(find)} />}
+        trailing={hasPosition(find) && <CopyFindspotButton text={formatPosition(find)} />}
       />
     </View>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useRecord } from '../../hooks/useRecords';
-import { getFindTitle } from '../../utils/finds/findTitle';
+import { formatFindLabel, getFindTitle } from '../../utils/finds/findTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { mergeClasses } from '../ui/mergeClasses';
 import { StatusPill } from '../ui/StatusPill';
@@ -39,7 +39,7 @@ export const FindTile = memo(function FindTile({
         {getFindTitle(find)}
       </Text>
       <Text variant="caption" numberOfLines={1}>
-        {joinCaption([t('finds.number', { findNumber: find.findNumber }), hunt?.siteName])}
+        {joinCaption([formatFindLabel(find), hunt?.siteName])}
       </Text>
       {find.needsCompletion && (
         <StatusPill

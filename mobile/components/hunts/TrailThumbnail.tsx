@@ -1,4 +1,4 @@
-import type { Find } from '@furrow/core';
+import { hasPosition, type Find } from '@furrow/core';
 import { COLORS } from '@furrow/theme';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +36,7 @@ export function TrailThumbnail({ simplifiedTrack, finds = [] }: TrailThumbnailPr
   const dots = finds
     .filter((find) => find.category !== 'trash')
     .slice(0, MAX_DOT_COUNT)
+    .filter(hasPosition)
     .map((find) => ({
       id: find.id,
       color: COLORS[find.category],

@@ -46,7 +46,7 @@ export function Viewfinder({
     },
     t('finds.form.photos.failed'),
   );
-  const maxCount = RECORD_LIMITS.photoCount;
+  const maxCount = RECORD_LIMITS.formPhotoCount;
   const lastPhotoKey = photoKeys.at(-1);
   const photoIcon = <Icon name="image-outline" color="placeholder" />;
 

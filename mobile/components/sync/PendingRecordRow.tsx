@@ -45,9 +45,12 @@ function getRecordLabel(record: SyncRecord): RecordLabel {
       };
     }
     case 'flag': {
-      const route = `/hunt/${record.payload.huntId}`;
+      const { huntId } = record.payload;
+      const route = huntId ? `/hunt/${huntId}` : undefined;
       return { title: i18n.t('sync.records.flag'), icon: 'flag', tone: 'flag', route };
     }
+    case 'site':
+      return { title: record.payload.name, icon: 'map-outline', tone: 'accent' };
     case 'overlay':
       return { title: record.payload.name, icon: 'map-outline', tone: 'accent', route: '/portal' };
     case 'permission': {

@@ -2,6 +2,7 @@ import type { Find } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatFindLabel } from '../../utils/finds/findTitle';
 
 import { useAsyncAction } from '../useAsyncAction';
 import { useGoBack } from '../useGoBack';
@@ -39,7 +40,7 @@ export function useFindDetail(findId: string): FindDetail {
       if (storedFind) {
         await findService.deleteFind(findId);
         showToast({
-          message: t('finds.deleteDialog.deleted', { findNumber: storedFind.findNumber }),
+          message: t('finds.deleteDialog.deleted', { findLabel: formatFindLabel(storedFind) }),
         });
       }
       setIsVisible(false);

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { DraftCommit } from '../../services/finds/draftCommit';
+import { formatFindLabel } from '../../utils/finds/findTitle';
 import { useComplianceToastDetail } from '../compliance/useComplianceToastDetail';
 import { useAsyncAction } from '../useAsyncAction';
 import { useAccount } from '../useServices';
@@ -19,16 +20,16 @@ export function useFindSavedToast(): (commit: DraftCommit) => void {
     'undoSave',
     async (commit: DraftCommit) => {
       const draft = await findDraftService.undoSave(commit);
-      const { findNumber } = commit.find;
+      const findLabel = formatFindLabel(commit.find);
       if (draft) router.push(`/log-find?draftId=${draft.findId}`);
-      else showToast({ kind: 'info', message: t('finds.form.undone', { findNumber }) });
+      else showToast({ kind: 'info', message: t('finds.form.undone', { findLabel }) });
     },
     t('finds.form.undoFailed'),
   );
 
   return (commit) =>
     showToast({
-      message: t('finds.form.saved', { findNumber: commit.find.findNumber }),
+      message: t('finds.form.saved', { findLabel: formatFindLabel(commit.find) }),
       action: { label: t('common.undo'), onPress: () => undoSave(commit) },
       detail: getComplianceDetail(commit.find),
     });

@@ -1,4 +1,4 @@
-import type { BoundingBox, Hunt } from '@furrow/core';
+import { hasPosition, type BoundingBox, type Hunt } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 
@@ -34,7 +34,7 @@ export function useHuntDetail(hunt: Hunt): HuntDetailState {
     const { huntId, trailChunks } = recordingService.store.getState();
     const liveChunks = huntId === hunt.id ? trailChunks : [];
     const livePoints = liveChunks.flatMap(({ segments }) => segments.flat());
-    return computeHuntBounds(hunt, [...livePoints, ...events]);
+    return computeHuntBounds(hunt, [...livePoints, ...events.filter(hasPosition)]);
   }, [events, hunt, recordingService]);
 
   return {

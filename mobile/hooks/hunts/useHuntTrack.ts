@@ -1,4 +1,4 @@
-import { getTrackKey, type Hunt, type TrackAnalysis } from '@furrow/core';
+import type { Hunt, TrackAnalysis } from '@furrow/core';
 import { useEffect, useState } from 'react';
 
 import { useMediaDownload } from '../sync/useMediaDownload';
@@ -19,13 +19,13 @@ const LOADING_STATE: TrackState = { status: 'loading', analysis: null };
 const NO_TRAIL_STATE: TrackState = { status: 'noTrail', analysis: null };
 
 /** Reads a finished hunt's track file. The calling component is keyed by the hunt's id. */
-export function useHuntTrack({ id, simplifiedTrack }: Hunt): HuntTrack {
+export function useHuntTrack({ id, simplifiedTrack, trackKey }: Hunt): HuntTrack {
   const { errorLog, huntService } = useAccount();
   const [state, setState] = useState(LOADING_STATE);
   const hasTrail = simplifiedTrack.length > 0;
   const shouldLoad = hasTrail && state.status === 'loading';
   const reloadTrack = (): void => setState(LOADING_STATE);
-  useMediaDownload(getTrackKey(id), reloadTrack);
+  useMediaDownload(trackKey, reloadTrack);
 
   useEffect(() => {
     if (!shouldLoad) return;

@@ -55,6 +55,7 @@ export const sync = {
       overlay: 'Deleted overlay',
       permission: 'Deleted permission',
       preferences: 'Settings',
+      site: 'Deleted site',
     },
   },
   files: {

@@ -1,4 +1,4 @@
-import { formatGridReference, type Find } from '@furrow/core';
+import { formatGridReference, hasPosition, type Find } from '@furrow/core';
 import Papa from 'papaparse';
 
 import { formatFieldTime } from './fieldTime';
@@ -23,7 +23,7 @@ const COLUMNS: Record<string, (row: FindRow) => string | number | null> = {
   found_local: ({ find }) =>
     formatFieldTime(find.createdAt, find.utcOffsetMinutes, 'YYYY-MM-DD HH:mm:ss'),
   found_utc: ({ find }) => find.createdAt,
-  grid_reference: ({ find }) => formatGridReference(find),
+  grid_reference: ({ find }) => (hasPosition(find) ? formatGridReference(find) : null),
   latitude: ({ find }) => find.lat,
   longitude: ({ find }) => find.lon,
   accuracy_m: ({ find }) => find.accuracyM,

@@ -1,5 +1,6 @@
 import {
   formatTimestamp,
+  hasPosition,
   type Find,
   type Flag,
   type Hunt,
@@ -47,12 +48,12 @@ function formatPoint(
   return `<${name} ${attributes}>${formatElements(children)}</${name}>`;
 }
 
-function formatFind(find: Find): string {
+function formatFind(find: Find & Position): string {
   const { createdAt: time, notes: desc, category: type } = find;
   return formatPoint('wpt', find, { time, name: getFindTitle(find), desc, type });
 }
 
-function formatFlag(flag: Flag): string {
+function formatFlag(flag: Flag & Position): string {
   const name = i18n.t('export.flagName');
   return formatPoint('wpt', flag, { time: flag.createdAt, name, desc: flag.note, type: 'flag' });
 }
@@ -70,8 +71,8 @@ export function formatHuntGpx({ hunt, finds, flags, segments }: HuntContents): s
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Furrow" xmlns="http://www.topografix.com/GPX/1/1">',
     `<metadata>${formatElements({ name, time: hunt.startedAt })}</metadata>`,
-    ...finds.map(formatFind),
-    ...flags.map(formatFlag),
+    ...finds.filter(hasPosition).map(formatFind),
+    ...flags.filter(hasPosition).map(formatFlag),
     `<trk>${formatElements({ name, desc: hunt.notes })}`,
     ...segments.map(formatSegment),
     '</trk>',

@@ -20,7 +20,7 @@ function readMedia(
 }
 
 async function buildGpx(context: AccountContext, plannedHunt: PlannedHunt): Promise<string> {
-  const entries = await readTrackEntries(context, plannedHunt.hunt.id);
+  const entries = await readTrackEntries(context, plannedHunt.hunt);
   return formatHuntGpx({ ...plannedHunt, segments: analyzeTrack(entries ?? []).segments });
 }
 
@@ -37,7 +37,7 @@ function buildFindRows(
       siteName: siteNamesByHuntId.get(find.huntId) ?? null,
       photoPaths: find.photoKeys.flatMap((photoKey) => mediaPaths[photoKey] ?? []),
     }))
-    .sort((first, second) => first.find.findNumber - second.find.findNumber);
+    .sort((first, second) => (first.find.findNumber ?? 0) - (second.find.findNumber ?? 0));
 }
 
 function formatReadme(missingMedia: readonly PlannedMedia[]): string {

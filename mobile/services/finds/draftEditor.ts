@@ -42,7 +42,7 @@ export interface DraftEditor {
 }
 
 export function getFreePhotoCount({ draft, pendingPhotoCount }: DraftState): number {
-  return RECORD_LIMITS.photoCount - draft.content.photoKeys.length - pendingPhotoCount;
+  return RECORD_LIMITS.formPhotoCount - draft.content.photoKeys.length - pendingPhotoCount;
 }
 
 export function createDraftEditor(context: DraftContext, initialDraft: FindDraft): DraftEditor {

@@ -1,4 +1,10 @@
-import { findPayloadSchema, photoKeySchema, UNIT_SYSTEMS, type Find } from '@furrow/core';
+import {
+  findPayloadSchema,
+  photoKeySchema,
+  positionSchema,
+  UNIT_SYSTEMS,
+  type Find,
+} from '@furrow/core';
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -8,12 +14,17 @@ import type { FindDetails, FindInput } from './findService';
 const draftContentSchema = z.object({
   fields: findFieldsSchema,
   photoKeys: z.array(photoKeySchema),
-  findspot: findPayloadSchema.pick({ lat: true, lon: true, accuracyM: true }).nullable(),
+  findspot: positionSchema.extend({ accuracyM: findPayloadSchema.shape.accuracyM }).nullable(),
 });
 export type DraftContent = z.infer<typeof draftContentSchema>;
 
 export const findDraftSchema = z.object({
-  ...findPayloadSchema.pick({ findNumber: true, huntId: true, createdAt: true }).shape,
+  ...findPayloadSchema.pick({
+    findNumber: true,
+    findNumberSuffix: true,
+    huntId: true,
+    createdAt: true,
+  }).shape,
   mode: z.enum(['new', 'edit']),
   /** Chosen before the find exists, so that saving one draft twice cannot create two finds. */
   findId: z.uuid(),

@@ -1,4 +1,4 @@
-import { formatTimestamp, type Find, type Flag } from '@furrow/core';
+import { formatTimestamp, hasPosition, type Find, type Flag } from '@furrow/core';
 
 import { EMPTY_FIND_FIELDS, formatFindFields } from '../../validation/findFields';
 import type { PreferencesService } from '../account/preferencesService';
@@ -69,7 +69,7 @@ export async function openFindDraftService(dependencies: Dependencies): Promise<
 
   function isAboveAllFindNumbers(findNumber: number): boolean {
     const finds = stores.find.getState().getAll();
-    return finds.every((find) => find.findNumber < findNumber);
+    return finds.every((find) => (find.findNumber ?? 0) < findNumber);
   }
 
   async function takeFindNumber(): Promise<number> {
@@ -88,10 +88,11 @@ export async function openFindDraftService(dependencies: Dependencies): Promise<
       huntId: flag?.huntId ?? recordingService.store.getState().huntId,
       createdAt: flag?.createdAt ?? formatTimestamp(adapters.clock.getNowMs()),
       findNumber: await takeFindNumber(),
+      findNumberSuffix: null,
       content: {
         fields: { ...EMPTY_FIND_FIELDS, notes: flag?.note ?? '' },
         photoKeys: [],
-        findspot: position && extractFindspot(position),
+        findspot: position && hasPosition(position) ? extractFindspot(position) : null,
       },
     });
     if (!position) void editor.adoptFirstFix();
@@ -99,9 +100,13 @@ export async function openFindDraftService(dependencies: Dependencies): Promise<
   }
 
   function startEdit(find: Find): DraftEditor {
-    const { id: findId, findNumber, huntId, createdAt, photoKeys } = find;
+    const { id: findId, findNumber, findNumberSuffix, huntId, createdAt, photoKeys } = find;
     const fields = formatFindFields(find, preferencesService.getPreferences().unitSystem);
-    const content = { fields, photoKeys, findspot: extractFindspot(find) };
+    const content = {
+      fields,
+      photoKeys,
+      findspot: hasPosition(find) ? extractFindspot(find) : null,
+    };
     return startDraft({
       mode: 'edit',
       findId,
@@ -109,6 +114,7 @@ export async function openFindDraftService(dependencies: Dependencies): Promise<
       huntId,
       createdAt,
       findNumber,
+      findNumberSuffix,
       content,
     });
   }

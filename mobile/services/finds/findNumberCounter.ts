@@ -22,7 +22,7 @@ export async function openFindNumberCounter({
   const mutex = new Mutex();
   let lastFindNumber = (await storedCounter.readValue()) ?? 0;
   for (const { findNumber } of stores.find.getState().getAll()) {
-    lastFindNumber = Math.max(lastFindNumber, findNumber);
+    lastFindNumber = Math.max(lastFindNumber, findNumber ?? 0);
   }
 
   return {

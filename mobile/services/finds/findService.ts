@@ -1,4 +1,4 @@
-import type { Find, Payload } from '@furrow/core';
+import { FIND_DEFAULTS, type Find, type Payload } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 import type { ComplianceService } from '../compliance/complianceService';
@@ -47,6 +47,7 @@ export function createFindService(
   return {
     createFind: (input) =>
       repository.insertRecord('find', input.id, {
+        ...FIND_DEFAULTS,
         ...input,
         complianceStatus: checkFind(input).status,
         utcOffsetMinutes: getUtcOffsetMinutes(input),

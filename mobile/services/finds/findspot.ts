@@ -1,9 +1,9 @@
-import type { Find } from '@furrow/core';
+import type { Find, Position } from '@furrow/core';
 
 export const FINDSPOT_ZOOM = 18;
 
 /** `accuracyM` is null when the user placed the pin. */
-export type Findspot = Pick<Find, 'lat' | 'lon' | 'accuracyM'>;
+export type Findspot = Position & Pick<Find, 'accuracyM'>;
 
 /** Copies the findspot out of a find, a flag or a fix. */
 export function extractFindspot({ lat, lon, accuracyM }: Findspot): Findspot {

@@ -1,4 +1,10 @@
-import { formatTimestamp, type AccurateFix, type Flag } from '@furrow/core';
+import {
+  FLAG_DEFAULTS,
+  formatTimestamp,
+  getNextFlagNumber,
+  type AccurateFix,
+  type Flag,
+} from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 
@@ -9,19 +15,22 @@ export interface FlagService {
   deleteFlag(flagId: string): Promise<void>;
 }
 
-export function createFlagService({ adapters, repository }: AccountContext): FlagService {
+export function createFlagService({ adapters, repository, stores }: AccountContext): FlagService {
   return {
-    createFlag: (huntId, { lat, lon, accuracyM }) =>
-      repository.insertRecord('flag', adapters.device.createUuid(), {
+    createFlag(huntId, { lat, lon, accuracyM }) {
+      const nowMs = adapters.clock.getNowMs();
+      return repository.insertRecord('flag', adapters.device.createUuid(), {
+        ...FLAG_DEFAULTS,
         huntId,
         lat,
         lon,
         accuracyM,
-        note: null,
+        flagNumber: getNextFlagNumber(stores.flag.getState().getByHuntId(huntId)),
         source: 'phone',
-        createdAt: formatTimestamp(adapters.clock.getNowMs()),
-      }),
-
+        createdAt: formatTimestamp(nowMs),
+        utcOffsetMinutes: adapters.clock.getUtcOffsetMinutes(nowMs),
+      });
+    },
     updateFlagNote: (flagId, note) =>
       repository.updateRecord('flag', flagId, { note: note.trim() || null }),
 

@@ -1,4 +1,11 @@
-import { analyzeTrack, formatTimestamp, simplifyTrack, type Hunt } from '@furrow/core';
+import {
+  analyzeTrack,
+  formatTimestamp,
+  getTrackKey,
+  HUNT_DEFAULTS,
+  simplifyTrack,
+  type Hunt,
+} from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 import { readTrackEntries } from './trackFiles';
@@ -18,21 +25,15 @@ export function insertHuntRecord(
   { siteName = null, permissionId = null }: NewHuntInput,
 ): Promise<Hunt> {
   const nowMs = adapters.clock.getNowMs();
-  return repository.insertRecord('hunt', adapters.device.createUuid(), {
+  const huntId = adapters.device.createUuid();
+  return repository.insertRecord('hunt', huntId, {
+    ...HUNT_DEFAULTS,
     siteName: normalizeSiteName(siteName),
-    notes: '',
     permissionId,
     status: 'recording',
     startedAt: formatTimestamp(nowMs),
-    endedAt: null,
     utcOffsetMinutes: adapters.clock.getUtcOffsetMinutes(nowMs),
-    activeSeconds: 0,
-    idleSeconds: 0,
-    distanceM: 0,
-    areaM2: 0,
-    bbox: null,
-    simplifiedTrack: [],
-    summarySharedAt: null,
+    trackKey: getTrackKey(huntId),
     recordingDeviceId: deviceId,
   });
 }
@@ -43,7 +44,7 @@ export async function finishHuntRecord(
   huntId: string,
   endedAtMs: number,
 ): Promise<Hunt> {
-  const entries = await readTrackEntries(context, huntId);
+  const entries = await readTrackEntries(context, context.repository.getRecord('hunt', huntId));
   const { figures, bbox, points, segments } = analyzeTrack(entries ?? []);
   const { segmentCount, ...huntFigures } = figures;
   return context.repository.updateRecord('hunt', huntId, {

@@ -67,7 +67,8 @@ export function createHuntService(context: AccountContext): HuntService {
     },
 
     async loadTrack(huntId) {
-      const entries = await readTrackEntries(context, huntId);
+      const hunt = stores.hunt.getState().getById(huntId);
+      const entries = hunt ? await readTrackEntries(context, hunt) : null;
       return entries && analyzeTrack(entries);
     },
 

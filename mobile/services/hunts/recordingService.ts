@@ -82,7 +82,7 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
       );
     if (!hunt) return;
     // An unreadable file must not lock the account. It is kept, and the summary reads it again.
-    const storedEntries = await readTrackEntries(context, hunt.id).catch((error: unknown) => {
+    const storedEntries = await readTrackEntries(context, hunt).catch((error: unknown) => {
       errorLog.logError('readTrackEntries', error);
       return null;
     });

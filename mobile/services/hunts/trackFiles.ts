@@ -1,4 +1,4 @@
-import { getTrackKey, parseTrackFile, type TrackEntry } from '@furrow/core';
+import { getTrackKey, parseTrackFile, type Hunt, type TrackEntry } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
@@ -10,9 +10,9 @@ export function getTrackPath(userId: string, huntId: string): string {
 /** Resolves to null when the file is not on this phone. */
 export async function readTrackEntries(
   { adapters, userId }: AccountContext,
-  huntId: string,
+  { trackKey }: Pick<Hunt, 'trackKey'>,
 ): Promise<TrackEntry[] | null> {
-  const text = await adapters.fileStore.readText(getTrackPath(userId, huntId));
+  const text = await adapters.fileStore.readText(getMediaPath(userId, trackKey));
   return text === null ? null : parseTrackFile(text);
 }
 

@@ -1,7 +1,7 @@
 import {
   formatTimestamp,
   getLocalDate,
-  UNREQUESTED_FIELDS,
+  PERMISSION_DEFAULTS,
   type Permission,
   type PermissionTerms,
 } from '@furrow/core';
@@ -57,9 +57,8 @@ export async function openPermissionService(
 
   function createDraft(input: PermissionInput): Promise<Permission> {
     return repository.insertRecord('permission', device.createUuid(), {
+      ...PERMISSION_DEFAULTS,
       ...buildPermissionTerms(input),
-      ...UNREQUESTED_FIELDS,
-      status: 'draft',
       createdAt: formatTimestamp(clock.getNowMs()),
     });
   }

@@ -59,6 +59,7 @@ export async function openRecordStorage(
     overlay: createRecordStore(),
     permission: createRecordStore(),
     preferences: createRecordStore(),
+    site: createRecordStore(),
   };
 
   function getKey(record: Pick<SyncRecord, 'entity' | 'id'>): string {

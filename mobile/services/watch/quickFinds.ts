@@ -7,6 +7,6 @@ export function selectQuickFinds(finds: readonly Find[], huntId?: string): Find[
     .sort(
       (first, second) =>
         Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
-        first.findNumber - second.findNumber,
+        (first.findNumber ?? 0) - (second.findNumber ?? 0),
     );
 }

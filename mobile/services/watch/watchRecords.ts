@@ -1,8 +1,14 @@
-import { epochMsSchema, formatTimestamp, type WatchItemPosition } from '@furrow/core';
+import {
+  epochMsSchema,
+  FLAG_DEFAULTS,
+  formatTimestamp,
+  getNextFlagNumber,
+  type WatchItemPosition,
+} from '@furrow/core';
 import { z } from 'zod';
+import type { AccountContext } from '../accountContext';
 
 import type { FindService } from '../finds/findService';
-import type { RecordRepository } from '../storage/recordRepository';
 
 const gestureSchema = z.object({ id: z.uuid(), atMs: epochMsSchema });
 
@@ -21,14 +27,24 @@ export interface ItemPlacement {
 
 /** The record takes the item's id, which is how a redelivery is recognized. */
 export async function insertWatchRecord(
-  { findService, repository }: { findService: FindService; repository: RecordRepository },
+  {
+    findService,
+    repository,
+    stores,
+  }: Pick<AccountContext, 'repository' | 'stores'> & { findService: FindService },
   item: ReceivedItem,
   { huntId, position }: ItemPlacement,
 ): Promise<void> {
   const fields = { ...position, source: 'watch', createdAt: formatTimestamp(item.atMs) } as const;
   if (item.type === 'flag') {
     if (huntId === null) throw new Error(`Cannot insert flag ${item.id}: huntId is null`);
-    await repository.insertRecord('flag', item.id, { ...fields, huntId, note: null });
+    await repository.insertRecord('flag', item.id, {
+      ...FLAG_DEFAULTS,
+      ...fields,
+      huntId,
+      flagNumber: getNextFlagNumber(stores.flag.getState().getByHuntId(huntId)),
+      utcOffsetMinutes: repository.getRecord('hunt', huntId).utcOffsetMinutes,
+    });
     return;
   }
 

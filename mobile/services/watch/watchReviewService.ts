@@ -57,7 +57,7 @@ export async function openWatchReviewService(
     },
 
     async saveItem(item, placement) {
-      await insertWatchRecord({ findService, repository }, item, placement);
+      await insertWatchRecord({ findService, repository, stores: storage.stores }, item, placement);
       await removeItem(item.id);
     },
 

@@ -1,4 +1,11 @@
-import { computeBoundingBox, encodePolyline, type Boundary, type PortalSite } from '@furrow/core';
+import {
+  computeBoundingBox,
+  encodePolyline,
+  getBoundaryPolygons,
+  getBoundaryVertices,
+  type Boundary,
+  type PortalSite,
+} from '@furrow/core';
 
 import type { Queryable } from '../../database/pool';
 
@@ -26,9 +33,11 @@ async function listPermissionSites(database: Queryable, userId: string): Promise
     [userId, MAX_SITES_PER_KIND],
   );
   return rows.flatMap(({ id, name, boundary }) => {
-    const ring = boundary.coordinates[0].map(([lon, lat]) => ({ lat, lon }));
-    const bbox = computeBoundingBox(ring);
-    return bbox ? [{ id, kind: 'permission', name, bbox, polylines: [encodePolyline(ring)] }] : [];
+    const rings = getBoundaryPolygons(boundary).map(getBoundaryVertices);
+    const bbox = computeBoundingBox(rings.flat());
+    return bbox
+      ? [{ id, kind: 'permission', name, bbox, polylines: rings.map(encodePolyline) }]
+      : [];
   });
 }
 

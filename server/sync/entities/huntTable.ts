@@ -3,7 +3,9 @@ import type { EntityTable } from '../entityTable';
 export const huntTable: EntityTable<'hunt'> = {
   tableName: 'hunts',
   columnTypes: {
+    siteId: 'uuid',
     siteName: 'text',
+    detectorDescription: 'text',
     notes: 'text',
     permissionId: 'uuid',
     status: 'text',
@@ -12,11 +14,17 @@ export const huntTable: EntityTable<'hunt'> = {
     utcOffsetMinutes: 'integer',
     activeSeconds: 'integer',
     idleSeconds: 'integer',
+    pausedSeconds: 'integer',
     distanceM: 'float8',
     areaM2: 'float8',
     bbox: 'float8[]',
     simplifiedTrack: 'text[]',
+    trackKey: 'text',
+    figuresVersion: 'integer',
+    trashKg: 'float8',
     summarySharedAt: 'timestamptz',
     recordingDeviceId: 'uuid',
+    importId: 'uuid',
+    importKey: 'text',
   },
 };

@@ -24,7 +24,12 @@ export const permissionTable: EntityTable<'permission'> = {
     answer: 'text',
     respondedAt: 'timestamptz',
     signatureName: 'text',
+    agreementType: 'text',
+    photoKeys: 'text[]',
+    removedPhotoKeys: 'text[]',
     createdAt: 'timestamptz',
+    importId: 'uuid',
+    importKey: 'text',
   },
 
   getRefusalReason({ payload }) {

@@ -6,6 +6,7 @@ import { useDiscardGuard } from '../../../hooks/finds/useDiscardGuard';
 import { useFindForm } from '../../../hooks/finds/useFindForm';
 import type { DraftCommit } from '../../../services/finds/draftCommit';
 import type { DraftEditor } from '../../../services/finds/draftEditor';
+import { formatFindLabel } from '../../../utils/finds/findTitle';
 import { ControlledTextField } from '../../form/ControlledTextField';
 import { ScrollScreen } from '../../layout/ScrollScreen';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
@@ -21,7 +22,7 @@ import { RestoredDraftNotice } from './RestoredDraftNotice';
 import { TrashWeightField } from './TrashWeightField';
 
 interface FindFormActions {
-  findNumber: number;
+  findLabel: string;
   isSaving: boolean;
   /** Calls `onSaved` once the find is stored. The form itself shows what prevents that. */
   saveFind: (onSaved: (commit: DraftCommit) => void) => void;
@@ -45,10 +46,11 @@ export function DraftForm({
   const { t } = useTranslation();
   const { control, draft, isSaving, saveFind, ...form } = useFindForm(editor);
   const { leaveForm, dialogProps } = useDiscardGuard(editor);
-  const { findNumber, huntId, unitSystem, content } = draft;
+  const { huntId, unitSystem, content } = draft;
   const { category } = content.fields;
   const glyph = category ?? 'other';
-  const actions = { findNumber, isSaving, saveFind, leaveForm };
+  const findLabel = formatFindLabel({ ...draft, category: glyph });
+  const actions = { findLabel, isSaving, saveFind, leaveForm };
   // An invalid text field takes the focus. The category grid cannot, and may be out of view.
   const footer = (
     <>

@@ -20,7 +20,10 @@ export function PhotosField({ editor }: { editor: DraftEditor }): ReactElement {
     <View>
       <FieldFrame
         label={t('finds.form.labels.photos')}
-        detail={t('finds.form.photos.count', { photoCount, maxCount: RECORD_LIMITS.photoCount })}
+        detail={t('finds.form.photos.count', {
+          photoCount,
+          maxCount: RECORD_LIMITS.formPhotoCount,
+        })}
       >
         <View className="-m-1 flex-row flex-wrap">
           {photoKeys.map((photoKey, index) => (

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useOverlayFlow } from '../../../hooks/useOverlayFlow';
-import { getFindTitle } from '../../../utils/finds/findTitle';
+import { formatFindLabel, getFindTitle } from '../../../utils/finds/findTitle';
 import { joinCaption } from '../../../utils/measureFormatters';
 import { formatLocalTime } from '../../../utils/timeFormatters';
 import { FindThumbnail } from '../../finds/FindThumbnail';
@@ -53,7 +53,7 @@ export function FindSheet({ find, onClose }: FindSheetProps): ReactElement {
             tone={find.category}
             className="mb-1"
           />
-          <Text variant="bodyBold">{t('finds.number', { findNumber: find.findNumber })}</Text>
+          <Text variant="bodyBold">{formatFindLabel(find)}</Text>
           {facts ? <Text variant="footnote">{facts}</Text> : null}
         </View>
       </View>

@@ -7,6 +7,7 @@ import { useComplianceToastDetail } from '../../../hooks/compliance/useComplianc
 import { usePressThrottle } from '../../../hooks/usePressThrottle';
 import { useToast } from '../../../hooks/useToast';
 import type { DraftCommit } from '../../../services/finds/draftCommit';
+import { formatFindLabel } from '../../../utils/finds/findTitle';
 import { joinCaption } from '../../../utils/measureFormatters';
 import { FindForm } from '../../finds/form/FindForm';
 import { ScreenHeader } from '../../layout/ScreenHeader';
@@ -39,7 +40,8 @@ export function CompletionStep({
   const [previousCheck, setPreviousCheck] = useState<{ label: string; onPress: () => void }>();
   const title = t('watch.triage.completion.step', { stepNumber, stepCount });
   const saveAction = stepNumber === stepCount ? 'saveAndFinish' : 'saveAndContinue';
-  const discardLabel = t('watch.triage.discard.label.find', { findNumber: find.findNumber });
+  const findLabel = formatFindLabel(find);
+  const discardLabel = t('watch.triage.completion.discard', { findLabel });
 
   function showNextStep(): void {
     startThrottle();
@@ -48,7 +50,7 @@ export function CompletionStep({
 
   function handleSaved(commit: DraftCommit): void {
     const detail = getComplianceDetail(commit.find);
-    const message = t('finds.form.saved', { findNumber: find.findNumber });
+    const message = t('finds.form.saved', { findLabel });
     // Before the last step, a toast would cover the next find and its header.
     if (detail && stepNumber === stepCount) showToast({ message, detail });
     setPreviousCheck(

@@ -1,9 +1,10 @@
-import type { Find } from '@furrow/core';
+import { hasPosition, type Find } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRecord } from '../../../hooks/useRecords';
+import { formatFindLabel } from '../../../utils/finds/findTitle';
 import { getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { formatLocalTime } from '../../../utils/timeFormatters';
 import { GlowCard } from '../../ui/GlowCard';
@@ -14,7 +15,7 @@ import { TrailPosition } from './TrailPosition';
 export function QuickFindCard({ find }: { find: Find }): ReactElement {
   const { t } = useTranslation();
   const hunt = useRecord('hunt', find.huntId);
-  const { createdAt, findNumber, utcOffsetMinutes } = find;
+  const { createdAt, utcOffsetMinutes } = find;
 
   return (
     <GlowCard tone="flag" className="flex-row items-center gap-3 p-3 pl-5">
@@ -22,12 +23,14 @@ export function QuickFindCard({ find }: { find: Find }): ReactElement {
         <Text variant="overline" numberOfLines={2}>
           {hunt ? getHuntTitle(hunt) : t('watch.triage.completion.noHunt')}
         </Text>
-        <Text variant="largeTitle">{t('watch.triage.completion.bag', { findNumber })}</Text>
+        <Text variant="largeTitle">{formatFindLabel(find)}</Text>
         <Text variant="footnote" color="foreground">
           {formatLocalTime(createdAt, utcOffsetMinutes, 'dateTime')}
         </Text>
       </View>
-      <TrailPosition position={find} simplifiedTrack={hunt?.simplifiedTrack} />
+      {hasPosition(find) && (
+        <TrailPosition position={find} simplifiedTrack={hunt?.simplifiedTrack} />
+      )}
     </GlowCard>
   );
 }

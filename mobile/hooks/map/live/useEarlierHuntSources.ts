@@ -1,4 +1,4 @@
-import { decodeSimplifiedTrack } from '@furrow/core';
+import { decodeSimplifiedTrack, hasPosition } from '@furrow/core';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { shallow, useShallow } from 'zustand/shallow';
@@ -31,7 +31,7 @@ export function useEarlierHuntSources(area: QueryArea | null): MapSource[] {
     const segments = hunts.flatMap(({ simplifiedTrack }) => decodeSimplifiedTrack(simplifiedTrack));
     return buildFaintTrailSource('earlier-trails', segments);
   }, [hunts]);
-  const flagSource = useMemo(() => buildEarlierFlagsSource(flags), [flags]);
+  const flagSource = useMemo(() => buildEarlierFlagsSource(flags.filter(hasPosition)), [flags]);
 
   return hunts.length > 0 ? [trailSource, flagSource] : [];
 }

@@ -1,4 +1,4 @@
-import type { Flag } from '@furrow/core';
+import { hasPosition, type Flag } from '@furrow/core';
 import { useMemo } from 'react';
 
 import { buildMapMarkers } from '../../../utils/map/mapMarkers';
@@ -24,6 +24,8 @@ export function useLiveMarkers(earlierArea: QueryArea | null): MapMarker[] {
   return useMemo(() => {
     if (huntId) return buildMapMarkers([...finds, ...flags]);
     if (!earlierArea) return [];
-    return buildMapMarkers(finds.filter((find) => isInQueryArea(find, earlierArea)));
+    return buildMapMarkers(
+      finds.filter((find) => hasPosition(find) && isInQueryArea(find, earlierArea)),
+    );
   }, [earlierArea, finds, flags, huntId]);
 }

@@ -1,11 +1,10 @@
 export const form = {
-  newTitle: 'Find {{findNumber}}',
-  editTitle: 'Edit find {{findNumber}}',
+  editTitle: 'Edit {{findLabel}}',
   saveFind: 'Save find',
   saveChanges: 'Save changes',
-  saved: 'Find {{findNumber}} saved',
+  saved: '{{findLabel}} saved',
   changesSaved: 'Changes saved',
-  undone: 'Find {{findNumber}} removed',
+  undone: '{{findLabel}} removed',
   undoFailed: 'Couldn’t undo that. You can delete the find from History.',
   labels: {
     category: 'Category',

@@ -5,6 +5,7 @@ export const finds = {
   form,
   categories,
   untitled: '{{category}} {{findNumber}}',
+  noPosition: 'No position',
   number: 'No. {{findNumber}}',
   deep: '{{depth}} deep',
   fromWatch: 'from your watch',
@@ -49,9 +50,9 @@ export const finds = {
     incompleteMessage: 'Add a category, photos and details.',
   },
   deleteDialog: {
-    title: 'Delete find {{findNumber}}?',
+    title: 'Delete {{findLabel}}?',
     message: 'Its details, photos and findspot are deleted for good.',
-    deleted: 'Find {{findNumber}} deleted',
+    deleted: '{{findLabel}} deleted',
     failed: 'Couldn’t delete the find. Try again.',
   },
   notFound: {

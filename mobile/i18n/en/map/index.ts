@@ -5,6 +5,7 @@ export const map = {
   tools,
   drawing,
   findMarker: 'Find marker {{findNumber}}: {{name}}',
+  unnumberedFindMarker: 'Find marker: {{name}}',
   flagMarker: 'Flag marker',
   flagMarkerWithNote: 'Flag marker: {{note}}',
   markerStack: '{{label}}, and {{hiddenCount}} more here',

@@ -8,11 +8,11 @@ export const triage = {
     cancel: 'Keep it',
   },
   completion: {
+    discard: 'Discard {{findLabel}}',
     cardTitle_one: '1 watch find to complete',
     cardTitle_other: '{{count}} watch finds to complete',
     cardHint: 'Add a photo and a category',
     step: '{{stepNumber}} of {{stepCount}}',
-    bag: 'Bag #{{findNumber}}',
     noHunt: 'No hunt',
     skip: 'Skip',
     saveAndContinue: 'Save and next',

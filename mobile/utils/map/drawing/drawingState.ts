@@ -1,4 +1,4 @@
-import { getDistanceM, PERMISSION_LIMITS, type Position } from '@furrow/core';
+import { getDistanceM, BOUNDARY_LIMITS, type Position } from '@furrow/core';
 
 /** A vertex closer than this to another one is a repeated tap or an unchanged GPS fix. */
 const MIN_VERTEX_SPACING_M = 0.25;
@@ -20,7 +20,7 @@ export function createDrawingState(vertices: readonly Position[]): DrawingState 
 }
 
 export function hasMaxVertexCount(vertices: readonly Position[]): boolean {
-  return vertices.length >= PERMISSION_LIMITS.maxVertexCount;
+  return vertices.length >= BOUNDARY_LIMITS.maxVertexCount;
 }
 
 function replaceVertices(state: DrawingState, vertices: readonly Position[]): DrawingState {

@@ -30,8 +30,8 @@ export default function EditFindScreen(): ReactElement {
   return (
     <FindForm
       source={{ type: 'find', id }}
-      renderHeader={({ findNumber }) => (
-        <ScreenHeader leading="close" title={t('finds.form.editTitle', { findNumber })} />
+      renderHeader={({ findLabel }) => (
+        <ScreenHeader leading="close" title={t('finds.form.editTitle', { findLabel })} />
       )}
       renderFooter={({ isSaving, saveFind }) => (
         <Button

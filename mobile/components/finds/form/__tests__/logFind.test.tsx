@@ -65,7 +65,7 @@ describe('opening', () => {
 
     await pressControl('Try again');
 
-    expect(screen.getByRole('heading', { name: 'Find 1' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'No. 1' })).toBeOnTheScreen();
   });
 
   test('returns to an unsaved edit after a relaunch', async () => {
