@@ -78,6 +78,14 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    files: ['*/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
   restrictImports(['{mobile,wear,watch-link,server,portal}/**'], [DEV_IMPORTS, PROGRAM_IMPORTS]),
   restrictImports(
     ['{mobile,wear}/{app,components,hooks}/**', '{mobile,wear}/*App.tsx'],

@@ -3,19 +3,19 @@ import { recordFinishedHunt } from './support/huntRecords';
 import { keepToastsOpen } from './support/keepToastsOpen';
 import { endHunt, startHunt } from './support/liveHunt';
 
-test('acceptance 10: the third finished hunt shows the review prompt, and the fourth does not', async ({
+test('acceptance 10: the third finished hunt shows the rating prompt, and the fourth does not', async ({
   page,
   preview,
   phone,
 }) => {
-  const reviewPrompt = page.getByRole('alertdialog', { name: 'Enjoying Furrow?' });
+  const ratingPrompt = page.getByRole('alertdialog', { name: 'Enjoying Furrow?' });
   await preview.startAs('new');
   await recordFinishedHunt(preview, [{ walkM: 10 }]);
   await recordFinishedHunt(preview, [{ walkM: 10 }]);
 
   await startHunt(phone);
   await endHunt(phone);
-  await expect(reviewPrompt).toBeVisible();
+  await expect(ratingPrompt).toBeVisible();
   await preview.answerPrompt('Not now');
 
   await phone.getByRole('button', { name: 'Close summary' }).click();
@@ -29,7 +29,7 @@ test('acceptance 10: the third finished hunt shows the review prompt, and the fo
     storeRatingService.store.getState(),
   );
   expect(reviewState.status).toBe('requested');
-  await expect(reviewPrompt).toBeHidden();
+  await expect(ratingPrompt).toBeHidden();
 });
 
 test.describe('the badge for a first hunt', () => {

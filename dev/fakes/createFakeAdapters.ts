@@ -17,7 +17,7 @@ import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePush } from './FakePush';
 import { FakeShareSheet } from './FakeShareSheet';
-import { FakeStoreReview } from './FakeStoreReview';
+import { FakeStoreRating } from './FakeStoreRating';
 import { FakeTokenStore } from './FakeTokenStore';
 import { createFakeFileTransfer } from './fetchFileTransfer';
 
@@ -37,7 +37,7 @@ export interface FakeAdapters extends ServiceAdapters {
   photoPicker: FakePhotoPicker;
   push: FakePush;
   shareSheet: FakeShareSheet;
-  storeReview: FakeStoreReview;
+  storeRating: FakeStoreRating;
 }
 
 type PersistentAdapters = Pick<FakeAdapters, 'fileStore' | 'keyValueStore' | 'tokenStore'>;
@@ -78,7 +78,7 @@ export function createFakeAdapters(
     photoPicker: new FakePhotoPicker(),
     push: new FakePush(),
     shareSheet: new FakeShareSheet(),
-    storeReview: new FakeStoreReview(),
+    storeRating: new FakeStoreRating(),
     tokenStore,
     watchLink: createUnpairedLink(),
   };

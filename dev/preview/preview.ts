@@ -1,11 +1,11 @@
 import type { FakeWatch } from '../watch/FakeWatch';
+import type { PreviewControl } from './host/previewControl';
+import type { PreviewHost } from './host/previewHost';
 import type { WatchControl } from './watch/previewWatch';
-import type { PreviewControl } from './world/previewControl';
-import type { World } from './world/world';
 
 /** What the page shares with its panel, the phone's frame and the end-to-end tests. */
 export interface Preview {
-  world: World;
+  host: PreviewHost;
   watch: FakeWatch;
   control: PreviewControl & WatchControl;
 }

@@ -1,31 +1,31 @@
 import { registerRootComponent } from 'expo';
 
+import { connectToDevServer } from './host/devServerClient';
+import { createPreviewControl } from './host/previewControl';
+import { createPreviewHost } from './host/previewHost';
+import { createSimulation } from './host/simulation';
 import { PreviewPage } from './PreviewPage';
+import { openHostStore } from './storage/hostStorage';
 import { openPhoneStorage } from './storage/phoneStorage';
-import { openWorldStore } from './storage/worldStorage';
 import { PreviewContext } from './usePreview';
 import { createWatchControl, startPreviewWatch } from './watch/previewWatch';
-import { connectToDevServer } from './world/devServerClient';
-import { createPreviewControl } from './world/previewControl';
-import { createSimulation } from './world/simulation';
-import { createWorld } from './world/world';
 
 export async function startPreview(): Promise<void> {
   const [store, storage, devServer] = await Promise.all([
-    openWorldStore(),
+    openHostStore(),
     openPhoneStorage(),
     connectToDevServer(),
   ]);
-  const world = createWorld(store, storage, devServer, location.pathname + location.search);
+  const host = createPreviewHost(store, storage, devServer, location.pathname + location.search);
   // A sign-in link works once, so a reload must not open it again.
   if (location.pathname === '/verify') history.replaceState(null, '', '/');
-  const simulation = createSimulation(world);
-  const watch = startPreviewWatch(world);
+  const simulation = createSimulation(host);
+  const watch = startPreviewWatch(host);
   const control = {
-    ...createPreviewControl(world, simulation),
-    ...createWatchControl(world, watch),
+    ...createPreviewControl(host, simulation),
+    ...createWatchControl(host, watch),
   };
-  const preview = { world, watch, control };
+  const preview = { host, watch, control };
   window.furrowPreview = preview;
   void simulation.runClock();
 

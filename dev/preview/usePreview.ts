@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
+import type { AppProcessState } from './host/appProcess';
+import type { HostState } from './host/hostState';
 import type { Preview } from './preview';
-import type { AppProcessState } from './world/appProcess';
-import type { WorldState } from './world/worldState';
 
 export const PreviewContext = createContext<Preview | null>(null);
 
@@ -13,14 +13,14 @@ export function usePreview(): Preview {
   return preview;
 }
 
-export function useWorldState<T>(selectValue: (state: WorldState) => T): T {
-  return useStore(usePreview().world.store, selectValue);
+export function useHostState<T>(selectValue: (state: HostState) => T): T {
+  return useStore(usePreview().host.store, selectValue);
 }
 
 export function useAppProcess(): AppProcessState {
-  return useStore(usePreview().world.appProcess.store);
+  return useStore(usePreview().host.appProcess.store);
 }
 
 export function useFormattedTime(format: Intl.DateTimeFormat): string {
-  return useWorldState(({ nowMs }) => format.format(nowMs));
+  return useHostState(({ nowMs }) => format.format(nowMs));
 }

@@ -36,7 +36,7 @@ test('hunt summary states', async ({ preview, phone, captureScreen }) => {
   ]);
   await preview.setGpsSignal('off');
   const noFixHuntId = await recordFinishedHunt(preview, [{ digMinutes: 3 }]);
-  // The third finished hunt opens the review prompt.
+  // The third finished hunt opens the rating prompt.
   await preview.answerPrompt('Not now');
 
   for (const [name, huntId] of Object.entries({

@@ -58,7 +58,7 @@ export type PortalUser = Awaited<ReturnType<typeof createPortalUser>>;
 /** The user who is signed in on the preview's phone. */
 export async function getPhoneUser(previewPage: Page): Promise<PortalUser> {
   const email = await previewPage.evaluate(async () => {
-    const { services } = await window.furrowPreview.world.appProcess.waitForApp();
+    const { services } = await window.furrowPreview.host.appProcess.waitForApp();
     return String(services.sessionService.store.getState().user?.email);
   });
   return createPortalUser(previewPage, { email });

@@ -1,11 +1,11 @@
-import { PHONE_FRAME_NAME } from '@furrow/dev/preview/phoneFrameName';
-import type { Preview } from '@furrow/dev/preview/preview';
 import {
   FIRST_LAUNCH_STATE,
-  WORLD_STORAGE_KEY,
+  HOST_STORAGE_KEY,
   type PreviewUser,
-  type WorldState,
-} from '@furrow/dev/preview/world/worldState';
+  type HostState,
+} from '@furrow/dev/preview/host/hostState';
+import { PHONE_FRAME_NAME } from '@furrow/dev/preview/phoneFrameName';
+import type { Preview } from '@furrow/dev/preview/preview';
 import type { Account } from '@furrow/mobile/services/openAccount';
 import type { FrameLocator, JSHandle, Page } from '@playwright/test';
 
@@ -16,7 +16,7 @@ type RemoteControl = {
   ) => Promise<Awaited<ReturnType<Control[Name]>>>;
 };
 
-interface StartOptions extends Partial<WorldState> {
+interface StartOptions extends Partial<HostState> {
   route?: string;
 }
 
@@ -47,7 +47,7 @@ async function waitForFirstRender(page: Page): Promise<void> {
 function createPageCommands(page: Page): PageCommands {
   return {
     async startAs(user, { route = '/', ...overrides } = {}) {
-      const initialState: Partial<WorldState> = {
+      const initialState: Partial<HostState> = {
         ...(user === 'firstLaunch' ? FIRST_LAUNCH_STATE : { user }),
         nowMs: new Date().setUTCHours(9, 41, 0, 0),
         clockSpeed: 0,
@@ -58,7 +58,7 @@ function createPageCommands(page: Page): PageCommands {
         ({ key, value }) => {
           if (window === window.top && !localStorage.getItem(key)) localStorage.setItem(key, value);
         },
-        { key: WORLD_STORAGE_KEY, value: JSON.stringify(initialState) },
+        { key: HOST_STORAGE_KEY, value: JSON.stringify(initialState) },
       );
       await page.goto(route, { waitUntil: 'commit' });
       await waitForFirstRender(page);
@@ -74,7 +74,7 @@ function createPageCommands(page: Page): PageCommands {
 
     getAccount: () =>
       page.evaluateHandle(async () => {
-        const { services } = await window.furrowPreview.world.appProcess.waitForApp();
+        const { services } = await window.furrowPreview.host.appProcess.waitForApp();
         const account = await services.sessionService.loadAccount();
         if (!account) throw new Error('Cannot get the account: no user is signed in');
         return account;
@@ -82,20 +82,43 @@ function createPageCommands(page: Page): PageCommands {
   };
 }
 
-/** Forwards every method of `PreviewControl` to the page, so a new command needs no code here. */
 export function createPreviewDriver(page: Page): PreviewDriver {
-  function runControlCommand(name: keyof Control, args: unknown[]): Promise<unknown> {
-    return page.evaluate(
-      (command) => Reflect.apply(window.furrowPreview.control[command.name], null, command.args),
-      { name, args },
-    );
+  function bindCommand(name: keyof Control) {
+    return (...args: unknown[]) =>
+      page.evaluate(
+        (command) => Reflect.apply(window.furrowPreview.control[command.name], null, command.args),
+        { name, args },
+      );
   }
 
-  return new Proxy(createPageCommands(page) as PreviewDriver, {
-    get(pageCommands, name) {
-      // A driver with a `then` method would be awaited as a promise.
-      if (name in pageCommands || name === 'then') return Reflect.get(pageCommands, name);
-      return (...args: unknown[]) => runControlCommand(name as keyof Control, args);
-    },
-  });
+  return {
+    ...createPageCommands(page),
+    switchUser: bindCommand('switchUser'),
+    getTestEmail: bindCommand('getTestEmail'),
+    expireSession: bindCommand('expireSession'),
+    setProState: bindCommand('setProState'),
+    erasePhone: bindCommand('erasePhone'),
+    resetToFirstLaunch: bindCommand('resetToFirstLaunch'),
+    setActivity: bindCommand('setActivity'),
+    walkMeters: bindCommand('walkMeters'),
+    digMinutes: bindCommand('digMinutes'),
+    loadReplay: bindCommand('loadReplay'),
+    skipToReplayEnd: bindCommand('skipToReplayEnd'),
+    stopReplay: bindCommand('stopReplay'),
+    setClockSpeed: bindCommand('setClockSpeed'),
+    advanceClock: bindCommand('advanceClock'),
+    setGpsSignal: bindCommand('setGpsSignal'),
+    setLocationAccess: bindCommand('setLocationAccess'),
+    setCameraAccess: bindCommand('setCameraAccess'),
+    setIsAirplaneMode: bindCommand('setIsAirplaneMode'),
+    setIsStorageFull: bindCommand('setIsStorageFull'),
+    setIsInForeground: bindCommand('setIsInForeground'),
+    killApp: bindCommand('killApp'),
+    relaunchApp: bindCommand('relaunchApp'),
+    openRoute: bindCommand('openRoute'),
+    getShownNotifications: bindCommand('getShownNotifications'),
+    getSentMessages: bindCommand('getSentMessages'),
+    updateWatch: bindCommand('updateWatch'),
+    restartWatch: bindCommand('restartWatch'),
+  };
 }

@@ -12,7 +12,7 @@ const REST_MS = 1100;
 function createWatchDriver(page: Page, preview: PreviewDriver) {
   const display = page.getByRole('region', { name: 'Watch display' });
 
-  /** Real mouse events, whose times come from the stopped world clock. */
+  /** Real mouse events, whose times come from the stopped host clock. */
   async function tapDisplay(tapCount: number): Promise<void> {
     await preview.advanceClock(REST_MS);
     await display.hover();
@@ -60,7 +60,7 @@ export const test = baseTest.extend<{ watch: ReturnType<typeof createWatchDriver
     await page.addInitScript(() => {
       if (window !== window.top) return;
       Object.defineProperty(MouseEvent.prototype, 'timeStamp', {
-        get: () => window.furrowPreview.world.clock.getNowMs(),
+        get: () => window.furrowPreview.host.clock.getNowMs(),
       });
     });
     await provide(createWatchDriver(page, preview));

@@ -16,7 +16,7 @@ import type { PhotoEncoder } from './photos/photoEncoder';
 import type { PhotoPicker } from './photos/photoPicker';
 import type { Push } from './push/push';
 import type { ShareSheet } from './shareSheet/shareSheet';
-import type { StoreReview } from './storeReview/storeReview';
+import type { StoreRating } from './storeRating/storeRating';
 import type { TokenStore } from './tokenStore/tokenStore';
 
 /** The adapters that work without a user interface. */
@@ -37,7 +37,7 @@ export interface ServiceAdapters {
   photoPicker: PhotoPicker;
   push: Push;
   shareSheet: ShareSheet;
-  storeReview: StoreReview;
+  storeRating: StoreRating;
   tokenStore: TokenStore;
   watchLink: WatchLink;
 }

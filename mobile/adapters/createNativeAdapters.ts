@@ -23,7 +23,7 @@ import { expoPhotoPicker } from './photos/native/expoPhotoPicker';
 import { createWebSocketPush } from './push/createWebSocketPush';
 import { readBuildSettings } from './readBuildSettings';
 import { expoShareSheet } from './shareSheet/native/expoShareSheet';
-import { expoStoreReview } from './storeReview/native/expoStoreReview';
+import { expoStoreRating } from './storeRating/native/expoStoreRating';
 import { secureTokenStore } from './tokenStore/native/secureTokenStore';
 import { nativeWatchLink } from './watchLink/native/nativeWatchLink';
 
@@ -56,7 +56,7 @@ export function createNativeAdapters(): Adapters {
       connectivity: expoConnectivity,
     }),
     shareSheet: expoShareSheet,
-    storeReview: expoStoreReview,
+    storeRating: expoStoreRating,
     tokenStore: secureTokenStore,
     watchLink: nativeWatchLink,
     AppleButton: ExpoAppleButton,

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { usePreview } from '../usePreview';
 
 export function NotificationList({ emptyText }: { emptyText: string }): ReactElement {
-  const { shownNotifications } = useStore(usePreview().world.notifier.store);
+  const { shownNotifications } = useStore(usePreview().host.notifier.store);
   if (shownNotifications.length === 0) return <p className="text-sm text-secondary">{emptyText}</p>;
 
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { useFormattedTime, useWorldState } from '../usePreview';
+import { useFormattedTime, useHostState } from '../usePreview';
 import { TIME_FORMAT } from './timeFormats';
 
 const SIGNAL_BAR_HEIGHTS = [4, 6.5, 9, 11.5];
 
 export function SystemBars(): ReactElement {
   const time = useFormattedTime(TIME_FORMAT);
-  const signalOpacity = useWorldState(({ isAirplaneMode }) => (isAirplaneMode ? 0.25 : 1));
+  const signalOpacity = useHostState(({ isAirplaneMode }) => (isAirplaneMode ? 0.25 : 1));
   return (
     <div aria-hidden className="pointer-events-none absolute inset-0 flex flex-col justify-between">
       <div className="flex h-[var(--status-bar-height)] items-center justify-between pl-9 pr-7">

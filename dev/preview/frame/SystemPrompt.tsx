@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { usePreview } from '../usePreview';
 
 export function SystemPrompt(): ReactElement | null {
-  const prompt = useStore(usePreview().world.systemPrompts.store, ({ prompts }) => prompts[0]);
+  const prompt = useStore(usePreview().host.systemPrompts.store, ({ prompts }) => prompts[0]);
   if (!prompt) return null;
 
   return (

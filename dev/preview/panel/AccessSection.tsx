@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { usePreview, useWorldState } from '../usePreview';
+import { usePreview, useHostState } from '../usePreview';
 import { OptionGroup } from './OptionGroup';
 import { PanelSection } from './PanelSection';
 
@@ -21,8 +21,8 @@ const CAMERA_OPTIONS = [
 
 export function AccessSection(): ReactElement {
   const { control } = usePreview();
-  const locationAccess = useWorldState((state) => state.locationAccess);
-  const cameraAccess = useWorldState((state) => state.cameraAccess);
+  const locationAccess = useHostState((state) => state.locationAccess);
+  const cameraAccess = useHostState((state) => state.cameraAccess);
 
   return (
     <PanelSection title="App permissions">

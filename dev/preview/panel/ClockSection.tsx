@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useFormattedTime, usePreview, useWorldState } from '../usePreview';
+import { useFormattedTime, usePreview, useHostState } from '../usePreview';
 import { OptionGroup } from './OptionGroup';
 import { PanelButton } from './PanelButton';
 import { PanelSection } from './PanelSection';
@@ -16,7 +16,7 @@ const SPEED_OPTIONS = [
 
 export function ClockSection(): ReactElement {
   const { control } = usePreview();
-  const clockSpeed = useWorldState((state) => state.clockSpeed);
+  const clockSpeed = useHostState((state) => state.clockSpeed);
   const time = useFormattedTime(CLOCK_FORMAT);
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { usePreview, useWorldState } from '../usePreview';
+import { usePreview, useHostState } from '../usePreview';
 import { GpxFileButton } from './GpxFileButton';
 import { OptionGroup } from './OptionGroup';
 import { PanelSection } from './PanelSection';
@@ -13,9 +13,9 @@ const ACTIVITY_OPTIONS = [
 
 export function FieldSection(): ReactElement {
   const { control } = usePreview();
-  const activity = useWorldState((state) => state.activity);
-  const walkedDistanceM = useWorldState((state) => Math.round(state.walkedDistanceM));
-  const replayFileName = useWorldState((state) => state.replay?.fileName);
+  const activity = useHostState((state) => state.activity);
+  const walkedDistanceM = useHostState((state) => Math.round(state.walkedDistanceM));
+  const replayFileName = useHostState((state) => state.replay?.fileName);
 
   return (
     <PanelSection title="Field" status={replayFileName ?? `${walkedDistanceM} m walked`}>

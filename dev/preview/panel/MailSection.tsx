@@ -22,8 +22,8 @@ function OpenLinkButton({ linkUrl }: { linkUrl: string }): ReactElement {
 }
 
 export function MailSection(): ReactElement {
-  const { world } = usePreview();
-  const { url: serverUrl, mailStore } = world.devServer;
+  const { host } = usePreview();
+  const { url: serverUrl, mailStore } = host.devServer;
   const { receivedMail } = useStore(mailStore);
 
   return (

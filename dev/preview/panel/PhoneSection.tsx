@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { useAppProcess, usePreview, useWorldState } from '../usePreview';
-import type { AppProcessState } from '../world/appProcess';
+import type { AppProcessState } from '../host/appProcess';
+import { useAppProcess, usePreview, useHostState } from '../usePreview';
 import { OptionGroup } from './OptionGroup';
 import { PanelButton } from './PanelButton';
 import { PanelSection } from './PanelSection';
@@ -31,9 +31,9 @@ const STORAGE_OPTIONS = [
 export function PhoneSection(): ReactElement {
   const { control } = usePreview();
   const { status } = useAppProcess();
-  const gpsSignal = useWorldState((state) => state.gpsSignal);
-  const isAirplaneMode = useWorldState((state) => state.isAirplaneMode);
-  const isStorageFull = useWorldState((state) => state.isStorageFull);
+  const gpsSignal = useHostState((state) => state.gpsSignal);
+  const isAirplaneMode = useHostState((state) => state.isAirplaneMode);
+  const isStorageFull = useHostState((state) => state.isStorageFull);
 
   async function changeStatus(nextStatus: AppProcessState['status']): Promise<void> {
     if (nextStatus === 'killed') return control.killApp();

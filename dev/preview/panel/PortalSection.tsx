@@ -7,7 +7,7 @@ import { PanelButton } from './PanelButton';
 import { PanelSection } from './PanelSection';
 
 export function PortalSection(): ReactElement {
-  const { url: serverUrl, refreshMail } = usePreview().world.devServer;
+  const { url: serverUrl, refreshMail } = usePreview().host.devServer;
 
   // The portal requests its sign-in link from another tab.
   useEffect(() => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { usePreview, useWorldState } from '../usePreview';
-import { getReplayStatus } from '../world/replay';
+import { getReplayStatus } from '../host/replay';
+import { usePreview, useHostState } from '../usePreview';
 import { PanelButton } from './PanelButton';
 
 const MESSAGES = {
@@ -12,8 +12,8 @@ const MESSAGES = {
 
 export function ReplayProgress(): ReactElement | null {
   const { control } = usePreview();
-  const status = useWorldState(getReplayStatus);
-  const percentage = useWorldState(({ replay, replayFixes }) =>
+  const status = useHostState(getReplayStatus);
+  const percentage = useHostState(({ replay, replayFixes }) =>
     replay ? Math.round((100 * replay.nextFixIndex) / replayFixes.length) : 0,
   );
   if (status === 'none') return null;

@@ -2,8 +2,8 @@ import type { ShareMessage } from '@furrow/mobile/adapters/shareSheet/shareSheet
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { describeShareTarget } from '../host/previewShareSheet';
 import { usePreview } from '../usePreview';
-import { describeShareTarget } from '../world/previewShareSheet';
 import { PanelSection } from './PanelSection';
 
 /** The capture group makes `split` keep each URL. */
@@ -36,7 +36,7 @@ function SentMessage({ target, body }: ShareMessage): ReactElement {
 }
 
 export function ShareSection(): ReactElement {
-  const { sentMessages } = useStore(usePreview().world.shareSheet.store);
+  const { sentMessages } = useStore(usePreview().host.shareSheet.store);
   return (
     <PanelSection title="Shared messages" status={`${sentMessages.length} sent`}>
       {sentMessages.length === 0 && (

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 
-import { useAppProcess, usePreview, useWorldState } from '../usePreview';
-import { getTestEmail, type TestUser } from '../world/worldState';
+import { getTestEmail, type TestUser } from '../host/hostState';
+import { useAppProcess, usePreview, useHostState } from '../usePreview';
 import { EraseButton } from './EraseButton';
 import { OptionGroup } from './OptionGroup';
 import { PanelButton } from './PanelButton';
@@ -14,7 +14,7 @@ const USER_OPTIONS = [
 
 /** While the app is not running, this is the address of the last test login. */
 function useSignedInEmail(emailTag: string): string | null {
-  const user = useWorldState((state) => state.user);
+  const user = useHostState((state) => state.user);
   const sessionStore = useAppProcess().app?.services.sessionService.store;
   const session = useSyncExternalStore(
     useCallback(
@@ -29,7 +29,7 @@ function useSignedInEmail(emailTag: string): string | null {
 
 export function UserSection(): ReactElement {
   const { control } = usePreview();
-  const emailTag = useWorldState((state) => state.emailTag);
+  const emailTag = useHostState((state) => state.emailTag);
   const email = useSignedInEmail(emailTag);
   const selectedOption = USER_OPTIONS.find(({ value }) => getTestEmail(value, emailTag) === email);
 

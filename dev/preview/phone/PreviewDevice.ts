@@ -1,5 +1,5 @@
 import { FakeDevice } from '../../fakes/FakeDevice';
-import type { SystemPrompts } from '../world/systemPrompts';
+import type { SystemPrompts } from '../host/systemPrompts';
 
 export class PreviewDevice extends FakeDevice {
   constructor(private readonly systemPrompts: SystemPrompts) {

@@ -2,9 +2,9 @@ import type { LocationFix } from '@furrow/core';
 import type { LocationAccess } from '@furrow/mobile/adapters/location/locationProvider';
 
 import { FakeLocationProvider } from '../../fakes/FakeLocationProvider';
-import { getCurrentFix } from '../world/gpsReceiver';
-import type { World } from '../world/world';
-import type { WorldState } from '../world/worldState';
+import { getCurrentFix } from '../host/gpsReceiver';
+import type { HostState } from '../host/hostState';
+import type { PreviewHost } from '../host/previewHost';
 
 const FULL_ACCESS: LocationAccess = {
   permission: 'always',
@@ -13,7 +13,7 @@ const FULL_ACCESS: LocationAccess = {
   isServiceEnabled: true,
 };
 
-const ACCESS_BY_SETTING: Record<WorldState['locationAccess'], LocationAccess> = {
+const ACCESS_BY_SETTING: Record<HostState['locationAccess'], LocationAccess> = {
   always: FULL_ACCESS,
   undetermined: { ...FULL_ACCESS, permission: 'undetermined' },
   whileInUse: { ...FULL_ACCESS, permission: 'whileInUse' },
@@ -22,24 +22,24 @@ const ACCESS_BY_SETTING: Record<WorldState['locationAccess'], LocationAccess> = 
   switchedOff: { ...FULL_ACCESS, isServiceEnabled: false },
 };
 
-/** Takes its access from the world's settings, and asks for it with system prompts. */
+/** Takes its access from the host's settings, and asks for it with system prompts. */
 export class PreviewLocationProvider extends FakeLocationProvider {
   constructor(
-    private readonly world: World,
+    private readonly host: PreviewHost,
     exitSignal: AbortSignal,
   ) {
     super();
-    const applyState = (state: WorldState): void => {
+    const applyState = (state: HostState): void => {
       this.access = ACCESS_BY_SETTING[state.locationAccess];
       this.isBackgroundTaskRegistered = state.isLocationTaskRegistered;
     };
-    applyState(world.store.getState());
-    exitSignal.addEventListener('abort', world.store.subscribe(applyState));
+    applyState(host.store.getState());
+    exitSignal.addEventListener('abort', host.store.subscribe(applyState));
   }
 
   override async requestWhileInUsePermission(): Promise<void> {
     if (this.access.permission !== 'undetermined') return;
-    await this.world.systemPrompts.showPrompt({
+    await this.host.systemPrompts.showPrompt({
       title: 'Allow “Furrow” to use your location?',
       message: 'Furrow uses it to draw your trail and mark your findspots.',
       options: [
@@ -51,8 +51,8 @@ export class PreviewLocationProvider extends FakeLocationProvider {
   }
 
   override async requestAlwaysPermission(): Promise<void> {
-    if (this.world.store.getState().locationAccess !== 'whileInUse') return;
-    await this.world.systemPrompts.showPrompt({
+    if (this.host.store.getState().locationAccess !== 'whileInUse') return;
+    await this.host.systemPrompts.showPrompt({
       title: 'Allow “Furrow” to use your location when you are not using the app?',
       message: 'Your trail keeps recording with the phone in your pocket.',
       options: [
@@ -64,17 +64,17 @@ export class PreviewLocationProvider extends FakeLocationProvider {
 
   override async startBackgroundUpdates(): Promise<void> {
     await super.startBackgroundUpdates();
-    this.world.store.setState({ isLocationTaskRegistered: true });
+    this.host.store.setState({ isLocationTaskRegistered: true });
   }
 
   override async stopBackgroundUpdates(): Promise<void> {
-    this.world.store.setState({ isLocationTaskRegistered: false });
+    this.host.store.setState({ isLocationTaskRegistered: false });
   }
 
   /** Reports the current position at once, so that it is known even while the clock is stopped. */
   override async watchPosition(listener: (fix: LocationFix) => void): Promise<() => void> {
     const stopWatching = await super.watchPosition(listener);
-    const fix = getCurrentFix(this.world.store.getState());
+    const fix = getCurrentFix(this.host.store.getState());
     if (fix) listener(fix);
     return stopWatching;
   }

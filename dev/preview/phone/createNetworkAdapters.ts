@@ -6,8 +6,8 @@ import { FakeApiClient } from '../../fakes/FakeApiClient';
 import { FakeConnectivity } from '../../fakes/FakeConnectivity';
 import { FakeIdentityProvider } from '../../fakes/FakeIdentityProvider';
 import { createBrowserFileTransfer } from '../../fakes/fetchFileTransfer';
-import type { World } from '../world/world';
-import { getTestEmail } from '../world/worldState';
+import { getTestEmail } from '../host/hostState';
+import type { PreviewHost } from '../host/previewHost';
 import { createPreviewBilling } from './createPreviewBilling';
 
 type NetworkAdapters = Pick<
@@ -16,9 +16,9 @@ type NetworkAdapters = Pick<
 >;
 
 /** Connects the phone to the dev server, except in airplane mode. */
-export function createNetworkAdapters(world: World, exitSignal: AbortSignal): NetworkAdapters {
-  const { store, devServer, systemPrompts } = world;
-  const { fileStore } = world.storage;
+export function createNetworkAdapters(host: PreviewHost, exitSignal: AbortSignal): NetworkAdapters {
+  const { store, devServer, systemPrompts } = host;
+  const { fileStore } = host.storage;
 
   const connectivity = new FakeConnectivity(!store.getState().isAirplaneMode);
   const unsubscribe = store.subscribe(({ isAirplaneMode }, previousState) => {
@@ -49,9 +49,9 @@ export function createNetworkAdapters(world: World, exitSignal: AbortSignal): Ne
 
   return {
     apiClient,
-    billing: createPreviewBilling(world, { apiClient, connectivity }),
+    billing: createPreviewBilling(host, { apiClient, connectivity }),
     connectivity,
-    // The server's heartbeats follow real time, whatever the speed of the world's clock.
+    // The server's heartbeats follow real time, whatever the speed of the host's clock.
     push: createWebSocketPush({ baseUrl: devServer.url, clock: systemClock, connectivity }),
     identityProviders: [
       new FakeIdentityProvider('apple', apiClient, () => chooseEmail('Sign in with Apple')),

@@ -1,7 +1,7 @@
 import type { ServiceAdapters } from '@furrow/mobile/adapters/adapters';
 
 import { FAKE_PLANS, FakeBilling, type PaymentChoice } from '../../fakes/FakeBilling';
-import type { World } from '../world/world';
+import type { PreviewHost } from '../host/previewHost';
 
 const CHOICES_BY_LABEL: Record<string, PaymentChoice> = {
   Pay: 'pay',
@@ -10,9 +10,9 @@ const CHOICES_BY_LABEL: Record<string, PaymentChoice> = {
   Cancel: 'cancel',
 };
 
-/** Shows the store's sheets as system prompts, and keeps its account in the world's state. */
+/** Shows the store's sheets as system prompts, and keeps its account in the host's state. */
 export function createPreviewBilling(
-  { store, systemPrompts }: World,
+  { store, systemPrompts }: PreviewHost,
   { apiClient, connectivity }: Pick<ServiceAdapters, 'apiClient' | 'connectivity'>,
 ): FakeBilling {
   const billing = new FakeBilling(apiClient, connectivity, store);

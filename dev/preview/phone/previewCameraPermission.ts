@@ -1,8 +1,11 @@
 import type { CameraAccess, CameraPermission } from '@furrow/mobile/adapters/camera/camera';
 
-import type { World } from '../world/world';
+import type { PreviewHost } from '../host/previewHost';
 
-export function createPreviewCameraPermission({ store, systemPrompts }: World): CameraPermission {
+export function createPreviewCameraPermission({
+  store,
+  systemPrompts,
+}: PreviewHost): CameraPermission {
   async function getAccess(): Promise<CameraAccess> {
     const permission = store.getState().cameraAccess;
     return { permission, canAskAgain: permission !== 'denied' };

@@ -3,7 +3,7 @@ import { createServices } from '@furrow/mobile/services/createServices';
 import { registerRootComponent } from 'expo';
 
 import { createPreviewAdapters } from './createPreviewAdapters';
-import { handInSession } from './handInSession';
+import { signInTestUser } from './signInTestUser';
 
 /** On the web, the router follows the frame's history. */
 function openRoute(route: string): void {
@@ -13,23 +13,23 @@ function openRoute(route: string): void {
 
 /** The phone app's development entry. It runs in a frame of the preview page. */
 export async function startPhone(): Promise<void> {
-  const { world } = window.parent.furrowPreview;
+  const { host } = window.parent.furrowPreview;
   const exitController = new AbortController();
   window.addEventListener('pagehide', () => {
     exitController.abort();
-    world.appProcess.store.setState({ app: null });
-    world.systemPrompts.store.setState({ prompts: [] });
+    host.appProcess.store.setState({ app: null });
+    host.systemPrompts.store.setState({ prompts: [] });
   });
 
-  const adapters = createPreviewAdapters(world, exitController.signal);
+  const adapters = createPreviewAdapters(host, exitController.signal);
   const services = createServices(adapters);
-  await handInSession(world, adapters, services);
+  await signInTestUser(host, adapters, services);
 
   registerRootComponent(() => <App adapters={adapters} services={services} />);
-  // The app counts as running once it has recovered its hunt. It shows a failure itself.
+  // `app` is published after `loadAccount` has recovered the active hunt. `App` shows a rejection.
   await Promise.allSettled([services.sessionService.loadAccount()]);
   const { device, locationProvider } = adapters;
-  world.appProcess.store.setState({
+  host.appProcess.store.setState({
     status: 'foreground',
     app: { device, locationProvider, services, openRoute },
   });

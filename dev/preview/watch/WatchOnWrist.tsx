@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { WatchFrame } from '../../watch/WatchFrame';
 import { OptionGroup } from '../panel/OptionGroup';
-import { usePreview, useWorldState } from '../usePreview';
+import { usePreview, useHostState } from '../usePreview';
 
 const WRIST_OPTIONS = [
   { value: true, label: 'Wrist raised' },
@@ -11,9 +11,9 @@ const WRIST_OPTIONS = [
 
 export function WatchOnWrist(): ReactElement {
   const { control, watch } = usePreview();
-  const diameterDp = useWorldState((state) => state.watchDiameterDp);
-  const isWristRaised = useWorldState((state) => state.isWristRaised);
-  const isAppInstalled = useWorldState((state) => state.watchLinkStatus !== 'appNotInstalled');
+  const diameterDp = useHostState((state) => state.watchDiameterDp);
+  const isWristRaised = useHostState((state) => state.isWristRaised);
+  const isAppInstalled = useHostState((state) => state.watchLinkStatus !== 'appNotInstalled');
 
   return (
     <div className="flex shrink-0 flex-col">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { OptionGroup } from '../panel/OptionGroup';
 import { PanelButton } from '../panel/PanelButton';
 import { PanelSection } from '../panel/PanelSection';
-import { usePreview, useWorldState } from '../usePreview';
+import { usePreview, useHostState } from '../usePreview';
 import type { WatchState } from './watchState';
 
 const LINK_OPTIONS = [
@@ -35,7 +35,7 @@ function WatchOptions<Name extends keyof WatchState>({
   ...groupProps
 }: WatchOptionsProps<Name>): ReactElement {
   const { control } = usePreview();
-  const value = useWorldState((state: WatchState) => state[name]);
+  const value = useHostState((state: WatchState) => state[name]);
 
   return (
     <OptionGroup

@@ -2,8 +2,8 @@ import { systemClock } from '@furrow/wear/adapters/clock/native/systemClock';
 
 import { createFakeWearClock } from '../../watch/createFakeWearClock';
 import { FakeWatch } from '../../watch/FakeWatch';
-import { getCurrentFix } from '../world/gpsReceiver';
-import type { World } from '../world/world';
+import { getCurrentFix } from '../host/gpsReceiver';
+import type { PreviewHost } from '../host/previewHost';
 import type { WatchState } from './watchState';
 
 const STORAGE_KEY_PREFIX = 'furrow-watch/';
@@ -14,8 +14,8 @@ export interface WatchControl {
   restartWatch(): Promise<void>;
 }
 
-function createWatchDevice({ clock, store, watchLink }: World): FakeWatch {
-  // A faster or stopped world clock must not change how long a double tap may take.
+function createWatchDevice({ clock, store, watchLink }: PreviewHost): FakeWatch {
+  // A faster or stopped host clock must not change how long a double tap may take.
   const timeouts = store.getState().areWatchTimeoutsSimulated
     ? createFakeWearClock(clock)
     : systemClock;
@@ -35,10 +35,10 @@ function createWatchDevice({ clock, store, watchLink }: World): FakeWatch {
   });
 }
 
-/** Launches the real Wear services on a watch that follows the world's state. */
-export function startPreviewWatch(world: World): FakeWatch {
-  const { store, watchLink } = world;
-  const watch = createWatchDevice(world);
+/** Launches the real Wear services on a watch that follows the host's state. */
+export function startPreviewWatch(host: PreviewHost): FakeWatch {
+  const { store, watchLink } = host;
+  const watch = createWatchDevice(host);
   const { display, locationProvider } = watch;
 
   /** The watch is on the walker's wrist, and has its own receiver and permission. */
@@ -48,7 +48,7 @@ export function startPreviewWatch(world: World): FakeWatch {
     if (fix && state.watchGps === 'on') locationProvider.emitFix(fix);
   }
 
-  function applyWorldState(): void {
+  function applyHostState(): void {
     const { isWristRaised, watchGps, watchLinkStatus } = store.getState();
     if (watchLinkStatus !== watchLink.getStatus()) watchLink.setStatus(watchLinkStatus);
     if (isWristRaised && display.isDimmed()) display.raiseWrist();
@@ -58,17 +58,17 @@ export function startPreviewWatch(world: World): FakeWatch {
   }
 
   store.subscribe(({ watchGps }, previous) => {
-    applyWorldState();
+    applyHostState();
     // Android kills an app that loses a permission.
     if (watchGps === 'denied' && previous.watchGps !== 'denied') void watch.launchApp();
   });
   locationProvider.startListeners.addListener(emitCurrentFix);
-  applyWorldState();
+  applyHostState();
   void watch.launchApp();
   return watch;
 }
 
-export function createWatchControl({ store }: World, watch: FakeWatch): WatchControl {
+export function createWatchControl({ store }: PreviewHost, watch: FakeWatch): WatchControl {
   return {
     updateWatch: (changes) => store.setState(changes),
     async restartWatch() {

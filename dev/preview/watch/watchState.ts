@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** The watch's part of the world state. */
+/** The watch's part of the host state. */
 export const watchStateSchema = z.object({
   watchLinkStatus: z
     .enum(['linked', 'outOfRange', 'appNotInstalled', 'notPaired'])
@@ -9,7 +9,7 @@ export const watchStateSchema = z.object({
   watchDiameterDp: z.number().positive().default(192),
   isWristRaised: z.boolean().default(true),
   isWatchStorageFull: z.boolean().default(false),
-  /** Runs gesture and notice timeouts on the world's clock, for tests. It is read at page load. */
+  /** Runs gesture and notice timeouts on the host's clock, for tests. It is read at page load. */
   areWatchTimeoutsSimulated: z.boolean().default(false),
 });
 export type WatchState = z.infer<typeof watchStateSchema>;

@@ -38,7 +38,7 @@ export async function openStoreRatingService(
     if (store.getState().status !== 'due') return;
     // Stored first, so that a crash cannot repeat the prompt.
     await updateState(() => ({ status: 'requested' }));
-    await adapters.storeReview.requestReview();
+    await adapters.storeRating.requestRating();
   }
 
   onHuntFinish(storage, () => {

@@ -24,7 +24,7 @@ test.each([
   await phone.account.storeRatingService.requestDueReview();
   await phone.account.storeRatingService.requestDueReview();
 
-  expect(phone.adapters.storeReview.requestCount).toBe(expectedCount);
+  expect(phone.adapters.storeRating.requestCount).toBe(expectedCount);
 });
 
 test('stays due across a restart', async () => {

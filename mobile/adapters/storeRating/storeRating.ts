@@ -1,4 +1,4 @@
-export interface StoreReview {
+export interface StoreRating {
   /** The system decides whether to display its prompt, and does not report the decision. */
-  requestReview(): Promise<void>;
+  requestRating(): Promise<void>;
 }

@@ -4,8 +4,8 @@ import { createStore } from 'zustand/vanilla';
 import { FakeClock } from '../../../fakes/FakeClock';
 import { FakeLocationProvider } from '../../../fakes/FakeLocationProvider';
 import { createAppProcess } from '../appProcess';
+import { hostStateSchema } from '../hostState';
 import { createSimulation } from '../simulation';
-import { worldStateSchema } from '../worldState';
 
 const REPLAY_STATE = {
   replay: { fileName: 'walk.gpx', nextFixIndex: 0, timeOffsetMs: null },
@@ -17,8 +17,8 @@ const REPLAY_STATE = {
   })),
 };
 
-function createRecordingWorld(state = {}) {
-  const store = createStore(() => worldStateSchema.parse({ nowMs: 0, ...state }));
+function createRecordingHost(state = {}) {
+  const store = createStore(() => hostStateSchema.parse({ nowMs: 0, ...state }));
   const recordedFixes = [];
   const locationProvider = new FakeLocationProvider();
   locationProvider.isBackgroundTaskRegistered = true;
@@ -30,7 +30,7 @@ function createRecordingWorld(state = {}) {
 }
 
 test('delivers one fix per simulated second', async () => {
-  const { simulation, recordedFixes } = createRecordingWorld();
+  const { simulation, recordedFixes } = createRecordingHost();
 
   await simulation.advanceTime(1500);
   await simulation.advanceTime(1500);
@@ -39,7 +39,7 @@ test('delivers one fix per simulated second', async () => {
 });
 
 test('delivers no fix while the GPS signal is off', async () => {
-  const { simulation, recordedFixes } = createRecordingWorld({ gpsSignal: 'off' });
+  const { simulation, recordedFixes } = createRecordingHost({ gpsSignal: 'off' });
 
   await simulation.advanceTime(5000);
 
@@ -47,7 +47,7 @@ test('delivers no fix while the GPS signal is off', async () => {
 });
 
 test.each([100, 60_000])('replays the intervals of the file in ticks of %i ms', async (tickMs) => {
-  const { simulation, recordedFixes } = createRecordingWorld(REPLAY_STATE);
+  const { simulation, recordedFixes } = createRecordingHost(REPLAY_STATE);
 
   for (let elapsedMs = 0; elapsedMs < 60_000; elapsedMs += tickMs)
     await simulation.advanceTime(tickMs);
@@ -56,7 +56,7 @@ test.each([100, 60_000])('replays the intervals of the file in ticks of %i ms', 
 });
 
 test('holds a replay until a hunt is recording', async () => {
-  const { store, simulation, locationProvider } = createRecordingWorld(REPLAY_STATE);
+  const { store, simulation, locationProvider } = createRecordingHost(REPLAY_STATE);
   await locationProvider.stopBackgroundUpdates();
 
   await simulation.advanceTime(60_000);
@@ -65,7 +65,7 @@ test('holds a replay until a hunt is recording', async () => {
 });
 
 test('keeps advancing when the app is killed while it handles a fix', async () => {
-  const { store, simulation, appProcess, locationProvider } = createRecordingWorld();
+  const { store, simulation, appProcess, locationProvider } = createRecordingHost();
   locationProvider.setBackgroundFixHandler(() => new Promise(() => appProcess.killApp()));
 
   await simulation.advanceTime(30_000);

@@ -1,6 +1,6 @@
 import { isAvailableAsync, requestReview } from 'expo-store-review';
 
-import { expoStoreReview } from '../expoStoreReview';
+import { expoStoreRating } from '../expoStoreRating';
 
 jest.mock('expo-store-review', () => ({ isAvailableAsync: jest.fn(), requestReview: jest.fn() }));
 
@@ -12,7 +12,7 @@ test.each([
 ])('with availability %s, makes %i requests', async (isAvailable, expectedCount) => {
   isAvailableAsync.mockResolvedValue(isAvailable);
 
-  await expoStoreReview.requestReview();
+  await expoStoreRating.requestRating();
 
   expect(requestReview).toHaveBeenCalledTimes(expectedCount);
 });

@@ -1,8 +1,8 @@
 import type { LocationFix } from '@furrow/core';
 
-import type { WorldState } from './worldState';
+import type { HostState } from './hostState';
 
-type ReplayState = Pick<WorldState, 'replay' | 'replayFixes'>;
+type ReplayState = Pick<HostState, 'replay' | 'replayFixes'>;
 
 export function getReplayStatus({
   replay,

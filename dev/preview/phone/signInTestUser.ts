@@ -1,13 +1,13 @@
 import type { ServiceAdapters } from '@furrow/mobile/adapters/adapters';
 import type { Services } from '@furrow/mobile/services/createServices';
 
-import type { World } from '../world/world';
-import { getTestEmail } from '../world/worldState';
+import { getTestEmail } from '../host/hostState';
+import type { PreviewHost } from '../host/previewHost';
 import { loadSampleUser } from './loadSampleUser';
 
-/** Signs the world's user in through the dev server's test login, if that is pending. */
-export async function handInSession(
-  { store, devServer }: World,
+/** Signs `user` in through the dev server's test login, if `isSignInPending`. */
+export async function signInTestUser(
+  { store, devServer }: PreviewHost,
   adapters: ServiceAdapters,
   { onboardingService, sessionService }: Services,
 ): Promise<void> {

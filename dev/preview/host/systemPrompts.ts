@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { WorldState } from './worldState';
+import type { HostState } from './hostState';
 
 interface PromptOption {
   label: string;
-  changes: Partial<WorldState>;
+  changes: Partial<HostState>;
 }
 
 interface PromptRequest {
@@ -24,14 +24,14 @@ export interface SystemPrompts {
   showPrompt(request: PromptRequest): Promise<string>;
 }
 
-export function createSystemPrompts(worldStore: StoreApi<WorldState>): SystemPrompts {
+export function createSystemPrompts(hostStore: StoreApi<HostState>): SystemPrompts {
   const store = createStore<{ prompts: OpenPrompt[] }>(() => ({ prompts: [] }));
   return {
     store,
     showPrompt: (request) =>
       new Promise((resolve) => {
         const selectOption = ({ label, changes }: PromptOption): void => {
-          worldStore.setState(changes);
+          hostStore.setState(changes);
           store.setState(({ prompts }) => ({ prompts: prompts.slice(1) }));
           resolve(label);
         };

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { FakeDevice } from '../../fakes/FakeDevice';
 import type { FakeLocationProvider } from '../../fakes/FakeLocationProvider';
 
-/** The objects of the phone's frame that the page calls. They die with that frame. */
+/** The objects of the phone's frame that the page calls. They are invalid once it unloads. */
 export interface RunningApp {
   device: FakeDevice;
   locationProvider: FakeLocationProvider;
@@ -27,7 +27,7 @@ export interface AppProcess {
   /** Replaces the running app, if there is one. */
   launchApp(route?: string): Promise<void>;
   waitForApp(): Promise<RunningApp>;
-  /** Does nothing without a running app, and resolves early if the app dies during `task`. */
+  /** Does nothing without a running app, and resolves early if it is killed during `task`. */
   runInApp(task: (app: RunningApp) => Promise<void>): Promise<void>;
 }
 

@@ -5,16 +5,16 @@ import type { ShareMessage } from '@furrow/mobile/adapters/shareSheet/shareSheet
 import { parseGpx } from '../../simulation/parseGpx';
 import { erasePhoneStorage } from '../storage/phoneStorage';
 import { WALKING_SPEED_MPS } from './gpsReceiver';
-import { getReplayStatus } from './replay';
-import type { Simulation } from './simulation';
-import type { World } from './world';
 import {
   FIRST_LAUNCH_STATE,
   getTestEmail,
-  worldStateSchema,
+  hostStateSchema,
   type TestUser,
-  type WorldState,
-} from './worldState';
+  type HostState,
+} from './hostState';
+import type { PreviewHost } from './previewHost';
+import { getReplayStatus } from './replay';
+import type { Simulation } from './simulation';
 
 /** The commands of the control panel and the end-to-end tests. Arguments and results are JSON. */
 export interface PreviewControl {
@@ -29,7 +29,7 @@ export interface PreviewControl {
   erasePhone(): Promise<void>;
   /** As `erasePhone`, and gives the test users new accounts. */
   resetToFirstLaunch(): Promise<void>;
-  setActivity(activity: WorldState['activity']): void;
+  setActivity(activity: HostState['activity']): void;
   /** Walks lanes in simulated time, then stands still. */
   walkMeters(distanceM: number): Promise<void>;
   digMinutes(durationMinutes: number): Promise<void>;
@@ -40,9 +40,9 @@ export interface PreviewControl {
   setClockSpeed(clockSpeed: number): void;
   /** Continues the current activity for `durationMs` of simulated time. */
   advanceClock(durationMs: number): Promise<void>;
-  setGpsSignal(gpsSignal: WorldState['gpsSignal']): void;
-  setLocationAccess(locationAccess: WorldState['locationAccess']): void;
-  setCameraAccess(cameraAccess: WorldState['cameraAccess']): void;
+  setGpsSignal(gpsSignal: HostState['gpsSignal']): void;
+  setLocationAccess(locationAccess: HostState['locationAccess']): void;
+  setCameraAccess(cameraAccess: HostState['cameraAccess']): void;
   setIsAirplaneMode(isAirplaneMode: boolean): void;
   setIsStorageFull(isStorageFull: boolean): void;
   setIsInForeground(isInForeground: boolean): void;
@@ -55,8 +55,8 @@ export interface PreviewControl {
   getSentMessages(): ShareMessage[];
 }
 
-export function createPreviewControl(world: World, simulation: Simulation): PreviewControl {
-  const { store, appProcess, notifier, storage } = world;
+export function createPreviewControl(host: PreviewHost, simulation: Simulation): PreviewControl {
+  const { store, appProcess, notifier, storage } = host;
 
   async function advanceClock(durationMs: number): Promise<void> {
     await simulation.advanceTime(durationMs);
@@ -71,7 +71,7 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
   }
 
   /** On a phone, the user leaves the app to change a permission and then returns to it. */
-  function changeSystemSettings(changes: Partial<WorldState>): void {
+  function changeSystemSettings(changes: Partial<HostState>): void {
     const wasInForeground = appProcess.store.getState().status === 'foreground';
     setIsInForeground(false);
     store.setState(changes);
@@ -83,7 +83,7 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
     await erasePhoneStorage(storage);
     notifier.cancelAllNotifications();
     const { nowMs, clockSpeed } = store.getState();
-    store.setState(worldStateSchema.parse({ ...FIRST_LAUNCH_STATE, nowMs, clockSpeed, emailTag }));
+    store.setState(hostStateSchema.parse({ ...FIRST_LAUNCH_STATE, nowMs, clockSpeed, emailTag }));
     await appProcess.launchApp();
   }
 
@@ -102,7 +102,7 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
     stopReplay: () => store.setState({ replay: null, replayFixes: [] }),
     openRoute: async (route) => (await appProcess.waitForApp()).openRoute(route),
     getShownNotifications: () => notifier.store.getState().shownNotifications,
-    getSentMessages: () => world.shareSheet.store.getState().sentMessages,
+    getSentMessages: () => host.shareSheet.store.getState().sentMessages,
     getTestEmail: (user) => getTestEmail(user, store.getState().emailTag),
     erasePhone: () => erasePhone(store.getState().emailTag),
     resetToFirstLaunch: () => erasePhone(),
@@ -114,7 +114,7 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
 
     async expireSession() {
       const sessionToken = await storage.tokenStore.readToken();
-      if (sessionToken) await world.devServer.revokeSession(sessionToken);
+      if (sessionToken) await host.devServer.revokeSession(sessionToken);
       setIsInForeground(false);
       setIsInForeground(true);
     },
@@ -123,7 +123,7 @@ export function createPreviewControl(world: World, simulation: Simulation): Prev
       const { sessionService } = (await appProcess.waitForApp()).services;
       const account = await sessionService.loadAccount();
       if (!account) throw new Error(`Cannot set proState to ${proState}: no user is signed in`);
-      await world.devServer.setProState({ userId: account.userId, proState });
+      await host.devServer.setProState({ userId: account.userId, proState });
       await account.syncService.syncRecords();
     },
 

@@ -3,7 +3,7 @@ import type { LocationFix } from '@furrow/core';
 import { SAMPLE_FIELDS } from '../../map/sampleFields';
 import { planLanes } from '../../sampleData/planLanes';
 import { simulateHunt } from '../../simulation/simulateHunt';
-import type { WorldState } from './worldState';
+import type { HostState } from './hostState';
 
 export const WALKING_SPEED_MPS = 0.5;
 const WEAK_SIGNAL_ACCURACY_M = 40;
@@ -25,7 +25,7 @@ const { fixes: routeFixes } = simulateHunt({
   phases: [lanePlan],
 });
 
-/** At the end of the route the walker turns around, so it never leaves the field. */
+/** Reverses direction at each end of `routeFixes`, so the position stays inside the field. */
 function getRouteFix(walkedDistanceM: number): LocationFix | undefined {
   const lastIndex = routeFixes.length - 1;
   const stepCount = Math.round(walkedDistanceM / WALKING_SPEED_MPS) % (2 * lastIndex);
@@ -33,7 +33,7 @@ function getRouteFix(walkedDistanceM: number): LocationFix | undefined {
 }
 
 /** The fix that the phone reports in `state`, or null when it reports none. */
-export function getCurrentFix(state: WorldState): LocationFix | null {
+export function getCurrentFix(state: HostState): LocationFix | null {
   const { gpsSignal, locationAccess, replay } = state;
   const isAllowed = ['always', 'whileInUse', 'approximate'].includes(locationAccess);
   const sourceFix = replay

@@ -2,12 +2,12 @@ import type { LocationFix } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 
 import { getCurrentFix, WALKING_SPEED_MPS } from './gpsReceiver';
+import type { PreviewHost } from './previewHost';
 import { getDueReplayFixes, getReplayStatus } from './replay';
-import type { World } from './world';
 
 const TICK_INTERVAL_MS = 100;
 const FIX_INTERVAL_MS = 1000;
-/** Short enough that the app never takes the time between two batches for a lost signal. */
+/** Below the app's GPS timeouts, so the interval between two batches is not a lost signal. */
 const MAX_BATCH_DURATION_MS = 10_000;
 /** A sleeping computer or a throttled tab must not queue hours of simulation. */
 const MAX_TICK_DURATION_MS = 2000;
@@ -23,7 +23,7 @@ export function createSimulation({
   store,
   clock,
   appProcess,
-}: Pick<World, 'store' | 'clock' | 'appProcess'>): Simulation {
+}: Pick<PreviewHost, 'store' | 'clock' | 'appProcess'>): Simulation {
   const mutex = new Mutex();
 
   /** A replay starts when a hunt is recording, and is cleared when that hunt stops after its end. */
@@ -44,7 +44,7 @@ export function createSimulation({
     }
   }
 
-  /** Moves the world to `endMs`, and returns the fixes that the receiver computed on the way. */
+  /** Advances `store` to `endMs`, and returns the fixes of that interval. */
   function simulateUntil(endMs: number): LocationFix[] {
     const state = store.getState();
     if (state.replay && getReplayStatus(state) !== 'waiting') {

@@ -6,13 +6,13 @@ import { FakeLink } from '../../watch/FakeLink';
 import type { PhoneStorage } from '../storage/phoneStorage';
 import { createAppProcess, type AppProcess } from './appProcess';
 import type { DevServerClient } from './devServerClient';
+import type { HostState } from './hostState';
 import { createPreviewShareSheet, type PreviewShareSheet } from './previewShareSheet';
 import { createSystemPrompts, type SystemPrompts } from './systemPrompts';
-import type { WorldState } from './worldState';
 
-/** The field and the phone's operating system: everything that outlives a killed app. */
-export interface World {
-  store: StoreApi<WorldState>;
+/** The simulated hardware and operating system. They outlive the app's process. */
+export interface PreviewHost {
+  store: StoreApi<HostState>;
   appProcess: AppProcess;
   clock: FakeClock;
   devServer: DevServerClient;
@@ -23,12 +23,12 @@ export interface World {
   watchLink: FakeLink;
 }
 
-export function createWorld(
-  store: StoreApi<WorldState>,
+export function createPreviewHost(
+  store: StoreApi<HostState>,
   storage: PhoneStorage,
   devServer: DevServerClient,
   launchRoute: string,
-): World {
+): PreviewHost {
   const clock = new FakeClock(store.getState().nowMs);
   const systemPrompts = createSystemPrompts(store);
   return {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { watchStateSchema } from '../watch/watchState';
 
-export const WORLD_STORAGE_KEY = 'furrow-world';
+export const HOST_STORAGE_KEY = 'furrow-host';
 
 const previewUserSchema = z.enum(['firstLaunch', 'signedOut', 'new', 'sample']);
 export type PreviewUser = z.infer<typeof previewUserSchema>;
@@ -21,9 +21,9 @@ const replaySchema = z.object({
 });
 
 /** Everything outside the app that survives a page reload. */
-export const worldStateSchema = z.object({
+export const hostStateSchema = z.object({
   user: previewUserSchema.default('sample'),
-  /** True until the app has been handed the session of `user`. */
+  /** True until `signInTestUser` has started the session of `user`. */
   isSignInPending: z.boolean().default(true),
   /** Part of the test users' addresses, so each browser and each test has its own accounts. */
   emailTag: z.string().default(() => crypto.randomUUID().slice(0, 8)),
@@ -33,7 +33,7 @@ export const worldStateSchema = z.object({
   /** Simulated seconds per real second. Zero stops the clock. */
   clockSpeed: z.number().nonnegative().default(1),
   activity: z.enum(['walking', 'digging']).default('digging'),
-  /** How far along its lanes the walker is. */
+  /** The distance along the simulated route. */
   walkedDistanceM: z.number().default(0),
   replay: replaySchema.nullable().default(null),
   replayFixes: z
@@ -55,11 +55,11 @@ export const worldStateSchema = z.object({
   isStorageFull: z.boolean().default(false),
   ...watchStateSchema.shape,
 });
-export type WorldState = z.infer<typeof worldStateSchema>;
+export type HostState = z.infer<typeof hostStateSchema>;
 
 /** A phone on which the app has never asked for anything. */
 export const FIRST_LAUNCH_STATE = {
   user: 'firstLaunch',
   locationAccess: 'undetermined',
   cameraAccess: 'undetermined',
-} satisfies Partial<WorldState>;
+} satisfies Partial<HostState>;

@@ -1,9 +1,9 @@
 import { isAvailableAsync, requestReview } from 'expo-store-review';
 
-import type { StoreReview } from '../storeReview';
+import type { StoreRating } from '../storeRating';
 
-export const expoStoreReview: StoreReview = {
-  async requestReview() {
+export const expoStoreRating: StoreRating = {
+  async requestRating() {
     // The prompt is unavailable in TestFlight and on a phone without the Play Store.
     if (await isAvailableAsync()) await requestReview();
   },
