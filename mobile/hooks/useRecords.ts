@@ -1,11 +1,11 @@
 import type { Entity, EntityRecord } from '@furrow/core';
 import { useStore } from 'zustand';
 
-import type { RecordStore } from '../store/recordStore';
+import type { ReadonlyRecordStore } from '../store/recordStore';
 import { useAccount } from './useServices';
 import { useVisibleSnapshot } from './useVisibleSnapshot';
 
-function useRecordStore<E extends Entity>(entity: E): RecordStore<EntityRecord<E>> {
+function useRecordStore<E extends Entity>(entity: E): ReadonlyRecordStore<EntityRecord<E>> {
   return useAccount().stores[entity];
 }
 

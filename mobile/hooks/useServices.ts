@@ -1,12 +1,31 @@
+import type { User } from '@furrow/core';
 import { createContext, useContext, type Context } from 'react';
+import type { StoreApi } from 'zustand';
 
 import type { Adapters } from '../adapters/adapters';
+import type { SessionState } from '../services/account/session/sessionService';
 import type { Services } from '../services/createServices';
-import type { Account } from '../services/openAccount';
+import type { AccountServices } from '../services/openAccount';
 
-export const AdaptersContext = createContext<Adapters | null>(null);
-export const ServicesContext = createContext<Services | null>(null);
-export const CurrentAccountContext = createContext<Account | null>(null);
+/** Omits storage and the API client, which screens reach only through a service. */
+type ScreenAdapters = Omit<Adapters, 'apiClient' | 'fileStore' | 'keyValueStore' | 'tokenStore'>;
+
+/** `SessionState` with `account` narrowed to `AccountServices`. */
+export type ScreenSession =
+  | Extract<SessionState, { account: null }>
+  | { status: 'signedIn' | 'expired'; user: User; account: AccountServices };
+
+interface ScreenServices extends Omit<Services, 'sessionService'> {
+  sessionService: {
+    store: Omit<StoreApi<ScreenSession>, 'setState'>;
+    loadAccount(): Promise<unknown>;
+    endSession(): Promise<void>;
+  };
+}
+
+export const AdaptersContext = createContext<ScreenAdapters | null>(null);
+export const ServicesContext = createContext<ScreenServices | null>(null);
+export const CurrentAccountContext = createContext<AccountServices | null>(null);
 
 function useRequiredContext<T>(context: Context<T | null>, contextName: string): T {
   const value = useContext(context);
@@ -14,15 +33,15 @@ function useRequiredContext<T>(context: Context<T | null>, contextName: string):
   return value;
 }
 
-export function useAdapters(): Adapters {
+export function useAdapters(): ScreenAdapters {
   return useRequiredContext(AdaptersContext, 'AdaptersContext');
 }
 
-export function useServices(): Services {
+export function useServices(): ScreenServices {
   return useRequiredContext(ServicesContext, 'ServicesContext');
 }
 
 /** For routes in the `(account)` group, which is mounted only while a user is signed in. */
-export function useAccount(): Account {
+export function useAccount(): AccountServices {
   return useRequiredContext(CurrentAccountContext, 'CurrentAccountContext');
 }

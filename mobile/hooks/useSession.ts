@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
-import type { SessionState } from '../services/account/session/sessionService';
-import { useServices } from './useServices';
+import { useServices, type ScreenSession } from './useServices';
 
-export function useSession(): SessionState {
+export function useSession(): ScreenSession {
   return useStore(useServices().sessionService.store);
 }

@@ -1,4 +1,5 @@
 import { createLiveCameraStore, type LiveCameraStore } from '../store/liveCameraStore';
+import type { ReadonlyRecordStores } from '../store/recordStore';
 import { createAccountApiClient } from './account/accountApiClient';
 import { createPreferencesService, type PreferencesService } from './account/preferencesService';
 import type { AccountContext } from './accountContext';
@@ -27,12 +28,14 @@ import { openSharingService, type SharingService } from './permissions/sharing/s
 import { openAchievementService, type AchievementService } from './progress/achievementService';
 import { loadDeviceId } from './storage/deviceId';
 import { createRecordRepository } from './storage/recordRepository';
-import { openRecordStorage } from './storage/recordStorage';
+import { openRecordStorage, type RecordStorage } from './storage/recordStorage';
 import { openSyncService, type SyncService } from './sync/syncService';
 import { openWatchReviewService, type WatchReviewService } from './watch/watchReviewService';
 
-/** One user's records and services. Two accounts on one phone share none of them. */
-export interface Account extends AccountContext {
+/** All that screens can reach of an account. They read `stores` and write through a service. */
+export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'locationService'> {
+  stores: ReadonlyRecordStores;
+  storageStatus: Pick<RecordStorage, 'getPendingRecords' | 'onWrite' | 'unreadableRecordCount'>;
   achievementService: AchievementService;
   billingService: BillingService;
   complianceService: ComplianceService;
@@ -40,7 +43,6 @@ export interface Account extends AccountContext {
   contributionService: ContributionService;
   feedbackService: FeedbackService;
   findDraftService: FindDraftService;
-  findNumberCounter: FindNumberCounter;
   findService: FindService;
   flagService: FlagService;
   huntService: HuntService;
@@ -56,6 +58,11 @@ export interface Account extends AccountContext {
   sharingService: SharingService;
   syncService: SyncService;
   watchReviewService: WatchReviewService;
+}
+
+/** One user's records and services. Two accounts on one phone share none of them. */
+export interface Account extends AccountContext, Omit<AccountServices, 'stores'> {
+  findNumberCounter: FindNumberCounter;
   /** Finishes the hunt and ends all other work of this account. Its data stays on the phone. */
   closeAccount(): Promise<void>;
 }
@@ -108,6 +115,7 @@ async function openAccountServices(
 
   return {
     ...context,
+    storageStatus: storage,
     achievementService: await openAchievementService(context, syncService.store),
     billingService: createBillingService(context),
     complianceService,

@@ -1,3 +1,4 @@
+import type { Entity, EntityRecord } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 interface IndexedRecord {
@@ -11,6 +12,10 @@ export interface RecordQueries<T> {
   getAll(): readonly T[];
   getByHuntId(huntId: string): readonly T[];
 }
+
+export type ReadonlyRecordStore<T> = Omit<StoreApi<RecordQueries<T>>, 'setState'>;
+
+export type ReadonlyRecordStores = { readonly [E in Entity]: ReadonlyRecordStore<EntityRecord<E>> };
 
 export interface RecordStore<T> extends StoreApi<RecordQueries<T>> {
   /** Applies all `changes`, then notifies subscribers once. A null record is a removal. */

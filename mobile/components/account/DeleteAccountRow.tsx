@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountExit } from '../../hooks/account/useAccountExit';
-import { useAccount, useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Notice } from '../ui/Notice';
@@ -12,11 +12,10 @@ import { SettingsRow } from '../ui/SettingsRow';
 export function DeleteAccountRow(): ReactElement {
   const { t } = useTranslation();
   const { authService } = useServices();
-  const account = useAccount();
   const { user } = useSession();
   const { openDialog, dialogProps, warning } = useAccountExit(
     'deleteAccount',
-    () => authService.deleteAccount(account),
+    authService.deleteAccount,
     t('account.deletion.failed'),
   );
 

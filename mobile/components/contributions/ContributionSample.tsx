@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { useAccount } from '../../hooks/useServices';
+import { useAccount, useAdapters } from '../../hooks/useServices';
 import { buildSampleContribution } from '../../services/contributions/sampleContribution';
 import { SettingsSection } from '../more/SettingsSection';
 import { Text } from '../ui/Text';
@@ -15,8 +15,11 @@ const CELL_SIZE_M = 1000;
 /** The rows come from the request's schema, so the sample cannot omit a field. */
 export function ContributionSample(): ReactElement {
   const { t } = useTranslation();
-  const account = useAccount();
-  const [{ contribution, source }] = useState(() => buildSampleContribution(account));
+  const { device } = useAdapters();
+  const { stores } = useAccount();
+  const [{ contribution, source }] = useState(() =>
+    buildSampleContribution(device.createUuid(), stores),
+  );
   const distance = useFormatters().formatDistance(CELL_SIZE_M).text;
   const rows = contributionSchema.keyof().options.map((name) => ({
     label: t(`contributions.sample.fields.${name}`),

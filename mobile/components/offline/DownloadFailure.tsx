@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useAccount } from '../../hooks/useServices';
+import { useAccount, useAdapters } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 export function DownloadFailure({ area }: { area: OfflineArea }): ReactElement {
   const { t } = useTranslation();
-  const { adapters, offlineAreaService } = useAccount();
+  const { connectivity } = useAdapters();
+  const { offlineAreaService } = useAccount();
   const { showToast } = useToast();
   const [retryDownload] = useAsyncAction('retryOfflineArea', async () => {
-    if (await adapters.connectivity.isOnline()) await offlineAreaService.retryDownload(area.id);
+    if (await connectivity.isOnline()) await offlineAreaService.retryDownload(area.id);
     else showToast({ kind: 'info', message: t('offline.stillOffline') });
   });
 

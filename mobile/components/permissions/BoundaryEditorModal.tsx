@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { InitialCamera } from '../../adapters/map/mapView';
 import { useDrawing } from '../../hooks/map/useDrawing';
 import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
-import { useAccount } from '../../hooks/useServices';
+import { useAccount, useAdapters } from '../../hooks/useServices';
 import { getInitialCamera } from '../../services/map/initialCamera';
 import { getBoundaryBounds } from '../../utils/permissions/boundaryMap';
 import { FullScreenModal } from '../layout/FullScreenModal';
@@ -20,9 +20,10 @@ const TITLE_BAR_CLEARANCE = 90;
 const PANEL_CLEARANCE = 290;
 
 function useEditorCamera(boundary: Boundary | null): InitialCamera {
+  const { clock } = useAdapters();
   const account = useAccount();
   const insets = useSafeAreaInsets();
-  const [camera] = useState(() => getInitialCamera(account));
+  const [camera] = useState(() => getInitialCamera(account, clock));
   if (!boundary) {
     return 'zoom' in camera ? { ...camera, zoom: Math.min(camera.zoom, FIELD_ZOOM) } : camera;
   }

@@ -6,7 +6,7 @@ import { Notice } from '../ui/Notice';
 
 export function UnreadableRecordsNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { unreadableRecordCount } = useAccount().storage;
+  const { unreadableRecordCount } = useAccount().storageStatus;
   if (unreadableRecordCount === 0) return null;
 
   return (

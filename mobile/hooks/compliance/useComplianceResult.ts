@@ -8,14 +8,15 @@ import {
 import { getCurrentYear } from '../../services/compliance/currentYear';
 import { useProAccess } from '../billing/useProAccess';
 import { usePreferences } from '../usePreferences';
-import { useAccount } from '../useServices';
+import { useAccount, useAdapters } from '../useServices';
 
 /** Follows the region, the rules and Pro access, which the stored `complianceStatus` does not. */
 export function useComplianceResult(find: Find): ComplianceResult {
-  const { adapters, complianceService } = useAccount();
+  const { clock } = useAdapters();
+  const { complianceService } = useAccount();
   const { regions } = useStore(complianceService.store);
   const { region: regionId } = usePreferences();
   const { hasPro } = useProAccess();
-  const currentYear = getCurrentYear(adapters.clock);
+  const currentYear = getCurrentYear(clock);
   return getComplianceResult(find, { hasPro, regionId, regions, currentYear });
 }

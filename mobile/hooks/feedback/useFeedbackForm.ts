@@ -8,7 +8,7 @@ import { buildDiagnostics } from '../../services/feedback/buildDiagnostics';
 import { playHaptic } from '../../utils/haptics';
 import { feedbackFormSchema, type FeedbackFormValues } from '../../validation/feedbackSchemas';
 import { useAsyncAction } from '../useAsyncAction';
-import { useAccount } from '../useServices';
+import { useAccount, useAdapters, useServices } from '../useServices';
 import { useUnsavedChangesGuard, type UnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
 interface FeedbackFormState {
@@ -21,8 +21,10 @@ interface FeedbackFormState {
 }
 
 export function useFeedbackForm(onQueued: (feedbackId: string) => void): FeedbackFormState {
-  const { adapters, errorLog, feedbackService } = useAccount();
-  const [diagnostics] = useState(() => buildDiagnostics(adapters.device, errorLog));
+  const { device } = useAdapters();
+  const { errorLog } = useServices();
+  const { feedbackService } = useAccount();
+  const [diagnostics] = useState(() => buildDiagnostics(device, errorLog));
   const { control, handleSubmit } = useForm<FeedbackFormValues>({
     resolver: zodResolver(feedbackFormSchema),
     defaultValues: { topic: 'problem', message: '', shouldAttachDiagnostics: false },

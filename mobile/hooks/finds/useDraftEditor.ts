@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { DraftEditor } from '../../services/finds/draftEditor';
 import type { DraftSource } from '../../services/finds/findDraftService';
-import { useAccount } from '../useServices';
+import { useAccount, useServices } from '../useServices';
 
 type DraftResult =
   | { status: 'loading' | 'missing' }
@@ -11,7 +11,8 @@ type DraftResult =
 
 /** Opens the draft of `initialSource`, which is read once, and releases it on unmount. */
 export function useDraftEditor(initialSource: DraftSource): DraftResult {
-  const { findDraftService, errorLog } = useAccount();
+  const { errorLog } = useServices();
+  const { findDraftService } = useAccount();
   const [source] = useState(initialSource);
   const [attemptCount, setAttemptCount] = useState(1);
   const [result, setResult] = useState<DraftResult>({ status: 'loading' });

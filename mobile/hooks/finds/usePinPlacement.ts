@@ -4,9 +4,12 @@ import { useStore } from 'zustand';
 
 import type { CameraTarget, InitialCamera, MapHandle } from '../../adapters/map/mapView';
 import { extractFindspot, FINDSPOT_ZOOM, type Findspot } from '../../services/finds/findspot';
-import { getPlacementCamera } from '../../services/finds/placementCamera';
+import { getInitialCamera } from '../../services/map/initialCamera';
 import { playHaptic } from '../../utils/haptics';
-import { useAccount } from '../useServices';
+import { getBoundsCenter } from '../../utils/map/mercator';
+import { useAccount, useAdapters } from '../useServices';
+
+const SITE_ZOOM = 17;
 
 interface PinPlacement {
   mapRef: RefObject<MapHandle | null>;
@@ -23,13 +26,17 @@ export function usePinPlacement(
   initialFindspot: Findspot | null,
   huntId: string | null,
 ): PinPlacement {
+  const { clock } = useAdapters();
   const account = useAccount();
   const { locationService } = account;
   const currentFix = useStore(locationService.store, locationService.getCurrentFix);
   const [findspot, setFindspot] = useState(initialFindspot && extractFindspot(initialFindspot));
-  const [initialCamera] = useState(() =>
-    findspot ? { center: findspot, zoom: FINDSPOT_ZOOM } : getPlacementCamera(account, huntId),
-  );
+  const [initialCamera] = useState((): InitialCamera => {
+    if (findspot) return { center: findspot, zoom: FINDSPOT_ZOOM };
+    const huntBbox = huntId && account.stores.hunt.getState().getById(huntId)?.bbox;
+    if (huntBbox) return { center: getBoundsCenter(huntBbox), zoom: SITE_ZOOM };
+    return getInitialCamera(account, clock);
+  });
   const mapRef = useRef<MapHandle>(null);
   const centerRef = useRef('center' in initialCamera ? initialCamera.center : null);
 

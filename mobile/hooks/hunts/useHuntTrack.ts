@@ -2,7 +2,7 @@ import type { Hunt, TrackAnalysis } from '@furrow/core';
 import { useEffect, useState } from 'react';
 
 import { useMediaDownload } from '../sync/useMediaDownload';
-import { useAccount } from '../useServices';
+import { useAccount, useServices } from '../useServices';
 
 interface TrackState {
   /** `missing`: the track file is not on this phone. `failed`: it could not be read. */
@@ -20,7 +20,8 @@ const NO_TRAIL_STATE: TrackState = { status: 'noTrail', analysis: null };
 
 /** Reads a finished hunt's track file. The calling component is keyed by the hunt's id. */
 export function useHuntTrack({ id, simplifiedTrack, trackKey }: Hunt): HuntTrack {
-  const { errorLog, huntService } = useAccount();
+  const { errorLog } = useServices();
+  const { huntService } = useAccount();
   const [state, setState] = useState(LOADING_STATE);
   const hasTrail = simplifiedTrack.length > 0;
   const shouldLoad = hasTrail && state.status === 'loading';

@@ -2,13 +2,15 @@ import { useState } from 'react';
 
 import type { CameraTarget } from '../../adapters/map/mapView';
 import { getInitialCamera } from '../../services/map/initialCamera';
-import { useAccount } from '../useServices';
+import { useAccount, useAdapters } from '../useServices';
 
 /** Opens a tool on the ground that the live map shows, at a zoom of at most `maxZoom`. */
 export function useToolCamera(maxZoom: number): Required<CameraTarget> {
+  const { clock } = useAdapters();
   const account = useAccount();
   const [camera] = useState(() => {
-    const { center, zoom } = account.liveCameraStore.getState().camera ?? getInitialCamera(account);
+    const { center, zoom } =
+      account.liveCameraStore.getState().camera ?? getInitialCamera(account, clock);
     return { center, zoom: Math.min(zoom, maxZoom) };
   });
   return camera;

@@ -7,8 +7,9 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import type { Clock } from '../../adapters/clock/clock';
 import { ISO_DATE_FORMAT } from '../../adapters/datePicker/datePicker';
-import type { Account } from '../../services/openAccount';
+import type { ReadonlyRecordStores } from '../../store/recordStore';
 import { sortNewestFirst } from '../../utils/permissions/permissionList';
 import {
   createPermissionFormSchema,
@@ -16,7 +17,7 @@ import {
 } from '../../validation/permissionSchemas';
 import { useAsyncAction } from '../useAsyncAction';
 import { useGoBack } from '../useGoBack';
-import { useAccount } from '../useServices';
+import { useAccount, useAdapters } from '../useServices';
 import { useToast } from '../useToast';
 import { useUnsavedChangesGuard, type UnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
@@ -29,10 +30,14 @@ interface PermissionFormState {
   endReview: () => void;
 }
 
-function buildDefaultValues(account: Account, draft: Permission | undefined): PermissionFormValues {
-  const permissions = sortNewestFirst(account.stores.permission.getState().getAll());
+function buildDefaultValues(
+  stores: ReadonlyRecordStores,
+  clock: Clock,
+  draft: Permission | undefined,
+): PermissionFormValues {
+  const permissions = sortNewestFirst(stores.permission.getState().getAll());
   const lastRequesterName = permissions.find(({ requesterName }) => requesterName)?.requesterName;
-  const today = dayjs(account.adapters.clock.getNowMs()).format(ISO_DATE_FORMAT);
+  const today = dayjs(clock.getNowMs()).format(ISO_DATE_FORMAT);
   return {
     intent: 'send',
     siteName: draft?.siteName ?? '',
@@ -51,13 +56,13 @@ export function usePermissionForm(initialDraft: Permission | undefined): Permiss
   const router = useRouter();
   const goBack = useGoBack();
   const { showToast } = useToast();
-  const account = useAccount();
-  const { adapters, permissionService, stores } = account;
+  const { clock } = useAdapters();
+  const { permissionService, stores } = useAccount();
   const [draftId, setDraftId] = useState(initialDraft?.id);
   const [reviewedDraft, setReviewedDraft] = useState<Permission | null>(null);
   const { control, formState, handleSubmit, reset, setValue } = useForm({
-    resolver: zodResolver(createPermissionFormSchema(adapters.clock)),
-    defaultValues: buildDefaultValues(account, initialDraft),
+    resolver: zodResolver(createPermissionFormSchema(clock)),
+    defaultValues: buildDefaultValues(stores, clock, initialDraft),
   });
   const { dialogProps, disableGuard } = useUnsavedChangesGuard(formState.isDirty);
 

@@ -12,8 +12,8 @@ interface PendingSection {
 
 /** The records that are not fully synced, newest first. Empty sections are left out. */
 export function usePendingSections(): PendingSection[] {
-  const { storage } = useAccount();
-  const pendingRecords = useSyncExternalStore(storage.onWrite, storage.getPendingRecords);
+  const { onWrite, getPendingRecords } = useAccount().storageStatus;
+  const pendingRecords = useSyncExternalStore(onWrite, getPendingRecords);
 
   return useMemo(() => {
     const listedRecords = pendingRecords

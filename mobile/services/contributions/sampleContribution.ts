@@ -1,6 +1,6 @@
 import { buildContribution, isFinishedHunt, sortByTime, type Contribution } from '@furrow/core';
 
-import type { AccountContext } from '../accountContext';
+import type { ReadonlyRecordStores } from '../../store/recordStore';
 
 const EXAMPLE_VALUES: Omit<Contribution, 'id'> = {
   lat: 52.63,
@@ -18,8 +18,10 @@ interface SampleContribution {
 }
 
 /** For display only. It uses the latest hunt with a trail, if there is one. */
-export function buildSampleContribution({ adapters, stores }: AccountContext): SampleContribution {
-  const id = adapters.device.createUuid();
+export function buildSampleContribution(
+  id: string,
+  stores: ReadonlyRecordStores,
+): SampleContribution {
   const hunts = stores.hunt.getState().getAll();
   const huntsWithTrail = hunts.filter((hunt) => isFinishedHunt(hunt) && hunt.bbox);
   const hunt = sortByTime(huntsWithTrail, ({ startedAt }) => startedAt).at(-1);

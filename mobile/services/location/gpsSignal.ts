@@ -1,4 +1,4 @@
-import type { Account } from '../openAccount';
+import type { AccountServices } from '../openAccount';
 import { getLocationProblem } from './locationProblem';
 
 /** `good` means that a flag or a find logged now would get a position. */
@@ -6,7 +6,7 @@ export type GpsSignal = 'good' | 'weak' | 'searching' | 'unavailable';
 
 export type GpsWarning = 'waiting' | 'weak' | 'stopped';
 
-export function getGpsSignal({ locationService, recordingService }: Account): GpsSignal {
+export function getGpsSignal({ locationService, recordingService }: AccountServices): GpsSignal {
   const { access, latestFix, reportedAccuracyM } = locationService.store.getState();
   if (access && getLocationProblem(access)) return 'unavailable';
   if (locationService.getCurrentFix()) return 'good';
@@ -16,7 +16,7 @@ export function getGpsSignal({ locationService, recordingService }: Account): Gp
   return wasLastFixRejected ? 'weak' : 'searching';
 }
 
-export function getGpsWarning(account: Account): GpsWarning | null {
+export function getGpsWarning(account: AccountServices): GpsWarning | null {
   const { status, gpsStatus, isStalled } = account.recordingService.store.getState();
   const { latestFix } = account.locationService.store.getState();
   const signal = getGpsSignal(account);

@@ -1,8 +1,9 @@
 import { decodeSimplifiedTrack, type Position } from '@furrow/core';
 
+import type { Clock } from '../../adapters/clock/clock';
 import type { CameraTarget } from '../../adapters/map/mapView';
 import { findLatestFinishedHunt } from '../hunts/latestHunt';
-import type { Account } from '../openAccount';
+import type { AccountServices } from '../openAccount';
 import { RECENTER_ZOOM } from './followController';
 
 const OVERVIEW_LAT = 25;
@@ -13,7 +14,7 @@ function findLastKnownPosition({
   locationService,
   recordingService,
   stores,
-}: Account): Position | undefined {
+}: AccountServices): Position | undefined {
   const { latestFix } = locationService.store.getState();
   if (latestFix) return latestFix;
 
@@ -31,12 +32,11 @@ function findLastKnownPosition({
   return hunt && decodeSimplifiedTrack(hunt.simplifiedTrack).at(-1)?.at(-1);
 }
 
-/** Where the user last was or, for a new user without a fix, their time zone's part of the world. */
-export function getInitialCamera(account: Account): Required<CameraTarget> {
+/** Centers on the last known position or, without one, on the longitude of the UTC offset. */
+export function getInitialCamera(account: AccountServices, clock: Clock): Required<CameraTarget> {
   const position = findLastKnownPosition(account);
   if (position) return { center: { lat: position.lat, lon: position.lon }, zoom: RECENTER_ZOOM };
 
-  const { clock } = account.adapters;
   const lon = clock.getUtcOffsetMinutes(clock.getNowMs()) / MINUTES_PER_LONGITUDE_DEGREE;
   return { center: { lat: OVERVIEW_LAT, lon: Math.min(lon, 180) }, zoom: OVERVIEW_ZOOM };
 }

@@ -2,11 +2,11 @@ import type { BoundingBox } from '@furrow/core';
 
 import { i18n } from '../../i18n/i18n';
 import { findLatestFinishedHunt } from '../hunts/latestHunt';
-import type { Account } from '../openAccount';
+import type { AccountServices } from '../openAccount';
 
 /** The latest site hunted inside `bbox`, or a numbered name. No other area has the result. */
 export function suggestAreaName(
-  { huntService, offlineAreaService }: Account,
+  { huntService, offlineAreaService }: AccountServices,
   bbox: BoundingBox,
 ): string {
   const usedNames = new Set(offlineAreaService.store.getState().areas.map(({ name }) => name));

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import type { Account } from '../../../services/openAccount';
+import type { AccountServices } from '../../../services/openAccount';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Notice } from '../../ui/Notice';
 
 /** The hunt of an expired session. A user who cannot sign in yet can still stop the GPS. */
-export function OpenHuntNotice({ account }: { account: Account }): ReactElement {
+export function OpenHuntNotice({ account }: { account: AccountServices }): ReactElement {
   const { t } = useTranslation();
   const { recordingService } = account;
   const status = useStore(recordingService.store, (state) => state.status);

@@ -7,7 +7,7 @@ import { MAP_CARD_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { useLiveValue, useRecordingState } from '../../../hooks/hunts/live/useLiveState';
 import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useAccount } from '../../../hooks/useServices';
+import { useAccount, useAdapters } from '../../../hooks/useServices';
 import { Stat } from '../../ui/Stat';
 
 function LiveStat(
@@ -27,11 +27,12 @@ function LiveStat(
 
 function TimeStat(): ReactElement {
   const { t } = useTranslation();
-  const { adapters, recordingService } = useAccount();
+  const { clock } = useAdapters();
+  const { recordingService } = useAccount();
   const elapsedSeconds = useLiveValue(() => {
     const { status, periods, lastFixAtMs } = recordingService.store.getState();
     // An interrupted hunt's last period is still open, but the time since its last fix never counts.
-    const endMs = status === 'interrupted' ? (lastFixAtMs ?? 0) : adapters.clock.getNowMs();
+    const endMs = status === 'interrupted' ? (lastFixAtMs ?? 0) : clock.getNowMs();
     return getElapsedSeconds(periods, endMs);
   });
   return <LiveStat label={t('hunts.live.card.time')} value={formatElapsedTime(elapsedSeconds)} />;

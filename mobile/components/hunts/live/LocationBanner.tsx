@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { useLocationState } from '../../../hooks/hunts/live/useLiveState';
 import { useLocationProblem } from '../../../hooks/location/useLocationProblem';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useAccount } from '../../../hooks/useServices';
+import { useAccount, useAdapters } from '../../../hooks/useServices';
 import { Notice } from '../../ui/Notice';
 
 export function LocationBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { adapters, locationService } = useAccount();
+  const { device } = useAdapters();
+  const { locationService } = useAccount();
   const problem = useLocationProblem();
   const canAskAgain = useLocationState(({ access }) => access?.canAskAgain);
   const canPrompt = problem === 'undetermined' || (problem === 'denied' && canAskAgain);
   const [fixProblem] = useAsyncAction(
     'fixLocationProblem',
-    () =>
-      canPrompt ? locationService.requestWhileInUsePermission() : adapters.device.openSettings(),
+    () => (canPrompt ? locationService.requestWhileInUsePermission() : device.openSettings()),
     t('hunts.live.locationActionFailed'),
   );
   if (!problem) return null;

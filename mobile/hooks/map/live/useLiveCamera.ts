@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { CameraChange, InitialCamera } from '../../../adapters/map/mapView';
 import { getInitialCamera } from '../../../services/map/initialCamera';
 import { getQueryArea, type QueryArea } from '../../../utils/map/queryArea';
-import { useAccount } from '../../useServices';
+import { useAccount, useAdapters } from '../../useServices';
 import { useFollowCamera, type FollowCamera } from '../useFollowCamera';
 
 interface LiveCamera extends FollowCamera {
@@ -14,8 +14,9 @@ interface LiveCamera extends FollowCamera {
 }
 
 export function useLiveCamera(position: Position | null): LiveCamera {
+  const { clock } = useAdapters();
   const account = useAccount();
-  const [initialCamera] = useState(() => getInitialCamera(account));
+  const [initialCamera] = useState(() => getInitialCamera(account, clock));
   const [queryArea, setQueryArea] = useState<QueryArea | null>(null);
   const followCamera = useFollowCamera(position);
   const { recenterCamera } = followCamera;

@@ -49,7 +49,7 @@ export interface AuthService {
   /** Clears the attempt, and revokes its session if it is `unconfirmed`. */
   discardAttempt(): Promise<void>;
   /** Erases the phone's copy only after the server has confirmed the deletion. */
-  deleteAccount(account: Account): Promise<void>;
+  deleteAccount(): Promise<void>;
 }
 
 interface AuthDependencies {
@@ -151,7 +151,9 @@ export function createAuthService(
       store.setState({ linkRequest });
     },
 
-    async deleteAccount(account) {
+    async deleteAccount() {
+      const account = await sessionService.loadAccount();
+      if (!account) throw new Error('Cannot delete the account: no user is signed in');
       await finishHuntOnServer(account);
       const { restorableUntil } = await requestAccountDeletion(account.apiClient);
       store.setState({ restorableUntil });

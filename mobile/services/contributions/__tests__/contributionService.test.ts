@@ -144,7 +144,7 @@ test('discards its queue without an upload when another phone has withdrawn', as
 test('deletes its contributions with the account', async () => {
   const phone = await signInWithSentContribution();
 
-  await phone.services.authService.deleteAccount(phone.account);
+  await phone.services.authService.deleteAccount();
 
   await expect.poll(countRows, POLL_OPTIONS).toBe(0);
 });

@@ -9,7 +9,7 @@ test('opens at the end of an interrupted trail', async () => {
   const app = await createRecordingApp();
   await walkNorth(app, { distanceM: 60 });
 
-  const { center } = getInitialCamera((await restartTestApp(app)).account);
+  const { center } = getInitialCamera((await restartTestApp(app)).account, app.adapters.clock);
 
   expect(getDistanceM(FIELD_ORIGIN, center)).toBeCloseTo(60, -1);
 });
@@ -21,7 +21,7 @@ test('opens at the latest hunt that has a trail', async () => {
   await app.recordingService.startHunt();
   await app.recordingService.endHunt();
 
-  const { center } = getInitialCamera((await restartTestApp(app)).account);
+  const { center } = getInitialCamera((await restartTestApp(app)).account, app.adapters.clock);
 
   expect(getDistanceM(FIELD_ORIGIN, center)).toBeCloseTo(60, -1);
 });
@@ -30,5 +30,8 @@ test('opens over the time zone when no position is known', async () => {
   const { account, adapters } = await createTestApp();
   adapters.clock.utcOffsetMinutes = -300;
 
-  expect(getInitialCamera(account)).toEqual({ center: { lat: 25, lon: -75 }, zoom: 1.5 });
+  expect(getInitialCamera(account, adapters.clock)).toEqual({
+    center: { lat: 25, lon: -75 },
+    zoom: 1.5,
+  });
 });

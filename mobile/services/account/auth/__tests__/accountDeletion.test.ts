@@ -25,7 +25,7 @@ async function createDeletedAccount() {
   const phone = await createSignedInPhone();
   const { user } = phone.session;
   const { photoKey } = await logFindWithPhoto(phone);
-  await phone.authService.deleteAccount(phone.account);
+  await phone.authService.deleteAccount();
   return { phone, user, photoKey };
 }
 
@@ -42,7 +42,7 @@ test('keeps the data of another account on the phone', async () => {
   const expectedNames = listStoredNames(phone, firstUserId);
   await phone.sessionService.startSession(await server.createSession());
 
-  await phone.authService.deleteAccount(phone.account);
+  await phone.authService.deleteAccount();
 
   expect(listStoredNames(phone, firstUserId)).toEqual(expectedNames);
 });
@@ -52,7 +52,7 @@ test('erases nothing when the server is unreachable', async () => {
   await logFind(phone);
   phone.adapters.connectivity.setIsOnline(false);
 
-  await expect(phone.authService.deleteAccount(phone.account)).rejects.toThrow('no network');
+  await expect(phone.authService.deleteAccount()).rejects.toThrow('no network');
 
   expect(getFinds(await relaunchPhone(phone))).toHaveLength(1);
 });
@@ -62,7 +62,7 @@ test('finishes an interrupted erasure at the next launch', async () => {
   const { userId } = phone.account;
   await logFindWithPhoto(phone);
   vi.spyOn(phone.adapters.fileStore, 'deleteFile').mockRejectedValueOnce(new Error('I/O error'));
-  await phone.authService.deleteAccount(phone.account);
+  await phone.authService.deleteAccount();
 
   await relaunchPhone(phone);
 
@@ -108,7 +108,7 @@ test('does not resume the hunt of an account that was deleted during it and rest
   const { email } = phone.session.user;
   const { id } = await phone.account.recordingService.startHunt();
   await waitUntilIdle(phone);
-  await phone.authService.deleteAccount(phone.account);
+  await phone.authService.deleteAccount();
 
   await phone.authService.openLink(await requestLink(phone, email, 'restore'));
   await waitUntilIdle(phone);
@@ -121,7 +121,7 @@ test('keeps recording when a deletion fails offline', async () => {
   await phone.account.recordingService.startHunt();
   await disconnectPhone(phone);
 
-  await expect(phone.authService.deleteAccount(phone.account)).rejects.toThrow('no network');
+  await expect(phone.authService.deleteAccount()).rejects.toThrow('no network');
 
   expect(phone.account.recordingService.store.getState().status).toBe('recording');
 });
