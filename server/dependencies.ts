@@ -10,7 +10,7 @@ import type { MediaStore } from './media/mediaStore';
 import type { PortalMap } from './overlays/portal/portalMap';
 import type { Clock } from './time';
 
-/** What an entry hands to `createApp`. */
+/** The dependencies that an entry injects into `createApp`. */
 export interface Dependencies {
   pool: Pool;
   clock: Clock;
@@ -18,10 +18,10 @@ export interface Dependencies {
   mailer: Mailer;
   mediaStore: MediaStore;
   portalMap: PortalMap;
-  /** Null switches the provider off. */
+  /** Null disables the provider. */
   googleClient: GoogleClient | null;
   appleClient: AppleClient | null;
-  /** A store without a verifier is switched off. */
+  /** A store without a verifier is disabled. */
   storeVerifiers: StoreVerifier[];
   /** The server's origin as users reach it, without a trailing slash. */
   publicUrl: string;

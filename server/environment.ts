@@ -20,7 +20,7 @@ export function parseVariables<T>(environment: Environment, schema: z.ZodType<T>
   return values;
 }
 
-/** A group takes all of its variables or none. Returns null for none. */
+/** Returns null when no variable of `schema` is set. Otherwise all of them are required. */
 export function parseVariableGroup<T>(
   environment: Environment,
   schema: z.ZodPipe<z.ZodObject, z.ZodType<T>>,

@@ -6,8 +6,8 @@ export type ProState = (typeof PRO_STATES)[number];
 export type ProFields = Pick<User, 'isPro' | 'proExpiresAt'>;
 
 /**
- * Decides access to every Pro feature. It does not compare `proExpiresAt` with the time: only the
- * server learns whether the subscription renewed, so the last known `isPro` applies until it does.
+ * Decides access to every Pro feature. `proExpiresAt` is ignored: only the server can query a
+ * renewal, so the last synced `isPro` applies while the phone is offline.
  */
 export function hasProAccess(user: ProFields | null): boolean {
   return user?.isPro ?? false;

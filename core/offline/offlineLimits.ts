@@ -10,7 +10,7 @@ export const OFFLINE_LIMITS = {
 
 export type OfflineLimit = keyof typeof OFFLINE_LIMITS;
 
-/** An unfinished area reserves its estimate. */
+/** Includes the estimated `sizeBytes` of each area whose `status` is not `ready`. */
 export function getUsedOfflineBytes(areas: readonly OfflineArea[]): number {
   return areas.reduce((totalBytes, { sizeBytes }) => totalBytes + sizeBytes, 0);
 }

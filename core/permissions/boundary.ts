@@ -49,7 +49,8 @@ function unwrapPolygon(polygon: BoundaryPolygon): BoundaryPolygon {
 function getPolygonAreaM2(polygon: BoundaryPolygon): number {
   const [origin] = getBoundaryVertices(polygon);
   if (!origin) return 0;
-  // Turf's sphere is 0.56% too small at 60° latitude, so it gets true offsets from its own origin.
+  // Turf's spherical `area` is 0.56% too small at 60° latitude, so `ring` is projected to meters
+  // and placed at 0°, 0°.
   const projection = createLocalProjection(origin);
   const ring = polygon.coordinates[0].map(([lon, lat]) => {
     const { eastM, northM } = projection.toLocalPoint({ lat, lon });

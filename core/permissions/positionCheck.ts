@@ -1,5 +1,6 @@
 import type { Permission } from '../records/entities';
 import type { Position } from '../records/fields';
+import { sortByTime } from '../time';
 import { isInsideBoundary } from './boundary';
 import { getPermissionStatus, isPermissionValid } from './permissionStatus';
 
@@ -22,15 +23,19 @@ function buildWarning(invalidPermission: Permission, nowMs: number): PermissionW
   return { permission: invalidPermission, reason: status === 'granted' ? 'notStarted' : status };
 }
 
-/** A valid permission at `position` overrides every warning. Among equals, the newest decides. */
+/**
+ * A valid permission at `position` suppresses `warning`. The latest `createdAt` takes precedence.
+ */
 export function checkPermissionsAt(
   permissions: readonly Permission[],
   position: Position,
   nowMs: number,
 ): PositionCheck {
-  const coveringPermissions = permissions
-    .filter(({ boundary }) => boundary !== null && isInsideBoundary(position, boundary))
-    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
+  const coveringPermissions = sortByTime(
+    permissions.filter(({ boundary }) => boundary !== null && isInsideBoundary(position, boundary)),
+    ({ createdAt }) => createdAt,
+    'newestFirst',
+  );
 
   const suggestion = coveringPermissions.find((permission) => isPermissionValid(permission, nowMs));
   if (suggestion) return { suggestion, warning: null };

@@ -36,7 +36,7 @@ export function getBoundaryProblem(boundary: Boundary): BoundaryProblem | null {
   return getBoundaryAreaM2(boundary) < minAreaM2 ? 'tooSmall' : null;
 }
 
-/** Lists what keeps a draft from being requested, with at most one problem per field. */
+/** Validates `terms` for a request. Returns at most one problem per field. */
 export function getRequestProblems(terms: PermissionTerms, nowMs: number): RequestProblem[] {
   const { boundary, validFrom, validTo } = terms;
   const missingFields = REQUIRED_TEXT_FIELDS.filter((field) => !terms[field]?.trim());

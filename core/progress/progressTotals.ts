@@ -20,7 +20,7 @@ export function isFinishedHunt({ status }: Pick<Hunt, 'status'>): boolean {
 
 /** Excludes pauses, drives and losses of signal. */
 export function getRecordedSeconds(hunt: Pick<Hunt, 'activeSeconds' | 'idleSeconds'>): number {
-  // A hunt that was left recording on a table is idle for hours, so idle time has a cap.
+  // `idleSeconds` is capped, because a hunt that was never ended accumulates hours of it.
   return hunt.activeSeconds + Math.min(hunt.idleSeconds, hunt.activeSeconds);
 }
 

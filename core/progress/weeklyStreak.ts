@@ -23,7 +23,7 @@ export function listHuntWeeks(hunts: readonly Hunt[]): HuntWeek[] {
   return [...weeksByIndex.values()];
 }
 
-/** A streak lasts until a whole week has passed without a hunt. */
+/** Returns 0 unless a finished hunt started in the week of `now` or the week before. */
 export function getCurrentStreakWeeks(hunts: readonly Hunt[], now: LocalTime): number {
   const lastWeek = listHuntWeeks(hunts).at(-1);
   return lastWeek && lastWeek.weekIndex >= getLocalWeekIndex(now) - 1 ? lastWeek.streakWeeks : 0;

@@ -1,4 +1,4 @@
-function padToTwoDigits(value: number): string {
+export function padToTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 

@@ -24,7 +24,7 @@ interface StoreAccountState {
   storePurchase: { purchaseToken: string; isFinished: boolean } | null;
 }
 
-/** What the store remembers about the phone's owner. It outlives the app's process. */
+/** The state of the App Store account. It outlives the app's process. */
 interface StoreAccount {
   getState(): StoreAccountState;
   setState(state: StoreAccountState): void;
@@ -66,7 +66,7 @@ export class FakeBilling implements Billing {
 
   async purchase(period: BillingPeriod, userId: string): Promise<PurchaseResult> {
     const choice = await this.choosePayment(period);
-    if (choice === 'pay') return this.chargePurchase({ period, userId });
+    if (choice === 'pay') return this.createPurchase({ period, userId });
     if (choice === 'decline') throw new Error(`Cannot purchase a ${period}: payment declined`);
     if (choice === 'cancel') return 'cancelled';
     this.deferredPurchase = { period, userId };
@@ -80,7 +80,7 @@ export class FakeBilling implements Billing {
 
   async approveDeferredPurchase(): Promise<void> {
     if (!this.deferredPurchase) throw new Error('Cannot approve a purchase: none is deferred');
-    const purchase = await this.chargePurchase(this.deferredPurchase);
+    const purchase = await this.createPurchase(this.deferredPurchase);
     this.deferredPurchase = null;
     this.purchaseEmitter.emitEvent(purchase);
   }
@@ -90,7 +90,7 @@ export class FakeBilling implements Billing {
       throw new Error('Cannot reach the store: no network');
   }
 
-  private async chargePurchase(body: FakePurchase): Promise<StorePurchase> {
+  private async createPurchase(body: FakePurchase): Promise<StorePurchase> {
     const { purchaseToken } = await this.apiClient.sendRequest({
       method: 'POST',
       path: '/dev/app-store/purchases',

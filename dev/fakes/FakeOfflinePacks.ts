@@ -9,7 +9,7 @@ import type {
 const KEY_PREFIX = 'fakeOfflinePacks/';
 const STEP_COUNT = 20;
 const STEP_DURATION_MS = 500;
-/** A real download never matches its estimate either. */
+/** Makes the downloaded `sizeBytes` differ from `estimateDownload`, as with Mapbox. */
 const SIZE_TO_ESTIMATE_RATIO = 0.8;
 
 type Dependencies = Pick<ServiceAdapters, 'clock' | 'connectivity' | 'keyValueStore'>;

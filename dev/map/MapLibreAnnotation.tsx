@@ -33,8 +33,8 @@ export function MapLibreAnnotation({
   const [marker] = useState(() => createMarker(position, onDragEnd !== undefined));
 
   const handleDragEnd = useEffectEvent(() => {
-    const dropped = marker.getLngLat();
-    onDragEnd?.({ lat: dropped.lat, lon: dropped.lng });
+    const dropPosition = marker.getLngLat();
+    onDragEnd?.({ lat: dropPosition.lat, lon: dropPosition.lng });
   });
 
   useEffect(() => {

@@ -9,7 +9,7 @@ import { Map as MapLibreMap } from 'maplibre-gl';
 import { FARM_ORIGIN } from './farmGrid';
 import { buildFarmlandStyle } from './farmlandStyle';
 
-/** Only the farm is drawn, so a camera further out than this opens on the farm, not on a blank. */
+/** The style has no data outside the farm, so a lower initial zoom becomes `FARM_OVERVIEW`. */
 const MIN_INITIAL_ZOOM = 10;
 const FARM_OVERVIEW = { center: FARM_ORIGIN, zoom: 15.5 };
 
@@ -29,8 +29,8 @@ export function createMapLibreMap(
   baseStyle: BaseStyle,
   initialCamera: InitialCamera,
 ): MapLibreMap {
-  const isWorldOverview = 'zoom' in initialCamera && initialCamera.zoom < MIN_INITIAL_ZOOM;
-  const camera = isWorldOverview ? FARM_OVERVIEW : initialCamera;
+  const isBelowMinZoom = 'zoom' in initialCamera && initialCamera.zoom < MIN_INITIAL_ZOOM;
+  const camera = isBelowMinZoom ? FARM_OVERVIEW : initialCamera;
   const map = new MapLibreMap({
     container,
     style: buildFarmlandStyle(baseStyle),

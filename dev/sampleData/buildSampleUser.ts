@@ -11,8 +11,7 @@ import {
   type SyncRecord,
 } from '@furrow/core';
 
-import { createRandomSource } from '../simulation/randomSource';
-import { createSeededUuid } from './createSeededUuid';
+import { createRandomSource, type RandomSource } from '../simulation/randomSource';
 import { COMMON_FINDS, FLAG_NOTES, TRASH_FINDS, type FindTemplate } from './findCatalog';
 import { drawFindPhoto, type PhotoSubject } from './photos/drawFindPhoto';
 import { recordTrack } from './recordTrack';
@@ -35,6 +34,12 @@ type Findspot = Pick<
   Payload<'flag'>,
   'lat' | 'lon' | 'accuracyM' | 'huntId' | 'source' | 'createdAt' | 'utcOffsetMinutes'
 >;
+
+function createSeededUuid(random: RandomSource): string {
+  return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
+    random.getInteger(0, 15).toString(16),
+  );
+}
 
 function buildFindspot(huntId: string, { recordedAtMs, ...position }: AccurateFix): Findspot {
   return {

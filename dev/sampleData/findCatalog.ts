@@ -12,7 +12,7 @@ export interface FindTemplate {
   photoSubjects?: PhotoSubject[];
 }
 
-/** Finds that turn up once in the season. */
+/** Each of these occurs once in `SEASON_PLAN`. */
 export const NOTABLE_FINDS = {
   edwardPenny: {
     category: 'coin',

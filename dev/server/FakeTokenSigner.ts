@@ -7,7 +7,7 @@ import { exportJWK, SignJWT, type JSONWebKeySet, type JWTPayload } from 'jose';
 
 const TOKEN_LIFETIME_MS = 10 * MS_PER_MINUTE;
 
-/** Signs identity tokens with a key of its own. The key is slow to generate, so it is lazy. */
+/** Signs identity tokens. `keyPair` is generated lazily, because RSA key generation is slow. */
 export class FakeTokenSigner {
   private readonly header = { alg: 'RS256', kid: randomUUID() };
   private keyPair: Promise<KeyPairKeyObjectResult> | undefined;

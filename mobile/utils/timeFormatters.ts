@@ -1,3 +1,4 @@
+import { padToTwoDigits, SECONDS_PER_HOUR } from '@furrow/core';
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
@@ -23,14 +24,10 @@ export function formatLocalTime(
 function splitSeconds(totalSeconds: number): { hours: number; minutes: number; seconds: number } {
   const wholeSeconds = Math.max(0, Math.floor(totalSeconds));
   return {
-    hours: Math.floor(wholeSeconds / 3600),
+    hours: Math.floor(wholeSeconds / SECONDS_PER_HOUR),
     minutes: Math.floor(wholeSeconds / 60) % 60,
     seconds: wholeSeconds % 60,
   };
-}
-
-function padToTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
 }
 
 /** "3h 24m", "37 min" or "50 s". Minutes alone are not "37m", which reads as meters. */

@@ -41,7 +41,7 @@ function toFieldError({ field, code }: RequestProblem): FieldError {
   return { field, message: i18n.t(`permissions.problems.${code}`) };
 }
 
-/** Lists what keeps `input` from being sent. */
+/** Validates `input` for the `send` intent. */
 export function getSendErrors(input: PermissionInput, nowMs: number): FieldError[] {
   const errors = getRequestProblems(buildPermissionTerms(input), nowMs).map(toFieldError);
   if (parseShareTarget(input.ownerContact)) return errors;

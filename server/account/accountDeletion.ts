@@ -4,7 +4,7 @@ import { runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { releaseAppleToken, revokeAppleToken } from './auth/appleRefreshTokens';
 import { deleteUserSessions } from './auth/sessions';
-import { RESTORE_PERIOD_MS } from './restorePeriod';
+import { RESTORE_PERIOD_MS } from './users';
 
 /** Ends all access to the account at once. Its rows and media stay until the purge. */
 export async function deleteAccount(

@@ -2,7 +2,7 @@ import type { Dependencies } from '../dependencies';
 
 const APP_VERSION_PATTERN = /^[\w.+() -]{1,32}$/;
 
-/** Stores all the usage data there is. A malformed `appVersion` is ignored. */
+/** Stores the sync time and `appVersion`. A malformed `appVersion` is ignored. */
 export async function recordUsage(
   { pool, clock }: Dependencies,
   userId: string,

@@ -1,21 +1,31 @@
-import { formatTimestamp, userSchema, type User } from '@furrow/core';
+import {
+  formatTimestamp,
+  MS_PER_DAY,
+  RESTORE_PERIOD_DAYS,
+  userSchema,
+  type User,
+} from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { acquireAdvisoryLock } from '../database/pool';
 import { ApiError } from '../http/apiError';
 import type { Identity } from './auth/identity';
-import { RESTORE_PERIOD_MS } from './restorePeriod';
+
+export const RESTORE_PERIOD_MS = RESTORE_PERIOD_DAYS * MS_PER_DAY;
 
 /** Selects a `User` from `users`. */
 export const USER_COLUMNS = `users.id, users.email, users.auth_provider AS "authProvider",
   users.is_pro AS "isPro", users.pro_expires_at AS "proExpiresAt", users.created_at AS "createdAt"`;
 
-/** `signIn` creates a missing account and refuses a deleted one. `restore` does the opposite. */
+/**
+ * `signIn` creates a missing account and rejects a deleted one. `restore` rejects a missing account
+ * and restores a deleted one.
+ */
 export type SignInIntent = 'signIn' | 'restore';
 
 type UserRow = User & { deletedAt: string | null };
 
-/** Prefers the account that the identity is linked to over the one that has its address. */
+/** Matches by `provider` and `subject` first, and by `verifiedEmail` second. */
 async function findUserForUpdate(
   client: PoolClient,
   { provider, subject, verifiedEmail }: Identity,
@@ -31,7 +41,7 @@ async function findUserForUpdate(
   return rows[0] ?? null;
 }
 
-/** An account that is past restoring awaits the purge, and gives up its address and identities. */
+/** Skips an account deleted over `RESTORE_PERIOD_MS` ago, and clears its email and identities. */
 async function findUnexpiredUser(
   client: PoolClient,
   identity: Identity,
@@ -42,7 +52,7 @@ async function findUnexpiredUser(
 
   await client.query('UPDATE users SET email = NULL WHERE id = $1', [row.id]);
   await client.query('DELETE FROM identities WHERE user_id = $1', [row.id]);
-  // The identity's address can belong to another account.
+  // `identity.verifiedEmail` can match a second account.
   return findUnexpiredUser(client, identity, nowMs);
 }
 
@@ -62,7 +72,7 @@ export async function resolveUser(
   intent: SignInIntent,
   nowMs: number,
 ): Promise<User> {
-  // Simultaneous first sign-ins of one person have no row to lock yet.
+  // Serializes concurrent first sign-ins, which have no `users` row to lock.
   await acquireAdvisoryLock(client, `identity:${identity.verifiedEmail ?? identity.subject}`);
   const row = await findUnexpiredUser(client, identity, nowMs);
 

@@ -58,7 +58,7 @@ function hasVerificationStatus(error: unknown, status: VerificationStatus): bool
   return error instanceof VerificationException && error.status === status;
 }
 
-function isRefusal(error: unknown): boolean {
+function isInvalidPurchaseError(error: unknown): boolean {
   if (error instanceof APIException) return [400, 404].includes(error.httpStatusCode);
   return (
     error instanceof VerificationException &&
@@ -134,7 +134,8 @@ export function createAppStoreVerifier(
 
   return {
     storeName: 'appStore',
-    verifyPurchase: (token) => awaitStoreQuery(verifyPurchase(token), isRefusal),
-    fetchSubscription: (reference) => awaitStoreQuery(fetchSubscription(reference), isRefusal),
+    verifyPurchase: (token) => awaitStoreQuery(verifyPurchase(token), isInvalidPurchaseError),
+    fetchSubscription: (reference) =>
+      awaitStoreQuery(fetchSubscription(reference), isInvalidPurchaseError),
   };
 }

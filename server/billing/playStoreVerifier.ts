@@ -44,7 +44,7 @@ const purchaseSchema = z.object({
   ),
 });
 
-function isRefusal(error: unknown): boolean {
+function isInvalidPurchaseError(error: unknown): boolean {
   return error instanceof gaxios.GaxiosError && [400, 404, 410].includes(error.status ?? 0);
 }
 
@@ -88,7 +88,7 @@ export function createPlayStoreVerifier(
   }
 
   function verifyPurchase(purchaseToken: string): Promise<StoreSubscription> {
-    return awaitStoreQuery(fetchSubscription(purchaseToken), isRefusal);
+    return awaitStoreQuery(fetchSubscription(purchaseToken), isInvalidPurchaseError);
   }
 
   return {

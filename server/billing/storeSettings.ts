@@ -45,7 +45,7 @@ const playStoreSchema = z
     privateKey: values.PLAY_STORE_PRIVATE_KEY,
   }));
 
-/** Null switches a store off. */
+/** Null disables a store. */
 export interface StoreSettings {
   appStore: AppStoreSettings | null;
   playStore: PlayStoreSettings | null;

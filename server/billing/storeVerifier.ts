@@ -45,16 +45,19 @@ async function rejectAfterTimeout(): Promise<never> {
   throw new Error(`The store did not answer within ${STORE_TIMEOUT_MS} ms`);
 }
 
-/** Bounds the wait for `query`. `isRefusal` tells an invalid purchase from an outage. */
+/**
+ * Rejects with `purchase_invalid` for an error that matches `isInvalidPurchaseError`, and with
+ * `unavailable` for another store error or after `STORE_TIMEOUT_MS`.
+ */
 export async function awaitStoreQuery<T>(
   query: Promise<T>,
-  isRefusal: (error: unknown) => boolean,
+  isInvalidPurchaseError: (error: unknown) => boolean,
 ): Promise<T> {
   try {
     return await Promise.race([query, rejectAfterTimeout()]);
   } catch (cause) {
     if (cause instanceof ApiError) throw cause;
-    throw isRefusal(cause)
+    throw isInvalidPurchaseError(cause)
       ? new ApiError('purchase_invalid', 'The store does not recognize the purchase', { cause })
       : new ApiError('unavailable', 'The store is unavailable. Retry later', { cause });
   }

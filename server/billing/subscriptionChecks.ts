@@ -6,7 +6,10 @@ import { ApiError } from '../http/apiError';
 import type { PurchaseReference, StoreVerifier } from './storeVerifier';
 import { saveSubscription, updateProFields } from './subscriptions';
 
-/** Keeps other instances off a subscription during its check. A failed check is due again after it. */
+/**
+ * A check first advances `next_check_at` by this, so other instances skip the row. It is also the
+ * retry delay of a failed check.
+ */
 const CHECK_LEASE_MS = 30 * MS_PER_MINUTE;
 const ROW_COLUMNS = `store_name AS "storeName", purchase_id AS "purchaseId",
   is_sandbox AS "isSandbox", user_id AS "userId"`;
@@ -34,8 +37,8 @@ function deactivateIfExpired({ pool, clock }: Dependencies, row: SubscriptionRow
 }
 
 /**
- * An outage leaves the last known state. A subscription that the store disowns, or whose store is
- * switched off, keeps the period that was paid for.
+ * An `unavailable` error leaves `row` unchanged. After `purchase_invalid` or `provider_disabled`,
+ * it stays active until `expires_at`.
  */
 async function checkSubscription(dependencies: Dependencies, row: SubscriptionRow): Promise<void> {
   try {

@@ -7,10 +7,10 @@ import type { Dependencies } from '../dependencies';
 import { notifyUser } from '../push/topics';
 import type { StoreSubscription } from './storeVerifier';
 
-/** Both stores retry a failed payment for up to this long, and revive the subscription on success. */
+/** Both stores retry a failed payment for up to this long, and then reactivate the subscription. */
 const RECOVERY_PERIOD_MS = 60 * MS_PER_DAY;
 
-/** Daily, which finds refunds, and at every maintenance run from an hour before the expiry. */
+/** Daily, to detect refunds, and at every maintenance run from an hour before `expiresAtMs`. */
 function getNextCheckAt({ isActive, expiresAtMs }: StoreSubscription, nowMs: number): Date | null {
   const dailyCheckMs = nowMs + MS_PER_DAY;
   if (isActive) return new Date(Math.min(dailyCheckMs, expiresAtMs - MS_PER_HOUR));
@@ -44,13 +44,13 @@ async function findBuyerId(client: PoolClient, buyerId: string | null): Promise<
 }
 
 /**
- * Stores `subscription` and resolves to its owner's id. The owner is the account that paid for it;
- * if that account is purged or unknown, the one that holds it; and otherwise `claimantId`.
+ * Stores `subscription` and resolves to its owner's id: `buyerId` if that user exists, or else the
+ * previous row's `user_id`, or else `requestUserId`.
  */
 export function saveSubscription(
   { pool, clock }: Dependencies,
   subscription: StoreSubscription,
-  claimantId: string,
+  requestUserId: string,
 ): Promise<string> {
   const { storeName, purchaseId, replacedPurchaseId, isSandbox, period } = subscription;
   const { buyerId, isActive, willRenew, expiresAtMs } = subscription;
@@ -60,12 +60,12 @@ export function saveSubscription(
 
   return runTransaction(pool, async (client) => {
     await acquireAdvisoryLock(client, `purchase:${storeName}:${purchaseId}`);
-    const { rows: holders } = await client.query<{ id: string }>(
+    const { rows: previousOwners } = await client.query<{ id: string }>(
       `DELETE FROM subscriptions WHERE store_name = $1 AND purchase_id IN ($2, $3)
        RETURNING user_id AS id`,
       [storeName, purchaseId, replacedPurchaseId],
     );
-    const ownerId = (await findBuyerId(client, buyerId)) ?? holders[0]?.id ?? claimantId;
+    const ownerId = (await findBuyerId(client, buyerId)) ?? previousOwners[0]?.id ?? requestUserId;
     await client.query(
       `INSERT INTO subscriptions (store_name, purchase_id, user_id, is_sandbox, period, is_active,
          will_renew, expires_at, next_check_at)
@@ -82,7 +82,7 @@ export function saveSubscription(
         nextCheckAt,
       ],
     );
-    for (const userId of new Set([ownerId, ...holders.map(({ id }) => id)])) {
+    for (const userId of new Set([ownerId, ...previousOwners.map(({ id }) => id)])) {
       await updateProFields(client, userId);
     }
     return ownerId;

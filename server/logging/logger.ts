@@ -25,7 +25,7 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
   );
 }
 
-/** Has the route's pattern in place of the URL, whose path and query can hold a token. */
+/** Logs `route` instead of the URL, whose path and query can contain a token. */
 function describeResponse(request: Request, response: Response, durationMs: number): object {
   return {
     method: request.method,

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-/** A user waits for the response while the mail is sent, and the defaults are minutes long. */
+/** `sendMail` blocks an HTTP response, and nodemailer's default timeouts are minutes long. */
 const SMTP_TIMEOUT_MS = 10_000;
 
 export interface MailContent {

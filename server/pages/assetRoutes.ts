@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { extname } from 'node:path';
 
+import { MS_PER_SECOND, MS_PER_WEEK } from '@furrow/core';
 import { Router } from 'express';
 
 import {
@@ -11,7 +12,7 @@ import {
 import { renderLogo } from './logo';
 import { FONTS, STYLESHEET, STYLESHEET_PATH } from './stylesheet';
 
-const CACHE_LIFETIME_SECONDS = 7 * 24 * 60 * 60;
+const CACHE_LIFETIME_SECONDS = MS_PER_WEEK / MS_PER_SECOND;
 
 export function createAssetRoutes(): Router {
   const router = Router();

@@ -1,6 +1,6 @@
 /** Each row of a tile is one 32-bit integer, with a bit for each cell. */
 const TILE_SIDE_CELL_COUNT = 32;
-/** More tiles than a region has along one axis, which makes each tile's key unique. */
+/** Exceeds a region's tile count along one axis, so each key of `tilesByKey` is unique. */
 const TILE_KEY_STRIDE = 32_768;
 
 /** A set of grid cells, stored in square tiles that exist only where the set has a cell. */

@@ -4,7 +4,7 @@ import { getNearestFraction, visitSweptSpans } from './sweptCells';
 
 const CELL_SIZE_M = 2;
 const CHUNK_SIDE_CELL_COUNT = 32;
-/** A return to a cell is a new pass only after this much track, so standing in it is one pass. */
+/** The track length between two visits to a cell above which `passCount` increments. */
 const MIN_PASS_SEPARATION_M = 5;
 
 export interface HeatmapCell {
@@ -33,7 +33,7 @@ interface HeatmapGrid {
 
 interface CellVisit {
   cell: HeatmapCell;
-  /** How far along the track the latest visit was. */
+  /** The track length from the hunt's start to this visit. */
   trackDistanceM: number;
 }
 
@@ -50,7 +50,7 @@ export function createHeatmapGrid(): HeatmapGrid {
   const committed: GridState = { regions: [], trackLengthM: 0, visitsByChunkId: new Map() };
   const chunkCache = new WeakMap<ChunkVisits, HeatmapChunk>();
 
-  /** A state that lacks the chunk starts from a copy of the committed one. */
+  /** If `state` lacks `chunkId`, it gets a copy of that chunk's visits in `committed`. */
   function getWritableVisits(state: GridState, chunkId: string): ChunkVisits {
     const visits =
       state.visitsByChunkId.get(chunkId) ?? new Map(committed.visitsByChunkId.get(chunkId));
@@ -112,7 +112,9 @@ export function createHeatmapGrid(): HeatmapGrid {
   };
 }
 
-/** Puts the track's start at the center of a cell. At a corner it would be in reach of no cell. */
+/**
+ * Moves the region's origin to a cell center. A corner is over `SWEEP_RADIUS_M` from every center.
+ */
 function shiftByHalfCell(edge: ProjectedEdge): ProjectedEdge {
   const shiftM = CELL_SIZE_M / 2;
   return {

@@ -1,7 +1,7 @@
 import type { HeatmapCell } from './heatmapGrid';
 
 const MAX_EMPTY_LINE_COUNT = 4;
-/** More columns than a region has, which places regions side by side. */
+/** Exceeds a region's column count, so the columns of two regions never overlap. */
 const REGION_COLUMN_STRIDE = 1_000_000;
 
 /** Unit squares for an SVG view box of `columnCount` by `rowCount`. Row 0 is the northernmost. */

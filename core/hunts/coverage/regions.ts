@@ -16,7 +16,7 @@ export interface Edge {
   to: Position;
 }
 
-/** A part of the globe that is small enough for one flat grid. Nearly every hunt has just one. */
+/** The area within `REGION_RADIUS_M` of `origin`, which shares one planar grid. */
 export interface Region {
   index: number;
   origin: Position;

@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '../../time';
 import type { EventEntry } from './trackFile';
 
 /** The time from a hunt's start or a resume to the next pause. `endMs` is null until that pause. */
@@ -46,5 +47,5 @@ export function getElapsedSeconds(periods: readonly RecordingPeriod[], nowMs: nu
     (totalMs, { startMs, endMs }) => totalMs + Math.max(0, (endMs ?? nowMs) - startMs),
     0,
   );
-  return Math.floor(elapsedMs / 1000);
+  return Math.floor(elapsedMs / MS_PER_SECOND);
 }

@@ -6,7 +6,7 @@ import { encodePolyline } from '../../geo/polyline';
 import type { Position } from '../../records/fields';
 import { RECORD_LIMITS } from '../../records/limits';
 
-/** A third of the usual spacing between lanes. */
+/** A third of the usual lane spacing of 1.5 m, so adjacent lanes stay distinct. */
 const INITIAL_TOLERANCE_M = 0.5;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 /** The two ends of a segment encode to at most 24 characters, so this many segments always fit. */

@@ -1,6 +1,11 @@
 import { createCoverageGrid } from '../coverage/coverageGrid';
 import { createHeatmapGrid, type HeatmapChunk } from '../coverage/heatmapGrid';
-import { createTrackPipeline } from './stages/trackPipeline';
+import { createEdgeStage } from './stages/edgeStage';
+import { createIdleStage } from './stages/idleStage';
+import { createOrderingStage } from './stages/orderingStage';
+import { createSegmentationStage } from './stages/segmentationStage';
+import { createSmoothingStage } from './stages/smoothingStage';
+import { chainStages, type Stage } from './stages/stage';
 import { createTrailStage } from './stages/trailStage';
 import {
   addEdgesToFigures,
@@ -21,6 +26,14 @@ export interface TrackAnalyzer {
   getHeatmapChunks(): readonly HeatmapChunk[];
   /** The only getter whose cost grows with the track. */
   getEdges(): TrackEdge[];
+}
+
+/** Turns the lines of a track file into the classified edges that every figure is a sum over. */
+function createTrackPipeline(): Stage<TrackEntry, TrackEdge> {
+  const toPoints = chainStages(createOrderingStage(), createSegmentationStage());
+  const toSmoothedPoints = chainStages(toPoints, createSmoothingStage());
+  const toEdges = chainStages(toSmoothedPoints, createEdgeStage());
+  return chainStages(toEdges, createIdleStage());
 }
 
 /**

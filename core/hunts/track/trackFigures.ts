@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '../../time';
 import { isSegmentStart, isWalkedEdge, type TrackEdge } from './trackPoint';
 
 export interface TrackFigures {
@@ -24,8 +25,8 @@ export function addEdgesToFigures(
   const totals = { ...figures };
   for (const edge of edges) {
     if (isWalkedEdge(edge)) totals.distanceM += edge.lengthM;
-    if (edge.activity === 'active') totals.activeSeconds += edge.durationMs / 1000;
-    if (edge.activity === 'idle') totals.idleSeconds += edge.durationMs / 1000;
+    if (edge.activity === 'active') totals.activeSeconds += edge.durationMs / MS_PER_SECOND;
+    if (edge.activity === 'idle') totals.idleSeconds += edge.durationMs / MS_PER_SECOND;
     if (isSegmentStart(edge.from)) totals.segmentCount += 1;
   }
   return totals;

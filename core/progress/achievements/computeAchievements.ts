@@ -1,6 +1,7 @@
-import { getCurrentStreakWeeks, listHuntWeeks, type LocalTime } from '..';
 import type { Hunt } from '../../records';
 import { sortByTime } from '../../time';
+import type { LocalTime } from '../localCalendar';
+import { getCurrentStreakWeeks, listHuntWeeks } from '../weeklyStreak';
 import {
   ACHIEVEMENT_DEFINITIONS,
   isTargetReached,

@@ -1,3 +1,4 @@
+import { SECONDS_PER_HOUR } from '../../time';
 import { roundToDigits } from '../../units';
 
 /** In display order. `target` is in the unit of `metric`. */
@@ -5,7 +6,7 @@ export const ACHIEVEMENT_DEFINITIONS = [
   { code: 'firstFurrow', tier: 'bronze', metric: 'huntCount', target: 1 },
   { code: 'fourWeeks', tier: 'silver', metric: 'streakWeeks', target: 4 },
   { code: 'wideSweep', tier: 'gold', metric: 'areaM2', target: 100_000 },
-  { code: 'hundredHours', tier: 'gold', metric: 'recordedSeconds', target: 100 * 3600 },
+  { code: 'hundredHours', tier: 'gold', metric: 'recordedSeconds', target: 100 * SECONDS_PER_HOUR },
   { code: 'litterPicker', tier: 'bronze', metric: 'trashItemCount', target: 10 },
   { code: 'heavyPouch', tier: 'bronze', metric: 'trashWeightKg', target: 1 },
   { code: 'cleanGround', tier: 'silver', metric: 'trashItemCount', target: 250 },

@@ -1,5 +1,5 @@
-import { getRecordedSeconds, isFinishedHunt } from '..';
 import type { Find, Hunt, Payload, Permission, SyncRecord } from '../../records';
+import { getRecordedSeconds, isFinishedHunt } from '../progressTotals';
 import type { AchievementMetric } from './definitions';
 
 export interface AchievementRecords {

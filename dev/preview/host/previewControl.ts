@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE, type ProState } from '@furrow/core';
+import { MS_PER_MINUTE, MS_PER_SECOND, type ProState } from '@furrow/core';
 import type { LocalNotification } from '@furrow/mobile/adapters/notifier/notifier';
 import type { ShareMessage } from '@furrow/mobile/adapters/shareSheet/shareSheet';
 
@@ -129,7 +129,7 @@ export function createPreviewControl(host: PreviewHost, simulation: Simulation):
 
     async walkMeters(distanceM) {
       store.setState({ activity: 'walking' });
-      await advanceClock(Math.round(distanceM / WALKING_SPEED_MPS) * 1000);
+      await advanceClock(Math.round(distanceM / WALKING_SPEED_MPS) * MS_PER_SECOND);
       store.setState({ activity: 'digging' });
     },
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { usePreview, useHostState } from '../usePreview';
+import { useHostState, usePreview } from '../usePreview';
 import { OptionGroup } from './OptionGroup';
 import { PanelSection } from './PanelSection';
 

@@ -1,6 +1,7 @@
+import { MS_PER_MINUTE } from '@furrow/core';
 import type { ReactElement } from 'react';
 
-import { useFormattedTime, usePreview, useHostState } from '../usePreview';
+import { useFormattedTime, useHostState, usePreview } from '../usePreview';
 import { OptionGroup } from './OptionGroup';
 import { PanelButton } from './PanelButton';
 import { PanelSection } from './PanelSection';
@@ -33,7 +34,7 @@ export function ClockSection(): ReactElement {
           <PanelButton
             key={minutes}
             label={`+${minutes} min`}
-            onClick={() => control.advanceClock(minutes * 60_000)}
+            onClick={() => control.advanceClock(minutes * MS_PER_MINUTE)}
           />
         ))}
       </div>

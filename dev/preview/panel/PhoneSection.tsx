@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { AppProcessState } from '../host/appProcess';
-import { useAppProcess, usePreview, useHostState } from '../usePreview';
+import { useAppProcess, useHostState, usePreview } from '../usePreview';
 import { OptionGroup } from './OptionGroup';
 import { PanelButton } from './PanelButton';
 import { PanelSection } from './PanelSection';

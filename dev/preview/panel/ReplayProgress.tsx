@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getReplayStatus } from '../host/replay';
-import { usePreview, useHostState } from '../usePreview';
+import { useHostState, usePreview } from '../usePreview';
 import { PanelButton } from './PanelButton';
 
 const MESSAGES = {

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore, type ReactElement } from 'react';
 
 import { getTestEmail, type TestUser } from '../host/hostState';
-import { useAppProcess, usePreview, useHostState } from '../usePreview';
+import { useAppProcess, useHostState, usePreview } from '../usePreview';
 import { EraseButton } from './EraseButton';
 import { OptionGroup } from './OptionGroup';
 import { PanelButton } from './PanelButton';

@@ -1,5 +1,7 @@
 import { PORTAL_PATH } from '@furrow/core';
 import type { Adapters } from '@furrow/mobile/adapters/adapters';
+import type { Clock } from '@furrow/mobile/adapters/clock/clock';
+import type { StoreRating } from '@furrow/mobile/adapters/storeRating/storeRating';
 
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { FakeAppleButton } from '../../fakes/FakeAppleButton';
@@ -11,14 +13,36 @@ import { canvasPhotoEncoder, fileInputPhotoPicker } from './browserPhotos';
 import { createNetworkAdapters } from './createNetworkAdapters';
 import { DrawnCameraView } from './DrawnCameraView';
 import { createPreviewCameraPermission } from './previewCameraPermission';
-import { createPreviewClock } from './previewClock';
 import { PreviewDevice } from './PreviewDevice';
 import { PreviewLocationProvider } from './PreviewLocationProvider';
-import { createPreviewStoreRating } from './previewStoreRating';
 
 interface PreviewAdapters extends Adapters {
   device: PreviewDevice;
   locationProvider: PreviewLocationProvider;
+}
+
+/** The host's clock in the browser's time zone. No timeout runs after `exitSignal` aborts. */
+function createPreviewClock(hostClock: Clock, exitSignal: AbortSignal): Clock {
+  return {
+    getNowMs: () => hostClock.getNowMs(),
+    getUtcOffsetMinutes: (epochMs) => -new Date(epochMs).getTimezoneOffset(),
+    startTimeout: (callback, delayMs) =>
+      hostClock.startTimeout(() => {
+        if (!exitSignal.aborted) callback();
+      }, delayMs),
+  };
+}
+
+function createPreviewStoreRating({ systemPrompts }: PreviewHost): StoreRating {
+  return {
+    async requestRating() {
+      await systemPrompts.showPrompt({
+        title: 'Enjoying Furrow?',
+        message: 'On a phone, this is the app store’s own rating prompt.',
+        options: [{ label: 'Not now', changes: {} }],
+      });
+    },
+  };
 }
 
 /** `exitSignal` aborts when the phone's frame unloads. */

@@ -20,7 +20,7 @@ test('dates no record in the future', () => {
 });
 
 test('keeps every track inside its field', () => {
-  const strayHunts = hunts.filter(({ id, payload }) => {
+  const outOfBoundsHunts = hunts.filter(({ id, payload }) => {
     const { boundary } = SAMPLE_FIELDS.find(({ name }) => name === payload.siteName);
     const outline = polygon([[...boundary, boundary[0]].map(({ lat, lon }) => [lon, lat])]);
     return parseTrackFile(trackTextsByKey[getTrackKey(id)]).some(
@@ -28,7 +28,7 @@ test('keeps every track inside its field', () => {
     );
   });
 
-  expect(strayHunts.map(({ payload }) => payload.siteName)).toEqual([]);
+  expect(outOfBoundsHunts.map(({ payload }) => payload.siteName)).toEqual([]);
 });
 
 test('draws every photo that a find refers to', () => {

@@ -70,7 +70,7 @@ export class FakeAppStore {
 
   /** The server's own verifier, which trusts this store's root and sends its requests here. */
   createVerifier(): StoreVerifier {
-    const answerRequest = this.answerRequest.bind(this);
+    const handleRequest = this.handleRequest.bind(this);
     class ApiClient extends AppStoreServerAPIClient {
       protected override makeFetchRequest(
         path: string,
@@ -79,7 +79,7 @@ export class FakeAppStore {
         _body: unknown,
         { Authorization: authorization = '' }: Record<string, string>,
       ): Promise<Response> {
-        return answerRequest(path, authorization.replace('Bearer ', ''));
+        return handleRequest(path, authorization.replace('Bearer ', ''));
       }
     }
     const privateKey = String(this.apiKeyPair.privateKey.export({ type: 'pkcs8', format: 'pem' }));
@@ -105,7 +105,7 @@ export class FakeAppStore {
       .sign(leaf.privateKey);
   }
 
-  private async answerRequest(path: string, bearerToken: string): Promise<Response> {
+  private async handleRequest(path: string, bearerToken: string): Promise<Response> {
     if (!this.isAvailable) return new Response('', { status: 503 });
     const expectedClaims = { issuer: APP.issuerId, audience: 'appstoreconnect-v1' };
     await jwtVerify(bearerToken, this.apiKeyPair.publicKey, expectedClaims);

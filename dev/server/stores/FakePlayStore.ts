@@ -60,11 +60,11 @@ export class FakePlayStore {
     return createPlayStoreVerifier(
       { ...ACCOUNT, privateKey: String(privateKey) },
       this.clock,
-      (url, options) => this.answerRequest(new Request(String(url), options)),
+      (url, options) => this.handleRequest(new Request(String(url), options)),
     );
   }
 
-  private async answerRequest(request: Request): Promise<Response> {
+  private async handleRequest(request: Request): Promise<Response> {
     const { pathname } = new URL(request.url);
     if (pathname === '/token') {
       const assertion = new URLSearchParams(await request.text()).get('assertion') ?? '';

@@ -12,7 +12,10 @@ export interface ProPlan {
 export interface StorePurchase {
   purchaseToken: string;
   isFinished: boolean;
-  /** Until then, the App Store redelivers the purchase, and Google refunds it after three days. */
+  /**
+   * Until this is called, the App Store redelivers the purchase. Google refunds it after three
+   * days.
+   */
   finishTransaction(): Promise<void>;
 }
 

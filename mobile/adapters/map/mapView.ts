@@ -73,7 +73,7 @@ export interface MapViewProps {
   ornamentInsets?: Partial<Pick<MapInsets, 'bottom' | 'left'>>;
   /** Called on every frame of a camera move. */
   onCameraChange?: (change: CameraChange) => void;
-  /** Called with true when a finger lands, and with false when the last one lifts. */
+  /** Called with true when a touch starts, and with false when the last touch ends. */
   onTouchChange?: (isTouching: boolean) => void;
   onPress?: (position: Position) => void;
 }

@@ -7,7 +7,7 @@ export type DownloadEvent =
 
 export type DownloadListener = (event: DownloadEvent) => void;
 
-/** Base map tiles stored on the phone. `MapView` reads them without being told to. */
+/** Base map tiles stored on the phone. `MapView` uses them automatically. */
 export interface OfflinePacks {
   /**
    * Resolves once the download has started. An existing `packId` resumes from what is stored.

@@ -15,7 +15,7 @@ import type { Push } from './push';
 
 const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
-/** A connection that loses its signal reports no error, so two missed heartbeats end it. */
+/** A socket emits no error when the signal is lost, so it times out after two missed heartbeats. */
 const IDLE_TIMEOUT_MS = 2.5 * PUSH_HEARTBEAT_INTERVAL_MS;
 
 interface WebSocketPushOptions {
@@ -70,7 +70,7 @@ export function createWebSocketPush({ baseUrl, clock, connectivity }: WebSocketP
     function handleClose(code: number | undefined): void {
       if (code !== PUSH_UNAUTHORIZED_CLOSE_CODE) return scheduleReconnect();
       closeSocket();
-      // The server answers that sync with a 401, which returns the user to Sign-in.
+      // The resulting sync request fails with a 401, which ends the session.
       messageEmitter.emitEvent({ type: 'sync' });
     }
 

@@ -11,17 +11,17 @@ import type { CancelTimeout } from '../../adapters/clock/clock';
 import { coalesceCalls } from '../../utils/coalesceCalls';
 import type { AccountContext } from '../accountContext';
 import { reportFailure } from '../sync/syncFailure';
-import { createPurchaseSubmitter, type PurchaseVerdict } from './purchaseSubmitter';
+import { createPurchaseSubmitter, type VerificationResult } from './purchaseSubmitter';
 
 const RESUBMIT_DELAY_MS = 60_000;
 
-/** `unavailable`: the server could not have verified a purchase, so none was started. */
+/** `unavailable`: no purchase was started, as the server is unreachable or lacks this store. */
 export type BillingOutcome =
-  PurchaseVerdict | 'pending' | 'cancelled' | 'unavailable' | 'purchaseFailed' | 'restoreFailed';
+  VerificationResult | 'pending' | 'cancelled' | 'unavailable' | 'purchaseFailed' | 'restoreFailed';
 
 export interface BillingState {
   plans: readonly ProPlan[] | 'loading' | 'unreachable';
-  /** The server's last answer. The session adopts its `user`. */
+  /** The server's last response. Its `user` replaces the session's. */
   status: BillingStatus | null;
   isServerUnreachable: boolean;
   /** A purchase that awaits the store (`pending`) or the server (`unconfirmed`). */
@@ -32,7 +32,7 @@ export interface BillingState {
 export interface BillingService {
   store: StoreApi<BillingState>;
   loadPlans(): Promise<void>;
-  /** Has the server ask the stores again. Resolves to null when the server is unreachable. */
+  /** Makes the server query the stores. Resolves to null when the server is unreachable. */
   refreshStatus(): Promise<BillingStatus | null>;
   purchasePlan(period: BillingPeriod): Promise<BillingOutcome>;
   restorePurchases(): Promise<BillingOutcome>;
@@ -67,13 +67,13 @@ export function createBillingService(context: AccountContext): BillingService {
     });
   }
 
-  async function submitPurchases(purchases: readonly StorePurchase[]): Promise<PurchaseVerdict> {
-    const verdict = await sendPurchases(purchases);
-    const needsResubmit = verdict === 'unconfirmed' && purchases.some(isUnfinished);
+  async function submitPurchases(purchases: readonly StorePurchase[]): Promise<VerificationResult> {
+    const result = await sendPurchases(purchases);
+    const needsResubmit = result === 'unconfirmed' && purchases.some(isUnfinished);
     store.setState({ incompletePurchase: needsResubmit ? 'unconfirmed' : null });
     cancelResubmit?.();
     if (needsResubmit) cancelResubmit = clock.startTimeout(submitInForeground, RESUBMIT_DELAY_MS);
-    return verdict;
+    return result;
   }
 
   async function readStoreStatus(): Promise<void> {
@@ -100,11 +100,11 @@ export function createBillingService(context: AccountContext): BillingService {
   }
 
   async function restorePurchases(): Promise<BillingOutcome> {
-    const result = await billing.restore();
-    if (result === 'cancelled') return result;
-    const verdict = await submitPurchases(result);
-    // Nothing submits a finished purchase again, so the user has to.
-    return verdict === 'unconfirmed' && !result.some(isUnfinished) ? 'restoreFailed' : verdict;
+    const purchases = await billing.restore();
+    if (purchases === 'cancelled') return 'cancelled';
+    const result = await submitPurchases(purchases);
+    // A purchase with `isFinished` is never resubmitted, so the user must retry the restore.
+    return result === 'unconfirmed' && !purchases.some(isUnfinished) ? 'restoreFailed' : result;
   }
 
   async function purchasePlan(period: BillingPeriod): Promise<BillingOutcome> {
@@ -118,7 +118,7 @@ export function createBillingService(context: AccountContext): BillingService {
     return typeof result === 'string' ? result : submitPurchases([result]);
   }
 
-  /** A hunt that records in the background must not keep the radio on. */
+  /** Skips the request in the background, where retries would drain the battery during a hunt. */
   function submitInForeground(): void {
     if (device.isInForeground() && !closeSignal.aborted) void submitUnfinishedPurchases();
   }

@@ -16,15 +16,15 @@ import { reportFailure } from '../sync/syncFailure';
  * - `inUse`: a purchase belongs to another account.
  * - `inactive`: no purchase grants Pro.
  */
-const VERDICTS = ['active', 'unconfirmed', 'inUse', 'inactive'] as const;
-export type PurchaseVerdict = (typeof VERDICTS)[number];
+const VERIFICATION_RESULTS = ['active', 'unconfirmed', 'inUse', 'inactive'] as const;
+export type VerificationResult = (typeof VERIFICATION_RESULTS)[number];
 
-/** The returned function has the server verify each purchase. It never rejects. */
+/** The returned function sends `purchases` to the server for verification. It never rejects. */
 export function createPurchaseSubmitter(
   { adapters: { billing }, apiClient, errorLog }: AccountContext,
   onStatus: (status: BillingStatus) => void,
-): (purchases: readonly StorePurchase[]) => Promise<PurchaseVerdict> {
-  async function verifyPurchase({ purchaseToken }: StorePurchase): Promise<PurchaseVerdict> {
+): (purchases: readonly StorePurchase[]) => Promise<VerificationResult> {
+  async function verifyPurchase({ purchaseToken }: StorePurchase): Promise<VerificationResult> {
     try {
       const status = await apiClient.sendRequest({
         method: 'POST',
@@ -41,19 +41,19 @@ export function createPurchaseSubmitter(
     }
   }
 
-  async function submitPurchase(purchase: StorePurchase): Promise<PurchaseVerdict> {
-    const verdict = await verifyPurchase(purchase);
-    // After any other verdict, the server has credited the purchase to its owner.
-    if (verdict !== 'unconfirmed' && !purchase.isFinished) {
+  async function submitPurchase(purchase: StorePurchase): Promise<VerificationResult> {
+    const result = await verifyPurchase(purchase);
+    // Unless `result` is `unconfirmed`, the server has stored the subscription.
+    if (result !== 'unconfirmed' && !purchase.isFinished) {
       await purchase
         .finishTransaction()
         .catch((error: unknown) => errorLog.logError('finishTransaction', error));
     }
-    return verdict;
+    return result;
   }
 
   return async (purchases) => {
-    const verdicts = await Promise.all(purchases.map(submitPurchase));
-    return VERDICTS.find((verdict) => verdicts.includes(verdict)) ?? 'inactive';
+    const results = await Promise.all(purchases.map(submitPurchase));
+    return VERIFICATION_RESULTS.find((result) => results.includes(result)) ?? 'inactive';
   };
 }

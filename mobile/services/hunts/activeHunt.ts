@@ -1,4 +1,10 @@
-import type { HeatmapChunk, Hunt, LocationFix, TrackEntry } from '@furrow/core';
+import {
+  MS_PER_HOUR,
+  type HeatmapChunk,
+  type Hunt,
+  type LocationFix,
+  type TrackEntry,
+} from '@furrow/core';
 
 import type { RecordingStore } from '../../store/recordingStore';
 import type { AccountContext } from '../accountContext';
@@ -7,8 +13,10 @@ import { createGpsMonitor } from './gpsMonitor';
 import { finishHuntRecord } from './huntRecords';
 import { createTrackRecorder } from './trackRecorder';
 
-/** After a longer interruption the user may be at home, so only they can continue the hunt. */
-const MAX_AUTOMATIC_RECOVERY_MS = 60 * 60_000;
+/**
+ * After a longer interruption only `resumeRecording` continues, as the user may have left the site.
+ */
+const MAX_AUTOMATIC_RECOVERY_MS = MS_PER_HOUR;
 
 /** The transitions of the unfinished hunt. The caller checks the status and serializes calls. */
 export interface ActiveHunt {
@@ -62,7 +70,7 @@ export function createActiveHunt(
 
     async restoreRecording() {
       if (hunt.status === 'paused') {
-        // The app can die between saving the record and appending the pause.
+        // The process can be killed after saving `status` and before appending the `pause` entry.
         await recorder.recordPause();
         store.setState({ status: 'paused', huntId });
       } else {
@@ -92,7 +100,7 @@ export function createActiveHunt(
       await startUpdatesAndSave(context, () =>
         repository.updateRecord('hunt', huntId, { status: 'recording' }),
       );
-      // An interruption becomes a pause that began at the last fix.
+      // For an `interrupted` hunt, this appends a `pause` entry at the time of the last fix.
       await recorder.recordPause();
       await enterRecordingStatus();
     },

@@ -16,7 +16,7 @@ export async function startBackgroundUpdates({
   });
 }
 
-/** A failure is only logged, because the task's next delivery stops it again. */
+/** Logs a failure instead of rejecting, because the task's next delivery calls this again. */
 export async function stopBackgroundUpdates({ adapters, errorLog }: AccountContext): Promise<void> {
   try {
     await adapters.locationProvider.stopBackgroundUpdates();

@@ -14,7 +14,7 @@ interface GpsMonitor {
   requestNotificationPermission(): Promise<void>;
 }
 
-/** Maintains `gpsStatus` and `isStalled`, and the notification that tells of a stall. */
+/** Maintains `gpsStatus`, `isStalled` and the stall notification. */
 export function createGpsMonitor(context: AccountContext, store: RecordingStore): GpsMonitor {
   const { clock } = context.adapters;
   const notification = createStallNotification(context);

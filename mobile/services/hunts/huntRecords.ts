@@ -15,7 +15,7 @@ export interface NewHuntInput {
   permissionId?: string | null;
 }
 
-/** Collapses whitespace. A blank name is no name. */
+/** Collapses whitespace. Returns null for a blank `siteName`. */
 export function normalizeSiteName(siteName: string | null): string | null {
   return siteName?.trim().replace(/\s+/g, ' ') || null;
 }

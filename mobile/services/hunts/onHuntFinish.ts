@@ -2,7 +2,7 @@ import type { Hunt } from '@furrow/core';
 
 import type { RecordStorage } from '../storage/recordStorage';
 
-/** Reports each hunt that this phone finishes, and none that arrives from the server. */
+/** Calls `listener` when a local write sets a hunt's `status` to `finished`. Pulls are ignored. */
 export function onHuntFinish(storage: RecordStorage, listener: (hunt: Hunt) => void): void {
   storage.onWrite((writes) => {
     for (const { previous, next } of writes) {

@@ -16,7 +16,7 @@ import {
 import { insertHuntRecord, type NewHuntInput } from './huntRecords';
 import { deleteTrackFile, readTrackEntries } from './trackFiles';
 
-const MAX_SILENCE_MS = 10_000;
+const FIX_TIMEOUT_MS = 10_000;
 const NO_HEATMAP_CHUNKS: readonly HeatmapChunk[] = [];
 
 /** Calls run one at a time. One that rejects leaves the hunt as it was. */
@@ -81,7 +81,7 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
         ({ status, recordingDeviceId }) => status !== 'finished' && recordingDeviceId === deviceId,
       );
     if (!hunt) return;
-    // An unreadable file must not lock the account. It is kept, and the summary reads it again.
+    // A read error must not fail `openAccount`. `finishHuntRecord` reads the file again.
     const storedEntries = await readTrackEntries(context, hunt).catch((error: unknown) => {
       errorLog.logError('readTrackEntries', error);
       return null;
@@ -98,11 +98,14 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
     await deleteTrackFile(context, huntId);
   }
 
-  /** A registered task can fall silent. One that is delivering is left alone. */
-  async function restartSilentTask(): Promise<void> {
+  /**
+   * A registered location task can stop delivering. Restarts it after `FIX_TIMEOUT_MS` without a
+   * fix.
+   */
+  async function restartStalledUpdates(): Promise<void> {
     const { status, lastFixAtMs } = store.getState();
-    const silenceMs = adapters.clock.getNowMs() - (lastFixAtMs ?? 0);
-    if (status === 'recording' && silenceMs > MAX_SILENCE_MS) await startBackgroundUpdates(context);
+    const fixAgeMs = adapters.clock.getNowMs() - (lastFixAtMs ?? 0);
+    if (status === 'recording' && fixAgeMs > FIX_TIMEOUT_MS) await startBackgroundUpdates(context);
   }
 
   function enqueueTask(operation: string, task: () => Promise<void>): void {
@@ -115,7 +118,7 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
     enqueueTask('discardDeletedHunt', discardDeletedHunt),
   );
   const removeForegroundListener = adapters.device.onForegroundChange((isInForeground) => {
-    if (isInForeground) enqueueTask('restartSilentTask', restartSilentTask);
+    if (isInForeground) enqueueTask('restartStalledUpdates', restartStalledUpdates);
   });
   closeSignal.addEventListener('abort', () => {
     removeHuntListener();

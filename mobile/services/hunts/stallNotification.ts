@@ -4,7 +4,7 @@ import { i18n } from '../../i18n/i18n';
 import type { AccountContext } from '../accountContext';
 
 export const STALL_TIMEOUT_MS = 60_000;
-/** Each postponement adds this margin, so the system is called once per margin, not per fix. */
+/** Added to `dueAtMs` on each postponement, so `notifier` is not called for every fix. */
 const POSTPONE_MARGIN_MS = 30_000;
 const NOTIFICATION_ID = 'recording-stalled';
 

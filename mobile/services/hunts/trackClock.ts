@@ -7,8 +7,8 @@ interface TrackClock {
 }
 
 /**
- * A track is ordered by time, so its time never decreases. When the phone's clock is set back, the
- * track continues from the latest time seen, which is `lastEntryMs` at first.
+ * A monotonic clock for track entries, which never reads less than `lastEntryMs`. When `clock` is
+ * set back, `offsetMs` grows by the difference.
  */
 export function createTrackClock(clock: Clock, lastEntryMs: number): TrackClock {
   let trackMs = lastEntryMs;

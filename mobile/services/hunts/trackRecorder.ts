@@ -61,7 +61,7 @@ export function createTrackRecorder(
   let periods: readonly RecordingPeriod[] = [{ startMs: startedAtMs, endMs: null }];
   let lastFixAtMs: number | null = null;
   let lastSample: AccurateFix | null = null;
-  /** The latest fix that was not due. It becomes the segment's end if recording stops now. */
+  /** The latest fix that `isSampleDue` rejected. `appendSegmentEnd` writes it. */
   let skippedFix: AccurateFix | null = null;
 
   function publishEntries(entries: readonly TrackEntry[]): void {

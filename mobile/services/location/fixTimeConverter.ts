@@ -2,15 +2,15 @@ import type { LocationFix } from '@furrow/core';
 
 import type { Clock } from '../../adapters/clock/clock';
 
-/** A smaller change of the offset can be delivery latency. */
+/** A smaller change of `offsetMs` can be delivery latency, and is not applied. */
 const MIN_OFFSET_CHANGE_MS = 10_000;
 const MIN_STABLE_DURATION_MS = 5000;
 const MAX_OFFSET_JITTER_MS = 1500;
 
 /**
- * Returns a function that converts each delivery's times to the phone's clock, because a receiver
- * can report GPS time. A wrong clock shows as a constant offset between the two over several
- * deliveries. A cached fix or a late batch does not, and keeps its age.
+ * Returns a function that converts each fix's `recordedAtMs` from GPS time to `clock` time. An
+ * offset is applied once it has been constant for `MIN_STABLE_DURATION_MS`. The offset of a cached
+ * fix or a late batch varies, so such a fix keeps its age.
  */
 export function createFixTimeConverter(
   clock: Clock,
@@ -33,7 +33,7 @@ export function createFixTimeConverter(
   return (fixes) => {
     if (fixes.length === 0) return [];
     updateOffset(fixes.reduce((maxMs, fix) => Math.max(maxMs, fix.recordedAtMs), 0));
-    // Until the offset is known, a fix with a future time would displace the real one of that time.
+    // Drops future-dated fixes, because a later fix with the same time would count as a duplicate.
     const maxFixTimeMs = clock.getNowMs() + MIN_OFFSET_CHANGE_MS;
     return fixes
       .map((fix) => ({ ...fix, recordedAtMs: fix.recordedAtMs + appliedOffsetMs }))

@@ -2,7 +2,7 @@ import type { LocationAccess } from '../../adapters/location/locationProvider';
 
 export type LocationProblem = 'undetermined' | 'denied' | 'serviceDisabled' | 'approximate';
 
-/** What the user must fix first before a hunt can be recorded, or null when nothing is wrong. */
+/** The highest-priority problem of `access` that prevents recording, or null. */
 export function getLocationProblem(access: LocationAccess): LocationProblem | null {
   // iOS reports the permission as denied while the service is off, so the service comes first.
   if (!access.isServiceEnabled) return 'serviceDisabled';

@@ -16,9 +16,9 @@ export interface LocationService {
   refreshAccess(): Promise<LocationAccess>;
   requestWhileInUsePermission(): Promise<LocationAccess>;
   requestAlwaysPermission(): Promise<LocationAccess>;
-  /** Keeps `store` supplied with fixes, whenever access allows, until the result is called. */
+  /** Writes fixes to `store` while access allows it. Returns a function that stops watching. */
   watchPosition(): () => void;
-  /** The position to log now. Null rather than a coarse, 0,0 or stale fix. It never waits. */
+  /** The latest accurate fix, or null if it is older than `MAX_FIX_AGE_MS`. */
   getCurrentFix(): AccurateFix | null;
   /** Watches the position until there is a current fix. Resolves to null after `timeoutMs`. */
   waitForCurrentFix(timeoutMs: number): Promise<AccurateFix | null>;
@@ -46,7 +46,7 @@ export function createLocationService(
     return problem === null || problem === 'approximate';
   }
 
-  /** Absolute, so that a fix from before the clock was set back does not stay the latest. */
+  /** The absolute value lets a new fix replace `latestFix` after `clock` is set back. */
   function getAgeMs(fix: LocationFix): number {
     return Math.abs(clock.getNowMs() - fix.recordedAtMs);
   }

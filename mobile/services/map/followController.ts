@@ -31,10 +31,10 @@ export function createFollowController({
   let isFollowing = true;
   let isTouching = false;
   let cancelResume: CancelTimeout | undefined;
-  // A move interrupts the previous one, so every move repeats this zoom until the next touch.
+  // `moveCamera` cancels a running zoom, so each call repeats `targetZoom` until the next touch.
   let targetZoom: number | undefined;
 
-  function followPosition(): void {
+  function centerOnPosition(): void {
     if (position && isFollowing && !isTouching) moveCamera({ center: position, zoom: targetZoom });
   }
 
@@ -47,7 +47,7 @@ export function createFollowController({
   function resumeFollowing(): void {
     cancelResume?.();
     setFollowing(true);
-    followPosition();
+    centerOnPosition();
   }
 
   function restartResumeTimeout(): void {
@@ -59,7 +59,7 @@ export function createFollowController({
   return {
     setPosition(value) {
       position = value;
-      followPosition();
+      centerOnPosition();
     },
     setTouching(value) {
       isTouching = value;

@@ -5,7 +5,7 @@ import { i18n } from '../../i18n/i18n';
 import type { SignInProblem } from '../../services/account/auth/signInFailure';
 import { formatLocalTime } from '../timeFormatters';
 
-/** A user has no `email` when the provider does not vouch for the address. */
+/** `email` is null when the provider has not verified the address. */
 export function getAccountName({ email, authProvider }: User): string {
   return email ?? i18n.t(`account.kinds.${authProvider}`);
 }

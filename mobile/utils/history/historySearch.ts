@@ -15,7 +15,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 /** "No. 214", "no 214" or "#214", after normalization. */
 const FIND_NUMBER_PATTERN = /^(?:no\.?|#)\s*(\d+)$/;
 
-/** A record is replaced when it changes, so an entry never goes stale. */
+/** Records are immutable, so a cached text never needs invalidation. */
 const searchTextsByRecord = new WeakMap<Find | Hunt, string>();
 
 /** Also drops apostrophes, which one keyboard types straight and another curly. */

@@ -14,7 +14,7 @@ function getSectionKey({ status, startedAt, utcOffsetMinutes }: Hunt): string {
   return formatLocalTime(startedAt, utcOffsetMinutes, 'month');
 }
 
-/** Unfinished hunts, then one section per month as it was in the field. Newest first. */
+/** Unfinished hunts, then one section per month at each hunt's `utcOffsetMinutes`. Newest first. */
 export function buildHuntSections(hunts: readonly Hunt[]): HuntSection[] {
   const sortedHunts = sortByTime(hunts, (hunt) => hunt.startedAt).reverse();
   const unfinishedHunts = sortedHunts.filter((hunt) => !isFinishedHunt(hunt));

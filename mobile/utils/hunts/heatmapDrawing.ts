@@ -2,7 +2,7 @@ import type { HeatmapThumbnail } from '@furrow/core';
 
 const MAX_COLUMN_COUNT = 48;
 const MAX_ROW_COUNT = 19;
-/** The last level stands for that many passes or more. */
+/** The last level also covers every higher `passCount`. */
 const PASS_LEVELS = [1, 2, 3, 4];
 
 /** Enlarges each square of `paths` and, with a round join, rounds its corners. */

@@ -1,4 +1,5 @@
 import {
+  MS_PER_SECOND,
   sampleTimeline,
   SECONDS_PER_HOUR,
   type Hunt,
@@ -6,7 +7,7 @@ import {
   type TrackActivity,
 } from '@furrow/core';
 
-/** An hourly rate from less active time than this would be noise. */
+/** Below this `activeSeconds`, an hourly rate is dominated by GPS noise. */
 const MIN_EFFICIENCY_SECONDS = 60;
 
 export interface TimeRange {
@@ -23,7 +24,7 @@ export function getHuntTimeRange({ startedAt, endedAt }: Hunt): TimeRange {
 /** From start to finish, pauses included. */
 export function getDurationSeconds(hunt: Hunt): number {
   const { startMs, endMs } = getHuntTimeRange(hunt);
-  return Math.round((endMs - startMs) / 1000);
+  return Math.round((endMs - startMs) / MS_PER_SECOND);
 }
 
 /** The time that was neither active nor idle: pauses, drives and losses of signal. */
@@ -40,17 +41,24 @@ export function computeEfficiencyM2PerHour({
   return (areaM2 * SECONDS_PER_HOUR) / activeSeconds;
 }
 
-/** The activity of `tickCount` equal parts of a hunt. A null `timeline` gives totals, not order. */
+/**
+ * The activity of `tickCount` equal parts of `hunt`. With a null `timeline`, `activeSeconds` comes
+ * first and `idleSeconds` second.
+ */
 export function buildActivityTicks(
   hunt: Hunt,
   timeline: readonly TimelineInterval[] | null,
   tickCount: number,
 ): TrackActivity[] {
   const range = getHuntTimeRange(hunt);
-  const activeEndMs = range.startMs + hunt.activeSeconds * 1000;
+  const activeEndMs = range.startMs + hunt.activeSeconds * MS_PER_SECOND;
   const totals: TimelineInterval[] = [
     { activity: 'active', startMs: range.startMs, endMs: activeEndMs },
-    { activity: 'idle', startMs: activeEndMs, endMs: activeEndMs + hunt.idleSeconds * 1000 },
+    {
+      activity: 'idle',
+      startMs: activeEndMs,
+      endMs: activeEndMs + hunt.idleSeconds * MS_PER_SECOND,
+    },
   ];
   return sampleTimeline(timeline ?? totals, range, tickCount);
 }

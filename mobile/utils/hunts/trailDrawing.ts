@@ -8,9 +8,9 @@ import {
 /** The side of the square view box. */
 export const TRAIL_DRAWING_SIZE = 100;
 const CONTENT_SIZE = 78;
-/** Keeps a walk of a few steps from being enlarged to the size of a field. */
+/** Caps `scale`, so a trail of a few meters does not fill the view box. */
 const MIN_EXTENT_M = 30;
-/** Points closer together than this, in view box units, would not be told apart. */
+/** In view box units. `dropClosePoints` removes shorter steps, which are invisible. */
 const MIN_STEP_LENGTH = 3;
 const MIN_STROKE_WIDTH = 0.45;
 const MAX_STROKE_WIDTH = 1.5;

@@ -5,7 +5,7 @@ import type { GeoJsonMapSource } from '../../adapters/map/mapSource';
 import type { BaseStyle, CameraTarget } from '../../adapters/map/mapView';
 import { getPointsPerMeter } from './mercator';
 
-/** Smaller cells hide the map. This also bounds the number of lines by the size of the screen. */
+/** Denser lines would obscure the base map. This also bounds the line count by the screen size. */
 const MIN_CELL_SIZE_POINTS = 9;
 const LINE_COLORS = { satellite: COLORS.white, outdoors: COLORS.background };
 

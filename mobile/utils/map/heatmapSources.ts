@@ -13,7 +13,7 @@ import type { Feature } from 'geojson';
 import type { GeoJsonMapSource } from '../../adapters/map/mapSource';
 import { buildGroundSize } from './mercator';
 
-/** A dark edge separates the brown of a single pass from plowed soil. */
+/** The outline keeps the first of `HEATMAP_COLORS` visible on brown satellite imagery. */
 const CELL_OUTLINE_WIDTH_M = 0.25;
 
 function buildPolygon({ corners }: HeatmapCell): Coordinates[][] {

@@ -73,7 +73,7 @@ export function findStacksNear(
     .map(({ stack }) => stack);
 }
 
-/** Every marker under a finger at `position`, hidden ones included, nearest stack first. */
+/** The markers of every stack within `HIT_RADIUS_POINTS` of `position`, nearest stack first. */
 export function findPressedMarkers(
   stacks: readonly MarkerStack[],
   position: Position,

@@ -25,7 +25,7 @@ export function getScreenDistance(start: ScreenPoint, end: ScreenPoint): number 
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
-/** The ground under a frame of `width` by `height` points at the center of the map. */
+/** The bounds of a frame of `width` by `height` points at the center of the map. */
 export function getFrameBounds(
   { center, zoom }: Required<CameraTarget>,
   { width, height }: { width: number; height: number },

@@ -14,7 +14,10 @@ export interface QueryArea {
   bbox: BoundingBox;
 }
 
-/** Returns `currentArea` itself while it suits `viewport`, so that most camera frames load nothing. */
+/**
+ * Returns `currentArea` itself while it covers `viewport` and is within `MAX_RADIUS_RATIO`, so most
+ * camera frames cause no query.
+ */
 export function getQueryArea(
   currentArea: QueryArea | null,
   { center, zoom, bounds: [west, south] }: MapViewport,

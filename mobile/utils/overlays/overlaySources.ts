@@ -1,6 +1,7 @@
 import {
   doBoundingBoxesIntersect,
   getOverlayBoundingBox,
+  sortByTime,
   type BoundingBox,
   type Overlay,
 } from '@furrow/core';
@@ -29,10 +30,9 @@ export function buildOverlaySources(
   { hiddenIds, imageUris }: OverlayState,
   area: BoundingBox,
 ): ImageMapSource[] {
-  return overlays
+  return sortByTime(overlays, ({ createdAt }) => createdAt)
     .filter(({ id }) => !hiddenIds.includes(id))
     .filter(({ bounds }) => doBoundingBoxesIntersect(getOverlayBoundingBox(bounds), area))
-    .sort((first, second) => first.createdAt.localeCompare(second.createdAt))
     .flatMap((overlay) => {
       const uri = imageUris[overlay.imageKey];
       return uri ? [getOverlaySource(overlay, uri)] : [];

@@ -1,6 +1,7 @@
 import {
   getPermissionStatus,
   isPermissionValid,
+  sortByTime,
   type Permission,
   type PermissionStatus,
 } from '@furrow/core';
@@ -34,9 +35,7 @@ function buildEntry(permission: Permission, nowMs: number, isUnsent: boolean): P
 }
 
 export function sortNewestFirst(permissions: readonly Permission[]): Permission[] {
-  return [...permissions].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
+  return sortByTime(permissions, ({ createdAt }) => createdAt, 'newestFirst');
 }
 
 /** Ordered by `STATUS_ORDER`, then newest first. */

@@ -26,7 +26,7 @@ test('credits the buyer when another account delivers the purchase', async () =>
   expect((await buyer.getUser()).isPro).toBe(true);
 });
 
-test('gives a purchase without a buyer to one of two simultaneous claimants', async () => {
+test('gives a purchase without a buyer to one of two concurrent requests', async () => {
   const users = [await createBuyer(server), await createBuyer(server)];
   const overrides = { appAccountToken: undefined };
   const purchase = await server.appStore.sellSubscription(users[0].order, overrides);
@@ -53,13 +53,16 @@ test('moves a subscription to the account that paid for its latest transaction',
 test.each([
   [29, 409],
   [30, 200],
-])('%i days after its account is deleted, a claim answers %i', async (dayCount, expectedStatus) => {
-  const subscriber = await createSubscriber(server);
-  await subscriber.http.delete('/account');
-  clock.advanceBy(dayCount * MS_PER_DAY);
-  await runMaintenance(server.dependencies);
+])(
+  '%i days after its account is deleted, a submission answers %i',
+  async (dayCount, expectedStatus) => {
+    const subscriber = await createSubscriber(server);
+    await subscriber.http.delete('/account');
+    clock.advanceBy(dayCount * MS_PER_DAY);
+    await runMaintenance(server.dependencies);
 
-  const { status } = await (await createBuyer(server)).submitPurchase(subscriber);
+    const { status } = await (await createBuyer(server)).submitPurchase(subscriber);
 
-  expect(status).toBe(expectedStatus);
-});
+    expect(status).toBe(expectedStatus);
+  },
+);

@@ -1,9 +1,10 @@
 import { getDistanceM } from '../../../geo/distance';
+import { MS_PER_MINUTE } from '../../../time';
 import type { TrackEdge, TrackPoint } from '../trackPoint';
 import { createStage, type Stage } from './stage';
 import { isWalkingSpeed, MAX_FIX_INTERVAL_MS } from './walkingLimits';
 
-const MAX_ACTIVE_GAP_MS = 10 * 60_000;
+const MAX_ACTIVE_GAP_MS = 10 * MS_PER_MINUTE;
 
 /** Joins consecutive points into edges, each of them `active` or `unrecorded`. */
 export function createEdgeStage(): Stage<TrackPoint, TrackEdge> {

@@ -7,7 +7,7 @@ const MIN_SPREAD_LIMIT_M = 5;
 /** Well below the 18 m that the slowest walk, 0.15 m/s, covers in `MIN_IDLE_DURATION_MS`. */
 const MAX_SPREAD_LIMIT_M = 10;
 
-/** The latest edges that have no movement between any two of their points. */
+/** The latest edges, such that `hasMoved` is false for every pair of their points. */
 type EdgeWindow = readonly TrackEdge[];
 
 /** Marks as `idle` every 120 s without movement. A window can span a gap, but not a pause. */
@@ -33,7 +33,7 @@ function processEdge(state: EdgeWindow, newEdge: TrackEdge): StageResult<EdgeWin
   );
   if (idleStartIndex === -1) return { state: edgeWindow, outputs: distantEdges };
 
-  // Only the latest 120 s decide about the next edge, which bounds the window during a long stop.
+  // `state` keeps only the last `MIN_IDLE_DURATION_MS`, which bounds its length.
   const idleEdges = edgeWindow.map(markIdle);
   return {
     state: idleEdges.slice(idleStartIndex),

@@ -6,17 +6,17 @@ import { createStage, type Stage, type StageResult } from './stage';
 import { isWalkingSpeed, MAX_FIX_INTERVAL_MS } from './walkingLimits';
 
 const MIN_SEGMENT_DURATION_MS = 10_000;
-/** Over a shorter time, the speed between two fixes can be mostly noise. */
+/** The speed between two fixes that are closer in time than this is dominated by GPS noise. */
 const SPEED_WINDOW_MS = 3000;
 
 interface State {
   /** The end of the current segment. Empty before the first segment and after a pause. */
-  keptFixes: readonly AccurateFix[];
-  /** Consecutive fixes that agree with each other, but not with `keptFixes`. */
+  acceptedFixes: readonly AccurateFix[];
+  /** Consecutive fixes that are reachable from each other, but not from `acceptedFixes`. */
   candidates: readonly AccurateFix[];
 }
 
-const INITIAL_STATE: State = { keptFixes: [], candidates: [] };
+const INITIAL_STATE: State = { acceptedFixes: [], candidates: [] };
 
 /**
  * Drops GPS jumps and splits the track into segments. Fixes that cannot be reached on foot are a
@@ -29,10 +29,10 @@ export function createSegmentationStage(): Stage<TrackEntry, TrackPoint> {
 function processEntry(state: State, entry: TrackEntry): StageResult<State, TrackPoint> {
   if (entry.type !== 'fix') return { state: INITIAL_STATE, outputs: [] };
 
-  const { keptFixes } = state;
-  if (canExtendRun(keptFixes, entry)) {
+  const { acceptedFixes } = state;
+  if (canExtendRun(acceptedFixes, entry)) {
     return {
-      state: { keptFixes: selectRecentFixes([...keptFixes, entry]), candidates: [] },
+      state: { acceptedFixes: selectRecentFixes([...acceptedFixes, entry]), candidates: [] },
       outputs: [buildPoint(entry, null)],
     };
   }
@@ -40,12 +40,12 @@ function processEntry(state: State, entry: TrackEntry): StageResult<State, Track
   const candidates = canExtendRun(state.candidates, entry) ? [...state.candidates, entry] : [entry];
   const [firstCandidate = entry] = candidates;
   if (entry.recordedAtMs - firstCandidate.recordedAtMs < MIN_SEGMENT_DURATION_MS) {
-    return { state: { keptFixes, candidates }, outputs: [] };
+    return { state: { acceptedFixes, candidates }, outputs: [] };
   }
 
-  const breakBefore = keptFixes.length > 0 ? 'gap' : 'pause';
+  const breakBefore = acceptedFixes.length > 0 ? 'gap' : 'pause';
   return {
-    state: { keptFixes: candidates, candidates: [] },
+    state: { acceptedFixes: candidates, candidates: [] },
     outputs: candidates.map((fix, index) => buildPoint(fix, index === 0 ? breakBefore : null)),
   };
 }

@@ -1,4 +1,4 @@
-/** One step of the track pipeline. It holds back the inputs whose result can still change. */
+/** One step of the track pipeline. It buffers the inputs whose output can still change. */
 export interface Stage<Input, Output> {
   /** Consumes `inputs` and returns the outputs that are now final. */
   commit(inputs: readonly Input[]): Output[];
@@ -15,7 +15,7 @@ export interface StageResult<State, Output> {
 interface StageDefinition<State, Input, Output> {
   initialState: State;
   processInput(state: State, input: Input): StageResult<State, Output>;
-  /** The outputs that `state` holds back. */
+  /** Returns the outputs that are buffered in `state`. */
   flushState?(state: State): readonly Output[];
 }
 

@@ -54,7 +54,7 @@ export const expoLocationProvider: LocationProvider = {
 
   async watchPosition(listener) {
     const subscription = await Location.watchPositionAsync(
-      // The dialog asks for network location, which a field without signal cannot use.
+      // Android's settings dialog asks for network location, which is useless without signal.
       { ...FIX_OPTIONS, mayShowUserSettingsDialog: false },
       (location) => listener(convertLocation(location)),
     );

@@ -23,7 +23,9 @@ interface MapboxStyle {
   handleError: () => void;
 }
 
-/** Only the first outcome counts: a failed tile raises the same event as a failed style. */
+/**
+ * Ignores `status` once `load` has settled: Mapbox reports a failed tile as it does a failed style.
+ */
 function settleLoad(load: StyleLoad, status: StyleLoad['status']): StyleLoad {
   return load.status === 'loading' ? { ...load, status } : load;
 }

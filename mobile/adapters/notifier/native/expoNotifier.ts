@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '@furrow/core';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -29,7 +30,7 @@ export const expoNotifier: Notifier = {
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         // iOS rejects an interval of zero.
-        seconds: Math.max(1, Math.round(delayMs / 1000)),
+        seconds: Math.max(1, Math.round(delayMs / MS_PER_SECOND)),
         channelId: CHANNEL_ID,
       },
     });

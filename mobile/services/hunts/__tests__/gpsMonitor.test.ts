@@ -6,7 +6,7 @@ function getShownTitles({ adapters }) {
   return adapters.notifier.store.getState().shownNotifications.map(({ title }) => title);
 }
 
-test('warns a pocketed phone that gets no fix in its first minute', async () => {
+test('notifies in the background after a first minute without a fix', async () => {
   const app = await createRecordingApp();
   app.adapters.device.setIsInForeground(false);
 
@@ -49,7 +49,7 @@ test('postpones the notification about twice a minute while fixes arrive', async
   expect(getShownTitles(app)).toEqual([]);
 });
 
-test('withdraws the warning when fixes return', async () => {
+test('cancels the warning when fixes return', async () => {
   const app = await createRecordingApp();
   app.adapters.clock.advanceBy(120_000);
 
@@ -68,7 +68,7 @@ test.each(['pauseHunt', 'endHunt'])('shows no notification after %s', async (met
   expect(getShownTitles(app)).toEqual([]);
 });
 
-test('restarts a silent task when the app returns to the foreground', async () => {
+test('restarts stalled location updates when the app returns to the foreground', async () => {
   const app = await createRecordingApp();
   const { clock, device, locationProvider } = app.adapters;
   await deliverFix(app);

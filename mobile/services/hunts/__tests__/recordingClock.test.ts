@@ -1,10 +1,8 @@
-import { getElapsedSeconds } from '@furrow/core';
+import { getElapsedSeconds, MS_PER_HOUR } from '@furrow/core';
 import { describe, expect, test } from 'vitest';
 
 import { restartTestApp } from '../../../test-utils/createTestApp';
 import { buildFix, createRecordingApp, walkNorth } from '../../../test-utils/walking';
-
-const HOUR_MS = 3_600_000;
 
 /** A 50 m walk whose fixes carry a time `gpsOffsetMs` ahead of the phone's clock. */
 async function walkWithGpsOffset(app, gpsOffsetMs, startNorthM = 0) {
@@ -16,7 +14,7 @@ async function walkWithGpsOffset(app, gpsOffsetMs, startNorthM = 0) {
   }
 }
 
-describe.each([30_000, HOUR_MS])('with the clock set back by %i ms', (setBackMs) => {
+describe.each([30_000, MS_PER_HOUR])('with the clock set back by %i ms', (setBackMs) => {
   async function createAppAfterWalk() {
     const app = await createRecordingApp();
     await walkNorth(app, { distanceM: 60 });
@@ -69,29 +67,32 @@ describe.each([30_000, HOUR_MS])('with the clock set back by %i ms', (setBackMs)
   });
 });
 
-describe.each([-HOUR_MS, -60_000, 60_000, HOUR_MS])('with GPS time %i ms ahead', (gpsOffsetMs) => {
-  test('records all but the first 5 s, across a pause', async () => {
-    const app = await createRecordingApp();
+describe.each([-MS_PER_HOUR, -60_000, 60_000, MS_PER_HOUR])(
+  'with GPS time %i ms ahead',
+  (gpsOffsetMs) => {
+    test('records all but the first 5 s, across a pause', async () => {
+      const app = await createRecordingApp();
 
-    await walkWithGpsOffset(app, gpsOffsetMs);
-    await app.recordingService.pauseHunt();
-    await app.recordingService.resumeHunt();
-    await walkWithGpsOffset(app, gpsOffsetMs, 500);
+      await walkWithGpsOffset(app, gpsOffsetMs);
+      await app.recordingService.pauseHunt();
+      await app.recordingService.resumeHunt();
+      await walkWithGpsOffset(app, gpsOffsetMs, 500);
 
-    expect(await app.recordingService.endHunt()).toMatchObject({
-      distanceM: expect.closeTo(95, 0),
-      endedAt: '2027-01-02T09:01:42.000Z',
+      expect(await app.recordingService.endHunt()).toMatchObject({
+        distanceM: expect.closeTo(95, 0),
+        endedAt: '2027-01-02T09:01:42.000Z',
+      });
     });
-  });
 
-  test('has a current fix to log a find with', async () => {
-    const app = await createRecordingApp();
+    test('has a current fix to log a find with', async () => {
+      const app = await createRecordingApp();
 
-    await walkWithGpsOffset(app, gpsOffsetMs);
+      await walkWithGpsOffset(app, gpsOffsetMs);
 
-    expect(app.services.locationService.getCurrentFix()).toEqual(buildFix(app, { northM: 50 }));
-  });
-});
+      expect(app.services.locationService.getCurrentFix()).toEqual(buildFix(app, { northM: 50 }));
+    });
+  },
+);
 
 test('does not mistake a repeated cached fix for a wrong clock', async () => {
   const app = await createRecordingApp();

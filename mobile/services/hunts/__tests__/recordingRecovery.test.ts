@@ -20,7 +20,7 @@ test('keeps every point after a kill', async () => {
   expect(recordingService.store.getState().trailChunks[0].segments[0]).toHaveLength(100);
 });
 
-test('warns after a kill while the registered task is silent', async () => {
+test('warns after a kill while the registered task delivers no fix', async () => {
   const { recordingService } = await createInterruptedApp(5000);
 
   expect(recordingService.store.getState()).toMatchObject({
@@ -64,7 +64,7 @@ test('continues the segment on a headless relaunch that receives fixes', async (
   });
 });
 
-test('does not continue by itself when fixes return hours later', async () => {
+test('does not resume automatically when fixes return hours later', async () => {
   const app = await createInterruptedApp(8 * 3_600_000);
 
   await deliverFix(app, { eastM: 20_000 });
