@@ -12,6 +12,7 @@ export * from './permissions';
 export * from './progress';
 export * from './records';
 export * from './storage';
+export * from './sync';
 export * from './time';
 export * from './units';
 export * from './watch';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { latitudeSchema, longitudeSchema } from '../records';
+import { createBoundedArraySchema, latitudeSchema, longitudeSchema } from '../records';
 import { roundToDigits } from '../units';
 
 export const CONTRIBUTION_PRECISION = {
@@ -35,5 +35,5 @@ export type Contribution = z.infer<typeof contributionSchema>;
 
 /** `POST /contrib/withdraw` */
 export const withdrawalSchema = z.strictObject({
-  ids: z.array(z.uuid()).min(1).max(MAX_WITHDRAWAL_ID_COUNT),
+  ids: createBoundedArraySchema(z.uuid(), { minLength: 1, maxLength: MAX_WITHDRAWAL_ID_COUNT }),
 });

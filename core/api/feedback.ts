@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { timestampSchema } from '../records';
+import { createBoundedArraySchema, timestampSchema } from '../records';
 
 export const FEEDBACK_TOPICS = ['problem', 'idea', 'other'] as const;
 
@@ -29,7 +29,9 @@ const diagnosticsSchema = z.strictObject({
   appVersion: labelSchema,
   deviceModel: labelSchema,
   systemVersion: labelSchema,
-  recentErrors: z.array(errorSummarySchema).max(FEEDBACK_LIMITS.errorCount),
+  recentErrors: createBoundedArraySchema(errorSummarySchema, {
+    maxLength: FEEDBACK_LIMITS.errorCount,
+  }),
 });
 export type Diagnostics = z.infer<typeof diagnosticsSchema>;
 

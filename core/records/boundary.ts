@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createBoundedArraySchema } from './boundedArray';
 import { latitudeSchema, longitudeSchema } from './fields';
 
 export const BOUNDARY_LIMITS = {
@@ -12,13 +13,12 @@ export const BOUNDARY_LIMITS = {
   maxExtentM: 50_000,
 } as const;
 
-const ringSchema = z
-  .array(z.tuple([longitudeSchema, latitudeSchema]))
-  .min(BOUNDARY_LIMITS.minVertexCount + 1)
-  .max(BOUNDARY_LIMITS.maxVertexCount + 1)
-  .refine((ring) => String(ring[0]) === String(ring.at(-1)), {
-    message: 'Expected the last position to equal the first',
-  });
+const ringSchema = createBoundedArraySchema(z.tuple([longitudeSchema, latitudeSchema]), {
+  minLength: BOUNDARY_LIMITS.minVertexCount + 1,
+  maxLength: BOUNDARY_LIMITS.maxVertexCount + 1,
+}).refine((ring) => String(ring[0]) === String(ring.at(-1)), {
+  message: 'Expected the last position to equal the first',
+});
 
 /** A GeoJSON Polygon without holes. */
 const polygonSchema = z.object({ type: z.literal('Polygon'), coordinates: z.tuple([ringSchema]) });
@@ -26,10 +26,10 @@ export type BoundaryPolygon = z.infer<typeof polygonSchema>;
 
 const multiPolygonSchema = z.object({
   type: z.literal('MultiPolygon'),
-  coordinates: z
-    .array(z.tuple([ringSchema]))
-    .min(1)
-    .max(BOUNDARY_LIMITS.maxPolygonCount),
+  coordinates: createBoundedArraySchema(z.tuple([ringSchema]), {
+    minLength: 1,
+    maxLength: BOUNDARY_LIMITS.maxPolygonCount,
+  }),
 });
 
 export const boundarySchema = z.discriminatedUnion('type', [polygonSchema, multiPolygonSchema]);

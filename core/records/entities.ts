@@ -29,22 +29,60 @@ export type Flag = EntityRecord<'flag'>;
 export type Permission = EntityRecord<'permission'>;
 export type Site = EntityRecord<'site'>;
 
+/** When each part of a record was last edited, in the compact form of `sync/fieldTimes.ts`. */
+type FieldTimes = Record<string, number>;
+
+/** A record whose entity and payload are not validated, and can be those of another release. */
+export type RawRecord = z.infer<typeof rawRecordSchema>;
+
 /** A record as it is stored and synced. A tombstone has a `deletedAt` and a null `payload`. */
-export interface SyncRecordOf<E extends Entity> {
+export interface SyncRecordOf<E extends Entity> extends RawRecord {
   entity: E;
-  id: string;
-  updatedAt: string;
-  deletedAt: string | null;
   payload: Payload<E> | null;
 }
 
 export type SyncRecord<E extends Entity = Entity> = { [K in E]: SyncRecordOf<K> }[E];
 
+const MAX_FIELD_TIME_COUNT = 200;
+const MAX_FIELD_TIME_MS = Date.UTC(2200, 0);
+
+/** A predicate reports one issue, whereas `z.record` reports one for each invalid entry. */
+function isFieldTimes(value: unknown): boolean {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return false;
+  const times = Object.values(value);
+  return (
+    times.length <= MAX_FIELD_TIME_COUNT &&
+    times.every((timeMs) => Number.isInteger(timeMs) && Math.abs(timeMs) < MAX_FIELD_TIME_MS)
+  );
+}
+
 const versionSchema = z.object({
   id: z.uuid(),
+  /** The time of the latest edit of any field. */
   updatedAt: timestampSchema,
   deletedAt: timestampSchema.nullable(),
+  /** Absent when every field has the time `updatedAt`. */
+  fieldTimes: z.custom<FieldTimes>(isFieldTimes, 'Expected epoch milliseconds by name').optional(),
 });
+
+export const rawRecordSchema = versionSchema.extend({
+  entity: z.string(),
+  payload: z.record(z.string(), z.unknown()).nullable(),
+});
+
+export const PAYLOAD_SCHEMAS: Record<Entity, z.ZodObject> = {
+  hunt: huntPayloadSchema,
+  find: findPayloadSchema,
+  flag: flagPayloadSchema,
+  overlay: overlayPayloadSchema,
+  permission: permissionPayloadSchema,
+  preferences: preferencesPayloadSchema,
+  site: sitePayloadSchema,
+};
+
+export function isEntity(name: string): name is Entity {
+  return Object.hasOwn(PAYLOAD_SCHEMAS, name);
+}
 
 export const syncRecordSchema: z.ZodType<SyncRecord> = z
   .discriminatedUnion('entity', [

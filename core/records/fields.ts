@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createBoundedArraySchema } from './boundedArray';
 import { RECORD_LIMITS } from './limits';
 import { photoKeySchema } from './mediaKeys';
 
@@ -39,9 +40,11 @@ export function hasPosition<T extends Pick<OptionalPosition, 'lat' | 'lon'>>(
 }
 
 export const photoSetSchema = z.object({
-  photoKeys: z.array(photoKeySchema).max(RECORD_LIMITS.photoCount),
+  photoKeys: createBoundedArraySchema(photoKeySchema, { maxLength: RECORD_LIMITS.photoCount }),
   /** Never shrinks, so that an older version on another phone cannot restore a photo. */
-  removedPhotoKeys: z.array(photoKeySchema).max(RECORD_LIMITS.removedPhotoCount),
+  removedPhotoKeys: createBoundedArraySchema(photoKeySchema, {
+    maxLength: RECORD_LIMITS.removedPhotoCount,
+  }),
 });
 
 export const importSourceSchema = z.object({

@@ -77,7 +77,10 @@ export const findPayloadSchema = z.object({
   utcOffsetMinutes: utcOffsetMinutesSchema,
 });
 
-/** The value of each optional field when the user has entered nothing. */
+/**
+ * The value of each optional field when the user has entered nothing. A new field needs one, since
+ * it is also the field's value in every find that was stored without it.
+ */
 export const FIND_DEFAULTS = {
   ...NOT_IMPORTED,
   lat: null,
@@ -103,4 +106,7 @@ export const FIND_DEFAULTS = {
   reportStatus: null,
   reportReference: null,
   needsCompletion: false,
-} satisfies Partial<z.infer<typeof findPayloadSchema>>;
+} satisfies Omit<
+  z.infer<typeof findPayloadSchema>,
+  'category' | 'source' | 'createdAt' | 'utcOffsetMinutes'
+>;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createBoundedArraySchema } from './boundedArray';
 import {
   boundingBoxSchema,
   importSourceSchema,
@@ -14,7 +15,9 @@ import { RECORD_LIMITS } from './limits';
 import { trackKeySchema } from './mediaKeys';
 
 /** One encoded polyline per segment. */
-const simplifiedTrackSchema = z.array(z.string().min(1)).superRefine((polylines, context) => {
+const simplifiedTrackSchema = createBoundedArraySchema(z.string().min(1), {
+  maxLength: RECORD_LIMITS.simplifiedTrackLength,
+}).superRefine((polylines, context) => {
   const maximum = RECORD_LIMITS.simplifiedTrackLength;
   if (polylines.join('').length > maximum) {
     context.addIssue({ code: 'too_big', origin: 'string', maximum, inclusive: true });

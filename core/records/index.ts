@@ -1,4 +1,5 @@
 export * from './boundary';
+export * from './boundedArray';
 export * from './entities';
 export * from './fields';
 export * from './find';

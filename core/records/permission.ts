@@ -62,3 +62,10 @@ export const PERMISSION_DEFAULTS = {
   agreementType: null,
   status: 'draft',
 } satisfies Partial<z.infer<typeof permissionPayloadSchema>>;
+
+/** No edit changes these once a permission is requested or revoked. */
+export const FROZEN_PERMISSION_FIELDS: readonly string[] = [
+  ...Object.keys(permissionTermsSchema.shape),
+  ...Object.keys(UNREQUESTED_FIELDS),
+  'agreementType',
+];
