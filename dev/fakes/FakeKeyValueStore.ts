@@ -1,8 +1,8 @@
-import type { KeyValueStore } from '@furrow/core';
+import { splitIntoKeyBatches, type KeyValueStore } from '@furrow/core';
 
 export class FakeKeyValueStore implements KeyValueStore {
   readonly valuesByKey = new Map<string, string>();
-  /** Runs before each key is written (`value`) or removed (null). Throwing fails that write. */
+  /** Runs before each key is written (`value`) or removed (null). Throwing fails its batch. */
   beforeWrite: (key: string, value: string | null) => void = () => undefined;
 
   async getItem(key: string): Promise<string | null> {
@@ -27,12 +27,17 @@ export class FakeKeyValueStore implements KeyValueStore {
     return keys.map((key) => [key, this.valuesByKey.get(key) ?? null]);
   }
 
-  /** Not atomic, as on iOS. */
   async multiSet(entries: readonly (readonly [string, string])[]): Promise<void> {
-    for (const [key, value] of entries) await this.setItem(key, value);
+    for (const batch of splitIntoKeyBatches(entries)) {
+      for (const [key, value] of batch) this.beforeWrite(key, value);
+      for (const [key, value] of batch) this.valuesByKey.set(key, value);
+    }
   }
 
   async multiRemove(keys: readonly string[]): Promise<void> {
-    for (const key of keys) await this.removeItem(key);
+    for (const batch of splitIntoKeyBatches(keys)) {
+      for (const key of batch) this.beforeWrite(key, null);
+      for (const key of batch) this.valuesByKey.delete(key);
+    }
   }
 }

@@ -10,6 +10,7 @@ import { FakeDevice } from './FakeDevice';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeIdentityProvider } from './FakeIdentityProvider';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
+import { FakeLegacyStore } from './FakeLegacyStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
 import { FakeOfflinePacks } from './FakeOfflinePacks';
@@ -31,6 +32,7 @@ export interface FakeAdapters extends ServiceAdapters {
   fileStore: FakeFileStore;
   identityProviders: FakeIdentityProvider[];
   keyValueStore: FakeKeyValueStore;
+  legacyStore: FakeLegacyStore;
   locationProvider: FakeLocationProvider;
   notifier: FakeNotifier;
   offlinePacks: FakeOfflinePacks;
@@ -40,12 +42,16 @@ export interface FakeAdapters extends ServiceAdapters {
   storeRating: FakeStoreRating;
 }
 
-type PersistentAdapters = Pick<FakeAdapters, 'fileStore' | 'keyValueStore' | 'tokenStore'>;
+type PersistentAdapters = Pick<
+  FakeAdapters,
+  'fileStore' | 'keyValueStore' | 'legacyStore' | 'tokenStore'
+>;
 
 function createEmptyStorage(): PersistentAdapters {
   return {
     fileStore: new FakeFileStore(),
     keyValueStore: new FakeKeyValueStore(),
+    legacyStore: new FakeLegacyStore(),
     tokenStore: new FakeTokenStore(),
   };
 }
@@ -53,7 +59,7 @@ function createEmptyStorage(): PersistentAdapters {
 /** A headless phone, for tests, the replay command and the benchmarks. */
 export function createFakeAdapters(
   nowMs: number,
-  { fileStore, keyValueStore, tokenStore }: PersistentAdapters = createEmptyStorage(),
+  { fileStore, keyValueStore, legacyStore, tokenStore }: PersistentAdapters = createEmptyStorage(),
 ): FakeAdapters {
   const clock = new FakeClock(nowMs);
   const connectivity = new FakeConnectivity();
@@ -71,6 +77,7 @@ export function createFakeAdapters(
       new FakeIdentityProvider('google', apiClient),
     ],
     keyValueStore,
+    legacyStore,
     locationProvider: new FakeLocationProvider(),
     notifier: new FakeNotifier(clock),
     offlinePacks: new FakeOfflinePacks({ clock, connectivity, keyValueStore }),

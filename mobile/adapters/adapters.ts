@@ -8,6 +8,7 @@ import type { DatePicker } from './datePicker/datePicker';
 import type { Device } from './device/device';
 import type { FileStore } from './fileStore/fileStore';
 import type { AppleButton, IdentityProvider } from './identity/identityProvider';
+import type { LegacyStore } from './keyValueStore/legacyStore';
 import type { LocationProvider } from './location/locationProvider';
 import type { MapView } from './map/mapView';
 import type { Notifier } from './notifier/notifier';
@@ -30,6 +31,7 @@ export interface ServiceAdapters {
   fileStore: FileStore;
   identityProviders: readonly IdentityProvider[];
   keyValueStore: KeyValueStore;
+  legacyStore: LegacyStore;
   locationProvider: LocationProvider;
   notifier: Notifier;
   offlinePacks: OfflinePacks;

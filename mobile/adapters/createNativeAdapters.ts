@@ -14,6 +14,7 @@ import { expoFileStore } from './fileStore/native/expoFileStore';
 import { createIdentityProviders } from './identity/native/createIdentityProviders';
 import { ExpoAppleButton } from './identity/native/ExpoAppleButton';
 import { asyncKeyValueStore } from './keyValueStore/native/asyncKeyValueStore';
+import { asyncLegacyStore } from './keyValueStore/native/asyncLegacyStore';
 import { expoLocationProvider } from './location/native/expoLocationProvider';
 import { MapboxMapView } from './map/native/MapboxMapView';
 import { expoNotifier } from './notifier/native/expoNotifier';
@@ -45,6 +46,7 @@ export function createNativeAdapters(): Adapters {
     fileStore: expoFileStore,
     identityProviders: createIdentityProviders({ googleWebClientId, googleIosClientId }),
     keyValueStore: asyncKeyValueStore,
+    legacyStore: asyncLegacyStore,
     locationProvider: expoLocationProvider,
     notifier: expoNotifier,
     offlinePacks: createMapboxOfflinePacks(mapboxAccessToken),

@@ -9,6 +9,7 @@ import { createErrorLog, type ErrorLog } from './diagnostics/errorLog';
 import { createBackgroundFixHandler } from './hunts/backgroundFixHandler';
 import { createLocationService, type LocationService } from './location/locationService';
 import { openAccount } from './openAccount';
+import { createMigratedStore } from './storage/migrations/createMigratedStore';
 import { syncOnPush } from './sync/syncOnPush';
 import { syncOnSignIn } from './sync/syncOnSignIn';
 import { createWatchService, type WatchService } from './watch/watchService';
@@ -24,9 +25,11 @@ export interface Services {
   withdrawalQueue: WithdrawalQueue;
 }
 
-export function createServices(adapters: ServiceAdapters): Services {
-  const { locationProvider } = adapters;
-  const errorLog = createErrorLog(adapters.clock);
+export function createServices(platformAdapters: ServiceAdapters): Services {
+  const { clock, locationProvider } = platformAdapters;
+  const errorLog = createErrorLog(clock);
+  const keyValueStore = createMigratedStore(platformAdapters, errorLog);
+  const adapters = { ...platformAdapters, keyValueStore };
   const locationService = createLocationService(adapters, errorLog);
   const onboardingService = createOnboardingService(adapters, locationService);
   const withdrawalQueue = createWithdrawalQueue(adapters, errorLog);

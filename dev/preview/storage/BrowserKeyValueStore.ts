@@ -1,4 +1,4 @@
-import { clear, createStore, del, entries, get, setMany } from 'idb-keyval';
+import { clear, createStore, delMany, entries, get, setMany } from 'idb-keyval';
 
 import { FakeKeyValueStore } from '../../fakes/FakeKeyValueStore';
 
@@ -35,8 +35,12 @@ export class BrowserKeyValueStore extends FakeKeyValueStore {
     for (const [key, value] of pairs) this.valuesByKey.set(key, value);
   }
 
-  override async removeItem(key: string): Promise<void> {
-    await del(key, this.database);
-    await super.removeItem(key);
+  override removeItem(key: string): Promise<void> {
+    return this.multiRemove([key]);
+  }
+
+  override async multiRemove(keys: readonly string[]): Promise<void> {
+    await delMany([...keys], this.database);
+    await super.multiRemove(keys);
   }
 }

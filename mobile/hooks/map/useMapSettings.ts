@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { MapSettings } from '../../services/map/mapSettingsService';
+import type { MapSettings } from '../../services/map/mapSettings';
 import { useAccount } from '../useServices';
 
 export function useMapSettings(): MapSettings {

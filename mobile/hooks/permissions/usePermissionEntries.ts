@@ -21,7 +21,7 @@ export function useStatusTimeMs(): number {
 export function usePermissionEntries(): PermissionEntry[] {
   const permissions = useRecords('permission');
   const nowMs = useStatusTimeMs();
-  const { unsentLinkIds } = useStore(useAccount().sharingService.store);
+  const unsentLinkIds = useStore(useAccount().sharingService.store);
   return useMemo(
     () => listPermissionEntries(permissions, nowMs, unsentLinkIds),
     [nowMs, permissions, unsentLinkIds],

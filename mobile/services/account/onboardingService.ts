@@ -1,8 +1,6 @@
-import { z } from 'zod';
-
 import type { ServiceAdapters } from '../../adapters/adapters';
 import type { LocationService } from '../location/locationService';
-import { createStoredValue } from '../storage/storedValue';
+import { createDeviceState } from '../storage/storedState';
 
 export const ONBOARDING_STEPS = ['privacy', 'location', 'background', 'camera'] as const;
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
@@ -20,13 +18,13 @@ export function createOnboardingService(
   { keyValueStore, cameraPermission }: ServiceAdapters,
   locationService: LocationService,
 ): OnboardingService {
-  const storedCompletion = createStoredValue(keyValueStore, 'isOnboardingCompleted', z.boolean());
+  const storedCompletion = createDeviceState(keyValueStore, 'isOnboardingCompleted');
 
-  const completeOnboarding = (): Promise<void> => storedCompletion.writeValue(true);
+  const completeOnboarding = (): Promise<void> => storedCompletion.writeState(true);
 
   return {
     completeOnboarding,
-    isCompleted: async () => (await storedCompletion.readValue()) ?? false,
+    isCompleted: storedCompletion.loadState,
 
     async requestPermission(step) {
       if (step === 'location') await locationService.requestWhileInUsePermission();

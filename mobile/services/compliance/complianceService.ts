@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { coalesceCalls } from '../../utils/coalesceCalls';
 import type { PreferencesService } from '../account/preferencesService';
 import type { AccountContext } from '../accountContext';
-import { createStoredValue } from '../storage/storedValue';
+import { createDeviceState } from '../storage/storedState';
 import { reportFailure } from '../sync/syncFailure';
 import { getComplianceResult, type CheckedFields, type ComplianceResult } from './complianceResult';
 import { getCurrentYear } from './currentYear';
@@ -33,8 +33,8 @@ export async function openComplianceService(
 ): Promise<ComplianceService> {
   const { clock, keyValueStore } = context.adapters;
   // The rules are the same for every user, so the accounts on a phone share one copy.
-  const cache = createStoredValue(keyValueStore, 'complianceRules', complianceResponseSchema);
-  const cachedRegions = (await cache.readValue())?.regions ?? null;
+  const cache = createDeviceState(keyValueStore, 'complianceRules');
+  const cachedRegions = (await cache.loadState())?.regions ?? null;
   const store = createStore<RulesState>(() => ({ regions: cachedRegions, isLoading: false }));
   let expiresAtMs = 0;
 
@@ -46,8 +46,8 @@ export async function openComplianceService(
         path: '/compliance/rules',
         responseSchema: complianceResponseSchema,
       });
+      await cache.writeState(response);
       store.setState(response);
-      await cache.writeValue(response);
       expiresAtMs = clock.getNowMs() + REFRESH_INTERVAL_MS;
     } catch (error) {
       reportFailure(context, 'refreshRules', error);

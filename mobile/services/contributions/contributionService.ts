@@ -1,4 +1,4 @@
-import { buildContribution, contributionSchema, type Contribution, type Hunt } from '@furrow/core';
+import { buildContribution, type Contribution, type Hunt } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
@@ -6,22 +6,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { PreferencesService } from '../account/preferencesService';
 import type { AccountContext } from '../accountContext';
 import { onHuntFinish } from '../hunts/onHuntFinish';
-import { getAccountPrefix } from '../storage/storageKeys';
-import { createStoredState } from '../storage/storedState';
-import { createStoredValue } from '../storage/storedValue';
+import { openAccountState, type AccountStates } from '../storage/storedState';
 import { reportFailure } from '../sync/syncFailure';
 import type { SyncStore } from '../sync/syncState';
 import type { WithdrawalQueue } from './withdrawalQueue';
-
-const contributionStateSchema = z.object({
-  /** The preference's value when these contributions were made. A later withdrawal exceeds it. */
-  withdrawalCount: z.int(),
-  queuedContributions: z.array(contributionSchema),
-  sentIds: z.array(z.uuid()),
-});
-type ContributionState = z.infer<typeof contributionStateSchema>;
-
-const EMPTY_STATE: ContributionState = { withdrawalCount: 0, queuedContributions: [], sentIds: [] };
 
 interface ContributionContext extends AccountContext {
   preferencesService: PreferencesService;
@@ -30,7 +18,7 @@ interface ContributionContext extends AccountContext {
 }
 
 export interface ContributionService {
-  store: StoreApi<ContributionState>;
+  store: StoreApi<AccountStates['contributions']>;
   /** Applies to the hunts that are finished from now on. */
   grantConsent(): Promise<void>;
   /** Each of the user's phones deletes its own contributions once it has this preference. */
@@ -42,12 +30,10 @@ export interface ContributionService {
 export async function openContributionService(
   context: ContributionContext,
 ): Promise<ContributionService> {
-  const { adapters, closeSignal, storage, stores, syncStore, userId, withdrawalQueue } = context;
+  const { adapters, closeSignal, storage, stores, syncStore, withdrawalQueue } = context;
   const { getPreferences, updatePreferences } = context.preferencesService;
-  const key = `${getAccountPrefix(userId)}contributions`;
-  const storedValue = createStoredValue(adapters.keyValueStore, key, contributionStateSchema);
-  const { store, loadState, updateState } = createStoredState(storedValue, EMPTY_STATE);
-  // A deletion must not overtake the upload of its contribution.
+  const { store, updateState, writeState } = await openAccountState(context, 'contributions');
+  // Serializes the tasks, so that `deleteContributions` waits for a running upload.
   const mutex = new Mutex();
 
   async function runTask(operation: string, task: () => Promise<void>): Promise<void> {
@@ -65,7 +51,7 @@ export async function openContributionService(
     const ids = [...sentIds, ...queuedContributions.map(({ id }) => id)];
     if (ids.length === 0) return;
     await withdrawalQueue.enqueueIds(ids);
-    await updateState(() => EMPTY_STATE);
+    await writeState({ withdrawalCount: 0, queuedContributions: [], sentIds: [] });
   }
 
   async function applyConsent(): Promise<void> {
@@ -78,8 +64,9 @@ export async function openContributionService(
     const huntFinds = stores.find.getState().getByHuntId(hunt.id);
     const contribution = buildContribution(adapters.device.createUuid(), hunt, huntFinds);
     if (!contributeAnonData || !contribution) return;
-    await updateState(({ queuedContributions }) => ({
+    await updateState(({ queuedContributions, sentIds }) => ({
       withdrawalCount,
+      sentIds,
       queuedContributions: [...queuedContributions, contribution],
     }));
   }
@@ -93,7 +80,8 @@ export async function openContributionService(
       signal: closeSignal,
       responseSchema: z.unknown(),
     });
-    await updateState(({ queuedContributions, sentIds }) => ({
+    await updateState(({ withdrawalCount, queuedContributions, sentIds }) => ({
+      withdrawalCount,
       queuedContributions: queuedContributions.filter(({ id }) => id !== contribution.id),
       sentIds: [...sentIds, contribution.id],
     }));
@@ -106,7 +94,6 @@ export async function openContributionService(
     }
   }
 
-  await loadState();
   void runTask('applyConsent', applyConsent);
   stores.preferences.subscribe(() => void runTask('applyConsent', applyConsent));
   onHuntFinish(storage, (hunt) => void runTask('enqueueContribution', () => enqueueHunt(hunt)));

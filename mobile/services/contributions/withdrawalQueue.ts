@@ -5,14 +5,11 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ServiceAdapters } from '../../adapters/adapters';
 import type { ErrorLog } from '../diagnostics/errorLog';
 import { createRetryingTask } from '../retryingTask';
-import { createStoredState } from '../storage/storedState';
-import { createStoredValue } from '../storage/storedValue';
-
-const queueSchema = z.object({ queuedIds: z.array(z.uuid()) });
+import { createDeviceState, type DeviceStates } from '../storage/storedState';
 
 /** Deletes contributions on the server. It outlasts a sign-out and the deletion of the account. */
 export interface WithdrawalQueue {
-  store: StoreApi<z.infer<typeof queueSchema>>;
+  store: StoreApi<DeviceStates['withdrawalQueue']>;
   /** Resolves once `contributionIds` are stored. It does not wait for the network. */
   enqueueIds(contributionIds: readonly string[]): Promise<void>;
 }
@@ -21,8 +18,10 @@ export function createWithdrawalQueue(
   adapters: ServiceAdapters,
   errorLog: ErrorLog,
 ): WithdrawalQueue {
-  const storedQueue = createStoredValue(adapters.keyValueStore, 'withdrawalQueue', queueSchema);
-  const { store, loadState, updateState } = createStoredState(storedQueue, { queuedIds: [] });
+  const { store, loadState, updateState } = createDeviceState(
+    adapters.keyValueStore,
+    'withdrawalQueue',
+  );
 
   async function sendQueuedIds(): Promise<void> {
     const ids = (await loadState()).queuedIds.slice(0, MAX_WITHDRAWAL_ID_COUNT);

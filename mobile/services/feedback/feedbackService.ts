@@ -4,15 +4,11 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { AccountContext } from '../accountContext';
 import { createRetryingTask } from '../retryingTask';
-import { getAccountPrefix } from '../storage/storageKeys';
-import { createStoredState } from '../storage/storedState';
-import { createStoredValue } from '../storage/storedValue';
+import { openAccountState, type AccountStates } from '../storage/storedState';
 import { assertAccountOpen } from '../sync/syncFailure';
 
-const queueSchema = z.object({ queuedFeedback: z.array(feedbackSchema) });
-
 export interface FeedbackService {
-  store: StoreApi<z.infer<typeof queueSchema>>;
+  store: StoreApi<AccountStates['feedbackQueue']>;
   /** Resolves to the id of the feedback once it is stored. It does not wait for the network. */
   enqueueFeedback(input: Omit<Feedback, 'id'>): Promise<string>;
   /** Resolves after one attempt, and never rejects. What fails stays queued and is retried. */
@@ -20,11 +16,8 @@ export interface FeedbackService {
 }
 
 export async function openFeedbackService(context: AccountContext): Promise<FeedbackService> {
-  const { adapters, apiClient, userId } = context;
-  const key = `${getAccountPrefix(userId)}feedbackQueue`;
-  const storedQueue = createStoredValue(adapters.keyValueStore, key, queueSchema);
-  const { store, loadState, updateState } = createStoredState(storedQueue, { queuedFeedback: [] });
-  await loadState();
+  const { adapters, apiClient } = context;
+  const { store, updateState } = await openAccountState(context, 'feedbackQueue');
 
   async function sendFeedback(body: Feedback): Promise<void> {
     const path = '/feedback';

@@ -1,34 +1,26 @@
 import { isFinishedHunt } from '@furrow/core';
-import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AccountContext } from '../accountContext';
 import { onHuntFinish } from '../hunts/onHuntFinish';
-import { getAccountPrefix } from '../storage/storageKeys';
-import { createStoredState } from '../storage/storedState';
-import { createStoredValue } from '../storage/storedValue';
+import { openAccountState, type AccountStates } from '../storage/storedState';
 import { hasCompletedFirstPull, type SyncStore } from '../sync/syncState';
 
 const PROMPT_HUNT_COUNT = 3;
 
-const reviewStateSchema = z.object({ status: z.enum(['waiting', 'due', 'requested']) });
-type ReviewState = z.infer<typeof reviewStateSchema>;
-
 export interface StoreRatingService {
   /** `due` from when this phone finishes the account's third hunt until `requestDueReview`. */
-  store: StoreApi<ReviewState>;
+  store: StoreApi<AccountStates['ratingPrompt']>;
   /** Does nothing unless the status is `due`. Never rejects. */
   requestDueReview(): Promise<void>;
 }
 
 export async function openStoreRatingService(
-  { adapters, errorLog, storage, stores, userId }: AccountContext,
+  context: AccountContext,
   syncStore: SyncStore,
 ): Promise<StoreRatingService> {
-  const key = `${getAccountPrefix(userId)}reviewPrompt`;
-  const storedValue = createStoredValue(adapters.keyValueStore, key, reviewStateSchema);
-  const { store, loadState, updateState } = createStoredState(storedValue, { status: 'waiting' });
-  await loadState();
+  const { adapters, errorLog, storage, stores } = context;
+  const { store, writeState } = await openAccountState(context, 'ratingPrompt');
 
   function logFailure(error: unknown): void {
     errorLog.logError('requestReview', error);
@@ -37,7 +29,7 @@ export async function openStoreRatingService(
   async function requestDueReview(): Promise<void> {
     if (store.getState().status !== 'due') return;
     // Stored first, so that a crash cannot repeat the prompt.
-    await updateState(() => ({ status: 'requested' }));
+    await writeState({ status: 'requested' });
     await adapters.storeRating.requestRating();
   }
 
@@ -47,7 +39,7 @@ export async function openStoreRatingService(
       return;
     }
     const huntCount = stores.hunt.getState().getAll().filter(isFinishedHunt).length;
-    if (huntCount === PROMPT_HUNT_COUNT) updateState(() => ({ status: 'due' })).catch(logFailure);
+    if (huntCount === PROMPT_HUNT_COUNT) writeState({ status: 'due' }).catch(logFailure);
   });
 
   return { store, requestDueReview: () => requestDueReview().catch(logFailure) };

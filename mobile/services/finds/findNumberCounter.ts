@@ -1,9 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
 
 import type { AccountContext } from '../accountContext';
-import { getAccountPrefix } from '../storage/storageKeys';
-import { createStoredValue } from '../storage/storedValue';
+import { openAccountState } from '../storage/storedState';
 
 /** A find number is written on a bag, so it is never issued twice, even after a deletion. */
 export interface FindNumberCounter {
@@ -12,23 +10,18 @@ export interface FindNumberCounter {
   raiseCounter(usedFindNumber: number): Promise<void>;
 }
 
-export async function openFindNumberCounter({
-  adapters,
-  userId,
-  stores,
-}: AccountContext): Promise<FindNumberCounter> {
-  const key = `${getAccountPrefix(userId)}lastFindNumber`;
-  const storedCounter = createStoredValue(adapters.keyValueStore, key, z.int());
+export async function openFindNumberCounter(context: AccountContext): Promise<FindNumberCounter> {
+  const storedCounter = await openAccountState(context, 'lastFindNumber');
   const mutex = new Mutex();
-  let lastFindNumber = (await storedCounter.readValue()) ?? 0;
-  for (const { findNumber } of stores.find.getState().getAll()) {
+  let lastFindNumber = storedCounter.store.getState();
+  for (const { findNumber } of context.stores.find.getState().getAll()) {
     lastFindNumber = Math.max(lastFindNumber, findNumber ?? 0);
   }
 
   return {
     reserveFindNumber: () =>
       mutex.runExclusive(async () => {
-        await storedCounter.writeValue(lastFindNumber + 1);
+        await storedCounter.writeState(lastFindNumber + 1);
         lastFindNumber += 1;
         return lastFindNumber;
       }),
@@ -36,7 +29,7 @@ export async function openFindNumberCounter({
     raiseCounter: (usedFindNumber) =>
       mutex.runExclusive(async () => {
         if (usedFindNumber <= lastFindNumber) return;
-        await storedCounter.writeValue(usedFindNumber);
+        await storedCounter.writeState(usedFindNumber);
         lastFindNumber = usedFindNumber;
       }),
   };

@@ -11,7 +11,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DownloadEvent } from '../../adapters/offlinePacks/offlinePacks';
 import type { AccountContext } from '../accountContext';
-import { createStoredAreas } from './storedAreas';
+import { openAccountState } from '../storage/storedState';
 
 interface OfflineAreaState {
   /** Newest first. */
@@ -30,16 +30,13 @@ export interface OfflineAreaService {
   deleteArea(areaId: string): Promise<void>;
 }
 
-export async function openOfflineAreaService({
-  adapters,
-  closeSignal,
-  errorLog,
-  userId,
-}: AccountContext): Promise<OfflineAreaService> {
+export async function openOfflineAreaService(context: AccountContext): Promise<OfflineAreaService> {
+  const { adapters, closeSignal, errorLog } = context;
   const { connectivity, device, offlinePacks } = adapters;
-  const storedAreas = createStoredAreas(adapters, userId);
-  const initialAreas = (await storedAreas.readValue()) ?? [];
-  const store = createStore<OfflineAreaState>(() => ({ areas: initialAreas, fractionsById: {} }));
+  const storedAreas = await openAccountState(context, 'offlineAreas');
+  const store = createStore<OfflineAreaState>(() => ({ areas: [], fractionsById: {} }));
+  /** The areas whose last write failed. `store` reports them as `failed`, so the user can retry. */
+  const unsavedAreaIds = new Set<string>();
   const mutex = new Mutex();
 
   const getAreas = (): OfflineArea[] => store.getState().areas;
@@ -48,24 +45,35 @@ export async function openOfflineAreaService({
   const getDownloadingAreas = (): OfflineArea[] =>
     getAreas().filter(({ status }) => status === 'downloading');
 
-  /** The store changes before the write, so that a failure is shown even when the disk is full. */
-  function setStatus(areaId: string, status: OfflineArea['status'], sizeBytes?: number): void {
-    const area = findArea(areaId);
-    if (!area || area.status === status || closeSignal.aborted) return;
-    const updatedArea = { ...area, status, sizeBytes: sizeBytes ?? area.sizeBytes };
-    store.setState({ areas: getAreas().map((item) => (item === area ? updatedArea : item)) });
-    mutex
-      .runExclusive(() => storedAreas.writeValue(getAreas()))
-      .catch((error) => errorLog.logError('saveOfflineAreas', error));
+  function publishAreas(): void {
+    const areas = storedAreas.store
+      .getState()
+      .map((area) => (unsavedAreaIds.has(area.id) ? { ...area, status: 'failed' as const } : area));
+    store.setState({ areas });
   }
 
-  /** Applies `transform` again after the write, because a status can change during it. */
-  async function updateAreas(transform: (areas: OfflineArea[]) => OfflineArea[]): Promise<void> {
-    await storedAreas.writeValue(transform(getAreas()));
-    store.setState({ areas: transform(getAreas()) });
+  /** Never rejects. */
+  async function setStatus(
+    areaId: string,
+    status: OfflineArea['status'],
+    sizeBytes?: number,
+  ): Promise<void> {
+    try {
+      await storedAreas.updateState((areas) => {
+        const area = areas.find(({ id }) => id === areaId);
+        if (!area || area.status === status || closeSignal.aborted) return areas;
+        const updatedArea = { ...area, status, sizeBytes: sizeBytes ?? area.sizeBytes };
+        return areas.map((item) => (item.id === areaId ? updatedArea : item));
+      });
+      if (unsavedAreaIds.delete(areaId)) publishAreas();
+    } catch (error) {
+      errorLog.logError('saveOfflineAreas', error);
+      unsavedAreaIds.add(areaId);
+      publishAreas();
+    }
   }
 
-  function handleEvent(areaId: string, event: DownloadEvent): void {
+  function handleEvent(areaId: string, event: DownloadEvent): Promise<void> {
     switch (event.type) {
       case 'progress':
         store.setState(({ fractionsById }) => ({
@@ -83,10 +91,10 @@ export async function openOfflineAreaService({
   async function startDownload(area: OfflineArea): Promise<void> {
     try {
       if (!(await connectivity.isOnline())) return setStatus(area.id, 'failed');
-      setStatus(area.id, 'downloading');
-      await offlinePacks.startDownload(area.id, area, (event) => handleEvent(area.id, event));
+      await setStatus(area.id, 'downloading');
+      await offlinePacks.startDownload(area.id, area, (event) => void handleEvent(area.id, event));
     } catch (error) {
-      handleEvent(area.id, { type: 'error', message: String(error) });
+      await handleEvent(area.id, { type: 'error', message: String(error) });
     }
   }
 
@@ -102,14 +110,16 @@ export async function openOfflineAreaService({
       sizeBytes: estimateDownload(region).sizeBytes,
       status: 'downloading',
     });
-    await updateAreas((areas) => [area, ...areas]);
+    await storedAreas.updateState((areas) => [area, ...areas]);
     await startDownload(area);
     return area;
   }
 
+  publishAreas();
+  storedAreas.store.subscribe(publishAreas);
   // A download can stall without an error when the network is lost. Later progress reverts this.
   const removeListener = connectivity.onConnectivityChange((isOnline) => {
-    if (!isOnline) for (const { id } of getDownloadingAreas()) setStatus(id, 'failed');
+    if (!isOnline) for (const { id } of getDownloadingAreas()) void setStatus(id, 'failed');
   });
   closeSignal.addEventListener('abort', removeListener);
   for (const area of getDownloadingAreas()) void mutex.runExclusive(() => startDownload(area));
@@ -126,10 +136,10 @@ export async function openOfflineAreaService({
       mutex.runExclusive(async () => {
         await offlinePacks.deletePack(areaId);
         try {
-          await updateAreas((areas) => areas.filter(({ id }) => id !== areaId));
+          await storedAreas.updateState((areas) => areas.filter(({ id }) => id !== areaId));
         } catch (error) {
           // The area is still listed, and must not be `ready` without its tiles.
-          setStatus(areaId, 'failed');
+          await setStatus(areaId, 'failed');
           throw error;
         }
       }),

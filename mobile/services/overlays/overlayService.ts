@@ -1,12 +1,9 @@
 import { overlayImageKeySchema } from '@furrow/core';
-import { Mutex } from 'async-mutex';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
-import { getAccountPrefix } from '../storage/storageKeys';
-import { createStoredValue } from '../storage/storedValue';
+import { openAccountState } from '../storage/storedState';
 import type { SyncService } from '../sync/syncService';
 
 export interface OverlayState {
@@ -22,21 +19,21 @@ export interface OverlayService {
 }
 
 export async function openOverlayService(
-  { adapters, stores, userId }: AccountContext,
+  context: AccountContext,
   syncService: SyncService,
 ): Promise<OverlayService> {
-  const { fileStore, keyValueStore } = adapters;
-  const key = `${getAccountPrefix(userId)}hiddenOverlayIds`;
-  const storedHiddenIds = createStoredValue(keyValueStore, key, z.array(z.string()));
-  const initialHiddenIds = (await storedHiddenIds.readValue()) ?? [];
+  const { adapters, stores, userId } = context;
+  const { fileStore } = adapters;
+  const storedHiddenIds = await openAccountState(context, 'hiddenOverlayIds');
+  const initialHiddenIds = storedHiddenIds.store.getState();
   const store = createStore<OverlayState>(() => ({ hiddenIds: initialHiddenIds, imageUris: {} }));
-  const mutex = new Mutex();
 
   function addImage(imageKey: string): void {
     const uri = fileStore.getUri(getMediaPath(userId, imageKey));
     store.setState(({ imageUris }) => ({ imageUris: { ...imageUris, [imageKey]: uri } }));
   }
 
+  storedHiddenIds.store.subscribe((hiddenIds) => store.setState({ hiddenIds }));
   syncService.onMediaDownload((mediaKey) => {
     if (overlayImageKeySchema.safeParse(mediaKey).success) addImage(mediaKey);
   });
@@ -46,12 +43,11 @@ export async function openOverlayService(
 
   return {
     store,
-    setOverlayVisibility: (overlayId, isVisible) =>
-      mutex.runExclusive(async () => {
-        const otherIds = store.getState().hiddenIds.filter((id) => id !== overlayId);
-        const hiddenIds = isVisible ? otherIds : [...otherIds, overlayId];
-        await storedHiddenIds.writeValue(hiddenIds);
-        store.setState({ hiddenIds });
-      }),
+    async setOverlayVisibility(overlayId, isVisible) {
+      await storedHiddenIds.updateState((hiddenIds) => {
+        const otherIds = hiddenIds.filter((id) => id !== overlayId);
+        return isVisible ? otherIds : [...otherIds, overlayId];
+      });
+    },
   };
 }

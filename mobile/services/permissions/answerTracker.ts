@@ -1,11 +1,9 @@
 import type { Permission } from '@furrow/core';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AccountContext } from '../accountContext';
-import { getAccountPrefix } from '../storage/storageKeys';
-import { createStoredValue } from '../storage/storedValue';
+import { openAccountState } from '../storage/storedState';
 import { hasCompletedFirstPull, type SyncStore } from '../sync/syncState';
 
 interface AnswerState {
@@ -14,21 +12,21 @@ interface AnswerState {
 }
 
 export interface AnswerTracker {
-  /** Omits the answers of this phone's first pull, which are history and not news. */
+  /** Omits the answers that this phone's first pull delivered. */
   answerStore: StoreApi<AnswerState>;
   /** Removes the answer from `answerStore` synchronously, then stores that. Never rejects. */
   markAnswerAnnounced(permissionId: string): Promise<void>;
 }
 
 export async function openAnswerTracker(
-  { adapters, errorLog, stores, userId }: AccountContext,
+  context: AccountContext,
   syncStore: SyncStore,
 ): Promise<AnswerTracker> {
-  const key = `${getAccountPrefix(userId)}announcedAnswerIds`;
-  const storedIds = createStoredValue(adapters.keyValueStore, key, z.array(z.string()));
+  const { errorLog, stores } = context;
+  const storedIds = await openAccountState(context, 'announcedAnswerIds');
   const answerStore = createStore<AnswerState>(() => ({ unannouncedAnswers: [] }));
-  /** Null until the first pull has completed. */
-  let announcedIds = await storedIds.readValue();
+  /** The answers displayed since launch, so that a failed write does not repeat a toast. */
+  const displayedIds = new Set<string>();
 
   function listAnswers(): Permission[] {
     const permissions = stores.permission.getState().getAll();
@@ -36,30 +34,37 @@ export async function openAnswerTracker(
   }
 
   function publishAnswers(): void {
+    const announcedIds = storedIds.store.getState();
     const unannouncedAnswers = listAnswers().filter(
-      ({ id }) => announcedIds && !announcedIds.includes(id),
+      ({ id }) => announcedIds && !announcedIds.includes(id) && !displayedIds.has(id),
     );
     if (shallow(unannouncedAnswers, answerStore.getState().unannouncedAnswers)) return;
     answerStore.setState({ unannouncedAnswers });
   }
 
   async function addAnnouncedIds(permissionIds: string[]): Promise<void> {
-    announcedIds = [...(announcedIds ?? []), ...permissionIds];
-    publishAnswers();
     await storedIds
-      .writeValue(announcedIds)
+      .updateState((ids) => [...new Set([...(ids ?? []), ...permissionIds])])
       .catch((error: unknown) => errorLog.logError('storeAnnouncedAnswers', error));
   }
 
-  function skipRestoredAnswers(): void {
-    if (announcedIds || !hasCompletedFirstPull(syncStore.getState())) return;
+  function skipFirstPullAnswers(): void {
+    if (storedIds.store.getState() || !hasCompletedFirstPull(syncStore.getState())) return;
     void addAnnouncedIds(listAnswers().map(({ id }) => id));
   }
 
-  skipRestoredAnswers();
+  skipFirstPullAnswers();
   publishAnswers();
-  syncStore.subscribe(skipRestoredAnswers);
+  syncStore.subscribe(skipFirstPullAnswers);
+  storedIds.store.subscribe(publishAnswers);
   stores.permission.subscribe(publishAnswers);
 
-  return { answerStore, markAnswerAnnounced: (permissionId) => addAnnouncedIds([permissionId]) };
+  return {
+    answerStore,
+    markAnswerAnnounced(permissionId) {
+      displayedIds.add(permissionId);
+      publishAnswers();
+      return addAnnouncedIds([permissionId]);
+    },
+  };
 }

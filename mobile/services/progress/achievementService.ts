@@ -1,62 +1,74 @@
-import {
-  ACHIEVEMENT_DEFINITIONS,
-  type AchievementCode,
-  type AchievementDefinition,
-} from '@furrow/core';
-import { z } from 'zod';
+import type { AchievementCode, AchievementDefinition } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AccountContext } from '../accountContext';
 import type { RecordWrite } from '../storage/recordStorage';
-import { getAccountPrefix } from '../storage/storageKeys';
-import { createStoredValue } from '../storage/storedValue';
+import { openAccountState, type AccountStates } from '../storage/storedState';
 import { hasCompletedFirstPull, type SyncStore } from '../sync/syncState';
 import { createMetricTotals } from './metricTotals';
 
-const codesSchema = z.array(z.enum(ACHIEVEMENT_DEFINITIONS.map(({ code }) => code)));
-const announcementStateSchema = z.object({
-  /** Includes the achievements that were unlocked on another phone. */
-  announcedCodes: codesSchema,
-  unannouncedCodes: codesSchema,
-});
-type AnnouncementState = z.infer<typeof announcementStateSchema>;
+type Announcements = AccountStates['achievementAnnouncements'];
+type AnnouncementFilter = (definition: AchievementDefinition) => boolean;
 
 /** Tracks announcements only. Screens derive the achievements with `computeAchievements`. */
 export interface AchievementService {
-  store: StoreApi<AnnouncementState>;
+  store: StoreApi<Pick<Announcements, 'unannouncedCodes'>>;
   markAnnounced(): void;
 }
 
+/** Also drops an unannounced code that is missing from `reachedDefinitions`, as after an Undo. */
+function applyReachedDefinitions(
+  state: Announcements,
+  reachedDefinitions: readonly AchievementDefinition[],
+  shouldAnnounce: AnnouncementFilter,
+): Announcements {
+  const announcedCodes = [...state.announcedCodes];
+  const unannouncedCodes: AchievementCode[] = [];
+  for (const definition of reachedDefinitions) {
+    const { code } = definition;
+    if (announcedCodes.includes(code)) continue;
+    if (state.unannouncedCodes.includes(code) || shouldAnnounce(definition)) {
+      unannouncedCodes.push(code);
+    } else announcedCodes.push(code);
+  }
+  const isUnchanged =
+    shallow(announcedCodes, state.announcedCodes) &&
+    shallow(unannouncedCodes, state.unannouncedCodes);
+  return isUnchanged ? state : { announcedCodes, unannouncedCodes };
+}
+
 export async function openAchievementService(
-  { adapters, errorLog, storage, stores, userId }: AccountContext,
+  context: AccountContext,
   syncStore: SyncStore,
 ): Promise<AchievementService> {
-  const key = `${getAccountPrefix(userId)}achievementAnnouncements`;
-  const storedState = createStoredValue(adapters.keyValueStore, key, announcementStateSchema);
-  const initialState = (await storedState.readValue()) ?? {
-    announcedCodes: [],
-    unannouncedCodes: [],
-  };
-  const store = createStore<AnnouncementState>(() => initialState);
+  const { errorLog, storage, stores } = context;
+  const storedAnnouncements = await openAccountState(context, 'achievementAnnouncements');
+  const store: AchievementService['store'] = createStore(() => ({
+    unannouncedCodes: storedAnnouncements.store.getState().unannouncedCodes,
+  }));
+  /** The codes displayed since launch, so that a failed write does not repeat a toast. */
+  const displayedCodes = new Set<AchievementCode>();
   const totals = createMetricTotals(stores);
 
-  /** Also drops an unannounced code whose records were deleted, as by Undo. */
-  function updateCodes(shouldAnnounce: (definition: AchievementDefinition) => boolean): void {
-    const state = store.getState();
-    const announcedCodes = [...state.announcedCodes];
-    const unannouncedCodes: AchievementCode[] = [];
-    for (const definition of totals.listReachedDefinitions()) {
-      const { code } = definition;
-      if (announcedCodes.includes(code)) continue;
-      if (state.unannouncedCodes.includes(code) || shouldAnnounce(definition)) {
-        unannouncedCodes.push(code);
-      } else announcedCodes.push(code);
-    }
-    const isUnchanged =
-      shallow(announcedCodes, state.announcedCodes) &&
-      shallow(unannouncedCodes, state.unannouncedCodes);
-    if (!isUnchanged) store.setState({ announcedCodes, unannouncedCodes });
+  function publishCodes(): void {
+    const { unannouncedCodes: codes } = storedAnnouncements.store.getState();
+    store.setState({ unannouncedCodes: codes.filter((code) => !displayedCodes.has(code)) });
+  }
+
+  async function updateAnnouncements(
+    update: (state: Announcements) => Announcements,
+  ): Promise<void> {
+    await storedAnnouncements
+      .updateState(update)
+      .catch((error: unknown) => errorLog.logError('storeAnnouncements', error));
+  }
+
+  function updateCodes(shouldAnnounce: AnnouncementFilter): Promise<void> {
+    const definitions = totals.listReachedDefinitions();
+    return updateAnnouncements((state) =>
+      applyReachedDefinitions(state, definitions, shouldAnnounce),
+    );
   }
 
   /** A pulled record was announced by the phone that wrote it, except for a landowner's answer. */
@@ -64,23 +76,24 @@ export async function openAchievementService(
     const isPulled = hasCompletedFirstPull(syncStore.getState());
     const isLocalEdit = writes.some(({ next }) => next.isDirty);
     totals.applyWrites(writes.filter(({ previous, next }) => previous?.record !== next.record));
-    updateCodes(({ metric }) => isPulled && (isLocalEdit || metric === 'grantedPermissionCount'));
+    void updateCodes(
+      ({ metric }) => isPulled && (isLocalEdit || metric === 'grantedPermissionCount'),
+    );
   }
 
-  updateCodes(() => false);
+  storedAnnouncements.store.subscribe(publishCodes);
   storage.onWrite(handleWrites);
-  store.subscribe((state) => {
-    storedState
-      .writeValue(state)
-      .catch((error: unknown) => errorLog.logError('storeAnnouncements', error));
-  });
+  await updateCodes(() => false);
 
   return {
     store,
-    markAnnounced: () =>
-      store.setState(({ announcedCodes, unannouncedCodes }) => ({
-        announcedCodes: [...announcedCodes, ...unannouncedCodes],
-        unannouncedCodes: [],
-      })),
+    markAnnounced() {
+      for (const code of store.getState().unannouncedCodes) displayedCodes.add(code);
+      publishCodes();
+      void updateAnnouncements(({ announcedCodes, unannouncedCodes }) => ({
+        announcedCodes: [...new Set([...announcedCodes, ...displayedCodes])],
+        unannouncedCodes: unannouncedCodes.filter((code) => !displayedCodes.has(code)),
+      }));
+    },
   };
 }

@@ -1,15 +1,13 @@
-import { z } from 'zod';
-
 import type { ServiceAdapters } from '../../adapters/adapters';
-import { createStoredValue } from './storedValue';
+import { createDeviceState } from './storedState';
 
 /** Returns this installation's random id, and creates it on first launch. */
 export async function loadDeviceId({ keyValueStore, device }: ServiceAdapters): Promise<string> {
-  const storedDeviceId = createStoredValue(keyValueStore, 'deviceId', z.uuid());
-  const existingDeviceId = await storedDeviceId.readValue();
+  const storedDeviceId = createDeviceState(keyValueStore, 'deviceId');
+  const existingDeviceId = await storedDeviceId.loadState();
   if (existingDeviceId) return existingDeviceId;
 
   const deviceId = device.createUuid();
-  await storedDeviceId.writeValue(deviceId);
+  await storedDeviceId.writeState(deviceId);
   return deviceId;
 }

@@ -1,4 +1,97 @@
+import {
+  ACHIEVEMENT_DEFINITIONS,
+  complianceResponseSchema,
+  contributionSchema,
+  DEFAULT_WATCH_SETTINGS,
+  feedbackSchema,
+  offlineAreaSchema,
+  phoneMessageSchema,
+  timestampSchema,
+  userSchema,
+  watchSettingsSchema,
+} from '@furrow/core';
+import { z } from 'zod';
+
+import { signInIntentSchema } from '../account/auth/authApi';
+import { mapSettingsSchema } from '../map/mapSettings';
+
+export interface StateDefinition<T> {
+  schema: z.ZodType<T>;
+  /** The state of a key that is missing or fails `schema`. */
+  defaultState: T;
+}
+
+function defineState<T>(schema: z.ZodType<T>, defaultState: NoInfer<T>): StateDefinition<T> {
+  return { schema, defaultState };
+}
+
+function defineNullableState<T>(schema: z.ZodType<T>): StateDefinition<T | null> {
+  return { schema, defaultState: null };
+}
+
+const idsSchema = z.array(z.string());
+const codesSchema = z.array(z.enum(ACHIEVEMENT_DEFINITIONS.map(({ code }) => code)));
+
+/** The values that every account on the phone shares, by key. */
+export const DEVICE_STATES = {
+  complianceRules: defineNullableState(complianceResponseSchema),
+  currentUser: defineNullableState(userSchema),
+  deviceId: defineNullableState(z.uuid()),
+  /** Format 1 is in the `LegacyStore`, so a store without this key has yet to be filled from it. */
+  formatVersion: defineState(z.int(), 1),
+  isOnboardingCompleted: defineState(z.boolean(), false),
+  linkRequest: defineNullableState(z.object({ email: z.string(), intent: signInIntentSchema })),
+  userIdToErase: defineNullableState(z.uuid()),
+  'watch/lastContactAtMs': defineNullableState(z.number()),
+  'watch/lastMessage': defineNullableState(phoneMessageSchema),
+  'watch/quarantine': defineState(z.array(z.string()), []),
+  'watch/settings': defineState(watchSettingsSchema, DEFAULT_WATCH_SETTINGS),
+  withdrawalQueue: defineState(z.object({ queuedIds: idsSchema }), { queuedIds: [] }),
+};
+
+/** The values of one account that do not sync, by their key after `getAccountPrefix`. */
+export const ACCOUNT_STATES = {
+  /** `announcedCodes` includes the achievements that were unlocked on another phone. */
+  achievementAnnouncements: defineState(
+    z.object({ announcedCodes: codesSchema, unannouncedCodes: codesSchema }),
+    { announcedCodes: [], unannouncedCodes: [] },
+  ),
+  /** Null until the first pull has completed. */
+  announcedAnswerIds: defineNullableState(idsSchema),
+  contributions: defineState(
+    z.object({
+      /** The preference's value when these contributions were made. A later withdrawal exceeds it. */
+      withdrawalCount: z.int(),
+      queuedContributions: z.array(contributionSchema),
+      sentIds: idsSchema,
+    }),
+    { withdrawalCount: 0, queuedContributions: [], sentIds: [] },
+  ),
+  feedbackQueue: defineState(z.object({ queuedFeedback: z.array(feedbackSchema) }), {
+    queuedFeedback: [],
+  }),
+  hiddenOverlayIds: defineState(idsSchema, []),
+  lastFindNumber: defineState(z.int(), 0),
+  mapSettings: defineState(mapSettingsSchema, mapSettingsSchema.parse({})),
+  offlineAreas: defineState(z.array(offlineAreaSchema), []),
+  pullCheckpoint: defineState(
+    z.object({ cursor: z.string(), lastPulledAt: timestampSchema.nullable() }),
+    { cursor: '', lastPulledAt: null },
+  ),
+  ratingPrompt: defineState(z.object({ status: z.enum(['waiting', 'due', 'requested']) }), {
+    status: 'waiting',
+  }),
+  unsentLinkIds: defineState(idsSchema, []),
+};
+
+/** The groups of one account's values that have a key per item. */
+type AccountCollection = 'deferredWatchMessages' | 'findDrafts' | 'records' | 'unknownRecords';
+
 /** The prefix of every key and file path that belongs to one account. */
 export function getAccountPrefix(userId: string): string {
   return `users/${userId}/`;
+}
+
+export function getCollectionPrefix(userId: string, collection: AccountCollection): string {
+  return `${getAccountPrefix(userId)}${collection}/`;
 }

@@ -1,15 +1,11 @@
-import { formatTimestamp, pullResponseSchema, timestampSchema } from '@furrow/core';
-import { z } from 'zod';
+import { formatTimestamp, pullResponseSchema } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 import type { FindNumberCounter } from '../finds/findNumberCounter';
-import { getAccountPrefix } from '../storage/storageKeys';
-import { createStoredValue } from '../storage/storedValue';
+import { openAccountState } from '../storage/storedState';
 import { mergeRemoteRecord } from './mergeRules';
 import { assertAccountOpen } from './syncFailure';
 import type { SyncStore } from './syncState';
-
-const checkpointSchema = z.object({ cursor: z.string(), lastPulledAt: timestampSchema.nullable() });
 
 interface RecordPuller {
   /** Stores every change since the last pull. */
@@ -22,10 +18,9 @@ export async function openRecordPuller(
   store: SyncStore,
   findNumberCounter: FindNumberCounter,
 ): Promise<RecordPuller> {
-  const { adapters, apiClient, storage, userId } = context;
-  const key = `${getAccountPrefix(userId)}pullCheckpoint`;
-  const storedCheckpoint = createStoredValue(adapters.keyValueStore, key, checkpointSchema);
-  let checkpoint = (await storedCheckpoint.readValue()) ?? { cursor: '', lastPulledAt: null };
+  const { adapters, apiClient, storage } = context;
+  const storedCheckpoint = await openAccountState(context, 'pullCheckpoint');
+  let checkpoint = storedCheckpoint.store.getState();
   store.setState({ lastPulledAt: checkpoint.lastPulledAt });
 
   async function pullRecords(): Promise<void> {
@@ -51,7 +46,7 @@ export async function openRecordPuller(
       ? checkpoint.lastPulledAt
       : formatTimestamp(adapters.clock.getNowMs());
     checkpoint = { cursor, lastPulledAt };
-    await storedCheckpoint.writeValue(checkpoint);
+    await storedCheckpoint.writeState(checkpoint);
     store.setState({ lastPulledAt, user });
     if (hasMore) return pullRecords();
   }

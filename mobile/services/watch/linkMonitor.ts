@@ -1,10 +1,9 @@
 import type { WatchLinkStatus } from '@furrow/core';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ServiceAdapters } from '../../adapters/adapters';
 import type { ErrorLog } from '../diagnostics/errorLog';
-import { createStoredValue } from '../storage/storedValue';
+import { createDeviceState } from '../storage/storedState';
 
 export interface WatchLinkState {
   /** `checking` until the platform has answered. */
@@ -26,7 +25,7 @@ export function createLinkMonitor(
   { clock, keyValueStore, watchLink }: ServiceAdapters,
   errorLog: ErrorLog,
 ): LinkMonitor {
-  const storedContact = createStoredValue(keyValueStore, 'watch/lastContactAtMs', z.number());
+  const storedContact = createDeviceState(keyValueStore, 'watch/lastContactAtMs');
   const store = createStore<WatchLinkState>(() => ({
     status: 'checking',
     lastContactAtMs: null,
@@ -34,10 +33,8 @@ export function createLinkMonitor(
   }));
 
   async function recordContact(): Promise<void> {
-    const lastContactAtMs = clock.getNowMs();
-    store.setState({ lastContactAtMs });
     await storedContact
-      .writeValue(lastContactAtMs)
+      .writeState(clock.getNowMs())
       .catch((error: unknown) => errorLog.logError('recordWatchContact', error));
   }
 
@@ -47,6 +44,7 @@ export function createLinkMonitor(
     if (wasLinked || status === 'linked') await recordContact();
   }
 
+  storedContact.store.subscribe((lastContactAtMs) => store.setState({ lastContactAtMs }));
   watchLink.onStatusChange((status) => void applyStatus(status));
 
   return {
@@ -55,12 +53,9 @@ export function createLinkMonitor(
 
     async refreshStatus() {
       try {
-        const storedAtMs = await storedContact.readValue();
+        await storedContact.loadState();
         const status = await watchLink.getStatus();
-        store.setState((state) => ({
-          status,
-          lastContactAtMs: state.lastContactAtMs ?? storedAtMs,
-        }));
+        store.setState({ status });
         if (status === 'linked') await recordContact();
       } catch (error) {
         errorLog.logError('refreshWatchStatus', error);

@@ -1,15 +1,14 @@
 import type { KeyValueStore, WatchMessage } from '@furrow/core';
-import { z } from 'zod';
 
 import { readPrefixedEntries, type StoredEntry } from '../storage/readPrefixedEntries';
-import { getAccountPrefix } from '../storage/storageKeys';
-import { createStoredValue } from '../storage/storedValue';
+import { getCollectionPrefix } from '../storage/storageKeys';
+import { createDeviceState } from '../storage/storedState';
 
 const MAX_QUARANTINED_COUNT = 100;
 const MAX_QUARANTINED_LENGTH = 2000;
 
 function getDeferredPrefix(userId: string): string {
-  return `${getAccountPrefix(userId)}deferredWatchMessages/`;
+  return getCollectionPrefix(userId, 'deferredWatchMessages');
 }
 
 /** Keeps `message` until `userId` signs in. */
@@ -30,7 +29,8 @@ export function readDeferredMessages(
 
 /** Keeps the text of the latest malformed messages. */
 export async function quarantineMessage(keyValueStore: KeyValueStore, json: string): Promise<void> {
-  const storedTexts = createStoredValue(keyValueStore, 'watch/quarantine', z.array(z.string()));
-  const texts = new Set(await storedTexts.readValue()).add(json.slice(0, MAX_QUARANTINED_LENGTH));
-  await storedTexts.writeValue([...texts].slice(-MAX_QUARANTINED_COUNT));
+  const text = json.slice(0, MAX_QUARANTINED_LENGTH);
+  await createDeviceState(keyValueStore, 'watch/quarantine').updateState((texts) =>
+    [...new Set([...texts, text])].slice(-MAX_QUARANTINED_COUNT),
+  );
 }

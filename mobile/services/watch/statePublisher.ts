@@ -1,6 +1,5 @@
 import {
   getNextPublishedAtMs,
-  phoneMessageSchema,
   REPEATED_ACKNOWLEDGEMENT_COUNT,
   type PhoneMessage,
   type WatchAcknowledgement,
@@ -10,7 +9,7 @@ import {
 import type { ServiceAdapters } from '../../adapters/adapters';
 import type { CancelTimeout } from '../../adapters/clock/clock';
 import type { ErrorLog } from '../diagnostics/errorLog';
-import { createStoredValue } from '../storage/storedValue';
+import { createDeviceState } from '../storage/storedState';
 
 /** The watch stops its GPS after two hours without an item or a new state. */
 const REPUBLISH_INTERVAL_MS = 10 * 60_000;
@@ -34,7 +33,7 @@ export function createStatePublisher(
   errorLog: ErrorLog,
   onRepublishDue: () => void,
 ): StatePublisher {
-  const storedMessage = createStoredValue(keyValueStore, 'watch/lastMessage', phoneMessageSchema);
+  const storedMessage = createDeviceState(keyValueStore, 'watch/lastMessage');
   let lastMessage: PhoneMessage | null = null;
   let published: { contentKey: string; atMs: number } | null = null;
   let cancelTimeout: CancelTimeout | null = null;
@@ -50,7 +49,7 @@ export function createStatePublisher(
     content: StateContent,
     newAcknowledgements: WatchAcknowledgement[],
   ): Promise<PhoneMessage> {
-    const previous = lastMessage ?? (await storedMessage.readValue());
+    const previous = lastMessage ?? (await storedMessage.loadState());
     const previousMs = previous?.huntState.publishedAtMs ?? 0;
     const publishedAtMs = getNextPublishedAtMs(previousMs, Math.round(clock.getNowMs()));
     const acknowledgements = [...(previous?.acknowledgements ?? []), ...newAcknowledgements];
@@ -83,7 +82,7 @@ export function createStatePublisher(
       lastMessage = message;
       // A full disk must not keep the hunt's state from the watch.
       await storedMessage
-        .writeValue(message)
+        .writeState(message)
         .catch((error: unknown) => errorLog.logError('saveLastWatchMessage', error));
 
       if (acknowledgements.length > REPEATED_ACKNOWLEDGEMENT_COUNT) {

@@ -66,7 +66,7 @@ export function createWatchService(
     const entries = await readDeferredMessages(keyValueStore, account.userId);
     const { mergedKeys, arrivals } = await mergeEntries(account, entries);
     reportArrivals(account, arrivals);
-    if (mergedKeys.length > 0) await keyValueStore.multiRemove(mergedKeys);
+    await keyValueStore.multiRemove(mergedKeys);
     if (mergedKeys.length === entries.length) accountsWithoutDeferredMessages.add(account);
   }
 

@@ -1,13 +1,7 @@
-import {
-  DEFAULT_WATCH_SETTINGS,
-  watchSettingsSchema,
-  type KeyValueStore,
-  type WatchSettings,
-} from '@furrow/core';
-import { Mutex } from 'async-mutex';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { KeyValueStore, WatchSettings } from '@furrow/core';
+import type { StoreApi } from 'zustand/vanilla';
 
-import { createStoredValue } from '../storage/storedValue';
+import { createDeviceState } from '../storage/storedState';
 
 /** A watch is paired with the phone, so its settings belong to no account. */
 export interface WatchSettingsService {
@@ -18,24 +12,13 @@ export interface WatchSettingsService {
 }
 
 export function createWatchSettingsService(keyValueStore: KeyValueStore): WatchSettingsService {
-  const storedSettings = createStoredValue(keyValueStore, 'watch/settings', watchSettingsSchema);
-  const store = createStore(() => DEFAULT_WATCH_SETTINGS);
-  const mutex = new Mutex();
-  let isLoaded = false;
-
-  async function readSettings(): Promise<WatchSettings> {
-    if (!isLoaded) store.setState((await storedSettings.readValue()) ?? DEFAULT_WATCH_SETTINGS);
-    isLoaded = true;
-    return store.getState();
-  }
+  const { store, loadState, updateState } = createDeviceState(keyValueStore, 'watch/settings');
 
   return {
     store,
-    loadSettings: () => mutex.runExclusive(readSettings),
-    updateSettings: (changes) =>
-      mutex.runExclusive(async () => {
-        await storedSettings.writeValue({ ...(await readSettings()), ...changes });
-        store.setState(changes);
-      }),
+    loadSettings: loadState,
+    async updateSettings(changes) {
+      await updateState((settings) => ({ ...settings, ...changes }));
+    },
   };
 }

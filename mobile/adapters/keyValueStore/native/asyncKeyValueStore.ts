@@ -1,17 +1,29 @@
-import type { KeyValueStore } from '@furrow/core';
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { splitIntoKeyBatches, type KeyValueStore } from '@furrow/core';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 
-/** `AsyncStorage.multiGet` deduplicates its keys with `indexOf`, which takes quadratic time. */
-const READ_BATCH_SIZE = 200;
+/** A named store is a SQLite database on both platforms. */
+const storage = createAsyncStorage('furrow');
 
 export const asyncKeyValueStore: KeyValueStore = {
-  ...AsyncStorage,
+  getItem: storage.getItem,
+  setItem: storage.setItem,
+  removeItem: storage.removeItem,
+  getAllKeys: storage.getAllKeys,
+
   async multiGet(keys) {
-    const entries = [];
-    // Sequential, because AsyncStorage merges concurrent reads into one list of keys.
-    for (let index = 0; index < keys.length; index += READ_BATCH_SIZE) {
-      entries.push(...(await AsyncStorage.multiGet(keys.slice(index, index + READ_BATCH_SIZE))));
+    const batches = await Promise.all(
+      splitIntoKeyBatches(keys).map((batch) => storage.getMany(batch)),
+    );
+    return batches.flatMap((valuesByKey) => Object.entries(valuesByKey));
+  },
+
+  async multiSet(entries) {
+    for (const batch of splitIntoKeyBatches(entries)) {
+      await storage.setMany(Object.fromEntries(batch));
     }
-    return entries;
+  },
+
+  async multiRemove(keys) {
+    for (const batch of splitIntoKeyBatches(keys)) await storage.removeMany(batch);
   },
 };

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useMapSettings } from '../../../hooks/map/useMapSettings';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAccount } from '../../../hooks/useServices';
-import { BASE_STYLES } from '../../../services/map/mapSettingsService';
+import { BASE_STYLES } from '../../../services/map/mapSettings';
 import { OverlayLayersSection } from '../../overlays/OverlayLayersSection';
 import type { OverlayProps } from '../../ui/Overlay';
 import { SectionHeading } from '../../ui/SectionHeading';

@@ -1,25 +1,25 @@
 import { ApiError, type Session, type SignInProof } from '@furrow/core';
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ServiceAdapters } from '../../../adapters/adapters';
 import type { ErrorLog } from '../../diagnostics/errorLog';
 import type { Account } from '../../openAccount';
-import { createStoredValue } from '../../storage/storedValue';
+import { createDeviceState } from '../../storage/storedState';
 import type { OnboardingService } from '../onboardingService';
 import type { SessionService } from '../session/sessionService';
 import {
   requestAccountDeletion,
   requestMagicLink,
   requestSession,
-  signInIntentSchema,
   type SignInIntent,
 } from './authApi';
 import { getSignInProblem, type SignInProblem } from './signInFailure';
 
-const linkRequestSchema = z.object({ email: z.string(), intent: signInIntentSchema });
-export type LinkRequest = z.infer<typeof linkRequestSchema>;
+export interface LinkRequest {
+  email: string;
+  intent: SignInIntent;
+}
 
 /** `unconfirmed`: the session would replace another user's, or came from an unrequested link. */
 export type SignInAttempt =
@@ -78,20 +78,20 @@ export function createAuthService(
     restorableUntil: null,
   }));
   // Stored, because the system can kill the app while the user reads the mail.
-  const storedLinkRequest = createStoredValue(keyValueStore, 'linkRequest', linkRequestSchema);
+  const storedLinkRequest = createDeviceState(keyValueStore, 'linkRequest');
   const mutex = new Mutex();
 
-  /** Whoever sends an unrequested link owns its account, and would see every find logged in it. */
+  /** A `token` that this phone did not request may sign in to the account of the link's sender. */
   async function needsConfirmation({ user }: Session, proof: SignInProof): Promise<boolean> {
     const account = await sessionService.loadAccount();
     if (account) return account.userId !== user.id;
     if (proof.provider !== 'email') return false;
-    return (await storedLinkRequest.readValue())?.email !== user.email;
+    return (await storedLinkRequest.loadState())?.email !== user.email;
   }
 
   async function startSession(session: Session): Promise<void> {
     await onboardingService.completeOnboarding();
-    await storedLinkRequest.removeValue();
+    await storedLinkRequest.writeState(null);
     await sessionService.startSession(session);
     store.setState({ attempt: { status: 'signedIn' }, linkRequest: null, restorableUntil: null });
   }
@@ -114,7 +114,7 @@ export function createAuthService(
     let intent: SignInIntent = 'signIn';
     try {
       await replaceAttempt({ status: 'pending' });
-      intent = requestedIntent ?? (await storedLinkRequest.readValue())?.intent ?? intent;
+      intent = requestedIntent ?? (await storedLinkRequest.loadState())?.intent ?? intent;
       const session = await requestSession(apiClient, proof, intent);
       if (await needsConfirmation(session, proof)) {
         store.setState({ attempt: { status: 'unconfirmed', session } });
@@ -147,7 +147,7 @@ export function createAuthService(
     async sendLink(email, intent) {
       await requestMagicLink(apiClient, email);
       const linkRequest = { email, intent };
-      await storedLinkRequest.writeValue(linkRequest);
+      await storedLinkRequest.writeState(linkRequest);
       store.setState({ linkRequest });
     },
 
@@ -157,7 +157,7 @@ export function createAuthService(
       await finishHuntOnServer(account);
       const { restorableUntil } = await requestAccountDeletion(account.apiClient);
       store.setState({ restorableUntil });
-      // The erasure removes the ids without which the contributions cannot be deleted.
+      // Runs before `eraseAccount`, which removes the stored ids of the contributions.
       await account.contributionService.deleteContributions();
       await sessionService.eraseAccount(account.userId);
     },

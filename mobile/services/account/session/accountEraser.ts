@@ -1,10 +1,7 @@
-import { z } from 'zod';
-
 import type { ServiceAdapters } from '../../../adapters/adapters';
 import { getMediaDirectory, getMediaPath } from '../../media/mediaPaths';
-import { deleteAccountPacks } from '../../offline/storedAreas';
 import { getAccountPrefix } from '../../storage/storageKeys';
-import { createStoredValue } from '../../storage/storedValue';
+import { createDeviceState, openAccountState } from '../../storage/storedState';
 
 /** Erases one user's files and values. The request is stored, so it survives an interruption. */
 interface AccountEraser {
@@ -14,23 +11,25 @@ interface AccountEraser {
 }
 
 export function createAccountEraser(adapters: ServiceAdapters): AccountEraser {
-  const { fileStore, keyValueStore } = adapters;
-  const storedUserId = createStoredValue(keyValueStore, 'userIdToErase', z.uuid());
+  const { fileStore, keyValueStore, offlinePacks } = adapters;
+  const storedUserId = createDeviceState(keyValueStore, 'userIdToErase');
 
   return {
-    scheduleErasure: storedUserId.writeValue,
+    scheduleErasure: storedUserId.writeState,
 
     async runScheduledErasure() {
-      const userId = await storedUserId.readValue();
+      const userId = await storedUserId.loadState();
       if (!userId) return;
       for (const fileName of await fileStore.listFileNames(getMediaDirectory(userId))) {
         await fileStore.deleteFile(getMediaPath(userId, fileName));
       }
-      await deleteAccountPacks(adapters, userId);
+      // Offline packs are outside `getMediaDirectory`, and their bounds reveal where the user hunts.
+      const offlineAreas = await openAccountState({ adapters, userId }, 'offlineAreas');
+      for (const { id } of offlineAreas.store.getState()) await offlinePacks.deletePack(id);
       const keyPrefix = getAccountPrefix(userId);
       const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-      if (keys.length > 0) await keyValueStore.multiRemove(keys);
-      await storedUserId.removeValue();
+      await keyValueStore.multiRemove(keys);
+      await storedUserId.writeState(null);
     },
   };
 }

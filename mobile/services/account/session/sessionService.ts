@@ -1,4 +1,4 @@
-import { userSchema, type Session, type User } from '@furrow/core';
+import type { Session, User } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -6,8 +6,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { ServiceAdapters } from '../../../adapters/adapters';
 import type { ErrorLog } from '../../diagnostics/errorLog';
 import type { Account } from '../../openAccount';
-import { checkFormatVersion } from '../../storage/formatVersion';
-import { createStoredValue } from '../../storage/storedValue';
+import { createDeviceState } from '../../storage/storedState';
 import { createAccountEraser } from './accountEraser';
 import { createTokenRevoker } from './tokenRevoker';
 
@@ -44,7 +43,7 @@ export function createSessionService(
 ): SessionService {
   const { keyValueStore, tokenStore } = adapters;
   const store = createStore<SessionState>(() => ({ status: 'loading', user: null, account: null }));
-  const storedUser = createStoredValue(keyValueStore, 'currentUser', userSchema);
+  const storedUser = createDeviceState(keyValueStore, 'currentUser');
   const eraser = createAccountEraser(adapters);
   const revoker = createTokenRevoker(adapters, errorLog);
   const mutex = new Mutex();
@@ -70,7 +69,7 @@ export function createSessionService(
     return runLoggedTask('updateUser', async () => {
       const state = store.getState();
       if (state.user?.id !== user.id || shallow(state.user, user)) return;
-      await storedUser.writeValue(user);
+      await storedUser.writeState(user);
       store.setState({ user });
     });
   }
@@ -88,9 +87,8 @@ export function createSessionService(
   }
 
   async function restoreSession(): Promise<void> {
-    await checkFormatVersion(keyValueStore);
     await eraser.runScheduledErasure();
-    const user = await storedUser.readValue();
+    const user = await storedUser.loadState();
     // An unreadable keychain must not lock the user's data or stop a recording.
     currentToken = await tokenStore.readToken().catch((error: unknown) => {
       errorLog.logError('readToken', error);
@@ -107,7 +105,7 @@ export function createSessionService(
     const { account } = store.getState();
     if (!account) return;
     await account.recordingService.endActiveHunt();
-    await storedUser.removeValue();
+    await storedUser.writeState(null);
     await account.closeAccount();
     await enterSignedOutState();
   }
@@ -117,7 +115,7 @@ export function createSessionService(
     await eraser.runScheduledErasure();
     // A crash between these writes must not pair one user's token with another's records.
     if (currentToken !== sessionToken) await revokeCurrentToken();
-    await storedUser.writeValue(user);
+    await storedUser.writeState(user);
     await tokenStore.writeToken(sessionToken);
     currentToken = sessionToken;
     const account = store.getState().account ?? (await openObservedAccount(user.id));

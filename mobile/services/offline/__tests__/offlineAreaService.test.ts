@@ -63,6 +63,7 @@ test('fails an area when the network is lost', async () => {
   const app = await startDownload();
 
   app.adapters.connectivity.setIsOnline(false);
+  await advanceClock(app, 0);
 
   expect(getState(app).areas).toMatchObject([{ status: 'failed' }]);
 });
@@ -72,6 +73,7 @@ test('keeps a finished area ready when the network is lost', async () => {
   await advanceClock(app, 10_000);
 
   app.adapters.connectivity.setIsOnline(false);
+  await advanceClock(app, 0);
 
   expect(getState(app).areas).toMatchObject([{ status: 'ready' }]);
 });

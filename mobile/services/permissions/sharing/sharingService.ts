@@ -1,18 +1,16 @@
 import { formatTimestamp, type Permission } from '@furrow/core';
-import { z } from 'zod';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { ShareMessage, ShareResult } from '../../../adapters/shareSheet/shareSheet';
 import { buildRequestMessage } from '../../../utils/permissions/shareMessages';
 import type { AccountContext } from '../../accountContext';
-import { getAccountPrefix } from '../../storage/storageKeys';
-import { createStoredValue } from '../../storage/storedValue';
+import { openAccountState } from '../../storage/storedState';
 import type { PermissionService } from '../permissionService';
 
 /** Call its methods only after the user has confirmed the recipient and the message. */
 export interface SharingService {
-  /** `unsentLinkIds` are the permissions whose link this phone requested but has not shared. */
-  store: StoreApi<{ unsentLinkIds: string[] }>;
+  /** The ids of the permissions whose link this phone requested but has not shared. */
+  store: StoreApi<string[]>;
   /** Requests the link, which freezes a draft, and opens the composer. Needs a connection. */
   sendPermissionLink(permission: Permission, onComposerOpen?: () => void): Promise<ShareResult>;
   /** Sets `summarySharedAt` unless the composer reports a dismissal. */
@@ -20,22 +18,18 @@ export interface SharingService {
 }
 
 export async function openSharingService(
-  { adapters, errorLog, repository, userId }: AccountContext,
+  context: AccountContext,
   permissionService: PermissionService,
 ): Promise<SharingService> {
-  const { clock, keyValueStore, shareSheet } = adapters;
-  const key = `${getAccountPrefix(userId)}unsentLinkIds`;
-  const storedIds = createStoredValue(keyValueStore, key, z.array(z.string()));
-  const initialIds = (await storedIds.readValue()) ?? [];
-  const store = createStore(() => ({ unsentLinkIds: initialIds }));
+  const { adapters, errorLog, repository } = context;
+  const { clock, shareSheet } = adapters;
+  const { store, updateState } = await openAccountState(context, 'unsentLinkIds');
 
   async function setIsLinkUnsent(permissionId: string, isUnsent: boolean): Promise<void> {
-    const otherIds = store.getState().unsentLinkIds.filter((id) => id !== permissionId);
-    const unsentLinkIds = isUnsent ? [...otherIds, permissionId] : otherIds;
-    store.setState({ unsentLinkIds });
-    await storedIds
-      .writeValue(unsentLinkIds)
-      .catch((error: unknown) => errorLog.logError('storeUnsentLinkIds', error));
+    await updateState((unsentIds) => {
+      const otherIds = unsentIds.filter((id) => id !== permissionId);
+      return isUnsent ? [...otherIds, permissionId] : otherIds;
+    }).catch((error: unknown) => errorLog.logError('storeUnsentLinkIds', error));
   }
 
   return {

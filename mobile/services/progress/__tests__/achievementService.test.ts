@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { expect, test } from 'vitest';
 
 import { insertHunt } from '../../../test-utils/buildFinishedHunt';
@@ -8,7 +10,8 @@ import { logFind, restartPhone, setUpSyncServer, syncPhones } from '../../../tes
 const { signInPhone } = await setUpSyncServer();
 const HEAVY_TRASH = { category: 'trash', weightKg: 1.2 };
 
-function getAnnouncements({ account }) {
+async function getAnnouncements({ account }) {
+  await flushPromises();
   return account.achievementService.store.getState().unannouncedCodes;
 }
 
@@ -25,7 +28,7 @@ test('announces the achievement that finishing a hunt unlocks', async () => {
 
   await finishHunts(phone);
 
-  expect(getAnnouncements(phone)).toEqual(['firstFurrow']);
+  expect(await getAnnouncements(phone)).toEqual(['firstFurrow']);
 });
 
 test('announces a streak in its fourth week', async () => {
@@ -33,7 +36,7 @@ test('announces a streak in its fourth week', async () => {
 
   await insertWeeklyHunts(phone, 4);
 
-  expect(getAnnouncements(phone)).toEqual(['firstFurrow', 'fourWeeks']);
+  expect(await getAnnouncements(phone)).toEqual(['firstFurrow', 'fourWeeks']);
 });
 
 test('announces an approval that arrives from the server', async () => {
@@ -44,7 +47,7 @@ test('announces an approval that arrives from the server', async () => {
 
   await phone.account.storage.writeRecords(() => [{ record, isDirty: false }]);
 
-  expect(getAnnouncements(phone)).toEqual(['goodNeighbor']);
+  expect(await getAnnouncements(phone)).toEqual(['goodNeighbor']);
 });
 
 test('counts an edited find once', async () => {
@@ -53,14 +56,14 @@ test('counts an edited find once', async () => {
 
   await phone.account.repository.updateRecord('find', find.id, { weightKg: 0.7 });
 
-  expect(getAnnouncements(phone)).toEqual([]);
+  expect(await getAnnouncements(phone)).toEqual([]);
 });
 
 test('keeps an announcement across a restart', async () => {
   const phone = await signInPhone();
   await logFind(phone, HEAVY_TRASH);
 
-  expect(getAnnouncements(await restartPhone(phone))).toEqual(['heavyPouch']);
+  expect(await getAnnouncements(await restartPhone(phone))).toEqual(['heavyPouch']);
 });
 
 test('cancels an announcement when its find is undone', async () => {
@@ -69,7 +72,7 @@ test('cancels an announcement when its find is undone', async () => {
 
   await phone.account.repository.deleteRecord('find', find.id);
 
-  expect(getAnnouncements(phone)).toEqual([]);
+  expect(await getAnnouncements(phone)).toEqual([]);
 });
 
 test('does not announce an achievement that is unlocked a second time', async () => {
@@ -81,7 +84,7 @@ test('does not announce an achievement that is unlocked a second time', async ()
 
   await logFind(restartedPhone, HEAVY_TRASH);
 
-  expect(getAnnouncements(restartedPhone)).toEqual([]);
+  expect(await getAnnouncements(restartedPhone)).toEqual([]);
 });
 
 test('announces nothing on restoring 30 hunts, or after one more', async () => {
@@ -91,7 +94,7 @@ test('announces nothing on restoring 30 hunts, or after one more', async () => {
 
   await finishHunts(newPhone);
 
-  expect(getAnnouncements(newPhone)).toEqual([]);
+  expect(await getAnnouncements(newPhone)).toEqual([]);
 });
 
 test('does not announce what another phone has unlocked', async () => {
@@ -101,7 +104,7 @@ test('does not announce what another phone has unlocked', async () => {
 
   await syncPhones(secondPhone);
 
-  expect(getAnnouncements(secondPhone)).toEqual([]);
+  expect(await getAnnouncements(secondPhone)).toEqual([]);
 });
 
 test('announces nothing before the first pull', async () => {
@@ -109,5 +112,5 @@ test('announces nothing before the first pull', async () => {
 
   await finishHunts(phone);
 
-  expect(getAnnouncements(phone)).toEqual([]);
+  expect(await getAnnouncements(phone)).toEqual([]);
 });

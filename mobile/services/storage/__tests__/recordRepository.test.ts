@@ -91,7 +91,7 @@ test('loads the other records when one is unreadable', async () => {
 
 test('refuses storage that a later release wrote', async () => {
   const app = await createTestApp();
-  await app.adapters.keyValueStore.setItem('formatVersion', '2');
+  await app.adapters.keyValueStore.setItem('formatVersion', '3');
 
-  await expect(restartTestApp(app)).rejects.toThrow('formatVersion is 2, expected 1');
+  await expect(restartTestApp(app)).rejects.toThrow('formatVersion is 3, expected at most 2');
 });

@@ -12,7 +12,7 @@ import { buildSummaryMessage } from '../../../../utils/permissions/shareMessages
 const { signInPhone } = await setUpSyncServer();
 
 function getEntry({ account }) {
-  const { unsentLinkIds } = account.sharingService.store.getState();
+  const unsentLinkIds = account.sharingService.store.getState();
   return listPermissionEntries(
     account.stores.permission.getState().getAll(),
     TEST_START_MS,
