@@ -31,7 +31,7 @@ test('acceptance 3: a find logged in airplane mode appears at once and syncs wit
 
   const findIds = (await getFinds(preview)).map(({ id }) => id);
   expect(await (await push).json()).toMatchObject({ acceptedIds: findIds });
-  expect((await upload).status()).toBe(204);
+  expect((await upload).status()).toBe(200);
   await expect(getSyncButton(phone, 'Synced')).toBeVisible();
 });
 

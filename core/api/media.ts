@@ -1,4 +1,18 @@
+import { z } from 'zod';
+
+import { createBoundedArraySchema, mediaKeySchema } from '../records';
 import { API_LIMITS } from './limits';
+
+/** This many keys fit in `API_LIMITS.jsonBodyBytes`. */
+export const MAX_MEDIA_KEY_COUNT = 1000;
+
+/** The request and the response of `POST /media/missing`. */
+export const mediaKeyListSchema = z.object({
+  mediaKeys: createBoundedArraySchema(mediaKeySchema, { maxLength: MAX_MEDIA_KEY_COUNT }),
+});
+
+/** The response of `PUT /media/:key` and of `GET /media/:key/checksum`. */
+export const mediaChecksumSchema = z.object({ sha256: z.hash('sha256') });
 
 export interface MediaFormat {
   /** The `Content-Type` that `PUT /media/:key` requires and `GET /media/:key` answers. */

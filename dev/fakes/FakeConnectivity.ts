@@ -1,12 +1,18 @@
 import type { Connectivity } from '@furrow/mobile/adapters/connectivity/connectivity';
 
 export class FakeConnectivity implements Connectivity {
+  /** False is mobile data. */
+  hasWifi = true;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 
   constructor(public hasNetwork = true) {}
 
   async isOnline(): Promise<boolean> {
     return this.hasNetwork;
+  }
+
+  async isOnWifi(): Promise<boolean> {
+    return this.hasNetwork && this.hasWifi;
   }
 
   onConnectivityChange(listener: (isOnline: boolean) => void): () => void {

@@ -5,6 +5,7 @@ export class FakeFileStore implements FileStore {
   readonly contentsByPath = new Map<string, string>();
   readonly cacheContentsByUri = new Map<string, string>();
   readonly temporaryChunksByUri = new Map<string, Uint8Array[]>();
+  freeSpaceBytes = 64_000_000_000;
   documentDirectoryUri = 'file:///documents';
   /** Runs before `contents` is written or the file is deleted (null). Throwing fails that write. */
   beforeWrite: (path: string, contents: string | null) => void = () => undefined;
@@ -31,6 +32,10 @@ export class FakeFileStore implements FileStore {
 
   async hasFile(path: string): Promise<boolean> {
     return this.contentsByPath.has(path);
+  }
+
+  async getFreeSpaceBytes(): Promise<number> {
+    return this.freeSpaceBytes;
   }
 
   async importFile(sourceUri: string, path: string): Promise<void> {

@@ -7,21 +7,40 @@ interface BlobFiles {
   readBlob(filePath: string): Promise<Blob>;
   /** Resolves to a URI that `FileStore.importFile` accepts. */
   writeTemporaryFile(blob: Blob): Promise<string>;
+  deleteTemporaryFile(uri: string): void;
 }
 
-function createFetchFileTransfer({ readBlob, writeTemporaryFile }: BlobFiles): FileTransfer {
+async function computeBlobSha256(blob: Blob): Promise<ArrayBuffer> {
+  return crypto.subtle.digest('SHA-256', await blob.arrayBuffer());
+}
+
+function createFetchFileTransfer({
+  readBlob,
+  writeTemporaryFile,
+  deleteTemporaryFile,
+}: BlobFiles): FileTransfer {
   return {
-    async putFile({ url, headers, signal }, filePath) {
+    async putFile({ url, headers, signal, onUploadProgress }, filePath) {
       const body = await readBlob(filePath);
+      // `fetch` reports no progress, like a socket whose send buffer holds the whole file.
+      onUploadProgress(body.size);
       const response = await fetch(url, { method: 'PUT', headers, signal, body });
       return { status: response.status, body: await response.text() };
     },
 
     async getFile({ url, headers, signal }) {
       const response = await fetch(url, { headers, signal });
-      const body = response.ok ? writeTemporaryFile(await response.blob()) : response.text();
-      return { status: response.status, body: await body };
+      const blob = await response.blob();
+      if (!response.ok) throw new Error(`${url} answered ${response.status}`);
+      const uri = await writeTemporaryFile(blob);
+      return {
+        uri,
+        sha256: await computeBlobSha256(blob),
+        deleteFile: () => deleteTemporaryFile(uri),
+      };
     },
+
+    computeSha256: async (filePath) => computeBlobSha256(await readBlob(filePath)),
   };
 }
 
@@ -41,6 +60,8 @@ export function createFakeFileTransfer(fileStore: FakeFileStore): FileTransfer {
       fileStore.cacheContentsByUri.set(uri, characters.join(''));
       return uri;
     },
+
+    deleteTemporaryFile: (uri) => fileStore.cacheContentsByUri.delete(uri),
   });
 }
 
@@ -49,5 +70,6 @@ export function createBrowserFileTransfer(fileStore: FileStore): FileTransfer {
   return createFetchFileTransfer({
     readBlob: async (filePath) => (await fetch(fileStore.getUri(filePath))).blob(),
     writeTemporaryFile: async (blob) => URL.createObjectURL(blob),
+    deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
   });
 }

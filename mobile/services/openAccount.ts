@@ -35,7 +35,7 @@ import { openWatchReviewService, type WatchReviewService } from './watch/watchRe
 /** All that screens can reach of an account. They read `stores` and write through a service. */
 export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'locationService'> {
   stores: ReadonlyRecordStores;
-  storageStatus: Pick<RecordStorage, 'getPendingRecords' | 'onWrite' | 'unreadableRecordCount'>;
+  storageStatus: Pick<RecordStorage, 'onWrite' | 'unreadableRecordCount'>;
   achievementService: AchievementService;
   billingService: BillingService;
   complianceService: ComplianceService;

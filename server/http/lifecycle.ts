@@ -3,12 +3,15 @@ import type { Server } from 'node:http';
 
 /** Above the 60 s idle timeout of common load balancers, so they never reuse a closing socket. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Node's default of 5 minutes would end the upload of a 2 MB photo at 56 kbit/s. */
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 /** Resolves to the bound port, which the operating system selects when `port` is 0. */
 export async function startListening(server: Server, port: number, host?: string): Promise<number> {
   server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  server.requestTimeout = REQUEST_TIMEOUT_MS;
   await once(server.listen(port, host), 'listening');
   const address = server.address();
   if (address === null || typeof address === 'string') {

@@ -5,11 +5,16 @@ import { deleteExpiredMagicLinks } from '../account/auth/magicLinks';
 import { deleteExpiredSessions } from '../account/auth/sessions';
 import { checkDueSubscriptions } from '../billing/subscriptionChecks';
 import type { Dependencies } from '../dependencies';
-import { eraseReleasedMedia } from '../media/releasedMedia';
+import { eraseReleasedMedia, restartMediaRetention } from '../media/releasedMedia';
+import { releaseUnreferencedMedia } from '../media/unreferencedMedia';
 
 /** An upload's temporary file remains only when its process was killed. */
 function deleteAbandonedUploads({ mediaStore, clock }: Dependencies): Promise<void> {
   return mediaStore.deleteTemporaryFiles(clock.getNowMs() - MS_PER_DAY);
+}
+
+function retainRestoredMedia({ pool, clock }: Dependencies): Promise<void> {
+  return restartMediaRetention(pool, clock.getNowMs());
 }
 
 /** Every instance runs these, so each must be idempotent and safe to run concurrently. */
@@ -18,6 +23,8 @@ const TASKS: ((dependencies: Dependencies) => Promise<void>)[] = [
   revokeReleasedAppleTokens,
   deleteExpiredMagicLinks,
   deleteExpiredSessions,
+  retainRestoredMedia,
+  releaseUnreferencedMedia,
   eraseReleasedMedia,
   deleteAbandonedUploads,
   checkDueSubscriptions,

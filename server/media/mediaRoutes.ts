@@ -1,4 +1,9 @@
-import { getMediaFormat, mediaKeySchema, overlayImageKeySchema } from '@furrow/core';
+import {
+  getMediaFormat,
+  mediaKeyListSchema,
+  mediaKeySchema,
+  overlayImageKeySchema,
+} from '@furrow/core';
 import { Router } from 'express';
 import { z } from 'zod';
 
@@ -6,7 +11,7 @@ import { getSession } from '../account/auth/authenticator';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import type { Guards } from '../http/guards';
-import { parseInput } from '../http/parseInput';
+import { parseInput, readJsonBody } from '../http/parseInput';
 import { readUpload } from './readUpload';
 import { eraseLateUpload, isMediaReleased } from './releasedMedia';
 
@@ -20,9 +25,25 @@ export function createMediaRoutes(dependencies: Dependencies, guards: Guards): R
   router.put('/media/:key', guards.media, async (request, response) => {
     const { user } = getSession(request);
     const { key } = parseInput(uploadParamsSchema, request.params);
-    await mediaStore.writeFile(user.id, key, readUpload(request, getMediaFormat(key)));
+    const chunks = readUpload(request, getMediaFormat(key));
+    const sha256 = await mediaStore.writeFile(user.id, key, chunks);
     await eraseLateUpload(dependencies, user.id, key);
-    response.sendStatus(204);
+    response.json({ sha256 });
+  });
+
+  router.post('/media/missing', guards.media, readJsonBody, async (request, response) => {
+    const { mediaKeys } = parseInput(mediaKeyListSchema, request.body);
+    const storedKeys = new Set(await mediaStore.listMediaKeys(getSession(request).user.id));
+    response.json({ mediaKeys: mediaKeys.filter((key) => !storedKeys.has(key)) });
+  });
+
+  router.get('/media/:key/checksum', guards.media, async (request, response) => {
+    const { user } = getSession(request);
+    const { key } = parseInput(downloadParamsSchema, request.params);
+    const isReleased = await isMediaReleased(pool, user.id, key);
+    const sha256 = isReleased ? null : await mediaStore.computeSha256(user.id, key);
+    if (sha256 === null) throw new ApiError('not_found', `${key} is not uploaded, or was removed`);
+    response.json({ sha256 });
   });
 
   router.get('/media/:key', guards.media, async (request, response) => {

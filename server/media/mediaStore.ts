@@ -1,15 +1,33 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
 /** Files on a volume that all instances share. Callers validate each `mediaKey`. */
 export interface MediaStore {
   getUserDirectory(userId: string): string;
-  /** Atomic: readers see the previous file or the complete new one, also when `chunks` throws. */
-  writeFile(userId: string, mediaKey: string, chunks: AsyncIterable<Buffer>): Promise<void>;
+  /**
+   * Resolves to the SHA-256 of the stored bytes, in hex. Atomic: readers see the previous file or
+   * the complete new one, also when `chunks` throws.
+   */
+  writeFile(userId: string, mediaKey: string, chunks: AsyncIterable<Buffer>): Promise<string>;
+  /** Resolves to null when the file does not exist. */
+  computeSha256(userId: string, mediaKey: string): Promise<string | null>;
+  listMediaKeys(userId: string): Promise<string[]>;
   deleteFile(userId: string, mediaKey: string): Promise<void>;
   deleteUserDirectory(userId: string): Promise<void>;
   deleteTemporaryFiles(modifiedBeforeMs: number): Promise<void>;
+}
+
+async function computeFileSha256(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(path)) hash.update(chunk);
+  return hash.digest('hex');
+}
+
+function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code !== 'ENOENT') throw error;
+  return null;
 }
 
 export async function openMediaStore(mediaDirectory: string): Promise<MediaStore> {
@@ -28,13 +46,21 @@ export async function openMediaStore(mediaDirectory: string): Promise<MediaStore
       const temporaryPath = join(temporaryDirectory, randomUUID());
       try {
         await writeFile(temporaryPath, chunks, { flush: true });
+        const sha256 = await computeFileSha256(temporaryPath);
         await mkdir(getUserDirectory(userId), { recursive: true });
         await rename(temporaryPath, join(getUserDirectory(userId), mediaKey));
+        return sha256;
       } catch (error) {
         await rm(temporaryPath, { force: true });
         throw error;
       }
     },
+
+    computeSha256: (userId, mediaKey) =>
+      computeFileSha256(join(getUserDirectory(userId), mediaKey)).catch(ignoreMissingFile),
+
+    listMediaKeys: async (userId) =>
+      (await readdir(getUserDirectory(userId)).catch(ignoreMissingFile)) ?? [],
 
     deleteFile: (userId, mediaKey) => rm(join(getUserDirectory(userId), mediaKey), { force: true }),
 

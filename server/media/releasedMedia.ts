@@ -1,14 +1,11 @@
-import { MS_PER_DAY } from '@furrow/core';
+import { MS_PER_DAY, trackKeySchema } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { runTransaction, type Queryable } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 
-/**
- * How long a file outlives the edit that removed it. A later edit from a phone that was offline
- * wins, and can still refer to the file.
- */
-const EDIT_RETENTION_MS = 30 * MS_PER_DAY;
+/** How long an unreferenced file stays. Superseded tracks and deleted records' files go at once. */
+export const MEDIA_RETENTION_MS = 30 * MS_PER_DAY;
 
 /** The media keys of one record before and after a write. */
 export interface MediaChange {
@@ -29,6 +26,9 @@ export async function updateReleasedMedia(
     previousKeys.filter((key) => !nextKeys.includes(key)).map((key) => ({ key, recordId })),
   );
   const deletedIds = changes.filter(({ isDeleted }) => isDeleted).map(({ recordId }) => recordId);
+  const supersededTrackKeys = releases
+    .map(({ key }) => key)
+    .filter((key) => trackKeySchema.safeParse(key).success);
   const referencedKeys = changes.flatMap(({ nextKeys }) => nextKeys);
 
   if (releases.length > 0) {
@@ -36,13 +36,14 @@ export async function updateReleasedMedia(
       `INSERT INTO released_media (user_id, media_key, record_id, erase_at)
        SELECT $1, key, "recordId", $3 FROM json_to_recordset($2) AS (key text, "recordId" uuid)
        ON CONFLICT DO NOTHING`,
-      [userId, JSON.stringify(releases), new Date(nowMs + EDIT_RETENTION_MS)],
+      [userId, JSON.stringify(releases), new Date(nowMs + MEDIA_RETENTION_MS)],
     );
   }
-  if (deletedIds.length > 0) {
+  if (deletedIds.length > 0 || supersededTrackKeys.length > 0) {
     await client.query(
-      'UPDATE released_media SET erase_at = $3 WHERE user_id = $1 AND record_id = ANY($2)',
-      [userId, deletedIds, new Date(nowMs)],
+      `UPDATE released_media SET erase_at = $4, database_id = DEFAULT
+       WHERE user_id = $1 AND (record_id = ANY($2) OR media_key = ANY($3))`,
+      [userId, deletedIds, supersededTrackKeys, new Date(nowMs)],
     );
   }
   if (referencedKeys.length > 0) {
@@ -65,6 +66,23 @@ export async function isMediaReleased(
   return rowCount === 1;
 }
 
+/**
+ * Counts `MEDIA_RETENTION_MS` again after a restore from backup, because a phone can still push the
+ * record that names a file. It applies to the rows that come from a dump, and to all rows of
+ * `userId`, whose phone has detected a restore.
+ */
+export async function restartMediaRetention(
+  database: Queryable,
+  nowMs: number,
+  userId?: string,
+): Promise<void> {
+  await database.query(
+    `UPDATE released_media SET erase_at = $1, database_id = DEFAULT
+     WHERE NOT is_erased AND (database_id <> (SELECT get_database_id()) OR user_id = $2)`,
+    [new Date(nowMs + MEDIA_RETENTION_MS), userId],
+  );
+}
+
 /** Erases the files that are due, of `userId` or else of all users. A failure leaves them due. */
 export async function eraseReleasedMedia(
   { pool, clock, mediaStore }: Dependencies,
@@ -74,6 +92,7 @@ export async function eraseReleasedMedia(
     const { rows } = await client.query<{ userId: string; mediaKey: string }>(
       `UPDATE released_media SET is_erased = true
        WHERE NOT is_erased AND erase_at <= $1 AND ($2::uuid IS NULL OR user_id = $2)
+         AND database_id = (SELECT get_database_id())
        RETURNING user_id AS "userId", media_key AS "mediaKey"`,
       [new Date(clock.getNowMs()), userId],
     );

@@ -11,6 +11,7 @@ type ChunkKey = [path: string, chunkIndex: number];
 export class BrowserFileStore implements FileStore {
   /** Runs before each write. Throwing fails that write. */
   beforeWrite: (path: string) => void = () => undefined;
+  freeSpaceBytes = 64_000_000_000;
   private readonly database = createStore('furrow-files', 'chunks');
   private readonly chunksByPath = new Map<string, Chunk[]>();
   private readonly objectUrlsByPath = new Map<string, string>();
@@ -55,6 +56,10 @@ export class BrowserFileStore implements FileStore {
 
   async hasFile(path: string): Promise<boolean> {
     return this.chunksByPath.has(path);
+  }
+
+  async getFreeSpaceBytes(): Promise<number> {
+    return this.freeSpaceBytes;
   }
 
   async importFile(sourceUri: string, path: string): Promise<void> {

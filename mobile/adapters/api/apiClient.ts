@@ -22,13 +22,15 @@ export interface DownloadRequest extends ApiRequest {
 
 export interface UploadRequest extends DownloadRequest {
   contentType: string;
+  /** An earlier attempt can have lost only its response, so the server is asked first. */
+  isRetry: boolean;
 }
 
 /** Requests to the app's server. A request that fails rejects with an `ApiError`. */
 export interface ApiClient {
   sendRequest<T>(request: JsonRequest<T>): Promise<T>;
-  /** Sends the file as the body of a PUT. */
+  /** Sends the file as the body of a PUT, and resolves once the server reports its checksum. */
   uploadFile(request: UploadRequest): Promise<void>;
-  /** Atomic: a file exists at `filePath` only once all of it has arrived. */
+  /** Atomic: a file exists at `filePath` only once it matches the server's checksum. */
   downloadFile(request: DownloadRequest): Promise<void>;
 }

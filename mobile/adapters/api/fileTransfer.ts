@@ -2,6 +2,9 @@ export interface HttpRequest {
   url: string;
   headers: Record<string, string>;
   signal: AbortSignal;
+  /** `sentByteCount` is the total that was handed to the operating system so far. */
+  onUploadProgress: (sentByteCount: number) => void;
+  onDownloadProgress: () => void;
 }
 
 export interface HttpResponse {
@@ -9,13 +12,18 @@ export interface HttpResponse {
   body: string;
 }
 
-/**
- * Moves file contents over HTTP. Both methods resolve whatever the status, and reject when no
- * complete response arrives.
- */
+/** A response body in the cache directory. */
+export interface DownloadedFile {
+  uri: string;
+  sha256: ArrayBuffer;
+  deleteFile(): void;
+}
+
+/** Moves file contents over HTTP. Each `filePath` is a path in the `FileStore`. */
 export interface FileTransfer {
-  /** `filePath` is a path in the `FileStore`. */
+  /** Resolves whatever the status, and rejects when no complete response arrives. */
   putFile(request: HttpRequest, filePath: string): Promise<HttpResponse>;
-  /** On success, `body` is the URI of a temporary file that holds the response. */
-  getFile(request: HttpRequest): Promise<HttpResponse>;
+  /** Rejects unless a complete response with a 2xx status arrives. */
+  getFile(request: HttpRequest): Promise<DownloadedFile>;
+  computeSha256(filePath: string): Promise<ArrayBuffer>;
 }

@@ -18,6 +18,7 @@ export interface FileStore {
   /** Resolves to 0 when the file does not exist. */
   getSizeBytes(path: string): Promise<number>;
   hasFile(path: string): Promise<boolean>;
+  getFreeSpaceBytes(): Promise<number>;
   /** Moves a temporary file, such as a resized photo, into the document directory. */
   importFile(sourceUri: string, path: string): Promise<void>;
   /** Does nothing when the file does not exist. */

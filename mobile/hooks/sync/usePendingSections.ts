@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { StoredRecord } from '../../services/storage/storedRecord';
 import { hasSyncProblem } from '../../services/sync/syncState';
@@ -12,8 +12,14 @@ interface PendingSection {
 
 /** The records that are not fully synced, newest first. Empty sections are left out. */
 export function usePendingSections(): PendingSection[] {
-  const { onWrite, getPendingRecords } = useAccount().storageStatus;
-  const pendingRecords = useSyncExternalStore(onWrite, getPendingRecords);
+  const { store, listPendingRecords } = useAccount().syncService;
+  const [pendingRecords, setPendingRecords] = useState(listPendingRecords);
+
+  useEffect(() => {
+    const updateRecords = (): void => setPendingRecords(listPendingRecords());
+    updateRecords();
+    return store.subscribe(updateRecords);
+  }, [store, listPendingRecords]);
 
   return useMemo(() => {
     const listedRecords = pendingRecords

@@ -31,7 +31,7 @@ export interface RecordStorage {
   getStoredRecord(entity: Entity, id: string): StoredRecord | undefined;
   /** Includes tombstones. */
   getStoredRecords(): StoredRecord[];
-  /** The records that are dirty or have media tasks. The reference is stable between writes. */
+  /** The records that are dirty or have a file to upload or delete. */
   getPendingRecords(): readonly StoredRecord[];
   /** Reports writes once they are durable. */
   onWrite: AddListener<readonly RecordWrite[]>;
@@ -80,7 +80,8 @@ export async function openRecordStorage(
     const key = getKey(next.record);
     const previous = storedRecordsByKey.get(key);
     storedRecordsByKey.set(key, next);
-    if (next.isDirty || next.mediaTasks?.length) pendingRecordsByKey.set(key, next);
+    const hasLocalTask = next.mediaTasks?.some(({ action }) => action !== 'download');
+    if (next.isDirty || hasLocalTask) pendingRecordsByKey.set(key, next);
     else pendingRecordsByKey.delete(key);
     cachedPendingRecords = null;
     return { previous, next };

@@ -1,20 +1,10 @@
-import { getMediaFormat, getMediaKeys } from '@furrow/core';
-
 import { coalesceCalls } from '../../utils/coalesceCalls';
 import type { AccountContext } from '../accountContext';
-import { getMediaPath } from '../media/mediaPaths';
-import type { MediaTask, StoredRecord } from '../storage/storedRecord';
-import {
-  compareMediaTasks,
-  getRemainingDelayMs,
-  listMediaTasks,
-  type RecordMediaTask,
-} from './mediaTasks';
+import type { MediaTask } from '../storage/storedRecord';
+import { compareMediaTasks, getRemainingDelayMs, type RecordMediaTask } from './mediaTasks';
 import { assertAccountOpen, reportFailure, type SyncFailureCode } from './syncFailure';
 
-const WORKER_COUNT = 3;
-
-/** After any other failure the next file would probably fail too, so that worker stops. */
+/** After any other failure the next file would probably fail too, so the run stops. */
 const SINGLE_FILE_CODES: SyncFailureCode[] = [
   'not_found',
   'invalid_request',
@@ -22,101 +12,93 @@ const SINGLE_FILE_CODES: SyncFailureCode[] = [
   'unsupported_media_type',
 ];
 
-interface MediaQueue {
+interface MediaQueueOptions {
+  listEntries(): RecordMediaTask[];
+  /** Resolves to the tasks that replace this one. */
+  performTask(entry: RecordMediaTask): Promise<MediaTask[]>;
+  /** Checked before a run and after each task. False ends the run. */
+  canRun?(): Promise<boolean>;
+}
+
+export interface MediaQueue {
   /** Attempts each due task once. Rejects only when the result of a task cannot be stored. */
   runTasks(): Promise<void>;
   /** Makes every task due in the next run. */
   skipBackoff(): void;
+  /** The time until a task is due, or `Infinity` when there is none. */
+  getNextDelayMs(): number;
 }
 
-/** Works through the records' media tasks of one `action`. */
+function isSameTask(first: MediaTask, second: MediaTask): boolean {
+  return first.mediaKey === second.mediaKey && first.action === second.action;
+}
+
+/** Does nothing when a newer version of the record has already replaced the task. */
+export function replaceMediaTask(
+  context: AccountContext,
+  { record, task }: Pick<RecordMediaTask, 'record' | 'task'>,
+  nextTasks: MediaTask[],
+): Promise<void> {
+  return context.storage.writeRecords(() => {
+    assertAccountOpen(context);
+    const stored = context.storage.getStoredRecord(record.entity, record.id);
+    if (!stored?.mediaTasks?.some((other) => isSameTask(other, task))) return [];
+    const otherTasks = stored.mediaTasks.filter((other) => !isSameTask(other, task));
+    return [{ ...stored, mediaTasks: [...otherTasks, ...nextTasks] }];
+  });
+}
+
+/** Runs one task at a time, because parallel transfers on a slow link delay each other's end. */
 export function createMediaQueue(
   context: AccountContext,
-  action: MediaTask['action'],
-  onTaskDone?: (mediaKey: string) => void,
+  { listEntries, performTask, canRun = async () => true }: MediaQueueOptions,
 ): MediaQueue {
-  const { apiClient, storage, userId } = context;
-  const { clock, fileStore } = context.adapters;
+  const { clock } = context.adapters;
   let isBackoffSkipped = false;
 
-  function getOwner({ record }: RecordMediaTask): StoredRecord | undefined {
-    return storage.getStoredRecord(record.entity, record.id);
-  }
-
-  /** Resolves to the tasks that follow from this one. */
-  async function performTask(entry: RecordMediaTask): Promise<MediaTask[]> {
-    const { mediaKey } = entry.task;
-    const filePath = getMediaPath(userId, mediaKey);
-    const request = { path: `/media/${mediaKey}`, filePath };
-
-    switch (action) {
-      case 'upload':
-        // A form that was open during a pull can restore a photo that the pull removed.
-        if (!(await fileStore.hasFile(filePath))) return [{ mediaKey, action: 'download' }];
-        await apiClient.uploadFile({
-          ...request,
-          contentType: getMediaFormat(mediaKey).contentType,
-        });
-        return [];
-      case 'download': {
-        await apiClient.downloadFile(request);
-        const isStillReferenced = getMediaKeys(getOwner(entry)?.record).includes(mediaKey);
-        if (!isStillReferenced) await fileStore.deleteFile(filePath);
-        return [];
-      }
-      case 'delete':
-        await fileStore.deleteFile(filePath);
-        return [];
-    }
-  }
-
-  /** Does nothing when a newer version of the record has already replaced the task. */
-  function replaceTask(entry: RecordMediaTask, nextTasks: MediaTask[]): Promise<void> {
-    return storage.writeRecords(() => {
-      assertAccountOpen(context);
-      const owner = getOwner(entry);
-      if (!owner?.mediaTasks?.includes(entry.task)) return [];
-      const otherTasks = owner.mediaTasks.filter((task) => task !== entry.task);
-      return [{ ...owner, mediaTasks: [...otherTasks, ...nextTasks] }];
-    });
+  function isTaskPending({ record, task }: RecordMediaTask): boolean {
+    const tasks = context.storage.getStoredRecord(record.entity, record.id)?.mediaTasks ?? [];
+    return tasks.some((other) => isSameTask(other, task));
   }
 
   /** Resolves to the code of the failure, or to null. */
   async function attemptTask(entry: RecordMediaTask): Promise<SyncFailureCode | null> {
     const { task } = entry;
     try {
-      await replaceTask(entry, await performTask(entry));
-      onTaskDone?.(task.mediaKey);
+      await replaceMediaTask(context, entry, await performTask(entry));
       return null;
     } catch (error) {
-      const code = reportFailure(context, `${action}Media`, error);
+      const code = reportFailure(context, `${task.action}Media`, error);
       const attemptCount = (task.failure?.attemptCount ?? 0) + 1;
       const failure = { code, attemptCount, failedAtMs: clock.getNowMs() };
-      await replaceTask(entry, [{ ...task, failure }]);
+      await replaceMediaTask(context, entry, [{ ...task, failure }]);
       return code;
-    }
-  }
-
-  async function runWorker(sharedEntries: RecordMediaTask[]): Promise<void> {
-    for (let entry = sharedEntries.shift(); entry; entry = sharedEntries.shift()) {
-      if (!getOwner(entry)?.mediaTasks?.includes(entry.task)) continue;
-      const failureCode = await attemptTask(entry);
-      if (failureCode && !SINGLE_FILE_CODES.includes(failureCode)) return;
     }
   }
 
   return {
     runTasks: coalesceCalls(async () => {
-      const dueEntries = listMediaTasks(storage)
-        .filter(({ task }) => task.action === action)
+      if (!(await canRun())) return;
+      const dueEntries = listEntries()
         .filter(({ task }) => isBackoffSkipped || getRemainingDelayMs(task, clock.getNowMs()) === 0)
         .sort(compareMediaTasks);
       isBackoffSkipped = false;
-      await Promise.all(Array.from({ length: WORKER_COUNT }, () => runWorker(dueEntries)));
+      for (const entry of dueEntries) {
+        if (!isTaskPending(entry)) continue;
+        const failureCode = await attemptTask(entry);
+        if (failureCode && !SINGLE_FILE_CODES.includes(failureCode)) return;
+        if (!(await canRun())) return;
+      }
     }),
 
     skipBackoff() {
       isBackoffSkipped = true;
     },
+
+    getNextDelayMs: () =>
+      listEntries().reduce(
+        (delayMs, { task }) => Math.min(delayMs, getRemainingDelayMs(task, clock.getNowMs())),
+        Infinity,
+      ),
   };
 }

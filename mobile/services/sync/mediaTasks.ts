@@ -1,24 +1,25 @@
-import type { SyncRecord } from '@furrow/core';
+import { mediaKeySchema, type SyncRecord } from '@furrow/core';
 
 import { getRetryDelayMs } from '../../utils/backoff';
-import type { RecordStorage } from '../storage/recordStorage';
-import type { MediaTask } from '../storage/storedRecord';
+import type { MediaTask, StoredRecord } from '../storage/storedRecord';
 
 const MAX_RETRY_DELAY_MS = 60 * 60_000;
 /** A lost phone never uploads its files, and must not keep the status at `waiting` forever. */
 const MAX_AWAITED_ATTEMPT_COUNT = 12;
-/** These say nothing about the file itself. */
+/** Failures of the connection or the session, after which a task is still `queued`. */
 const TRANSIENT_CODES = ['offline', 'rate_limited', 'unauthorized'];
 
 /**
  * - `notUploaded`: another phone has yet to upload the file.
- * - `overdue`: the same, for so long that the file no longer counts as pending.
+ * - `overdue`: `notUploaded` for `MAX_AWAITED_ATTEMPT_COUNT` attempts. It does not count as pending.
  */
 type MediaTaskStatus = 'queued' | 'notUploaded' | 'overdue' | 'failed';
 
 export interface RecordMediaTask {
   record: SyncRecord;
   task: MediaTask;
+  /** `record.updatedAt`, parsed once for sorting. */
+  updatedAtMs: number;
 }
 
 export function getMediaTaskStatus({ action, failure }: MediaTask): MediaTaskStatus {
@@ -34,16 +35,26 @@ export function getRemainingDelayMs({ failure }: MediaTask, nowMs: number): numb
   return Math.max(retryAtMs - nowMs, 0);
 }
 
-export function listMediaTasks(storage: RecordStorage): RecordMediaTask[] {
-  return storage
-    .getPendingRecords()
-    .flatMap(({ record, mediaTasks = [] }) => mediaTasks.map((task) => ({ record, task })));
+/** False for an overlay image, which only the server creates. */
+export function isUploadable(mediaKey: string): boolean {
+  return mediaKeySchema.safeParse(mediaKey).success;
+}
+
+export function listMediaTasks(
+  storedRecords: readonly StoredRecord[],
+  action: MediaTask['action'],
+): RecordMediaTask[] {
+  return storedRecords.flatMap(({ record, mediaTasks = [] }) =>
+    mediaTasks
+      .filter((task) => task.action === action)
+      .map((task) => ({ record, task, updatedAtMs: Date.parse(record.updatedAt) })),
+  );
 }
 
 /** Fewest failures first, so that a failing file delays no other. Then the newest record first. */
 export function compareMediaTasks(first: RecordMediaTask, second: RecordMediaTask): number {
   return (
     (first.task.failure?.attemptCount ?? 0) - (second.task.failure?.attemptCount ?? 0) ||
-    Date.parse(second.record.updatedAt) - Date.parse(first.record.updatedAt)
+    second.updatedAtMs - first.updatedAtMs
   );
 }

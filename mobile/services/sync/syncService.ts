@@ -2,12 +2,10 @@ import { ApiError } from '@furrow/core';
 import type { CancelTimeout } from '../../adapters/clock/clock';
 import { getRetryDelayMs, MIN_RETRY_DELAY_MS } from '../../utils/backoff';
 import { coalesceCalls } from '../../utils/coalesceCalls';
-import { createEmitter, type AddListener } from '../../utils/createEmitter';
 import type { AccountContext } from '../accountContext';
 import type { FindNumberCounter } from '../finds/findNumberCounter';
 import type { RecordWrite } from '../storage/recordStorage';
-import { createMediaQueue } from './mediaQueue';
-import { getRemainingDelayMs, listMediaTasks } from './mediaTasks';
+import { createMediaSync, type MediaSync } from './mediaSync';
 import { pushDirtyRecords } from './pushDirtyRecords';
 import { openRecordPuller } from './recordPuller';
 import { reportFailure, type SyncFailureCode } from './syncFailure';
@@ -16,7 +14,10 @@ import { createSyncStore, type SyncStore } from './syncState';
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
 /** Records sync one run at a time. Files follow in their own queues, and never delay a record. */
-export interface SyncService {
+export interface SyncService extends Pick<
+  MediaSync,
+  'fetchMedia' | 'onMediaDownload' | 'listPendingRecords'
+> {
   /** Read it with the selectors of `syncState.ts`. */
   store: SyncStore;
   /**
@@ -26,8 +27,6 @@ export interface SyncService {
   syncRecords(): Promise<SyncFailureCode | null>;
   /** Like `syncRecords`, but also waits for one attempt at each file. */
   syncRecordsAndMedia(): Promise<void>;
-  /** Reports the key of each file that has arrived. */
-  onMediaDownload: AddListener<string>;
 }
 
 function needsPush({ previous, next }: RecordWrite): boolean {
@@ -42,12 +41,7 @@ export async function openSyncService(
   const { clock, connectivity, device } = context.adapters;
   const store = createSyncStore(storage);
   const { pullRecords } = await openRecordPuller(context, store, findNumberCounter);
-  const downloadEmitter = createEmitter<string>();
-  const mediaQueues = [
-    createMediaQueue(context, 'delete'),
-    createMediaQueue(context, 'upload'),
-    createMediaQueue(context, 'download', downloadEmitter.emitEvent),
-  ];
+  const mediaSync = createMediaSync(context, store);
   let failedRunCount = 0;
   let backoffMs = 0;
   let hasDeferredWrite = false;
@@ -81,10 +75,7 @@ export async function openSyncService(
     const { failureCode } = store.getState();
     if (closeSignal.aborted || failureCode === 'unauthorized') return Infinity;
     if (failureCode) return backoffMs;
-    return listMediaTasks(storage).reduce(
-      (delayMs, { task }) => Math.min(delayMs, getRemainingDelayMs(task, clock.getNowMs())),
-      Infinity,
-    );
+    return mediaSync.getNextDelayMs();
   }
 
   function scheduleRetry(): void {
@@ -97,14 +88,14 @@ export async function openSyncService(
     store.setState(({ activeRunCount }) => ({ activeRunCount: activeRunCount + 1 }));
     const failureCode = await recordExchange;
     if (!failureCode) {
-      await Promise.all(mediaQueues.map((queue) => queue.runTasks().catch(recordFailure)));
+      await mediaSync.runTransfers().catch(recordFailure);
     }
     scheduleRetry();
     store.setState(({ activeRunCount }) => ({ activeRunCount: activeRunCount - 1 }));
   }
 
   function runSyncWithoutBackoff(recordExchange = exchangeRecords()): Promise<void> {
-    for (const queue of mediaQueues) queue.skipBackoff();
+    mediaSync.skipBackoff();
     return runSync(recordExchange);
   }
 
@@ -136,6 +127,8 @@ export async function openSyncService(
       return recordExchange;
     },
     syncRecordsAndMedia: () => runSyncWithoutBackoff(),
-    onMediaDownload: downloadEmitter.addListener,
+    fetchMedia: mediaSync.fetchMedia,
+    onMediaDownload: mediaSync.onMediaDownload,
+    listPendingRecords: mediaSync.listPendingRecords,
   };
 }

@@ -26,7 +26,7 @@ async function createDeletedAccount() {
   const photoKey = generatePhotoKey();
   const find = buildFindRecord({ photoKeys: [photoKey] });
   await client.pushRecords([find, buildTombstone(buildHuntRecord())]);
-  await client.uploadPhoto(photoKey).expect(204);
+  await client.uploadPhoto(photoKey).expect(200);
   await client.http.delete('/account').expect(200);
   return { user: client.user, find, photoKey };
 }

@@ -56,5 +56,5 @@ test('finishes an active upload during shutdown', async () => {
   upload.end();
   await shutdown;
 
-  expect(await status).toBe(204);
+  expect(await status).toBe(200);
 });

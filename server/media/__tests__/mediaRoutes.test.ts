@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { listTemporaryFiles, listUserFiles } from '../../test-utils/mediaFiles';
@@ -21,7 +23,7 @@ async function interruptUpload(session) {
 
 test('returns an uploaded photo', async () => {
   const client = await createUserClient(server);
-  await client.uploadPhoto(key).expect(204);
+  await client.uploadPhoto(key).expect(200);
 
   const response = await client.http.get(`/media/${key}`);
 
@@ -31,7 +33,7 @@ test('returns an uploaded photo', async () => {
 test.each(['1,2,3\n', ''])('returns the uploaded track %j', async (content) => {
   const { http } = await createUserClient(server);
   const path = `/media/track-${crypto.randomUUID()}.csv`;
-  await http.put(path).type('text/csv').send(content).expect(204);
+  await http.put(path).type('text/csv').send(content).expect(200);
 
   const response = await http.get(path);
 
@@ -108,4 +110,32 @@ test.each(['<html></html>', ''])('refuses %j as a JPEG', async (content) => {
   const { body } = await client.uploadPhoto(key, Buffer.from(content));
 
   expect(body.error.code).toBe('unsupported_media_type');
+});
+
+test('reports the checksum of the stored bytes', async () => {
+  const client = await createUserClient(server);
+
+  const upload = await client.uploadPhoto(key);
+  const checksum = await client.http.get(`/media/${key}/checksum`);
+
+  const sha256 = createHash('sha256').update(JPEG_BYTES).digest('hex');
+  expect([upload.body, checksum.body]).toEqual([{ sha256 }, { sha256 }]);
+});
+
+test('lists the keys that have no file', async () => {
+  const client = await createUserClient(server);
+  const missingKey = generatePhotoKey();
+  await client.uploadPhoto(key);
+
+  const { body } = await client.http.post('/media/missing').send({ mediaKeys: [key, missingKey] });
+
+  expect(body).toEqual({ mediaKeys: [missingKey] });
+});
+
+test('refuses a list of more than 1,000 keys', async () => {
+  const { http } = await createUserClient(server);
+
+  const { body } = await http.post('/media/missing').send({ mediaKeys: Array(1001).fill(key) });
+
+  expect(body.error.code).toBe('invalid_request');
 });

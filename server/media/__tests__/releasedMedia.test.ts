@@ -23,7 +23,7 @@ async function createFindWithPhoto() {
   const key = generatePhotoKey();
   const find = buildFindRecord({ photoKeys: [key] });
   await client.pushRecords([find]);
-  await client.uploadPhoto(key).expect(204);
+  await client.uploadPhoto(key).expect(200);
   return { client, find, key };
 }
 
@@ -44,7 +44,7 @@ test('erases the track of a deleted hunt', async () => {
   const client = await createUserClient(server);
   const hunt = buildHuntRecord();
   await client.pushRecords([hunt]);
-  await client.http.put(`/media/track-${hunt.id}.csv`).type('text/csv').send('1,2').expect(204);
+  await client.http.put(`/media/track-${hunt.id}.csv`).type('text/csv').send('1,2').expect(200);
 
   await client.pushRecords([buildTombstone(hunt)]);
 
@@ -55,7 +55,7 @@ test('erases a photo that arrives after the deletion of its find', async () => {
   const { client, find, key } = await createFindWithPhoto();
   await client.pushRecords([buildTombstone(find)]);
 
-  await client.uploadPhoto(key).expect(204);
+  await client.uploadPhoto(key).expect(200);
 
   expect(listUserFiles(server, client.user.id)).toEqual([]);
 });

@@ -1,32 +1,42 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
 import type { FileTransfer } from '../fileTransfer';
 
-/** `downloadFileAsync` reports a status only in its error's message. Android adds the colon. */
-const STATUS_PATTERN = /response has status:? (\d{3})/;
+/** An iOS background session would wait for a connection instead of failing. */
+const SESSION_TYPE = 'foreground';
 
-/** File contents stay in native code, off the thread that records a hunt. */
+async function computeFileSha256(file: File): Promise<ArrayBuffer> {
+  return digest(CryptoDigestAlgorithm.SHA256, await file.bytes());
+}
+
 export const expoFileTransfer: FileTransfer = {
-  // An iOS background session would wait for a connection instead of failing.
-  putFile: ({ url, headers, signal }, filePath) =>
+  putFile: ({ url, headers, signal, onUploadProgress }, filePath) =>
     new File(Paths.document, filePath).upload(url, {
       httpMethod: 'PUT',
-      sessionType: 'foreground',
+      sessionType: SESSION_TYPE,
       headers,
       signal,
+      onProgress: ({ bytesSent }) => onUploadProgress(bytesSent),
     }),
 
-  async getFile({ url, headers, signal }) {
-    const temporaryFile = new File(Paths.cache, `download-${randomUUID()}`);
+  async getFile({ url, headers, signal, onDownloadProgress }) {
+    const file = new File(Paths.cache, `download-${randomUUID()}`);
     try {
-      await File.downloadFileAsync(url, temporaryFile, { headers, signal });
-      return { status: 200, body: temporaryFile.uri };
+      // On Android, a task's read timeout is 60 s, and that of `File.downloadFileAsync` is 10 s.
+      await File.createDownloadTask(url, file, {
+        sessionType: SESSION_TYPE,
+        headers,
+        signal,
+        onProgress: onDownloadProgress,
+      }).downloadAsync();
+      const sha256 = await computeFileSha256(file);
+      return { uri: file.uri, sha256, deleteFile: () => file.delete() };
     } catch (error) {
-      if (temporaryFile.exists) temporaryFile.delete();
-      const status = STATUS_PATTERN.exec(String(error))?.[1];
-      if (!status) throw error;
-      return { status: Number(status), body: '' };
+      if (file.exists) file.delete();
+      throw error;
     }
   },
+
+  computeSha256: (filePath) => computeFileSha256(new File(Paths.document, filePath)),
 };

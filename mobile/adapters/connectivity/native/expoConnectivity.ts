@@ -1,4 +1,9 @@
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Connectivity } from '../connectivity';
@@ -10,6 +15,7 @@ function hasNetwork({ isConnected }: NetworkState): boolean {
 
 export const expoConnectivity: Connectivity = {
   isOnline: async () => hasNetwork(await getNetworkStateAsync()),
+  isOnWifi: async () => (await getNetworkStateAsync()).type === NetworkStateType.WIFI,
   onConnectivityChange(listener) {
     let previousState: NetworkState | null = null;
     const subscription = addNetworkStateListener((state) => {

@@ -44,6 +44,8 @@ export const expoFileStore: FileStore = {
 
   hasFile: async (path) => getFile(path).exists,
 
+  getFreeSpaceBytes: async () => Paths.availableDiskSpace,
+
   async importFile(sourceUri, path) {
     const file = getFile(path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });

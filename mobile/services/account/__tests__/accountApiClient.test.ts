@@ -8,6 +8,7 @@ import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { createAccountApiClient } from '../accountApiClient';
 
 const REQUEST = { method: 'GET', path: '/count', responseSchema: z.object({ count: z.int() }) };
+const UNAUTHORIZED_BODY = { error: { code: 'unauthorized', message: 'Unknown token' } };
 
 /** The real client against a server that answers with `handleRequest`. */
 async function createClient(handleRequest) {
@@ -76,7 +77,7 @@ test('sends nothing when the account closes while its token is being read', asyn
 });
 
 test('reports a 401 through the callback', async () => {
-  const { client, onUnauthorized } = await createClient(respondWith(401, {}));
+  const { client, onUnauthorized } = await createClient(respondWith(401, UNAUTHORIZED_BODY));
 
   await Promise.allSettled([client.sendRequest(REQUEST)]);
 
@@ -85,7 +86,7 @@ test('reports a 401 through the callback', async () => {
 
 test('does not report the 401 of a token that has been replaced', async () => {
   const { client, onUnauthorized, apiClient, tokenStore } = await createClient(
-    respondWith(401, {}),
+    respondWith(401, UNAUTHORIZED_BODY),
   );
   apiClient.beforeRequest = () => tokenStore.writeToken('second-token');
 
