@@ -9,6 +9,7 @@ module.exports = {
   // Loading a NativeWind Metro configuration empties the style cache of a running Metro.
   metro: false,
   ignoreExportsUsedInFile: { interface: true, type: true },
+  rules: { cycles: 'error' },
   workspaces: {
     core: { entry: [TEST_FILES] },
     mobile: { entry: [TEST_FILES, '*.config.js', 'plugins/*.js'] },
@@ -23,7 +24,7 @@ module.exports = {
       entry: [
         TEST_FILES,
         '*.config.js',
-        'benchmarks/*.bench.ts',
+        'benchmarks/{*.bench,runBenchmarkFile}.ts',
         'checks/*.check.ts',
         'scripts/{renderAppIcons,servePreviewBuild}.ts',
         'server/main.ts',
