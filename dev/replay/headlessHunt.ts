@@ -1,5 +1,6 @@
 import { isAccurateFix, type Hunt, type LocationFix, type TrackFigures } from '@furrow/core';
 import { createServices } from '@furrow/mobile/services/createServices';
+import type { RecordingService } from '@furrow/mobile/services/hunts/recordingService';
 import type { Account } from '@furrow/mobile/services/openAccount';
 
 import { buildFakeSession } from '../fakes/buildFakeSession';
@@ -23,15 +24,24 @@ export async function deliverFixes(
   }
 }
 
+/** Advances the clock to the last of `sortedFixes`, and computes the live figures only once. */
+export async function recordFixBatch(
+  { clock }: FakeAdapters,
+  recordingService: RecordingService,
+  sortedFixes: readonly LocationFix[],
+): Promise<void> {
+  const startMs = clock.getNowMs();
+  clock.advanceBy((sortedFixes.at(-1)?.recordedAtMs ?? startMs) - startMs);
+  await recordingService.recordFixes(sortedFixes);
+}
+
 /** Records and ends a hunt without computing its live figures for each of `sortedFixes`. */
 export async function recordHuntInOneBatch(
   adapters: FakeAdapters,
   sortedFixes: readonly LocationFix[],
 ): Promise<Hunt> {
   const { recordingService } = await startHeadlessHunt(adapters);
-  const startMs = adapters.clock.getNowMs();
-  adapters.clock.advanceBy((sortedFixes.at(-1)?.recordedAtMs ?? startMs) - startMs);
-  await recordingService.recordFixes(sortedFixes);
+  await recordFixBatch(adapters, recordingService, sortedFixes);
   return recordingService.endHunt();
 }
 
