@@ -11,5 +11,5 @@ export * from './media';
 export * from './overlays';
 export * from './permissions';
 export * from './push';
-export * from './pushBatches';
 export * from './sync';
+export * from './syncBatch';

@@ -7,6 +7,9 @@ export const API_LIMITS = {
   jsonBodyBytes: 64 * 1024,
   pushRecordCount: 1000,
   pullRecordCount: 500,
+  lookupRecordCount: 50,
+  /** The records of one push or pull. Under a third of `pushBodyBytes`, which allows for UTF-8. */
+  syncBatchBytes: 640 * 1024,
   photoBytes: 10 * BYTES_PER_MB,
   trackBytes: 20 * BYTES_PER_MB,
   emailLength: 254,

@@ -60,6 +60,10 @@ export const overlayInputSchema = z.object({
 });
 export type OverlayInput = z.infer<typeof overlayInputSchema>;
 
+/** `PATCH /overlays/:id` changes only the given fields, and answers the overlay. */
+export const overlayChangesSchema = overlayInputSchema.omit({ imageKey: true }).partial();
+export type OverlayChanges = z.infer<typeof overlayChangesSchema>;
+
 /** `GET /overlays`, newest first. */
 export const overlayListSchema = z.object({ overlays: z.array(overlaySchema) });
 

@@ -106,3 +106,8 @@ export const syncRecordSchema: z.ZodType<SyncRecord> = z
   .refine(({ deletedAt, payload }) => (deletedAt === null) !== (payload === null), {
     message: 'Expected exactly one of deletedAt and payload to be null',
   });
+
+/** An `id` is unique only within its entity. */
+export function getRecordKey({ entity, id }: { entity: string | null; id: string | null }): string {
+  return `${entity}/${id}`;
+}

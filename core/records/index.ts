@@ -13,4 +13,3 @@ export * from './preferences';
 export * from './recordMedia';
 export * from './site';
 export * from './user';
-export * from './versions';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { regionIdSchema } from './fields';
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
@@ -8,8 +9,14 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export const preferencesPayloadSchema = z.object({
   unitSystem: z.enum(UNIT_SYSTEMS),
   /** The id of the region whose reporting rules apply. Null until the user has chosen. */
-  region: regionIdSchema.nullable().default(null),
-  contributeAnonData: z.boolean().default(false),
+  region: regionIdSchema.nullable(),
+  contributeAnonData: z.boolean(),
   /** Counts withdrawals of `contributeAnonData`, so that an offline phone detects each one. */
-  withdrawalCount: z.int32().nonnegative().default(0),
+  withdrawalCount: z.int32().nonnegative(),
 });
+
+export const PREFERENCES_DEFAULTS = {
+  region: null,
+  contributeAnonData: false,
+  withdrawalCount: 0,
+} satisfies Omit<z.infer<typeof preferencesPayloadSchema>, 'unitSystem'>;

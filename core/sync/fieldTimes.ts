@@ -60,12 +60,17 @@ export function applyFieldTimes<R extends RawRecord>(
   return result;
 }
 
-/** Replaces the times of some units. A new time for `photos` resets the time of each photo. */
+/** Replaces the times of units, or the base time. A new time for `photos` resets each photo's. */
 export function setUnitTimes<R extends RawRecord>(
   record: R,
   timesByUnit: ReadonlyMap<string, number>,
 ): R {
-  const times = new Map([...expandFieldTimes(record), ...timesByUnit]);
+  const fieldTimes = {
+    [BASE_TIME_NAME]: getUnitTimeMs(record, BASE_TIME_NAME),
+    ...record.fieldTimes,
+    ...Object.fromEntries(timesByUnit),
+  };
+  const times = expandFieldTimes({ ...record, fieldTimes });
   if (timesByUnit.has('photos')) {
     for (const photoKey of getPhotoKeys(record)) times.delete(photoKey);
   }

@@ -1,11 +1,12 @@
+export * from './addMissingFields';
 export { areValuesEqual } from './compareValues';
 export {
   backdateFields,
   BASE_TIME_NAME,
-  expandFieldTimes,
   getUnitTimeMs,
   OLDEST_TIMESTAMP,
   setUnitTimes,
 } from './fieldTimes';
 export * from './mergeRecords';
+export { getMergeUnit } from './mergeUnits';
 export * from './recordEdits';

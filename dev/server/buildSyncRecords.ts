@@ -11,11 +11,15 @@ import {
 
 const TIMESTAMP = '2027-01-02T10:00:00.000Z';
 
+/** Finds with one number would be given suffixes by the server. */
+let lastFindNumber = 0;
+
 function buildVersion(): Pick<SyncRecord, 'id' | 'updatedAt' | 'deletedAt'> {
   return { id: randomUUID(), updatedAt: TIMESTAMP, deletedAt: null };
 }
 
 export function buildFindRecord(overrides: Partial<Payload<'find'>> = {}): SyncRecord<'find'> {
+  lastFindNumber += 1;
   return {
     entity: 'find',
     ...buildVersion(),
@@ -23,7 +27,7 @@ export function buildFindRecord(overrides: Partial<Payload<'find'>> = {}): SyncR
       ...FIND_DEFAULTS,
       lat: 52.6309123,
       lon: 1.2974456,
-      findNumber: 1,
+      findNumber: lastFindNumber,
       category: 'coin',
       title: 'Hammered penny',
       notes: 'Clipped on one side. Ten paces from the oak.',

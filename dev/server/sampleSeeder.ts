@@ -3,7 +3,7 @@ import { link, mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 
-import { preferencesPayloadSchema, type SyncRecord, type User } from '@furrow/core';
+import { PREFERENCES_DEFAULTS, type SyncRecord, type User } from '@furrow/core';
 import type { Dependencies } from '@furrow/server/dependencies';
 import type { MediaStore } from '@furrow/server/media/mediaStore';
 import { pullRecords } from '@furrow/server/sync/pullRecords';
@@ -48,18 +48,19 @@ function buildPreferencesRecord(userId: string): SyncRecord<'preferences'> {
     id: userId,
     updatedAt: '2020-01-01T00:00:00.000Z',
     deletedAt: null,
-    payload: preferencesPayloadSchema.parse({ unitSystem: 'metric', region: 'england-wales' }),
+    payload: { ...PREFERENCES_DEFAULTS, unitSystem: 'metric', region: 'england-wales' },
   };
 }
 
 /** Returns a function that gives a user without records their own copy of the sample season. */
 export function createSampleSeeder(dependencies: Dependencies): (user: User) => Promise<void> {
-  const { pool, mediaStore } = dependencies;
+  const { mediaStore } = dependencies;
   const templateDirectory = mediaStore.getUserDirectory(TEMPLATE_USER_ID);
   let template: Promise<SampleTemplate> | undefined;
 
   return async (user) => {
-    if ((await pullRecords(pool, user, 0)).records.length > 0) return;
+    const firstPage = await pullRecords(dependencies, user, { since: '', maxBytes: 1 });
+    if (firstPage.records.length > 0) return;
     template ??= importTemplate(mediaStore);
     const { records, mediaKeys } = await template;
 

@@ -16,7 +16,7 @@ async function openRequest(page: Page, overrides: Partial<Payload<'permission'>>
   const headers = { Authorization: `Bearer ${sessionToken}` };
   const [, sample] = buildSamplePermissions(Date.now());
   const draft = { ...sample, payload: { ...sample?.payload, status: 'draft', ...overrides } };
-  await request.post(`${url}/sync/push`, { headers, data: { records: [draft] } });
+  await request.post(`${url}/sync/push`, { headers, data: { formatVersion: 2, records: [draft] } });
   const response = await request.post(`${url}/permissions/${draft.id}/request`, { headers });
   const { shareUrl } = permissionRequestResponseSchema.parse(await response.json());
   await page.goto(shareUrl);

@@ -4,6 +4,7 @@ import type { ErrorLog } from './diagnostics/errorLog';
 import type { LocationService } from './location/locationService';
 import type { RecordRepository } from './storage/recordRepository';
 import type { RecordStorage, RecordStores } from './storage/recordStorage';
+import type { ServerClock } from './sync/serverClock';
 
 /** What every service of one account is built from. */
 export interface AccountContext {
@@ -18,6 +19,7 @@ export interface AccountContext {
   apiClient: ApiClient;
   storage: RecordStorage;
   stores: RecordStores;
+  serverClock: ServerClock;
   repository: RecordRepository;
   /** Aborts when the account is closed. Services then remove their listeners and timeouts. */
   closeSignal: AbortSignal;

@@ -10,8 +10,7 @@ import { createBackgroundFixHandler } from './hunts/backgroundFixHandler';
 import { createLocationService, type LocationService } from './location/locationService';
 import { openAccount } from './openAccount';
 import { createMigratedStore } from './storage/migrations/createMigratedStore';
-import { syncOnPush } from './sync/syncOnPush';
-import { syncOnSignIn } from './sync/syncOnSignIn';
+import { syncOnPush, syncOnSignIn } from './sync/syncTriggers';
 import { createWatchService, type WatchService } from './watch/watchService';
 
 /** The services that exist without an account. The others belong to the session's `Account`. */

@@ -29,13 +29,14 @@ import { openAchievementService, type AchievementService } from './progress/achi
 import { loadDeviceId } from './storage/deviceId';
 import { createRecordRepository } from './storage/recordRepository';
 import { openRecordStorage, type RecordStorage } from './storage/recordStorage';
+import { openServerClock } from './sync/serverClock';
 import { openSyncService, type SyncService } from './sync/syncService';
 import { openWatchReviewService, type WatchReviewService } from './watch/watchReviewService';
 
 /** All that screens can reach of an account. They read `stores` and write through a service. */
 export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'locationService'> {
   stores: ReadonlyRecordStores;
-  storageStatus: Pick<RecordStorage, 'onWrite' | 'unreadableRecordCount'>;
+  storageStatus: Pick<RecordStorage, 'onWrite' | 'getUnreadableIds'>;
   achievementService: AchievementService;
   billingService: BillingService;
   complianceService: ComplianceService;
@@ -79,6 +80,7 @@ async function openAccountServices(
   closeController: AbortController,
 ): Promise<Account> {
   const storage = await openRecordStorage(adapters.keyValueStore, userId);
+  const serverClock = await openServerClock(adapters, userId);
   const context: AccountContext = {
     adapters,
     errorLog,
@@ -89,13 +91,14 @@ async function openAccountServices(
     apiClient: createAccountApiClient(adapters, closeController.signal, onUnauthorized),
     storage,
     stores: storage.stores,
-    repository: createRecordRepository(storage, adapters.clock),
+    serverClock,
+    repository: createRecordRepository(storage, serverClock),
     closeSignal: closeController.signal,
   };
   const photoService = createPhotoService(context);
   const preferencesService = createPreferencesService(context);
   const complianceService = await openComplianceService(context, preferencesService);
-  const findService = createFindService(context, photoService, complianceService);
+  const findService = createFindService(context, complianceService);
   const findNumberCounter = await openFindNumberCounter(context);
   const recordingService = await openRecordingService(context);
   const findDraftService = await openFindDraftService({
@@ -107,10 +110,7 @@ async function openAccountServices(
     recordingService,
   });
   const syncService = await openSyncService(context, findNumberCounter);
-  syncService.store.subscribe(({ user }, previousState) => {
-    // Each successful pull replaces `user`, so the server is reachable now.
-    if (user !== previousState.user) complianceService.refreshExpiredRules();
-  });
+  syncService.onSyncSuccess(() => complianceService.refreshExpiredRules());
   const permissionService = await openPermissionService(context, syncService);
 
   return {

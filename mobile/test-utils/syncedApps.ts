@@ -2,6 +2,7 @@ import { ApiError } from '@furrow/core';
 import { afterAll } from 'vitest';
 
 import { createFakeAdapters, restartFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { FakeClock } from '../../dev/fakes/FakeClock';
 import { startTestServer } from '../../dev/server/startTestServer';
 import { createServices } from '../services/createServices';
 import { getMediaPath } from '../services/media/mediaPaths';
@@ -12,8 +13,8 @@ import { createTestApp, TEST_START_MS } from './createTestApp';
 export const JPEG_CONTENTS = '\xff\xd8\xff\xe0 pixels';
 
 /** Starts the real server on its own database for one test file. */
-export async function setUpSyncServer() {
-  const server = await startTestServer();
+export async function setUpSyncServer(options = {}) {
+  const server = await startTestServer(options);
   afterAll(() => server.stop());
 
   /** An empty phone that has signed in as `email` and finished its first sync. */
@@ -28,6 +29,19 @@ export async function setUpSyncServer() {
   }
 
   return { server, signInPhone };
+}
+
+/** As `setUpSyncServer`, with a server whose clock moves only with those of the phones. */
+export async function setUpTimedSyncServer() {
+  const clock = new FakeClock(TEST_START_MS);
+  const { server, signInPhone } = await setUpSyncServer({ clock });
+
+  function advanceClocks(phones, durationMs = 60_000) {
+    clock.advanceBy(durationMs);
+    for (const { adapters } of phones) adapters.clock.advanceBy(durationMs);
+  }
+
+  return { server, signInPhone, advanceClocks };
 }
 
 export function waitUntilIdle({ account }) {
@@ -76,14 +90,22 @@ export function readMedia({ adapters, account }, mediaKey) {
 
 /** Logs a find and waits for the sync that this starts. */
 export async function logFind(phone, overrides = {}) {
-  const find = await phone.account.findService.createFind(buildFindInput(overrides));
+  const findNumber = await phone.account.findNumberCounter.reserveFindNumber();
+  const find = await phone.account.findService.createFind(
+    buildFindInput({ findNumber, ...overrides }),
+  );
   await waitUntilIdle(phone);
   return find;
 }
 
-export async function logFindWithPhoto(phone, contents = JPEG_CONTENTS, overrides = {}) {
+export async function createPhotoFile(phone, contents = JPEG_CONTENTS) {
   const photoKey = `photo-${crypto.randomUUID()}.jpg`;
   await phone.adapters.fileStore.appendText(getMediaPath(phone.account.userId, photoKey), contents);
+  return photoKey;
+}
+
+export async function logFindWithPhoto(phone, contents = JPEG_CONTENTS, overrides = {}) {
+  const photoKey = await createPhotoFile(phone, contents);
   return { photoKey, find: await logFind(phone, { ...overrides, photoKeys: [photoKey] }) };
 }
 

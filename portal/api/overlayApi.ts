@@ -5,6 +5,7 @@ import {
   overlayListSchema,
   overlaySchema,
   overlayUploadSchema,
+  type OverlayChanges,
   type OverlayInput,
   type OverlayUpload,
 } from '@furrow/core';
@@ -48,8 +49,13 @@ export async function uploadImage(
   );
 }
 
-export async function saveOverlay(id: string, input: OverlayInput): Promise<void> {
+export async function createOverlay(id: string, input: OverlayInput): Promise<void> {
   await sendRequest({ method: 'PUT', url: `/overlays/${id}`, data: input }, overlaySchema);
+  queryClient.removeQueries(overlaysQuery);
+}
+
+export async function updateOverlay(id: string, changes: OverlayChanges): Promise<void> {
+  await sendRequest({ method: 'PATCH', url: `/overlays/${id}`, data: changes }, overlaySchema);
   queryClient.removeQueries(overlaysQuery);
 }
 

@@ -1,10 +1,16 @@
-import { overlayInputSchema, RECORD_LIMITS, type Overlay, type OverlayInput } from '@furrow/core';
+import {
+  areValuesEqual,
+  overlayInputSchema,
+  RECORD_LIMITS,
+  type Overlay,
+  type OverlayInput,
+} from '@furrow/core';
 import { useMutation } from '@tanstack/react-query';
 import type { SyntheticEvent } from 'react';
 import { useForm, useWatch, type UseFormRegisterReturn } from 'react-hook-form';
 
 import type { EditorResources } from '../api/editorApi';
-import { saveOverlay } from '../api/overlayApi';
+import { createOverlay, updateOverlay } from '../api/overlayApi';
 import { getInitialBounds } from '../geometry/placement';
 import { i18n } from '../i18n/i18n';
 import { showToast } from '../store/toastStore';
@@ -38,11 +44,22 @@ function getNameError(name: string): string | undefined {
   );
 }
 
+/** Omits the fields that equal those of `draft`, which another editor may have changed since. */
+function saveOverlay(draft: OverlayDraft, input: OverlayInput): Promise<void> {
+  if (!draft.bounds) return createOverlay(draft.id, input);
+  const { name, opacity, bounds } = input;
+  return updateOverlay(draft.id, {
+    ...(name !== draft.name && { name }),
+    ...(opacity !== draft.opacity && { opacity }),
+    ...(!areValuesEqual(bounds, draft.bounds) && { bounds }),
+  });
+}
+
 export function useOverlayForm(
   draft: OverlayDraft,
   { image, mapStyle, sites }: EditorResources,
 ): OverlayForm {
-  const { id, imageKey, name, opacity = DEFAULT_OPACITY } = draft;
+  const { imageKey, name, opacity = DEFAULT_OPACITY } = draft;
   const { control, register, handleSubmit, formState } = useForm({
     defaultValues: { name, opacity },
   });
@@ -51,7 +68,7 @@ export function useOverlayForm(
   );
   const { bounds } = placement;
   const saving = useMutation({
-    mutationFn: (input: OverlayInput) => saveOverlay(id, input),
+    mutationFn: (input: OverlayInput) => saveOverlay(draft, input),
     onSuccess: () => showToast(i18n.t('editor.saved')),
   });
 

@@ -9,7 +9,7 @@ import { getSession } from './auth/authenticator';
 export function createAccountRoutes(dependencies: Dependencies, guards: Guards): Router {
   const router = Router();
 
-  router.get('/account', guards.user, (request, response) => {
+  router.get('/account', guards.portal, (request, response) => {
     response.json({ user: getSession(request).user } satisfies AccountResponse);
   });
 

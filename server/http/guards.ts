@@ -9,8 +9,10 @@ import { ApiError } from './apiError';
 /** The first handler of a route. It runs before the body is read. */
 export interface Guards {
   anonymous: RequestHandler;
-  /** Requires a session, which `getSession` then returns. */
+  /** Requires a session of the app, which `getSession` then returns. */
   user: RequestHandler;
+  /** As `user`, but also accepts a session of the portal. */
+  portal: RequestHandler;
   /** As `user`, with a separate and higher rate limit. */
   media: RequestHandler;
 }
@@ -35,19 +37,21 @@ function createRateLimiter(
   });
 }
 
+function getUserId(request: Request): string {
+  return getSession(request).user.id;
+}
+
 export function createGuards(dependencies: Dependencies): Guards {
   const { rateLimits } = dependencies;
-
-  function createUserGuard(limit: number): RequestHandler {
-    return Router().use(
-      createAuthenticator(dependencies),
-      createRateLimiter(limit, (request) => getSession(request).user.id),
-    );
-  }
+  const authenticateApp = createAuthenticator(dependencies, ['app']);
+  const authenticateAppOrPortal = createAuthenticator(dependencies, ['app', 'portal']);
+  const limitUserRate = createRateLimiter(rateLimits.userRequestsPerMinute, getUserId);
+  const limitMediaRate = createRateLimiter(rateLimits.mediaRequestsPerMinute, getUserId);
 
   return {
     anonymous: createRateLimiter(rateLimits.anonymousRequestsPerMinute),
-    user: createUserGuard(rateLimits.userRequestsPerMinute),
-    media: createUserGuard(rateLimits.mediaRequestsPerMinute),
+    user: Router().use(authenticateApp, limitUserRate),
+    portal: Router().use(authenticateAppOrPortal, limitUserRate),
+    media: Router().use(authenticateApp, limitMediaRate),
   };
 }

@@ -1,7 +1,10 @@
 import {
-  getNextUpdatedAt,
+  buildTombstone,
+  editRecord,
+  formatTimestamp,
   overlaySchema,
   type Overlay,
+  type OverlayChanges,
   type OverlayInput,
   type SyncRecord,
 } from '@furrow/core';
@@ -9,14 +12,8 @@ import {
 import type { Queryable } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
-import { notifyUser } from '../push/topics';
-import { selectLiveRecords } from '../sync/recordRows';
-import {
-  buildTombstone,
-  readRecords,
-  runRecordTransaction,
-  writeRecords,
-} from '../sync/recordTransaction';
+import { readRecords, selectLiveRecords } from '../sync/recordRows';
+import { runRecordTransaction, writeRecords } from '../sync/recordTransaction';
 import { requireImagePath } from './overlayImages';
 
 function convertToOverlay({ id, updatedAt, payload }: SyncRecord): Overlay {
@@ -40,16 +37,34 @@ export async function saveOverlay(
     throw new ApiError('invalid_request', `imageKey: Expected the image of overlay ${id}`);
   }
   return runRecordTransaction(dependencies, userId, async (transaction) => {
-    const [previous] = await readRecords(transaction, 'overlay', [id]);
+    const [previous] = await readRecords(transaction.client, userId, 'overlay', [id]);
     if (previous?.deletedAt) throw new ApiError('not_found', `Overlay ${id} was deleted`);
     await requireImagePath(dependencies, userId, input.imageKey);
 
-    const updatedAt = getNextUpdatedAt(previous, transaction.nowMs);
-    const createdAt = previous ? convertToOverlay(previous).createdAt : updatedAt;
+    const createdAt = formatTimestamp(transaction.nowMs);
     const payload = { ...input, createdAt };
-    const next: SyncRecord = { entity: 'overlay', id, updatedAt, deletedAt: null, payload };
+    const next: SyncRecord =
+      previous?.entity === 'overlay'
+        ? editRecord(previous, input, transaction.nowMs)
+        : { entity: 'overlay', id, updatedAt: createdAt, deletedAt: null, payload };
     await writeRecords(transaction, [{ previous, next }]);
-    await notifyUser(transaction.client, userId);
+    return convertToOverlay(next);
+  });
+}
+
+export function updateOverlay(
+  dependencies: Dependencies,
+  userId: string,
+  id: string,
+  changes: OverlayChanges,
+): Promise<Overlay> {
+  return runRecordTransaction(dependencies, userId, async (transaction) => {
+    const [previous] = await readRecords(transaction.client, userId, 'overlay', [id]);
+    if (previous?.entity !== 'overlay' || previous.deletedAt) {
+      throw new ApiError('not_found', `Overlay ${id} is missing or deleted`);
+    }
+    const next = editRecord(previous, changes, transaction.nowMs);
+    await writeRecords(transaction, [{ previous, next }]);
     return convertToOverlay(next);
   });
 }
@@ -61,11 +76,10 @@ export function deleteOverlay(
   id: string,
 ): Promise<void> {
   return runRecordTransaction(dependencies, userId, async (transaction) => {
-    const [previous] = await readRecords(transaction, 'overlay', [id]);
+    const [previous] = await readRecords(transaction.client, userId, 'overlay', [id]);
     if (!previous || previous.deletedAt) return;
 
     const next = buildTombstone(previous, transaction.nowMs);
     await writeRecords(transaction, [{ previous, next }]);
-    await notifyUser(transaction.client, userId);
   });
 }

@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import {
   MAX_OVERLAY_UPLOAD_BYTES,
   OVERLAY_UPLOAD_CONTENT_TYPE,
+  overlayChangesSchema,
   overlayImageKeySchema,
   overlayInputSchema,
   type MediaFormat,
@@ -18,7 +19,7 @@ import type { Guards } from '../http/guards';
 import { parseInput, readJsonBody } from '../http/parseInput';
 import { readUpload } from '../media/readUpload';
 import { renderThumbnail, requireImagePath, storeOverlayImage } from './overlayImages';
-import { deleteOverlay, listOverlays, saveOverlay } from './overlayRecords';
+import { deleteOverlay, listOverlays, saveOverlay, updateOverlay } from './overlayRecords';
 
 /** A decoded image takes up to 400 MB and a thread of the pool that file access shares. */
 const MAX_CONCURRENT_ENCODINGS = 2;
@@ -43,25 +44,32 @@ export function createOverlayRoutes(dependencies: Dependencies, guards: Guards):
   const router = Router();
   const encodingSemaphore = new Semaphore(MAX_CONCURRENT_ENCODINGS);
 
-  router.get('/overlays', guards.user, async (request, response) => {
+  router.get('/overlays', guards.portal, async (request, response) => {
     response.json({ overlays: await listOverlays(pool, getProUserId(request)) });
   });
 
-  router.put('/overlays/:id', guards.user, readJsonBody, async (request, response) => {
+  router.put('/overlays/:id', guards.portal, readJsonBody, async (request, response) => {
     const userId = getProUserId(request);
     const { id } = parseInput(overlayParamsSchema, request.params);
     const input = parseInput(overlayInputSchema, request.body);
     response.json(await saveOverlay(dependencies, userId, id, input));
   });
 
-  router.delete('/overlays/:id', guards.user, async (request, response) => {
+  router.patch('/overlays/:id', guards.portal, readJsonBody, async (request, response) => {
+    const userId = getProUserId(request);
+    const { id } = parseInput(overlayParamsSchema, request.params);
+    const changes = parseInput(overlayChangesSchema, request.body);
+    response.json(await updateOverlay(dependencies, userId, id, changes));
+  });
+
+  router.delete('/overlays/:id', guards.portal, async (request, response) => {
     const userId = getProUserId(request);
     const { id } = parseInput(overlayParamsSchema, request.params);
     await deleteOverlay(dependencies, userId, id);
     response.sendStatus(204);
   });
 
-  router.post('/overlays/images', guards.user, async (request, response) => {
+  router.post('/overlays/images', guards.portal, async (request, response) => {
     const userId = getProUserId(request);
     const upload = await buffer(readUpload(request, UPLOAD_FORMAT));
     await encodingSemaphore.runExclusive(async () => {
@@ -70,13 +78,13 @@ export function createOverlayRoutes(dependencies: Dependencies, guards: Guards):
   });
 
   // Unlike `/media/:key`, this also serves an image whose overlay is not saved yet.
-  router.get('/overlays/images/:key', guards.user, (request, response) => {
+  router.get('/overlays/images/:key', guards.portal, (request, response) => {
     const userId = getProUserId(request);
     const { key } = parseInput(imageParamsSchema, request.params);
     response.sendFile(key, { root: mediaStore.getUserDirectory(userId) });
   });
 
-  router.get('/overlays/thumbnails/:key', guards.user, async (request, response) => {
+  router.get('/overlays/thumbnails/:key', guards.portal, async (request, response) => {
     const userId = getProUserId(request);
     const { key } = parseInput(imageParamsSchema, request.params);
     const thumbnail = await renderThumbnail(await requireImagePath(dependencies, userId, key));

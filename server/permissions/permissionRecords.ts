@@ -1,4 +1,4 @@
-import { getNextUpdatedAt, type Payload, type SyncRecordOf } from '@furrow/core';
+import { editRecord, type Payload, type SyncRecordOf } from '@furrow/core';
 
 import type { Queryable } from '../database/pool';
 import { selectLiveRecords } from '../sync/recordRows';
@@ -25,8 +25,7 @@ export async function updatePermission(
   previous: PermissionRecord,
   changes: Partial<Payload<'permission'>>,
 ): Promise<PermissionRecord> {
-  const updatedAt = getNextUpdatedAt(previous, transaction.nowMs);
-  const next = { ...previous, updatedAt, payload: { ...previous.payload, ...changes } };
+  const next = editRecord(previous, changes, transaction.nowMs);
   await writeRecords(transaction, [{ previous, next }]);
   return next;
 }

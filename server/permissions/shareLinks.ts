@@ -2,7 +2,6 @@ import { formatTimestamp, getPermissionStatus, type Payload } from '@furrow/core
 
 import type { Queryable } from '../database/pool';
 import type { Dependencies } from '../dependencies';
-import { notifyUser } from '../push/topics';
 import { runRecordTransaction } from '../sync/recordTransaction';
 import type { SignedAnswer } from './answerInput';
 import { findPermission, updatePermission, type PermissionRecord } from './permissionRecords';
@@ -61,7 +60,6 @@ export function recordAnswer(
       signatureName,
       respondedAt: formatTimestamp(nowMs),
     });
-    await notifyUser(client, userId);
     return { state: 'recorded', permission: payload };
   });
 }

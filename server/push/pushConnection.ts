@@ -29,7 +29,7 @@ export function servePushConnection(
     socket.send(JSON.stringify(message));
   }
 
-  function subscribeToTopic(topic: string, listener: () => void): void {
+  function subscribeToTopic(topic: string, listener: (excludedTopic?: string) => void): void {
     if (socket.readyState !== socket.OPEN) return;
     topics.on(topic, listener);
     socket.once('close', () => topics.off(topic, listener));
@@ -40,16 +40,19 @@ export function servePushConnection(
     const registration = parseJson(text, pushRegistrationSchema);
     if (!registration) return closeAsUnauthorized();
 
+    const sessionTopic = getSessionTopic(registration.sessionToken);
     // Subscribing first catches a sign-out that commits while the session is being read.
-    subscribeToTopic(getSessionTopic(registration.sessionToken), closeAsUnauthorized);
-    const session = await findSession(dependencies, registration.sessionToken);
+    subscribeToTopic(sessionTopic, closeAsUnauthorized);
+    const session = await findSession(dependencies, registration.sessionToken, ['app']);
     if (!session) return closeAsUnauthorized();
 
     hasResponded = true;
     socket.on('pong', () => {
       hasResponded = true;
     });
-    subscribeToTopic(getUserTopic(session.user.id), () => sendMessage({ type: 'sync' }));
+    subscribeToTopic(getUserTopic(session.user.id), (excludedTopic) => {
+      if (excludedTopic !== sessionTopic) sendMessage({ type: 'sync' });
+    });
     sendMessage({ type: 'sync' });
   }
 

@@ -29,7 +29,7 @@ export async function startPushServer(
   }
 
   const stopListener = await startTopicListener(dependencies, {
-    onTopic: (topic) => topics.emit(topic),
+    onTopic: (topic, excludedTopic) => topics.emit(topic, excludedTopic),
     onReconnect: disconnectClients,
   });
 

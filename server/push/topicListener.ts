@@ -8,7 +8,7 @@ const RECONNECT_DELAY_MS = 1000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
 interface TopicHandlers {
-  onTopic(topic: string): void;
+  onTopic(topic: string, excludedTopic: string | undefined): void;
   /** The notifications since the connection was lost are not delivered. */
   onReconnect(): void;
 }
@@ -24,7 +24,10 @@ export async function startTopicListener(
 
   async function openConnection(): Promise<void> {
     client = new pg.Client({ ...pool.options, keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS });
-    client.on('notification', ({ payload = '' }) => onTopic(payload));
+    client.on('notification', ({ payload = '' }) => {
+      const [topic = '', excludedTopic] = payload.split(' ');
+      onTopic(topic, excludedTopic);
+    });
     client.on('error', scheduleReconnect);
     await client.connect();
     await client.query(`LISTEN ${PUSH_CHANNEL}`);

@@ -1,7 +1,7 @@
 import { hashToken } from '../account/auth/tokens';
 import type { Queryable } from '../database/pool';
 
-/** The PostgreSQL channel that all server instances listen to. Each payload is a topic. */
+/** The PostgreSQL channel that all server instances listen to. */
 export const PUSH_CHANNEL = 'push';
 
 export function getUserTopic(userId: string): string {
@@ -13,7 +13,16 @@ export function getSessionTopic(sessionToken: string): string {
   return `session:${hashToken(sessionToken).toString('hex')}`;
 }
 
-/** Makes the user's connected phones sync. Inside a transaction, that happens at its commit. */
-export async function notifyUser(database: Queryable, userId: string): Promise<void> {
-  await database.query('SELECT pg_notify($1, $2)', [PUSH_CHANNEL, getUserTopic(userId)]);
+/**
+ * Makes the user's connected phones sync, except the one with `excludedSessionToken`. Inside a
+ * transaction, that happens at its commit. The payload is `<topic> <excluded session's topic>`.
+ */
+export async function notifyUser(
+  database: Queryable,
+  userId: string,
+  excludedSessionToken?: string,
+): Promise<void> {
+  const excludedTopic = excludedSessionToken ? getSessionTopic(excludedSessionToken) : '';
+  const payload = `${getUserTopic(userId)} ${excludedTopic}`;
+  await database.query('SELECT pg_notify($1, $2)', [PUSH_CHANNEL, payload]);
 }

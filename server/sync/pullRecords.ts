@@ -1,7 +1,14 @@
-import { API_LIMITS, type PullResponse, type User } from '@furrow/core';
+import {
+  API_LIMITS,
+  takeSyncBatch,
+  type PullQuery,
+  type PullResponse,
+  type User,
+} from '@furrow/core';
 import type { Pool } from 'pg';
 
-import { ApiError } from '../http/apiError';
+import type { Dependencies } from '../dependencies';
+import { formatCursor, readSyncPosition } from './cursors';
 import { ENTITIES } from './entityTables';
 import {
   selectLiveRecords,
@@ -9,21 +16,6 @@ import {
   type NumberedRecord,
   type RowFilter,
 } from './recordRows';
-
-interface SyncCounters {
-  lastChangeNumber: number;
-  highestFindNumber: number;
-}
-
-async function readCounters(pool: Pool, userId: string): Promise<SyncCounters> {
-  const { rows } = await pool.query<SyncCounters>(
-    `SELECT last_change_number AS "lastChangeNumber", highest_find_number AS "highestFindNumber"
-     FROM users WHERE id = $1`,
-    [userId],
-  );
-  if (!rows[0]) throw new ApiError('unauthorized', 'The account is deleted');
-  return rows[0];
-}
 
 /**
  * The tables are read without a common snapshot. That is safe because a change that commits in
@@ -47,18 +39,32 @@ async function readChanges(
   return changesByTable.flat().sort((first, second) => first.changeNumber - second.changeNumber);
 }
 
-export async function pullRecords(pool: Pool, user: User, cursor: number): Promise<PullResponse> {
-  const { lastChangeNumber, highestFindNumber } = await readCounters(pool, user.id);
-  // A cursor is ahead of the server only after the database was restored from a backup.
-  const afterNumber = cursor > lastChangeNumber ? 0 : cursor;
-  const changes = await readChanges(pool, user.id, afterNumber, lastChangeNumber);
+export async function pullRecords(
+  dependencies: Dependencies,
+  user: User,
+  { since, maxBytes }: Pick<PullQuery, 'since' | 'maxBytes'>,
+): Promise<PullResponse> {
+  const { pool, clock } = dependencies;
+  const serverTimeMs = clock.getNowMs();
+  const { cursorNumber, lastChangeNumber, revisionId, highestFindNumber } = await readSyncPosition(
+    dependencies,
+    user.id,
+    since,
+  );
+  const changes = await readChanges(pool, user.id, cursorNumber, lastChangeNumber);
+  const records = takeSyncBatch(
+    changes.map(({ record }) => record),
+    { maxCount: API_LIMITS.pullRecordCount, maxBytes },
+  );
 
-  const firstOmittedChange = changes[API_LIMITS.pullRecordCount];
+  const firstOmittedChange = changes[records.length];
+  const pulledNumber = firstOmittedChange ? firstOmittedChange.changeNumber - 1 : lastChangeNumber;
   return {
-    records: changes.slice(0, API_LIMITS.pullRecordCount).map(({ record }) => record),
-    cursor: String(firstOmittedChange ? firstOmittedChange.changeNumber - 1 : lastChangeNumber),
+    records,
+    cursor: formatCursor(pulledNumber, revisionId),
     hasMore: firstOmittedChange !== undefined,
     user,
     highestFindNumber,
+    serverTimeMs,
   };
 }

@@ -16,7 +16,12 @@ export interface RowFilter {
   values: unknown[];
 }
 
-const VERSION_COLUMN_TYPES = { id: 'uuid', updatedAt: 'timestamptz', changeNumber: 'bigint' };
+const VERSION_COLUMN_TYPES = {
+  id: 'uuid',
+  updatedAt: 'timestamptz',
+  fieldTimes: 'jsonb',
+  changeNumber: 'bigint',
+};
 
 export function getColumnName(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -44,8 +49,15 @@ export async function selectLiveRecords(
      WHERE user_id = $1 AND ${filter.sql}`,
     [userId, ...filter.values],
   );
-  return rows.map(({ id, updatedAt, changeNumber, ...payload }) => ({
-    record: syncRecordSchema.parse({ entity, id, updatedAt, deletedAt: null, payload }),
+  return rows.map(({ id, updatedAt, fieldTimes, changeNumber, ...payload }) => ({
+    record: syncRecordSchema.parse({
+      entity,
+      id,
+      updatedAt,
+      deletedAt: null,
+      payload,
+      ...(fieldTimes && { fieldTimes }),
+    }),
     changeNumber,
   }));
 }
@@ -67,6 +79,25 @@ export async function selectTombstones(
   }));
 }
 
+/** Resolves to the records and tombstones that exist among `ids`. */
+export async function readRecords(
+  database: Queryable,
+  userId: string,
+  entity: Entity,
+  ids: readonly string[],
+): Promise<SyncRecord[]> {
+  if (ids.length === 0) return [];
+  const liveRecords = await selectLiveRecords(database, userId, entity, {
+    sql: 'id = ANY($2)',
+    values: [ids],
+  });
+  const tombstones = await selectTombstones(database, userId, {
+    sql: 'entity = $2 AND id = ANY($3)',
+    values: [entity, ids],
+  });
+  return [...liveRecords, ...tombstones].map(({ record }) => record);
+}
+
 export async function upsertLiveRecords<E extends Entity>(
   client: PoolClient,
   userId: string,
@@ -79,9 +110,10 @@ export async function upsertLiveRecords<E extends Entity>(
   const names = columns.map(({ name }) => name);
   const definitions = columns.map(({ field, type }) => `"${field}" ${type}`);
   const assignments = names.map((name) => `${name} = excluded.${name}`);
-  const rows = records.map(({ record: { id, updatedAt, payload }, changeNumber }) => ({
+  const rows = records.map(({ record: { id, updatedAt, fieldTimes, payload }, changeNumber }) => ({
     id,
     updatedAt,
+    fieldTimes,
     changeNumber,
     ...payload,
   }));
@@ -109,6 +141,8 @@ export async function insertTombstones(
        INSERT INTO tombstones (user_id, entity, id, updated_at, deleted_at, change_number)
        SELECT $1, * FROM json_to_recordset($2) AS (entity text, id uuid, "updatedAt" timestamptz,
          "deletedAt" timestamptz, "changeNumber" bigint)
+       ON CONFLICT (user_id, entity, id) DO UPDATE SET updated_at = excluded.updated_at,
+         deleted_at = excluded.deleted_at, change_number = excluded.change_number
        RETURNING id
      )
      DELETE FROM ${ENTITY_TABLES[entity].tableName}

@@ -1,26 +1,24 @@
-import { getMediaKeys, getNextUpdatedAt, type Entity, type SyncRecord } from '@furrow/core';
+import { getMediaKeys, type SyncRecord } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { eraseReleasedMedia, updateReleasedMedia } from '../media/releasedMedia';
-import { ENTITIES, ENTITY_TABLES } from './entityTables';
-import {
-  insertTombstones,
-  selectLiveRecords,
-  selectTombstones,
-  upsertLiveRecords,
-} from './recordRows';
+import { notifyUser } from '../push/topics';
+import { ENTITIES } from './entityTables';
+import { insertTombstones, upsertLiveRecords } from './recordRows';
 
 /** A transaction that holds the lock on one user's records. */
 export interface RecordTransaction {
   client: PoolClient;
   userId: string;
   nowMs: number;
+  /** The session of a push, which is not notified of its own writes. */
+  sessionToken?: string;
 }
 
-interface RecordChange {
+export interface RecordChange {
   previous: SyncRecord | undefined;
   next: SyncRecord;
 }
@@ -50,31 +48,15 @@ export async function runRecordTransaction<T>(
   return result;
 }
 
-/** Resolves to the records and tombstones that exist among `ids`. */
-export async function readRecords(
-  { client, userId }: RecordTransaction,
-  entity: Entity,
-  ids: readonly string[],
-): Promise<SyncRecord[]> {
-  if (ids.length === 0) return [];
-  const liveRecords = await selectLiveRecords(client, userId, entity, {
-    sql: 'id = ANY($2)',
-    values: [ids],
-  });
-  const tombstones = await selectTombstones(client, userId, {
-    sql: 'entity = $2 AND id = ANY($3)',
-    values: [entity, ids],
-  });
-  return [...liveRecords, ...tombstones].map(({ record }) => record);
-}
-
-/** Resolves to the first of `count` consecutive change numbers. */
+/** Starts a revision, and resolves to the first of `count` consecutive change numbers. */
 async function reserveChangeNumbers(
   { client, userId }: RecordTransaction,
   count: number,
 ): Promise<number> {
   const { rows } = await client.query<{ firstNumber: number }>(
-    `UPDATE users SET last_change_number = last_change_number + $2 WHERE id = $1
+    `WITH archived AS (INSERT INTO past_revisions SELECT id, revision_id FROM users WHERE id = $1)
+     UPDATE users SET last_change_number = last_change_number + $2, revision_id = gen_random_uuid()
+     WHERE id = $1
      RETURNING last_change_number - $2 + 1 AS "firstNumber"`,
     [userId, count],
   );
@@ -82,13 +64,13 @@ async function reserveChangeNumbers(
   return rows[0].firstNumber;
 }
 
-/** Stores each `next` unconditionally, for the next pull. A record may occur only once. */
+/** Stores each `next` unconditionally and notifies the phones. A record may occur only once. */
 export async function writeRecords(
   transaction: RecordTransaction,
   changes: readonly RecordChange[],
 ): Promise<void> {
   if (changes.length === 0) return;
-  const { client, userId, nowMs } = transaction;
+  const { client, userId, nowMs, sessionToken } = transaction;
   const firstNumber = await reserveChangeNumbers(transaction, changes.length);
   const numberedRecords = changes.map(({ next }, index) => ({
     record: next,
@@ -110,28 +92,5 @@ export async function writeRecords(
     nextKeys: getMediaKeys(next),
   }));
   await updateReleasedMedia(client, userId, mediaChanges, nowMs);
-}
-
-export function buildTombstone(record: SyncRecord, nowMs: number): SyncRecord {
-  const deletedAt = getNextUpdatedAt(record, nowMs);
-  return { ...record, updatedAt: deletedAt, deletedAt, payload: null };
-}
-
-/** Deletes the records whose `parent` is deleted, and resolves to their tombstones. */
-export async function deleteOrphanedRecords(transaction: RecordTransaction): Promise<SyncRecord[]> {
-  const { client, userId, nowMs } = transaction;
-  const changes: RecordChange[] = [];
-  for (const entity of ENTITIES) {
-    const { parent } = ENTITY_TABLES[entity];
-    if (!parent) continue;
-    const orphans = await selectLiveRecords(client, userId, entity, {
-      sql: `${parent.column} IN (SELECT id FROM tombstones WHERE user_id = $1 AND entity = $2)`,
-      values: [parent.entity],
-    });
-    for (const { record } of orphans) {
-      changes.push({ previous: record, next: buildTombstone(record, nowMs) });
-    }
-  }
-  await writeRecords(transaction, changes);
-  return changes.map(({ next }) => next);
+  await notifyUser(client, userId, sessionToken);
 }

@@ -1,14 +1,38 @@
-import { syncRecordSchema, type Entity, type RejectedRecord, type SyncRecord } from '@furrow/core';
+import {
+  PAYLOAD_SCHEMAS,
+  rawRecordSchema,
+  type Entity,
+  type RawRecord,
+  type RejectedRecord,
+  type RejectionCode,
+} from '@furrow/core';
 import { z } from 'zod';
 
-import { ENTITY_TABLES } from './entityTables';
+import { ENTITIES, ENTITY_TABLES } from './entityTables';
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;
 /** PostgreSQL cannot store these. With the `u` flag, a surrogate pair does not match. */
 const NUL_OR_LONE_SURROGATE = /[\0\p{Surrogate}]/u;
 
-type Violation = Pick<RejectedRecord, 'code' | 'field' | 'message'>;
+/** Each field of its payload is valid, but any may be omitted. */
+export interface PushedRecord extends RawRecord {
+  entity: Entity;
+}
+
+type Violation = Pick<RejectedRecord, 'field' | 'message'> & { code: RejectionCode };
+
+function createPushedRecordSchema(entity: Entity): z.ZodType<PushedRecord> {
+  return rawRecordSchema.extend({
+    entity: z.literal(entity),
+    payload: PAYLOAD_SCHEMAS[entity].partial().nullable(),
+  });
+}
+
+const SCHEMAS_BY_ENTITY = new Map<string | null, z.ZodType<PushedRecord>>(
+  ENTITIES.map((entity) => [entity, createPushedRecordSchema(entity)]),
+);
+const unknownEntitySchema = rawRecordSchema.extend({ entity: z.enum(ENTITIES) });
 
 const labelSchema = z.string().max(64).nullable().catch(null);
 const recordLabelsSchema = z
@@ -37,7 +61,7 @@ function checkValue(field: string, value: unknown, columnType?: string): Violati
   return { code: 'invalid_text', field, message: 'Expected no NUL character or lone surrogate' };
 }
 
-function checkRecord<E extends Entity>(record: SyncRecord<E>, userId: string): Violation | null {
+function checkRecord(record: PushedRecord, userId: string): Violation | null {
   const table = ENTITY_TABLES[record.entity];
   const refusalReason = table.getRefusalReason?.(record, userId);
   if (refusalReason) return { code: 'not_allowed', field: null, message: refusalReason };
@@ -54,7 +78,7 @@ function checkRecord<E extends Entity>(record: SyncRecord<E>, userId: string): V
   );
 }
 
-function describeSchemaError({ issues: [issue] }: z.ZodError): Violation {
+export function describeSchemaError({ issues: [issue] }: z.ZodError): Violation {
   return {
     code: issue?.code === 'too_big' ? 'limit_exceeded' : 'invalid_record',
     field: issue?.path.join('.') || null,
@@ -65,13 +89,15 @@ function describeSchemaError({ issues: [issue] }: z.ZodError): Violation {
 export function validateRecords(
   inputs: readonly unknown[],
   userId: string,
-): { validRecords: SyncRecord[]; rejectedRecords: RejectedRecord[] } {
-  const validRecords: SyncRecord[] = [];
+): { validRecords: PushedRecord[]; rejectedRecords: RejectedRecord[] } {
+  const validRecords: PushedRecord[] = [];
   const rejectedRecords: RejectedRecord[] = [];
   for (const input of inputs) {
-    const { data: record, error } = syncRecordSchema.safeParse(input);
+    const labels = recordLabelsSchema.parse(input);
+    const schema = SCHEMAS_BY_ENTITY.get(labels.entity) ?? unknownEntitySchema;
+    const { data: record, error } = schema.safeParse(input);
     const violation = error ? describeSchemaError(error) : checkRecord(record, userId);
-    if (violation) rejectedRecords.push({ ...recordLabelsSchema.parse(input), ...violation });
+    if (violation) rejectedRecords.push({ ...labels, ...violation });
     else if (record) validRecords.push(record);
   }
   return { validRecords, rejectedRecords };

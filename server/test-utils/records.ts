@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getPhotoKey, type SyncRecord } from '@furrow/core';
+import { getPhotoKey, PREFERENCES_DEFAULTS, type SyncRecord } from '@furrow/core';
 
 export {
   buildFindRecord,
@@ -24,7 +24,7 @@ export function buildTombstone(record: SyncRecord, offsetMs = 1) {
 }
 
 export function buildPreferencesRecord(userId: string, fields = {}) {
-  const payload = { unitSystem: 'metric', ...fields };
+  const payload = { ...PREFERENCES_DEFAULTS, unitSystem: 'metric', ...fields };
   const updatedAt = '2027-01-02T10:00:00.000Z';
   return { entity: 'preferences', id: userId, updatedAt, deletedAt: null, payload };
 }

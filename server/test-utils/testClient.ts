@@ -8,7 +8,7 @@ export const JPEG_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3, 0xff, 0x
 export function createClient(url: string, session: Session) {
   const http = supertest.agent(url).auth(session.sessionToken, { type: 'bearer' });
   const pullRecords = async (since?: string) =>
-    (await http.get('/sync/pull').query({ since }).expect(200)).body;
+    (await http.get('/sync/pull').query({ formatVersion: 2, since }).expect(200)).body;
 
   return {
     session,
@@ -16,7 +16,7 @@ export function createClient(url: string, session: Session) {
     http,
     pullRecords,
     pushRecords: async (records: unknown[]) =>
-      (await http.post('/sync/push').send({ records }).expect(200)).body,
+      (await http.post('/sync/push').send({ formatVersion: 2, records }).expect(200)).body,
     getStoredRecords: async (): Promise<SyncRecord[]> => (await pullRecords()).records,
     uploadPhoto: (key: string, bytes: Buffer = JPEG_BYTES) =>
       http.put(`/media/${key}`).type('image/jpeg').send(bytes),

@@ -8,6 +8,7 @@ import {
   type PushRegistration,
 } from '@furrow/core';
 
+import { getRetryDelayMs } from '../../utils/backoff';
 import { createEmitter } from '../../utils/createEmitter';
 import type { CancelTimeout, Clock } from '../clock/clock';
 import type { Connectivity } from '../connectivity/connectivity';
@@ -27,7 +28,11 @@ interface WebSocketPushOptions {
 
 /** The jitter spreads out the phones that one server restart has disconnected. */
 function getReconnectDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** failureCount, MAX_RECONNECT_DELAY_MS);
+  const maxDelayMs = getRetryDelayMs(
+    failureCount + 1,
+    MAX_RECONNECT_DELAY_MS,
+    MIN_RECONNECT_DELAY_MS,
+  );
   return (maxDelayMs * (1 + Math.random())) / 2;
 }
 

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { FindNumberToasts } from '../../components/finds/FindNumberToasts';
 import { DraftRecovery } from '../../components/finds/form/DraftRecovery';
 import { AnswerToasts } from '../../components/permissions/AnswerToasts';
 import { MilestonePrompts } from '../../components/progress/MilestonePrompts';
@@ -29,6 +30,7 @@ export default function AccountLayout(): ReactElement | null {
         <Stack.Screen name="watch/complete" options={{ animation: 'slide_from_bottom' }} />
       </Stack>
       <AnswerToasts />
+      <FindNumberToasts />
       <DraftRecovery />
       <MilestonePrompts />
       <WatchArrivalToasts />

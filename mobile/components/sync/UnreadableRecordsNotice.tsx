@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useServices';
@@ -6,7 +6,8 @@ import { Notice } from '../ui/Notice';
 
 export function UnreadableRecordsNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { unreadableRecordCount } = useAccount().storageStatus;
+  const { getUnreadableIds, onWrite } = useAccount().storageStatus;
+  const unreadableRecordCount = useSyncExternalStore(onWrite, () => getUnreadableIds().length);
   if (unreadableRecordCount === 0) return null;
 
   return (

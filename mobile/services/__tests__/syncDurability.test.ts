@@ -25,7 +25,8 @@ async function readContents(phone) {
     ...finds.flatMap(({ photoKeys }) => photoKeys),
   ];
   const files = await Promise.all(mediaKeys.map((mediaKey) => readMedia(phone, mediaKey)));
-  return { hunts, finds, files };
+  // A push corrects `updatedAt` by the offset of the phone's clock.
+  return { records: [...hunts, ...finds].map(({ updatedAt, ...fields }) => fields), files };
 }
 
 /** Two offline phones. `sender` has a new hunt, a new find with a photo and a deletion to send. */

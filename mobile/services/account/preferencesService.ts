@@ -1,4 +1,4 @@
-import type { Payload } from '@furrow/core';
+import { PREFERENCES_DEFAULTS, type Payload } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 
@@ -19,12 +19,9 @@ export function createPreferencesService({
   stores,
 }: AccountContext): PreferencesService {
   const isImperialRegion = IMPERIAL_REGION_CODES.includes(adapters.device.getRegionCode() ?? '');
-  // Defaults are not stored: on a new phone they would overwrite the user's synced choices.
   const defaultPreferences: Preferences = {
+    ...PREFERENCES_DEFAULTS,
     unitSystem: isImperialRegion ? 'imperial' : 'metric',
-    region: null,
-    contributeAnonData: false,
-    withdrawalCount: 0,
   };
 
   function getStoredPreferences(): Preferences | undefined {
@@ -38,7 +35,12 @@ export function createPreferencesService({
       if (getStoredPreferences()) {
         await repository.updateRecord('preferences', userId, changes);
       } else {
-        await repository.insertRecord('preferences', userId, { ...defaultPreferences, ...changes });
+        // On a new phone, defaults with a current time would overwrite the user's synced choices.
+        const payload = { ...defaultPreferences, ...changes };
+        const defaultedFields = Object.keys(payload).filter((field) => !(field in changes));
+        await repository.writeEdits([
+          { type: 'insert', entity: 'preferences', id: userId, payload, defaultedFields },
+        ]);
       }
     },
   };

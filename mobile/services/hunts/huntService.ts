@@ -8,6 +8,7 @@ import {
 } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
+import type { RecordEdit } from '../storage/recordEdits';
 import { normalizeSiteName } from './huntRecords';
 import { deleteTrackFile, readTrackEntries } from './trackFiles';
 
@@ -20,7 +21,7 @@ export interface HuntService {
   canEditHunt(hunt: Hunt): boolean;
   /** A blank `siteName` removes the name. */
   updateHunt(huntId: string, changes: HuntChanges): Promise<Hunt>;
-  /** Deletes the hunt, its flags and its track file. Its finds stay, with their `huntId`. */
+  /** Deletes the hunt, its closed flags and its track file. Its finds and open flags stay. */
   deleteHunt(huntId: string): Promise<void>;
   /** Resolves to null when the track file is not on this phone. */
   loadTrack(huntId: string): Promise<TrackAnalysis | null>;
@@ -58,11 +59,16 @@ export function createHuntService(context: AccountContext): HuntService {
     },
 
     async deleteHunt(huntId) {
-      // The flags go first: after a failure the hunt is still listed, and can be deleted again.
-      for (const flag of stores.flag.getState().getByHuntId(huntId)) {
-        await repository.deleteRecord('flag', flag.id);
-      }
-      await repository.deleteRecord('hunt', huntId);
+      const siteId = stores.hunt.getState().getById(huntId)?.siteId;
+      const flagEdits = stores.flag
+        .getState()
+        .getByHuntId(huntId)
+        .map(({ id, ...flag }): RecordEdit => {
+          if (flag.closedAt) return { type: 'delete', entity: 'flag', id };
+          const changes = { huntId: null, siteId: flag.siteId ?? siteId };
+          return { type: 'update', entity: 'flag', id, changes };
+        });
+      await repository.writeEdits([...flagEdits, { type: 'delete', entity: 'hunt', id: huntId }]);
       await deleteTrackFile(context, huntId);
     },
 

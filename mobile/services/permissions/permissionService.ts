@@ -17,8 +17,8 @@ export type PermissionInput = Omit<PermissionTerms, 'timeZone'>;
 export interface PermissionService extends AnswerTracker {
   /** `input` may be incomplete. `getRequestProblems` lists what a request still needs. */
   createDraft(input: PermissionInput): Promise<Permission>;
-  /** Rejects unless the permission is a draft. */
-  updateDraft(permissionId: string, input: PermissionInput): Promise<Permission>;
+  /** Rejects with a `RecordConflictError` once the permission is requested, revoked or deleted. */
+  updateDraft(permissionId: string, changes: Partial<PermissionInput>): Promise<Permission>;
   /**
    * Freezes the terms and resolves to the landowner's link, without sending it to anyone. It
    * resolves to the same link while the status is `requested`. Its `ApiError` is `invalid_request`
@@ -67,14 +67,12 @@ export async function openPermissionService(
     ...(await openAnswerTracker(context, syncService.store)),
     createDraft,
 
-    async updateDraft(permissionId, input) {
-      const { status } = repository.getRecord('permission', permissionId);
-      if (status !== 'draft') {
-        throw new Error(
-          `Cannot edit permission ${permissionId}: status is ${status}, expected draft`,
-        );
-      }
-      return repository.updateRecord('permission', permissionId, buildPermissionTerms(input));
+    async updateDraft(permissionId, changes) {
+      const input = { ...repository.getRecord('permission', permissionId), ...changes };
+      const changedTerms = Object.entries(buildPermissionTerms(input)).filter(
+        ([field]) => field in changes || field === 'timeZone',
+      );
+      return repository.updateRecord('permission', permissionId, Object.fromEntries(changedTerms));
     },
 
     requestPermission: (permissionId) => requestLink(context, syncService, permissionId),

@@ -1,8 +1,8 @@
 import { ApiError, permissionRequestResponseSchema } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
-import { mergeRemoteRecord } from '../sync/mergeRules';
-import { assertAccountOpen } from '../sync/syncFailure';
+import { parseRecordVersion } from '../storage/storedRecord';
+import { mergeRemoteVersions } from '../sync/remoteRecords';
 import type { SyncService } from '../sync/syncService';
 
 /** Syncs first, because the server freezes the terms that it holds. Resolves to the link. */
@@ -26,10 +26,7 @@ export async function requestLink(
     path: `/permissions/${permissionId}/request`,
     responseSchema: permissionRequestResponseSchema,
   });
-  await storage.writeRecords(() => {
-    assertAccountOpen(context);
-    const merged = mergeRemoteRecord(storage.getStoredRecord('permission', permissionId), record);
-    return merged ? [merged] : [];
-  });
+  const version = parseRecordVersion(record);
+  if (version) await mergeRemoteVersions(context, [version]);
   return shareUrl;
 }

@@ -1,6 +1,6 @@
 import {
+  areValuesEqual,
   getRecordKey,
-  parseJson,
   type Entity,
   type EntityRecord,
   type KeyValueStore,
@@ -11,10 +11,10 @@ import { Mutex } from 'async-mutex';
 
 import { createRecordStore, type RecordStore } from '../../store/recordStore';
 import { createEmitter, type AddListener } from '../../utils/createEmitter';
+import { readPrefixedEntries } from './readPrefixedEntries';
 import { getAccountPrefix } from './storageKeys';
-import { storedRecordSchema, type StoredRecord } from './storedRecord';
+import { parseStoredRecord, type StoredRecord } from './storedRecord';
 
-/** When only the sync state changed, `previous` and `next` share the same `record` object. */
 export interface RecordWrite {
   previous: StoredRecord | undefined;
   next: StoredRecord;
@@ -25,8 +25,8 @@ export type RecordStores = { [E in Entity]: RecordStore<EntityRecord<E>> };
 /** One account's records: durable in the key-value store, and mirrored in `stores`. */
 export interface RecordStorage {
   stores: RecordStores;
-  /** Records that failed to parse at launch. Their values remain in storage. */
-  unreadableRecordCount: number;
+  /** The records whose stored values are corrupt. Those stay until the server's copy replaces them. */
+  getUnreadableIds(): string[];
   /** Includes tombstones. */
   getStoredRecord(entity: Entity, id: string): StoredRecord | undefined;
   /** Includes tombstones. */
@@ -50,6 +50,7 @@ export async function openRecordStorage(
   const writeMutex = new Mutex();
   const storedRecordsByKey = new Map<string, StoredRecord>();
   const pendingRecordsByKey = new Map<string, StoredRecord>();
+  const unreadableKeys = new Set<string>();
   let cachedPendingRecords: readonly StoredRecord[] | null = null;
   const writeEmitter = createEmitter<readonly RecordWrite[]>();
   const stores: RecordStores = {
@@ -80,6 +81,7 @@ export async function openRecordStorage(
     const key = getKey(next.record);
     const previous = storedRecordsByKey.get(key);
     storedRecordsByKey.set(key, next);
+    unreadableKeys.delete(key);
     const hasLocalTask = next.mediaTasks?.some(({ action }) => action !== 'download');
     if (next.isDirty || hasLocalTask) pendingRecordsByKey.set(key, next);
     else pendingRecordsByKey.delete(key);
@@ -90,7 +92,7 @@ export async function openRecordStorage(
   function publishRecords(storedRecords: StoredRecord[]): void {
     const writes = storedRecords.map(indexRecord);
     const records = writes
-      .filter(({ previous, next }) => previous?.record !== next.record)
+      .filter(({ previous, next }) => !previous || !areValuesEqual(previous.record, next.record))
       .map(({ next }) => next.record);
     for (const entity of new Set(records.map((record) => record.entity))) {
       updateStore(entity, records);
@@ -98,15 +100,17 @@ export async function openRecordStorage(
     writeEmitter.emitEvent(writes);
   }
 
-  const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  const readableRecords = (await keyValueStore.multiGet(keys)).flatMap(
-    ([, text]) => parseJson(text, storedRecordSchema) ?? [],
-  );
+  const readableRecords: StoredRecord[] = [];
+  for (const { key, json } of await readPrefixedEntries(keyValueStore, keyPrefix)) {
+    const stored = parseStoredRecord(json);
+    if (stored) readableRecords.push(stored);
+    else unreadableKeys.add(key);
+  }
   publishRecords(readableRecords);
 
   return {
     stores,
-    unreadableRecordCount: keys.length - readableRecords.length,
+    getUnreadableIds: () => [...unreadableKeys].map((key) => key.slice(key.lastIndexOf('/') + 1)),
     getStoredRecord: (entity, id) => storedRecordsByKey.get(getKey({ entity, id })),
     getStoredRecords: () => [...storedRecordsByKey.values()],
     getPendingRecords: () => (cachedPendingRecords ??= [...pendingRecordsByKey.values()]),

@@ -58,6 +58,10 @@ export const ACCOUNT_STATES = {
   ),
   /** Null until the first pull has completed. */
   announcedAnswerIds: defineNullableState(idsSchema),
+  clockOffset: defineState(z.object({ offsetMs: z.number(), verifiedAtMs: z.number() }), {
+    offsetMs: 0,
+    verifiedAtMs: 0,
+  }),
   contributions: defineState(
     z.object({
       /** The preference's value when these contributions were made. A later withdrawal exceeds it. */
@@ -75,8 +79,12 @@ export const ACCOUNT_STATES = {
   mapSettings: defineState(mapSettingsSchema, mapSettingsSchema.parse({})),
   offlineAreas: defineState(z.array(offlineAreaSchema), []),
   pullCheckpoint: defineState(
-    z.object({ cursor: z.string(), lastPulledAt: timestampSchema.nullable() }),
-    { cursor: '', lastPulledAt: null },
+    z.object({
+      cursor: z.string(),
+      lastPulledAt: timestampSchema.nullable(),
+      isRestoring: z.boolean().default(false),
+    }),
+    { cursor: '', lastPulledAt: null, isRestoring: false },
   ),
   ratingPrompt: defineState(z.object({ status: z.enum(['waiting', 'due', 'requested']) }), {
     status: 'waiting',

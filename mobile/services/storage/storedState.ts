@@ -21,7 +21,7 @@ export type AccountStates = StatesOf<typeof ACCOUNT_STATES>;
  * One JSON value that does not sync. Changes run one at a time, and each is written before it
  * reaches `store`. A storage error rejects and leaves `store` unchanged.
  */
-interface StoredState<T> {
+export interface StoredState<T> {
   /** Holds the key's `defaultState` until the first call of a method. */
   store: StoreApi<T>;
   /** Reads storage once, so a key must have only one `StoredState` at a time. */

@@ -1,45 +1,68 @@
-import { getRecordKey, isNewerVersion, type PushResponse, type SyncRecord } from '@furrow/core';
+import { areValuesEqual, mergeRecords, type RawRecord, type SyncRecord } from '@furrow/core';
 
-import { buildStoredRecord, type StoredRecord } from '../storage/storedRecord';
+import {
+  buildRawRecord,
+  buildStoredRecord,
+  parseRecordVersion,
+  type RecordVersion,
+  type StoredRecord,
+} from '../storage/storedRecord';
+import { correctEditTimes } from './editClocks';
+import type { ClockReading } from './serverClock';
+
+/** The server's answer for one record of a push. It accepted a record that has neither value. */
+interface PushOutcome {
+  sent: RawRecord;
+  merged: RecordVersion | undefined;
+  rejection: StoredRecord['rejection'];
+}
+
+function getFindNumberSuffix({ entity, payload }: SyncRecord): string | null {
+  return entity === 'find' ? (payload?.findNumberSuffix ?? null) : null;
+}
+
+function adoptVersion(stored: StoredRecord, version: RecordVersion): StoredRecord {
+  const adopted = buildStoredRecord(stored, version, 'server');
+  const suffix = getFindNumberSuffix(version.record);
+  const hasNewSuffix = suffix !== null && suffix !== getFindNumberSuffix(stored.record);
+  return hasNewSuffix ? { ...adopted, hasUnannouncedSuffix: true } : adopted;
+}
 
 /** Returns the value to store for a `remote` version from the server, or null to keep `stored`. */
 export function mergeRemoteRecord(
   stored: StoredRecord | undefined,
-  remote: SyncRecord,
+  remote: RecordVersion,
+  clock: ClockReading,
 ): StoredRecord | null {
-  const adopted = buildStoredRecord(stored, remote, 'server');
-  if (!stored) return adopted;
-  // One schema parsed both, so their keys have the same order.
-  if (JSON.stringify(stored.record) === JSON.stringify(remote)) return null;
-  if (remote.deletedAt) return adopted;
-  // The server resolves this conflict at the next push, by the rules of the entity.
-  if (stored.isDirty && !stored.rejection) return null;
+  if (!stored) return buildStoredRecord(undefined, remote, 'server');
+  const rawRemote = buildRawRecord(remote);
+  if (!stored.isDirty && areValuesEqual(buildRawRecord(stored), rawRemote)) return null;
+  // A phone cannot push an overlay, so it follows the server even to an older version.
+  if (remote.record.entity === 'overlay') return adoptVersion(stored, remote);
 
-  const doesStoredWin = stored.record.deletedAt !== null || isNewerVersion(stored.record, remote);
-  // A clean record wins only after the server was restored from a backup, so it is pushed again.
-  return doesStoredWin ? { ...stored, isDirty: true } : adopted;
+  const local = correctEditTimes(stored, clock, rawRemote);
+  const rawMerged = mergeRecords(buildRawRecord(local), rawRemote);
+  if (areValuesEqual(rawMerged, rawRemote)) return adoptVersion(local, remote);
+
+  // Only merged photos that exceed their limit fail to parse. The server then rejects the push.
+  const merged = parseRecordVersion(rawMerged) ?? local;
+  return { ...local, ...adoptVersion(local, merged), isDirty: true };
 }
 
-type PushMerger = (stored: StoredRecord | undefined, sent: SyncRecord) => StoredRecord | null;
+/** Returns the value to store for one record of a push, or null to keep `stored`. */
+export function mergePushOutcome(
+  stored: StoredRecord,
+  { sent, merged, rejection }: PushOutcome,
+  clock: ClockReading,
+): StoredRecord | null {
+  const isEditedSinceSent = !areValuesEqual(buildRawRecord(stored), sent);
+  if (isEditedSinceSent) return merged ? mergeRemoteRecord(stored, merged, clock) : null;
+  if (rejection) return { ...stored, rejection };
+  if (!merged) return adoptVersion(stored, stored);
 
-/** The merger returns the value to store for one record of the push, or null to keep `stored`. */
-export function createPushMerger(response: PushResponse): PushMerger {
-  const acceptedIds = new Set(response.acceptedIds);
-  const winnersByKey = new Map(
-    response.supersededRecords.map((record) => [getRecordKey(record), record]),
-  );
-  const rejectionsByKey = new Map(
-    response.rejectedRecords.map((record) => [getRecordKey(record), record]),
-  );
-
-  return (stored, sent) => {
-    const winner = winnersByKey.get(getRecordKey(sent));
-    const isUnchangedSinceSent = stored?.record === sent;
-    if (!isUnchangedSinceSent) return winner ? mergeRemoteRecord(stored, winner) : null;
-    if (winner) return buildStoredRecord(stored, winner, 'server');
-
-    const rejected = rejectionsByKey.get(getRecordKey(sent));
-    if (rejected) return { ...stored, rejection: { code: rejected.code, field: rejected.field } };
-    return acceptedIds.has(sent.id) ? { ...stored, isDirty: false, rejection: undefined } : null;
-  };
+  // A restored server takes no request or answer from a push. The request's link is then invalid,
+  // so the phone drops it. An answer stays, as the user's own copy.
+  const { entity, payload } = stored.record;
+  if (entity === 'permission' && !payload?.answer) return adoptVersion(stored, merged);
+  return adoptVersion(stored, mergeRemoteRecord(stored, merged, clock) ?? stored);
 }

@@ -1,55 +1,78 @@
-import { formatTimestamp, pullResponseSchema } from '@furrow/core';
+import {
+  API_LIMITS,
+  formatTimestamp,
+  lookupResponseSchema,
+  pullResponseSchema,
+  SYNC_FORMAT_VERSION,
+  type PullResponse,
+  type User,
+} from '@furrow/core';
+import { z } from 'zod';
 
-import type { AccountContext } from '../accountContext';
-import type { FindNumberCounter } from '../finds/findNumberCounter';
-import { openAccountState } from '../storage/storedState';
-import { mergeRemoteRecord } from './mergeRules';
+import { createBatchSize } from './batchSize';
+import type { ExchangeContext } from './exchangeContext';
 import { assertAccountOpen } from './syncFailure';
-import type { SyncStore } from './syncState';
 
 interface RecordPuller {
-  /** Stores every change since the last pull. */
-  pullRecords(): Promise<void>;
+  /** Stores every change since the last pull, and resolves to the server's copy of the user. */
+  pullRecords(): Promise<User>;
+  /** Asks the server, once per launch, for the records whose stored values are corrupt. */
+  downloadUnreadableRecords(): Promise<void>;
 }
 
-/** Maintains `lastPulledAt` and `user` in `store`. */
-export async function openRecordPuller(
-  context: AccountContext,
-  store: SyncStore,
-  findNumberCounter: FindNumberCounter,
-): Promise<RecordPuller> {
-  const { adapters, apiClient, storage } = context;
-  const storedCheckpoint = await openAccountState(context, 'pullCheckpoint');
-  let checkpoint = storedCheckpoint.store.getState();
-  store.setState({ lastPulledAt: checkpoint.lastPulledAt });
+export function createRecordPuller(context: ExchangeContext): RecordPuller {
+  const { apiClient, checkpoint, findNumberCounter, serverClock, storage, storeRemoteRecords } =
+    context;
+  const { clock } = context.adapters;
+  const batchSize = createBatchSize(clock);
+  const unreadableIds = storage.getUnreadableIds().filter((id) => z.uuid().safeParse(id).success);
 
-  async function pullRecords(): Promise<void> {
-    const { records, cursor, hasMore, user, highestFindNumber } = await apiClient.sendRequest({
+  function requestPage(): Promise<PullResponse> {
+    return apiClient.sendRequest({
       method: 'GET',
       path: '/sync/pull',
-      query: { since: checkpoint.cursor },
+      query: {
+        formatVersion: String(SYNC_FORMAT_VERSION),
+        since: checkpoint.store.getState().cursor,
+        maxBytes: String(batchSize.getMaxBytes()),
+      },
       responseSchema: pullResponseSchema,
     });
+  }
+
+  async function pullRecords(): Promise<User> {
+    const sentAtMs = clock.getNowMs();
+    const page = await batchSize.measureRequest(requestPage, ({ hasMore }) => hasMore);
     assertAccountOpen(context);
-    await findNumberCounter.raiseCounter(highestFindNumber);
-    await storage.writeRecords(() => {
-      assertAccountOpen(context);
-      return records.flatMap(
-        (remote) =>
-          mergeRemoteRecord(storage.getStoredRecord(remote.entity, remote.id), remote) ?? [],
-      );
-    });
+    await serverClock.calibrateClock(page.serverTimeMs, sentAtMs);
+    assertAccountOpen(context);
+    await findNumberCounter.raiseCounter(page.highestFindNumber);
+    await storeRemoteRecords(page.records);
 
     // The cursor is saved after the records, so a crash repeats this page instead of skipping it.
     assertAccountOpen(context);
-    const lastPulledAt = hasMore
-      ? checkpoint.lastPulledAt
-      : formatTimestamp(adapters.clock.getNowMs());
-    checkpoint = { cursor, lastPulledAt };
-    await storedCheckpoint.writeState(checkpoint);
-    store.setState({ lastPulledAt, user });
-    if (hasMore) return pullRecords();
+    await checkpoint.updateState((state) => ({
+      ...state,
+      cursor: page.cursor,
+      lastPulledAt: page.hasMore ? state.lastPulledAt : formatTimestamp(clock.getNowMs()),
+    }));
+    return page.hasMore ? pullRecords() : page.user;
   }
 
-  return { pullRecords };
+  return {
+    pullRecords,
+
+    async downloadUnreadableRecords() {
+      while (unreadableIds.length > 0) {
+        const { records } = await apiClient.sendRequest({
+          method: 'POST',
+          path: '/sync/lookup',
+          body: { ids: unreadableIds.slice(0, API_LIMITS.lookupRecordCount) },
+          responseSchema: lookupResponseSchema,
+        });
+        await storeRemoteRecords(records);
+        unreadableIds.splice(0, API_LIMITS.lookupRecordCount);
+      }
+    },
+  };
 }

@@ -1,13 +1,14 @@
-import { ApiError } from '@furrow/core';
+import { ApiError, areValuesEqual, type User } from '@furrow/core';
+
 import type { CancelTimeout } from '../../adapters/clock/clock';
 import { getRetryDelayMs, MIN_RETRY_DELAY_MS } from '../../utils/backoff';
 import { coalesceCalls } from '../../utils/coalesceCalls';
+import { createEmitter, type AddListener } from '../../utils/createEmitter';
 import type { AccountContext } from '../accountContext';
 import type { FindNumberCounter } from '../finds/findNumberCounter';
 import type { RecordWrite } from '../storage/recordStorage';
 import { createMediaSync, type MediaSync } from './mediaSync';
-import { pushDirtyRecords } from './pushDirtyRecords';
-import { openRecordPuller } from './recordPuller';
+import { openRecordExchange } from './recordExchange';
 import { reportFailure, type SyncFailureCode } from './syncFailure';
 import { createSyncStore, type SyncStore } from './syncState';
 
@@ -21,16 +22,21 @@ export interface SyncService extends Pick<
   /** Read it with the selectors of `syncState.ts`. */
   store: SyncStore;
   /**
-   * Pushes and pulls now, whatever the backoff, and resolves to null or to the code of the failure.
+   * Pushes and pulls without waiting for the backoff, and resolves to null or to the code of the failure.
    * Files continue in the background. Never rejects.
    */
   syncRecords(): Promise<SyncFailureCode | null>;
   /** Like `syncRecords`, but also waits for one attempt at each file. */
   syncRecordsAndMedia(): Promise<void>;
+  /** Reports each successful exchange of records, with the server's copy of the user. */
+  onSyncSuccess: AddListener<User>;
 }
 
 function needsPush({ previous, next }: RecordWrite): boolean {
-  return next.isDirty && !(previous?.isDirty && previous.record === next.record);
+  return (
+    next.isDirty &&
+    !(previous?.isDirty && areValuesEqual(previous.record.payload, next.record.payload))
+  );
 }
 
 export async function openSyncService(
@@ -40,8 +46,14 @@ export async function openSyncService(
   const { closeSignal, storage } = context;
   const { clock, connectivity, device } = context.adapters;
   const store = createSyncStore(storage);
-  const { pullRecords } = await openRecordPuller(context, store, findNumberCounter);
   const mediaSync = createMediaSync(context, store);
+  const { exchangeRecords } = await openRecordExchange(
+    context,
+    store,
+    findNumberCounter,
+    mediaSync,
+  );
+  const successEmitter = createEmitter<User>();
   let failedRunCount = 0;
   let backoffMs = 0;
   let hasDeferredWrite = false;
@@ -56,11 +68,10 @@ export async function openSyncService(
     return failureCode;
   }
 
-  const exchangeRecords = coalesceCalls(async (): Promise<SyncFailureCode | null> => {
+  const requestExchange = coalesceCalls(async (): Promise<SyncFailureCode | null> => {
     hasDeferredWrite = false;
     try {
-      await pushDirtyRecords(context);
-      await pullRecords();
+      successEmitter.emitEvent(await exchangeRecords());
     } catch (error) {
       return recordFailure(error);
     }
@@ -84,7 +95,8 @@ export async function openSyncService(
     if (delayMs < Infinity) cancelRetry = clock.startTimeout(() => void runSync(), delayMs);
   }
 
-  async function runSync(recordExchange = exchangeRecords()): Promise<void> {
+  /** Counts as an active run until `recordExchange` and the file transfers after it have ended. */
+  async function completeRun(recordExchange: Promise<SyncFailureCode | null>): Promise<void> {
     store.setState(({ activeRunCount }) => ({ activeRunCount: activeRunCount + 1 }));
     const failureCode = await recordExchange;
     if (!failureCode) {
@@ -94,9 +106,13 @@ export async function openSyncService(
     store.setState(({ activeRunCount }) => ({ activeRunCount: activeRunCount - 1 }));
   }
 
-  function runSyncWithoutBackoff(recordExchange = exchangeRecords()): Promise<void> {
+  function runSync(): Promise<void> {
+    return completeRun(requestExchange());
+  }
+
+  function runSyncWithoutBackoff(): Promise<void> {
     mediaSync.skipBackoff();
-    return runSync(recordExchange);
+    return runSync();
   }
 
   const removeListeners = [
@@ -122,11 +138,13 @@ export async function openSyncService(
   return {
     store,
     syncRecords() {
-      const recordExchange = exchangeRecords();
-      void runSyncWithoutBackoff(recordExchange);
+      mediaSync.skipBackoff();
+      const recordExchange = requestExchange();
+      void completeRun(recordExchange);
       return recordExchange;
     },
-    syncRecordsAndMedia: () => runSyncWithoutBackoff(),
+    syncRecordsAndMedia: runSyncWithoutBackoff,
+    onSyncSuccess: successEmitter.addListener,
     fetchMedia: mediaSync.fetchMedia,
     onMediaDownload: mediaSync.onMediaDownload,
     listPendingRecords: mediaSync.listPendingRecords,

@@ -1,4 +1,3 @@
-import type { User } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RecordStorage } from '../storage/recordStorage';
@@ -34,8 +33,6 @@ export interface SyncState extends PendingCounts {
   failureCode: SyncFailureCode | null;
   /** When a pull last reached the end of the server's changes. */
   lastPulledAt: string | null;
-  /** The user as of the latest pull since launch. */
-  user: User | null;
 }
 
 export type SyncStore = StoreApi<SyncState>;
@@ -73,7 +70,6 @@ export function createSyncStore(storage: RecordStorage): SyncStore {
     activeRunCount: 0,
     failureCode: null,
     lastPulledAt: null,
-    user: null,
   };
   for (const stored of storage.getPendingRecords()) addToCounts(initialState, stored, 1);
   const store = createStore(() => initialState);

@@ -60,7 +60,7 @@ export function createAuthRoutes(dependencies: Dependencies, guards: Guards): Ro
     response.json(await exchangeProofForSession(dependencies, proof, 'restore'));
   });
 
-  router.post('/auth/sign-out', guards.user, async (request, response) => {
+  router.post('/auth/sign-out', guards.portal, async (request, response) => {
     await deleteSession(pool, getSession(request).sessionToken);
     response.sendStatus(204);
   });

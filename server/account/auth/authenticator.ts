@@ -3,17 +3,23 @@ import type { Request, RequestHandler } from 'express';
 
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { findSession } from './sessions';
+import { findSession, type Audience } from './sessions';
 
 const sessionByRequest = new WeakMap<Request, Session>();
 
-export function createAuthenticator(dependencies: Dependencies): RequestHandler {
+export function createAuthenticator(
+  dependencies: Dependencies,
+  audiences: readonly Audience[],
+): RequestHandler {
   return async (request, response, next) => {
     const sessionToken = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
-    const session = sessionToken ? await findSession(dependencies, sessionToken) : null;
+    const session = sessionToken ? await findSession(dependencies, sessionToken, audiences) : null;
     if (!session) {
       response.set('WWW-Authenticate', 'Bearer');
-      throw new ApiError('unauthorized', 'The session token is missing, unknown or ended');
+      throw new ApiError(
+        'unauthorized',
+        'The session token is missing, unknown, ended or for other routes',
+      );
     }
     sessionByRequest.set(request, session);
     next();

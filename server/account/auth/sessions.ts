@@ -20,8 +20,9 @@ export async function createSession(
   const sessionToken = generateToken();
   const expiresAt = audience === 'portal' ? new Date(nowMs + PORTAL_SESSION_LIFETIME_MS) : null;
   await database.query(
-    'INSERT INTO sessions (token_hash, user_id, created_at, expires_at) VALUES ($1, $2, $3, $4)',
-    [hashToken(sessionToken), user.id, new Date(nowMs), expiresAt],
+    `INSERT INTO sessions (token_hash, user_id, audience, created_at, expires_at)
+     VALUES ($1, $2, $3, $4, $5)`,
+    [hashToken(sessionToken), user.id, audience, new Date(nowMs), expiresAt],
   );
   return { sessionToken, user };
 }
@@ -29,11 +30,12 @@ export async function createSession(
 export async function findSession(
   { pool, clock }: Dependencies,
   sessionToken: string,
+  audiences: readonly Audience[],
 ): Promise<Session | null> {
   const { rows } = await pool.query<User>(
     `SELECT ${USER_COLUMNS} FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE token_hash = $1 AND (expires_at IS NULL OR expires_at > $2)`,
-    [hashToken(sessionToken), new Date(clock.getNowMs())],
+     WHERE token_hash = $1 AND (expires_at IS NULL OR expires_at > $2) AND audience = ANY($3)`,
+    [hashToken(sessionToken), new Date(clock.getNowMs()), audiences],
   );
   return rows[0] ? { sessionToken, user: rows[0] } : null;
 }

@@ -56,7 +56,7 @@ test('accepts the retry of a push whose connection ended in mid-transaction', as
   await Promise.all([
     client.http
       .post('/sync/push')
-      .send({ records: [find] })
+      .send({ formatVersion: 2, records: [find] })
       .expect(500),
     vi.waitUntil(terminateBlockedQuery, 20_000),
   ]);

@@ -57,7 +57,7 @@ test('does not count media requests toward the limit of sync', async () => {
   const client = await createUserClient(server);
   await client.uploadPhoto(generatePhotoKey());
 
-  expect((await client.http.get('/sync/pull')).status).toBe(200);
+  expect((await client.http.get('/sync/pull?formatVersion=2')).status).toBe(200);
 });
 
 test('counts the clients of one proxy separately', async () => {

@@ -32,6 +32,16 @@ test('an edit in the same millisecond is still the newer version', async () => {
   expect(Date.parse(body.updatedAt) - Date.parse(overlay.updatedAt)).toBe(1);
 });
 
+test('keeps the changes of two editors of one overlay', async () => {
+  const client = await createOverlayClient(server);
+  const { id } = await client.createOverlay();
+  await client.http.patch(`/overlays/${id}`).send({ name: 'Estate map' });
+
+  const { body } = await client.http.patch(`/overlays/${id}`).send({ opacity: 0.4 });
+
+  expect(body).toMatchObject({ name: 'Estate map', opacity: 0.4, bounds: OVERLAY_BOUNDS });
+});
+
 test('normalizes the spaces in a name', async () => {
   const client = await createOverlayClient(server);
 

@@ -55,12 +55,12 @@ export function createPortalRoutes(dependencies: Dependencies, guards: Guards): 
     },
   );
 
-  router.get(`${PORTAL_PATH}/api/map-style`, guards.user, (request, response) => {
+  router.get(`${PORTAL_PATH}/api/map-style`, guards.portal, (request, response) => {
     requireProAccess(getSession(request).user);
     response.json(portalMap.buildStyle());
   });
 
-  router.get(`${PORTAL_PATH}/api/sites`, guards.user, async (request, response) => {
+  router.get(`${PORTAL_PATH}/api/sites`, guards.portal, async (request, response) => {
     const { user } = getSession(request);
     requireProAccess(user);
     response.json({ sites: await listPortalSites(pool, user.id) });

@@ -4,8 +4,10 @@ import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { startDevServer } from '../../../dev/server/startDevServer';
+import { createSession } from '../../account/auth/sessions';
 import { startDatabaseProxy } from '../../test-utils/databaseProxy';
 import { createRequest } from '../../test-utils/permissions';
+import { buildFindRecord } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { createUserClient } from '../../test-utils/testClient';
 import { notifyUser } from '../topics';
@@ -50,6 +52,32 @@ test("reports a landowner's answer on another instance, without any of its data"
   await submitAnswer();
 
   expect(await readMessage()).toBe(SYNC_MESSAGE);
+});
+
+test("reports a push to the user's other phone", async () => {
+  const client = await createUserClient(server);
+  const { readMessage } = await registerSocket(await createUserClient(server, client.user.email));
+
+  await client.pushRecords([buildFindRecord()]);
+
+  expect(await readMessage()).toBe(SYNC_MESSAGE);
+});
+
+test('does not report a push to the phone that sent it', async () => {
+  const client = await createUserClient(server);
+  const { readMessage } = await registerSocket(client);
+
+  await client.pushRecords([buildFindRecord()]);
+  await client.http.post('/auth/sign-out');
+
+  expect(await readMessage()).toBeUndefined();
+});
+
+test("refuses the portal's session", async () => {
+  const { user } = await server.createSession();
+  const session = await createSession(pool, user, 'portal', server.dependencies.clock.getNowMs());
+
+  expect(await (await registerSocket({ session })).closeCode).toBe(4401);
 });
 
 test("does not send one user's message to another", async () => {

@@ -39,6 +39,18 @@ test.each([
   expect(await client.getStoredRecords()).toEqual([validFind]);
 });
 
+test('rejects a simplifiedTrack of 690,000 empty strings by its length', async () => {
+  const client = await createUserClient(server);
+
+  const response = await client.pushRecords([
+    buildHuntRecord({ simplifiedTrack: Array(690_000).fill('') }),
+  ]);
+
+  expect(response.rejectedRecords).toMatchObject([
+    { code: 'limit_exceeded', field: 'payload.simplifiedTrack' },
+  ]);
+});
+
 test('rejects an element that is not an object', async () => {
   const client = await createUserClient(server);
 
@@ -79,7 +91,9 @@ test('ignores a pushed isPro', async () => {
 test('names the limit of records in a push', async () => {
   const { http } = await createUserClient(server);
 
-  const { body } = await http.post('/sync/push').send({ records: Array(1001).fill({}) });
+  const { body } = await http
+    .post('/sync/push')
+    .send({ formatVersion: 2, records: Array(1001).fill({}) });
 
   expect(body.error).toEqual({
     code: 'too_many_records',

@@ -18,6 +18,4 @@ export const flagTable: EntityTable<'flag'> = {
     importId: 'uuid',
     importKey: 'text',
   },
-  // A flag is reachable only through its hunt, so the user could never delete one left behind.
-  parent: { entity: 'hunt', column: 'hunt_id' },
 };

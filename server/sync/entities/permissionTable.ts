@@ -1,9 +1,4 @@
-import {
-  getNextUpdatedAt,
-  isKnownTimeZone,
-  isNewerVersion,
-  UNREQUESTED_FIELDS,
-} from '@furrow/core';
+import { isKnownTimeZone, UNREQUESTED_FIELDS } from '@furrow/core';
 
 import type { EntityTable } from '../entityTable';
 
@@ -33,22 +28,28 @@ export const permissionTable: EntityTable<'permission'> = {
   },
 
   getRefusalReason({ payload }) {
-    if (!payload || isKnownTimeZone(payload.timeZone)) return null;
+    if (typeof payload?.timeZone !== 'string' || isKnownTimeZone(payload.timeZone)) return null;
     return 'Expected an IANA time zone as timeZone';
   },
 
-  /** A push can edit a draft or revoke. It changes nothing else, whatever its `updatedAt`. */
-  mergeVersions(pushed, stored) {
-    const isRevocation = pushed.payload.status === 'revoked';
-    const isPushedNewer = !stored || isNewerVersion(pushed, stored);
-    const updatedAt = isPushedNewer ? pushed.updatedAt : getNextUpdatedAt(stored);
-
-    if (stored && stored.payload.status !== 'draft') {
-      if (!isRevocation || stored.payload.status === 'revoked') return stored;
-      return { updatedAt, payload: { ...stored.payload, status: 'revoked' } };
-    }
-    if (!isPushedNewer && !isRevocation) return stored;
-    const status = isRevocation ? 'revoked' : 'draft';
-    return { updatedAt, payload: { ...pushed.payload, ...UNREQUESTED_FIELDS, status } };
+  /** A push can write a draft, a verbal or paper agreement, or a revocation. */
+  resetServerFields({
+    status,
+    agreementType,
+    shareToken,
+    answer,
+    respondedAt,
+    signatureName,
+    ...otherFields
+  }) {
+    if (status === undefined) return otherFields;
+    const isUnsigned = agreementType === 'verbal' || agreementType === 'paper';
+    const isStatusAllowed = status === 'revoked' || (status === 'granted' && isUnsigned);
+    return {
+      ...otherFields,
+      ...UNREQUESTED_FIELDS,
+      status: isStatusAllowed ? status : 'draft',
+      agreementType: isUnsigned ? agreementType : null,
+    };
   },
 };

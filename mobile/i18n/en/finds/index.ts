@@ -7,6 +7,11 @@ export const finds = {
   untitled: '{{category}} {{findNumber}}',
   noPosition: 'No position',
   number: 'No. {{findNumber}}',
+  sharedNumber: {
+    message:
+      'Two finds were No. {{findNumber}}. Mark the later bag {{findNumber}}{{findNumberSuffix}}.',
+    view: 'View',
+  },
   deep: '{{depth}} deep',
   fromWatch: 'from your watch',
   toComplete: 'To complete',

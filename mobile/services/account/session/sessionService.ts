@@ -77,9 +77,7 @@ export function createSessionService(
   /** Each pull and each billing status carries the server's copy of the user. */
   async function openObservedAccount(userId: string): Promise<Account> {
     const account = await openAccount(userId);
-    account.syncService.store.subscribe(({ user }, previousState) => {
-      if (user && user !== previousState.user) void updateUser(user);
-    });
+    account.syncService.onSyncSuccess((user) => void updateUser(user));
     account.billingService.store.subscribe(({ status }, previousState) => {
       if (status && status !== previousState.status) void updateUser(status.user);
     });

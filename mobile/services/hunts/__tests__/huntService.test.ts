@@ -40,17 +40,28 @@ test('refuses to edit a hunt that another device is recording', async () => {
   );
 });
 
-test('deletes a hunt with its flags and track file', async () => {
+test('deletes a hunt with its closed flags and track file', async () => {
   const app = await createTestApp();
   const { flagService, huntService, stores } = app.account;
   const { id } = await recordHunt(app);
-  await flagService.createFlag(id, buildFix(app));
+  const flag = await flagService.createFlag(id, buildFix(app));
+  await app.account.repository.updateRecord('flag', flag.id, { closedAt: flag.createdAt });
 
   await huntService.deleteHunt(id);
 
   expect(stores.hunt.getState().getAll()).toEqual([]);
   expect(stores.flag.getState().getAll()).toEqual([]);
   expect(await huntService.loadTrack(id)).toBeNull();
+});
+
+test('keeps the open flags of a deleted hunt', async () => {
+  const app = await createTestApp();
+  const { id } = await recordHunt(app);
+  await app.account.flagService.createFlag(id, buildFix(app));
+
+  await app.account.huntService.deleteHunt(id);
+
+  expect(app.account.stores.flag.getState().getAll()).toMatchObject([{ huntId: null }]);
 });
 
 test('leaves the finds of a deleted hunt untouched', async () => {

@@ -71,7 +71,7 @@ describe('a request', () => {
   test('can no longer be edited', async () => {
     const { service, id } = await createRequest();
 
-    await expect(service.updateDraft(id, buildPermissionPayload())).rejects.toThrow(
+    await expect(service.updateDraft(id, { siteName: 'Home Close' })).rejects.toThrow(
       'status is requested, expected draft',
     );
   });

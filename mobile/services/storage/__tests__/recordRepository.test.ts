@@ -86,7 +86,7 @@ test('loads the other records when one is unreadable', async () => {
   const { account } = await restartTestApp(app);
 
   expect(account.stores.find.getState().getAll()).toEqual([app.find]);
-  expect(account.storage.unreadableRecordCount).toBe(1);
+  expect(account.storage.getUnreadableIds()).toEqual(['1']);
 });
 
 test('refuses storage that a later release wrote', async () => {

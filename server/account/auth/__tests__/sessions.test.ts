@@ -1,6 +1,7 @@
 import { MS_PER_DAY, MS_PER_HOUR } from '@furrow/core';
 import { expect, test } from 'vitest';
 
+import { setProState } from '../../../../dev/server/setProState';
 import { runMaintenance } from '../../../maintenance/maintenance';
 import { setUpTestServer } from '../../../test-utils/setUpTestServer';
 import { generateTestEmail, postJson, requestLinkToken } from '../../../test-utils/signInRequests';
@@ -38,4 +39,23 @@ test.each([
   const { pool } = server.dependencies;
   const { rowCount } = await pool.query('SELECT FROM sessions WHERE user_id = $1', [user.id]);
   expect(rowCount).toBe(expectedCount);
+});
+
+test.each([
+  ['get', '/sync/pull?formatVersion=2', 401],
+  ['post', '/sync/push', 401],
+  ['post', '/sync/lookup', 401],
+  ['get', '/media/key', 401],
+  ['delete', '/account', 401],
+  ['post', '/billing/refresh', 401],
+  ['post', '/permissions/id/request', 401],
+  ['get', '/account', 200],
+  ['get', '/overlays', 200],
+  ['get', '/portal/api/sites', 200],
+  ['post', '/auth/sign-out', 204],
+])("answers %s %s from the portal's session with %i", async (method, path, expectedStatus) => {
+  const { http, user } = await signInByLink('/portal/api/magic');
+  await setProState(server.dependencies, user.id, 'active');
+
+  expect((await http[method](path)).status).toBe(expectedStatus);
 });

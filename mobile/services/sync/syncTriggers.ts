@@ -4,6 +4,13 @@ import type { ServiceAdapters } from '../../adapters/adapters';
 import type { SessionService } from '../account/session/sessionService';
 import type { ErrorLog } from '../diagnostics/errorLog';
 
+/** Starts a sync at launch and after each sign-in, including the one that follows a 401. */
+export function syncOnSignIn(sessionService: SessionService): void {
+  sessionService.store.subscribe(({ status, account }) => {
+    if (status === 'signedIn') void account.syncService.syncRecords();
+  });
+}
+
 /**
  * Starts a sync for each push message. The app is registered only while it is signed in and in
  * the foreground, so a hunt that records in the background does not keep the radio on.
