@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import type { ProPlan } from '../../adapters/billing/billing';
 import type { Paywall } from '../../hooks/billing/usePaywall';
-import { getYearlySavingPercent } from '../../services/billing/yearlySaving';
+import { getYearlySavingPercent } from '../../utils/billing/yearlySaving';
 import { playHaptic } from '../../utils/haptics';
 import { Glow } from '../ui/Glow';
 import { Icon } from '../ui/Icon';
