@@ -17,12 +17,12 @@ export function useMilestonePrompts(): void {
   const { achievementService, storeRatingService } = useAccount();
   const toastStore = useToast();
   const { unannouncedCodes } = useStore(achievementService.store);
-  const isReviewDue = useStore(storeRatingService.store, ({ status }) => status === 'due');
+  const isRatingDue = useStore(storeRatingService.store, ({ status }) => status === 'due');
   const hasOverlay = useStore(toastStore, ({ toast, modalIds }) => !!toast || modalIds.length > 0);
   const isHuntInProgress = useIsHuntInProgress();
   const isScreenIdle = useIsInForeground() && !hasOverlay;
   const shouldAnnounce = isScreenIdle && unannouncedCodes.length > 0;
-  const shouldRequestReview = isScreenIdle && isReviewDue && !shouldAnnounce && !isHuntInProgress;
+  const shouldRequestRating = isScreenIdle && isRatingDue && !shouldAnnounce && !isHuntInProgress;
 
   useEffect(() => {
     if (!shouldAnnounce) return;
@@ -39,8 +39,8 @@ export function useMilestonePrompts(): void {
   }, [achievementService, shouldAnnounce, t, toastStore, unannouncedCodes]);
 
   useEffect(() => {
-    if (!shouldRequestReview) return;
+    if (!shouldRequestRating) return;
     const timeoutId = setTimeout(storeRatingService.requestDueReview, PROMPT_DELAY_MS);
     return () => clearTimeout(timeoutId);
-  }, [storeRatingService, shouldRequestReview]);
+  }, [storeRatingService, shouldRequestRating]);
 }

@@ -23,7 +23,7 @@ export async function openStoreRatingService(
   const { store, writeState } = await openAccountState(context, 'ratingPrompt');
 
   function logFailure(error: unknown): void {
-    errorLog.logError('requestReview', error);
+    errorLog.logError('requestRating', error);
   }
 
   async function requestDueReview(): Promise<void> {

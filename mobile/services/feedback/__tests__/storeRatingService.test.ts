@@ -18,7 +18,7 @@ function getReviewStatus({ account }) {
 test.each([
   [2, 0],
   [3, 1],
-])('after %i finished hunts, makes %i review requests', async (huntCount, expectedCount) => {
+])('after %i finished hunts, makes %i rating requests', async (huntCount, expectedCount) => {
   const phone = await signInWithHunts(huntCount);
 
   await phone.account.storeRatingService.requestDueReview();
