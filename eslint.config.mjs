@@ -129,12 +129,22 @@ export default defineConfig(
   },
   {
     files: ['mobile/**/*.tsx'],
+    ignores: ['mobile/components/ui/Pressable.tsx', 'mobile/adapters/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
         {
           selector: 'JSXAttribute[name.name="style"] > JSXExpressionContainer > :function',
           message: 'On a phone, NativeWind drops a function `style`. Use `active:` classes.',
+        },
+        {
+          selector:
+            'ImportDeclaration[source.value=/^(react-native|expo-router)/] > ImportSpecifier[imported.name=/^(Pressable|Touchable.*|Button|Switch|Link)$/]',
+          message: 'Use components/ui/Pressable, which ignores the second tap of a double tap.',
+        },
+        {
+          selector: 'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="onPress"]',
+          message: 'Wrap the text in components/ui/Pressable.',
         },
       ],
     },

@@ -1,7 +1,6 @@
 import { logCoin } from './support/complianceSteps';
 import { getFinds } from './support/findSteps';
 import { expect, test } from './support/fixtures';
-import { keepToastsOpen } from './support/keepToastsOpen';
 
 test('acceptance 6: a coin aged 400 years saves with a "possibly reportable" notice', async ({
   preview,
@@ -9,7 +8,6 @@ test('acceptance 6: a coin aged 400 years saves with a "possibly reportable" not
 }) => {
   await preview.startAs('sample', { route: '/more' });
   await expect(phone.getByText('England and Wales')).toBeVisible();
-  await keepToastsOpen(phone);
 
   await logCoin(phone, '400 years');
 

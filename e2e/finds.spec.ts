@@ -2,7 +2,6 @@ import sharp from 'sharp';
 
 import { getFinds, openNewFind, pressButton, takePhotos } from './support/findSteps';
 import { expect, test } from './support/fixtures';
-import { keepToastsOpen } from './support/keepToastsOpen';
 
 const GPS_TAGS = {
   GPSLatitudeRef: 'N',
@@ -13,7 +12,6 @@ const GPS_TAGS = {
 
 test('logs a find in three taps', async ({ preview, phone }) => {
   await preview.startAs('new');
-  await keepToastsOpen(phone);
 
   await pressButton(phone, 'Log find');
   await phone.getByRole('radio', { name: 'Coin' }).click();
@@ -25,7 +23,6 @@ test('logs a find in three taps', async ({ preview, phone }) => {
 
 test('reopens the details and photo of a find on Undo', async ({ preview, phone }) => {
   await preview.startAs('new', { route: '/log-find' });
-  await keepToastsOpen(phone);
   await phone.getByRole('radio', { name: 'Coin' }).click();
   await phone.getByLabel('Title').fill('Groat');
   await takePhotos(phone, 1);

@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures';
 import { getHunts } from './support/huntRecords';
-import { keepToastsOpen } from './support/keepToastsOpen';
 import { endHunt, pressFlag, readFigure, startHunt } from './support/liveHunt';
 
 test.beforeEach(async ({ preview, phone }) => {
@@ -46,7 +45,6 @@ test('opens the sheet of a flag from its marker', async ({ phone }) => {
 
 test('removes a flag on Undo', async ({ phone }) => {
   const marker = phone.getByRole('button', { name: 'Flag marker' });
-  await keepToastsOpen(phone);
   await pressFlag(phone);
   await marker.waitFor();
 

@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures';
 import { recordFinishedHunt } from './support/huntRecords';
-import { keepToastsOpen } from './support/keepToastsOpen';
 import { endHunt, startHunt } from './support/liveHunt';
 
 test('acceptance 10: the third finished hunt shows the rating prompt, and the fourth does not', async ({
@@ -36,7 +35,6 @@ test.describe('the badge for a first hunt', () => {
   test.beforeEach(async ({ preview, phone }) => {
     await preview.startAs('new', { route: '/progress' });
     await phone.getByText('Your season starts here').waitFor();
-    await keepToastsOpen(phone);
     await recordFinishedHunt(preview, [{ walkM: 10 }]);
   });
 

@@ -51,4 +51,6 @@ export interface Adapters extends ServiceAdapters {
   DatePicker: DatePicker;
   MapView: MapView;
   portalUrl: string;
+  /** Times what the user must be able to read, such as a toast. */
+  uiClock: Pick<Clock, 'startTimeout'>;
 }

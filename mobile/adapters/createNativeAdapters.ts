@@ -66,5 +66,6 @@ export function createNativeAdapters(): Adapters {
     DatePicker: NativeDatePicker,
     MapView: MapboxMapView,
     portalUrl: `${apiUrl}${PORTAL_PATH}`,
+    uiClock: systemClock,
   };
 }

@@ -11,8 +11,8 @@ type AsyncAction<Args extends unknown[]> = [
 ];
 
 /**
- * Wraps `action` for a control. A call made while another is pending is ignored, so a double tap
- * saves once. A failure is logged under `operation` and shown as a toast; it never rejects.
+ * Wraps `action` for a control. A call made while another is pending is ignored. It never rejects:
+ * a failure is logged under `operation` and shown as a toast, which the next success dismisses.
  */
 export function useAsyncAction<Args extends unknown[]>(
   operation: string,
@@ -21,21 +21,23 @@ export function useAsyncAction<Args extends unknown[]>(
 ): AsyncAction<Args> {
   const { t } = useTranslation();
   const { errorLog } = useServices();
-  const { showToast } = useToast();
+  const toastStore = useToast();
   const [isPending, setIsPending] = useState(false);
-  // State lags by a render, and a second tap can arrive before that render.
+  // `isPending` changes at the next render, and a second call can precede that render.
   const isRunningRef = useRef(false);
 
   async function runAction(...args: Args): Promise<void> {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsPending(true);
+    const earlierToast = toastStore.getState().toast;
     try {
       await action(...args);
+      if (earlierToast?.kind === 'error') toastStore.dismissToast(earlierToast.id);
     } catch (error) {
       errorLog.logError(operation, error);
       playHaptic('error');
-      showToast({ kind: 'error', message: errorMessage ?? t('common.saveFailed') });
+      toastStore.showToast({ kind: 'error', message: errorMessage ?? t('common.saveFailed') });
     } finally {
       isRunningRef.current = false;
       setIsPending(false);

@@ -27,7 +27,7 @@ export const AdaptersContext = createContext<ScreenAdapters | null>(null);
 export const ServicesContext = createContext<ScreenServices | null>(null);
 export const CurrentAccountContext = createContext<AccountServices | null>(null);
 
-function useRequiredContext<T>(context: Context<T | null>, contextName: string): T {
+export function useRequiredContext<T>(context: Context<T | null>, contextName: string): T {
   const value = useContext(context);
   if (!value) throw new Error(`Cannot read ${contextName}: no provider is mounted`);
   return value;

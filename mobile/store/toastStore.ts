@@ -1,5 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { CancelTimeout, Clock } from '../adapters/clock/clock';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+const DETAIL_DURATION_MS = 12_000;
+
 /** A second row of a toast, which leads to another screen. */
 export interface ToastDetail {
   title: string;
@@ -34,18 +40,31 @@ export interface ToastStore extends StoreApi<ToastState> {
   registerModal(modalId: string): () => void;
 }
 
-export function createToastStore(): ToastStore {
+function getDurationMs({ kind = 'success', action, detail }: ToastOptions): number {
+  if (detail) return DETAIL_DURATION_MS;
+  return kind === 'success' && !action ? SHORT_DURATION_MS : LONG_DURATION_MS;
+}
+
+export function createToastStore(uiClock: Pick<Clock, 'startTimeout'>): ToastStore {
   const store = createStore<ToastState>(() => ({ toast: null, modalIds: [] }));
   let lastToastId = 0;
+  let cancelTimeout: CancelTimeout | undefined;
+
+  function dismissToast(toastId: number): void {
+    if (store.getState().toast?.id !== toastId) return;
+    cancelTimeout?.();
+    store.setState({ toast: null });
+  }
 
   return {
     ...store,
+    dismissToast,
     showToast(options) {
       lastToastId += 1;
-      store.setState({ toast: { ...options, id: lastToastId } });
-    },
-    dismissToast(toastId) {
-      if (store.getState().toast?.id === toastId) store.setState({ toast: null });
+      const id = lastToastId;
+      cancelTimeout?.();
+      cancelTimeout = uiClock.startTimeout(() => dismissToast(id), getDurationMs(options));
+      store.setState({ toast: { ...options, id } });
     },
     registerModal(modalId) {
       store.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));

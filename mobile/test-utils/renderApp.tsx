@@ -6,7 +6,9 @@ import { FakeAppleButton } from '../../dev/fakes/FakeAppleButton';
 import { FakeCameraView } from '../../dev/fakes/FakeCameraView';
 import { FakeDatePicker } from '../../dev/fakes/FakeDatePicker';
 import { FakeMapView } from '../../dev/fakes/FakeMapView';
+import { systemClock } from '../adapters/clock/native/systemClock';
 import { AppProviders } from '../components/layout/AppProviders';
+import { Screen } from '../components/layout/Screen';
 
 // expo-router's testing library installs Reanimated's mock, which lacks this hook.
 jest.mock('react-native-reanimated/mock', () => ({
@@ -36,6 +38,7 @@ export async function renderApp({ adapters, services }, initialUrl = '/', routes
     DatePicker: FakeDatePicker,
     MapView: FakeMapView,
     portalUrl: 'https://furrow.example.com/portal',
+    uiClock: systemClock,
   };
   const result = renderRouter(
     { appDir: APP_DIRECTORY, overrides: routes },
@@ -54,5 +57,11 @@ export async function renderApp({ adapters, services }, initialUrl = '/', routes
 
 /** Renders `Component` as the only content of a signed-in screen. */
 export function renderComponent(testApp, Component) {
-  return renderApp(testApp, '/component', { '(account)/component': Component });
+  return renderApp(testApp, '/component', {
+    '(account)/component': () => (
+      <Screen>
+        <Component />
+      </Screen>
+    ),
+  });
 }

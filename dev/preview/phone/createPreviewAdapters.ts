@@ -1,6 +1,7 @@
 import { PORTAL_PATH } from '@furrow/core';
 import type { Adapters } from '@furrow/mobile/adapters/adapters';
 import type { Clock } from '@furrow/mobile/adapters/clock/clock';
+import { systemClock } from '@furrow/mobile/adapters/clock/native/systemClock';
 import type { StoreRating } from '@furrow/mobile/adapters/storeRating/storeRating';
 
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
@@ -45,6 +46,20 @@ function createPreviewStoreRating({ systemPrompts }: PreviewHost): StoreRating {
   };
 }
 
+/** Runs in real time at any `clockSpeed` above 0. At 0, it moves only with the host's clock. */
+function createPreviewUiClock(
+  host: PreviewHost,
+  exitSignal: AbortSignal,
+): Pick<Clock, 'startTimeout'> {
+  const previewClock = createPreviewClock(host.clock, exitSignal);
+  return {
+    startTimeout(callback, delayMs) {
+      const clock = host.store.getState().clockSpeed === 0 ? previewClock : systemClock;
+      return clock.startTimeout(callback, delayMs);
+    },
+  };
+}
+
 /** `exitSignal` aborts when the phone's frame unloads. */
 export function createPreviewAdapters(host: PreviewHost, exitSignal: AbortSignal): PreviewAdapters {
   // Defined in the phone's frame, so that the error is an instance of that frame's `Error`.
@@ -77,6 +92,7 @@ export function createPreviewAdapters(host: PreviewHost, exitSignal: AbortSignal
     DatePicker: FakeDatePicker,
     MapView: MapLibreMapView,
     portalUrl: `${host.devServer.url}${PORTAL_PATH}`,
+    uiClock: createPreviewUiClock(host, exitSignal),
   };
   return { ...adapters, offlinePacks: new FakeOfflinePacks(adapters) };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
-import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { PendingRecordRow } from '../../components/sync/PendingRecordRow';
 import { SyncRefreshControl } from '../../components/sync/SyncRefreshControl';
@@ -21,7 +20,17 @@ export default function SyncScreen(): ReactElement {
   const { isRefreshing, onRefresh } = useSyncRefresh();
 
   return (
-    <Screen header={<ScreenHeader title={t('sync.title')} />}>
+    <Screen
+      header={<ScreenHeader title={t('sync.title')} />}
+      footer={
+        <Button
+          icon="sync-outline"
+          label={t('sync.syncNow')}
+          isLoading={isRefreshing}
+          onPress={onRefresh}
+        />
+      }
+    >
       <SectionList
         sections={sections}
         keyExtractor={({ record }) => `${record.entity}/${record.id}`}
@@ -40,14 +49,6 @@ export default function SyncScreen(): ReactElement {
         indicatorStyle="white"
         contentContainerStyle={{ padding: SPACING.lg, paddingTop: SPACING.xs }}
       />
-      <ScreenFooter>
-        <Button
-          icon="sync-outline"
-          label={t('sync.syncNow')}
-          isLoading={isRefreshing}
-          onPress={onRefresh}
-        />
-      </ScreenFooter>
     </Screen>
   );
 }

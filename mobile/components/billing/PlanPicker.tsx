@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ProPlan } from '../../adapters/billing/billing';
 import type { Paywall } from '../../hooks/billing/usePaywall';
@@ -9,6 +9,7 @@ import { playHaptic } from '../../utils/haptics';
 import { Glow } from '../ui/Glow';
 import { Icon } from '../ui/Icon';
 import { mergeClasses } from '../ui/mergeClasses';
+import { Pressable } from '../ui/Pressable';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 

@@ -1,10 +1,11 @@
 import type { ComplianceRegion } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getOutlineStyle } from '../ui/getOutlineStyle';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { SourceLink } from './SourceLink';
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Pressable } from 'react-native';
+import { Linking } from 'react-native';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { Icon } from '../ui/Icon';
 import { mergeClasses } from '../ui/mergeClasses';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 interface SourceLinkProps {

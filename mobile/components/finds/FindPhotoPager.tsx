@@ -1,9 +1,10 @@
 import type { Find } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { GlassSurface } from '../ui/GlassSurface';
+import { Pressable } from '../ui/Pressable';
 import { FindPhoto } from './FindPhoto';
 import { GlowingGlyph } from './GlowingGlyph';
 import { PhotoPages } from './PhotoPages';

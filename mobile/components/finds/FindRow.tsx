@@ -1,13 +1,14 @@
 import type { Find } from '@furrow/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { getFindTitle } from '../../utils/finds/findTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { FindThumbnail } from './FindThumbnail';
 

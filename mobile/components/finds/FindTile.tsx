@@ -1,12 +1,13 @@
 import type { Find } from '@furrow/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useRecord } from '../../hooks/useRecords';
 import { formatFindLabel, getFindTitle } from '../../utils/finds/findTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { mergeClasses } from '../ui/mergeClasses';
+import { Pressable } from '../ui/Pressable';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
 import { FindThumbnail } from './FindThumbnail';

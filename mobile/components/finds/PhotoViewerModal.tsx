@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
 import { FullScreenModal } from '../layout/FullScreenModal';
@@ -8,6 +8,7 @@ import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Icon } from '../ui/Icon';
 import { mergeClasses } from '../ui/mergeClasses';
+import { Pressable } from '../ui/Pressable';
 import { ZoomableView } from '../ui/ZoomableView';
 import { FindPhoto } from './FindPhoto';
 import { PhotoPages } from './PhotoPages';
@@ -40,8 +41,10 @@ function PhotoViewer({ photoKeys, initialIndex, onClose }: PhotoViewerProps): Re
     t('finds.photo.label', { position: index + 1, photoCount: photoKeys.length });
 
   return (
-    <Screen>
-      <ScreenHeader leading="close" onLeadingPress={onClose} title={getLabel(pageIndex)} />
+    <Screen
+      toastPlacement="top"
+      header={<ScreenHeader leading="close" onLeadingPress={onClose} title={getLabel(pageIndex)} />}
+    >
       <PhotoPages
         ref={pagesRef}
         photoKeys={photoKeys}

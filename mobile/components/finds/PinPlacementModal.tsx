@@ -18,6 +18,9 @@ import { Button } from '../ui/Button';
 import { GlassSurface } from '../ui/GlassSurface';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { ToastSlot } from '../ui/ToastSlot';
+
+const TOOLBAR_HEIGHT = 48;
 
 interface PinPlacementProps {
   glyph: GlyphName;
@@ -91,6 +94,10 @@ function PinPlacement({
           />
         </View>
       )}
+      <ToastSlot
+        className="absolute left-3 right-3"
+        style={{ top: top + TOOLBAR_HEIGHT + SPACING.sm }}
+      />
       <GlassSurface
         className="absolute left-3 right-3 gap-4 p-4"
         style={{ bottom }}

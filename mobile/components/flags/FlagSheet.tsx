@@ -40,7 +40,7 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
           variant="secondary"
           color="error"
           label={t('hunts.flag.delete')}
-          onPress={() => flow.switchOverlay('delete')}
+          onPress={() => flow.switchModal('delete')}
           className="h-[52px] w-[52px]"
         />
       )}
@@ -57,7 +57,7 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
   return (
     <>
       <Sheet
-        {...flow.getOverlayProps('details')}
+        {...flow.getModalProps('details')}
         title={t('hunts.flag.title')}
         subtitle={caption}
         footer={footer}
@@ -78,7 +78,7 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
         />
       </Sheet>
       <ConfirmDialog
-        {...flow.getOverlayProps('delete')}
+        {...flow.getModalProps('delete')}
         isDestructive
         icon="trash-outline"
         title={t('hunts.flag.deleteTitle')}
@@ -86,12 +86,12 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
         confirmLabel={t('common.delete')}
         isPending={sheet.isDeleting}
         onConfirm={sheet.deleteFlag}
-        onClose={() => flow.switchOverlay('details')}
+        onClose={() => flow.switchModal('details')}
       />
       <DiscardChangesDialog
-        {...flow.getOverlayProps('discard')}
+        {...flow.getModalProps('discard')}
         onConfirm={() => flow.endFlow()}
-        onClose={() => flow.switchOverlay('details')}
+        onClose={() => flow.switchModal('details')}
       />
     </>
   );

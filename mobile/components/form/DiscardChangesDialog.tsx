@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import type { OverlayProps } from '../ui/Overlay';
+import type { ModalProps } from '../ui/ModalFrame';
 
-interface DiscardChangesDialogProps extends Omit<OverlayProps, 'title' | 'children'> {
+interface DiscardChangesDialogProps extends Omit<ModalProps, 'title' | 'children'> {
   onConfirm: () => void;
 }
 

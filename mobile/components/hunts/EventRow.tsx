@@ -1,7 +1,7 @@
 import type { Flag } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFlagCaption } from '../../hooks/flags/useFlagCaption';
 import { isFind, type HuntEvent } from '../../utils/hunts/huntEvents';
@@ -9,6 +9,7 @@ import { joinCaption } from '../../utils/measureFormatters';
 import { FindRow } from '../finds/FindRow';
 import { GlowingGlyph } from '../finds/GlowingGlyph';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 interface EventRowProps {

@@ -1,9 +1,8 @@
 import { COLORS } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ModalToastHost } from '../ui/ToastHost';
+import { ModalRoot } from '../ui/ModalRoot';
 
 interface FullScreenModalProps {
   isVisible: boolean;
@@ -31,12 +30,11 @@ export function FullScreenModal({
       navigationBarTranslucent
       onRequestClose={() => onClose()}
     >
-      <GestureHandlerRootView>
+      <ModalRoot isVisible={isVisible}>
         <View className="flex-1 bg-background" onAccessibilityEscape={onClose}>
           {children}
         </View>
-        {isVisible && <ModalToastHost />}
-      </GestureHandlerRootView>
+      </ModalRoot>
     </Modal>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { useBottomInset } from '../../hooks/useBottomInset';
+import { useDockedScrollProps } from '../../hooks/useToastDock';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Screen } from './Screen';
 
@@ -10,15 +10,18 @@ export function MessageScreen({
   header,
   ...emptyStateProps
 }: EmptyStateProps & { header?: ReactNode }): ReactElement {
-  const paddingBottom = useBottomInset();
   return (
     <Screen header={header}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        contentContainerStyle={{ flexGrow: 1, paddingBottom }}
-      >
-        <EmptyState {...emptyStateProps} />
-      </ScrollView>
+      <MessageBody {...emptyStateProps} />
     </Screen>
+  );
+}
+
+function MessageBody(emptyStateProps: EmptyStateProps): ReactElement {
+  const scrollProps = useDockedScrollProps();
+  return (
+    <ScrollView {...scrollProps} alwaysBounceVertical={false}>
+      <EmptyState {...emptyStateProps} />
+    </ScrollView>
   );
 }

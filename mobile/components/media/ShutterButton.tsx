@@ -1,9 +1,10 @@
 import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { mergeClasses } from '../ui/mergeClasses';
+import { Pressable } from '../ui/Pressable';
 
 interface ShutterButtonProps {
   isDisabled: boolean;

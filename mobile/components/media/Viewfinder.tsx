@@ -51,20 +51,24 @@ export function Viewfinder({
   const photoIcon = <Icon name="image-outline" color="placeholder" />;
 
   return (
-    <Screen>
-      <ScreenHeader
-        leading="close"
-        onLeadingPress={onClose}
-        title={t('finds.form.photos.count', { photoCount: photoKeys.length, maxCount })}
-        trailing={
-          <IconButton
-            icon={isTorchOn ? 'flash' : 'flash-off-outline'}
-            color={isTorchOn ? 'accent' : 'foreground'}
-            label={isTorchOn ? t('finds.form.camera.torchOff') : t('finds.form.camera.torchOn')}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-          />
-        }
-      />
+    <Screen
+      toastPlacement="top"
+      header={
+        <ScreenHeader
+          leading="close"
+          onLeadingPress={onClose}
+          title={t('finds.form.photos.count', { photoCount: photoKeys.length, maxCount })}
+          trailing={
+            <IconButton
+              icon={isTorchOn ? 'flash' : 'flash-off-outline'}
+              color={isTorchOn ? 'accent' : 'foreground'}
+              label={isTorchOn ? t('finds.form.camera.torchOff') : t('finds.form.camera.torchOn')}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          }
+        />
+      }
+    >
       <View className="flex-1 overflow-hidden rounded-card bg-surface">
         <CameraView
           ref={cameraRef}

@@ -8,7 +8,6 @@ import { usePositionSources } from '../../hooks/map/live/usePositionSources';
 import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { buildAreaOutlinesSource } from '../../utils/offline/areaGeometry';
 import { Screen } from '../layout/Screen';
-import { ScreenFooter } from '../layout/ScreenFooter';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { FieldMap } from '../map/FieldMap';
 import { AreaFacts } from './AreaFacts';
@@ -20,7 +19,11 @@ export function AreaDetail({ area }: { area: OfflineArea }): ReactElement {
   const boundarySources = useBoundarySources();
   const positionSources = usePositionSources(useLocationState((state) => state.latestFix));
   return (
-    <Screen header={<ScreenHeader title={area.name} />}>
+    <Screen
+      toastPlacement="top"
+      header={<ScreenHeader title={area.name} />}
+      footer={<AreaFacts area={area} />}
+    >
       <View className="flex-1">
         <FieldMap
           baseStyle={area.baseStyle}
@@ -28,9 +31,6 @@ export function AreaDetail({ area }: { area: OfflineArea }): ReactElement {
           sources={[outlineSource, ...boundarySources, ...positionSources]}
         />
       </View>
-      <ScreenFooter>
-        <AreaFacts area={area} />
-      </ScreenFooter>
     </Screen>
   );
 }

@@ -8,10 +8,10 @@ import { useAccount } from '../../hooks/useServices';
 import { playHaptic } from '../../utils/haptics';
 import { TextField } from '../form/TextField';
 import { Button } from '../ui/Button';
-import type { OverlayProps } from '../ui/Overlay';
+import type { ModalProps } from '../ui/ModalFrame';
 import { Sheet } from '../ui/Sheet';
 
-interface AreaNameSheetProps extends Pick<OverlayProps, 'isVisible' | 'onClose'> {
+interface AreaNameSheetProps extends Pick<ModalProps, 'isVisible' | 'onClose'> {
   region: OfflineRegion;
   /** Fills the field until the user types, and names the area when the field is blank. */
   suggestedName: string;

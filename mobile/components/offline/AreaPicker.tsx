@@ -49,7 +49,7 @@ export function AreaPicker(): ReactElement {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('offline.picker.title')} />}>
+    <Screen toastPlacement="top" header={<ScreenHeader title={t('offline.picker.title')} />}>
       <AreaPickerMap picker={picker} refusal={limit && describeLimit(limit, areas)} />
       <View className="gap-3 px-4 pt-3" style={{ paddingBottom }}>
         {/* Wrapped text would resize the frame, which would change that text again. */}

@@ -22,6 +22,7 @@ export function ZoomStepper({
   return (
     <View className="flex-row items-center gap-2 rounded-full bg-surface p-1">
       <IconButton
+        isRepeatable
         icon="remove"
         variant="secondary"
         label={t('offline.picker.lessDetail')}
@@ -37,6 +38,7 @@ export function ZoomStepper({
         </Text>
       </View>
       <IconButton
+        isRepeatable
         icon="add"
         variant="secondary"
         label={t('offline.picker.moreDetail')}

@@ -2,7 +2,7 @@ import { getBoundaryAreaM2, type Boundary } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { PermissionFormValues } from '../../validation/permissionSchemas';
@@ -10,6 +10,7 @@ import { FieldFrame } from '../form/FieldFrame';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { mergeClasses } from '../ui/mergeClasses';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { BoundaryEditorModal } from './BoundaryEditorModal';
 import { BoundaryMap } from './BoundaryMap';

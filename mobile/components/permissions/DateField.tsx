@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import { formatCalendarDate } from '../../utils/permissions/permissionTexts';
 import { FieldFrame } from '../form/FieldFrame';
 import { Icon } from '../ui/Icon';
 import { mergeClasses } from '../ui/mergeClasses';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 interface DateFieldProps {

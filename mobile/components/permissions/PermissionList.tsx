@@ -1,10 +1,12 @@
 import type { PermissionStatus } from '@furrow/core';
+import { SPACING } from '@furrow/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { usePermissionEntries } from '../../hooks/permissions/usePermissionEntries';
+import { useDockedScrollProps } from '../../hooks/useToastDock';
 import { STATUS_ORDER } from '../../utils/permissions/permissionList';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';
@@ -16,6 +18,7 @@ import { PermissionCard } from './PermissionCard';
 export function PermissionList(): ReactElement {
   const { t } = useTranslation();
   const entries = usePermissionEntries();
+  const scrollProps = useDockedScrollProps({ gap: SPACING.md, paddingHorizontal: SPACING.lg });
   const [selectedStatus, setSelectedStatus] = useState<PermissionStatus | null>(null);
   const statuses = STATUS_ORDER.filter((status) =>
     entries.some((entry) => entry.status === status),
@@ -54,7 +57,7 @@ export function PermissionList(): ReactElement {
           </FirstPullGate>
         }
         indicatorStyle="white"
-        contentContainerClassName="grow gap-3 px-4 pb-4"
+        {...scrollProps}
       />
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useOverlayFlow } from '../../hooks/useOverlayFlow';
+import { useModalFlow } from '../../hooks/useModalFlow';
 import { useAccount } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -24,7 +24,7 @@ export function RemovalDialog({
   const goBack = useGoBack();
   const { permissionService } = useAccount();
   const { showToast } = useToast();
-  const flow = useOverlayFlow('confirm', onClose);
+  const flow = useModalFlow('confirm', onClose);
   const [applyRemoval] = useAsyncAction(`${removal}Permission`, async () => {
     if (removal === 'revoke') {
       await permissionService.revokePermission(permissionId);
@@ -37,7 +37,7 @@ export function RemovalDialog({
 
   return (
     <ConfirmDialog
-      {...flow.getOverlayProps('confirm')}
+      {...flow.getModalProps('confirm')}
       isDestructive
       icon={removal === 'revoke' ? 'ban-outline' : 'trash-outline'}
       title={t(`permissions.${removal}.title`)}

@@ -1,10 +1,11 @@
 import type { Achievement, AchievementCode } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeAchievement } from '../../utils/progress/achievementTexts';
+import { Pressable } from '../ui/Pressable';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 import { AchievementSheet } from './AchievementSheet';

@@ -2,7 +2,7 @@ import type { SyncRecord } from '@furrow/core';
 import type { Tone } from '@furrow/theme';
 import { useRouter } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { i18n } from '../../i18n/i18n';
 import type { StoredRecord } from '../../services/storage/storedRecord';
@@ -11,6 +11,7 @@ import { getFindTitle } from '../../utils/finds/findTitle';
 import { getHuntTitle } from '../../utils/hunts/huntTitle';
 import { describePendingRecord } from '../../utils/sync/describePendingRecord';
 import { Icon, type IconName } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 interface RecordLabel {

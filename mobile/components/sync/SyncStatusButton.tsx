@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { SYNC_STATUS_STYLES } from '../../constants/syncStatus';
 import { useSyncState } from '../../hooks/sync/useSyncState';
 import { getSyncStatus } from '../../services/sync/syncState';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 // Negative margins keep a 48-point target in the map card's row of small labels.

@@ -1,9 +1,10 @@
 import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { mergeClasses } from './mergeClasses';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const VARIANTS = {

@@ -1,9 +1,10 @@
 import { COLORS, type Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { playHaptic } from '../../utils/haptics';
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 interface ChipProps {

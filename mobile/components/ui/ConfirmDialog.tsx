@@ -6,10 +6,11 @@ import { useSafeBottomInset } from '../../hooks/useBottomInset';
 import { Button } from './Button';
 import { Glow } from './Glow';
 import { Icon, type IconName } from './Icon';
-import { Overlay, type OverlayProps } from './Overlay';
+import { ModalFrame, type ModalProps } from './ModalFrame';
+import { ModalBody } from './ModalToastArea';
 import { Text } from './Text';
 
-interface ConfirmDialogProps extends OverlayProps {
+interface ConfirmDialogProps extends ModalProps {
   message?: string;
   icon?: IconName;
   confirmLabel: string;
@@ -33,7 +34,7 @@ export function ConfirmDialog({
   isPending = false,
   canCancel = !isPending,
   children,
-  ...overlayProps
+  ...modalProps
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const marginBottom = useSafeBottomInset();
@@ -45,11 +46,11 @@ export function ConfirmDialog({
 
   function handleConfirm(): void {
     // The button stays on screen while the dialog fades out.
-    if (overlayProps.isVisible) onConfirm();
+    if (modalProps.isVisible) onConfirm();
   }
 
   return (
-    <Overlay {...overlayProps} onClose={handleClose} placement="center">
+    <ModalFrame {...modalProps} onClose={handleClose} placement="center">
       <View
         className="w-[90%] max-w-[340px] shrink self-center overflow-hidden rounded-dialog border border-hairline bg-sheet"
         style={{ marginBottom }}
@@ -59,25 +60,27 @@ export function ConfirmDialog({
             <Glow tone={tone} edge="top" peakOpacity={0.28} />
           </View>
         )}
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          className="grow-0"
-          contentContainerClassName="gap-4 px-6 pt-8"
-        >
-          <View className="items-center gap-2">
-            {icon && <Icon name={icon} size={32} color={tone} />}
-            <Text role="heading" variant="heading" className="max-w-full text-center">
-              {overlayProps.title}
-            </Text>
-            {message ? (
-              <Text variant="footnote" className="max-w-full text-center">
-                {message}
+        <ModalBody>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            className="grow-0"
+            contentContainerClassName="gap-4 px-6 pt-8"
+          >
+            <View className="items-center gap-2">
+              {icon && <Icon name={icon} size={32} color={tone} />}
+              <Text role="heading" variant="heading" className="max-w-full text-center">
+                {modalProps.title}
               </Text>
-            ) : null}
-          </View>
-          {children}
-        </ScrollView>
+              {message ? (
+                <Text variant="footnote" className="max-w-full text-center">
+                  {message}
+                </Text>
+              ) : null}
+            </View>
+            {children}
+          </ScrollView>
+        </ModalBody>
         <View className="gap-2 p-6">
           <Button
             label={confirmLabel}
@@ -93,6 +96,6 @@ export function ConfirmDialog({
           />
         </View>
       </View>
-    </Overlay>
+    </ModalFrame>
   );
 }

@@ -1,8 +1,9 @@
 import type { ColorName } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 const CONTENT_CLASSES = 'flex-1 flex-row items-center gap-3 py-2.5';

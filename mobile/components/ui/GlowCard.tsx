@@ -1,10 +1,11 @@
 import type { Tone } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getOutlineStyle } from './getOutlineStyle';
 import { Glow } from './Glow';
 import { mergeClasses } from './mergeClasses';
+import { Pressable } from './Pressable';
 
 interface GlowCardProps {
   tone: Tone;

@@ -1,9 +1,9 @@
 import type { ColorName } from '@furrow/theme';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { mergeClasses } from './mergeClasses';
+import { Pressable } from './Pressable';
 
 const VARIANTS = {
   bare: { classes: 'active:bg-selection', iconColor: 'foreground' },
@@ -21,6 +21,8 @@ interface IconButtonProps {
   color?: ColorName;
   iconSize?: number;
   isDisabled?: boolean;
+  /** Acts on every tap of a quick series, as a stepper must. */
+  isRepeatable?: boolean;
   className?: string;
 }
 
@@ -32,6 +34,7 @@ export function IconButton({
   color,
   iconSize = 22,
   isDisabled = false,
+  isRepeatable,
   className,
 }: IconButtonProps): ReactElement {
   const { classes, iconColor } = VARIANTS[variant];
@@ -40,6 +43,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       className={mergeClasses(
         'h-12 w-12 items-center justify-center rounded-full',

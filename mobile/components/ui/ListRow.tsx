@@ -1,9 +1,10 @@
 import type { ColorName } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View, type PressableProps } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { mergeClasses } from './mergeClasses';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
 export interface RowContent {

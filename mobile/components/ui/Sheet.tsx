@@ -4,10 +4,11 @@ import { ScrollView, View } from 'react-native';
 
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
 import { IconButton } from './IconButton';
-import { Overlay, type OverlayProps } from './Overlay';
+import { ModalFrame, type ModalProps } from './ModalFrame';
+import { ModalBody } from './ModalToastArea';
 import { Text } from './Text';
 
-interface SheetProps extends OverlayProps {
+interface SheetProps extends ModalProps {
   subtitle?: string;
   /** Buttons that stay visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
@@ -20,13 +21,13 @@ export function Sheet({
   footer,
   isScrollable = true,
   children,
-  ...overlayProps
+  ...modalProps
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useSafeBottomInset();
 
   return (
-    <Overlay {...overlayProps} placement="bottom">
+    <ModalFrame {...modalProps} placement="bottom">
       <View
         className="-mx-px shrink rounded-t-card border border-b-0 border-hairline bg-sheet"
         style={{ paddingBottom }}
@@ -34,7 +35,7 @@ export function Sheet({
         <View className="flex-row items-start gap-2 pb-1 pl-4 pr-2 pt-3">
           <View className="flex-1 py-[9px]">
             <Text role="heading" variant="title" numberOfLines={2}>
-              {overlayProps.title}
+              {modalProps.title}
             </Text>
             {subtitle ? <Text variant="footnote">{subtitle}</Text> : null}
           </View>
@@ -42,23 +43,25 @@ export function Sheet({
             icon="close"
             iconSize={24}
             label={t('common.close')}
-            onPress={overlayProps.onClose}
+            onPress={modalProps.onClose}
           />
         </View>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            className="grow-0"
-            contentContainerClassName="gap-4 px-4 py-1"
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View className="shrink gap-4 px-4 py-1">{children}</View>
-        )}
+        <ModalBody>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              className="grow-0"
+              contentContainerClassName="gap-4 px-4 py-1"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View className="shrink gap-4 px-4 py-1">{children}</View>
+          )}
+        </ModalBody>
         {footer ? <View className="gap-2 px-4 pb-1 pt-4">{footer}</View> : null}
       </View>
-    </Overlay>
+    </ModalFrame>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPRINGS } from '../../constants/motion';
 import { playHaptic } from '../../utils/haptics';
+import { Pressable } from './Pressable';
 
 const DRAG_THRESHOLD = 8;
 const STRETCH_DURATION_MS = 80;

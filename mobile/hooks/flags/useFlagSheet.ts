@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 
 import { flagFormSchema, type FlagFormValues } from '../../validation/huntSchemas';
 import { useAsyncAction } from '../useAsyncAction';
-import { useOverlayFlow, type OverlayFlow } from '../useOverlayFlow';
+import { useModalFlow, type ModalFlow } from '../useModalFlow';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 
-type FlagOverlay = 'details' | 'delete' | 'discard';
+type FlagModal = 'details' | 'delete' | 'discard';
 
 interface FlagSheetState {
-  flow: OverlayFlow<FlagOverlay>;
+  flow: ModalFlow<FlagModal>;
   control: Control<FlagFormValues>;
   isDirty: boolean;
   isSaving: boolean;
@@ -29,7 +29,7 @@ export function useFlagSheet(flag: Flag, onClose: () => void): FlagSheetState {
   const router = useRouter();
   const { flagService } = useAccount();
   const { showToast } = useToast();
-  const flow = useOverlayFlow<FlagOverlay>('details', onClose);
+  const flow = useModalFlow<FlagModal>('details', onClose);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(flagFormSchema),
     defaultValues: { note: flag.note ?? '' },
@@ -56,6 +56,6 @@ export function useFlagSheet(flag: Flag, onClose: () => void): FlagSheetState {
     deleteFlag,
     saveNote: () => saveAndClose(() => showToast({ message: t('hunts.flag.noteSaved') })),
     logAsFind: () => saveAndClose(() => router.push(`/log-find?flagId=${flag.id}`)),
-    requestClose: () => (isDirty ? flow.switchOverlay('discard') : flow.endFlow()),
+    requestClose: () => (isDirty ? flow.switchModal('discard') : flow.endFlow()),
   };
 }

@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { huntFormSchema, type HuntFormValues } from '../../validation/huntSchemas';
 import { useAsyncAction } from '../useAsyncAction';
 import { useGoBack } from '../useGoBack';
-import { useOverlayFlow, type OverlayFlow } from '../useOverlayFlow';
+import { useModalFlow, type ModalFlow } from '../useModalFlow';
 import { useHuntRecords } from '../useRecords';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 
-type HuntOverlay = 'menu' | 'edit' | 'discard' | 'delete';
+type HuntModal = 'menu' | 'edit' | 'discard' | 'delete';
 
 interface HuntMenuState {
-  flow: OverlayFlow<HuntOverlay>;
+  flow: ModalFlow<HuntModal>;
   control: Control<HuntFormValues>;
   findCount: number;
   canEdit: boolean;
@@ -33,7 +33,7 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
   const { huntService } = useAccount();
   const { showToast } = useToast();
   const findCount = useHuntRecords('find', hunt.id).length;
-  const flow = useOverlayFlow<HuntOverlay>('menu', onClose);
+  const flow = useModalFlow<HuntModal>('menu', onClose);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(huntFormSchema),
     defaultValues: { siteName: hunt.siteName ?? '', notes: hunt.notes },
@@ -63,7 +63,7 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
     isSaving,
     saveHunt,
     openSummary: () => flow.endFlow(() => router.push(`/hunt/${hunt.id}/summary`)),
-    requestEditorClose: () => (isDirty ? flow.switchOverlay('discard') : flow.endFlow()),
+    requestEditorClose: () => (isDirty ? flow.switchModal('discard') : flow.endFlow()),
     // The dialog closes first: the deletion unmounts the screen that presents it.
     confirmDeletion: () =>
       flow.endFlow(() => {

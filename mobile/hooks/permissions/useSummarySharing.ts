@@ -11,13 +11,13 @@ import {
 import { buildSummaryMessage } from '../../utils/permissions/shareMessages';
 import { useAsyncAction } from '../useAsyncAction';
 import { useFormatters } from '../useFormatters';
-import { useOverlayFlow, type OverlayFlow } from '../useOverlayFlow';
+import { useModalFlow, type ModalFlow } from '../useModalFlow';
 import { useHuntRecords, useRecords } from '../useRecords';
 import { useAccount } from '../useServices';
 import { useShareResultToast } from './useShareResultToast';
 
 interface SummarySharing {
-  flow: OverlayFlow<'recipient' | 'confirm'>;
+  flow: ModalFlow<'recipient' | 'confirm'>;
   landownerPermissions: Permission[];
   /** Null selects the typed `contact`. */
   selectedId: string | null;
@@ -42,7 +42,7 @@ export function useSummarySharing(hunt: Hunt, onClose: () => void): SummaryShari
     useRecords('permission'),
     hunt.permissionId,
   );
-  const flow = useOverlayFlow<'recipient' | 'confirm'>('recipient', onClose);
+  const flow = useModalFlow<'recipient' | 'confirm'>('recipient', onClose);
   const [selectedId, selectLandowner] = useState(hunt.permissionId);
   const [contact, setContact] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -80,7 +80,7 @@ export function useSummarySharing(hunt: Hunt, onClose: () => void): SummaryShari
     sendSummary,
     reviewMessage() {
       setIsSubmitted(true);
-      if (preview) flow.switchOverlay('confirm');
+      if (preview) flow.switchModal('confirm');
     },
   };
 }

@@ -18,9 +18,12 @@ export function useMilestonePrompts(): void {
   const toastStore = useToast();
   const { unannouncedCodes } = useStore(achievementService.store);
   const isRatingDue = useStore(storeRatingService.store, ({ status }) => status === 'due');
-  const hasOverlay = useStore(toastStore, ({ toast, modalIds }) => !!toast || modalIds.length > 0);
+  const hasToastOrModal = useStore(
+    toastStore,
+    ({ toast, modalIds }) => !!toast || modalIds.length > 0,
+  );
   const isHuntInProgress = useIsHuntInProgress();
-  const isScreenIdle = useIsInForeground() && !hasOverlay;
+  const isScreenIdle = useIsInForeground() && !hasToastOrModal;
   const shouldAnnounce = isScreenIdle && unannouncedCodes.length > 0;
   const shouldRequestRating = isScreenIdle && isRatingDue && !shouldAnnounce && !isHuntInProgress;
 
@@ -40,7 +43,7 @@ export function useMilestonePrompts(): void {
 
   useEffect(() => {
     if (!shouldRequestRating) return;
-    const timeoutId = setTimeout(storeRatingService.requestDueReview, PROMPT_DELAY_MS);
+    const timeoutId = setTimeout(storeRatingService.requestDueRating, PROMPT_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [storeRatingService, shouldRequestRating]);
 }

@@ -19,7 +19,7 @@ import { usePositionWatch } from '../../../hooks/location/usePositionWatch';
 
 export default function MapScreen(): ReactElement {
   const huntId = useRecordingState((state) => state.huntId);
-  const [overlay, setOverlay] = useState<'start' | 'end' | null>(null);
+  const [openModal, setOpenModal] = useState<'start' | 'end' | null>(null);
   const [markerIds, setMarkerIds] = useState<string[]>([]);
   const [topPanelBottom, setTopPanelBottom] = useState(0);
   usePositionWatch();
@@ -33,7 +33,11 @@ export default function MapScreen(): ReactElement {
       />
       <StatusBarScrim />
       <TopPanel onBottomChange={setTopPanelBottom}>
-        {huntId ? <LiveCard huntId={huntId} onEndPress={() => setOverlay('end')} /> : <IdleCard />}
+        {huntId ? (
+          <LiveCard huntId={huntId} onEndPress={() => setOpenModal('end')} />
+        ) : (
+          <IdleCard />
+        )}
         <UnsavedTrackBanner />
         <LocationBanner />
         <GpsBanner />
@@ -41,11 +45,11 @@ export default function MapScreen(): ReactElement {
       </TopPanel>
       <ActionRow
         huntId={huntId}
-        onStartPress={() => setOverlay('start')}
-        onEndPress={() => setOverlay('end')}
+        onStartPress={() => setOpenModal('start')}
+        onEndPress={() => setOpenModal('end')}
       />
-      <StartHuntSheet isVisible={overlay === 'start'} onClose={() => setOverlay(null)} />
-      <EndHuntDialog isVisible={overlay === 'end'} onClose={() => setOverlay(null)} />
+      <StartHuntSheet isVisible={openModal === 'start'} onClose={() => setOpenModal(null)} />
+      <EndHuntDialog isVisible={openModal === 'end'} onClose={() => setOpenModal(null)} />
       <MarkerSheet markerIds={markerIds} onClose={() => setMarkerIds([])} />
     </View>
   );

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../../components/layout/Screen';
-import { ScreenFooter } from '../../../components/layout/ScreenFooter';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { PermissionList } from '../../../components/permissions/PermissionList';
 import { Button } from '../../../components/ui/Button';
@@ -12,15 +11,17 @@ export default function PermissionsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   return (
-    <Screen header={<ScreenHeader title={t('permissions.title')} />}>
-      <PermissionList />
-      <ScreenFooter>
+    <Screen
+      header={<ScreenHeader title={t('permissions.title')} />}
+      footer={
         <Button
           icon="add"
           label={t('permissions.newRequest')}
           onPress={() => router.navigate('/permissions/new')}
         />
-      </ScreenFooter>
+      }
+    >
+      <PermissionList />
     </Screen>
   );
 }

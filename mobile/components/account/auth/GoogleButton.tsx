@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { ProviderButtonProps } from '../../../adapters/identity/identityProvider';
 import { GOOGLE_LABEL_STYLE, GOOGLE_LOGO_PATH_BY_COLOR } from '../../../constants/googleBrand';
+import { Pressable } from '../../ui/Pressable';
 
 /** Google's light pill button. Its label uses the system font, as Apple's button does. */
 export function GoogleButton({ height, onPress }: ProviderButtonProps): ReactElement {

@@ -29,7 +29,7 @@ export function OnboardingPage({
   const paddingBottom = useBottomInset();
 
   return (
-    <Screen header={header} glowTone={tone}>
+    <Screen toastPlacement="top" header={header} glowTone={tone}>
       <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow justify-center pb-4">
         <View aria-hidden className="max-h-[440px] min-h-40 grow">
           <View className="absolute bottom-4 left-3 right-3 top-0">

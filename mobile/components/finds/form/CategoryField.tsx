@@ -3,12 +3,13 @@ import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { FindFormControl } from '../../../hooks/finds/useFindForm';
 import { playHaptic } from '../../../utils/haptics';
 import { Glyph } from '../../ui/Glyph';
 import { mergeClasses } from '../../ui/mergeClasses';
+import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.2;

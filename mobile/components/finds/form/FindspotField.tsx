@@ -1,7 +1,6 @@
 import type { GlyphName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -9,6 +8,7 @@ import { useServices } from '../../../hooks/useServices';
 import type { Findspot } from '../../../services/finds/findspot';
 import { getLocationProblem } from '../../../services/location/locationProblem';
 import { Notice } from '../../ui/Notice';
+import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { FindspotMap } from '../FindspotMap';
 

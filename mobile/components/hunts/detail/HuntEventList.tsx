@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useDockedScrollProps } from '../../../hooks/useToastDock';
 import { isFind, type HuntEvent } from '../../../utils/hunts/huntEvents';
 import { joinCaption } from '../../../utils/measureFormatters';
 import { SectionHeading } from '../../ui/SectionHeading';
@@ -23,7 +23,7 @@ export function HuntEventList({
   children,
 }: HuntEventListProps): ReactElement {
   const { t } = useTranslation();
-  const paddingBottom = useBottomInset();
+  const scrollProps = useDockedScrollProps({ paddingHorizontal: SPACING.lg });
   const findCount = events.filter(isFind).length;
   const flagCount = events.length - findCount;
   const heading = joinCaption([
@@ -51,7 +51,7 @@ export function HuntEventList({
         </Text>
       }
       indicatorStyle="white"
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom }}
+      {...scrollProps}
     />
   );
 }

@@ -27,7 +27,7 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
   return (
     <>
       <Sheet
-        {...flow.getOverlayProps('menu')}
+        {...flow.getModalProps('menu')}
         title={getHuntTitle(hunt)}
         onClose={() => flow.endFlow()}
       >
@@ -50,19 +50,19 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
             <SettingsRow
               icon="create-outline"
               label={t('hunts.menu.edit')}
-              onPress={() => flow.switchOverlay('edit')}
+              onPress={() => flow.switchModal('edit')}
             />
           )}
           <SettingsRow
             isDestructive
             icon="trash-outline"
             label={t('hunts.menu.delete')}
-            onPress={() => flow.switchOverlay('delete')}
+            onPress={() => flow.switchModal('delete')}
           />
         </View>
       </Sheet>
       <Sheet
-        {...flow.getOverlayProps('edit')}
+        {...flow.getModalProps('edit')}
         title={t('hunts.form.title')}
         footer={
           <Button label={t('common.save')} isLoading={menu.isSaving} onPress={menu.saveHunt} />
@@ -86,12 +86,12 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
         />
       </Sheet>
       <DiscardChangesDialog
-        {...flow.getOverlayProps('discard')}
+        {...flow.getModalProps('discard')}
         onConfirm={() => flow.endFlow()}
-        onClose={() => flow.switchOverlay('edit')}
+        onClose={() => flow.switchModal('edit')}
       />
       <ConfirmDialog
-        {...flow.getOverlayProps('delete')}
+        {...flow.getModalProps('delete')}
         isDestructive
         icon="trash-outline"
         title={t('hunts.deletion.title')}

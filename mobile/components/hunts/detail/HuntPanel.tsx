@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { useHuntDetailLayout } from '../../../hooks/hunts/useHuntDetailLayout';
 import { IconButton } from '../../ui/IconButton';
+import { ToastDock } from '../../ui/ToastDock';
 
 interface HuntPanelProps {
   /** An expanded panel covers the map up to the toolbar. */
@@ -21,7 +22,7 @@ export function HuntPanel({ isExpanded, children }: HuntPanelProps): ReactElemen
   return (
     <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
       <View className="-mx-px flex-1 overflow-hidden rounded-t-card border border-b-0 border-hairline bg-background pt-3">
-        {children}
+        <ToastDock>{children}</ToastDock>
       </View>
     </Animated.View>
   );

@@ -6,12 +6,12 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAccount } from '../../../hooks/useServices';
 import { playHaptic } from '../../../utils/haptics';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import type { OverlayProps } from '../../ui/Overlay';
+import type { ModalProps } from '../../ui/ModalFrame';
 
 export function EndHuntDialog({
   isVisible,
   onClose,
-}: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
+}: Pick<ModalProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { recordingService } = useAccount();

@@ -2,12 +2,13 @@ import type { Hunt } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, type GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 
 import { MAP_CARD_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { joinCaption } from '../../../utils/measureFormatters';
 import { formatLocalTime } from '../../../utils/timeFormatters';
 import { Icon } from '../../ui/Icon';
+import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 
 /** A press that moves further down than this is a pull on the card. */

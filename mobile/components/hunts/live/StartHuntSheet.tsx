@@ -11,14 +11,14 @@ import { HuntPermissionField } from '../../permissions/HuntPermissionField';
 import { PermissionWarningNotice } from '../../permissions/PermissionWarningNotice';
 import { RecentSites } from '../../sites/RecentSites';
 import { Button } from '../../ui/Button';
-import type { OverlayProps } from '../../ui/Overlay';
+import type { ModalProps } from '../../ui/ModalFrame';
 import { Sheet } from '../../ui/Sheet';
 
 /** The typed site name survives closing the sheet, and is cleared once a hunt has started. */
 export function StartHuntSheet({
   isVisible,
   onClose,
-}: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
+}: Pick<ModalProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const { recordingService } = useAccount();
   const [siteName, setSiteName] = useState('');

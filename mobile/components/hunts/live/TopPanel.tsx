@@ -1,7 +1,13 @@
 import { SPACING } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
+import { passThroughStyle } from '../../ui/passThroughStyle';
+import { ToastSlot } from '../../ui/ToastSlot';
+
+const MAX_HEIGHT_FRACTION = 0.54;
 
 interface TopPanelProps {
   /** `bottom` is the distance from the top of the screen to the panel's bottom edge. */
@@ -9,22 +15,31 @@ interface TopPanelProps {
   children: ReactNode;
 }
 
-/** Holds the card and the banners. With large text they scroll instead of covering the map. */
+/** Holds the card and the banners, which scroll when they would cover the map or the toast. */
 export function TopPanel({ onBottomChange, children }: TopPanelProps): ReactElement {
   const top = useSafeAreaInsets().top + SPACING.sm;
+  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
+  const { toastBottom } = useMapLayout();
+
   return (
     <View
-      className="absolute left-3 right-3 max-h-[54%] overflow-hidden rounded-row"
-      style={{ top }}
-      onLayout={({ nativeEvent }) => onBottomChange(top + nativeEvent.layout.height)}
+      className="absolute left-3 right-3 justify-between gap-2"
+      style={[passThroughStyle, { top, bottom: toastBottom }]}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        indicatorStyle="white"
-        contentContainerClassName="gap-2"
+      <View
+        className="shrink overflow-hidden rounded-row"
+        style={{ maxHeight }}
+        onLayout={({ nativeEvent }) => onBottomChange(top + nativeEvent.layout.height)}
       >
-        {children}
-      </ScrollView>
+        <ScrollView
+          alwaysBounceVertical={false}
+          indicatorStyle="white"
+          contentContainerClassName="gap-2"
+        >
+          {children}
+        </ScrollView>
+      </View>
+      <ToastSlot />
     </View>
   );
 }

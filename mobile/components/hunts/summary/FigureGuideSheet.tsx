@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../hooks/useFormatters';
 import { IconParagraph } from '../../ui/IconParagraph';
-import type { OverlayProps } from '../../ui/Overlay';
+import type { ModalProps } from '../../ui/ModalFrame';
 import { Sheet } from '../../ui/Sheet';
 
 const TOPICS = [
@@ -16,7 +16,7 @@ const TOPICS = [
 ] as const;
 
 export function FigureGuideSheet(
-  sheetProps: Pick<OverlayProps, 'isVisible' | 'onClose'>,
+  sheetProps: Pick<ModalProps, 'isVisible' | 'onClose'>,
 ): ReactElement {
   const { t } = useTranslation();
   const sweep = useFormatters().formatDistance(SWEEP_RADIUS_M).text;

@@ -16,6 +16,7 @@ import { buildDrawingSources } from '../../../utils/map/drawing/drawingSources';
 import { GlassSurface } from '../../ui/GlassSurface';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
+import { ToastSlot } from '../../ui/ToastSlot';
 import { FieldMap } from '../FieldMap';
 import { StatusBarScrim } from '../StatusBarScrim';
 import { DrawingPanel } from './DrawingPanel';
@@ -23,6 +24,7 @@ import { VertexHandle } from './VertexHandle';
 
 /** Shows a whole field of a few hectares. */
 export const FIELD_ZOOM = 15.5;
+const TITLE_BAR_HEIGHT = 58;
 
 interface DrawingEditorProps {
   drawing: Drawing;
@@ -100,6 +102,10 @@ export function DrawingEditor({
           onPress={showPosition}
         />
       </GlassSurface>
+      <ToastSlot
+        className="absolute left-3 right-3"
+        style={{ top: top + TITLE_BAR_HEIGHT + SPACING.sm }}
+      />
       <GlassSurface
         className="absolute left-3 right-3 gap-3 p-4"
         style={{ bottom }}

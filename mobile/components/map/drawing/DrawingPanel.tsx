@@ -79,6 +79,7 @@ export function DrawingPanel({ drawing, currentPosition, error }: DrawingPanelPr
           onPress={() => currentPosition && editDrawing({ type: 'add', position: currentPosition })}
         />
         <IconButton
+          isRepeatable
           icon="arrow-undo-outline"
           variant="secondary"
           label={t('common.undo')}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { BaseStyle } from '../../../adapters/map/mapView';
 import { Icon } from '../../ui/Icon';
 import { mergeClasses } from '../../ui/mergeClasses';
+import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { BaseStyleThumbnail } from './BaseStyleThumbnail';
 

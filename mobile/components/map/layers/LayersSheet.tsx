@@ -7,14 +7,14 @@ import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAccount } from '../../../hooks/useServices';
 import { BASE_STYLES } from '../../../services/map/mapSettings';
 import { OverlayLayersSection } from '../../overlays/OverlayLayersSection';
-import type { OverlayProps } from '../../ui/Overlay';
+import type { ModalProps } from '../../ui/ModalFrame';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { ProToolsSection } from '../tools/ProToolsSection';
 import { BaseStyleTile } from './BaseStyleTile';
 
-export function LayersSheet(sheetProps: Pick<OverlayProps, 'isVisible' | 'onClose'>): ReactElement {
+export function LayersSheet(sheetProps: Pick<ModalProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
   const { mapSettingsService } = useAccount();
   const settings = useMapSettings();

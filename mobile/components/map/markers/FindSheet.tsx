@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useOverlayFlow } from '../../../hooks/useOverlayFlow';
+import { useModalFlow } from '../../../hooks/useModalFlow';
 import { formatFindLabel, getFindTitle } from '../../../utils/finds/findTitle';
 import { joinCaption } from '../../../utils/measureFormatters';
 import { formatLocalTime } from '../../../utils/timeFormatters';
@@ -25,7 +25,7 @@ export function FindSheet({ find, onClose }: FindSheetProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDepth, formatFindspot } = useFormatters();
-  const { getOverlayProps, endFlow } = useOverlayFlow('details', onClose);
+  const { getModalProps, endFlow } = useModalFlow('details', onClose);
   const facts = joinCaption([
     find.estAge,
     find.depthCm !== null && t('finds.deep', { depth: formatDepth(find.depthCm).text }),
@@ -34,7 +34,7 @@ export function FindSheet({ find, onClose }: FindSheetProps): ReactElement {
 
   return (
     <Sheet
-      {...getOverlayProps('details')}
+      {...getModalProps('details')}
       title={getFindTitle(find)}
       subtitle={formatLocalTime(find.createdAt, find.utcOffsetMinutes, 'dateTime')}
       onClose={() => endFlow()}

@@ -4,10 +4,10 @@ import { FlatList } from 'react-native';
 
 import type { HuntEvent } from '../../../utils/hunts/huntEvents';
 import { EventRow } from '../../hunts/EventRow';
-import type { OverlayProps } from '../../ui/Overlay';
+import type { ModalProps } from '../../ui/ModalFrame';
 import { Sheet } from '../../ui/Sheet';
 
-interface MarkerListSheetProps extends Omit<OverlayProps, 'title' | 'children'> {
+interface MarkerListSheetProps extends Omit<ModalProps, 'title' | 'children'> {
   events: readonly HuntEvent[];
   onSelect: (event: HuntEvent) => void;
 }

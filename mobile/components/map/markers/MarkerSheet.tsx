@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useOverlayFlow } from '../../../hooks/useOverlayFlow';
+import { useModalFlow } from '../../../hooks/useModalFlow';
 import { useAccount } from '../../../hooks/useServices';
 import { isFind, sortEventsByTime } from '../../../utils/hunts/huntEvents';
 import { FlagSheet } from '../../flags/FlagSheet';
@@ -31,20 +31,20 @@ function OpenMarkerSheet({ markerIds, onClose }: MarkerSheetProps): ReactElement
     ),
   );
   const [selectedEvent, setSelectedEvent] = useState(events[0]);
-  const flow = useOverlayFlow(events.length > 1 ? 'list' : 'details', onClose);
+  const flow = useModalFlow(events.length > 1 ? 'list' : 'details', onClose);
 
-  if (selectedEvent && flow.getOverlayProps('details').isVisible) {
+  if (selectedEvent && flow.getModalProps('details').isVisible) {
     if (isFind(selectedEvent)) return <FindSheet find={selectedEvent} onClose={onClose} />;
     return <FlagSheet flag={selectedEvent} onClose={onClose} />;
   }
   return (
     <MarkerListSheet
-      {...flow.getOverlayProps('list')}
+      {...flow.getModalProps('list')}
       events={events}
       onClose={() => flow.endFlow()}
       onSelect={(event) => {
         setSelectedEvent(event);
-        flow.switchOverlay('details');
+        flow.switchModal('details');
       }}
     />
   );

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import { useProLayer } from '../../../hooks/billing/useProLayer';
 import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
@@ -8,6 +7,7 @@ import { playHaptic } from '../../../utils/haptics';
 import { ProBadge } from '../../billing/ProBadge';
 import { Icon } from '../../ui/Icon';
 import { mergeClasses } from '../../ui/mergeClasses';
+import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 
 export function HeatmapToggle(): ReactElement {

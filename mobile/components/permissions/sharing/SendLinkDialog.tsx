@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useShareResultToast } from '../../../hooks/permissions/useShareResultToast';
 import { useLinkAction } from '../../../hooks/useLinkAction';
-import { useOverlayFlow } from '../../../hooks/useOverlayFlow';
+import { useModalFlow } from '../../../hooks/useModalFlow';
 import { useAccount } from '../../../hooks/useServices';
 import { buildRequestMessage } from '../../../utils/permissions/shareMessages';
 import { ShareConfirmDialog } from './ShareConfirmDialog';
@@ -25,7 +25,7 @@ export function SendLinkDialog({
   const { t } = useTranslation();
   const { sharingService } = useAccount();
   const showResultToast = useShareResultToast('request');
-  const flow = useOverlayFlow('confirm', onClose);
+  const flow = useModalFlow('confirm', onClose);
   const [isComposerOpen, setIsComposerOpen] = useState(false);
   const [sendLink, isSending] = useLinkAction('sendPermissionLink', async () => {
     setIsComposerOpen(false);
@@ -37,7 +37,7 @@ export function SendLinkDialog({
 
   return (
     <ShareConfirmDialog
-      {...flow.getOverlayProps('confirm')}
+      {...flow.getModalProps('confirm')}
       title={t('permissions.sharing.request.title')}
       note={shareUrl ? undefined : t('permissions.sharing.request.freezeNote')}
       recipientName={permission.ownerName}

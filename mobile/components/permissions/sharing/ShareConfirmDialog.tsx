@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ShareMessage } from '../../../adapters/shareSheet/shareSheet';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Icon } from '../../ui/Icon';
-import type { OverlayProps } from '../../ui/Overlay';
+import type { ModalProps } from '../../ui/ModalFrame';
 import { Text } from '../../ui/Text';
 
 const CHANNEL_ICONS = {
@@ -14,7 +14,7 @@ const CHANNEL_ICONS = {
   other: 'share-outline',
 } as const;
 
-interface ShareConfirmDialogProps extends Omit<OverlayProps, 'children'> {
+interface ShareConfirmDialogProps extends Omit<ModalProps, 'children'> {
   recipientName: string;
   message: ShareMessage;
   /** Displayed below the title. */

@@ -33,7 +33,7 @@ export function ShareSummaryFlow({ hunt, onClose }: ShareSummaryFlowProps): Reac
   return (
     <>
       <Sheet
-        {...flow.getOverlayProps('recipient')}
+        {...flow.getModalProps('recipient')}
         title={t('permissions.sharing.summary.action')}
         subtitle={t('permissions.sharing.summary.privacy')}
         footer={
@@ -76,7 +76,7 @@ export function ShareSummaryFlow({ hunt, onClose }: ShareSummaryFlowProps): Reac
       </Sheet>
       {preview && (
         <ShareConfirmDialog
-          {...flow.getOverlayProps('confirm')}
+          {...flow.getModalProps('confirm')}
           {...preview}
           title={t('permissions.sharing.summary.title')}
           isPending={sharing.isSending}

@@ -8,11 +8,11 @@ import { useRecords } from '../../../hooks/useRecords';
 import type { UnassignedItem } from '../../../services/watch/watchReviewService';
 import { formatHuntTimes, getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { Button } from '../../ui/Button';
-import type { OverlayProps } from '../../ui/Overlay';
+import type { ModalProps } from '../../ui/ModalFrame';
 import { SettingsRow } from '../../ui/SettingsRow';
 import { Sheet } from '../../ui/Sheet';
 
-interface HuntChoiceSheetProps extends Omit<OverlayProps, 'title'> {
+interface HuntChoiceSheetProps extends Omit<ModalProps, 'title'> {
   item: UnassignedItem;
   /** `huntId` is null for a find that is kept without a hunt. */
   onChoose: (huntId: string | null) => void;

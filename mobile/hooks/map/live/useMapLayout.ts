@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useBottomInset } from '../../useBottomInset';
 
 const ACTION_ROW_HEIGHT = 64;
+const MAP_BUTTON_HEIGHT = 48;
 const MIN_REGULAR_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 700;
 const MIN_WIDTH_FOR_ACTION_ICONS = 280;
@@ -12,6 +13,8 @@ interface MapLayout {
   /** The distance from the screen's bottom edge to the top of the large buttons. */
   actionRowTop: number;
   mapButtonsBottom: number;
+  /** The distance from the screen's bottom edge to the toast, which is above the map buttons. */
+  toastBottom: number;
   isNarrow: boolean;
   isShort: boolean;
   hasActionIcons: boolean;
@@ -21,11 +24,15 @@ interface MapLayout {
 export function useMapLayout(): MapLayout {
   const { width, height, fontScale } = useWindowDimensions();
   const actionRowTop = useBottomInset() + ACTION_ROW_HEIGHT;
+  const mapButtonsBottom = actionRowTop + SPACING.md;
+  const isShort = height < MIN_REGULAR_HEIGHT;
+  const mapButtonRowCount = isShort ? 1 : 2;
   return {
     actionRowTop,
-    mapButtonsBottom: actionRowTop + SPACING.md,
+    mapButtonsBottom,
+    toastBottom: mapButtonsBottom + mapButtonRowCount * (MAP_BUTTON_HEIGHT + SPACING.sm),
     isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
-    isShort: height < MIN_REGULAR_HEIGHT,
+    isShort,
     hasActionIcons: width / fontScale >= MIN_WIDTH_FOR_ACTION_ICONS,
   };
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { createTestApp, throwStorageError } from '../../../test-utils/createTestApp';
+import { pressButton } from '../../../test-utils/pressButton';
 import { advanceTimers, renderComponent } from '../../../test-utils/renderApp';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -56,7 +57,17 @@ test('shows a failed action inside the open sheet', async () => {
   expect(within(screen.getByTestId('modal')).getByRole('alert')).toHaveTextContent(/Couldn’t save/);
 });
 
-test('runs an action once for a double tap', async () => {
+test('dismisses the error toast when a retry succeeds', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  await renderOpenSheet({ onSave: jest.fn().mockImplementationOnce(throwStorageError) });
+  await pressButton('Save');
+
+  await pressButton('Save');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('ignores a press while the action is pending', async () => {
   const onSave = jest.fn();
   await renderOpenSheet({ onSave });
 

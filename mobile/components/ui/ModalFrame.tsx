@@ -1,18 +1,19 @@
 import { SPACING } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Pressable, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Platform, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ModalToastHost } from './ToastHost';
+import { ModalRoot } from './ModalRoot';
+import { ModalToastArea } from './ModalToastArea';
+import { Pressable } from './Pressable';
 
 const OPEN_DURATION_MS = 260;
 const CLOSE_DURATION_MS = 200;
 
-export interface OverlayProps {
+export interface ModalProps {
   isVisible: boolean;
   /** Called for the backdrop, Android's back button and the screen reader's escape gesture. */
   onClose: () => void;
@@ -23,14 +24,14 @@ export interface OverlayProps {
 }
 
 /** The modal behind `Sheet` and `ConfirmDialog`. */
-export function Overlay({
+export function ModalFrame({
   isVisible,
   onClose,
   onClosed,
   title,
   placement,
   children,
-}: OverlayProps & { placement: 'bottom' | 'center' }): ReactElement {
+}: ModalProps & { placement: 'bottom' | 'center' }): ReactElement {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
@@ -42,7 +43,7 @@ export function Overlay({
     <Modal
       isVisible={isVisible}
       aria-label={title}
-      onBackButtonPress={onClose}
+      onBackButtonPress={() => onClose()}
       {...{ [closedEventName]: () => onClosed?.() }}
       animationIn={shouldSlide ? 'slideInUp' : 'fadeIn'}
       animationOut={shouldSlide ? 'slideOutDown' : 'fadeOut'}
@@ -58,17 +59,12 @@ export function Overlay({
       statusBarTranslucent
       style={{ margin: 0 }}
     >
-      {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView>
+      <ModalRoot isVisible={isVisible}>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
           onAccessibilityEscape={onClose}
-          style={{
-            flex: 1,
-            justifyContent: placement === 'bottom' ? 'flex-end' : 'center',
-            paddingTop: insets.top + SPACING.md,
-          }}
+          style={{ flex: 1, paddingTop: insets.top + SPACING.md }}
         >
           <Pressable
             aria-hidden
@@ -76,10 +72,10 @@ export function Overlay({
             onPress={() => onClose()}
             className="absolute inset-0"
           />
-          {children}
+          <ModalToastArea>{children}</ModalToastArea>
+          {placement === 'center' && <View className="pointer-events-none flex-1" />}
         </KeyboardAvoidingView>
-        {isVisible && <ModalToastHost />}
-      </GestureHandlerRootView>
+      </ModalRoot>
     </Modal>
   );
 }

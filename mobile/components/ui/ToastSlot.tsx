@@ -1,20 +1,17 @@
-import { SPACING } from '@furrow/theme';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPRINGS } from '../../constants/motion';
-import { useToast } from '../../hooks/useToast';
+import { useToast, useVisibleToast } from '../../hooks/useToast';
 import type { Toast } from '../../store/toastStore';
 import { Button } from './Button';
 import { GlassSurface } from './GlassSurface';
 import { Icon } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 6000;
-const DETAIL_DURATION_MS = 12_000;
+const ENTRY_SCALE = 0.92;
 
 const KIND_ICONS = {
   success: { name: 'checkmark-circle', color: 'success' },
@@ -23,28 +20,30 @@ const KIND_ICONS = {
   flag: { name: 'flag', color: 'flag' },
 } as const;
 
-function getDurationMs({ kind = 'success', action, detail }: Toast): number {
-  if (detail) return DETAIL_DURATION_MS;
-  return kind === 'success' && !action ? SHORT_DURATION_MS : LONG_DURATION_MS;
+/**
+ * Shows the toast while the enclosing screen or modal is in front. `Screen`, `Sheet` and
+ * `ConfirmDialog` include one. A full-screen map positions its own where it has no control.
+ */
+export function ToastSlot(
+  viewProps: Pick<ViewProps, 'className' | 'style' | 'onLayout'>,
+): ReactElement | null {
+  const toast = useVisibleToast();
+  if (!toast) return null;
+
+  return (
+    <View key={toast.id} {...viewProps}>
+      <ToastCard toast={toast} />
+    </View>
+  );
 }
 
-export function ToastCard({ toast }: { toast: Toast }): ReactElement {
+function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { id, message, kind = 'success', action, detail } = toast;
   const { dismissToast } = useToast();
-  const top = useSafeAreaInsets().top + SPACING.sm;
-  const entryProgress = useSharedValue(0);
-  const durationMs = getDurationMs(toast);
+  const scale = useSharedValue(ENTRY_SCALE);
+  const entryStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  useEffect(() => {
-    entryProgress.set(withSpring(1, SPRINGS.slide));
-    AccessibilityInfo.announceForAccessibility(detail ? `${message}. ${detail.title}` : message);
-    const timeoutId = setTimeout(() => dismissToast(id), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [detail, dismissToast, durationMs, entryProgress, id, message]);
-
-  const entryStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (entryProgress.get() - 1) * SPACING.xl }],
-  }));
+  useEffect(() => scale.set(withSpring(1, SPRINGS.slide)), [scale]);
 
   function dismissAndRun(onPress: () => void): void {
     dismissToast(id);
@@ -52,9 +51,7 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   }
 
   return (
-    <Animated.View
-      style={[{ position: 'absolute', top, left: SPACING.md, right: SPACING.md }, entryStyle]}
-    >
+    <Animated.View testID="toast" style={entryStyle}>
       <GlassSurface className="bg-surface">
         <View className="flex-row items-center pr-1.5">
           <Pressable
