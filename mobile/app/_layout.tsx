@@ -1,11 +1,23 @@
-import { ThemeProvider } from 'expo-router';
+import { COLORS } from '@furrow/theme';
+import { DarkTheme, ThemeProvider, type Theme } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { UiProviders } from '../components/layout/UiProviders';
-import { NAVIGATION_THEME } from '../components/navigation/navigationTheme';
 import { RootNavigator } from '../components/navigation/RootNavigator';
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: COLORS.accent,
+    background: COLORS.background,
+    card: COLORS.background,
+    text: COLORS.foreground,
+    border: COLORS.divider,
+    notification: COLORS.error,
+  },
+};
 
 export { CrashScreen as ErrorBoundary } from '../components/layout/CrashScreen';
 

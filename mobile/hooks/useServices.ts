@@ -8,7 +8,10 @@ import type { Services } from '../services/createServices';
 import type { AccountServices } from '../services/openAccount';
 
 /** Omits storage and the API client, which screens reach only through a service. */
-type ScreenAdapters = Omit<Adapters, 'apiClient' | 'fileStore' | 'keyValueStore' | 'tokenStore'>;
+type ScreenAdapters = Omit<
+  Adapters,
+  'apiClient' | 'fileStore' | 'keyValueStore' | 'legacyStore' | 'tokenStore'
+>;
 
 /** `SessionState` with `account` narrowed to `AccountServices`. */
 export type ScreenSession =

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useConfirmDialog } from '../../hooks/useConfirmDialog';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useAccount } from '../../hooks/useServices';
 import { joinCaption } from '../../utils/measureFormatters';
@@ -14,11 +15,10 @@ export function ContributionSwitch(): ReactElement {
   const { contributionService } = useAccount();
   const { contributeAnonData } = usePreferences();
   const { queuedContributions, sentIds } = useStore(contributionService.store);
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
   const [grantConsent] = useAsyncAction('grantConsent', contributionService.grantConsent);
-  const [withdrawConsent, isWithdrawing] = useAsyncAction('withdrawConsent', async () => {
-    await contributionService.withdrawConsent();
-    setIsDialogVisible(false);
+  const { openDialog, dialogProps } = useConfirmDialog({
+    operation: 'withdrawConsent',
+    onConfirm: contributionService.withdrawConsent,
   });
   const queuedCount = queuedContributions.length;
   const onHint =
@@ -33,18 +33,15 @@ export function ContributionSwitch(): ReactElement {
         label={t('contributions.switchLabel')}
         hint={contributeAnonData ? onHint : t('contributions.offHint')}
         isOn={contributeAnonData}
-        onChange={(isOn) => (isOn ? grantConsent() : setIsDialogVisible(true))}
+        onChange={(isOn) => (isOn ? grantConsent() : openDialog())}
       />
       <ConfirmDialog
+        {...dialogProps}
         isDestructive
         icon="eye-off-outline"
         title={t('contributions.withdrawal.dialogTitle')}
         message={t('contributions.withdrawal.dialogMessage')}
         confirmLabel={t('contributions.withdrawal.confirm')}
-        isVisible={isDialogVisible}
-        isPending={isWithdrawing}
-        onConfirm={withdrawConsent}
-        onClose={() => setIsDialogVisible(false)}
       />
     </>
   );

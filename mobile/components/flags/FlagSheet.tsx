@@ -76,6 +76,7 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
           label={t('hunts.flag.position')}
           value={formatFindspot(flag)}
         />
+        <DiscardChangesDialog {...sheet.discardDialogProps} />
       </Sheet>
       <ConfirmDialog
         {...flow.getModalProps('delete')}
@@ -86,11 +87,6 @@ export function FlagSheet({ flag, onClose }: FlagSheetProps): ReactElement {
         confirmLabel={t('common.delete')}
         isPending={sheet.isDeleting}
         onConfirm={sheet.deleteFlag}
-        onClose={() => flow.switchModal('details')}
-      />
-      <DiscardChangesDialog
-        {...flow.getModalProps('discard')}
-        onConfirm={() => flow.endFlow()}
         onClose={() => flow.switchModal('details')}
       />
     </>

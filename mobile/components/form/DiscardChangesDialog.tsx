@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { DiscardGuard } from '../../hooks/useDiscardGuard';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import type { ModalProps } from '../ui/ModalFrame';
 
-interface DiscardChangesDialogProps extends Omit<ModalProps, 'title' | 'children'> {
-  onConfirm: () => void;
-}
+type DiscardChangesDialogProps = DiscardGuard['dialogProps'] & { title?: string; message?: string };
 
 export function DiscardChangesDialog(dialogProps: DiscardChangesDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
-      {...dialogProps}
       isDestructive
       icon="create-outline"
-      title={t('hunts.discard.title')}
-      message={t('hunts.discard.message')}
-      confirmLabel={t('hunts.discard.confirm')}
-      cancelLabel={t('hunts.discard.cancel')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      {...dialogProps}
     />
   );
 }

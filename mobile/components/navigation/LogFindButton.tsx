@@ -24,7 +24,6 @@ export function LogFindButton({ isVisible }: { isVisible: boolean }): ReactEleme
 
   function openLogFind(): void {
     playHaptic('impact');
-    // Unlike `push`, `navigate` opens one form for a double tap.
     router.navigate('/log-find');
   }
 

@@ -1,19 +1,21 @@
 import { getUsedOfflineBytes, OFFLINE_LIMITS, type OfflineArea } from '@furrow/core';
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
+import { useConfirmDialog } from '../../hooks/useConfirmDialog';
+import { useAccount } from '../../hooks/useServices';
 import { describeLimit, formatMegabytes } from '../../utils/offline/areaTexts';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { EmptyState } from '../ui/EmptyState';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { AreaCard } from './AreaCard';
-import { DeleteAreaDialog } from './DeleteAreaDialog';
 
 function UsageSummary({ areas }: { areas: readonly OfflineArea[] }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +45,12 @@ export function AreaList(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const areas = useOfflineAreas();
-  const [areaToDelete, setAreaToDelete] = useState<OfflineArea | null>(null);
+  const { offlineAreaService } = useAccount();
+  const deletion = useConfirmDialog<OfflineArea>({
+    operation: 'deleteOfflineArea',
+    errorMessage: t('offline.delete.failed'),
+    onConfirm: (area) => offlineAreaService.deleteArea(area.id),
+  });
   const isFull = areas.length >= OFFLINE_LIMITS.areaCount;
 
   const footer = (
@@ -79,12 +86,17 @@ export function AreaList(): ReactElement {
           />
         )}
         {areas.map((area) => (
-          <AreaCard key={area.id} area={area} onDeletePress={() => setAreaToDelete(area)} />
+          <AreaCard key={area.id} area={area} onDeletePress={() => deletion.openDialog(area)} />
         ))}
       </ScrollScreen>
-      {areaToDelete && (
-        <DeleteAreaDialog area={areaToDelete} onClosed={() => setAreaToDelete(null)} />
-      )}
+      <ConfirmDialog
+        {...deletion.dialogProps}
+        isDestructive
+        icon="trash-outline"
+        title={t('offline.delete.title')}
+        message={t('offline.delete.message', { name: deletion.subject?.name ?? '' })}
+        confirmLabel={t('offline.delete.confirm')}
+      />
     </>
   );
 }

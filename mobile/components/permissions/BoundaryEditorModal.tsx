@@ -7,13 +7,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { InitialCamera } from '../../adapters/map/mapView';
 import { useDrawing } from '../../hooks/map/useDrawing';
 import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAccount, useAdapters } from '../../hooks/useServices';
 import { getInitialCamera } from '../../services/map/initialCamera';
 import { getBoundaryBounds } from '../../utils/permissions/boundaryMap';
+import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
 import { FullScreenModal } from '../layout/FullScreenModal';
 import { DrawingEditor, FIELD_ZOOM } from '../map/drawing/DrawingEditor';
 import { Button } from '../ui/Button';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 /** The space that the editor's title bar and panel cover inside the safe area. */
 const TITLE_BAR_CLEARANCE = 90;
@@ -56,15 +57,14 @@ export function BoundaryEditorModal({
   );
   const initialCamera = useEditorCamera(initialBoundary);
   const boundarySources = useBoundarySources();
-  const [discardStep, setDiscardStep] = useState<'asking' | 'confirmed' | null>(null);
+  const discardGuard = useDiscardGuard(drawing.canUndo, { isModal: true });
   const { polygon } = drawing.measurement;
   const problem = polygon && getBoundaryProblem(polygon);
   // The editor explains a crossing itself.
   const hasSizeProblem = problem !== null && problem !== 'selfCrossing';
 
   function requestClose(): void {
-    if (drawing.canUndo) setDiscardStep('asking');
-    else onClose();
+    discardGuard.leaveForm(onClose);
   }
 
   return (
@@ -83,17 +83,9 @@ export function BoundaryEditorModal({
           onPress={() => polygon && onConfirm(polygon)}
         />
       </DrawingEditor>
-      <ConfirmDialog
-        isDestructive
-        isVisible={discardStep === 'asking'}
-        icon="map-outline"
-        title={t('hunts.discard.title')}
+      <DiscardChangesDialog
+        {...discardGuard.dialogProps}
         message={t('permissions.boundary.discardMessage')}
-        confirmLabel={t('hunts.discard.confirm')}
-        cancelLabel={t('hunts.discard.cancel')}
-        onConfirm={() => setDiscardStep('confirmed')}
-        onClose={() => setDiscardStep(null)}
-        onClosed={() => discardStep === 'confirmed' && onClose()}
       />
     </FullScreenModal>
   );

@@ -1,19 +1,11 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getUnsyncedCount } from '../../services/sync/syncState';
 import { useIsHuntInProgress } from '../hunts/live/useIsHuntInProgress';
-import { useAsyncAction } from '../useAsyncAction';
+import { useConfirmDialog, type ConfirmDialogState } from '../useConfirmDialog';
 import { useAccount } from '../useServices';
 
-interface AccountExit {
-  openDialog: () => void;
-  dialogProps: {
-    isVisible: boolean;
-    isPending: boolean;
-    onClose: () => void;
-    onConfirm: () => void;
-  };
+interface AccountExit extends ConfirmDialogState {
   /** What the server does not have yet. */
   warning: 'endsHunt' | 'unsynced' | null;
 }
@@ -24,15 +16,13 @@ export function useAccountExit(
   action: () => Promise<void>,
   errorMessage?: string,
 ): AccountExit {
-  const [isVisible, setIsVisible] = useState(false);
-  const [onConfirm, isPending] = useAsyncAction(operation, action, errorMessage);
+  const dialog = useConfirmDialog({ operation, errorMessage, onConfirm: action });
   const isHuntInProgress = useIsHuntInProgress();
   const unsyncedCount = useStore(useAccount().syncService.store, getUnsyncedCount);
   const syncWarning = unsyncedCount > 0 ? 'unsynced' : null;
 
   return {
-    openDialog: () => setIsVisible(true),
-    dialogProps: { isVisible, isPending, onConfirm, onClose: () => setIsVisible(false) },
+    ...dialog,
     warning: isHuntInProgress ? 'endsHunt' : syncWarning,
   };
 }

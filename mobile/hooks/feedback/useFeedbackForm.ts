@@ -9,13 +9,13 @@ import { playHaptic } from '../../utils/haptics';
 import { feedbackFormSchema, type FeedbackFormValues } from '../../validation/feedbackSchemas';
 import { useAsyncAction } from '../useAsyncAction';
 import { useAccount, useAdapters, useServices } from '../useServices';
-import { useUnsavedChangesGuard, type UnsavedChangesGuard } from '../useUnsavedChangesGuard';
+import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 
 interface FeedbackFormState {
   control: Control<FeedbackFormValues>;
   /** Captured once, so that what is attached equals what was displayed. */
   diagnostics: Diagnostics;
-  discardDialogProps: UnsavedChangesGuard['dialogProps'];
+  discardDialogProps: DiscardGuard['dialogProps'];
   isSaving: boolean;
   submitForm: () => void;
 }
@@ -30,7 +30,7 @@ export function useFeedbackForm(onQueued: (feedbackId: string) => void): Feedbac
     defaultValues: { topic: 'problem', message: '', shouldAttachDiagnostics: false },
   });
   const hasMessage = useWatch({ control, name: 'message' }).trim() !== '';
-  const discardDialogProps = useUnsavedChangesGuard(hasMessage).dialogProps;
+  const discardDialogProps = useDiscardGuard(hasMessage).dialogProps;
 
   const [saveFeedback, isSaving] = useAsyncAction(
     'enqueueFeedback',

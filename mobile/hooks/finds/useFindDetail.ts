@@ -1,10 +1,9 @@
 import type { Find } from '@furrow/core';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFindLabel } from '../../utils/finds/findTitle';
 
-import { useAsyncAction } from '../useAsyncAction';
+import { useConfirmDialog, type ConfirmDialogState } from '../useConfirmDialog';
 import { useGoBack } from '../useGoBack';
 import { useRecord } from '../useRecords';
 import { useAccount } from '../useServices';
@@ -14,13 +13,7 @@ interface FindDetail {
   find: Find | undefined;
   editFind: () => void;
   openDeleteDialog: () => void;
-  deleteDialogProps: {
-    isVisible: boolean;
-    isPending: boolean;
-    onConfirm: () => void;
-    onClose: () => void;
-    onClosed: () => void;
-  };
+  deleteDialogProps: ConfirmDialogState['dialogProps'];
 }
 
 export function useFindDetail(findId: string): FindDetail {
@@ -30,37 +23,21 @@ export function useFindDetail(findId: string): FindDetail {
   const { findService } = useAccount();
   const { showToast } = useToast();
   const storedFind = useRecord('find', findId);
-  // Stays on screen between the deletion and the end of the closing transitions.
-  const [findToDelete, setFindToDelete] = useState<Find>();
-  const [isVisible, setIsVisible] = useState(false);
-
-  const [deleteFind, isPending] = useAsyncAction(
-    'deleteFind',
-    async () => {
-      if (storedFind) {
-        await findService.deleteFind(findId);
-        showToast({
-          message: t('finds.deleteDialog.deleted', { findLabel: formatFindLabel(storedFind) }),
-        });
-      }
-      setIsVisible(false);
+  const { subject, openDialog, dialogProps } = useConfirmDialog<Find>({
+    operation: 'deleteFind',
+    errorMessage: t('finds.deleteDialog.failed'),
+    async onConfirm(find) {
+      if (storedFind) await findService.deleteFind(find.id);
+      showToast({ message: t('finds.deleteDialog.deleted', { findLabel: formatFindLabel(find) }) });
     },
-    t('finds.deleteDialog.failed'),
-  );
+    afterConfirm: goBack,
+  });
 
   return {
-    find: storedFind ?? findToDelete,
+    // `subject` keeps the deleted find on screen until the closing transitions end.
+    find: storedFind ?? subject,
     editFind: () => router.navigate(`/find/${findId}/edit`),
-    openDeleteDialog() {
-      setFindToDelete(storedFind);
-      setIsVisible(true);
-    },
-    deleteDialogProps: {
-      isVisible,
-      isPending,
-      onConfirm: deleteFind,
-      onClose: () => setIsVisible(false),
-      onClosed: () => (storedFind ? setFindToDelete(undefined) : goBack()),
-    },
+    openDeleteDialog: () => storedFind && openDialog(storedFind),
+    deleteDialogProps: dialogProps,
   };
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -6,7 +7,7 @@ import { useStore } from 'zustand';
 
 import type { DraftCommit } from '../../services/finds/draftCommit';
 import type { DraftEditor, DraftState } from '../../services/finds/draftEditor';
-import { shouldRestoreDraft } from '../../services/finds/findDraft';
+import { hasDraftChanges, shouldRestoreDraft } from '../../services/finds/findDraft';
 import type { Findspot } from '../../services/finds/findspot';
 import { playHaptic } from '../../utils/haptics';
 import {
@@ -15,6 +16,7 @@ import {
   type ParsedFindFields,
 } from '../../validation/findFields';
 import { useAsyncAction } from '../useAsyncAction';
+import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 
 export type FindFormControl = Control<FindFields, unknown, ParsedFindFields>;
 type SaveListener = (commit: DraftCommit) => void;
@@ -26,14 +28,27 @@ interface FindFormState extends DraftState {
   isSaving: boolean;
   hasCategoryError: boolean;
   isPlacingPin: boolean;
+  discardDialogProps: DiscardGuard['dialogProps'];
+  leaveForm: DiscardGuard['leaveForm'];
   saveFind: (onSaved: SaveListener) => Promise<void>;
   openPinPlacement: () => void;
   closePinPlacement: () => void;
   confirmFindspot: (findspot: Findspot) => void;
 }
 
+function hasUnsavedInput({ draft, isClosed, pendingPhotoCount }: DraftState): boolean {
+  return !isClosed && (hasDraftChanges(draft) || pendingPhotoCount > 0);
+}
+
+/** A draft without changes can still be stored, or own the files of removed photos. */
+function discardUnchangedDraft(editor: DraftEditor): void {
+  if (!hasUnsavedInput(editor.store.getState())) void editor.discardDraft();
+}
+
 export function useFindForm(editor: DraftEditor): FindFormState {
+  const navigation = useNavigation();
   const state = useStore(editor.store);
+  const guard = useDiscardGuard(hasUnsavedInput(state), { onDiscard: editor.discardDraft });
   const { content, unitSystem } = state.draft;
   const [isRestored] = useState(() => shouldRestoreDraft(state.draft));
   const [isPlacingPin, setIsPlacingPin] = useState(false);
@@ -53,6 +68,11 @@ export function useFindForm(editor: DraftEditor): FindFormState {
     [editor, subscribe],
   );
 
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => discardUnchangedDraft(editor)),
+    [editor, navigation],
+  );
+
   function openPinPlacement(): void {
     Keyboard.dismiss();
     setIsPlacingPin(true);
@@ -67,6 +87,7 @@ export function useFindForm(editor: DraftEditor): FindFormState {
     const commit = await editor.saveDraft();
     Keyboard.dismiss();
     playHaptic('success');
+    guard.disableGuard();
     onSaved(commit);
   }
 
@@ -84,6 +105,11 @@ export function useFindForm(editor: DraftEditor): FindFormState {
     isSaving,
     hasCategoryError: formState.errors.category !== undefined,
     isPlacingPin,
+    discardDialogProps: guard.dialogProps,
+    leaveForm(onLeave) {
+      discardUnchangedDraft(editor);
+      guard.leaveForm(onLeave);
+    },
     saveFind,
     openPinPlacement,
     closePinPlacement: () => setIsPlacingPin(false),

@@ -6,17 +6,19 @@ import { useTranslation } from 'react-i18next';
 
 import { flagFormSchema, type FlagFormValues } from '../../validation/huntSchemas';
 import { useAsyncAction } from '../useAsyncAction';
+import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useModalFlow, type ModalFlow } from '../useModalFlow';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 
-type FlagModal = 'details' | 'delete' | 'discard';
+type FlagModal = 'details' | 'delete';
 
 interface FlagSheetState {
   flow: ModalFlow<FlagModal>;
   control: Control<FlagFormValues>;
   isDirty: boolean;
   isSaving: boolean;
+  discardDialogProps: DiscardGuard['dialogProps'];
   isDeleting: boolean;
   saveNote: () => void;
   logAsFind: () => void;
@@ -35,6 +37,7 @@ export function useFlagSheet(flag: Flag, onClose: () => void): FlagSheetState {
     defaultValues: { note: flag.note ?? '' },
   });
   const { isDirty } = formState;
+  const discardGuard = useDiscardGuard(isDirty, { isModal: true });
 
   const [saveAndClose, isSaving] = useAsyncAction('updateFlagNote', (nextAction: () => void) =>
     handleSubmit(async ({ note }) => {
@@ -50,12 +53,13 @@ export function useFlagSheet(flag: Flag, onClose: () => void): FlagSheetState {
   return {
     flow,
     control,
+    discardDialogProps: discardGuard.dialogProps,
     isDirty,
     isSaving,
     isDeleting,
     deleteFlag,
     saveNote: () => saveAndClose(() => showToast({ message: t('hunts.flag.noteSaved') })),
     logAsFind: () => saveAndClose(() => router.push(`/log-find?flagId=${flag.id}`)),
-    requestClose: () => (isDirty ? flow.switchModal('discard') : flow.endFlow()),
+    requestClose: () => discardGuard.leaveForm(flow.endFlow),
   };
 }

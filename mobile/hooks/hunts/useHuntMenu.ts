@@ -5,14 +5,16 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { huntFormSchema, type HuntFormValues } from '../../validation/huntSchemas';
+import { pickDirtyValues } from '../pickDirtyValues';
 import { useAsyncAction } from '../useAsyncAction';
+import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useGoBack } from '../useGoBack';
 import { useModalFlow, type ModalFlow } from '../useModalFlow';
 import { useHuntRecords } from '../useRecords';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 
-type HuntModal = 'menu' | 'edit' | 'discard' | 'delete';
+type HuntModal = 'menu' | 'edit' | 'delete';
 
 interface HuntMenuState {
   flow: ModalFlow<HuntModal>;
@@ -20,6 +22,7 @@ interface HuntMenuState {
   findCount: number;
   canEdit: boolean;
   isSaving: boolean;
+  discardDialogProps: DiscardGuard['dialogProps'];
   openSummary: () => void;
   saveHunt: () => void;
   requestEditorClose: () => void;
@@ -36,13 +39,17 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
   const flow = useModalFlow<HuntModal>('menu', onClose);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(huntFormSchema),
-    defaultValues: { siteName: hunt.siteName ?? '', notes: hunt.notes },
+    // A field that the user has not edited follows changes from other phones.
+    values: { siteName: hunt.siteName ?? '', notes: hunt.notes },
+    resetOptions: { keepDirtyValues: true },
   });
-  const { isDirty } = formState;
+  const { dirtyFields } = formState;
+  const isDirty = Object.values(dirtyFields).some(Boolean);
+  const discardGuard = useDiscardGuard(isDirty, { isModal: true });
 
   const [saveHunt, isSaving] = useAsyncAction('updateHunt', () =>
     handleSubmit(async (values) => {
-      if (isDirty) await huntService.updateHunt(hunt.id, values);
+      if (isDirty) await huntService.updateHunt(hunt.id, pickDirtyValues(values, dirtyFields));
       flow.endFlow();
     })(),
   );
@@ -58,12 +65,13 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
   return {
     flow,
     control,
+    discardDialogProps: discardGuard.dialogProps,
     findCount,
     canEdit: huntService.canEditHunt(hunt),
     isSaving,
     saveHunt,
     openSummary: () => flow.endFlow(() => router.push(`/hunt/${hunt.id}/summary`)),
-    requestEditorClose: () => (isDirty ? flow.switchModal('discard') : flow.endFlow()),
+    requestEditorClose: () => discardGuard.leaveForm(flow.endFlow),
     // The dialog closes first: the deletion unmounts the screen that presents it.
     confirmDeletion: () =>
       flow.endFlow(() => {

@@ -16,16 +16,16 @@ import {
   type PermissionFormValues,
 } from '../../validation/permissionSchemas';
 import { useAsyncAction } from '../useAsyncAction';
+import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useGoBack } from '../useGoBack';
 import { useAccount, useAdapters } from '../useServices';
 import { useToast } from '../useToast';
-import { useUnsavedChangesGuard, type UnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
 interface PermissionFormState {
   control: Control<PermissionFormValues>;
   /** The saved draft, while its confirm dialog is open. */
   reviewedDraft: Permission | null;
-  discardDialogProps: UnsavedChangesGuard['dialogProps'];
+  discardDialogProps: DiscardGuard['dialogProps'];
   submitForm: (intent: PermissionFormValues['intent']) => void;
   endReview: () => void;
 }
@@ -64,7 +64,7 @@ export function usePermissionForm(initialDraft: Permission | undefined): Permiss
     resolver: zodResolver(createPermissionFormSchema(clock)),
     defaultValues: buildDefaultValues(stores, clock, initialDraft),
   });
-  const { dialogProps, disableGuard } = useUnsavedChangesGuard(formState.isDirty);
+  const { dialogProps, disableGuard } = useDiscardGuard(formState.isDirty);
 
   async function saveValues(values: PermissionFormValues): Promise<void> {
     const draft = draftId

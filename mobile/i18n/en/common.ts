@@ -5,6 +5,12 @@ export const common = {
   clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   done: 'Done',
   edit: 'Edit',
   optional: 'Optional',

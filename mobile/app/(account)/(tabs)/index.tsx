@@ -14,15 +14,21 @@ import { UnsavedTrackBanner } from '../../../components/hunts/live/UnsavedTrackB
 import { LiveMap } from '../../../components/map/live/LiveMap';
 import { MarkerSheet } from '../../../components/map/markers/MarkerSheet';
 import { StatusBarScrim } from '../../../components/map/StatusBarScrim';
+import { useEndHuntDialog } from '../../../hooks/hunts/live/useEndHuntDialog';
 import { useRecordingState } from '../../../hooks/hunts/live/useLiveState';
 import { usePositionWatch } from '../../../hooks/location/usePositionWatch';
 
 export default function MapScreen(): ReactElement {
   const huntId = useRecordingState((state) => state.huntId);
-  const [openModal, setOpenModal] = useState<'start' | 'end' | null>(null);
+  const endDialog = useEndHuntDialog();
+  const [isStartSheetVisible, setIsStartSheetVisible] = useState(false);
   const [markerIds, setMarkerIds] = useState<string[]>([]);
   const [topPanelBottom, setTopPanelBottom] = useState(0);
   usePositionWatch();
+
+  function openEndDialog(): void {
+    if (huntId) endDialog.openDialog(huntId);
+  }
 
   return (
     <View className="flex-1 overflow-hidden bg-background">
@@ -33,11 +39,7 @@ export default function MapScreen(): ReactElement {
       />
       <StatusBarScrim />
       <TopPanel onBottomChange={setTopPanelBottom}>
-        {huntId ? (
-          <LiveCard huntId={huntId} onEndPress={() => setOpenModal('end')} />
-        ) : (
-          <IdleCard />
-        )}
+        {huntId ? <LiveCard huntId={huntId} onEndPress={openEndDialog} /> : <IdleCard />}
         <UnsavedTrackBanner />
         <LocationBanner />
         <GpsBanner />
@@ -45,11 +47,14 @@ export default function MapScreen(): ReactElement {
       </TopPanel>
       <ActionRow
         huntId={huntId}
-        onStartPress={() => setOpenModal('start')}
-        onEndPress={() => setOpenModal('end')}
+        onStartPress={() => setIsStartSheetVisible(true)}
+        onEndPress={openEndDialog}
       />
-      <StartHuntSheet isVisible={openModal === 'start'} onClose={() => setOpenModal(null)} />
-      <EndHuntDialog isVisible={openModal === 'end'} onClose={() => setOpenModal(null)} />
+      <StartHuntSheet
+        isVisible={isStartSheetVisible}
+        onClose={() => setIsStartSheetVisible(false)}
+      />
+      <EndHuntDialog {...endDialog.dialogProps} />
       <MarkerSheet markerIds={markerIds} onClose={() => setMarkerIds([])} />
     </View>
   );

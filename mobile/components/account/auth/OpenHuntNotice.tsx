@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useConfirmDialog } from '../../../hooks/useConfirmDialog';
 import type { AccountServices } from '../../../services/openAccount';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Notice } from '../../ui/Notice';
@@ -12,10 +12,9 @@ export function OpenHuntNotice({ account }: { account: AccountServices }): React
   const { t } = useTranslation();
   const { recordingService } = account;
   const status = useStore(recordingService.store, (state) => state.status);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [endHunt, isEnding] = useAsyncAction('endHunt', async () => {
-    await recordingService.endActiveHunt();
-    setIsConfirming(false);
+  const { openDialog, dialogProps } = useConfirmDialog({
+    operation: 'endHunt',
+    onConfirm: recordingService.endActiveHunt,
   });
 
   return (
@@ -32,19 +31,16 @@ export function OpenHuntNotice({ account }: { account: AccountServices }): React
           message={t('account.auth.expired.huntMessage')}
           action={{
             label: t('account.auth.expired.endHunt'),
-            onPress: () => setIsConfirming(true),
+            onPress: openDialog,
           }}
         />
       )}
       <ConfirmDialog
-        isVisible={isConfirming}
+        {...dialogProps}
         icon="stop-circle-outline"
         title={t('account.auth.expired.endHuntTitle')}
         message={t('account.auth.expired.endHuntMessage')}
         confirmLabel={t('account.auth.expired.endHunt')}
-        isPending={isEnding}
-        onConfirm={endHunt}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );

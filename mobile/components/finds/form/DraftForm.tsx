@@ -2,14 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDiscardGuard } from '../../../hooks/finds/useDiscardGuard';
 import { useFindForm } from '../../../hooks/finds/useFindForm';
 import type { DraftCommit } from '../../../services/finds/draftCommit';
 import type { DraftEditor } from '../../../services/finds/draftEditor';
 import { formatFindLabel } from '../../../utils/finds/findTitle';
 import { ControlledTextField } from '../../form/ControlledTextField';
+import { DiscardChangesDialog } from '../../form/DiscardChangesDialog';
 import { ScrollScreen } from '../../layout/ScrollScreen';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { PinPlacementModal } from '../PinPlacementModal';
@@ -26,8 +25,8 @@ interface FindFormActions {
   isSaving: boolean;
   /** Calls `onSaved` once the find is stored. The form itself shows what prevents that. */
   saveFind: (onSaved: (commit: DraftCommit) => void) => void;
-  /** Discards the draft and calls `onLeft`, asking first if there is input. Going back does too. */
-  leaveForm: (onLeft: () => void) => void;
+  /** Discards the draft and calls `onLeave`, asking first if there is input. Going back does too. */
+  leaveForm: (onLeave: () => void) => void;
 }
 
 export interface FindFormSlots {
@@ -44,8 +43,7 @@ export function DraftForm({
   children,
 }: FindFormSlots & { editor: DraftEditor }): ReactElement {
   const { t } = useTranslation();
-  const { control, draft, isSaving, saveFind, ...form } = useFindForm(editor);
-  const { leaveForm, dialogProps } = useDiscardGuard(editor);
+  const { control, draft, isSaving, saveFind, leaveForm, ...form } = useFindForm(editor);
   const { huntId, unitSystem, content } = draft;
   const { category } = content.fields;
   const glyph = category ?? 'other';
@@ -126,14 +124,10 @@ export function DraftForm({
         onConfirm={form.confirmFindspot}
         onClose={form.closePinPlacement}
       />
-      <ConfirmDialog
-        {...dialogProps}
-        isDestructive
-        icon="trash-outline"
+      <DiscardChangesDialog
+        {...form.discardDialogProps}
         title={t(`finds.form.discard.${draft.mode}Title`)}
         message={t('finds.form.discard.message')}
-        confirmLabel={t('finds.form.discard.confirm')}
-        cancelLabel={t('finds.form.discard.cancel')}
       />
     </>
   );

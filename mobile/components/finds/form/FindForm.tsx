@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDraftEditor } from '../../../hooks/finds/useDraftEditor';
 import type { DraftSource } from '../../../services/finds/findDraftService';
 import { MessageScreen } from '../../layout/MessageScreen';
+import { NotFoundScreen } from '../../layout/NotFoundScreen';
 import { Screen } from '../../layout/Screen';
 import { ScreenHeader } from '../../layout/ScreenHeader';
 import { Button } from '../../ui/Button';
-import { FindNotFound } from '../FindNotFound';
 import { DraftForm, type FindFormSlots } from './DraftForm';
 
 interface FindFormProps extends FindFormSlots {
@@ -30,7 +30,7 @@ function DraftLoader({ source, ...slots }: FindFormProps): ReactElement {
     case 'loading':
       return <Screen header={header} />;
     case 'missing':
-      return <FindNotFound />;
+      return <NotFoundScreen feature="finds" />;
     case 'failed':
       return (
         <MessageScreen

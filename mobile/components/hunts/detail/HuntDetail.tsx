@@ -1,16 +1,18 @@
 import type { Hunt } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useHuntDetail } from '../../../hooks/hunts/useHuntDetail';
 import { MarkerSheet } from '../../map/markers/MarkerSheet';
 import { HeatmapToggle } from '../../map/tools/HeatmapToggle';
+import { SectionHeading } from '../../ui/SectionHeading';
+import { Text } from '../../ui/Text';
 import { TrackNotice } from '../TrackNotice';
 import { HuntEventList } from './HuntEventList';
 import { HuntFigures } from './HuntFigures';
 import { HuntHeading } from './HuntHeading';
 import { HuntMap } from './HuntMap';
-import { HuntNotes } from './HuntNotes';
 import { HuntPanel, PanelToggle } from './HuntPanel';
 import { HuntToolbar } from './HuntToolbar';
 import { ReplayBar } from './ReplayBar';
@@ -61,6 +63,19 @@ export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
         </HuntEventList>
       </HuntPanel>
       <MarkerSheet markerIds={pressedMarkerIds} onClose={() => setPressedMarkerIds([])} />
+    </View>
+  );
+}
+
+function HuntNotes({ notes }: { notes: string }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!notes) return null;
+  return (
+    <View className="gap-1">
+      <SectionHeading title={t('hunts.form.notes')} />
+      <Text selectable variant="footnote" color="foreground">
+        {notes}
+      </Text>
     </View>
   );
 }

@@ -84,12 +84,8 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
           placeholder={t('hunts.form.notesPlaceholder')}
           multiline
         />
+        <DiscardChangesDialog {...menu.discardDialogProps} />
       </Sheet>
-      <DiscardChangesDialog
-        {...flow.getModalProps('discard')}
-        onConfirm={() => flow.endFlow()}
-        onClose={() => flow.switchModal('edit')}
-      />
       <ConfirmDialog
         {...flow.getModalProps('delete')}
         isDestructive

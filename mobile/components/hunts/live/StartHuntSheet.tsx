@@ -1,4 +1,4 @@
-import { RECORD_LIMITS } from '@furrow/core';
+import { RECORD_LIMITS, type PermissionWarning } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +8,10 @@ import { useAccount } from '../../../hooks/useServices';
 import { playHaptic } from '../../../utils/haptics';
 import { TextField } from '../../form/TextField';
 import { HuntPermissionField } from '../../permissions/HuntPermissionField';
-import { PermissionWarningNotice } from '../../permissions/PermissionWarningNotice';
 import { RecentSites } from '../../sites/RecentSites';
 import { Button } from '../../ui/Button';
 import type { ModalProps } from '../../ui/ModalFrame';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 
 /** The typed site name survives closing the sheet, and is cleared once a hunt has started. */
@@ -67,5 +67,17 @@ export function StartHuntSheet({
       />
       <RecentSites siteName={siteName} onSelect={setSiteName} />
     </Sheet>
+  );
+}
+
+function PermissionWarningNotice({ permission, reason }: PermissionWarning): ReactElement {
+  const { t } = useTranslation();
+  const { siteName, ownerName } = permission;
+  return (
+    <Notice
+      icon="warning-outline"
+      title={t(`permissions.hunt.warningTitles.${reason}`)}
+      message={t('permissions.hunt.warning', { siteName, ownerName })}
+    />
   );
 }

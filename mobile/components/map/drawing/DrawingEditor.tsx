@@ -15,12 +15,12 @@ import { useAccount } from '../../../hooks/useServices';
 import { buildDrawingSources } from '../../../utils/map/drawing/drawingSources';
 import { GlassSurface } from '../../ui/GlassSurface';
 import { IconButton } from '../../ui/IconButton';
+import { mergeClasses } from '../../ui/mergeClasses';
 import { Text } from '../../ui/Text';
 import { ToastSlot } from '../../ui/ToastSlot';
 import { FieldMap } from '../FieldMap';
 import { StatusBarScrim } from '../StatusBarScrim';
 import { DrawingPanel } from './DrawingPanel';
-import { VertexHandle } from './VertexHandle';
 
 /** Shows a whole field of a few hectares. */
 export const FIELD_ZOOM = 15.5;
@@ -114,6 +114,20 @@ export function DrawingEditor({
         <DrawingPanel drawing={drawing} currentPosition={currentFix} error={error} />
         {children}
       </GlassSurface>
+    </View>
+  );
+}
+
+/** The last vertex is highlighted, because the next one connects to it. */
+function VertexHandle({ isLast }: { isLast: boolean }): ReactElement {
+  return (
+    <View collapsable={false} className="h-12 w-12 items-center justify-center">
+      <View
+        className={mergeClasses(
+          'h-5 w-5 rounded-full border-[3px] border-background bg-primary',
+          isLast && 'h-6 w-6 bg-accent',
+        )}
+      />
     </View>
   );
 }

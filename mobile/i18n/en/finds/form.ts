@@ -77,8 +77,6 @@ export const form = {
     newTitle: 'Discard this find?',
     editTitle: 'Discard your changes?',
     message: 'What you entered and any photos you added will be lost.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
   },
   openFailed: {
     title: 'Couldn’t start a find',

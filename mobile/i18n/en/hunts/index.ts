@@ -116,12 +116,6 @@ export const hunts = {
     notesPlaceholder: 'Ground, weather, what’s left to search…',
     tooLong: 'Use {{maxLength}} characters or fewer.',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you typed hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   markers: {
     listTitle: '{{markerCount}} at this spot',
     viewFind: 'View find',
