@@ -1,5 +1,5 @@
 import type { Permission } from '@furrow/core';
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useToast';
 import { i18n } from '../../i18n/i18n';
 import type { ToastOptions } from '../../store/toastStore';
 
-function buildViewAction(route: string): ToastOptions['action'] {
+function buildViewAction(route: Href): ToastOptions['action'] {
   return { label: i18n.t('permissions.answers.view'), onPress: () => router.navigate(route) };
 }
 

@@ -1,6 +1,6 @@
 import type { SyncRecord } from '@furrow/core';
 import type { Tone } from '@furrow/theme';
-import { useRouter } from 'expo-router';
+import { useRouter, type Href } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ interface RecordLabel {
   icon: IconName;
   tone: Tone;
   /** The screen on which the record can be corrected. */
-  route?: string;
+  route?: Href;
 }
 
 function getRecordLabel(record: SyncRecord): RecordLabel {
@@ -47,7 +47,7 @@ function getRecordLabel(record: SyncRecord): RecordLabel {
     }
     case 'flag': {
       const { huntId } = record.payload;
-      const route = huntId ? `/hunt/${huntId}` : undefined;
+      const route: Href | undefined = huntId ? `/hunt/${huntId}` : undefined;
       return { title: i18n.t('sync.records.flag'), icon: 'flag', tone: 'flag', route };
     }
     case 'site':
