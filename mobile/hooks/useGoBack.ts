@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-/** A screen opened by a deep link can have no history, and then goes to the first screen. */
+/** Goes to `/` when `canGoBack` is false, as it is on a screen that a deep link opened. */
 export function useGoBack(): () => void {
   const router = useRouter();
   return useCallback(() => {

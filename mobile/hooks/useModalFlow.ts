@@ -25,7 +25,7 @@ export function useModalFlow<Name extends string>(
   const nextStepRef = useRef<(() => void) | null>(null);
 
   function closeModal(nextStep: () => void): void {
-    // A closing modal still takes presses. The first one decides.
+    // A closing modal still takes presses, so only the first `nextStep` is kept.
     nextStepRef.current ??= nextStep;
     setVisibleName(null);
   }

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationAccess } from '../adapters/location/locationProvider';
 
 export interface LocationState {
-  /** Null until the system has answered. */
+  /** Null until the location permission has been read. */
   access: LocationAccess | null;
   /** For the map's position marker. It can be of any age, so log with `getCurrentFix` instead. */
   latestFix: AccurateFix | null;

@@ -17,7 +17,7 @@ export default function AccountLayout(): ReactElement | null {
   if (session.status !== 'signedIn') return null;
 
   return (
-    // The key discards all screen state when another user signs in.
+    // `key` discards all screen state when `session.user.id` changes.
     <CurrentAccountContext key={session.user.id} value={session.account}>
       {/* iOS 26 otherwise goes back on a swipe anywhere, which competes with maps and sliders. */}
       <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>

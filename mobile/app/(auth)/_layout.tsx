@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 export default function AuthLayout(): ReactElement {
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      {/* The group opens on its first screen, which redirects to sign-in once it is completed. */}
+      {/* The first screen is the initial route. It redirects to sign-in after onboarding. */}
       <Stack.Screen name="onboarding/index" />
     </Stack>
   );

@@ -8,7 +8,7 @@ import { useAdapters } from '../../hooks/useServices';
 import type { IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 
-/** The notice is pinned above the button, where large text would push that off the screen. */
+/** Limits the notice's height, so that large text cannot push the purchase button off screen. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.3;
 
 const APPEARANCES: Record<PaywallNoticeName, { tone: Tone; icon: IconName }> = {

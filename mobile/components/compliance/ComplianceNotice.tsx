@@ -13,7 +13,7 @@ import { SettingsRow } from '../ui/SettingsRow';
 import { Text } from '../ui/Text';
 import { SourceLink } from './SourceLink';
 
-/** The result of a find's check, or what prevents the check. */
+/** Shows the `ComplianceResult` of `find`, or the `reason` why it has not been checked. */
 export function ComplianceNotice({ find }: { find: Find }): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();

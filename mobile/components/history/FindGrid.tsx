@@ -49,7 +49,7 @@ export const FindGrid = memo(function FindGrid({
     <>
       {hasFinds && <CategoryFilter category={category} onChange={onCategoryChange} />}
       <FlatList
-        // New results start at the top.
+        // A new `key` resets the scroll offset.
         key={`${category}:${query}`}
         {...listProps}
         ref={listRef}

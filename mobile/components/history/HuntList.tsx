@@ -34,7 +34,7 @@ export const HuntList = memo(function HuntList({ query }: { query: string }): Re
 
   return (
     <SectionList
-      // New results start at the top.
+      // A new `key` resets the scroll offset.
       key={query}
       {...listProps}
       ref={listRef}

@@ -13,7 +13,7 @@ const MAX_DOT_COUNT = 8;
 
 interface TrailThumbnailProps {
   simplifiedTrack: readonly string[];
-  /** Those other than trash are drawn as dots. */
+  /** Each find whose `category` is not `trash` is drawn as a dot. */
   finds?: readonly Find[];
 }
 

@@ -5,7 +5,7 @@ import { useDockedScrollProps } from '../../hooks/useToastDock';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Screen } from './Screen';
 
-/** A screen that holds only an `EmptyState`. It needs none of the root layout's providers. */
+/** A screen that holds only an `EmptyState`. */
 export function MessageScreen({
   header,
   ...emptyStateProps

@@ -24,7 +24,7 @@ import { AreaNameSheet } from './AreaNameSheet';
 import { AreaPickerMap } from './AreaPickerMap';
 import { ZoomStepper } from './ZoomStepper';
 
-/** Larger text would leave no map to frame. */
+/** At a larger font scale, the controls would cover the whole map. */
 const TEXT_PROPS = { maxFontSizeMultiplier: 1.3 };
 
 export function AreaPicker(): ReactElement {
@@ -32,7 +32,7 @@ export function AreaPicker(): ReactElement {
   const account = useAccount();
   const formatters = useFormatters();
   const paddingBottom = useSafeBottomInset();
-  // Read once, so that the new area does not count against itself while this screen closes.
+  // Read once, so that `limit` excludes the newly created area while this screen closes.
   const [areas] = useState(useOfflineAreas());
   const picker = useAreaPicker();
   const [sheet, setSheet] = useState({
@@ -52,7 +52,7 @@ export function AreaPicker(): ReactElement {
     <Screen toastPlacement="top" header={<ScreenHeader title={t('offline.picker.title')} />}>
       <AreaPickerMap picker={picker} refusal={limit && describeLimit(limit, areas)} />
       <View className="gap-3 px-4 pt-3" style={{ paddingBottom }}>
-        {/* Wrapped text would resize the frame, which would change that text again. */}
+        {/* Wrapping would resize the map, which changes `region` and this text in a loop. */}
         <View className="items-center">
           <Text {...TEXT_PROPS} variant="title" isTabular numberOfLines={1}>
             {formatEstimate(estimateDownload(region).sizeBytes)}

@@ -28,7 +28,7 @@ function OverlaySwitch({ overlay }: { overlay: Overlay }): ReactElement {
   );
 }
 
-/** One switch per overlay, by name. Without Pro, only how many are kept. */
+/** One switch per overlay, sorted by `name`. Without Pro, it shows only the overlay count. */
 export function OverlaySwitches(): ReactNode {
   const { t } = useTranslation();
   const { hasPro } = useProAccess();

@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 
 const STEPS = ['signIn', 'align', 'hunt'] as const;
 
-/** The address matters to a user who hid theirs from us through Apple, and does not know it. */
+/** Displays `email`, because a user of Apple's Hide My Email does not know that relay address. */
 function SignInDetails(): ReactElement {
   const { t } = useTranslation();
   const { portalUrl } = useAdapters();

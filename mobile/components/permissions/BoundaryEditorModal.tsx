@@ -60,7 +60,7 @@ export function BoundaryEditorModal({
   const discardGuard = useDiscardGuard(drawing.canUndo, { isModal: true });
   const { polygon } = drawing.measurement;
   const problem = polygon && getBoundaryProblem(polygon);
-  // The editor explains a crossing itself.
+  // `DrawingPanel` has its own message for `selfCrossing`.
   const hasSizeProblem = problem !== null && problem !== 'selfCrossing';
 
   function requestClose(): void {

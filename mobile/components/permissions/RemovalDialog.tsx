@@ -14,7 +14,7 @@ interface RemovalDialogProps {
   onClose: () => void;
 }
 
-/** It opens when it mounts, and acts after it has closed, because a deletion unmounts its screen. */
+/** Opens on mount. `applyRemoval` runs after it has closed, because a deletion unmounts its screen. */
 export function RemovalDialog({
   permissionId,
   removal,

@@ -8,10 +8,10 @@ import { useAccount } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { playHaptic } from '../../utils/haptics';
 
-/** Lets the action that reached the milestone display its own toast or screen first. */
+/** Delays a prompt until the action that caused it has displayed its own toast or screen. */
 const PROMPT_DELAY_MS = 1500;
 
-/** Announces achievements, then requests a due store rating. Both wait until no toast or modal is open. */
+/** Announces achievements, then requests a due store rating, while no toast or modal is open. */
 export function MilestonePrompts(): null {
   const { t } = useTranslation();
   const { achievementService, storeRatingService } = useAccount();

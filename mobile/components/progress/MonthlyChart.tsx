@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 56;
-/** Keeps a first short hunt from filling the chart. */
+/** The lower bound of `maxSeconds`, so that one short hunt does not draw a full-height bar. */
 const MIN_SCALE_SECONDS = 4 * 3600;
 /** Twelve columns leave no room for larger labels. */
 const MAX_LABEL_SCALE = 1.2;

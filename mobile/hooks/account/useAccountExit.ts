@@ -6,7 +6,7 @@ import { useConfirmDialog, type ConfirmDialogState } from '../useConfirmDialog';
 import { useAccount } from '../useServices';
 
 interface AccountExit extends ConfirmDialogState {
-  /** What the server does not have yet. */
+  /** Why the exit can lose data: a hunt is in progress, or `unsyncedCount` is above 0. */
   warning: 'endsHunt' | 'unsynced' | null;
 }
 

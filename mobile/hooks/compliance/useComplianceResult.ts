@@ -10,7 +10,7 @@ import { useProAccess } from '../billing/useProAccess';
 import { usePreferences } from '../usePreferences';
 import { useAccount, useAdapters } from '../useServices';
 
-/** Follows the region, the rules and Pro access, which the stored `complianceStatus` does not. */
+/** Unlike the stored `complianceStatus`, it updates when the region, rules or Pro access change. */
 export function useComplianceResult(find: Find): ComplianceResult {
   const { clock } = useAdapters();
   const { complianceService } = useAccount();

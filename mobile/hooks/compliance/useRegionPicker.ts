@@ -16,7 +16,7 @@ interface RegionPicker {
   refreshRules: () => void;
 }
 
-/** With `findId`, a choice leads to that find, which then shows its result. */
+/** With `findId`, `selectRegion` also checks that find again and opens its screen. */
 export function useRegionPicker(findId?: string): RegionPicker {
   const router = useRouter();
   const { complianceService, findService, preferencesService } = useAccount();

@@ -8,12 +8,12 @@ import { buildDiagnostics } from '../../services/feedback/buildDiagnostics';
 import { playHaptic } from '../../utils/haptics';
 import { feedbackFormSchema, type FeedbackFormValues } from '../../validation/feedbackSchemas';
 import { useAsyncAction } from '../useAsyncAction';
-import { useAccount, useAdapters, useServices } from '../useServices';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
+import { useAccount, useAdapters, useServices } from '../useServices';
 
 interface FeedbackFormState {
   control: Control<FeedbackFormValues>;
-  /** Captured once, so that what is attached equals what was displayed. */
+  /** Built once, so that the submitted `diagnostics` equal the displayed ones. */
   diagnostics: Diagnostics;
   discardDialogProps: DiscardGuard['dialogProps'];
   isSaving: boolean;

@@ -23,7 +23,7 @@ type SaveListener = (commit: DraftCommit) => void;
 
 interface FindFormState extends DraftState {
   control: FindFormControl;
-  /** The form opened on earlier input, after a relaunch or an undo. */
+  /** True when `draft` already had input on mount, after a relaunch or an undo. */
   isRestored: boolean;
   isSaving: boolean;
   hasCategoryError: boolean;
@@ -80,7 +80,7 @@ export function useFindForm(editor: DraftEditor): FindFormState {
 
   async function saveValidFields(onSaved: SaveListener): Promise<void> {
     const { draft, isClosed } = editor.store.getState();
-    // The button stays on screen during the closing transition.
+    // Save takes presses during the closing transition, when `isClosed` is true.
     if (isClosed) return;
     if (!draft.content.findspot) return openPinPlacement();
 

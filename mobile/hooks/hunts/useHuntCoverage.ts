@@ -11,7 +11,7 @@ interface HuntCoverage {
   sources: MapSource[];
 }
 
-/** The heatmap replaces the whole trail, which would hide it. A replay still draws over it. */
+/** With the heatmap on, the trail is drawn only while `progress` is below 1, as it hides cells. */
 export function useHuntCoverage(
   hunt: Hunt,
   analysis: TrackAnalysis | null,

@@ -8,7 +8,7 @@ import { buildReplayPositionSource } from '../../utils/map/pointSources';
 import { buildFaintTrailSource, buildTrailSource } from '../../utils/map/trailSources';
 import { useHuntTrailSources } from './useHuntTrailSources';
 
-/** A frame sends the map only the trail since the latest of these evenly spaced times. */
+/** Checkpoints are evenly spaced in time. A frame updates only the trail after the latest one. */
 const CHECKPOINT_COUNT = 32;
 
 /** The trail at `progress`. Without an `analysis` it is the whole simplified or live trail. */

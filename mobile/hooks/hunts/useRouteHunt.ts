@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useRecord } from '../useRecords';
 
-/** The hunt of the route's `id`. A screen that is sliding away keeps showing a deleted one. */
+/** The hunt of the route's `id`. An unfocused screen gets `lastHunt`, even after its deletion. */
 export function useRouteHunt(): Hunt | undefined {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isFocused = useIsFocused();

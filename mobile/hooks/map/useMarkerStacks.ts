@@ -29,7 +29,7 @@ interface MarkerStacks {
   findMarkersAt: (position: Position) => MapMarker[];
 }
 
-/** Stands in for the camera until the map first reports it. */
+/** Estimates the camera until the first `onCameraChange` event. */
 function estimateCamera(initialCamera: InitialCamera): Camera {
   if ('center' in initialCamera) return initialCamera;
   return { center: getBoundsCenter(initialCamera.bounds), zoom: RECENTER_ZOOM };

@@ -4,7 +4,7 @@ import type { CameraTarget } from '../../adapters/map/mapView';
 import { getInitialCamera } from '../../services/map/initialCamera';
 import { useAccount, useAdapters } from '../useServices';
 
-/** Opens a tool on the ground that the live map shows, at a zoom of at most `maxZoom`. */
+/** Returns the camera of `liveCameraStore`, with its `zoom` limited to `maxZoom`. */
 export function useToolCamera(maxZoom: number): Required<CameraTarget> {
   const { clock } = useAdapters();
   const account = useAccount();

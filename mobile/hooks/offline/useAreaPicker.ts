@@ -6,7 +6,7 @@ import { getFrameBounds } from '../../utils/map/mercator';
 import { useMapSettings } from '../map/useMapSettings';
 import { useToolCamera } from '../map/useToolCamera';
 
-/** The frame then spans about a kilometer. */
+/** At this zoom, the selection frame spans about 1 km. */
 const FARM_ZOOM = 14;
 
 export interface AreaPickerState {

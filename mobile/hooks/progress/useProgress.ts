@@ -23,7 +23,7 @@ export function useProgress(): Progress {
   const hunts = useRecords('hunt');
   const finds = useRecords('find');
   const permissions = useRecords('permission');
-  // Like a permission's status, the current week and month change only at midnight.
+  // `useStatusTimeMs` is precise enough, because the week and the month change only at midnight.
   const epochMs = useStatusTimeMs();
 
   return useMemo(() => {

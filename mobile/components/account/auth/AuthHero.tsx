@@ -13,7 +13,7 @@ interface AuthHeroProps {
   message: string;
 }
 
-/** The scene takes only the height that the form leaves, and is omitted when that is too little. */
+/** `scene` fills the remaining height, and is omitted when that is below `MIN_SCENE_HEIGHT`. */
 export function AuthHero({ scene, title, message }: AuthHeroProps): ReactElement {
   const [sceneHeight, setSceneHeight] = useState(0);
 

@@ -18,7 +18,7 @@ interface ConfirmAccountPageProps {
 export function ConfirmAccountPage({ nextUser, onBack }: ConfirmAccountPageProps): ReactElement {
   const { t } = useTranslation();
   const { authService, sessionService } = useServices();
-  // Read once, so that the text does not change while the switch signs this user out.
+  // Read once, because `confirmAttempt` signs `user` out while this page is still visible.
   const [{ user, account }] = useState(sessionService.store.getState);
   const [confirmAttempt, isPending] = useAsyncAction('confirmAttempt', authService.confirmAttempt);
   const hasHunt = Boolean(account?.recordingService.store.getState().huntId);

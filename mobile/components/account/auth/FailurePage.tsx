@@ -11,7 +11,7 @@ import { OutcomePage, type OutcomeIllustration } from './OutcomePage';
 
 interface FailureLayout {
   illustration: OutcomeIllustration;
-  /** How the same proof can still be used. Absent when it cannot. */
+  /** The action that submits the same `SignInProof` again. Undefined when no retry can succeed. */
   recovery?: 'retry' | 'createAccount';
 }
 

@@ -23,7 +23,7 @@ import { TrashWeightField } from './TrashWeightField';
 interface FindFormActions {
   findLabel: string;
   isSaving: boolean;
-  /** Calls `onSaved` once the find is stored. The form itself shows what prevents that. */
+  /** Calls `onSaved` once the find is stored. The form displays validation and storage errors. */
   saveFind: (onSaved: (commit: DraftCommit) => void) => void;
   /** Discards the draft and calls `onLeave`, asking first if there is input. Going back does too. */
   leaveForm: (onLeave: () => void) => void;
@@ -49,7 +49,7 @@ export function DraftForm({
   const glyph = category ?? 'other';
   const findLabel = formatFindLabel({ ...draft, category: glyph });
   const actions = { findLabel, isSaving, saveFind, leaveForm };
-  // An invalid text field takes the focus. The category grid cannot, and may be out of view.
+  // `CategoryField` cannot take the focus and may be out of view, so the footer repeats its error.
   const footer = (
     <>
       {form.hasCategoryError && (

@@ -11,7 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 
-/** A press that moves further down than this is a pull on the card. */
+/** A press whose `pageY` grows by more points than this is a `PullToSync` gesture. */
 const MAX_PRESS_TRAVEL = 10;
 
 export function LastHuntRow({ hunt }: { hunt: Hunt }): ReactElement {

@@ -31,7 +31,7 @@ function TimeStat(): ReactElement {
   const { recordingService } = useAccount();
   const elapsedSeconds = useLiveValue(() => {
     const { status, periods, lastFixAtMs } = recordingService.store.getState();
-    // An interrupted hunt's last period is still open, but the time since its last fix never counts.
+    // While `status` is `interrupted`, the last period is open, so it is ended at `lastFixAtMs`.
     const endMs = status === 'interrupted' ? (lastFixAtMs ?? 0) : clock.getNowMs();
     return getElapsedSeconds(periods, endMs);
   });

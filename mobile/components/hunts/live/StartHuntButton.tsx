@@ -8,7 +8,7 @@ import { useAccount } from '../../../hooks/useServices';
 import { getLocationProblem } from '../../../services/location/locationProblem';
 import { Button } from '../../ui/Button';
 
-/** Asks for location first if the app never has, and calls `onReady` once a hunt can start. */
+/** Requests the location permission if it is undetermined, and calls `onReady` once it is granted. */
 export function StartHuntButton({ onReady }: { onReady: () => void }): ReactElement {
   const { t } = useTranslation();
   const { locationService } = useAccount();
@@ -23,7 +23,7 @@ export function StartHuntButton({ onReady }: { onReady: () => void }): ReactElem
   );
 
   return (
-    // The backing keeps the map from showing through the disabled button.
+    // An opaque background hides the map behind the translucent, disabled `Button`.
     <View className="flex-1 rounded-[33px] bg-surface">
       <Button
         size="field"

@@ -27,7 +27,7 @@ export function StartHuntSheet({
   const [startHunt, isStarting] = useAsyncAction(
     'startHunt',
     async () => {
-      // The button stays on screen while the sheet slides out.
+      // The button takes presses during the closing animation, when `isVisible` is false.
       if (!isVisible) return;
       await recordingService.startHunt({
         siteName: siteName.trim() || linkedPermission?.siteName,

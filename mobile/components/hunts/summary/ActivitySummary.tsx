@@ -15,9 +15,9 @@ import { Text } from '../../ui/Text';
 import { TickRing } from './TickRing';
 
 const TICK_COUNT = 60;
-/** Less than this is the usual wait for the first fix. */
+/** A smaller `unrecordedSeconds` is the usual wait for the first fix, and is not a break. */
 const MIN_BREAK_SECONDS = 60;
-/** The lengths differ too, so that color is not the only cue. */
+/** `length` differs as well as `color`, for users with color blindness. */
 const TICK_STYLES = {
   active: { color: 'accent', length: 11 },
   idle: { color: 'placeholder', length: 7 },

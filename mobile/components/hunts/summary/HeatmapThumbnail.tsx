@@ -9,7 +9,7 @@ import { buildHeatmapDrawing, HEATMAP_STROKE_WIDTH } from '../../../utils/hunts/
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 
-/** Keeps the squares of a short hunt from filling the card. */
+/** A lower bound on the view box, which limits the cell size of a short hunt. */
 const MIN_VIEW_BOX_HEIGHT = 8;
 
 export function HeatmapThumbnail({ cells }: { cells: readonly HeatmapCell[] }): ReactElement {

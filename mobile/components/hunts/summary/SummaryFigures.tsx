@@ -40,7 +40,7 @@ export function SummaryFigures({
   );
 }
 
-/** Counts items when nothing was weighed, and marks a weight that leaves some items out. */
+/** Shows the item count if every `weightKg` is null, and marks the total as partial if some are. */
 function TrashStat({ finds }: { finds: readonly Find[] }): ReactElement {
   const { t } = useTranslation();
   const { formatWeight } = useFormatters();

@@ -12,7 +12,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
 
-/** Larger text would leave no map to draw on. */
+/** At a larger font scale, the panel would cover the whole map. */
 const MAX_FONT_SCALE = 1.4;
 
 function getHintKey({ shape, vertices, measurement }: Drawing): keyof typeof drawingTexts.hints {

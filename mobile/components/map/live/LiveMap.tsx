@@ -29,7 +29,7 @@ export function LiveMap({ topPanelBottom, ...markerProps }: LiveMapProps): React
   const { baseStyle, areEarlierHuntsVisible } = useMapSettings();
   const { actionRowTop } = useMapLayout();
   const screenHeight = useWindowDimensions().height;
-  // The camera centers the position. Extending the map below the screen moves that center down.
+  // `overflowHeight` extends the map below the screen, which moves its center clear of the panel.
   const overflowHeight = Math.max(0, 2 * (topPanelBottom + POSITION_CLEARANCE) - screenHeight);
   const latestFix = useLocationState((state) => state.latestFix);
   const { mapRef, ...camera } = useLiveCamera(latestFix);

@@ -12,7 +12,7 @@ const SMALLEST_UNITS = {
   area: { metric: 'squareMeter', imperial: 'squareFoot' },
 } as const;
 
-/** The result in its smallest unit, when the editor rounds it to a tenth of a larger one. */
+/** Shows the measurement in `SMALLEST_UNITS` when `DrawingPanel` rounds it in a larger unit. */
 export function PreciseFigure({ drawing }: { drawing: Drawing }): ReactElement | null {
   const { t } = useTranslation();
   const { unitSystem } = usePreferences();

@@ -5,7 +5,7 @@ import type { RecordingState } from '../../../store/recordingStore';
 import { useAccount, useAdapters } from '../../useServices';
 import { useVisibleSnapshot, type Subscribe } from '../../useVisibleSnapshot';
 
-/** Well under a second, so that the timer never skips one. */
+/** Well under 1000 ms, so that the hunt's timer displays every second. */
 const TICK_INTERVAL_MS = 250;
 
 export function useRecordingState<T>(selector: (state: RecordingState) => T): T {

@@ -19,7 +19,7 @@ export function useEarlierHuntSources(area: QueryArea | null): MapSource[] {
     () => (area && allHunts.length > 0 ? huntService.getFinishedHuntsNear(area.bbox) : []),
     [allHunts, area, huntService],
   );
-  // A pause or a pan usually finds the same hunts, whose trails must not be sent to the map again.
+  // Keeps the array's identity for the same hunts, so that the map does not reload their trails.
   const [hunts, setHunts] = useState(nearbyHunts);
   if (!shallow(hunts, nearbyHunts)) setHunts(nearbyHunts);
   const flags = useStore(

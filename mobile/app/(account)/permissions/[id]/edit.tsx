@@ -7,7 +7,7 @@ import { useRecord } from '../../../../hooks/useRecords';
 
 export default function EditRequestScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // Read once: sending changes the status while the form still presents its dialog.
+  // Read once, because `status` becomes `requested` while `SendLinkDialog` is still open.
   const [permission] = useState(useRecord('permission', id));
   if (!permission) return <NotFoundScreen feature="permissions" listHref="/permissions" />;
   if (permission.status !== 'draft') return <Redirect href={`/permissions/${id}`} />;
