@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { createServices } from '../../../services/createServices';
+import { insertHunt } from '../../../test-utils/buildFinishedHunt';
 import { createTestApp, TEST_START_MS, throwStorageError } from '../../../test-utils/createTestApp';
 import { renderApp, renderComponent } from '../../../test-utils/renderApp';
 import { ScreenHeader } from '../../layout/ScreenHeader';
@@ -13,23 +14,7 @@ const EMPTY_ROUTES = {
 };
 
 function insertRecordingHunt(account, recordingDeviceId) {
-  return account.repository.insertRecord('hunt', crypto.randomUUID(), {
-    status: 'recording',
-    recordingDeviceId,
-    startedAt: '2027-01-02T09:00:00.000Z',
-    endedAt: null,
-    utcOffsetMinutes: 0,
-    siteName: null,
-    notes: '',
-    permissionId: null,
-    summarySharedAt: null,
-    activeSeconds: 0,
-    idleSeconds: 0,
-    distanceM: 0,
-    areaM2: 0,
-    bbox: null,
-    simplifiedTrack: [],
-  });
+  return insertHunt({ account }, { status: 'recording', endedAt: null, recordingDeviceId });
 }
 
 describe('tab bar', () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { Screen } from '../components/layout/Screen';
 import { createTestApp } from './createTestApp';
 import { reportFix } from './findDrafts';
 import { advanceTimers, renderApp } from './renderApp';
@@ -12,7 +13,7 @@ export async function typeText(label, text) {
 
 /** Launches the app with an empty Map tab, then opens `url` if there is one. */
 export async function openScreen(app, url) {
-  const { getPathname } = await renderApp(app, '/', { '(account)/(tabs)/index': () => null });
+  const { getPathname } = await renderApp(app, '/', { '(account)/(tabs)/index': () => <Screen /> });
   if (url) act(() => router.push(url));
   await advanceTimers(0);
   return { ...app, getPathname };
