@@ -1,14 +1,25 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { i18n } from '../i18n/i18n';
+import { RecordConflictError } from '../services/storage/recordConflictError';
 import { playHaptic } from '../utils/haptics';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
+
+/** The messages of ENOSPC and of SQLITE_FULL. */
+const STORAGE_FULL_PATTERN = /no space left|disk is full/i;
 
 type AsyncAction<Args extends unknown[]> = [
   runAction: (...args: Args) => Promise<void>,
   isPending: boolean,
 ];
+
+/** A `RecordConflictError` overrides the caller's `errorMessage`, because a retry cannot succeed. */
+function describeFailure(error: unknown, errorMessage: string | undefined): string {
+  if (error instanceof RecordConflictError) return i18n.t(`common.saveFailed.${error.reason}`);
+  const cause = STORAGE_FULL_PATTERN.test(String(error)) ? 'storageFull' : 'unknown';
+  return errorMessage ?? i18n.t(`common.saveFailed.${cause}`);
+}
 
 /**
  * Wraps `action` for a control. A call made while another is pending is ignored. It never rejects:
@@ -19,7 +30,6 @@ export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   errorMessage?: string,
 ): AsyncAction<Args> {
-  const { t } = useTranslation();
   const { errorLog } = useServices();
   const toastStore = useToast();
   const [isPending, setIsPending] = useState(false);
@@ -37,7 +47,7 @@ export function useAsyncAction<Args extends unknown[]>(
     } catch (error) {
       errorLog.logError(operation, error);
       playHaptic('error');
-      toastStore.showToast({ kind: 'error', message: errorMessage ?? t('common.saveFailed') });
+      toastStore.showToast({ kind: 'error', message: describeFailure(error, errorMessage) });
     } finally {
       isRunningRef.current = false;
       setIsPending(false);

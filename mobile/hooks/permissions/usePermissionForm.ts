@@ -15,6 +15,7 @@ import {
   createPermissionFormSchema,
   type PermissionFormValues,
 } from '../../validation/permissionSchemas';
+import { pickDirtyValues } from '../pickDirtyValues';
 import { useAsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useGoBack } from '../useGoBack';
@@ -64,16 +65,18 @@ export function usePermissionForm(initialDraft: Permission | undefined): Permiss
     resolver: zodResolver(createPermissionFormSchema(clock)),
     defaultValues: buildDefaultValues(stores, clock, initialDraft),
   });
-  const { dialogProps, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { isDirty, dirtyFields } = formState;
+  const { dialogProps, disableGuard } = useDiscardGuard(isDirty);
 
   async function saveValues(values: PermissionFormValues): Promise<void> {
+    const { intent, ...input } = values;
     const draft = draftId
-      ? await permissionService.updateDraft(draftId, values)
-      : await permissionService.createDraft(values);
+      ? await permissionService.updateDraft(draftId, pickDirtyValues(input, dirtyFields))
+      : await permissionService.createDraft(input);
     setDraftId(draft.id);
-    reset(values);
+    reset(buildDefaultValues(stores, clock, draft));
     Keyboard.dismiss();
-    if (values.intent === 'send') {
+    if (intent === 'send') {
       setReviewedDraft(draft);
       return;
     }

@@ -18,5 +18,10 @@ export const common = {
   tryAgain: 'Try again',
   undo: 'Undo',
   openSettings: 'Open Settings',
-  saveFailed: 'Couldn’t save that. Free up some space on your phone and try again.',
+  saveFailed: {
+    deleted: 'Couldn’t save that. It was deleted on another phone.',
+    frozen: 'Couldn’t save that. This request was sent or revoked on another phone.',
+    storageFull: 'Couldn’t save that. Free up some space on your phone and try again.',
+    unknown: 'Couldn’t save that. Please try again.',
+  },
 } as const;

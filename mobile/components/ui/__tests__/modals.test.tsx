@@ -57,6 +57,18 @@ test('shows a failed action inside the open sheet', async () => {
   expect(within(screen.getByTestId('modal')).getByRole('alert')).toHaveTextContent(/Couldn’t save/);
 });
 
+test.each([
+  ['database or disk is full', /Free up some space/],
+  ['database is locked', /Couldn’t save that. Please try again/],
+])('describes the failure "%s"', async (errorMessage, expectedText) => {
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  await renderOpenSheet({ onSave: jest.fn().mockRejectedValue(new Error(errorMessage)) });
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+});
+
 test('dismisses the error toast when a retry succeeds', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   await renderOpenSheet({ onSave: jest.fn().mockImplementationOnce(throwStorageError) });
