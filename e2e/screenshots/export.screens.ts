@@ -3,7 +3,7 @@ import type { FrameLocator } from '@playwright/test';
 import { test } from '../support/fixtures';
 import type { PreviewDriver } from '../support/previewDriver';
 
-/** Blocks the read of the first photo. After `resume`, that photo is missing. */
+/** Blocks the read of the first file. After `resume`, that file is not on the phone. */
 async function startBlockedExport(preview: PreviewDriver, phone: FrameLocator) {
   const account = await preview.getAccount();
   const blockedRead = account.evaluateHandle(({ adapters: { fileStore } }) => {
@@ -41,6 +41,7 @@ test('export', async ({ preview, phone, captureScreen }) => {
   await phone.getByText('Export canceled').waitFor();
   await captureScreen('export-canceled');
 
+  await preview.setIsAirplaneMode(true);
   const read = await startBlockedExport(preview, phone);
   await read.evaluate(({ resume }) => resume());
   await phone.getByText('Your export is ready').waitFor({ timeout: 0 });
@@ -54,4 +55,21 @@ test('export without records', async ({ preview, phone, captureScreen }) => {
   await preview.setProState('active');
   await phone.getByText('Nothing to export yet').waitFor();
   await captureScreen('export-empty');
+});
+
+test('export of more photos than one zip holds', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/more' });
+  const account = await preview.getAccount();
+  await account.evaluate(({ exportService }) => {
+    const images = { mediaKeys: Array<string>(1500).fill(''), photoCount: 1500 };
+    exportService.listImageBatches = () => [
+      { ...images, id: '2026-1', year: '2026', partNumber: 1 },
+      { ...images, id: '2026-2', year: '2026', partNumber: 2 },
+      { ...images, id: '2025', year: '2025', partNumber: null },
+      { ...images, id: '2024', year: '2024', partNumber: null },
+    ];
+  });
+  await phone.getByRole('button', { name: 'Export everything' }).click();
+  await phone.getByRole('radio', { name: '2025' }).click();
+  await captureScreen('export-by-year');
 });

@@ -3,6 +3,7 @@ import { useRecords } from './useRecords';
 export function useRecordCounts(): Record<'hunts' | 'finds' | 'photos', number> {
   const hunts = useRecords('hunt');
   const finds = useRecords('find');
-  const photoKeys = finds.flatMap((find) => find.photoKeys);
+  const permissions = useRecords('permission');
+  const photoKeys = [...finds, ...permissions].flatMap((record) => record.photoKeys);
   return { hunts: hunts.length, finds: finds.length, photos: photoKeys.length };
 }

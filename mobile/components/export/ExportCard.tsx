@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ExportState } from '../../hooks/export/useDataExport';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { i18n } from '../../i18n/i18n';
+import { getRemoteFileCount } from '../../services/sync/syncState';
 import { formatNumber, joinCaption } from '../../utils/measureFormatters';
 import { GlowCard } from '../ui/GlowCard';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -19,6 +21,7 @@ function formatFileSize(sizeBytes: number): string {
 export function ExportCard({ state }: { state: ExportState }): ReactElement {
   const { t } = useTranslation();
   const stage = state.status === 'running' || state.status === 'ready' ? state.status : 'idle';
+  const hasRemoteFiles = useSyncState(getRemoteFileCount) > 0;
 
   return (
     <GlowCard tone={stage === 'ready' ? 'success' : 'accent'} className="gap-3">
@@ -28,7 +31,11 @@ export function ExportCard({ state }: { state: ExportState }): ReactElement {
           {t(`export.${stage}.title`)}
         </Text>
         <Text variant="footnote" color="foreground" className="text-center">
-          {t(`export.${stage}.message`)}
+          {t(
+            stage === 'idle' && hasRemoteFiles
+              ? 'export.idle.downloadMessage'
+              : `export.${stage}.message`,
+          )}
         </Text>
       </View>
       {state.status === 'running' && (

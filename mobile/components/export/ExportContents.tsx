@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { DataExport } from '../../hooks/export/useDataExport';
 import { useRecordCounts } from '../../hooks/useRecordCounts';
 import { formatNumber } from '../../utils/measureFormatters';
 import { FeatureRow } from '../billing/FeatureRow';
@@ -15,9 +16,15 @@ const PARTS = [
   { name: 'records', format: 'JSON', icon: 'document-text-outline', tone: 'info' },
 ] as const;
 
-export function ExportContents({ includesImages }: { includesImages: boolean }): ReactElement {
+export function ExportContents({ dataExport }: { dataExport: DataExport }): ReactElement {
   const { t } = useTranslation();
-  const counts = useRecordCounts();
+  const { state, includesImages, imageBatch } = dataExport;
+  const recordCounts = useRecordCounts();
+  const plannedPhotoCount = imageBatch?.photoCount ?? recordCounts.photos;
+  const counts = {
+    ...recordCounts,
+    photos: state.status === 'ready' ? state.archive.photoCount : plannedPhotoCount,
+  };
   const parts = PARTS.filter(({ name }) => includesImages || name !== 'photos');
 
   function getLabel(name: (typeof PARTS)[number]['name']): string {

@@ -3,19 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDataExport } from '../../hooks/export/useDataExport';
+import { useSyncState } from '../../hooks/sync/useSyncState';
 import { useHasRecords } from '../../hooks/useHasRecords';
+import { hasCompletedFirstPull } from '../../services/sync/syncState';
 import { MessageScreen } from '../layout/MessageScreen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { UnreadableRecordsNotice } from '../sync/UnreadableRecordsNotice';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 import { ExportButton } from './ExportButton';
 import { ExportCard } from './ExportCard';
 import { ExportContents } from './ExportContents';
 import { ExportNotices } from './ExportNotices';
-import { FirstPullNotice } from './FirstPullNotice';
+import { ImageBatchPicker } from './ImageBatchPicker';
 
 export function ExportPage(): ReactElement {
   const { t } = useTranslation();
@@ -23,6 +26,10 @@ export function ExportPage(): ReactElement {
   const hasRecords = useHasRecords();
   const dataExport = useDataExport();
   const { state, includesImages, setIncludesImages } = dataExport;
+  const isPulled = useSyncState(hasCompletedFirstPull);
+  const firstPullNotice = !isPulled && (
+    <Notice icon="cloud-offline-outline" message={t('export.notSynced')} />
+  );
   const header = <ScreenHeader title={t('export.title')} />;
 
   if (!hasRecords) {
@@ -33,7 +40,7 @@ export function ExportPage(): ReactElement {
         title={t('export.empty.title')}
         message={t('export.empty.message')}
       >
-        <FirstPullNotice />
+        {firstPullNotice}
         <Button label={t('export.empty.action')} onPress={() => router.dismissTo('/')} />
       </MessageScreen>
     );
@@ -52,7 +59,7 @@ export function ExportPage(): ReactElement {
     // The key returns the scroll position to the top, where the progress and the result are.
     <ScrollScreen key={state.status} header={header} footer={footer}>
       <ExportNotices state={state} />
-      <FirstPullNotice />
+      {firstPullNotice}
       <UnreadableRecordsNotice />
       <ExportCard state={state} />
       {state.status !== 'running' && state.status !== 'ready' && (
@@ -63,7 +70,8 @@ export function ExportPage(): ReactElement {
           onChange={setIncludesImages}
         />
       )}
-      <ExportContents includesImages={includesImages} />
+      {state.status !== 'running' && <ImageBatchPicker dataExport={dataExport} />}
+      <ExportContents dataExport={dataExport} />
     </ScrollScreen>
   );
 }

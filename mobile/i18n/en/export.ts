@@ -3,6 +3,8 @@ export const exportTexts = {
   idle: {
     title: 'Yours to keep',
     message: 'One zip that opens without Furrow. It’s made on this phone, so it needs no signal.',
+    downloadMessage:
+      'One zip that opens without Furrow. Some files have to download first, so Wi-Fi is best.',
   },
   running: { title: 'Packing your export', message: 'Keep this screen open until it’s done.' },
   ready: {
@@ -31,9 +33,14 @@ export const exportTexts = {
       label_other: '{{amount}} photos',
       hint: 'Named by find number',
     },
-    records: { label: 'Every record', hint: 'Permissions and settings too' },
+    records: { label: 'Every record', hint: 'Sites, permissions and settings too' },
   },
   includePhotos: 'Include photos',
+  batches: {
+    title: 'Photos from',
+    hint: 'Too many photos for one zip, so export them a year at a time. Each zip has all your records.',
+    part: '{{year}}, part {{partNumber}}',
+  },
   privacy: 'It holds your exact findspots. Share it with care.',
   start: 'Create export',
   share: 'Save or share',
@@ -57,7 +64,8 @@ export const exportTexts = {
     image_other: '{{count}} photos aren’t on this phone',
     track_one: '1 trail isn’t on this phone',
     track_other: '{{count}} trails aren’t on this phone',
-    message: 'The zip lists what’s missing. Sync your phones, then export again.',
+    message:
+      'The zip lists what couldn’t be downloaded. Check your signal and free space, sync your phones, then export again.',
     action: 'Open Sync',
   },
   flagName: 'Flag',
@@ -67,11 +75,11 @@ export const exportTexts = {
 finds.csv     Your finds, for a spreadsheet. Grid references cover Great Britain.
 hunts/        A GPX file for each hunt: its trail, finds and flags.
 photos/       Your photos, named by find number, if you included them.
-media/        Each hunt's raw GPS log and, with the photos, your map overlays.
-records.json  Every record, exactly as Furrow stores it.
+media/        Each hunt's raw GPS log and, with the photos, your permission photos and map overlays.
+records.json  Every record in full, including sites, permissions and settings.
 
 Measurements are metric. Latitude and longitude are WGS 84.
 `,
-    missing: 'These files weren’t on the phone, so they are missing here:',
+    missing: 'These files weren’t on the phone and couldn’t be downloaded:',
   },
 } as const;

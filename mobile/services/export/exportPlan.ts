@@ -1,4 +1,5 @@
 import {
+  formatFindNumber,
   formatTimestamp,
   getMediaKeys,
   type Entity,
@@ -6,6 +7,7 @@ import {
   type Find,
   type Flag,
   type Hunt,
+  type Site,
   type SyncRecord,
 } from '@furrow/core';
 
@@ -37,6 +39,7 @@ export interface ExportPlan {
   exportedAt: string;
   recordsByEntity: Record<string, readonly EntityRecord<Entity>[]>;
   finds: readonly Find[];
+  sites: readonly Site[];
   hunts: PlannedHunt[];
   media: PlannedMedia[];
 }
@@ -62,14 +65,22 @@ function getHuntStem(hunt: Hunt): string {
   return `${date} ${title}`.replace(RESERVED_CHARACTER_PATTERN, ' ').trim();
 }
 
+function getArchivePath(
+  record: SyncRecord,
+  mediaKey: string,
+  index: number,
+  reservePath: ReservePath,
+): string {
+  if (record.entity !== 'find' || !record.payload) return `media/${mediaKey}`;
+  const label = formatFindNumber(record.payload) ?? `unnumbered-${record.id.slice(0, 8)}`;
+  return reservePath(`photos/find-${label}-${index + 1}`, 'jpg');
+}
+
 function planRecordMedia(record: SyncRecord, reservePath: ReservePath): PlannedMedia[] {
   return getMediaKeys(record).map((mediaKey, index) => ({
     mediaKey,
     kind: record.entity === 'hunt' ? 'track' : 'image',
-    path:
-      record.entity === 'find'
-        ? reservePath(`photos/find-${record.payload?.findNumber}-${index + 1}`, 'jpg')
-        : `media/${mediaKey}`,
+    path: getArchivePath(record, mediaKey, index, reservePath),
   }));
 }
 
@@ -79,17 +90,20 @@ export function planExport(
 ): ExportPlan {
   const reservePath = createPathReserver();
   const hunts = stores.hunt.getState().getAll();
+  // The stored `complianceStatus` predates any later change of rules or of Pro access.
+  const finds = stores.find
+    .getState()
+    .getAll()
+    .map((find) => ({ ...find, complianceStatus: checkFind(find).status }));
+  const storedRecordsByEntity = Object.fromEntries(
+    Object.entries(stores).map(([entity, store]) => [entity, store.getState().getAll()]),
+  );
 
   return {
     exportedAt: formatTimestamp(adapters.clock.getNowMs()),
-    recordsByEntity: Object.fromEntries(
-      Object.entries(stores).map(([entity, store]) => [entity, store.getState().getAll()]),
-    ),
-    // The stored status predates any later change of region or of Pro access.
-    finds: stores.find
-      .getState()
-      .getAll()
-      .map((find) => ({ ...find, complianceStatus: checkFind(find).status })),
+    recordsByEntity: { ...storedRecordsByEntity, find: finds },
+    finds,
+    sites: stores.site.getState().getAll(),
     hunts: hunts.map((hunt) => ({
       hunt,
       finds: stores.find.getState().getByHuntId(hunt.id),

@@ -5,11 +5,15 @@ import type { ComplianceService } from '../compliance/complianceService';
 import { getMediaPath } from '../media/mediaPaths';
 import { planExport, type PlannedMedia } from './exportPlan';
 import { formatFieldTime } from './fieldTime';
+import { countPhotos, listImageBatches, type ImageBatch } from './imageBatches';
+import { createMediaReader } from './mediaReader';
 import { writeArchive } from './writeArchive';
 import { createZipWriter, ZIP_LIMITS, ZipLimitError } from './zipWriter';
 
 interface ExportOptions {
   includesImages: boolean;
+  /** Limits the images to this batch. */
+  imageBatch?: ImageBatch;
   signal?: AbortSignal;
   /** Receives a fraction from 0 to 1. */
   onProgress?: (fraction: number) => void;
@@ -18,7 +22,8 @@ interface ExportOptions {
 export interface ExportedArchive {
   file: { uri: string; fileName: string; mimeType: string };
   sizeBytes: number;
-  /** The files that records name but that are not on this phone. */
+  photoCount: number;
+  /** The files that are not on this phone and could not be downloaded. */
   missingCounts: Record<PlannedMedia['kind'], number>;
 }
 
@@ -28,9 +33,23 @@ export type ExportResult =
 export interface ExportService {
   /** Replaces the previous archive, and leaves no partial one. Never rejects. */
   exportData(options: ExportOptions): Promise<ExportResult>;
+  listImageBatches(): ImageBatch[];
 }
 
 class ExportCancelledError extends Error {}
+
+function selectMedia(
+  media: PlannedMedia[],
+  { includesImages, imageBatch }: ExportOptions,
+): PlannedMedia[] {
+  if (includesImages && !imageBatch) return media;
+  const imageKeys = new Set(includesImages ? imageBatch?.mediaKeys : []);
+  return media.filter(({ kind, mediaKey }) => kind === 'track' || imageKeys.has(mediaKey));
+}
+
+function countPlannedPhotos(media: readonly PlannedMedia[]): number {
+  return countPhotos(media.map(({ mediaKey }) => mediaKey));
+}
 
 export function createExportService(
   context: AccountContext,
@@ -58,14 +77,17 @@ export function createExportService(
 
   async function buildArchive(options: ExportOptions): Promise<ExportedArchive> {
     const plan = planExport(context, complianceService);
-    const media = plan.media.filter(({ kind }) => options.includesImages || kind !== 'image');
+    const media = selectMedia(plan.media, options);
     await checkImageSize(media);
 
     const utcOffsetMinutes = clock.getUtcOffsetMinutes(clock.getNowMs());
-    const fileName = `furrow-${formatFieldTime(plan.exportedAt, utcOffsetMinutes, 'YYYY-MM-DD')}.zip`;
+    const date = formatFieldTime(plan.exportedAt, utcOffsetMinutes, 'YYYY-MM-DD');
+    const batchSuffix = options.imageBatch ? `-photos-${options.imageBatch.id}` : '';
+    const fileName = `furrow-${date}${batchSuffix}.zip`;
     const file = await fileStore.createTemporaryFile(fileName);
     const writer = createZipWriter(file, plan.exportedAt);
-    const missingMedia = await writeArchive(context, { ...plan, media }, writer, (fraction) => {
+    const readMedia = createMediaReader(context, options.signal);
+    const missingMedia = await writeArchive({ ...plan, media }, readMedia, writer, (fraction) => {
       if (options.signal?.aborted || closeSignal.aborted) throw new ExportCancelledError();
       options.onProgress?.(fraction);
     });
@@ -75,6 +97,7 @@ export function createExportService(
     return {
       file: { uri: file.getUri(), fileName, mimeType: 'application/zip' },
       sizeBytes,
+      photoCount: countPlannedPhotos(media) - countPlannedPhotos(missingMedia),
       missingCounts: { image: missingImageCount, track: missingMedia.length - missingImageCount },
     };
   }
@@ -96,5 +119,9 @@ export function createExportService(
   void mutex.runExclusive(deleteArchive);
   closeSignal.addEventListener('abort', () => void mutex.runExclusive(deleteArchive));
 
-  return { exportData: (options) => mutex.runExclusive(() => exportData(options)) };
+  return {
+    exportData: (options) => mutex.runExclusive(() => exportData(options)),
+    listImageBatches: () =>
+      listImageBatches(context.storage.getStoredRecords().map(({ record }) => record)),
+  };
 }

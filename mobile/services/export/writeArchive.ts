@@ -1,40 +1,39 @@
-import { analyzeTrack } from '@furrow/core';
+import { analyzeTrack, parseTrackFile } from '@furrow/core';
+import { strFromU8 } from 'fflate';
 
 import { i18n } from '../../i18n/i18n';
-import type { AccountContext } from '../accountContext';
-import { readTrackEntries } from '../hunts/trackFiles';
-import { getMediaPath } from '../media/mediaPaths';
 import type { ExportPlan, PlannedHunt, PlannedMedia } from './exportPlan';
 import { formatFindsCsv, type FindRow } from './findsCsv';
 import { formatHuntGpx } from './huntGpx';
+import type { ReadMedia } from './mediaReader';
 import type { ZipWriter } from './zipWriter';
 
-const EXPORT_FORMAT_VERSION = 1;
+const EXPORT_FORMAT_VERSION = 2;
 
-function readMedia(
-  { adapters: { fileStore }, userId }: AccountContext,
-  { mediaKey, kind }: PlannedMedia,
-): Promise<string | Uint8Array | null> {
-  const path = getMediaPath(userId, mediaKey);
-  return kind === 'track' ? fileStore.readText(path) : fileStore.readBytes(path);
-}
-
-async function buildGpx(context: AccountContext, plannedHunt: PlannedHunt): Promise<string> {
-  const entries = await readTrackEntries(context, plannedHunt.hunt);
-  return formatHuntGpx({ ...plannedHunt, segments: analyzeTrack(entries ?? []).segments });
+/** Without `trackText`, the GPX file holds only the finds and flags. */
+async function writeHunt(
+  writer: ZipWriter,
+  plannedHunt: PlannedHunt,
+  trackPath: string,
+  trackText: string | null,
+): Promise<void> {
+  const { segments } = analyzeTrack(parseTrackFile(trackText ?? ''));
+  await writer.writeEntry(plannedHunt.path, formatHuntGpx({ ...plannedHunt, segments }));
+  if (trackText !== null) await writer.writeEntry(trackPath, trackText);
 }
 
 function buildFindRows(
-  { finds, hunts }: ExportPlan,
+  { finds, hunts, sites }: ExportPlan,
   mediaPaths: Record<string, string>,
 ): FindRow[] {
   const siteNamesByHuntId = new Map<string | null, string | null>(
     hunts.map(({ hunt }) => [hunt.id, hunt.siteName]),
   );
+  const siteNamesById = new Map<string | null, string>(sites.map(({ id, name }) => [id, name]));
   return finds
     .map((find) => ({
       find,
-      siteName: siteNamesByHuntId.get(find.huntId) ?? null,
+      siteName: siteNamesByHuntId.get(find.huntId) ?? siteNamesById.get(find.siteId) ?? null,
       photoPaths: find.photoKeys.flatMap((photoKey) => mediaPaths[photoKey] ?? []),
     }))
     .sort((first, second) => (first.find.findNumber ?? 0) - (second.find.findNumber ?? 0));
@@ -48,29 +47,26 @@ function formatReadme(missingMedia: readonly PlannedMedia[]): string {
 }
 
 /**
- * Writes every entry of `plan`, and resolves to the media that is not on this phone.
+ * Writes every entry of `plan`, and resolves to the media that `readMedia` could not provide.
  * `onProgress` receives a fraction from 0 to 1, and stops the export by throwing.
  */
 export async function writeArchive(
-  context: AccountContext,
   plan: ExportPlan,
+  readMedia: ReadMedia,
   writer: ZipWriter,
   onProgress: (fraction: number) => void,
 ): Promise<PlannedMedia[]> {
   const { exportedAt, recordsByEntity: records, hunts, media } = plan;
-  const stepCount = hunts.length + media.length;
+  const huntsByTrackKey = new Map(hunts.map((planned) => [planned.hunt.trackKey, planned]));
   const mediaPaths: Record<string, string> = {};
 
-  for (const [index, plannedHunt] of hunts.entries()) {
-    onProgress(index / stepCount);
-    await writer.writeEntry(plannedHunt.path, await buildGpx(context, plannedHunt));
-  }
-  for (const [index, plannedMedia] of media.entries()) {
-    onProgress((hunts.length + index) / stepCount);
-    const contents = await readMedia(context, plannedMedia);
-    if (contents === null) continue;
-    await writer.writeEntry(plannedMedia.path, contents);
-    mediaPaths[plannedMedia.mediaKey] = plannedMedia.path;
+  for (const [index, { mediaKey, path }] of media.entries()) {
+    onProgress(index / media.length);
+    const bytes = await readMedia(mediaKey);
+    const plannedHunt = huntsByTrackKey.get(mediaKey);
+    if (plannedHunt) await writeHunt(writer, plannedHunt, path, bytes && strFromU8(bytes));
+    else if (bytes) await writer.writeEntry(path, bytes);
+    if (bytes) mediaPaths[mediaKey] = path;
   }
 
   const missingMedia = media.filter(({ mediaKey }) => !mediaPaths[mediaKey]);

@@ -90,6 +90,11 @@ export function getUnsyncedCount({ dirtyRecordCount, uploadCount }: SyncState): 
   return dirtyRecordCount + uploadCount;
 }
 
+/** The files that records name and that this phone has not downloaded. */
+export function getRemoteFileCount({ downloadCount, deferredFileCount }: SyncState): number {
+  return downloadCount + deferredFileCount;
+}
+
 /** False until this phone has held all of the account's records once. */
 export function hasCompletedFirstPull({ lastPulledAt }: SyncState): boolean {
   return lastPulledAt !== null;
