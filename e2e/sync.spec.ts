@@ -44,12 +44,12 @@ test('a new phone shows a photo when it arrives', async ({ page, preview, phone 
   await replacePhone(preview, phone);
   await phone.getByRole('tab', { name: 'Finds' }).click();
   await phone.getByRole('button', { name: /Coin 1/ }).click();
-  await phone.getByText(/not on this phone/i).waitFor();
+  await phone.getByText('Downloading photo…').waitFor();
 
   releaseDownloads();
 
   await expect(phone.getByLabel('Photo 1 of 1').locator('img')).toBeVisible();
-  await expect(phone.getByText(/not on this phone/i)).toBeHidden();
+  await expect(phone.getByText('Downloading photo…')).toBeHidden();
 });
 
 test('a new phone shows a trail when it arrives', async ({ page, preview, phone }) => {

@@ -1,7 +1,13 @@
 import { openNewFind, pressButton } from '../support/findSteps';
 import { test } from '../support/fixtures';
-import { pressFlag, startHunt } from '../support/liveHunt';
-import { dragDown, getSyncButton, holdRequests, logCoinWithPhoto } from '../support/syncSteps';
+import { endHunt, pressFlag, startHunt } from '../support/liveHunt';
+import {
+  dragDown,
+  getSyncButton,
+  holdRequests,
+  logCoinWithPhoto,
+  replacePhone,
+} from '../support/syncSteps';
 
 test('sync without pending work', async ({ page, preview, phone, captureScreen }) => {
   await preview.startAs('sample');
@@ -55,4 +61,50 @@ test('the first pull', async ({ page, preview, phone, captureScreen }) => {
   await preview.relaunchApp('/history');
   await phone.getByText('Used Furrow before?').waitFor();
   await captureScreen('sync-first-pull-offline');
+});
+
+/** Each entry applies on top of the previous ones. */
+const STATE_CHANGES_BY_NAME = {
+  'files-online': { deferredFileCount: 29_750 },
+  'low-space': { isLowOnSpace: true },
+  'newer-records': { deferredFileCount: 0, newerRecordCount: 3 },
+  restoring: { newerRecordCount: 0, isRestoring: true },
+  intercepted: { isRestoring: false, failureCode: 'invalid_response' },
+  'update-needed': { failureCode: 'update_required' },
+} as const;
+
+test('sync notices', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample');
+  await getSyncButton(phone, 'Synced').click();
+  const account = await preview.getAccount();
+  for (const [name, changes] of Object.entries(STATE_CHANGES_BY_NAME)) {
+    await account.evaluate(({ syncService }, state) => syncService.store.setState(state), changes);
+    await captureScreen(`sync-${name}`);
+  }
+});
+
+test('files that are not on this phone', async ({ page, preview, phone, captureScreen }) => {
+  await preview.startAs('new');
+  await startHunt(phone);
+  await preview.walkMeters(50);
+  await logCoinWithPhoto(phone);
+  const upload = page.waitForResponse('**/media/track-*.csv');
+  await endHunt(phone);
+  await upload;
+  await holdRequests(page, '**/media/*');
+  await replacePhone(preview, phone);
+  await phone.getByRole('button', { name: /Long Meadow/ }).click();
+  await phone.getByText('Full trail not on this phone yet').waitFor();
+  await captureScreen('sync-trail-downloading');
+  await preview.openRoute('/history');
+  await phone.getByRole('tab', { name: 'Finds' }).click();
+  await phone.getByRole('button', { name: /Coin 1/ }).click();
+  await phone.getByText('Downloading photo…').waitFor();
+  await captureScreen('sync-photo-downloading');
+  await preview.setIsAirplaneMode(true);
+  await preview.relaunchApp('/history');
+  await phone.getByRole('tab', { name: 'Finds' }).click();
+  await phone.getByRole('button', { name: /Coin 1/ }).click();
+  await phone.getByText('It downloads when you have signal.').waitFor();
+  await captureScreen('sync-photo-offline');
 });

@@ -6,6 +6,7 @@ import { SectionList } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { PendingRecordRow } from '../../components/sync/PendingRecordRow';
+import { SyncNotices } from '../../components/sync/SyncNotices';
 import { SyncRefreshControl } from '../../components/sync/SyncRefreshControl';
 import { SyncSummary } from '../../components/sync/SyncSummary';
 import { SyncTotals } from '../../components/sync/SyncTotals';
@@ -43,7 +44,12 @@ export default function SyncScreen(): ReactElement {
           />
         )}
         stickySectionHeadersEnabled={false}
-        ListHeaderComponent={SyncSummary}
+        ListHeaderComponent={
+          <>
+            <SyncSummary />
+            <SyncNotices />
+          </>
+        }
         ListEmptyComponent={SyncTotals}
         refreshControl={<SyncRefreshControl />}
         indicatorStyle="white"

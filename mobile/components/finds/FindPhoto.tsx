@@ -1,13 +1,23 @@
+import { COLORS } from '@furrow/theme';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useMediaDownload } from '../../hooks/sync/useMediaDownload';
+import { useMediaFetch } from '../../hooks/sync/useMediaFetch';
 import { useAccount } from '../../hooks/useServices';
 import { Glow } from '../ui/Glow';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+const ICON_BY_RESULT = {
+  available: 'alert-circle-outline',
+  offline: 'cloud-offline-outline',
+  notUploaded: 'time-outline',
+  lowSpace: 'phone-portrait-outline',
+  failed: 'alert-circle-outline',
+} as const;
 
 interface FindPhotoProps {
   photoKey: string;
@@ -20,7 +30,7 @@ interface FindPhotoProps {
 export function FindPhoto({
   photoKey,
   contentFit = 'cover',
-  placeholder = <MissingPhotoMessage />,
+  placeholder,
 }: FindPhotoProps): ReactElement {
   const { photoService } = useAccount();
   const [downloadCount, setDownloadCount] = useState(0);
@@ -29,7 +39,8 @@ export function FindPhoto({
   const loadKey = `${photoKey}:${downloadCount}`;
   const [failedLoadKey, setFailedLoadKey] = useState<string | null>(null);
 
-  if (failedLoadKey === loadKey) return placeholder;
+  if (failedLoadKey === loadKey)
+    return <MissingPhoto photoKey={photoKey} placeholder={placeholder} />;
   return (
     <Image
       key={loadKey}
@@ -44,18 +55,33 @@ export function FindPhoto({
   );
 }
 
-function MissingPhotoMessage(): ReactElement {
+/** Requests the file for as long as it is displayed. */
+function MissingPhoto({ photoKey, placeholder }: Omit<FindPhotoProps, 'contentFit'>): ReactElement {
   const { t } = useTranslation();
+  const status = useMediaFetch(photoKey);
+  if (placeholder) return placeholder;
+
   return (
     <View className="absolute inset-0 items-center justify-center gap-1 bg-surface px-6">
       <Glow tone="neutral" peakOpacity={0.22} />
-      <Icon name="cloud-download-outline" size={32} color="secondary" />
-      <Text variant="labelBold" className="mt-1 text-center">
-        {t('finds.photo.missing')}
-      </Text>
-      <Text variant="caption" className="text-center">
-        {t('finds.photo.missingHint')}
-      </Text>
+      {status === 'downloading' ? (
+        <>
+          <ActivityIndicator color={COLORS.accent} />
+          <Text variant="labelBold" className="mt-2 text-center">
+            {t('sync.photo.downloading')}
+          </Text>
+        </>
+      ) : (
+        <>
+          <Icon name={ICON_BY_RESULT[status]} size={32} color="secondary" />
+          <Text variant="labelBold" className="mt-1 text-center">
+            {t(status === 'available' ? 'sync.photo.unreadable' : 'sync.photo.missing')}
+          </Text>
+          <Text variant="caption" className="text-center">
+            {t(`sync.fetchHints.${status}`)}
+          </Text>
+        </>
+      )}
     </View>
   );
 }

@@ -21,7 +21,9 @@ export function TrackNotice({ track }: { track: HuntTrack }): ReactElement | nul
     <Notice
       {...NOTICE_STYLES[status]}
       title={t(`hunts.track.${status}Title`)}
-      message={t(`hunts.track.${status}Message`)}
+      message={t(`hunts.track.${status}Message`, {
+        hint: t(`sync.fetchHints.${track.fetchStatus}`),
+      })}
       action={status === 'failed' ? retryAction : undefined}
     />
   );

@@ -12,11 +12,20 @@ import { GlowCard } from '../ui/GlowCard';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-function getSummaryKey(state: SyncState): keyof typeof sync.summaries {
+type SummaryKey = keyof typeof sync.summaries;
+
+const SUMMARY_KEY_BY_FAILURE_CODE: Record<string, SummaryKey> = {
+  storage_error: 'storage',
+  update_required: 'updateNeeded',
+  invalid_response: 'intercepted',
+};
+
+function getSummaryKey(state: SyncState): SummaryKey {
   const status = getSyncStatus(state);
+  if (state.isRestoring && (status === 'syncing' || status === 'waiting')) return 'restoring';
   if (status !== 'failed') return status;
   if (state.failureCode === null) return 'problems';
-  return state.failureCode === 'storage_error' ? 'storage' : 'server';
+  return SUMMARY_KEY_BY_FAILURE_CODE[state.failureCode] ?? 'server';
 }
 
 export function SyncSummary(): ReactElement {

@@ -16,11 +16,14 @@ const TOTALS = [
   { name: 'photos', icon: 'images-outline' },
 ] as const;
 
-/** What the server holds. Only true while no record is pending. */
+/** This phone's counts, which equal the server's while no record is pending. */
 export function SyncTotals(): ReactElement | null {
   const { t } = useTranslation();
   const counts = useRecordCounts();
-  if (!useSyncState(hasCompletedFirstPull)) return null;
+  const areTotalsKnown = useSyncState(
+    (state) => hasCompletedFirstPull(state) && !state.isRestoring,
+  );
+  if (!areTotalsKnown) return null;
 
   return (
     <View className="gap-2">

@@ -2,6 +2,7 @@ import type { Hunt, TrackAnalysis } from '@furrow/core';
 import { useEffect, useState } from 'react';
 
 import { useMediaDownload } from '../sync/useMediaDownload';
+import { useMediaFetch, type MediaFetchStatus } from '../sync/useMediaFetch';
 import { useAccount, useServices } from '../useServices';
 
 interface TrackState {
@@ -12,32 +13,42 @@ interface TrackState {
 }
 
 export interface HuntTrack extends TrackState {
+  /** The state of the download that the status `missing` starts. */
+  fetchStatus: MediaFetchStatus;
   reloadTrack: () => void;
 }
 
 const LOADING_STATE: TrackState = { status: 'loading', analysis: null };
 const NO_TRAIL_STATE: TrackState = { status: 'noTrail', analysis: null };
 
-/** Reads a finished hunt's track file. The calling component is keyed by the hunt's id. */
+/** Reads a finished hunt's track file, and downloads it when it is not on this phone. */
 export function useHuntTrack({ id, simplifiedTrack, trackKey }: Hunt): HuntTrack {
   const { errorLog } = useServices();
   const { huntService } = useAccount();
-  const [state, setState] = useState(LOADING_STATE);
+  const [result, setResult] = useState<TrackState & { trackKey: string }>();
+  const state = result?.trackKey === trackKey ? result : LOADING_STATE;
   const hasTrail = simplifiedTrack.length > 0;
   const shouldLoad = hasTrail && state.status === 'loading';
-  const reloadTrack = (): void => setState(LOADING_STATE);
+  const reloadTrack = (): void => setResult(undefined);
   useMediaDownload(trackKey, reloadTrack);
+  const fetchStatus = useMediaFetch(trackKey, state.status === 'missing');
 
   useEffect(() => {
     if (!shouldLoad) return;
+    let isCurrent = true;
     huntService.loadTrack(id).then(
-      (analysis) => setState({ status: analysis ? 'loaded' : 'missing', analysis }),
+      (analysis) => {
+        if (isCurrent) setResult({ trackKey, status: analysis ? 'loaded' : 'missing', analysis });
+      },
       (error: unknown) => {
         errorLog.logError('loadTrack', error);
-        setState({ status: 'failed', analysis: null });
+        if (isCurrent) setResult({ trackKey, status: 'failed', analysis: null });
       },
     );
-  }, [errorLog, huntService, id, shouldLoad]);
+    return () => {
+      isCurrent = false;
+    };
+  }, [errorLog, huntService, id, shouldLoad, trackKey]);
 
-  return { ...(hasTrail ? state : NO_TRAIL_STATE), reloadTrack };
+  return { ...(hasTrail ? state : NO_TRAIL_STATE), fetchStatus, reloadTrack };
 }

@@ -1,3 +1,4 @@
+import { sortByTime } from '@furrow/core';
 import { useEffect, useMemo, useState } from 'react';
 
 import type { StoredRecord } from '../../services/storage/storedRecord';
@@ -22,11 +23,11 @@ export function usePendingSections(): PendingSection[] {
   }, [store, listPendingRecords]);
 
   return useMemo(() => {
-    const listedRecords = pendingRecords
-      .filter((stored) => stored.isDirty || getTransferTasks(stored).length > 0)
-      .sort(
-        (first, second) => Date.parse(second.record.updatedAt) - Date.parse(first.record.updatedAt),
-      );
+    const listedRecords = sortByTime(
+      pendingRecords.filter((stored) => stored.isDirty || getTransferTasks(stored).length > 0),
+      ({ record }) => record.updatedAt,
+      'newestFirst',
+    );
     const sections: PendingSection[] = [
       { key: 'problems', data: listedRecords.filter(hasSyncProblem) },
       { key: 'waiting', data: listedRecords.filter((stored) => !hasSyncProblem(stored)) },

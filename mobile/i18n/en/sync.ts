@@ -34,11 +34,59 @@ export const sync = {
       title: 'Sync couldn’t save',
       message: 'Free up some space on your phone, then sync again.',
     },
+    restoring: {
+      title: 'Checking your backup',
+      message:
+        'Furrow is comparing this phone with your backup, and filling in whatever either one is missing.',
+    },
+    updateNeeded: {
+      title: 'Update Furrow to sync',
+      message:
+        'This version is too old to sync. Everything is saved on this phone, and syncs once you update.',
+    },
+    intercepted: {
+      title: 'Can’t get through',
+      message:
+        'Everything is saved on this phone. If this Wi-Fi has a sign-in page, open it, or try another network.',
+    },
     server: {
       title: 'Sync didn’t finish',
       message:
         'The server had a problem. Everything is saved on this phone, and Furrow keeps trying.',
     },
+  },
+  notices: {
+    deferredFiles: {
+      title_one: '1 older file is kept online',
+      title_other: '{{amount}} older files are kept online',
+      message: 'Older photos and trails download when you open them, or on Wi-Fi if there’s room.',
+    },
+    lowSpace: {
+      title: 'Your phone is low on space',
+      message_one:
+        '1 file stays online, to leave room for new photos. Free up some space to download it.',
+      message_other:
+        '{{amount}} files stay online, to leave room for new photos. Free up some space to download them.',
+    },
+    newerRecords: {
+      title_one: '1 item needs a newer Furrow',
+      title_other: '{{amount}} items need a newer Furrow',
+      message:
+        'Another phone has a newer version. Nothing is lost: update Furrow to see everything here.',
+    },
+  },
+  photo: {
+    downloading: 'Downloading photo…',
+    missing: 'Photo not on this phone yet',
+    unreadable: 'Couldn’t open this photo',
+  },
+  fetchHints: {
+    downloading: 'It’s downloading now.',
+    available: 'Its file may be damaged.',
+    offline: 'It downloads when you have signal.',
+    notUploaded: 'It appears once your other phone has synced.',
+    lowSpace: 'Free up some space on your phone to download it.',
+    failed: 'It didn’t download. Furrow tries again at the next sync.',
   },
   lastSynced: 'Last synced {{time}}',
   neverSynced: 'This phone hasn’t synced yet',

@@ -8,11 +8,12 @@ import { FindPhoto } from '../FindPhoto';
 
 const PHOTO_KEY = getPhotoKey(crypto.randomUUID());
 
-async function renderMissingPhoto() {
+async function renderMissingPhoto(fetchResult = new Promise(() => undefined)) {
   const app = await createTestApp();
+  jest.spyOn(app.account.syncService, 'fetchMedia').mockResolvedValue(fetchResult);
   const onMediaDownload = jest.spyOn(app.account.syncService, 'onMediaDownload');
   await renderComponent(app, () => <FindPhoto photoKey={PHOTO_KEY} />);
-  fireEvent(screen.UNSAFE_getByType(Image), 'error');
+  await act(async () => fireEvent(screen.UNSAFE_getByType(Image), 'error'));
   const [reportDownload] = onMediaDownload.mock.lastCall;
   return reportDownload;
 }
@@ -31,4 +32,21 @@ test('keeps the placeholder when another photo is downloaded', async () => {
   act(() => reportDownload(getPhotoKey(crypto.randomUUID())));
 
   expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(0);
+});
+
+test('says that a missing photo is downloading', async () => {
+  await renderMissingPhoto();
+
+  expect(screen.getByText('Downloading photo…')).toBeOnTheScreen();
+});
+
+test.each([
+  ['offline', 'It downloads when you have signal.'],
+  ['notUploaded', 'It appears once your other phone has synced.'],
+  ['lowSpace', 'Free up some space on your phone to download it.'],
+  ['available', 'Couldn’t open this photo'],
+])('explains the fetch result %s', async (fetchResult, expectedText) => {
+  await renderMissingPhoto(fetchResult);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

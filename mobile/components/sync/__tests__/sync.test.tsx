@@ -91,3 +91,19 @@ test('says why a record was refused', async () => {
     screen.getByText('Notes: a character can’t be stored. Retype it to sync.'),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  [{ deferredFileCount: 30_000 }, '30,000 older files are kept online'],
+  [{ downloadCount: 2, isLowOnSpace: true }, 'Your phone is low on space'],
+  [{ newerRecordCount: 2 }, '2 items need a newer Furrow'],
+  [{ isRestoring: true, failureCode: null }, 'Checking your backup'],
+  [{ failureCode: 'update_required' }, 'Update Furrow to sync'],
+  [{ failureCode: 'invalid_response' }, 'Can’t get through'],
+])('explains the state %o', async (state, expectedText) => {
+  const app = await createTestApp();
+  await renderApp(app, '/sync');
+
+  act(() => app.account.syncService.store.setState(state));
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

@@ -23,8 +23,6 @@ export const finds = {
   },
   photo: {
     label: 'Photo {{position}} of {{photoCount}}',
-    missing: 'Photo not on this phone yet',
-    missingHint: 'It appears here once your phones have synced.',
     viewer: 'Photos',
   },
   pin: {

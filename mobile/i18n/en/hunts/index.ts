@@ -66,8 +66,7 @@ export const hunts = {
     noTrailTitle: 'No trail was recorded',
     noTrailMessage: 'The hunt was very short, or GPS never got a good fix. Open sky helps.',
     missingTitle: 'Full trail not on this phone yet',
-    missingMessage:
-      'You’re seeing an outline and totals. The replay, timeline and heatmap appear once your phones have synced.',
+    missingMessage: '{{hint}} Meanwhile you’re seeing an outline and totals.',
     failedTitle: 'Couldn’t open the full trail',
     failedMessage: 'You’re seeing an outline and totals. Nothing has been deleted.',
   },
