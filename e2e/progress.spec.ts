@@ -10,6 +10,8 @@ test('acceptance 10: the third finished hunt shows the rating prompt, and the fo
   const ratingPrompt = page.getByRole('alertdialog', { name: 'Enjoying Furrow?' });
   await preview.startAs('new');
   await recordFinishedHunt(preview, [{ walkM: 10 }]);
+  // The prompt waits until no toast is open, and the stopped clock closes none.
+  await phone.getByText('Badge earned: First Furrow').click();
   await recordFinishedHunt(preview, [{ walkM: 10 }]);
 
   await startHunt(phone);

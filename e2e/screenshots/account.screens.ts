@@ -24,7 +24,6 @@ test('account', async ({ page, preview, phone, captureScreen }) => {
   await captureScreen('account-delete-offline');
 
   await preview.setIsAirplaneMode(false);
-  await phone.getByText('Couldn’t delete').waitFor({ state: 'detached' });
   await dialog.getByRole('button', { name: 'Delete account' }).click();
   await phone.getByText('Account deleted').waitFor();
   await captureScreen('account-deleted');

@@ -55,7 +55,7 @@ export const TOAST_SCENES: ToastScene[] = [
   {
     name: 'dialog',
     buttonName: 'End and save',
-    fixedButtonNames: [/^Keep/],
+    fixedButtonNames: ['Not yet'],
     async openScene(preview, phone) {
       await preview.startAs('new');
       await startHunt(phone);

@@ -17,8 +17,12 @@ type AsyncAction<Args extends unknown[]> = [
 /** A `RecordConflictError` overrides the caller's `errorMessage`, because a retry cannot succeed. */
 function describeFailure(error: unknown, errorMessage: string | undefined): string {
   if (error instanceof RecordConflictError) return i18n.t(`common.saveFailed.${error.reason}`);
-  const cause = STORAGE_FULL_PATTERN.test(String(error)) ? 'storageFull' : 'unknown';
-  return errorMessage ?? i18n.t(`common.saveFailed.${cause}`);
+  if (!STORAGE_FULL_PATTERN.test(String(error))) {
+    return errorMessage ?? i18n.t('common.saveFailed.unknown');
+  }
+  return errorMessage
+    ? i18n.t('common.saveFailed.storageFullWithMessage', { errorMessage })
+    : i18n.t('common.saveFailed.storageFull');
 }
 
 /**

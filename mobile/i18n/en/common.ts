@@ -22,6 +22,7 @@ export const common = {
     deleted: 'Couldn’t save that. It was deleted on another phone.',
     frozen: 'Couldn’t save that. This request was sent or revoked on another phone.',
     storageFull: 'Couldn’t save that. Free up some space on your phone and try again.',
+    storageFullWithMessage: 'Your phone is out of space. {{errorMessage}}',
     unknown: 'Couldn’t save that. Please try again.',
   },
 } as const;

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
+import { mergeClasses } from '../../ui/mergeClasses';
 import { passThroughStyle } from '../../ui/passThroughStyle';
 import { ToastSlot } from '../../ui/ToastSlot';
 
@@ -19,11 +20,12 @@ interface TopPanelProps {
 export function TopPanel({ onBottomChange, children }: TopPanelProps): ReactElement {
   const top = useSafeAreaInsets().top + SPACING.sm;
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
-  const { toastBottom } = useMapLayout();
+  const { toastBottom, isShort } = useMapLayout();
 
   return (
     <View
-      className="absolute left-3 right-3 justify-between gap-2"
+      // On a short screen, a toast at `toastBottom` would cover the user's position.
+      className={mergeClasses('absolute left-3 right-3 gap-2', !isShort && 'justify-between')}
       style={[passThroughStyle, { top, bottom: toastBottom }]}
     >
       <View

@@ -100,7 +100,7 @@ describe('the form', () => {
 
     await pressButton('Save draft');
 
-    expect(screen.getByText(/Couldn’t save this request/)).toBeOnTheScreen();
+    expect(screen.getByText(/out of space. Couldn’t save this request/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Home Close')).toBeOnTheScreen();
   });
 });
