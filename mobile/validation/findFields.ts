@@ -1,7 +1,13 @@
-import { FIND_CATEGORIES, RECORD_LIMITS, type Find, type UnitSystem } from '@furrow/core';
+import {
+  FIND_CATEGORIES,
+  RECORD_LIMITS,
+  type OptionalPosition,
+  type UnitSystem,
+} from '@furrow/core';
 import { z } from 'zod';
 
 import { i18n } from '../i18n/i18n';
+import type { FindDetails } from '../services/finds/findService';
 import {
   createDepthSchema,
   createWeightSchema,
@@ -21,10 +27,8 @@ export const findFieldsSchema = z.object({
 });
 export type FindFields = z.infer<typeof findFieldsSchema>;
 
-export type ParsedFindFields = Pick<
-  Find,
-  'category' | 'title' | 'estAge' | 'depthCm' | 'weightKg' | 'notes'
->;
+/** A new field of a find is part of this type unless `FindDetails` omits it. */
+export type ParsedFindFields = Omit<FindDetails, 'photoKeys' | keyof OptionalPosition>;
 
 export const EMPTY_FIND_FIELDS: FindFields = {
   category: null,

@@ -2,6 +2,7 @@ import { RECORD_LIMITS } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { CancelTimeout } from '../../adapters/clock/clock';
 import type { FindFields } from '../../validation/findFields';
 import { cleanUpDraft, commitDraft, type DraftCommit } from './draftCommit';
 import type { DraftContext } from './draftContext';
@@ -10,6 +11,7 @@ import { extractFindspot, type Findspot } from './findspot';
 
 /** After this long, the user may have walked away from the findspot. */
 const FIRST_FIX_TIMEOUT_MS = 30_000;
+const TYPING_WRITE_INTERVAL_MS = 1000;
 
 export interface DraftState {
   draft: FindDraft;
@@ -25,7 +27,10 @@ export interface DraftState {
 /** One open find form. A change reaches `store` at once, and storage when its promise resolves. */
 export interface DraftEditor {
   store: StoreApi<DraftState>;
+  /** Writes at most once per `TYPING_WRITE_INTERVAL_MS`, and does not wait for a deferred write. */
   updateFields(changes: Partial<FindFields>): Promise<void>;
+  /** Performs the write that `updateFields` has deferred, if there is one. */
+  flushDraft(): Promise<void>;
   setFindspot(findspot: Findspot): Promise<void>;
   /** Uses the first accurate fix as the findspot, unless it is late or the pin has been placed. */
   adoptFirstFix(): Promise<void>;
@@ -57,10 +62,13 @@ export function createDraftEditor(context: DraftContext, initialDraft: FindDraft
   }));
   const getDraft = (): FindDraft => store.getState().draft;
 
-  async function updateDraft(changes: Partial<FindDraft>): Promise<void> {
-    if (store.getState().isClosed) return;
-    const draft = { ...getDraft(), ...changes };
-    store.setState({ draft });
+  let cancelInterval: CancelTimeout | null = null;
+  let hasDeferredWrite = false;
+
+  async function writeDraft(): Promise<void> {
+    const { draft, isClosed } = store.getState();
+    hasDeferredWrite = false;
+    if (isClosed) return;
     try {
       if (shouldRestoreDraft(draft)) await draftStorage.writeDraft(draft);
       else await draftStorage.removeDraft(draft.findId);
@@ -69,6 +77,20 @@ export function createDraftEditor(context: DraftContext, initialDraft: FindDraft
       if (!store.getState().hasWriteFailed) errorLog.logError('writeDraft', error);
       store.setState({ hasWriteFailed: true });
     }
+  }
+
+  async function updateDraft(changes: Partial<FindDraft>): Promise<void> {
+    if (store.getState().isClosed) return;
+    store.setState({ draft: { ...getDraft(), ...changes } });
+    await writeDraft();
+  }
+
+  async function writeAndStartInterval(): Promise<void> {
+    cancelInterval = adapters.clock.startTimeout(() => {
+      cancelInterval = null;
+      if (hasDeferredWrite) void writeAndStartInterval();
+    }, TYPING_WRITE_INTERVAL_MS);
+    await writeDraft();
   }
 
   function updateContent(changes: Partial<DraftContent>): Promise<void> {
@@ -108,8 +130,21 @@ export function createDraftEditor(context: DraftContext, initialDraft: FindDraft
     addPhotos,
     setFindspot: (findspot) => updateContent({ findspot }),
     setOpenPhotoSource: (openPhotoSource) => updateDraft({ openPhotoSource }),
-    updateFields: (changes) =>
-      updateContent({ fields: { ...getDraft().content.fields, ...changes } }),
+
+    async updateFields(changes) {
+      const { draft, isClosed } = store.getState();
+      if (isClosed) return;
+      const content = { ...draft.content, fields: { ...draft.content.fields, ...changes } };
+      store.setState({ draft: { ...draft, content } });
+      if (cancelInterval) hasDeferredWrite = true;
+      else await writeAndStartInterval();
+    },
+
+    async flushDraft() {
+      cancelInterval?.();
+      cancelInterval = null;
+      if (hasDeferredWrite) await writeDraft();
+    },
 
     async adoptFirstFix() {
       store.setState({ isWaitingForFix: true });

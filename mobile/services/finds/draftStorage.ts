@@ -2,7 +2,8 @@ import { parseJson } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 
 import type { AccountContext } from '../accountContext';
-import { getAccountPrefix } from '../storage/storageKeys';
+import { readPrefixedEntries } from '../storage/readPrefixedEntries';
+import { getCollectionPrefix } from '../storage/storageKeys';
 import { findDraftSchema, type FindDraft } from './findDraft';
 
 /** One key per draft. Writes reach storage in the order of their calls. */
@@ -14,14 +15,13 @@ export interface DraftStorage {
 
 export function createDraftStorage({ adapters, userId }: AccountContext): DraftStorage {
   const { keyValueStore } = adapters;
-  const keyPrefix = `${getAccountPrefix(userId)}findDrafts/`;
+  const keyPrefix = getCollectionPrefix(userId, 'findDrafts');
   const mutex = new Mutex();
 
   return {
     async readDrafts() {
-      const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-      const texts = await Promise.all(keys.map((key) => keyValueStore.getItem(key)));
-      return texts.flatMap((text) => parseJson(text, findDraftSchema) ?? []);
+      const entries = await readPrefixedEntries(keyValueStore, keyPrefix);
+      return entries.flatMap(({ json }) => parseJson(json, findDraftSchema) ?? []);
     },
     writeDraft: (draft) =>
       mutex.runExclusive(() =>

@@ -8,11 +8,28 @@ import {
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { createFindFormSchema, findFieldsSchema } from '../../validation/findFields';
+import {
+  createFindFormSchema,
+  EMPTY_FIND_FIELDS,
+  findFieldsSchema,
+  type FindFields,
+  type ParsedFindFields,
+} from '../../validation/findFields';
 import type { FindDetails, FindInput } from './findService';
 
+/** The form field from which each field of a find is parsed. */
+const FORM_FIELD_NAMES: Record<keyof ParsedFindFields, keyof FindFields> = {
+  category: 'category',
+  title: 'title',
+  estAge: 'estAge',
+  depthCm: 'depth',
+  weightKg: 'weight',
+  notes: 'notes',
+};
+
 const draftContentSchema = z.object({
-  fields: findFieldsSchema,
+  /** A field that was added to the form after the draft was stored is empty. */
+  fields: findFieldsSchema.partial().transform((fields) => ({ ...EMPTY_FIND_FIELDS, ...fields })),
   photoKeys: z.array(photoKeySchema),
   findspot: positionSchema.extend({ accuracyM: findPayloadSchema.shape.accuracyM }).nullable(),
 });
@@ -86,13 +103,14 @@ export function buildFindChanges(draft: FindDraft, find: Find): Partial<FindDeta
   const { fields, findspot } = draft.content;
   const { fields: initialFields, findspot: initialFindspot } = draft.initialContent;
   const parsedFields = createFindFormSchema(draft.unitSystem).parse(fields);
+  const changedNames = Object.entries(FORM_FIELD_NAMES)
+    .filter(([, formName]) => fields[formName] !== initialFields[formName])
+    .map(([name]) => name);
+  const changedEntries = Object.entries(parsedFields).filter(([name]) =>
+    changedNames.includes(name),
+  );
   return {
-    ...(fields.category !== initialFields.category && { category: parsedFields.category }),
-    ...(fields.title !== initialFields.title && { title: parsedFields.title }),
-    ...(fields.estAge !== initialFields.estAge && { estAge: parsedFields.estAge }),
-    ...(fields.depth !== initialFields.depth && { depthCm: parsedFields.depthCm }),
-    ...(fields.weight !== initialFields.weight && { weightKg: parsedFields.weightKg }),
-    ...(fields.notes !== initialFields.notes && { notes: parsedFields.notes }),
+    ...Object.fromEntries(changedEntries),
     ...(!shallow(findspot, initialFindspot) && findspot),
     photoKeys: mergePhotoKeys(draft, find),
   };

@@ -37,11 +37,11 @@ type DraftInput = Omit<
 >;
 
 export async function openFindDraftService(dependencies: Dependencies): Promise<FindDraftService> {
-  const { adapters, errorLog, locationService, stores } = dependencies;
+  const { adapters, closeSignal, errorLog, locationService, stores } = dependencies;
   const { findNumberCounter, preferencesService, recordingService } = dependencies;
   const context: DraftContext = { ...dependencies, draftStorage: createDraftStorage(dependencies) };
   const editors = new Set<DraftEditor>();
-  /** The number of a form that was closed untouched. Without it, each stray tap would leave a gap. */
+  /** The `findNumber` of a form that was closed without changes. The next new find reuses it. */
   let unusedFindNumber: number | null = null;
 
   function addEditor(draft: FindDraft): DraftEditor {
@@ -133,6 +133,12 @@ export async function openFindDraftService(dependencies: Dependencies): Promise<
     else addEditor(draft);
   }
 
+  // The system can kill a suspended app, and Android runs no timeout in the background.
+  const removeListener = adapters.device.onForegroundChange(() => {
+    for (const editor of editors) void editor.flushDraft();
+  });
+  closeSignal.addEventListener('abort', removeListener);
+
   return {
     async openDraft(source) {
       if (source.type === 'new') return startNewFind();
@@ -146,6 +152,7 @@ export async function openFindDraftService(dependencies: Dependencies): Promise<
     },
 
     releaseDraft(editor) {
+      void editor.flushDraft();
       const { draft, isClosed } = editor.store.getState();
       const isUntouched = !shouldRestoreDraft(draft);
       if (isUntouched && draft.mode === 'new') unusedFindNumber = draft.findNumber;
