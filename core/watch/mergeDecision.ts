@@ -15,26 +15,22 @@ export interface WatchMergeContext extends HuntCandidates {
   userId: string;
   /** The stored record or its tombstone. */
   getRecord(entity: Entity, id: string): SyncRecord | undefined;
-  /** The item's entry in the review list. */
-  getUnassignedItem(itemId: string): { findNumber: number | null } | undefined;
 }
 
-export type WatchPlacementDecision =
-  | { action: 'insert'; item: WatchItem; huntId: string; position: WatchItemPosition }
-  /** At least one of `huntId` and `position` is null, and the user must supply it. */
-  | {
-      action: 'review';
-      item: WatchItem;
-      huntId: string | null;
-      position: WatchItemPosition | null;
-    };
+/** A null `huntId` or `position` makes the record unplaced, until the user supplies it. */
+export interface WatchPlacementDecision {
+  action: 'insert';
+  item: WatchItem;
+  huntId: string | null;
+  position: WatchItemPosition | null;
+}
 
 /** The phone acknowledges every message that has an id, after the action's durable write. */
 export type WatchMergeDecision =
   | WatchPlacementDecision
   /** The item has no usable fix. Read the hunt's track and call `decideTrackPlacement`. */
   | { action: 'readTrack'; item: WatchItem; huntId: string }
-  /** Write a tombstone for `undo.itemId` and remove that item from the review list. */
+  /** Write a tombstone for `undo.itemId`. */
   | { action: 'delete'; undo: WatchUndo }
   /** Nothing changes: a duplicate, a deleted item, or the undo of an edited record. */
   | { action: 'skip'; id: string; findNumber: number | null }
@@ -58,17 +54,15 @@ function decideUndo(undo: WatchUndo, context: WatchMergeContext): WatchMergeDeci
 
 function decideItem(item: WatchItem, context: WatchMergeContext): WatchMergeDecision {
   const record = context.getRecord(item.type, item.id);
-  const unassignedItem = context.getUnassignedItem(item.id);
-  if (record || unassignedItem) {
-    const find = record?.entity === 'find' ? record.payload : unassignedItem;
+  if (record) {
+    const find = record?.entity === 'find' ? record.payload : null;
     return { action: 'skip', id: item.id, findNumber: find?.findNumber ?? null };
   }
 
   const isHuntDeleted = Boolean(item.huntId && context.getRecord('hunt', item.huntId)?.deletedAt);
   const huntId = isHuntDeleted ? null : selectItemHuntId(item, context);
   const position = getWatchItemPosition(item);
-  if (huntId === null) return { action: 'review', item, huntId, position };
-  if (position === null) return { action: 'readTrack', item, huntId };
+  if (huntId && !position) return { action: 'readTrack', item, huntId };
   return { action: 'insert', item, huntId, position };
 }
 
@@ -87,7 +81,5 @@ export function decideTrackPlacement(
   { item, huntId }: { item: WatchItem; huntId: string },
   trackPoints: readonly LocationFix[],
 ): WatchPlacementDecision {
-  const position = findTrackPosition(trackPoints, item.at);
-  if (position === null) return { action: 'review', item, huntId, position };
-  return { action: 'insert', item, huntId, position };
+  return { action: 'insert', item, huntId, position: findTrackPosition(trackPoints, item.at) };
 }

@@ -1,7 +1,8 @@
 import type { Hunt } from '../records/entities';
+import { MS_PER_MINUTE, sortByTime } from '../time';
 import type { WatchItem } from './watchMessage';
 
-const HUNT_SPAN_TOLERANCE_MS = 5 * 60_000;
+const HUNT_SPAN_TOLERANCE_MS = 5 * MS_PER_MINUTE;
 
 type HuntSpan = Pick<Hunt, 'id' | 'startedAt' | 'endedAt'>;
 
@@ -17,15 +18,12 @@ export function getSpanDistanceMs({ startedAt, endedAt }: HuntSpan, atMs: number
   return Math.max(0, Date.parse(startedAt) - atMs, atMs - endedAtMs);
 }
 
-/** The nearest span wins, then the later start: a hunt left open elsewhere spans all later ones. */
+/** Ties go to the latest `startedAt`, because an unfinished hunt's span contains every later time. */
 function findHuntAt(hunts: readonly HuntSpan[], atMs: number): HuntSpan | undefined {
-  return hunts
-    .filter((hunt) => getSpanDistanceMs(hunt, atMs) <= HUNT_SPAN_TOLERANCE_MS)
-    .sort(
-      (first, second) =>
-        getSpanDistanceMs(first, atMs) - getSpanDistanceMs(second, atMs) ||
-        Date.parse(second.startedAt) - Date.parse(first.startedAt),
-    )[0];
+  const nearHunts = hunts.filter((hunt) => getSpanDistanceMs(hunt, atMs) <= HUNT_SPAN_TOLERANCE_MS);
+  return sortByTime(nearHunts, ({ startedAt }) => startedAt, 'newestFirst').sort(
+    (first, second) => getSpanDistanceMs(first, atMs) - getSpanDistanceMs(second, atMs),
+  )[0];
 }
 
 function hasOnlyRequiredFields({ userId, huntId, accuracyM }: WatchItem): boolean {

@@ -32,11 +32,11 @@ test('watch arrivals', async ({ preview, phone, watch, captureScreen }) => {
   await watch.startWithHunt();
   await preview.walkMeters(150);
   await watch.logItem('find');
-  await phone.getByText('Find 1 from your watch').waitFor();
+  await phone.getByText('No. 1 from your watch').waitFor();
   await captureScreen('watch-arrival');
 
   await preview.updateWatch({ watchLinkStatus: 'outOfRange' });
-  await phone.getByRole('alert').waitFor({ state: 'detached' });
+  await phone.getByRole('alert').click();
   await captureScreen('watch-map-out-of-range');
 
   await getButton(phone, 'End hunt').click();
@@ -55,7 +55,7 @@ test('watch completion', async ({ preview, phone, captureScreen }) => {
   await phone.getByRole('radio', { name: 'Coin' }).click();
   await getButton(phone, 'Save and next').click();
   await phone.getByRole('heading', { name: '2 of 3' }).waitFor();
-  await getButton(phone, /^Discard find/).click();
+  await getButton(phone, /^Discard No\./).click();
   await captureScreen('watch-completion-discard');
 
   await getButton(phone, /^Discard$/).click();
@@ -64,22 +64,22 @@ test('watch completion', async ({ preview, phone, captureScreen }) => {
   await captureScreen('watch-completion-result');
 });
 
-test('watch review', async ({ preview, phone, watch, captureScreen }) => {
-  await preview.startAs('sample', { route: '/watch/review' });
-  await captureScreen('watch-review-empty');
+test('watch unplaced items', async ({ preview, phone, watch, captureScreen }) => {
+  await preview.startAs('sample', { route: '/watch/unplaced' });
+  await captureScreen('watch-unplaced-empty');
 
   await watch.logItem('find', WATCH_FIX);
   await watch.logItem('flag');
   await phone.getByRole('alert').click();
-  await captureScreen('watch-review');
+  await captureScreen('watch-unplaced');
 
   await getButton(phone, 'Choose a hunt').first().click();
-  await captureScreen('watch-review-hunts');
+  await captureScreen('watch-unplaced-hunts');
 
-  await getButton(phone, 'Keep without a hunt').click();
+  await getButton(phone, 'Long Meadow').first().click();
   await phone.getByRole('alert').click();
   await getButton(phone, 'Choose a hunt').click();
   await getButton(phone, 'Long Meadow').first().click();
   await getButton(phone, 'Place pin at map center').click();
-  await captureScreen('watch-review-pin');
+  await captureScreen('watch-unplaced-pin');
 });

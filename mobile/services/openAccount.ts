@@ -31,7 +31,7 @@ import { createRecordRepository } from './storage/recordRepository';
 import { openRecordStorage, type RecordStorage } from './storage/recordStorage';
 import { openServerClock } from './sync/serverClock';
 import { openSyncService, type SyncService } from './sync/syncService';
-import { openWatchReviewService, type WatchReviewService } from './watch/watchReviewService';
+import { createWatchItemService, type WatchItemService } from './watch/watchItemService';
 
 /** All that screens can reach of an account. They read `stores` and write through a service. */
 export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'locationService'> {
@@ -58,7 +58,7 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
   storeRatingService: StoreRatingService;
   sharingService: SharingService;
   syncService: SyncService;
-  watchReviewService: WatchReviewService;
+  watchItemService: WatchItemService;
 }
 
 /** One user's records and services. Two accounts on one phone share none of them. */
@@ -143,7 +143,7 @@ async function openAccountServices(
     storeRatingService: await openStoreRatingService(context, syncService.store),
     sharingService: await openSharingService(context, permissionService),
     syncService,
-    watchReviewService: await openWatchReviewService(context, findService),
+    watchItemService: createWatchItemService(context, findService, findNumberCounter),
     async closeAccount() {
       await recordingService.endActiveHunt();
       closeController.abort();

@@ -134,7 +134,6 @@ export async function createLinkedDevices(seed = 1) {
     getWatchState: () => devices.watch.getServices().store.getState(),
     getWatchHuntState: () => devices.getWatchState().outbox.huntState,
     getRecords: (entity) => devices.account.stores[entity].getState().getAll(),
-    getUnassignedItems: () => devices.account.watchReviewService.store.getState().getAll(),
   };
 
   await devices.launchPhone();

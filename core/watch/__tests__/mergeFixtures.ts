@@ -28,10 +28,7 @@ export function buildRecord(entity, id, payload) {
 }
 
 /** The account has a hunt from 09:00 to 10:00 and an active one since `activeStartTime`. */
-export function decideMerge(
-  message,
-  { records = [], unassignedIds = [], activeStartTime = '12:00:00' } = {},
-) {
+export function decideMerge(message, { records = [], activeStartTime = '12:00:00' } = {}) {
   return decideWatchMerge(typeof message === 'string' ? message : JSON.stringify(message), {
     userId: USER_ID,
     activeHuntId: ACTIVE_HUNT_ID,
@@ -41,7 +38,5 @@ export function decideMerge(
     ],
     getRecord: (entity, id) =>
       records.find((record) => record.entity === entity && record.id === id),
-    getUnassignedItem: (itemId) =>
-      unassignedIds.includes(itemId) ? { findNumber: null } : undefined,
   });
 }

@@ -1,7 +1,78 @@
-import { useWatchArrivalToasts } from '../../hooks/watch/useWatchArrivalToasts';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
-/** A component of its own, so that an arrival does not render the navigator again. */
+import { useIsInForeground } from '../../hooks/useIsInForeground';
+import { useServices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import { i18n } from '../../i18n/i18n';
+import {
+  summarizeArrivals,
+  type ArrivalSummary,
+  type WatchArrival,
+} from '../../services/watch/arrivals';
+import type { ToastOptions } from '../../store/toastStore';
+import { formatWatchItemText } from '../../utils/watch/watchItemText';
+
+/** The platform delivers a backlog one message at a time. Shorter gaps share one toast. */
+const BURST_GAP_MS = 400;
+
+function buildPlaceAction(): ToastOptions['action'] {
+  return {
+    label: i18n.t('watch.arrivals.place'),
+    onPress: () => router.navigate('/watch/unplaced'),
+  };
+}
+
+function buildArrivalToast(arrival: WatchArrival): ToastOptions {
+  const { id, type, outcome } = arrival;
+  const message = formatWatchItemText(`watch.arrivals.${outcome}`, arrival);
+  if (outcome === 'undone') return { kind: 'info', message };
+  if (outcome === 'unplaced') return { kind: 'info', message, action: buildPlaceAction() };
+  if (type === 'flag') return { kind: 'flag', message };
+
+  const label = i18n.t('watch.arrivals.addDetails');
+  return { message, action: { label, onPress: () => router.push(`/find/${id}/edit`) } };
+}
+
+function formatItemCounts(findCount: number, flagCount: number): string {
+  const finds = i18n.t('watch.arrivals.findCount', { count: findCount });
+  const flags = i18n.t('watch.arrivals.flagCount', { count: flagCount });
+  if (flagCount === 0) return finds;
+  if (findCount === 0) return flags;
+  return i18n.t('watch.arrivals.findsAndFlags', { finds, flags });
+}
+
+function buildToast(summary: ArrivalSummary): ToastOptions {
+  switch (summary.kind) {
+    case 'single':
+      return buildArrivalToast(summary.arrival);
+    case 'undone':
+      return { kind: 'info', message: i18n.t('watch.arrivals.undoneCount', summary) };
+    case 'added': {
+      const items = formatItemCounts(summary.findCount, summary.flagCount);
+      const action = summary.unplacedCount > 0 ? buildPlaceAction() : undefined;
+      return { message: i18n.t('watch.arrivals.added', { items }), action };
+    }
+  }
+}
+
+/** Announces what the watch delivers. Arrivals in the background wait for the foreground. */
 export function WatchArrivalToasts(): null {
-  useWatchArrivalToasts();
+  const { watchService } = useServices();
+  const { showToast } = useToast();
+  const { arrivals } = useStore(watchService.arrivalStore);
+  const isInForeground = useIsInForeground();
+
+  useEffect(() => {
+    if (!isInForeground || arrivals.length === 0) return;
+    const timeoutId = setTimeout(() => {
+      const summary = summarizeArrivals(watchService.arrivalStore.getState().arrivals);
+      watchService.clearArrivals();
+      if (summary) showToast(buildToast(summary));
+    }, BURST_GAP_MS);
+    return () => clearTimeout(timeoutId);
+  }, [arrivals, isInForeground, showToast, watchService]);
+
   return null;
 }

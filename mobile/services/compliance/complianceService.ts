@@ -1,4 +1,4 @@
-import { complianceResponseSchema, type ComplianceRegion } from '@furrow/core';
+import { complianceResponseSchema, MS_PER_DAY, type ComplianceRegion } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { coalesceCalls } from '../../utils/coalesceCalls';
@@ -9,7 +9,7 @@ import { reportFailure } from '../sync/syncFailure';
 import { getComplianceResult, type CheckedFields, type ComplianceResult } from './complianceResult';
 import { getCurrentYear } from './currentYear';
 
-const REFRESH_INTERVAL_MS = 24 * 60 * 60_000;
+const REFRESH_INTERVAL_MS = MS_PER_DAY;
 
 interface RulesState {
   /** Null until this phone has downloaded the rules. */

@@ -5,12 +5,12 @@ export interface WatchArrival {
   id: string;
   type: WatchItemType;
   findNumber: number | null;
-  outcome: 'saved' | 'unassigned' | 'undone';
+  outcome: 'saved' | 'unplaced' | 'undone';
 }
 
 export type ArrivalSummary =
   | { kind: 'single'; arrival: WatchArrival }
-  | { kind: 'added'; findCount: number; flagCount: number; unassignedCount: number }
+  | { kind: 'added'; findCount: number; flagCount: number; unplacedCount: number }
   | { kind: 'undone'; undoneCount: number };
 
 /** An item that arrives together with its undo is left out. Null when nothing remains. */
@@ -32,6 +32,6 @@ export function summarizeArrivals(arrivals: readonly WatchArrival[]): ArrivalSum
     kind: 'added',
     findCount: additions.filter(({ type }) => type === 'find').length,
     flagCount: additions.filter(({ type }) => type === 'flag').length,
-    unassignedCount: additions.filter(({ outcome }) => outcome === 'unassigned').length,
+    unplacedCount: additions.filter(({ outcome }) => outcome === 'unplaced').length,
   };
 }

@@ -1,8 +1,15 @@
-import { getElapsedSeconds, type Hunt, type WatchHunt, type WatchItemType } from '@furrow/core';
+import {
+  getElapsedSeconds,
+  MS_PER_HOUR,
+  MS_PER_SECOND,
+  sortByTime,
+  type Hunt,
+  type WatchHunt,
+} from '@furrow/core';
 
 import type { Account } from '../openAccount';
 
-const JUST_ENDED_MS = 60 * 60_000;
+const JUST_ENDED_MS = MS_PER_HOUR;
 
 /** An interrupted hunt records no trail, so the watch must not show it as running. */
 const WATCH_STATUSES = {
@@ -13,25 +20,12 @@ const WATCH_STATUSES = {
 } as const;
 
 function findJustEndedHunt({ deviceId, stores }: Account, nowMs: number): Hunt | undefined {
-  return stores.hunt
+  const hunts = stores.hunt
     .getState()
     .getAll()
     .filter(({ recordingDeviceId }) => recordingDeviceId === deviceId)
-    .filter(({ endedAt }) => endedAt !== null && nowMs - Date.parse(endedAt) < JUST_ENDED_MS)
-    .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt))[0];
-}
-
-/** Includes the items that await a position, so that the watch's count does not drop on delivery. */
-function countItems(
-  { stores, watchReviewService }: Account,
-  huntId: string,
-  type: WatchItemType,
-): number {
-  const unassignedItems = watchReviewService.store.getState().getByHuntId(huntId);
-  return (
-    stores[type].getState().getByHuntId(huntId).length +
-    unassignedItems.filter((item) => item.type === type).length
-  );
+    .filter(({ endedAt }) => endedAt !== null && nowMs - Date.parse(endedAt) < JUST_ENDED_MS);
+  return sortByTime(hunts, ({ startedAt }) => startedAt, 'newestFirst')[0];
 }
 
 /** The unfinished hunt, or the one that has just ended on this phone. */
@@ -49,22 +43,21 @@ export function buildWatchHunt(account: Account, nowMs: number): WatchHunt | nul
     siteName: hunt.siteName,
     status: WATCH_STATUSES[status],
     startedAtMs: Date.parse(hunt.startedAt),
-    elapsedMs: elapsedSeconds * 1000,
-    flagCount: countItems(account, hunt.id, 'flag'),
-    findCount: countItems(account, hunt.id, 'find'),
+    elapsedMs: elapsedSeconds * MS_PER_SECOND,
+    flagCount: stores.flag.getState().getByHuntId(hunt.id).length,
+    findCount: stores.find.getState().getByHuntId(hunt.id).length,
   };
 }
 
 /** Calls `listener` when the result of `buildWatchHunt` may have changed, other than by time. */
 export function subscribeToHuntChanges(
-  { closeSignal, recordingService, stores, watchReviewService }: Account,
+  { closeSignal, recordingService, stores }: Account,
   listener: () => void,
 ): void {
   const unsubscribeFunctions = [
     stores.hunt.subscribe(listener),
     stores.find.subscribe(listener),
     stores.flag.subscribe(listener),
-    watchReviewService.store.subscribe(listener),
     recordingService.store.subscribe(({ status }, previous) => {
       if (status !== previous.status) listener();
     }),

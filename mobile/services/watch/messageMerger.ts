@@ -3,7 +3,6 @@ import {
   decideWatchMerge,
   type TrackPoint,
   type WatchAcknowledgement,
-  type WatchItem,
   type WatchMergeContext,
   type WatchPlacementDecision,
   type WatchUndo,
@@ -12,7 +11,6 @@ import {
 import type { Account } from '../openAccount';
 import type { WatchArrival } from './arrivals';
 import { deferMessage, quarantineMessage } from './retainedMessages';
-import { insertWatchRecord, type ReceivedItem } from './watchRecords';
 
 export interface MergeResult {
   /** Absent when the message has no readable id. */
@@ -27,36 +25,22 @@ function buildMergeContext(account: Account): WatchMergeContext {
     hunts: account.stores.hunt.getState().getAll(),
     activeHuntId: account.recordingService.store.getState().huntId,
     getRecord: (entity, id) => account.storage.getStoredRecord(entity, id)?.record,
-    getUnassignedItem: account.watchReviewService.store.getState().getById,
   };
 }
 
-async function numberItem(account: Account, { id, type, at }: WatchItem): Promise<ReceivedItem> {
-  if (type === 'flag') return { id, type, atMs: at, findNumber: null };
-  return { id, type, atMs: at, findNumber: await account.findNumberCounter.reserveFindNumber() };
-}
-
 async function storeItem(account: Account, decision: WatchPlacementDecision): Promise<MergeResult> {
-  const item = await numberItem(account, decision.item);
-  if (decision.action === 'insert') {
-    await insertWatchRecord(account, item, decision);
-  } else {
-    const { huntId, position } = decision;
-    await account.watchReviewService.addItem({ ...item, huntId, position });
-  }
-
-  const { id, type, findNumber } = item;
-  const outcome = decision.action === 'insert' ? 'saved' : 'unassigned';
+  const { id, type } = decision.item;
+  const findNumber = await account.watchItemService.insertItem(decision);
+  const outcome = decision.huntId && decision.position ? 'saved' : 'unplaced';
   return { acknowledgement: { id, findNumber }, arrival: { id, type, findNumber, outcome } };
 }
 
 async function undoItem(
-  { stores, watchReviewService }: Account,
+  { stores, watchItemService }: Account,
   { id: undoId, itemId: id, itemType: type }: WatchUndo,
 ): Promise<MergeResult> {
-  const visibleItem =
-    stores[type].getState().getById(id) ?? watchReviewService.store.getState().getById(id);
-  await watchReviewService.discardItem({ id, type });
+  const visibleItem = stores[type].getState().getById(id);
+  await watchItemService.discardItem({ id, type });
   const acknowledgement = { id: undoId, findNumber: null };
   if (!visibleItem) return { acknowledgement };
 
@@ -85,7 +69,6 @@ export function createMessageMerger(account: Account): (json: string) => Promise
     const decision = decideWatchMerge(json, buildMergeContext(account));
     switch (decision.action) {
       case 'insert':
-      case 'review':
         return storeItem(account, decision);
       case 'readTrack': {
         const trackPoints = await loadTrackPoints(decision.huntId);

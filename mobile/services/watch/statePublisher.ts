@@ -1,5 +1,6 @@
 import {
   getNextPublishedAtMs,
+  MS_PER_MINUTE,
   REPEATED_ACKNOWLEDGEMENT_COUNT,
   type PhoneMessage,
   type WatchAcknowledgement,
@@ -12,7 +13,7 @@ import type { ErrorLog } from '../diagnostics/errorLog';
 import { createDeviceState } from '../storage/storedState';
 
 /** The watch stops its GPS after two hours without an item or a new state. */
-const REPUBLISH_INTERVAL_MS = 10 * 60_000;
+const REPUBLISH_INTERVAL_MS = 10 * MS_PER_MINUTE;
 /** About 13 KB. WatchConnectivity refuses a message above about 64 KB. */
 const MAX_ACKNOWLEDGEMENTS_PER_MESSAGE = 200;
 

@@ -5,25 +5,27 @@ import { CompletionResult } from '../../../components/watch/triage/CompletionRes
 import { CompletionStep } from '../../../components/watch/triage/CompletionStep';
 import { DiscardItemDialog } from '../../../components/watch/triage/DiscardItemDialog';
 import { useCompletionFlow } from '../../../hooks/watch/useCompletionFlow';
+import { useDiscardItemDialog } from '../../../hooks/watch/useWatchItems';
 
 export default function CompleteWatchFindsScreen(): ReactElement {
   const { huntId } = useLocalSearchParams<{ huntId?: string }>();
-  const flow = useCompletionFlow(huntId);
+  const { find, ...flow } = useCompletionFlow(huntId);
+  const discardDialog = useDiscardItemDialog();
 
   return (
     <>
-      {flow.find ? (
+      {find ? (
         <CompletionStep
-          find={flow.find}
+          find={find}
           stepNumber={flow.stepNumber}
           stepCount={flow.stepCount}
           onNext={flow.showNextFind}
-          onDiscard={flow.startDiscard}
+          onDiscard={() => discardDialog.openDialog({ ...find, type: 'find' })}
         />
       ) : (
         <CompletionResult savedCount={flow.savedCount} remainingCount={flow.remainingCount} />
       )}
-      <DiscardItemDialog {...flow.discardDialog} />
+      <DiscardItemDialog dialog={discardDialog} />
     </>
   );
 }

@@ -85,7 +85,7 @@ describe('arrival toast', () => {
     await deliverMessage(app, { type: 'find' });
     await advanceTimers(400);
 
-    expect(screen.getByText('Find 1 from your watch')).toBeOnTheScreen();
+    expect(screen.getByText('No. 1 from your watch')).toBeOnTheScreen();
   });
 
   test('names an undone find by its number', async () => {
@@ -96,7 +96,7 @@ describe('arrival toast', () => {
     await deliverMessage(app, { type: 'undo', itemId: item.id, itemType: 'find' });
     await advanceTimers(400);
 
-    expect(screen.getByText('Find 1 undone on your watch')).toBeOnTheScreen();
+    expect(screen.getByText('No. 1 undone on your watch')).toBeOnTheScreen();
   });
 
   test('summarizes a burst', async () => {

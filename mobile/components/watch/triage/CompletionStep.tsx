@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useComplianceToastDetail } from '../../../hooks/compliance/useComplianceToastDetail';
-import { usePressThrottle } from '../../../hooks/usePressThrottle';
 import { useToast } from '../../../hooks/useToast';
 import type { DraftCommit } from '../../../services/finds/draftCommit';
 import { formatFindLabel } from '../../../utils/finds/findTitle';
@@ -36,17 +35,11 @@ export function CompletionStep({
   const { t } = useTranslation();
   const { showToast } = useToast();
   const getComplianceDetail = useComplianceToastDetail();
-  const [isThrottled, startThrottle] = usePressThrottle();
   const [previousCheck, setPreviousCheck] = useState<{ label: string; onPress: () => void }>();
   const title = t('watch.triage.completion.step', { stepNumber, stepCount });
   const saveAction = stepNumber === stepCount ? 'saveAndFinish' : 'saveAndContinue';
   const findLabel = formatFindLabel(find);
-  const discardLabel = t('watch.triage.completion.discard', { findLabel });
-
-  function showNextStep(): void {
-    startThrottle();
-    onNext();
-  }
+  const discardLabel = t('watch.triage.discard.label.find', { findLabel });
 
   function handleSaved(commit: DraftCommit): void {
     const detail = getComplianceDetail(commit.find);
@@ -56,7 +49,7 @@ export function CompletionStep({
     setPreviousCheck(
       detail && { label: joinCaption([message, detail.title]), onPress: detail.onPress },
     );
-    showNextStep();
+    onNext();
   }
 
   return (
@@ -83,14 +76,13 @@ export function CompletionStep({
           <Button
             label={t('watch.triage.completion.skip')}
             variant="secondary"
-            isDisabled={isSaving || isThrottled}
-            onPress={() => leaveForm(showNextStep)}
+            isDisabled={isSaving}
+            onPress={() => leaveForm(onNext)}
             className="min-w-24"
           />
           <Button
             label={t(`watch.triage.completion.${saveAction}`)}
             isLoading={isSaving}
-            isDisabled={isThrottled}
             onPress={() => saveFind(handleSaved)}
             className="flex-1"
           />

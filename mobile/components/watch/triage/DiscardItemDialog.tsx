@@ -1,30 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ConfirmDialogState } from '../../../hooks/useConfirmDialog';
+import type { WatchRecord } from '../../../services/watch/watchItems';
 import { formatWatchItemText } from '../../../utils/watch/watchItemText';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 
 interface DiscardItemDialogProps {
-  /** Null for a flag. */
-  findNumber: number | null;
-  isVisible: boolean;
-  isPending: boolean;
-  onConfirm: () => void;
-  onClose: () => void;
+  dialog: ConfirmDialogState<WatchRecord>;
 }
 
-export function DiscardItemDialog({
-  findNumber,
-  ...dialogProps
-}: DiscardItemDialogProps): ReactElement {
+export function DiscardItemDialog({ dialog }: DiscardItemDialogProps): ReactElement | null {
   const { t } = useTranslation();
+  if (!dialog.subject) return null;
 
   return (
     <ConfirmDialog
-      {...dialogProps}
+      {...dialog.dialogProps}
       isDestructive
       icon="trash-outline"
-      title={formatWatchItemText('watch.triage.discard.title', findNumber)}
+      title={formatWatchItemText('watch.triage.discard.title', dialog.subject)}
       message={t('watch.triage.discard.message')}
       confirmLabel={t('watch.triage.discard.action')}
       cancelLabel={t('watch.triage.discard.cancel')}

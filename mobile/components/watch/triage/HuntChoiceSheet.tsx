@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { useRecords } from '../../../hooks/useRecords';
-import type { UnassignedItem } from '../../../services/watch/watchReviewService';
+import type { WatchRecord } from '../../../services/watch/watchItems';
 import { formatHuntTimes, getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { Button } from '../../ui/Button';
 import type { ModalProps } from '../../ui/ModalFrame';
@@ -13,18 +13,21 @@ import { SettingsRow } from '../../ui/SettingsRow';
 import { Sheet } from '../../ui/Sheet';
 
 interface HuntChoiceSheetProps extends Omit<ModalProps, 'title'> {
-  item: UnassignedItem;
-  /** `huntId` is null for a find that is kept without a hunt. */
-  onChoose: (huntId: string | null) => void;
+  item: WatchRecord;
+  onChoose: (huntId: string) => void;
+  /** Offered for a find, which stays without a hunt once its details are saved. */
+  onAddDetails: () => void;
 }
 
 export function HuntChoiceSheet({
-  item: { type, atMs },
+  item: { type, createdAt },
   onChoose,
+  onAddDetails,
   ...sheetProps
 }: HuntChoiceSheetProps): ReactElement {
   const { t } = useTranslation();
   const hunts = useRecords('hunt');
+  const atMs = Date.parse(createdAt);
   const sortedHunts = useMemo(
     () =>
       [...hunts].sort(
@@ -37,18 +40,18 @@ export function HuntChoiceSheet({
     <Sheet
       {...sheetProps}
       isScrollable={false}
-      title={t('watch.triage.review.chooseHunt')}
+      title={t('watch.triage.unplaced.chooseHunt')}
       subtitle={
         hunts.length > 0
-          ? t('watch.triage.review.huntSheetHint')
-          : t(`watch.triage.review.noHunts.${type}`)
+          ? t('watch.triage.unplaced.huntSheetHint')
+          : t(`watch.triage.unplaced.noHunts.${type}`)
       }
       footer={
         type === 'find' && (
           <Button
-            label={t('watch.triage.review.keepWithoutHunt')}
+            label={t('watch.triage.unplaced.addDetails')}
             variant="secondary"
-            onPress={() => onChoose(null)}
+            onPress={onAddDetails}
           />
         )
       }

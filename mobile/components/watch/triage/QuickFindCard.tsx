@@ -11,7 +11,7 @@ import { GlowCard } from '../../ui/GlowCard';
 import { Text } from '../../ui/Text';
 import { TrailPosition } from './TrailPosition';
 
-/** What the user has for matching a bag to a quick find: its number, time and position. */
+/** Displays the label, time and position of `find`, so that the user can match it to a bag. */
 export function QuickFindCard({ find }: { find: Find }): ReactElement {
   const { t } = useTranslation();
   const hunt = useRecord('hunt', find.huntId);

@@ -9,7 +9,7 @@ import { Icon } from '../../ui/Icon';
 
 interface TrailPositionProps {
   position: Position;
-  /** Without a finished trail, a watch icon takes its place. */
+  /** When it is undefined or empty, a watch icon replaces the drawing. */
   simplifiedTrack: readonly string[] | undefined;
 }
 

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRecords } from '../../../hooks/useRecords';
-import { useUnassignedItems } from '../../../hooks/watch/useUnassignedItems';
-import { selectQuickFinds } from '../../../services/watch/quickFinds';
+import { useUnplacedItems } from '../../../hooks/watch/useWatchItems';
+import { selectQuickFinds } from '../../../services/watch/watchItems';
 import { GlowCard } from '../../ui/GlowCard';
 import { Icon, type IconName } from '../../ui/Icon';
 import { mergeClasses } from '../../ui/mergeClasses';
 import { Text } from '../../ui/Text';
 
 interface TaskCardProps {
-  task: 'completion' | 'review';
+  task: 'completion' | 'unplaced';
   itemCount: number;
   icon: IconName;
   tone: Tone;
@@ -48,15 +48,15 @@ interface WatchTaskCardsProps {
   className?: string;
 }
 
-/** Offers the completion flow and the review list, each while it has items. */
+/** Offers the completion flow and the unplaced items, each unless it is empty. */
 export function WatchTaskCards({ huntId, className }: WatchTaskCardsProps): ReactElement | null {
   const router = useRouter();
   const finds = useRecords('find');
   const quickFindCount = useMemo(() => selectQuickFinds(finds, huntId).length, [finds, huntId]);
-  const reviewCount = useUnassignedItems().filter(
+  const unplacedCount = useUnplacedItems().filter(
     (item) => !huntId || item.huntId === huntId,
   ).length;
-  if (quickFindCount + reviewCount === 0) return null;
+  if (quickFindCount + unplacedCount === 0) return null;
 
   return (
     <View className={mergeClasses('gap-3', className)}>
@@ -70,11 +70,11 @@ export function WatchTaskCards({ huntId, className }: WatchTaskCardsProps): Reac
         }
       />
       <TaskCard
-        task="review"
-        itemCount={reviewCount}
+        task="unplaced"
+        itemCount={unplacedCount}
         icon="location-outline"
         tone="warning"
-        onPress={() => router.navigate('/watch/review')}
+        onPress={() => router.navigate('/watch/unplaced')}
       />
     </View>
   );

@@ -69,12 +69,12 @@ export const watch = {
     pinchHint: 'For gloves. Needs an Apple Watch with the double tap gesture and watchOS 11.',
   },
   arrivals: {
-    saved: { flag: 'Flag from your watch', find: 'Find {{findNumber}} from your watch' },
-    unassigned: {
-      flag: 'A flag from your watch needs review',
-      find: 'Find {{findNumber}} from your watch needs review',
+    saved: { flag: 'Flag from your watch', find: '{{findLabel}} from your watch' },
+    unplaced: {
+      flag: 'A flag from your watch isn’t placed yet',
+      find: '{{findLabel}} from your watch isn’t placed yet',
     },
-    undone: { flag: 'Flag undone on your watch', find: 'Find {{findNumber}} undone on your watch' },
+    undone: { flag: 'Flag undone on your watch', find: '{{findLabel}} undone on your watch' },
     findCount_one: '1 find',
     findCount_other: '{{count}} finds',
     flagCount_one: '1 flag',
@@ -83,6 +83,6 @@ export const watch = {
     added: '{{items}} from your watch',
     undoneCount: '{{undoneCount}} items undone on your watch',
     addDetails: 'Add details',
-    review: 'Review',
+    place: 'Place',
   },
 } as const;

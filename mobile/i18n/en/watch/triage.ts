@@ -1,14 +1,13 @@
 export const triage = {
-  itemName: { find: 'Find {{findNumber}}', flag: 'Flag' },
+  itemName: { find: '{{findLabel}}', flag: 'Flag' },
   discard: {
     action: 'Discard',
-    label: { find: 'Discard find {{findNumber}}', flag: 'Discard flag' },
-    title: { find: 'Discard find {{findNumber}}?', flag: 'Discard this flag?' },
+    label: { find: 'Discard {{findLabel}}', flag: 'Discard flag' },
+    title: { find: 'Discard {{findLabel}}?', flag: 'Discard this flag?' },
     message: 'It will be deleted for good.',
     cancel: 'Keep it',
   },
   completion: {
-    discard: 'Discard {{findLabel}}',
     cardTitle_one: '1 watch find to complete',
     cardTitle_other: '{{count}} watch finds to complete',
     cardHint: 'Add a photo and a category',
@@ -26,13 +25,13 @@ export const triage = {
     noneRemaining:
       'You’re all caught up. Next time you double tap your watch, the find waits here.',
   },
-  review: {
-    cardTitle_one: '1 watch item to review',
-    cardTitle_other: '{{count}} watch items to review',
+  unplaced: {
+    cardTitle_one: '1 watch item to place',
+    cardTitle_other: '{{count}} watch items to place',
     cardHint: 'Add the missing hunt or findspot',
-    title: 'Review watch items',
+    title: 'Unplaced items',
     introduction:
-      'These came without a hunt or a position. They stay on this phone until you add what’s missing.',
+      'These came from your watch without a hunt or a position. They’re saved, so add what’s missing whenever you like.',
     noHunt: 'No hunt',
     noPosition: 'No position',
     chooseHunt: 'Choose a hunt',
@@ -40,11 +39,11 @@ export const triage = {
     huntSheetHint: 'The hunts nearest in time come first.',
     noHunts: {
       find: 'You have no hunts yet. You can keep this find without one.',
-      flag: 'A flag belongs to a hunt. Start one on the map, then come back.',
+      flag: 'You have no hunts yet. Start one on the map, then come back.',
     },
-    keepWithoutHunt: 'Keep without a hunt',
-    saved: { find: 'Find {{findNumber}} saved', flag: 'Flag saved' },
-    emptyTitle: 'Nothing to review',
+    addDetails: 'Add details without a hunt',
+    saved: { find: '{{findLabel}} saved', flag: 'Flag saved' },
+    emptyTitle: 'Nothing to place',
     emptyMessage: 'If a watch item arrives without a hunt or a position, it waits for you here.',
   },
 } as const;

@@ -23,7 +23,7 @@ describe("another account's item", () => {
   test('is hidden from the open account', async () => {
     const devices = await deliverFindAfterAccountSwitch();
 
-    expect([...devices.getRecords('find'), ...devices.getUnassignedItems()]).toEqual([]);
+    expect(devices.getRecords('find')).toEqual([]);
   });
 
   test('is acknowledged', async () => {
@@ -85,6 +85,6 @@ describe('with no account open', () => {
     const account = await services.sessionService.startSession(buildFakeSession());
     await flushPromises();
 
-    expect(account.watchReviewService.store.getState().getAll()).toHaveLength(1);
+    expect(account.stores.find.getState().getAll()).toHaveLength(1);
   });
 });

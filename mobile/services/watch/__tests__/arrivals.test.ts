@@ -10,11 +10,11 @@ test('describes one arrival individually', () => {
 });
 
 test('counts a burst by type', () => {
-  expect(summarizeArrivals([FIND, { ...FLAG, outcome: 'unassigned' }])).toEqual({
+  expect(summarizeArrivals([FIND, { ...FLAG, outcome: 'unplaced' }])).toEqual({
     kind: 'added',
     findCount: 1,
     flagCount: 1,
-    unassignedCount: 1,
+    unplacedCount: 1,
   });
 });
 

@@ -1,11 +1,11 @@
+import { hasPosition } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecord } from '../../../hooks/useRecords';
-import { useAdapters } from '../../../hooks/useServices';
-import type { UnassignedItem } from '../../../services/watch/watchReviewService';
+import type { WatchRecord } from '../../../services/watch/watchItems';
 import { getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { formatLocalTime } from '../../../utils/timeFormatters';
 import { formatWatchItemText } from '../../../utils/watch/watchItemText';
@@ -37,20 +37,22 @@ function ItemField({ icon, value, missingLabel }: ItemFieldProps): ReactElement 
   );
 }
 
-interface ReviewCardProps {
-  item: UnassignedItem;
-  onPlace: (item: UnassignedItem) => void;
-  onDiscard: (item: UnassignedItem) => void;
+interface UnplacedItemCardProps {
+  item: WatchRecord;
+  onPlace: (item: WatchRecord) => void;
+  onDiscard: (item: WatchRecord) => void;
 }
 
-export function ReviewCard({ item, onPlace, onDiscard }: ReviewCardProps): ReactElement {
+export function UnplacedItemCard({
+  item,
+  onPlace,
+  onDiscard,
+}: UnplacedItemCardProps): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useAdapters();
   const { formatFindspot } = useFormatters();
   const hunt = useRecord('hunt', item.huntId);
-  const { type, atMs, findNumber, position } = item;
-  const name = formatWatchItemText('watch.triage.itemName', findNumber);
-  const utcOffsetMinutes = hunt?.utcOffsetMinutes ?? clock.getUtcOffsetMinutes(atMs);
+  const { type, createdAt, utcOffsetMinutes } = item;
+  const name = formatWatchItemText('watch.triage.itemName', item);
 
   return (
     <View role="group" aria-label={name} className="gap-3 rounded-card bg-surface p-4">
@@ -58,12 +60,12 @@ export function ReviewCard({ item, onPlace, onDiscard }: ReviewCardProps): React
         <ItemDisc type={type} size={44} />
         <View className="flex-1">
           <Text variant="heading">{name}</Text>
-          <Text variant="footnote">{formatLocalTime(atMs, utcOffsetMinutes, 'dateTime')}</Text>
+          <Text variant="footnote">{formatLocalTime(createdAt, utcOffsetMinutes, 'dateTime')}</Text>
         </View>
         <IconButton
           icon="trash-outline"
           color="secondary"
-          label={formatWatchItemText('watch.triage.discard.label', findNumber)}
+          label={formatWatchItemText('watch.triage.discard.label', item)}
           onPress={() => onDiscard(item)}
           className="-mr-2"
         />
@@ -72,16 +74,16 @@ export function ReviewCard({ item, onPlace, onDiscard }: ReviewCardProps): React
         <ItemField
           icon="footsteps-outline"
           value={hunt && getHuntTitle(hunt)}
-          missingLabel={t('watch.triage.review.noHunt')}
+          missingLabel={t('watch.triage.unplaced.noHunt')}
         />
         <ItemField
           icon="location-outline"
-          value={position && formatFindspot(position)}
-          missingLabel={t('watch.triage.review.noPosition')}
+          value={hasPosition(item) ? formatFindspot(item) : null}
+          missingLabel={t('watch.triage.unplaced.noPosition')}
         />
       </View>
       <Button
-        label={t(`watch.triage.review.${hunt ? 'placePin' : 'chooseHunt'}`)}
+        label={t(`watch.triage.unplaced.${hunt ? 'placePin' : 'chooseHunt'}`)}
         size="compact"
         onPress={() => onPlace(item)}
       />
