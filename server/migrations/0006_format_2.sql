@@ -68,3 +68,7 @@ ALTER TABLE permissions
   ADD import_id uuid,
   ADD import_key text;
 UPDATE permissions SET agreement_type = 'signed' WHERE answer = 'granted';
+
+-- The users whose sites and derived fields database/migrateToFormat2.ts has yet to write. It drops
+-- this table.
+CREATE TABLE format_1_users AS SELECT id FROM users;
