@@ -14,6 +14,7 @@ import { createEmitter, type AddListener } from '../../utils/createEmitter';
 import { readPrefixedEntries } from './readPrefixedEntries';
 import { getAccountPrefix } from './storageKeys';
 import { parseStoredRecord, type StoredRecord } from './storedRecord';
+import { parseValidatedRecord, serializeValidatedRecord } from './validatedRecordJson';
 
 export interface RecordWrite {
   previous: StoredRecord | undefined;
@@ -100,12 +101,23 @@ export async function openRecordStorage(
     writeEmitter.emitEvent(writes);
   }
 
+  function writeValues(storedRecords: StoredRecord[]): Promise<void> {
+    return keyValueStore.multiSet(
+      storedRecords.map((stored) => [getKey(stored.record), serializeValidatedRecord(stored)]),
+    );
+  }
+
   const readableRecords: StoredRecord[] = [];
+  const revalidatedRecords: StoredRecord[] = [];
   for (const { key, json } of await readPrefixedEntries(keyValueStore, keyPrefix)) {
-    const stored = parseStoredRecord(json);
+    const validatedRecord = parseValidatedRecord(json);
+    const stored = validatedRecord ?? parseStoredRecord(json);
     if (stored) readableRecords.push(stored);
     else unreadableKeys.add(key);
+    if (stored && !validatedRecord && !stored.unknownFields) revalidatedRecords.push(stored);
   }
+  // This write only speeds up the next launch, so its failure is ignored.
+  await Promise.allSettled([writeValues(revalidatedRecords)]);
   publishRecords(readableRecords);
 
   return {
@@ -119,9 +131,7 @@ export async function openRecordStorage(
       writeMutex.runExclusive(async () => {
         const writes = buildWrites();
         if (writes.length === 0) return;
-        await keyValueStore.multiSet(
-          writes.map((write) => [getKey(write.record), JSON.stringify(write)]),
-        );
+        await writeValues(writes);
         publishRecords(writes);
       }),
   };
