@@ -1,4 +1,4 @@
-import { deflateSync, strToU8, Zip, ZipPassThrough } from 'fflate';
+import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { TemporaryFile } from '../../adapters/fileStore/fileStore';
 
@@ -9,21 +9,8 @@ export const ZIP_LIMITS = { sizeBytes: 4_000_000_000, entryCount: 65_534 };
 const UNIX_OS_ID = 3;
 /** A regular file with mode 644, in the upper 16 bits. */
 const UNIX_FILE_ATTRIBUTES = 0o100644 << 16;
-const DEFLATE_METHOD_ID = 8;
 
 export class ZipLimitError extends Error {}
-
-/**
- * Takes its contents in one `push`. `Zip` retains each entry until the archive ends, which for a
- * `ZipDeflate` includes its compression buffers.
- */
-class DeflatedEntry extends ZipPassThrough {
-  override compression = DEFLATE_METHOD_ID;
-
-  protected override process(contents: Uint8Array): void {
-    this.ondata(null, deflateSync(contents), true);
-  }
-}
 
 export interface ZipWriter {
   /** Text is compressed. Bytes are stored as they are, because images do not compress further. */
@@ -53,7 +40,7 @@ export function createZipWriter(file: TemporaryFile, modifiedAt: string): ZipWri
   return {
     writeEntry(path, contents) {
       const isText = typeof contents === 'string';
-      const entry = isText ? new DeflatedEntry(path) : new ZipPassThrough(path);
+      const entry = isText ? new ZipDeflate(path) : new ZipPassThrough(path);
       entry.mtime = modifiedAt;
       entry.os = UNIX_OS_ID;
       entry.attrs = UNIX_FILE_ATTRIBUTES;
