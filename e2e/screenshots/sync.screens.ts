@@ -33,7 +33,7 @@ test('sync with pending work', async ({ page, preview, phone, captureScreen }) =
   await captureScreen('sync-map-hunt-offline');
   await pressFlag(phone);
   await logCoinWithPhoto(phone);
-  await phone.getByRole('button', { name: 'Undo' }).waitFor({ state: 'detached' });
+  await preview.advanceClock(12_000);
   await getSyncButton(phone, 'Offline').click();
   await captureScreen('sync-offline');
   await page.route('**/media/*', (route) => route.abort());

@@ -14,10 +14,10 @@ import { Button } from '../../components/ui/Button';
 import { SectionHeading } from '../../components/ui/SectionHeading';
 import { usePendingSections } from '../../hooks/sync/usePendingSections';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
+import { useDockedScrollProps } from '../../hooks/useToastDock';
 
 export default function SyncScreen(): ReactElement {
   const { t } = useTranslation();
-  const sections = usePendingSections();
   const { isRefreshing, onRefresh } = useSyncRefresh();
 
   return (
@@ -32,29 +32,42 @@ export default function SyncScreen(): ReactElement {
         />
       }
     >
-      <SectionList
-        sections={sections}
-        keyExtractor={({ record }) => `${record.entity}/${record.id}`}
-        renderItem={({ item }) => <PendingRecordRow stored={item} />}
-        renderSectionHeader={({ section }) => (
-          <SectionHeading
-            title={t(`sync.sections.${section.key}`)}
-            detail={String(section.data.length)}
-            className="pb-3 pt-5"
-          />
-        )}
-        stickySectionHeadersEnabled={false}
-        ListHeaderComponent={
-          <>
-            <SyncSummary />
-            <SyncNotices />
-          </>
-        }
-        ListEmptyComponent={SyncTotals}
-        refreshControl={<SyncRefreshControl />}
-        indicatorStyle="white"
-        contentContainerStyle={{ padding: SPACING.lg, paddingTop: SPACING.xs }}
-      />
+      <PendingRecordList />
     </Screen>
+  );
+}
+
+function PendingRecordList(): ReactElement {
+  const { t } = useTranslation();
+  const sections = usePendingSections();
+  const scrollProps = useDockedScrollProps({
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  });
+
+  return (
+    <SectionList
+      {...scrollProps}
+      sections={sections}
+      keyExtractor={({ record }) => `${record.entity}/${record.id}`}
+      renderItem={({ item }) => <PendingRecordRow stored={item} />}
+      renderSectionHeader={({ section }) => (
+        <SectionHeading
+          title={t(`sync.sections.${section.key}`)}
+          detail={String(section.data.length)}
+          className="pb-3 pt-5"
+        />
+      )}
+      stickySectionHeadersEnabled={false}
+      ListHeaderComponent={
+        <>
+          <SyncSummary />
+          <SyncNotices />
+        </>
+      }
+      ListEmptyComponent={SyncTotals}
+      refreshControl={<SyncRefreshControl />}
+      indicatorStyle="white"
+    />
   );
 }
