@@ -125,6 +125,16 @@ test('a change outlives the end of the session', async ({ context, page }) => {
   expect(await user.listOverlays()).toMatchObject([{ name: 'Enclosure map' }]);
 });
 
+test('a save sends only the changed field', async ({ page }) => {
+  await openSampleEditor(page);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Enclosure map');
+  const patchRequest = page.waitForRequest((request) => request.method() === 'PATCH');
+
+  await saveOverlay(page);
+
+  expect((await patchRequest).postDataJSON()).toEqual({ name: 'Enclosure map' });
+});
+
 test('no page breaks the content security policy', async ({ page }) => {
   const violations: string[] = [];
   await page.exposeFunction('reportViolation', (violation: string) => violations.push(violation));

@@ -138,3 +138,14 @@ test('find detail without photos', async ({ preview, phone, captureScreen }) => 
   await pressButton(phone, 'Delete find');
   await captureScreen('find-detail-delete');
 });
+
+test('find number issued twice', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/more' });
+  const account = await preview.getAccount();
+  await account.evaluate(async ({ findService, stores }) => {
+    const [find] = stores.find.getState().getAll();
+    if (find) await findService.createFind({ ...find, id: crypto.randomUUID(), photoKeys: [] });
+  });
+  await expect(phone.getByText(/Mark the later bag/)).toBeVisible();
+  await captureScreen('find-number-suffix');
+});

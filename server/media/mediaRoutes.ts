@@ -12,6 +12,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import type { Guards } from '../http/guards';
 import { parseInput, readJsonBody } from '../http/parseInput';
+import { startRevision } from '../sync/recordTransaction';
 import { readUpload } from './readUpload';
 import { eraseLateUpload, isMediaReleased } from './releasedMedia';
 
@@ -28,6 +29,7 @@ export function createMediaRoutes(dependencies: Dependencies, guards: Guards): R
     const chunks = readUpload(request, getMediaFormat(key));
     const sha256 = await mediaStore.writeFile(user.id, key, chunks);
     await eraseLateUpload(dependencies, user.id, key);
+    await startRevision(dependencies, user.id);
     response.json({ sha256 });
   });
 

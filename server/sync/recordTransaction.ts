@@ -94,3 +94,10 @@ export async function writeRecords(
   await updateReleasedMedia(client, userId, mediaChanges, nowMs);
   await notifyUser(client, userId, sessionToken);
 }
+
+/** For a write that changes no record, so that later cursors still detect a restore which loses it. */
+export async function startRevision(dependencies: Dependencies, userId: string): Promise<void> {
+  await runRecordTransaction(dependencies, userId, (transaction) =>
+    reserveChangeNumbers(transaction, 0),
+  );
+}

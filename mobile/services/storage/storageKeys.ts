@@ -89,6 +89,8 @@ export const ACCOUNT_STATES = {
   ratingPrompt: defineState(z.object({ status: z.enum(['waiting', 'due', 'requested']) }), {
     status: 'waiting',
   }),
+  /** The files whose upload may be later than the revision of the stored cursor. */
+  unconfirmedUploadKeys: defineState(idsSchema, []),
   unsentLinkIds: defineState(idsSchema, []),
 };
 

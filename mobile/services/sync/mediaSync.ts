@@ -21,8 +21,8 @@ export interface MediaSync extends Pick<MediaDownloads, 'fetchMedia' | 'onMediaD
   skipBackoff(): void;
   /** The time until one of those tasks is due, or `Infinity` when there is none. */
   getNextDelayMs(): number;
-  /** Adds an upload task for each file that the server lacks, as after its restore from backup. */
-  queueMissingUploads(): Promise<void>;
+  /** Adds an upload task for each file that the server lacks, among `mediaKeys` or else all. */
+  queueMissingUploads(mediaKeys?: readonly string[]): Promise<void>;
   /** The records that are dirty or have a task other than a deferred download. */
   listPendingRecords(): StoredRecord[];
 }
@@ -34,9 +34,12 @@ function listTransferredKeys({ record, mediaTasks = [] }: StoredRecord): string[
   );
 }
 
-async function queueMissingUploads(context: AccountContext): Promise<void> {
+async function queueMissingUploads(
+  context: AccountContext,
+  candidateKeys?: readonly string[],
+): Promise<void> {
   const { apiClient, storage } = context;
-  const mediaKeys = storage.getStoredRecords().flatMap(listTransferredKeys);
+  const mediaKeys = candidateKeys ?? storage.getStoredRecords().flatMap(listTransferredKeys);
   const missingKeys = new Set<string>();
   for (let index = 0; index < mediaKeys.length; index += MAX_MEDIA_KEY_COUNT) {
     const response = await apiClient.sendRequest({
@@ -60,7 +63,12 @@ async function queueMissingUploads(context: AccountContext): Promise<void> {
   });
 }
 
-export function createMediaSync(context: AccountContext, store: SyncStore): MediaSync {
+/** An upload's task is removed only after `onUpload` has resolved. */
+export function createMediaSync(
+  context: AccountContext,
+  store: SyncStore,
+  onUpload: (mediaKey: string) => Promise<void>,
+): MediaSync {
   const { apiClient, storage, userId } = context;
   const { fileStore } = context.adapters;
   const { recentQueue, deferredQueue, listRecentEntries, fetchMedia, onMediaDownload } =
@@ -78,6 +86,7 @@ export function createMediaSync(context: AccountContext, store: SyncStore): Medi
       contentType: getMediaFormat(mediaKey).contentType,
       isRetry: failure !== undefined,
     });
+    await onUpload(mediaKey);
     return [];
   }
 
@@ -126,7 +135,7 @@ export function createMediaSync(context: AccountContext, store: SyncStore): Medi
         uploadQueue.getNextDelayMs(),
         store.getState().isLowOnSpace ? Infinity : recentQueue.getNextDelayMs(),
       ),
-    queueMissingUploads: () => queueMissingUploads(context),
+    queueMissingUploads: (mediaKeys) => queueMissingUploads(context, mediaKeys),
     listPendingRecords() {
       const downloadingRecords = listRecentEntries().flatMap(
         ({ record }) => storage.getStoredRecord(record.entity, record.id) ?? [],

@@ -11,6 +11,7 @@ import { createMediaSync, type MediaSync } from './mediaSync';
 import { openRecordExchange } from './recordExchange';
 import { reportFailure, type SyncFailureCode } from './syncFailure';
 import { createSyncStore, type SyncStore } from './syncState';
+import { openUploadLog } from './uploadLog';
 
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
@@ -46,7 +47,8 @@ export async function openSyncService(
   const { closeSignal, storage } = context;
   const { clock, connectivity, device } = context.adapters;
   const store = createSyncStore(storage);
-  const mediaSync = createMediaSync(context, store);
+  const uploadLog = await openUploadLog(context);
+  const mediaSync = createMediaSync(context, store, uploadLog.addKey);
   const { exchangeRecords } = await openRecordExchange(
     context,
     store,
@@ -68,10 +70,18 @@ export async function openSyncService(
     return failureCode;
   }
 
+  async function confirmUploads(mediaKeys: readonly string[]): Promise<void> {
+    if (mediaKeys.length === 0) return;
+    await mediaSync.queueMissingUploads(mediaKeys);
+    await uploadLog.removeKeys(mediaKeys);
+  }
+
   const requestExchange = coalesceCalls(async (): Promise<SyncFailureCode | null> => {
     hasDeferredWrite = false;
     try {
+      const uploadedKeys = uploadLog.getKeys();
       successEmitter.emitEvent(await exchangeRecords());
+      await confirmUploads(uploadedKeys);
     } catch (error) {
       return recordFailure(error);
     }

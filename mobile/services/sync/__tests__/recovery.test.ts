@@ -73,6 +73,24 @@ describe('after a restore of the server', () => {
     ]);
   });
 
+  test.each([0, 1])(
+    'a photo is uploaded again when the backup has its find (%i syncs between)',
+    async (syncCount) => {
+      const phone = await signInPhone();
+      let restoreBackup;
+      phone.adapters.apiClient.beforeRequest = async ({ filePath }) => {
+        if (filePath) restoreBackup ??= await backUpUser(server, phone.account.userId);
+      };
+      const { photoKey } = await logFindWithPhoto(phone);
+      await syncPhones(...Array(syncCount).fill(phone));
+      await restoreBackup();
+
+      await restartPhone(phone);
+
+      expect(await readMedia(await signInPhone(phone.email), photoKey)).toBe(JPEG_CONTENTS);
+    },
+  );
+
   test('a find is pushed again although no pull followed its first push', async () => {
     const { phone, restoreBackup } = await signInAndBackUp();
     phone.adapters.apiClient.beforeRequest = dropConnections('/sync/pull');
