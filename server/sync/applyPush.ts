@@ -36,11 +36,23 @@ async function readStoredRecords(
 
 function mergePushedRecord(pushed: PushedRecord, stored: SyncRecord | undefined): RawRecord {
   const { resetServerFields } = ENTITY_TABLES[pushed.entity];
-  const payload = pushed.payload && (resetServerFields?.(pushed.payload) ?? pushed.payload);
-  const permitted = { ...pushed, payload };
+  const permitted =
+    resetServerFields && pushed.payload
+      ? { ...pushed, payload: resetServerFields(pushed.payload) }
+      : pushed;
   if (stored) return mergeRecords<RawRecord>(stored, permitted);
   // Merging a record with itself drops the entries of `fieldTimes` that name nothing in it.
   return addMissingFields(permitted.fieldTimes ? mergeRecords(permitted, permitted) : permitted);
+}
+
+const FIELD_COUNTS = new Map(
+  ENTITIES.map((entity) => [entity, Object.keys(ENTITY_TABLES[entity].columnTypes).length]),
+);
+
+/** Each field of a `PushedRecord` is valid, so one with all its fields needs no second parse. */
+function hasAllFields(record: PushedRecord): record is SyncRecord {
+  const { entity, deletedAt, payload } = record;
+  return deletedAt === null && Object.keys(payload ?? {}).length === FIELD_COUNTS.get(entity);
 }
 
 /** Merges `pushedRecords` into the stored records, and reports the outcome of each. */
@@ -54,6 +66,10 @@ export async function applyPush(
   for (const pushed of pushedRecords) {
     const key = getRecordKey(pushed);
     const merged = mergePushedRecord(pushed, mergedByKey.get(key) ?? storedByKey.get(key));
+    if (merged === pushed && hasAllFields(pushed)) {
+      mergedByKey.set(key, pushed);
+      continue;
+    }
     // A new record can omit a required field, and merged photo sets can exceed their limit.
     const { data, error } = syncRecordSchema.safeParse(merged);
     if (data) mergedByKey.set(key, data);

@@ -67,9 +67,9 @@ function checkRecord(record: PushedRecord, userId: string): Violation | null {
   if (refusalReason) return { code: 'not_allowed', field: null, message: refusalReason };
 
   const columnTypes: Record<string, string> = table.columnTypes;
-  for (const [field, value] of Object.entries(record.payload ?? {})) {
-    const violation = checkValue(`payload.${field}`, value, columnTypes[field]);
-    if (violation) return violation;
+  for (const field in record.payload) {
+    const violation = checkValue(field, record.payload[field], columnTypes[field]);
+    if (violation) return { ...violation, field: `payload.${field}` };
   }
   return (
     checkValue('id', record.id, 'uuid') ??
