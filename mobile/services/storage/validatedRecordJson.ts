@@ -15,21 +15,23 @@ const SCHEMA_SIGNATURE = [...JSON.stringify([...FIELDS_BY_ENTITY])].reduce(
   0,
 );
 
-/** A record with `unknownFields` gets no signature, because a later release may read those. */
+/**
+ * Appends `schemaSignature`: `SCHEMA_SIGNATURE` plus the length of the text before that member. A
+ * record with `unknownFields` gets none, because a later release may be able to read those.
+ */
 export function serializeValidatedRecord(stored: StoredRecord): string {
-  const schemaSignature = stored.unknownFields ? undefined : SCHEMA_SIGNATURE;
-  return JSON.stringify({ ...stored, schemaSignature });
+  const json = JSON.stringify({ ...stored, schemaSignature: undefined });
+  if (stored.unknownFields) return json;
+  const signedText = json.slice(0, -1);
+  return `${signedText},"schemaSignature":${SCHEMA_SIGNATURE + signedText.length}}`;
 }
 
-/** Returns null unless `json` has the current signature and its entity's number of fields. */
+/** Returns null unless `json` was written for the current fields and has kept its length. */
 export function parseValidatedRecord(json: string): StoredRecord | null {
   try {
     const stored: StoredRecord & { schemaSignature?: number } = JSON.parse(json);
-    if (stored.schemaSignature !== SCHEMA_SIGNATURE) return null;
-    const { entity, payload } = stored.record;
-    const fields = FIELDS_BY_ENTITY.get(entity);
-    if (!fields) return null;
-    return payload === null || Object.keys(payload).length === fields.length ? stored : null;
+    const signedLength = json.lastIndexOf(',');
+    return stored.schemaSignature === SCHEMA_SIGNATURE + signedLength ? stored : null;
   } catch {
     return null;
   }

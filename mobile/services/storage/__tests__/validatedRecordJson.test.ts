@@ -22,6 +22,20 @@ test.each([
   expect(parseValidatedRecord(json)).toBeNull();
 });
 
+test.each([{ photoKeys: 'x' }, { category: 7 }, { lat: 'not a number' }])(
+  'a launch counts a signed value that was damaged to %j as unreadable',
+  async (damagedFields) => {
+    const keyValueStore = new FakeKeyValueStore();
+    const value = JSON.parse(serializeValidatedRecord(STORED_FIND));
+    Object.assign(value.record.payload, damagedFields);
+    await keyValueStore.setItem(FIND_KEY, JSON.stringify(value));
+
+    const storage = await openRecordStorage(keyValueStore, 'user');
+
+    expect(storage.getUnreadableIds()).toEqual([STORED_FIND.record.id]);
+  },
+);
+
 test('a launch adds the signature to a value that it has validated', async () => {
   const keyValueStore = new FakeKeyValueStore();
   await keyValueStore.setItem(FIND_KEY, JSON.stringify(STORED_FIND));
