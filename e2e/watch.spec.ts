@@ -14,7 +14,7 @@ test('watch: a double tap puts one numbered find on the map', async ({ watch, ph
   await watch.tapDisplay(2);
 
   await expect(getButton(phone, /^Find marker 1: Other$/)).toBeVisible();
-  await expect(watch.display.getByText('Bag #1')).toBeVisible();
+  await expect(watch.display.getByText('No. 1')).toBeVisible();
 });
 
 test('watch: a tap with the wrist lowered logs nothing', async ({ watch, preview }) => {
@@ -29,7 +29,7 @@ test('watch: undo takes the find off the map', async ({ watch, phone }) => {
   await watch.tapDisplay(2);
   await getButton(phone, 'Find marker 1').waitFor();
 
-  await getButton(watch.display, 'Undo').click();
+  await watch.tapButton('Undo');
 
   await expect(getButton(phone, 'Find marker 1')).toBeHidden();
 });
@@ -50,7 +50,7 @@ test('watch: the queue drains after a watch restart', async ({ watch, phone, pan
 test('watch: the outbox survives a page reload', async ({ watch, phone, preview }) => {
   await preview.updateWatch({ watchLinkStatus: 'outOfRange' });
   await watch.tapDisplay(2);
-  await watch.display.getByText('Bag number to follow').waitFor();
+  await getButton(watch.display, 'Undo').waitFor();
   await preview.reloadPage();
 
   await preview.updateWatch({ watchLinkStatus: 'linked' });

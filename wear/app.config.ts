@@ -32,10 +32,10 @@ const config: ExpoConfig = {
     // Mods run in reverse order, and this one edits the theme that expo-splash-screen writes.
     './plugins/withWearOs',
     ['expo-build-properties', { android: { minSdkVersion: WEAR_OS_3_API_LEVEL } }],
-    // Wear OS app quality guidelines require a 48 dp icon on black.
+    // Wear OS app quality guidelines require a 48 dp icon on black. The logo fills 49% of the image.
     [
       'expo-splash-screen',
-      { image: '../mobile/assets/splash-icon.png', imageWidth: 48, backgroundColor: '#000000' },
+      { image: '../mobile/assets/splash-icon.png', imageWidth: 98, backgroundColor: '#000000' },
     ],
   ],
 };

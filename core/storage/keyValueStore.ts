@@ -23,3 +23,36 @@ export function splitIntoKeyBatches<T>(items: readonly T[]): T[][] {
   }
   return batches;
 }
+
+/** A named store of AsyncStorage 3. */
+interface AsyncStorage extends Omit<KeyValueStore, 'multiGet' | 'multiSet' | 'multiRemove'> {
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(valuesByKey: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
+
+export function createBatchedKeyValueStore(storage: AsyncStorage): KeyValueStore {
+  return {
+    getItem: storage.getItem,
+    setItem: storage.setItem,
+    removeItem: storage.removeItem,
+    getAllKeys: storage.getAllKeys,
+
+    async multiGet(keys) {
+      const batches = await Promise.all(
+        splitIntoKeyBatches(keys).map((batch) => storage.getMany(batch)),
+      );
+      return batches.flatMap((valuesByKey) => Object.entries(valuesByKey));
+    },
+
+    async multiSet(entries) {
+      for (const batch of splitIntoKeyBatches(entries)) {
+        await storage.setMany(Object.fromEntries(batch));
+      }
+    },
+
+    async multiRemove(keys) {
+      for (const batch of splitIntoKeyBatches(keys)) await storage.removeMany(batch);
+    },
+  };
+}

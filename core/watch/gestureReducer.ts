@@ -1,23 +1,25 @@
-import type { WatchItemType } from './watchMessage';
+import { getInputTimings, WAKE_GUARD_MS } from './inputTimings';
 
-const WAKE_GUARD_MS = 250;
-const SEQUENCE_TIMEOUT_MS = 350;
 const MIN_GAP_MS = 40;
-const MAX_CONTACT_MS = 400;
 const MAX_MOVEMENT_DP = 20;
 const MAX_TAP_COUNT = 3;
 const COOLDOWN_MS = 1000;
 
 /**
  * Send `touchStart` for every pointer and `touchEnd` when the last one lifts. Send `timeout` at
- * `getGestureDeadlineMs`, and `pinch` only when the user has enabled it.
+ * `getGestureDeadlineMs`, `appear` when the face or its button replaces a control, and `pinch` only
+ * when the user has enabled it.
  */
 export type GestureEvent =
-  | { type: 'touchStart' | 'touchMove'; atMs: number; x: number; y: number }
-  | { type: 'touchEnd' | 'touchCancel' | 'timeout' | 'wake' | 'dim' | 'pinch'; atMs: number };
+  | ContactEvent
+  | {
+      type: 'touchEnd' | 'touchCancel' | 'timeout' | 'wake' | 'dim' | 'appear' | 'pinch';
+      atMs: number;
+    };
 
 export interface Gesture {
-  type: WatchItemType;
+  /** `press` is one tap on a button of the face. Two taps are a `find`, on a button too. */
+  type: 'flag' | 'find' | 'press';
   /** The time of the first touch. */
   atMs: number;
 }
@@ -28,8 +30,15 @@ interface Touch {
   y: number;
 }
 
+interface ContactEvent extends Touch {
+  type: 'touchStart' | 'touchMove';
+  isOnButton?: boolean;
+}
+
 interface TapSequence {
   startedAtMs: number;
+  /** Of the first touch. */
+  isOnButton: boolean;
   tapCount: number;
   /** A rejected sequence stays open, so that its remaining taps cannot start a new one. */
   isRejected: boolean;
@@ -41,7 +50,8 @@ interface TapSequence {
 
 export interface GestureState {
   isDimmed: boolean;
-  /** The end of the wake guard or of the cooldown, whichever is later. */
+  isGlovesEnabled: boolean;
+  /** The latest end of the wake guard, the appearance guard and the cooldown. */
   blockedUntilMs: number;
   sequence: TapSequence | null;
 }
@@ -53,20 +63,27 @@ export interface GestureResult {
 
 export const INITIAL_GESTURE_STATE: GestureState = {
   isDimmed: false,
+  isGlovesEnabled: false,
   blockedUntilMs: 0,
   sequence: null,
 };
 
 /** When the open sequence closes, or null if none is waiting for another tap. */
-export function getGestureDeadlineMs({ sequence }: GestureState): number | null {
+export function getGestureDeadlineMs({ sequence, isGlovesEnabled }: GestureState): number | null {
   if (!sequence || sequence.releasedAtMs === null) return null;
-  return sequence.releasedAtMs + SEQUENCE_TIMEOUT_MS;
+  return sequence.releasedAtMs + getInputTimings(isGlovesEnabled).sequenceTimeoutMs;
 }
 
 /** More than `COOLDOWN_MS` remaining means that the clock was set back, which must not block. */
 function isBlocked(state: GestureState, atMs: number): boolean {
   const remainingMs = state.blockedUntilMs - atMs;
   return state.isDimmed || (remainingMs > 0 && remainingMs <= COOLDOWN_MS);
+}
+
+function extendBlock(state: GestureState, atMs: number, durationMs: number): GestureResult {
+  const currentEndMs = isBlocked(state, atMs) ? state.blockedUntilMs : 0;
+  const blockedUntilMs = Math.max(currentEndMs, atMs + durationMs);
+  return { state: { ...state, blockedUntilMs }, gesture: null };
 }
 
 function acceptGesture(state: GestureState, gesture: Gesture, atMs: number): GestureResult {
@@ -78,16 +95,18 @@ function closeSequence(state: GestureState, atMs: number): GestureResult {
   if (!sequence || sequence.isRejected || sequence.releasedAtMs === null) {
     return { state: { ...state, sequence: null }, gesture: null };
   }
-  const type = sequence.tapCount === 1 ? 'flag' : 'find';
+  const singleTapType = sequence.isOnButton ? 'press' : 'flag';
+  const type = sequence.tapCount === 1 ? singleTapType : 'find';
   return acceptGesture(state, { type, atMs: sequence.startedAtMs }, atMs);
 }
 
-function startContact(state: GestureState, { atMs, x, y }: Touch): TapSequence {
+function startContact(state: GestureState, event: ContactEvent): TapSequence {
+  const { atMs, x, y, isOnButton = false } = event;
   const { sequence } = state;
   const contact = { atMs, x, y };
   if (!sequence) {
     const isRejected = isBlocked(state, atMs);
-    return { startedAtMs: atMs, tapCount: 1, isRejected, contact, releasedAtMs: null };
+    return { startedAtMs: atMs, isOnButton, tapCount: 1, isRejected, contact, releasedAtMs: null };
   }
 
   const { releasedAtMs } = sequence;
@@ -115,7 +134,9 @@ function updateSequence(state: GestureState, event: GestureEvent): TapSequence |
       return { ...sequence, isRejected: isRejected || isDrag };
     }
     case 'touchEnd': {
-      const isLongContact = event.atMs - contact.atMs > MAX_CONTACT_MS;
+      // A deliberate press of a button lasts as long as a gloved tap.
+      const { maxContactMs } = getInputTimings(state.isGlovesEnabled || sequence.isOnButton);
+      const isLongContact = event.atMs - contact.atMs > maxContactMs;
       return { ...sequence, isRejected: isRejected || isLongContact, releasedAtMs: event.atMs };
     }
     case 'touchCancel':
@@ -131,12 +152,10 @@ function applyEvent(state: GestureState, event: GestureEvent): GestureResult {
     case 'dim':
       // Timers stop while the display is dimmed, so the sequence cannot wait for its timeout.
       return closeSequence({ ...state, isDimmed: true }, atMs);
-    case 'wake': {
-      const awakeState = { ...state, isDimmed: false };
-      const cooldownEndMs = isBlocked(awakeState, atMs) ? state.blockedUntilMs : 0;
-      const blockedUntilMs = Math.max(cooldownEndMs, atMs + WAKE_GUARD_MS);
-      return { state: { ...awakeState, blockedUntilMs }, gesture: null };
-    }
+    case 'wake':
+      return extendBlock({ ...state, isDimmed: false }, atMs, WAKE_GUARD_MS);
+    case 'appear':
+      return extendBlock(state, atMs, getInputTimings(state.isGlovesEnabled).appearanceGuardMs);
     case 'pinch':
       if (state.sequence || isBlocked(state, atMs)) return { state, gesture: null };
       return acceptGesture(state, { type: 'find', atMs }, atMs);

@@ -4,6 +4,7 @@ import { parseJson } from '../storage/parseJson';
 import { findTrackPosition, getWatchItemPosition, type WatchItemPosition } from './itemPosition';
 import { selectItemHuntId, type HuntCandidates } from './selectItemHunt';
 import {
+  getWatchItemEntity,
   parseWatchMessageId,
   watchMessageSchema,
   type WatchItem,
@@ -36,6 +37,8 @@ export type WatchMergeDecision =
   | { action: 'skip'; id: string; findNumber: number | null }
   /** Keep the message until `userId` signs in, then merge it. */
   | { action: 'storeForUser'; userId: string; message: WatchMessage }
+  /** The phone cannot store this type. Without an acknowledgement, it stays in the outbox. */
+  | { action: 'leaveOnWatch' }
   /** The message is malformed. Keep its text. */
   | { action: 'quarantine'; id: string | null };
 
@@ -45,7 +48,7 @@ function isEdited(record: SyncRecord): boolean {
 }
 
 function decideUndo(undo: WatchUndo, context: WatchMergeContext): WatchMergeDecision {
-  const record = context.getRecord(undo.itemType, undo.itemId);
+  const record = context.getRecord(getWatchItemEntity(undo.itemType), undo.itemId);
   if (record && (record.deletedAt !== null || isEdited(record))) {
     return { action: 'skip', id: undo.id, findNumber: null };
   }
@@ -53,7 +56,7 @@ function decideUndo(undo: WatchUndo, context: WatchMergeContext): WatchMergeDeci
 }
 
 function decideItem(item: WatchItem, context: WatchMergeContext): WatchMergeDecision {
-  const record = context.getRecord(item.type, item.id);
+  const record = context.getRecord(getWatchItemEntity(item.type), item.id);
   if (record) {
     const find = record?.entity === 'find' ? record.payload : null;
     return { action: 'skip', id: item.id, findNumber: find?.findNumber ?? null };
@@ -73,7 +76,9 @@ export function decideWatchMerge(json: string, context: WatchMergeContext): Watc
 
   const { userId } = message;
   if (userId && userId !== context.userId) return { action: 'storeForUser', userId, message };
-  return message.type === 'undo' ? decideUndo(message, context) : decideItem(message, context);
+  if (message.type === 'undo') return decideUndo(message, context);
+  if (message.type === 'flag' || message.type === 'find') return decideItem(message, context);
+  return { action: 'leaveOnWatch' };
 }
 
 /** Completes a `readTrack` decision. It is separate so that a track is read only when needed. */

@@ -1,22 +1,29 @@
 import { z } from 'zod';
 
-import { watchHuntStateSchema, type PhoneMessage, type WatchHuntState } from './phoneMessage';
-import { watchMessageSchema, type WatchItemType, type WatchMessage } from './watchMessage';
+import {
+  DEFAULT_WATCH_SETTINGS,
+  WATCH_PROTOCOL_VERSION,
+  watchHuntStateSchema,
+  type PhoneMessage,
+  type WatchHuntState,
+  type WatchSettings,
+} from './phoneMessage';
+import { outboxMessageSchema, type OutboxMessage } from './watchMessage';
 
 const MAX_CLOCK_SKEW_MS = 60_000;
 
-/** The watch's durable state. It is written as one value, so its parts always agree. */
+/** It is stored as one value, so `entries` and `huntState` always agree. */
 export const outboxSchema = z.object({
   /** Unacknowledged messages, oldest first. */
-  entries: z.array(z.object({ message: watchMessageSchema, isUndone: z.boolean() })),
+  entries: z.array(z.object({ message: outboxMessageSchema, isUndone: z.boolean() })),
   huntState: watchHuntStateSchema.nullable(),
 });
 export type Outbox = z.infer<typeof outboxSchema>;
 
 export const EMPTY_OUTBOX: Outbox = { entries: [], huntState: null };
 
-/** An undone item stays queued: the phone may have it already, and only it can confirm that. */
-export function enqueueMessage(outbox: Outbox, message: WatchMessage): Outbox {
+/** An undone item stays queued until it is acknowledged, because the phone may have stored it. */
+export function enqueueMessage(outbox: Outbox, message: OutboxMessage): Outbox {
   if (outbox.entries.some((entry) => entry.message.id === message.id)) return outbox;
 
   const undoneItemId = message.type === 'undo' ? message.itemId : null;
@@ -50,35 +57,30 @@ export function applyPhoneMessage(outbox: Outbox, message: PhoneMessage, nowMs: 
   };
 }
 
-export interface OutboxCounts {
-  flagCount: number;
-  findCount: number;
-  /** The queued changes of any hunt. An item and its own undo cancel out. */
-  waitingCount: number;
+/** An older phone app would acknowledge the types that it does not know without storing them. */
+export function canSendMessages({ huntState }: Outbox): boolean {
+  return huntState !== null && huntState.protocolVersion >= WATCH_PROTOCOL_VERSION;
 }
 
-/** The known hunt's counts as they will be once the phone has merged the outbox. */
-export function getOutboxCounts({ entries, huntState }: Outbox): OutboxCounts {
-  const hunt = huntState?.hunt;
-  const queuedIds = new Set(entries.map(({ message }) => message.id));
-  const changes = entries
+/** The entries of the signed-in user, and those without a `userId`. Others are sent but not shown. */
+export function getAccountEntries({ entries, huntState }: Outbox): Outbox['entries'] {
+  if (!huntState) return entries;
+  return entries.filter(({ message: { userId } }) => !userId || userId === huntState.userId);
+}
+
+/** The account's messages that the phone has yet to apply, oldest first, without undone items. */
+export function getPendingMessages(outbox: Outbox): OutboxMessage[] {
+  return getAccountEntries(outbox)
     .filter(({ isUndone }) => !isUndone)
-    .map(({ message }) => message)
-    .filter((message) => message.type !== 'undo' || !queuedIds.has(message.itemId));
+    .map(({ message }) => message);
+}
 
-  const counts: Record<WatchItemType, number> = {
-    flag: hunt?.flagCount ?? 0,
-    find: hunt?.findCount ?? 0,
-  };
-  for (const change of changes) {
-    if ((change.huntId ?? null) !== (hunt?.id ?? null)) continue;
-    if (change.type === 'undo') counts[change.itemType] -= 1;
-    else counts[change.type] += 1;
-  }
-
-  return {
-    flagCount: Math.max(0, counts.flag),
-    findCount: Math.max(0, counts.find),
-    waitingCount: changes.length,
-  };
+export function getCurrentSettings({ entries, huntState }: Outbox): WatchSettings {
+  return entries.reduce(
+    (settings, { message }) =>
+      message.type === 'settings'
+        ? { ...settings, isGlovesEnabled: message.isGlovesEnabled }
+        : settings,
+    huntState?.settings ?? DEFAULT_WATCH_SETTINGS,
+  );
 }

@@ -4,7 +4,7 @@ import { AppIcon } from './AppIcon';
 import { WatchOnWrist } from './watch/WatchOnWrist';
 
 const STEPS = [
-  { action: 'Start hunt', detail: 'on the phone’s map.' },
+  { action: 'Start hunt', detail: 'on the watch or the phone.' },
   { action: 'Double-tap the watch.', detail: 'A find lands on the map. One tap drops a flag.' },
   { action: 'Walk lanes', detail: 'in the controls, at 10× to see the trail grow.' },
   { action: 'Stop and dig,', detail: 'then log a find with a photo.' },

@@ -1,4 +1,4 @@
-import type { Display } from '@furrow/wear/adapters/display/display';
+import type { Display } from '@furrow/wear/adapters/adapters';
 
 import { Listeners } from './Listeners';
 

@@ -1,5 +1,5 @@
 import type { WatchLink, WatchLinkStatus } from '@furrow/core';
-import type { PhoneLink } from '@furrow/wear/adapters/phoneLink/phoneLink';
+import type { PhoneLink } from '@furrow/wear/adapters/adapters';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 

@@ -1,11 +1,12 @@
 import type { LocationFix } from '@furrow/core';
-import type { WearLocationProvider } from '@furrow/wear/adapters/location/locationProvider';
+import type { WearLocationProvider } from '@furrow/wear/adapters/adapters';
 
 import { Listeners } from './Listeners';
 
 export class FakeWearLocationProvider implements WearLocationProvider {
   isGranted = true;
   isRunning = false;
+  isLowPower = false;
   permissionRequestCount = 0;
   readonly startListeners = new Listeners();
   private readonly fixListeners = new Listeners<LocationFix>();
@@ -23,6 +24,10 @@ export class FakeWearLocationProvider implements WearLocationProvider {
     if (!this.isGranted) throw new Error('Cannot start location updates: isGranted is false');
     this.isRunning = true;
     this.startListeners.emitValue();
+  }
+
+  async setIsLowPower(isLowPower: boolean): Promise<void> {
+    this.isLowPower = isLowPower;
   }
 
   async stopUpdates(): Promise<void> {

@@ -7,6 +7,10 @@ export class Listeners<T = void> {
     return () => this.listeners.delete(listener);
   }
 
+  hasListeners(): boolean {
+    return this.listeners.size > 0;
+  }
+
   emitValue(value: T): void {
     for (const listener of [...this.listeners]) listener(value);
   }

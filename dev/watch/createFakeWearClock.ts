@@ -1,4 +1,4 @@
-import type { WearClock } from '@furrow/wear/adapters/clock/clock';
+import type { WearClock } from '@furrow/wear/adapters/adapters';
 
 import type { FakeClock } from '../fakes/FakeClock';
 

@@ -119,6 +119,7 @@ export function createPreviewDriver(page: Page): PreviewDriver {
     getShownNotifications: bindCommand('getShownNotifications'),
     getSentMessages: bindCommand('getSentMessages'),
     updateWatch: bindCommand('updateWatch'),
+    setIsPhoneLeft: bindCommand('setIsPhoneLeft'),
     restartWatch: bindCommand('restartWatch'),
   };
 }

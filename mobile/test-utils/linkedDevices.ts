@@ -1,4 +1,5 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { getRecentItems } from '@furrow/core';
 
 import { createFakeAdapters, restartFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { FakeClock } from '../../dev/fakes/FakeClock';
@@ -116,11 +117,12 @@ export async function createLinkedDevices(seed = 1) {
         ...overrides,
       });
       await flushPromises();
-      return devices.getWatchState().lastItem;
+      devices.lastItem = devices.getWatchState().notice?.item;
+      return devices.lastItem;
     },
 
     async undoLastItem() {
-      void devices.watch.getServices().itemService.undoLastItem();
+      void devices.watch.getServices().itemService.removeItem(devices.lastItem?.id);
       await flushPromises();
     },
 
@@ -132,6 +134,7 @@ export async function createLinkedDevices(seed = 1) {
     },
 
     getWatchState: () => devices.watch.getServices().store.getState(),
+    getWatchRecentItems: () => getRecentItems(devices.getWatchState().outbox),
     getWatchHuntState: () => devices.getWatchState().outbox.huntState,
     getRecords: (entity) => devices.account.stores[entity].getState().getAll(),
   };

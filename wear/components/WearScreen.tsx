@@ -1,35 +1,31 @@
 import type { ReactElement } from 'react';
 
-import { usePage } from '../hooks/usePage';
-import { useWearState } from '../hooks/useWearServices';
+import { useWearServices, useWearState } from '../hooks/useWearServices';
 import { ControlsPage } from './controls/ControlsPage';
-import { CurrentFace } from './faces/CurrentFace';
-import { FaceAction } from './faces/FaceAction';
-import { RainLockFace } from './faces/RainLockFace';
-import { GestureSurface } from './input/GestureSurface';
+import { FacePage } from './faces/FacePage';
+import { FlagsPage } from './flags/FlagsPage';
+import { RainLockCover } from './input/RainLockCover';
 import { SwipeArea } from './input/SwipeArea';
+import { RecentPage } from './recent/RecentPage';
+
+const PAGES = { face: FacePage, controls: ControlsPage, flags: FlagsPage, recent: RecentPage };
 
 export function WearScreen(): ReactElement | null {
+  const { showPage, goBack } = useWearServices().navigationService;
   const isLoaded = useWearState((state) => state.isLoaded);
   const isDimmed = useWearState((state) => state.isDimmed);
-  const isInputLocked = useWearState((state) => state.isInputLocked);
-  const { page, showFace, showControls } = usePage();
+  const isRainLocked = useWearState((state) => state.isRainLocked);
+  const page = useWearState((state) => state.page);
+  const CurrentPage = PAGES[isDimmed ? 'face' : page];
 
   if (!isLoaded) return null;
-  if (isInputLocked && !isDimmed) return <RainLockFace />;
 
   return (
-    <SwipeArea onSwipeLeft={showControls} onSwipeRight={showFace}>
-      {page === 'controls' ? (
-        <ControlsPage onClose={showFace} />
-      ) : (
-        <>
-          <GestureSurface>
-            <CurrentFace />
-          </GestureSurface>
-          {!isDimmed && <FaceAction onShowControls={showControls} />}
-        </>
-      )}
-    </SwipeArea>
+    <>
+      <SwipeArea onSwipeLeft={() => showPage('controls')} onSwipeRight={goBack}>
+        <CurrentPage />
+      </SwipeArea>
+      {isRainLocked && !isDimmed && <RainLockCover />}
+    </>
   );
 }

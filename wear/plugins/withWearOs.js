@@ -6,6 +6,7 @@ const {
   withAndroidManifest,
   withAndroidStyles,
   withDangerousMod,
+  withMainActivity,
   withPlugins,
 } = require('expo/config-plugins');
 
@@ -14,6 +15,23 @@ const { Manifest, Permissions, Styles } = AndroidConfig;
 const DEBUG_BUILD_TYPES = ['debug', 'debugOptimized'];
 /** The activity's theme in the manifest, and the one that it switches to. Neither extends the other. */
 const THEME_NAMES = ['Theme.App.SplashScreen', 'AppTheme'];
+
+/** Runs before any view sees the event, so that no focused `ScrollView` can consume a turn. */
+const ROTARY_OVERRIDE = `
+  override fun dispatchGenericMotionEvent(event: android.view.MotionEvent): Boolean =
+    app.furrow.wearsession.handleRotaryEvent(event) || super.dispatchGenericMotionEvent(event)
+`;
+
+/** Expo's activity hooks include none for motion events. */
+function withRotaryInput(config) {
+  return withMainActivity(config, (modConfig) => {
+    const { contents } = modConfig.modResults;
+    if (!contents.includes(ROTARY_OVERRIDE)) {
+      modConfig.modResults.contents = contents.replace(/}\s*$/, `${ROTARY_OVERRIDE}}\n`);
+    }
+    return modConfig;
+  });
+}
 
 function withWatchManifest(config) {
   return withAndroidManifest(config, (modConfig) => {
@@ -81,6 +99,7 @@ module.exports = function withWearOs(config) {
   return withPlugins(config, [
     withWatchManifest,
     withWatchCapability,
+    withRotaryInput,
     withoutSwipeToDismiss,
     withDebugInternetPermission,
   ]);

@@ -1,10 +1,10 @@
-import { combineStops, type StopService, type WearContext } from './wearContext';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@furrow/core';
 
-const TICK_INTERVAL_MS = 1000;
+import { combineStops, type StopService, type WearContext } from './wearContext';
 
 /** Maintains `isDimmed` and `nowMs`. Long intervals compare `nowMs`, since timers stop when dimmed. */
 export function startDisplayMonitor({ adapters, store }: WearContext): StopService {
-  const { clock, display } = adapters;
+  const { clock, display, locationProvider } = adapters;
   let cancelTick: (() => void) | null = null;
 
   function refreshState(): void {
@@ -12,11 +12,20 @@ export function startDisplayMonitor({ adapters, store }: WearContext): StopServi
     const isDimmed = display.isDimmed();
     const nowMs = clock.getNowMs();
     // Aligning each tick to the second keeps timer latency from skipping a displayed second.
-    const delayMs = TICK_INTERVAL_MS - (nowMs % TICK_INTERVAL_MS);
+    const delayMs = MS_PER_SECOND - (nowMs % MS_PER_SECOND);
     cancelTick = isDimmed ? null : clock.startTimeout(refreshState, delayMs);
     store.setState({ isDimmed, nowMs });
   }
 
+  /** Without the always-on display there are no ambient updates, and only fixes wake the app. */
+  function refreshStaleState(): void {
+    if (clock.getNowMs() - store.getState().nowMs >= MS_PER_MINUTE) refreshState();
+  }
+
   refreshState();
-  return combineStops([display.onUpdate(refreshState), () => cancelTick?.()]);
+  return combineStops([
+    display.onUpdate(refreshState),
+    locationProvider.onFix(refreshStaleState),
+    () => cancelTick?.(),
+  ]);
 }

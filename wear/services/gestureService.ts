@@ -2,38 +2,55 @@ import {
   getGestureDeadlineMs,
   INITIAL_GESTURE_STATE,
   reduceGesture,
+  type Gesture,
   type GestureEvent,
 } from '@furrow/core';
 
-import { selectCanLog } from '../store/selectors';
+import { selectIsGlovesEnabled } from '../store/selectors';
+import type { WearState } from '../store/wearStore';
 import type { ItemService, ItemSnapshot } from './itemService';
-import { playVibration } from './playVibration';
-import { combineStops, type StopService, type WearContext } from './wearContext';
+import type { NoticeService } from './noticeService';
+import { combineStops, playVibration, type StopService, type WearContext } from './wearContext';
 
 export interface GestureService {
-  /** `event.atMs` is on the monotonic clock. */
-  dispatchEvent(event: GestureEvent): void;
-  /** Call when the face replaces a button, so that pressing the button twice logs no flag. */
-  restartWakeGuard(): void;
-  lockInput(): void;
-  unlockInput(): void;
+  /**
+   * `event.atMs` is on the monotonic clock. `onPress` is the action of the button under a
+   * `touchStart`, which runs if that touch turns out to be a single tap.
+   */
+  dispatchEvent(event: GestureEvent, onPress?: () => void): void;
   startService(): StopService;
+}
+
+interface FirstTouch {
+  snapshot: ItemSnapshot;
+  onPress?: () => void;
 }
 
 export function createGestureService(
   context: WearContext,
   itemService: ItemService,
+  noticeService: NoticeService,
 ): GestureService {
   const { store } = context;
   const { clock } = context.adapters;
   let gestureState = INITIAL_GESTURE_STATE;
-  /** Taken at the open sequence's first touch. Null if logging was not allowed then. */
-  let snapshot: ItemSnapshot | null = null;
+  /** Of the open sequence. */
+  let firstTouch: FirstTouch | null = null;
   let cancelTimeout: (() => void) | null = null;
 
-  function captureSnapshotIfAllowed(): ItemSnapshot | null {
-    const state = store.getState();
-    return selectCanLog(state) && !state.isInputLocked ? itemService.captureSnapshot() : null;
+  function handleGesture({ type }: Gesture, { snapshot, onPress }: FirstTouch): void {
+    const { isRainLocked, dial } = store.getState();
+    // The finger that turns a bezel often touches the display too.
+    if (isRainLocked || dial) return;
+
+    if (type === 'press') {
+      onPress?.();
+    } else if (type === 'flag' && snapshot.huntId === null) {
+      playVibration(context, 'failure');
+      noticeService.setNotice({ type: 'noHunt' });
+    } else {
+      void itemService.logItem(type, snapshot);
+    }
   }
 
   /** The delay counts from `eventAtMs`: when an event is delivered late, so is the next tap. */
@@ -47,37 +64,31 @@ export function createGestureService(
     );
   }
 
-  function dispatchEvent(event: GestureEvent): void {
-    const { state, gesture } = reduceGesture(gestureState, event);
+  function dispatchEvent(event: GestureEvent, onPress?: () => void): void {
+    const { state, gesture } = reduceGesture(
+      { ...gestureState, isGlovesEnabled: selectIsGlovesEnabled(store.getState()) },
+      event.type === 'touchStart' ? { ...event, isOnButton: onPress !== undefined } : event,
+    );
     const isNewSequence = state.sequence?.startedAtMs !== gestureState.sequence?.startedAtMs;
     gestureState = state;
 
-    if (gesture && snapshot) void itemService.logItem(gesture.type, snapshot);
-    if (state.sequence && isNewSequence) snapshot = captureSnapshotIfAllowed();
+    if (gesture && firstTouch) handleGesture(gesture, firstTouch);
+    if (state.sequence && isNewSequence) {
+      firstTouch = { snapshot: itemService.captureSnapshot(), onPress };
+    }
     scheduleTimeout(event.atMs);
   }
 
-  function dispatchDisplayState(): void {
-    const type = store.getState().isDimmed ? 'dim' : 'wake';
-    dispatchEvent({ type, atMs: clock.getMonotonicMs() });
+  function handleStateChange({ isDimmed, page }: WearState, previous: WearState): void {
+    if (isDimmed !== previous.isDimmed) {
+      dispatchEvent({ type: isDimmed ? 'dim' : 'wake', atMs: clock.getMonotonicMs() });
+    } else if (page === 'face' && previous.page !== 'face' && !isDimmed) {
+      dispatchEvent({ type: 'appear', atMs: clock.getMonotonicMs() });
+    }
   }
 
   return {
     dispatchEvent,
-    restartWakeGuard: dispatchDisplayState,
-    lockInput: () => store.setState({ isInputLocked: true }),
-
-    unlockInput() {
-      store.setState({ isInputLocked: false });
-      playVibration(context, 'unlock');
-    },
-
-    startService: () =>
-      combineStops([
-        store.subscribe(({ isDimmed }, previous) => {
-          if (isDimmed !== previous.isDimmed) dispatchDisplayState();
-        }),
-        () => cancelTimeout?.(),
-      ]),
+    startService: () => combineStops([store.subscribe(handleStateChange), () => cancelTimeout?.()]),
   };
 }

@@ -1,31 +1,27 @@
-import { selectRecentFinds } from '../store/selectors';
+import type { WatchUndo } from '@furrow/core';
+
 import type { Notice, WearState } from '../store/wearStore';
-import { combineStops, type StopService, type WearContext } from './wearContext';
+import { combineStops, playVibration, type StopService, type WearContext } from './wearContext';
 
 const NOTICE_DURATION_MS = 5000;
+/** These stay until they are answered or replaced. */
+const PERSISTENT_TYPES: Notice['type'][] = ['saveFailed', 'kept'];
 
 export interface NoticeService {
-  /** Replaces the current notice. A failure stays until it is replaced. */
-  showNotice(notice: Notice): void;
+  setNotice(notice: Notice | null): void;
+  /** Reports the phone's answer to `undo`. */
+  reportUndoResult(undo: WatchUndo, isItemKept: boolean): void;
   startService(): StopService;
 }
 
-/** Whether a find received its number while its own confirmation was not on the display. */
-function hasLateFindNumber(state: WearState, previous: WearState): boolean {
-  const visibleItemId =
-    !state.isDimmed && state.notice?.type === 'saved' ? state.notice.item.id : null;
-  return previous.recentFinds
-    .filter(({ id, findNumber }) => findNumber === null && id !== visibleItemId)
-    .some(({ id }) => state.recentFinds.some((find) => find.id === id && find.findNumber !== null));
-}
-
-export function createNoticeService({ adapters: { clock }, store }: WearContext): NoticeService {
+export function createNoticeService(context: WearContext): NoticeService {
+  const { store } = context;
+  const { clock } = context.adapters;
   let cancelTimeout: (() => void) | null = null;
   let expiresAtMs = Infinity;
-  let hasUnseenFindNumber = false;
 
   function setNotice(notice: Notice | null): void {
-    const isTemporary = notice !== null && notice.type !== 'saveFailed';
+    const isTemporary = notice !== null && !PERSISTENT_TYPES.includes(notice.type);
     cancelTimeout?.();
     cancelTimeout = isTemporary ? clock.startTimeout(dismissNotice, NOTICE_DURATION_MS) : null;
     expiresAtMs = isTemporary ? clock.getNowMs() + NOTICE_DURATION_MS : Infinity;
@@ -36,21 +32,24 @@ export function createNoticeService({ adapters: { clock }, store }: WearContext)
     setNotice(null);
   }
 
-  function handleStateChange(state: WearState, previous: WearState): void {
-    hasUnseenFindNumber ||= hasLateFindNumber(state, previous);
-    if (state.isDimmed) return;
-
-    // The timeout did not run while the display was dimmed.
-    if (previous.isDimmed && clock.getNowMs() >= expiresAtMs) {
-      dismissNotice();
-    } else if (hasUnseenFindNumber && !state.notice && !state.isInputLocked) {
-      hasUnseenFindNumber = false;
-      if (selectRecentFinds(state).length > 0) setNotice({ type: 'findNumbers' });
-    }
+  /** The timeout may not have run while the display was dimmed. */
+  function handleStateChange({ isDimmed }: WearState, previous: WearState): void {
+    if (previous.isDimmed && !isDimmed && clock.getNowMs() >= expiresAtMs) dismissNotice();
   }
 
   return {
-    showNotice: setNotice,
+    setNotice,
+
+    reportUndoResult(undo, isItemKept) {
+      const { notice } = store.getState();
+      if (isItemKept) {
+        playVibration(context, 'reminder');
+        setNotice({ type: 'kept', undo });
+      } else if (notice?.type === 'removing' && notice.undo.id === undo.id) {
+        setNotice({ type: 'removed', undo });
+      }
+    },
+
     startService: () => combineStops([store.subscribe(handleStateChange), dismissNotice]),
   };
 }

@@ -1,4 +1,6 @@
-import type { WearAdapters } from '../adapters/adapters';
+import { getCurrentSettings } from '@furrow/core';
+
+import type { VibrationPattern, WearAdapters } from '../adapters/adapters';
 import type { WearStore } from '../store/wearStore';
 
 export interface WearContext {
@@ -16,4 +18,10 @@ export function combineStops(stops: StopService[]): StopService {
 /** For work that is retried later, where the user can do nothing about a failure. */
 export function runInBackground(operation: string, task: Promise<unknown>): void {
   task.catch((error: unknown) => console.warn(`${operation} failed:`, error));
+}
+
+/** `failure` ignores `isHapticsEnabled`, because the user must learn that nothing was logged. */
+export function playVibration({ adapters, store }: WearContext, pattern: VibrationPattern): void {
+  const { isHapticsEnabled } = getCurrentSettings(store.getState().outbox);
+  if (isHapticsEnabled || pattern === 'failure') adapters.vibrator.playPattern(pattern);
 }

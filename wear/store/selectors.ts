@@ -1,48 +1,74 @@
-import type { WatchHunt, WatchItem } from '@furrow/core';
+import {
+  canSendMessages,
+  getCurrentSettings,
+  getHuntElapsedMs,
+  getRecentItems,
+  MS_PER_HOUR,
+  MS_PER_SECOND,
+  type CurrentHunt,
+  type RecentItem,
+} from '@furrow/core';
 
-import type { RecentFind } from './durableState';
 import type { WearState } from './wearStore';
 
-const ENDED_HUNT_DISPLAY_MS = 60 * 60_000;
-const RECENT_FIND_DISPLAY_MS = 18 * 60 * 60_000;
+const ENDED_HUNT_DISPLAY_MS = MS_PER_HOUR;
+/** Items are listed by time of day, which would be ambiguous across two outings. */
+const RECENT_ITEM_DISPLAY_MS = 18 * MS_PER_HOUR;
+const MAX_RECENT_ITEM_COUNT = 20;
 
-export function selectUnfinishedHunt({ outbox }: WearState): WatchHunt | null {
-  const hunt = outbox.huntState?.hunt;
-  return hunt && hunt.status !== 'finished' ? hunt : null;
+export function selectUserId({ outbox }: WearState): string | null {
+  return outbox.huntState?.userId ?? null;
 }
 
-/** Without the phone, the watch cannot rule out a running hunt, so it keeps logging. */
-export function selectCanLog(state: WearState): boolean {
-  return state.isLoaded && (selectUnfinishedHunt(state) !== null || !state.isPhoneReachable);
+export function selectUnfinishedHunt({ hunt }: WearState): CurrentHunt | null {
+  return hunt?.status === 'finished' ? null : hunt;
 }
 
-export function selectHasHuntJustEnded({ outbox: { huntState }, nowMs }: WearState): boolean {
-  if (huntState?.hunt?.status !== 'finished') return false;
-  return nowMs - huntState.publishedAtMs < ENDED_HUNT_DISPLAY_MS;
+function selectHasHuntJustEnded({ hunt, nowMs, dismissedIds }: WearState): boolean {
+  if (hunt?.status !== 'finished' || dismissedIds.includes(hunt.id)) return false;
+  return nowMs - hunt.statusChangedAtMs < ENDED_HUNT_DISPLAY_MS;
 }
 
-export function selectElapsedMs({ outbox: { huntState }, nowMs }: WearState): number {
-  if (!huntState?.hunt) return 0;
-  const { hunt, publishedAtMs } = huntState;
-  return hunt.elapsedMs + (hunt.status === 'recording' ? Math.max(0, nowMs - publishedAtMs) : 0);
+export function selectElapsedSeconds({ hunt, nowMs }: WearState): number {
+  if (!hunt) return 0;
+  // `nowMs` is up to a second old, which would set the timer back at a resume.
+  return getHuntElapsedMs(hunt, Math.max(nowMs, hunt.elapsedAtMs)) / MS_PER_SECOND;
 }
 
-/** Undo never reaches back into an earlier hunt. */
-export function selectUndoableItem(state: WearState): WatchItem | null {
-  const { lastItem, notice } = state;
-  if (notice?.type === 'saved') return lastItem;
-
-  const huntId = selectUnfinishedHunt(state)?.id ?? null;
-  return selectCanLog(state) && lastItem?.huntId === huntId ? lastItem : null;
+export function selectIsGlovesEnabled({ outbox }: WearState): boolean {
+  return getCurrentSettings(outbox).isGlovesEnabled;
 }
 
-/** Finds are listed by time of day, which identifies one only within a single outing. */
-export function selectRecentFinds({ recentFinds, nowMs }: WearState): RecentFind[] {
-  return recentFinds.filter(({ atMs }) => nowMs - atMs < RECENT_FIND_DISPLAY_MS);
+export function selectIsPhoneOutdated({ outbox }: WearState): boolean {
+  return outbox.huntState !== null && !canSendMessages(outbox);
 }
 
-export function selectLastFindNumber(state: WearState): number | null {
+/** A day out of range queues hundreds of items. Past the limit, only finds stay, for their numbers. */
+export function selectRecentItems({
+  outbox,
+  nowMs,
+}: Pick<WearState, 'outbox' | 'nowMs'>): RecentItem[] {
+  return getRecentItems(outbox)
+    .filter(({ atMs }) => nowMs - atMs < RECENT_ITEM_DISPLAY_MS)
+    .filter(({ type }, index) => type === 'find' || index < MAX_RECENT_ITEM_COUNT);
+}
+
+/** Of the unfinished hunt. */
+export function selectLastFindLabel(state: WearState): string | null {
   const hunt = selectUnfinishedHunt(state);
-  const [lastFind] = state.recentFinds;
-  return hunt && lastFind && lastFind.atMs >= hunt.startedAtMs ? lastFind.findNumber : null;
+  const lastFind = selectRecentItems(state).find(
+    ({ type, status }) => type === 'find' && status !== 'removing',
+  );
+  return hunt && lastFind && lastFind.atMs >= hunt.startedAtMs ? lastFind.numberLabel : null;
+}
+
+type Face = 'dimmed' | 'dial' | 'notice' | 'reminder' | 'hunt' | 'ended' | 'start';
+
+export function selectFace(state: WearState): Face {
+  if (state.isDimmed) return 'dimmed';
+  if (state.dial) return 'dial';
+  if (state.notice) return 'notice';
+  if (state.reminder) return 'reminder';
+  if (selectUnfinishedHunt(state)) return 'hunt';
+  return selectHasHuntJustEnded(state) ? 'ended' : 'start';
 }

@@ -1,5 +1,5 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { DEFAULT_WATCH_SETTINGS } from '@furrow/core';
+import { DEFAULT_WATCH_SETTINGS, offsetPosition, WATCH_PROTOCOL_VERSION } from '@furrow/core';
 import { FakeClock } from '@furrow/dev/fakes/FakeClock';
 import { FakeKeyValueStore } from '@furrow/dev/fakes/FakeKeyValueStore';
 import { createFakeWearClock } from '@furrow/dev/watch/createFakeWearClock';
@@ -13,20 +13,48 @@ export const HUNT = {
   siteName: 'Long Meadow',
   status: 'recording',
   startedAtMs: START_MS - 6_128_000,
+  statusChangedAtMs: START_MS - 60_000,
   elapsedMs: 6_128_000,
   flagCount: 3,
   findCount: 7,
+  trashCount: 11,
+  nextFlagNumber: 4,
 };
+/** A find that the phone has stored. */
+export const RECENT_FIND = {
+  id: 'c0000000-0000-4000-8000-000000000001',
+  type: 'find',
+  atMs: START_MS - 60_000,
+  huntId: HUNT.id,
+  numberLabel: '214',
+  hasPosition: true,
+};
+const ORIGIN = { lat: 52.1, lon: 0.9 };
 
-/** The real Wear services on fakes, linked to a phone that has published `hunt`. */
-export async function createTestWatch({ hunt = HUNT, isLocationGranted = true } = {}) {
+export function getPosition(northM, eastM = 0) {
+  return offsetPosition(ORIGIN, { northM, eastM });
+}
+
+export function buildOpenFlag(flagNumber, northM, eastM = 0) {
+  const id = `d0000000-0000-4000-8000-00000000000${flagNumber}`;
+  return { id, flagNumber, ...getPosition(northM, eastM) };
+}
+
+/** The real Wear services on fakes, linked to a phone that has published `huntState`. */
+export async function createTestWatch({
+  isLocationGranted = true,
+  isLaunched = true,
+  ...huntState
+} = {}) {
   const clock = new FakeClock(START_MS);
   const link = new FakeLink();
   const keyValueStore = new FakeKeyValueStore();
+  const legacyStore = new FakeKeyValueStore();
   const device = new FakeWatch({
     clock: createFakeWearClock(clock),
     phoneLink: link.watchEnd,
     keyValueStore,
+    legacyStore,
   });
   device.locationProvider.isGranted = isLocationGranted;
 
@@ -42,28 +70,52 @@ export async function createTestWatch({ hunt = HUNT, isLocationGranted = true } 
     clock,
     link,
     keyValueStore,
+    legacyStore,
     device,
+    getServices: () => device.getServices(),
     getState: () => device.getServices().store.getState(),
     getQueuedMessages: () => watch.getState().outbox.entries.map(({ message }) => message),
     getVibrations: () => device.vibrationStore.getState().patterns,
     launchApp: withFlush(() => device.launchApp()),
-    exitApp: withFlush(() => device.getServices().exitApp()),
     advanceBy: withFlush((durationMs) => clock.advanceBy(durationMs)),
     raiseWrist: withFlush(() => device.display.raiseWrist()),
     lowerWrist: withFlush(() => device.display.lowerWrist()),
     setLinkStatus: withFlush((status) => link.setStatus(status)),
     logItem: withFlush((type) => device.getServices().itemService.logItem(type)),
-    undoLastItem: withFlush(() => device.getServices().itemService.undoLastItem()),
+    removeItem: withFlush((...parameters) =>
+      device.getServices().itemService.removeItem(...parameters),
+    ),
+    startHunt: withFlush(() => device.getServices().huntService.startHunt()),
+    pauseHunt: withFlush(() => device.getServices().huntService.pauseHunt()),
+    resumeHunt: withFlush(() => device.getServices().huntService.resumeHunt()),
+    endHunt: withFlush((endedAtMs) => device.getServices().huntService.endHunt(endedAtMs)),
+    showPage: withFlush((page) => device.getServices().navigationService.showPage(page)),
+    setIsRainLocked: withFlush((isLocked) =>
+      device.getServices().settingsService.setIsRainLocked(isLocked),
+    ),
+    turnCrown: withFlush((detentCount) => device.hardware.turnCrown(detentCount)),
+    pressBack: withFlush(() => device.hardware.pressBack()),
 
     emitFix: withFlush((overrides) =>
       device.locationProvider.emitFix({
-        lat: 52.1,
-        lon: 0.9,
+        ...ORIGIN,
         accuracyM: 4,
         recordedAtMs: clock.getNowMs(),
         ...overrides,
       }),
     ),
+
+    /** Emits `fixCount` fixes, one every 3 s, so that each is a sample. */
+    emitSamples: withFlush((fixCount) => {
+      for (let index = 0; index < fixCount; index += 1) {
+        clock.advanceBy(3000);
+        device.locationProvider.emitFix({
+          ...ORIGIN,
+          accuracyM: 4,
+          recordedAtMs: clock.getNowMs(),
+        });
+      }
+    }),
 
     /** A contact of 60 ms followed by a gap of 100 ms. */
     tapDisplay: withFlush(() => {
@@ -75,18 +127,29 @@ export async function createTestWatch({ hunt = HUNT, isLocationGranted = true } 
     }),
 
     publishState: withFlush((overrides, acknowledgements = []) => {
-      const huntState = {
+      const state = {
+        protocolVersion: WATCH_PROTOCOL_VERSION,
         publishedAtMs: clock.getNowMs(),
         userId: USER_ID,
-        hunt,
+        hunt: HUNT,
         settings: DEFAULT_WATCH_SETTINGS,
+        nextFindNumber: 215,
+        ...huntState,
         ...overrides,
       };
-      return link.phoneEnd.publishState(JSON.stringify({ huntState, acknowledgements }));
+      return link.phoneEnd.publishState(JSON.stringify({ huntState: state, acknowledgements }));
     }),
 
-    acknowledgeFirstMessage: (findNumber = null) =>
-      watch.publishState({}, [{ id: watch.getQueuedMessages()[0].id, findNumber }]),
+    acknowledgeFirstMessage: (overrides = {}, isItemKept = false) =>
+      watch.publishState(overrides, [
+        { id: watch.getQueuedMessages()[0].id, findNumber: null, isItemKept },
+      ]),
+
+    acknowledgeChunks: () =>
+      watch.publishState(
+        {},
+        watch.getState().chunks.map(({ id }) => ({ id, findNumber: null })),
+      ),
 
     async drainPhoneInbox() {
       const entries = await link.phoneEnd.readInbox();
@@ -95,13 +158,13 @@ export async function createTestWatch({ hunt = HUNT, isLocationGranted = true } 
     },
 
     setStorageFull(isFull) {
-      keyValueStore.beforeWrite = () => {
-        if (isFull) throw new Error('Storage is full');
+      keyValueStore.beforeWrite = (_key, value) => {
+        if (isFull && value !== null) throw new Error('Storage is full');
       };
     },
   };
 
   await watch.publishState();
-  await watch.launchApp();
+  if (isLaunched) await watch.launchApp();
   return watch;
 }

@@ -1,10 +1,12 @@
 import { expect, test } from 'vitest';
 
 import { INITIAL_GESTURE_STATE, reduceGesture } from '../gestureReducer';
-import { gestureCases } from './watchCases.json';
+import { canPressControl } from '../inputTimings';
+import controlGuardCases from './cases/controlGuard.json';
+import gestureCases from './cases/gestures.json';
 
-function collectGestures(events) {
-  let state = INITIAL_GESTURE_STATE;
+function collectGestures(events, isGlovesEnabled = false) {
+  let state = { ...INITIAL_GESTURE_STATE, isGlovesEnabled };
   return events.flatMap((event) => {
     const result = reduceGesture(state, event);
     state = result.state;
@@ -12,9 +14,10 @@ function collectGestures(events) {
   });
 }
 
-// The Apple Watch app's Swift tests run the same cases.
-for (const { name, events, expectedGestures } of gestureCases) {
-  test(name, () => {
-    expect(collectGestures(events)).toEqual(expectedGestures);
-  });
-}
+test.each(gestureCases)('$name', ({ events, isGlovesEnabled, expectedGestures }) => {
+  expect(collectGestures(events, isGlovesEnabled)).toEqual(expectedGestures);
+});
+
+test.each(controlGuardCases)('$name', ({ touch, expected }) => {
+  expect(canPressControl(touch)).toBe(expected);
+});

@@ -38,7 +38,7 @@ export function getCurrentFix(state: HostState): LocationFix | null {
   const isAllowed = ['always', 'whileInUse', 'approximate'].includes(locationAccess);
   const sourceFix = replay
     ? state.replayFixes[Math.max(0, replay.nextFixIndex - 1)]
-    : getRouteFix(state.walkedDistanceM);
+    : getRouteFix(state.phoneLeftAtM ?? state.walkedDistanceM);
   if (!sourceFix || !isAllowed || gpsSignal === 'off') return null;
 
   const fix = { ...sourceFix, recordedAtMs: state.nowMs };

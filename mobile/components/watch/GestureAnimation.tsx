@@ -50,7 +50,11 @@ function TapRipple({
 }
 
 /** A loop in which the wrist rises, a finger taps, and the watch confirms the item. */
-export function GestureAnimation({ type }: { type: WatchItemType }): ReactElement {
+export function GestureAnimation({
+  type,
+}: {
+  type: Exclude<WatchItemType, 'trash'>;
+}): ReactElement {
   const isMotionReduced = useReducedMotion();
   const timeMs = useSharedValue(isMotionReduced ? STILL_FRAME_MS : 0);
 

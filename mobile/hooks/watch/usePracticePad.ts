@@ -4,13 +4,12 @@ import {
   reduceGesture,
   type GestureEvent,
   type GestureState,
-  type WatchItemType,
 } from '@furrow/core';
 import { useEffect, useReducer } from 'react';
 
 import { playHaptic } from '../../utils/haptics';
 
-type PracticeOutcome = 'ready' | 'ignored' | WatchItemType;
+type PracticeOutcome = 'ready' | 'ignored' | 'flag' | 'find';
 
 interface PracticeState {
   gestureState: GestureState;
@@ -28,7 +27,7 @@ const INITIAL_STATE: PracticeState = {
 function reducePractice(previous: PracticeState, event: GestureEvent): PracticeState {
   const { state: gestureState, gesture } = reduceGesture(previous.gestureState, event);
   const state = { ...previous, gestureState, eventAtMs: event.atMs };
-  if (gesture) return { ...state, result: { outcome: gesture.type } };
+  if (gesture && gesture.type !== 'press') return { ...state, result: { outcome: gesture.type } };
 
   const isRejected = previous.gestureState.sequence !== null && gestureState.sequence === null;
   return isRejected ? { ...state, result: { outcome: 'ignored' } } : state;

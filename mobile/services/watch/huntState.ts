@@ -1,5 +1,6 @@
 import {
   getElapsedSeconds,
+  getNextFlagNumber,
   MS_PER_HOUR,
   MS_PER_SECOND,
   sortByTime,
@@ -43,9 +44,12 @@ export function buildWatchHunt(account: Account, nowMs: number): WatchHunt | nul
     siteName: hunt.siteName,
     status: WATCH_STATUSES[status],
     startedAtMs: Date.parse(hunt.startedAt),
+    statusChangedAtMs: Date.parse(hunt.endedAt ?? hunt.startedAt),
     elapsedMs: elapsedSeconds * MS_PER_SECOND,
     flagCount: stores.flag.getState().getByHuntId(hunt.id).length,
     findCount: stores.find.getState().getByHuntId(hunt.id).length,
+    trashCount: 0,
+    nextFlagNumber: getNextFlagNumber(stores.flag.getState().getByHuntId(hunt.id)),
   };
 }
 

@@ -1,6 +1,7 @@
 import {
   decideTrackPlacement,
   decideWatchMerge,
+  getWatchItemEntity,
   type TrackPoint,
   type WatchAcknowledgement,
   type WatchMergeContext,
@@ -37,8 +38,9 @@ async function storeItem(account: Account, decision: WatchPlacementDecision): Pr
 
 async function undoItem(
   { stores, watchItemService }: Account,
-  { id: undoId, itemId: id, itemType: type }: WatchUndo,
+  { id: undoId, itemId: id, itemType }: WatchUndo,
 ): Promise<MergeResult> {
+  const type = getWatchItemEntity(itemType);
   const visibleItem = stores[type].getState().getById(id);
   await watchItemService.discardItem({ id, type });
   const acknowledgement = { id: undoId, findNumber: null };
@@ -81,6 +83,8 @@ export function createMessageMerger(account: Account): (json: string) => Promise
       case 'storeForUser':
         await deferMessage(keyValueStore, decision.userId, decision.message);
         return { acknowledgement: { id: decision.message.id, findNumber: null } };
+      case 'leaveOnWatch':
+        return {};
       case 'quarantine':
         await quarantineMessage(keyValueStore, json);
         return decision.id ? { acknowledgement: { id: decision.id, findNumber: null } } : {};

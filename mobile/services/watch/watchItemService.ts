@@ -4,7 +4,6 @@ import {
   formatTimestamp,
   getNextFlagNumber,
   type WatchItemPosition,
-  type WatchItemType,
   type WatchPlacementDecision,
 } from '@furrow/core';
 
@@ -14,7 +13,7 @@ import type { FindService } from '../finds/findService';
 
 interface ItemKey {
   id: string;
-  type: WatchItemType;
+  type: 'flag' | 'find';
 }
 
 /** Writes the finds and flags that come from the watch. */

@@ -1,4 +1,4 @@
-import type { WatchAcknowledgement } from '@furrow/core';
+import { WATCH_PROTOCOL_VERSION, type WatchAcknowledgement } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ServiceAdapters } from '../../adapters/adapters';
@@ -10,6 +10,7 @@ import type { WatchArrival } from './arrivals';
 import { buildWatchHunt, subscribeToHuntChanges } from './huntState';
 import { createLinkMonitor, type WatchLinkState } from './linkMonitor';
 import { mergeEntries } from './mergeEntries';
+import { buildRecentItems } from './recentItems';
 import { readDeferredMessages } from './retainedMessages';
 import { createStatePublisher } from './statePublisher';
 import { createWatchSettingsService, type WatchSettingsService } from './watchSettingsService';
@@ -49,7 +50,20 @@ export function createWatchService(
     const { account } = sessionService.store.getState();
     const hunt = account && buildWatchHunt(account, clock.getNowMs());
     const userId = account?.userId ?? null;
-    await publisher.publishState({ userId, hunt, settings }, acknowledgements);
+    await publisher.publishState(
+      {
+        protocolVersion: WATCH_PROTOCOL_VERSION,
+        userId,
+        hunt,
+        settings,
+        unitSystem: 'metric',
+        nextFindNumber: null,
+        recentItems: account ? buildRecentItems(account) : [],
+        openFlags: [],
+        reminders: [],
+      },
+      acknowledgements,
+    );
   }
 
   function reportArrivals(account: Account, arrivals: WatchArrival[]): void {

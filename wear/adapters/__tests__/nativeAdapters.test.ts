@@ -1,16 +1,17 @@
-import { AppState, Vibration } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import { WearSession } from '../../modules/wear-session';
-import { nativeDisplay } from '../display/native/nativeDisplay';
-import { nativeLocationProvider } from '../location/native/nativeLocationProvider';
-import { nativeVibrator } from '../vibrator/native/nativeVibrator';
+import { createNativeAdapters } from '../createNativeAdapters';
 
+jest.mock('@furrow/watch-link', () => ({}));
+jest.mock('@react-native-async-storage/async-storage', () => ({ createAsyncStorage: () => ({}) }));
 jest.mock('../../modules/wear-session', () => {
   const { EventEmitter } = jest.requireActual('node:events');
   const emitter = new EventEmitter();
   return {
     WearSession: {
       isAmbient: jest.fn(),
+      playVibration: jest.fn(),
       startLocationService: jest.fn(),
       emit: (eventName, event) => emitter.emit(eventName, event),
       addListener(eventName, listener) {
@@ -21,7 +22,9 @@ jest.mock('../../modules/wear-session', () => {
   };
 });
 
-describe('nativeDisplay', () => {
+const { device, display, locationProvider, vibrator } = createNativeAdapters();
+
+describe('display', () => {
   test.each([
     [false, 'active', false],
     [true, 'active', true],
@@ -30,12 +33,12 @@ describe('nativeDisplay', () => {
     WearSession.isAmbient.mockReturnValue(isAmbient);
     AppState.currentState = appState;
 
-    expect(nativeDisplay.isDimmed()).toBe(isDimmed);
+    expect(display.isDimmed()).toBe(isDimmed);
   });
 
   test.each(['onAmbientChange', 'onAmbientUpdate'])('reports %s until removed', (eventName) => {
     const listener = jest.fn();
-    const removeListener = nativeDisplay.onUpdate(listener);
+    const removeListener = display.onUpdate(listener);
 
     WearSession.emit(eventName);
     removeListener();
@@ -45,9 +48,33 @@ describe('nativeDisplay', () => {
   });
 });
 
-describe('nativeLocationProvider', () => {
+describe('device', () => {
+  test.each([
+    ['onCrownTurn', { detentCount: -0.5 }, -0.5],
+    ['onBatteryChange', { percent: 15 }, 15],
+    ['onHeadingChange', { headingDeg: null }, null],
+  ])('reports the value of %s', (eventName, event, expectedValue) => {
+    const listener = jest.fn();
+    device[eventName](listener);
+
+    WearSession.emit(eventName, event);
+
+    expect(listener).toHaveBeenCalledWith(expectedValue);
+  });
+
+  test('consumes Back', () => {
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+
+    device.onBackPress(() => undefined);
+
+    const [, handleBack] = addEventListener.mock.lastCall;
+    expect(handleBack()).toBe(true);
+  });
+});
+
+describe('locationProvider', () => {
   test('starts the service with the text of its notification', async () => {
-    await nativeLocationProvider.startUpdates({ title: 'Furrow', text: 'Ready' });
+    await locationProvider.startUpdates({ title: 'Furrow', text: 'Ready' });
 
     expect(WearSession.startLocationService).toHaveBeenCalledWith('Furrow', 'Ready');
   });
@@ -55,7 +82,7 @@ describe('nativeLocationProvider', () => {
   test('reports the fixes of the service', () => {
     const fix = { lat: 52.1, lon: 0.9, accuracyM: 4, recordedAtMs: 1000 };
     const listener = jest.fn();
-    nativeLocationProvider.onFix(listener);
+    locationProvider.onFix(listener);
 
     WearSession.emit('onLocationFix', fix);
 
@@ -63,16 +90,14 @@ describe('nativeLocationProvider', () => {
   });
 });
 
-describe('nativeVibrator', () => {
+describe('vibrator', () => {
   test.each([
     ['flag', 'one pulse', [0, 160]],
     ['find', 'two pulses', [0, 160, 120, 160]],
     ['failure', 'one long pulse', [0, 900]],
-  ])('plays a %s as %s', (pattern, _description, expectedDurationsMs) => {
-    const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => undefined);
+  ])('plays a %s as %s through the module', (pattern, _description, expectedDurationsMs) => {
+    vibrator.playPattern(pattern);
 
-    nativeVibrator.playPattern(pattern);
-
-    expect(vibrate).toHaveBeenLastCalledWith(expectedDurationsMs);
+    expect(WearSession.playVibration).toHaveBeenLastCalledWith(expectedDurationsMs);
   });
 });

@@ -1,27 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { renderWatch } from '../../test-utils/renderWatch';
+import { deliverTap, getButton, renderWatch, startPress } from '../../test-utils/renderWatch';
 
-/** Delivers one contact at once, with the timestamps of a contact of 60 ms. */
-function deliverTap(timestamp) {
-  const surface = screen.getByTestId('watch-gesture-surface');
-  const touch = { pageX: 96, pageY: 96 };
-  fireEvent(surface, 'responderStart', { nativeEvent: { ...touch, timestamp } });
-  fireEvent(surface, 'responderRelease', { nativeEvent: { ...touch, timestamp: timestamp + 60 } });
-}
-
-async function pressButton(watch, name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => watch.advanceBy(0));
-}
-
-test('confirms a tap as a flag', async () => {
+test('confirms a tap as a numbered flag', async () => {
   const watch = await renderWatch();
 
   deliverTap(watch.clock.getNowMs());
-  await act(() => watch.advanceBy(350));
+  await watch.advanceBy(350);
 
-  expect(screen.getByText('Flagged')).toBeOnTheScreen();
+  expect(screen.getByText('Flag 4')).toBeOnTheScreen();
 });
 
 test('recognizes a double tap whose events arrive together', async () => {
@@ -29,7 +16,7 @@ test('recognizes a double tap whose events arrive together', async () => {
 
   deliverTap(watch.clock.getNowMs() - 260);
   deliverTap(watch.clock.getNowMs() - 60);
-  await act(() => watch.advanceBy(350));
+  await watch.advanceBy(350);
 
   expect(watch.getQueuedMessages()).toMatchObject([{ type: 'find' }]);
 });
@@ -39,18 +26,28 @@ test('accepts a gesture while Undo shows', async () => {
   await act(() => watch.logItem('find'));
 
   deliverTap(watch.clock.getNowMs());
-  await act(() => watch.advanceBy(350));
+  await watch.advanceBy(350);
 
   expect(watch.getQueuedMessages()).toMatchObject([{ type: 'find' }, { type: 'flag' }]);
 });
 
-test('removes the item on Undo', async () => {
-  const watch = await renderWatch();
-  await act(() => watch.logItem('flag'));
+test('starts a hunt on Start hunt', async () => {
+  const watch = await renderWatch({ hunt: null });
 
-  await pressButton(watch, 'Undo');
+  await watch.tapButton('Start hunt');
 
-  expect(screen.getByText('Flag removed')).toBeOnTheScreen();
+  expect(screen.getByRole('timer')).toHaveTextContent('0:00:00');
+});
+
+test('logs a find and starts no hunt for a double tap on Start hunt', async () => {
+  const watch = await renderWatch({ hunt: null });
+  await watch.advanceBy(1000);
+
+  deliverTap(watch.clock.getNowMs() - 260, getButton('Start hunt'));
+  deliverTap(watch.clock.getNowMs() - 60, getButton('Start hunt'));
+  await watch.advanceBy(350);
+
+  expect(watch.getQueuedMessages()).toMatchObject([{ type: 'find', huntId: null }]);
 });
 
 test('saves a failed item on Try again', async () => {
@@ -60,98 +57,95 @@ test('saves a failed item on Try again', async () => {
   await act(() => watch.logItem('flag'));
   watch.setStorageFull(false);
 
-  await pressButton(watch, 'Try again');
+  await watch.tapButton('Try again');
 
-  expect(screen.getByText('Flagged')).toBeOnTheScreen();
+  expect(screen.getByText('Flag 4')).toBeOnTheScreen();
 });
 
-describe('controls page', () => {
-  async function renderControls(options) {
-    const watch = await renderWatch(options);
-    await pressButton(watch, 'Show controls');
+describe('Undo', () => {
+  async function renderConfirmation(ageMs) {
+    const watch = await renderWatch();
+    await act(() => watch.logItem('find'));
+    await watch.advanceBy(ageMs);
     return watch;
   }
 
-  test.each([
-    ['Flag', 'flag'],
-    ['Find', 'find'],
-  ])('logs an item with the %s button', async (name, type) => {
-    const watch = await renderControls();
+  test('removes the item', async () => {
+    const watch = await renderConfirmation(0);
 
-    await pressButton(watch, name);
-
-    expect(watch.getQueuedMessages()).toMatchObject([{ type }]);
-  });
-
-  test('logs no extra flag when Find is double tapped', async () => {
-    const watch = await renderControls();
-
-    await pressButton(watch, 'Find');
-    deliverTap(watch.clock.getNowMs() + 100);
-    await act(() => watch.advanceBy(1000));
-
-    expect(watch.getQueuedMessages()).toMatchObject([{ type: 'find' }]);
-  });
-
-  test('undoes the last item after its confirmation has gone', async () => {
-    const watch = await renderControls();
-    await act(() => watch.logItem('find'));
-    await act(() => watch.advanceBy(60_000));
-
-    await pressButton(watch, /Undo last/);
+    await watch.tapButton('Undo');
 
     expect(screen.getByText('Find removed')).toBeOnTheScreen();
   });
 
-  test('disables logging without a hunt', async () => {
-    await renderControls({ hunt: null });
+  test('logs a second find for a double tap', async () => {
+    const watch = await renderConfirmation(2000);
 
-    expect(screen.getByRole('button', { name: 'Flag' })).toBeDisabled();
+    deliverTap(watch.clock.getNowMs() - 260, getButton('Undo'));
+    deliverTap(watch.clock.getNowMs() - 60, getButton('Undo'));
+    await watch.advanceBy(350);
+
+    expect(watch.getQueuedMessages()).toMatchObject([{ type: 'find' }, { type: 'find' }]);
   });
 
-  test('closes when the wrist is lowered', async () => {
-    const watch = await renderControls();
+  test('removes nothing for a tap just after it appeared', async () => {
+    const watch = await renderConfirmation(399);
 
-    await act(() => watch.lowerWrist());
-    await act(() => watch.raiseWrist());
+    deliverTap(watch.clock.getNowMs(), getButton('Undo'));
+    await watch.advanceBy(350);
 
-    expect(screen.getByRole('timer')).toBeOnTheScreen();
+    expect(watch.getQueuedMessages()).toMatchObject([{ type: 'find' }, { type: 'flag' }]);
   });
 
-  test('closes on the hardware back button', async () => {
-    const watch = await renderControls();
+  test('completes a press that began before it expired', async () => {
+    const watch = await renderConfirmation(4950);
+    const nativeEvent = { pageX: 96, pageY: 170, timestamp: watch.clock.getNowMs() };
 
-    act(() => watch.device.backPressListeners.emitValue());
+    fireEvent(getButton('Undo'), 'responderStart', { nativeEvent });
+    await watch.advanceBy(50);
+    await watch.advanceBy(350);
 
-    expect(screen.getByRole('timer')).toBeOnTheScreen();
+    expect(screen.getByText('Find removed')).toBeOnTheScreen();
   });
+});
 
-  test('asks for a denied location again', async () => {
-    const watch = await renderControls({ isLocationGranted: false });
-
-    await pressButton(watch, /Allow location/);
-
-    expect(watch.device.locationProvider.permissionRequestCount).toBe(2);
-  });
-
-  test('closes the app on Exit', async () => {
-    const watch = await renderControls();
-
-    await pressButton(watch, /Exit/);
-
-    expect(watch.device.processStore.getState().services).toBeNull();
-  });
+describe('Rain lock', () => {
+  async function renderLockedWatch() {
+    const watch = await renderWatch({ page: 'controls' });
+    await watch.pressButton('Rain lock');
+    return watch;
+  }
 
   test.each([
-    ['press', true],
-    ['longPress', false],
-    ['accessibilityAction', false],
-  ])('after a %s on the rain lock, isInputLocked is %s', async (eventName, isInputLocked) => {
-    const watch = await renderControls();
-    await pressButton(watch, 'Rain lock');
+    [1199, true],
+    [1200, false],
+  ])('after a hold of %i ms, isRainLocked is %s', async (durationMs, isRainLocked) => {
+    const watch = await renderLockedWatch();
 
-    fireEvent(screen.getByRole('button', { name: /Rain lock on/ }), eventName);
+    await watch.holdButton('Turn off rain lock', durationMs);
 
-    expect(watch.getState()).toMatchObject({ isInputLocked });
+    expect(watch.getState()).toMatchObject({ isRainLocked });
+  });
+
+  test('stays on for a contact that drags', async () => {
+    const watch = await renderLockedWatch();
+    await watch.advanceBy(1000);
+
+    startPress(getButton('Turn off rain lock'));
+    fireEvent(getButton('Turn off rain lock'), 'pressMove', {
+      nativeEvent: { pageX: 96, pageY: 130 },
+    });
+    await watch.advanceBy(2000);
+
+    expect(watch.getState().isRainLocked).toBe(true);
+  });
+
+  test('turns off for a screen reader', async () => {
+    const watch = await renderLockedWatch();
+
+    fireEvent(getButton('Turn off rain lock'), 'accessibilityAction');
+    await watch.advanceBy(0);
+
+    expect(watch.getState().isRainLocked).toBe(false);
   });
 });

@@ -1,87 +1,128 @@
+import { WATCH_ITEM_TYPES } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { DISPLAY_BLACK, ITEM_TONES } from '../../constants/colors';
+import { HOLD_DURATION_MS, useHold } from '../../hooks/useHold';
 import { useWearServices, useWearState } from '../../hooks/useWearServices';
-import { selectUndoableItem } from '../../store/selectors';
-import { formatTimeOfDay } from '../../utils/formatTime';
-import { FindNumberList } from '../notices/FindNumberList';
+import { selectIsGlovesEnabled } from '../../store/selectors';
+import { formatTimeOfDay } from '../../utils/formats';
+import { FaceMessage } from '../faces/FaceMessage';
+import { ProgressRing } from '../ui/ProgressRing';
+import { RoundButton } from '../ui/RoundButton';
+import { RowButton } from '../ui/RowButton';
+import { ScrollPage } from '../ui/ScrollPage';
 import { Stack } from '../ui/Stack';
-import { WearButton } from '../ui/WearButton';
-import { WearIcon } from '../ui/WearIcon';
-import { WearText } from '../ui/WearText';
-import { ControlRow } from './ControlRow';
-import { LogButton } from './LogButton';
 
-export function ControlsPage({ onClose }: { onClose(): void }): ReactElement {
+/** By the hunt's status. No hunt counts as `finished`. */
+const HUNT_ACTIONS = {
+  recording: { icon: 'pause', name: 'pause' },
+  paused: { icon: 'play', name: 'resume' },
+  finished: { icon: 'play', name: 'start' },
+} as const;
+
+function EndProgress({ startedAtMs }: { startedAtMs: number }): ReactElement {
   const { t } = useTranslation('wear');
-  const { gestureService, itemService, locationService, exitApp } = useWearServices();
-  const undoableItem = useWearState(selectUndoableItem);
-  const isLocationDenied = useWearState(({ gpsStatus }) => gpsStatus === 'denied');
-  const undoDetail = undoableItem
-    ? t(`itemAt.${undoableItem.type}`, { time: formatTimeOfDay(undoableItem.at) })
-    : undefined;
-
-  /** The face shows each action's result. */
-  function closeAfter(action: () => unknown): () => void {
-    return () => {
-      action();
-      onClose();
-    };
-  }
 
   return (
-    <ScrollView contentContainerStyle={styles.content} showsVerticalScrollIndicator={false}>
-      <WearButton onPress={onClose}>
-        <Stack direction="row" gap={2}>
-          <WearIcon name="chevron-back" size={13} color="secondary" />
-          <WearText variant="label" color="secondary">
-            {t('controls.back')}
-          </WearText>
-        </Stack>
-      </WearButton>
-      <Stack gap={6}>
-        <Stack direction="row" gap={8}>
-          <LogButton type="flag" onPress={closeAfter(() => itemService.logItem('flag'))} />
-          <LogButton type="find" onPress={closeAfter(() => itemService.logItem('find'))} />
+    <View style={[StyleSheet.absoluteFill, styles.endProgress]}>
+      <FaceMessage icon="stop" tone="error" title={t('hold.title')} hint={t('hold.toEnd')} />
+      <ProgressRing startedAtMs={startedAtMs} durationMs={HOLD_DURATION_MS} color="error" />
+    </View>
+  );
+}
+
+export function ControlsPage(): ReactElement {
+  const { t } = useTranslation('wear');
+  const { huntService, itemService, locationService, navigationService, settingsService } =
+    useWearServices();
+  const { showPage, withReturnToFace } = navigationService;
+  const { startedAtMs, buildHoldProps } = useHold();
+  const status = useWearState(({ hunt }) => hunt?.status ?? 'finished');
+  const suggestedEndAtMs = useWearState(({ reminder }) => reminder?.suggestedEndAtMs ?? null);
+  const isLocationDenied = useWearState(({ gpsStatus }) => gpsStatus === 'denied');
+  const isGlovesEnabled = useWearState(selectIsGlovesEnabled);
+  const huntAction = HUNT_ACTIONS[status];
+
+  return (
+    <>
+      <ScrollPage>
+        <Stack gap={1}>
+          <Stack direction="row" gap={4}>
+            <RoundButton
+              icon={huntAction.icon}
+              label={t(`controls.${huntAction.name}`)}
+              onPress={withReturnToFace(huntService[`${huntAction.name}Hunt`])}
+            />
+            <RoundButton
+              icon="navigate"
+              label={t('controls.flags')}
+              onPress={() => showPage('flags')}
+            />
+          </Stack>
+          <Stack direction="row" gap={4}>
+            {WATCH_ITEM_TYPES.map((type) => (
+              <RoundButton
+                key={type}
+                icon={type}
+                tone={ITEM_TONES[type]}
+                label={t(`item.${type}`)}
+                onPress={withReturnToFace(() => itemService.logItem(type))}
+              />
+            ))}
+          </Stack>
         </Stack>
         {isLocationDenied && (
-          <ControlRow
+          <RowButton
             icon="locate"
             tone="success"
             label={t('controls.allowLocation')}
             detail={t('controls.allowLocationHint')}
-            onPress={closeAfter(locationService.requestPermission)}
+            onPress={withReturnToFace(locationService.requestPermission)}
           />
         )}
-        <ControlRow
-          icon="arrow-undo"
+        {suggestedEndAtMs !== null && (
+          <RowButton
+            icon="stop"
+            tone="error"
+            label={t('controls.endAt', { time: formatTimeOfDay(suggestedEndAtMs) })}
+            {...buildHoldProps(withReturnToFace(() => huntService.endHunt(suggestedEndAtMs)))}
+          />
+        )}
+        <RowButton
+          icon="list"
           tone="neutral"
-          label={t('controls.undoLast')}
-          detail={undoDetail}
-          isDisabled={!undoableItem}
-          onPress={closeAfter(itemService.undoLastItem)}
+          label={t('controls.recent')}
+          onPress={() => showPage('recent')}
         />
-        <ControlRow
+        <RowButton
           icon="water"
           tone="info"
           label={t('controls.rainLock')}
-          onPress={closeAfter(gestureService.lockInput)}
+          onPress={withReturnToFace(() => settingsService.setIsRainLocked(true))}
         />
-        <ControlRow
-          icon="power"
-          tone="error"
-          label={t('controls.exit')}
-          detail={t('controls.exitHint')}
-          onPress={closeAfter(exitApp)}
+        <RowButton
+          icon="hand-left"
+          tone="neutral"
+          label={t('controls.gloves')}
+          isChecked={isGlovesEnabled}
+          onPress={() => settingsService.setIsGlovesEnabled(!isGlovesEnabled)}
         />
-        <FindNumberList />
-      </Stack>
-    </ScrollView>
+        {status !== 'finished' && (
+          <RowButton
+            icon="stop"
+            tone="error"
+            label={t('controls.end')}
+            {...buildHoldProps(withReturnToFace(huntService.endHunt))}
+          />
+        )}
+      </ScrollPage>
+      {startedAtMs !== null && <EndProgress startedAtMs={startedAtMs} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // The last row can scroll up to where a round display is wide enough for it.
-  content: { paddingHorizontal: '8%', paddingBottom: '24%' },
+  endProgress: { backgroundColor: DISPLAY_BLACK, pointerEvents: 'none' },
 });

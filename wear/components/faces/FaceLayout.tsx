@@ -1,24 +1,21 @@
-import type { Tone } from '@furrow/theme';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EdgeGlow } from '../ui/EdgeGlow';
+import { Glow, type GlowProps } from '../ui/Glow';
 import { Stack } from '../ui/Stack';
 
 export function FaceLayout({
-  glowTone,
+  glow,
   children,
-}: PropsWithChildren<{ glowTone?: Tone }>): ReactElement {
+}: PropsWithChildren<{ glow?: GlowProps }>): ReactElement {
   return (
     <>
-      {glowTone && <EdgeGlow tone={glowTone} edge="bottom" />}
-      <Stack gap={5} style={styles.content}>
+      {glow && <Glow {...glow} />}
+      <Stack gap={3} style={styles.content}>
         {children}
       </Stack>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flex: 1, paddingHorizontal: '7%', paddingBottom: '3%' },
-});
+const styles = StyleSheet.create({ content: { flex: 1, paddingHorizontal: '7%' } });

@@ -1,9 +1,10 @@
 import type { Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 
-import { Stack } from '../ui/Stack';
-import { WearIcon, type WearIconName } from '../ui/WearIcon';
+import { IconDisc } from '../ui/IconDisc';
+import type { WearIconName } from '../ui/WearIcon';
 import { WearText } from '../ui/WearText';
+import { FaceLayout } from './FaceLayout';
 
 interface FaceMessageProps {
   icon: WearIconName;
@@ -14,14 +15,14 @@ interface FaceMessageProps {
 
 export function FaceMessage({ icon, tone, title, hint }: FaceMessageProps): ReactElement {
   return (
-    <Stack gap={2}>
-      <WearIcon name={icon} size={30} color={tone} />
+    <FaceLayout>
+      <IconDisc icon={icon} tone={tone} diameter={50} />
       <WearText variant="title" role="heading">
         {title}
       </WearText>
-      <WearText variant="body" color="secondary" numberOfLines={2}>
+      <WearText variant="body" color="secondary">
         {hint}
       </WearText>
-    </Stack>
+    </FaceLayout>
   );
 }

@@ -1,40 +1,54 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Notice } from '../../store/wearStore';
-import { FaceLayout } from '../faces/FaceLayout';
-import { FindNumberList } from './FindNumberList';
-import { NoticeLayout } from './NoticeLayout';
-import { SavedNotice } from './SavedNotice';
+import { useWearState } from '../../hooks/useWearServices';
+import { NoticeMessage } from './NoticeLayout';
+import { SavedFace } from './SavedFace';
 
-export function NoticeFace({ notice }: { notice: Notice }): ReactElement {
+export function NoticeFace(): ReactElement | null {
   const { t } = useTranslation('wear');
+  const notice = useWearState((state) => state.notice);
+
+  if (!notice) return null;
 
   switch (notice.type) {
     case 'saved':
-      return <SavedNotice item={notice.item} />;
-    case 'undone':
+      return <SavedFace notice={notice} />;
+    case 'flagClosed': {
+      const title = t('notice.flagClosed', { number: notice.flag.flagNumber });
+      return <NoticeMessage icon="checkmark" tone="flag" title={title} />;
+    }
+    case 'flagReopened': {
+      const title = t('notice.flagReopened', { number: notice.flag.flagNumber });
+      return <NoticeMessage icon="flag" tone="flag" title={title} buttonCount={0} />;
+    }
+    case 'removing': {
+      const title = t(`notice.removing.${notice.undo.itemType}`);
+      const hint = t('notice.removingHint');
+      return <NoticeMessage icon="time" tone="neutral" title={title} hint={hint} buttonCount={0} />;
+    }
+    case 'removed': {
+      const title = t(`notice.removed.${notice.undo.itemType}`);
+      return <NoticeMessage icon="arrow-undo" tone="neutral" title={title} buttonCount={0} />;
+    }
+    case 'kept': {
+      const title = t(`notice.kept.${notice.undo.itemType}`);
+      return <NoticeMessage icon="pencil" tone="info" title={title} hint={t('notice.keptHint')} />;
+    }
+    case 'saveFailed': {
+      const title = t(`notice.failed.${notice.subject}`);
       return (
-        <NoticeLayout
-          icon="arrow-undo"
-          tone="neutral"
-          title={t(`notice.removed.${notice.itemType}`)}
-        />
+        <NoticeMessage icon="alert" tone="error" title={title} hint={t('notice.failedHint')} />
       );
-    case 'saveFailed':
+    }
+    case 'noHunt':
       return (
-        <NoticeLayout
+        <NoticeMessage
           icon="alert"
-          tone="error"
-          title={t(`notice.failed.${notice.message.type}`)}
-          detail={t('notice.failedHint')}
+          tone="warning"
+          title={t('notice.noHunt')}
+          hint={t('notice.noHuntHint')}
         />
-      );
-    case 'findNumbers':
-      return (
-        <FaceLayout glowTone="accent">
-          <FindNumberList maxRowCount={3} />
-        </FaceLayout>
       );
   }
 }

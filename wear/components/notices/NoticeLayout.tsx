@@ -1,57 +1,60 @@
-import { COLORS, type Tone } from '@furrow/theme';
-import type { ReactElement } from 'react';
+import type { Tone } from '@furrow/theme';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useScale } from '../../hooks/useScale';
-import { EdgeGlow } from '../ui/EdgeGlow';
+import { Glow } from '../ui/Glow';
+import { IconDisc } from '../ui/IconDisc';
 import { Stack } from '../ui/Stack';
-import { WearIcon, type WearIconName } from '../ui/WearIcon';
+import type { WearIconName } from '../ui/WearIcon';
 import { WearText } from '../ui/WearText';
 
-interface NoticeLayoutProps {
-  icon: WearIconName;
+interface NoticeLayoutProps extends PropsWithChildren {
   tone: Tone;
-  title: string;
-  titleVariant?: 'headline' | 'title';
-  detail?: string;
+  /** Each takes a quarter of the display, from the bottom. */
+  buttonCount?: 0 | 1 | 2;
 }
 
-/** Leaves the bottom quarter of the display to an `EdgeButton`. */
-export function NoticeLayout({
-  icon,
-  tone,
-  title,
-  titleVariant = 'title',
-  detail,
-}: NoticeLayoutProps): ReactElement {
-  const diameter = 50 * useScale();
-  const circleStyle = {
-    width: diameter,
-    height: diameter,
-    borderRadius: diameter / 2,
-    backgroundColor: COLORS[tone],
-  };
+const CONTENT_HEIGHTS = ['90%', '75%', '48%'] as const;
 
+export function NoticeLayout({ tone, buttonCount = 1, children }: NoticeLayoutProps): ReactElement {
   return (
     <>
-      <EdgeGlow tone={tone} edge="top" />
-      <Stack role="alert" aria-live="polite" gap={5} style={styles.content}>
-        <Stack style={circleStyle}>
-          <WearIcon name={icon} size={26} color="background" />
-        </Stack>
-        <Stack>
-          <WearText variant={titleVariant}>{title}</WearText>
-          {detail && (
-            <WearText variant="body" color="secondary" adjustsFontSizeToFit>
-              {detail}
-            </WearText>
-          )}
-        </Stack>
+      <Glow tone={tone} origin="top" />
+      <Stack
+        role="alert"
+        aria-live="polite"
+        gap={3}
+        style={[styles.content, { height: CONTENT_HEIGHTS[buttonCount] }]}
+      >
+        {children}
       </Stack>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { height: '75%', paddingTop: '10%', paddingHorizontal: '7%' },
-});
+interface NoticeMessageProps extends Omit<NoticeLayoutProps, 'children'> {
+  icon: WearIconName;
+  title: string;
+  hint?: string;
+}
+
+export function NoticeMessage({
+  icon,
+  title,
+  hint,
+  ...layoutProps
+}: NoticeMessageProps): ReactElement {
+  return (
+    <NoticeLayout {...layoutProps}>
+      <IconDisc icon={icon} tone={layoutProps.tone} diameter={42} />
+      <WearText variant="title">{title}</WearText>
+      {hint && (
+        <WearText variant="body" color="secondary">
+          {hint}
+        </WearText>
+      )}
+    </NoticeLayout>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: '9%', paddingHorizontal: '7%' } });

@@ -10,7 +10,8 @@ export function ScaledDisplay({ children }: PropsWithChildren): ReactElement {
 
   function updateScale({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const diameter = Math.min(layout.width, layout.height);
-    if (diameter > 0) setScale(diameter / BASE_DIAMETER_DP);
+    // A scale below 1 would take text under 12 sp.
+    setScale(Math.max(1, diameter / BASE_DIAMETER_DP));
   }
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,27 +7,38 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useAppearanceGuard } from '../../hooks/useAppearanceGuard';
 import { useScale } from '../../hooks/useScale';
 
 const MIN_TARGET_SIZE_DP = 48;
 
-interface WearButtonProps extends PressableProps {
+export interface WearButtonProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function WearButton({ style, ...pressableProps }: WearButtonProps): ReactElement {
+/** Ignores a touch that starts just after it appeared. */
+export function WearButton({
+  style,
+  onPress,
+  onPressIn,
+  ...pressableProps
+}: WearButtonProps): ReactElement {
   const minHeight = MIN_TARGET_SIZE_DP * useScale();
+  const canPress = useAppearanceGuard();
+  const isTouchIgnored = useRef(false);
 
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [
-        styles.button,
-        { minHeight },
-        style,
-        pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.button, { minHeight }, style, pressed && styles.pressed]}
+      onPressIn={(event) => {
+        isTouchIgnored.current = !canPress();
+        if (!isTouchIgnored.current) onPressIn?.(event);
+      }}
+      onPress={(event) => {
+        if (!isTouchIgnored.current) onPress?.(event);
+        isTouchIgnored.current = false;
+      }}
       {...pressableProps}
     />
   );
@@ -36,5 +47,4 @@ export function WearButton({ style, ...pressableProps }: WearButtonProps): React
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.4 },
 });

@@ -12,6 +12,7 @@ export type WearIconName = WatchItemType | keyof typeof Ionicons.glyphMap;
 const ITEM_PATHS: Record<WatchItemType, string> = {
   flag: GLYPH_PATHS.flag,
   find: GLYPH_PATHS.other,
+  trash: GLYPH_PATHS.trash,
 };
 
 interface WearIconProps {
@@ -25,7 +26,7 @@ export function WearIcon({ name, size, color }: WearIconProps): ReactElement {
 
   return (
     <View aria-hidden>
-      {name === 'flag' || name === 'find' ? (
+      {name === 'flag' || name === 'find' || name === 'trash' ? (
         <Svg width={scaledSize} height={scaledSize} viewBox={`0 0 ${GLYPH_SIZE} ${GLYPH_SIZE}`}>
           <Path d={ITEM_PATHS[name]} fill={COLORS[color]} />
         </Svg>

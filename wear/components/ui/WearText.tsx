@@ -4,42 +4,42 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useScale } from '../../hooks/useScale';
 
-/** The faces cannot scroll, so small text grows with the system setting and large text does not. */
+/** Google Play requires at least 12 sp, and text that follows the system's size. */
 const VARIANTS = {
-  timer: { fontFamily: FONT_FAMILIES.display, fontSize: 36, lineHeight: 38, maxFontScale: 1 },
-  headline: { fontFamily: FONT_FAMILIES.display, fontSize: 24, lineHeight: 29, maxFontScale: 1 },
-  title: { fontFamily: FONT_FAMILIES.display, fontSize: 18, lineHeight: 22, maxFontScale: 1.1 },
-  label: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, lineHeight: 17, maxFontScale: 1.3 },
-  body: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 16, maxFontScale: 1.3 },
-  caption: { fontFamily: FONT_FAMILIES.medium, fontSize: 11, lineHeight: 14, maxFontScale: 1.3 },
-  badge: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 14, maxFontScale: 1.3 },
+  figure: { fontFamily: FONT_FAMILIES.display, fontSize: 33, lineHeight: 35 },
+  headline: { fontFamily: FONT_FAMILIES.display, fontSize: 22, lineHeight: 26 },
+  title: { fontFamily: FONT_FAMILIES.display, fontSize: 16, lineHeight: 19 },
+  label: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, lineHeight: 16 },
+  smallLabel: { fontFamily: FONT_FAMILIES.display, fontSize: 12, lineHeight: 14 },
+  body: { fontFamily: FONT_FAMILIES.medium, fontSize: 12, lineHeight: 15 },
 } as const;
 
 interface WearTextProps extends Omit<TextProps, 'style'> {
   variant: keyof typeof VARIANTS;
   color?: ColorName;
+  textAlign?: 'center' | 'left';
 }
 
 export function WearText({
   variant,
   color = 'foreground',
+  textAlign = 'center',
   ...textProps
 }: WearTextProps): ReactElement {
   const scale = useScale();
-  const { fontFamily, fontSize, lineHeight, maxFontScale } = VARIANTS[variant];
+  const { fontFamily, fontSize, lineHeight } = VARIANTS[variant];
 
   return (
     <Text
-      numberOfLines={1}
-      maxFontSizeMultiplier={maxFontScale}
       style={[
         styles.text,
-        variant === 'timer' && styles.timer,
+        variant === 'figure' && styles.figure,
         {
           fontFamily,
           fontSize: fontSize * scale,
           lineHeight: lineHeight * scale,
           color: COLORS[color],
+          textAlign,
         },
       ]}
       {...textProps}
@@ -48,6 +48,6 @@ export function WearText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, textAlign: 'center', userSelect: 'none' },
-  timer: { fontVariant: ['tabular-nums'], letterSpacing: -1.2 },
+  text: { flexShrink: 1, userSelect: 'none' },
+  figure: { fontVariant: ['tabular-nums'], letterSpacing: -1.2 },
 });

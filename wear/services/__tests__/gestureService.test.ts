@@ -19,6 +19,9 @@ test('logs a flag with the hunt, user and fix for a tap', async () => {
       accuracyM: 4,
       userId: USER_ID,
       huntId: HUNT.id,
+      huntStartedAtMs: HUNT.startedAtMs,
+      flagNumber: 4,
+      isPhoneInRange: true,
     },
   ]);
 });
@@ -57,7 +60,7 @@ test('ignores the tap that wakes the display', async () => {
 
 test('ignores a tap under the rain lock', async () => {
   const watch = await createTestWatch();
-  watch.device.getServices().gestureService.lockInput();
+  await watch.setIsRainLocked(true);
 
   await watch.tapDisplay();
   await watch.advanceBy(250);
@@ -65,26 +68,42 @@ test('ignores a tap under the rain lock', async () => {
   expect(watch.getQueuedMessages()).toEqual([]);
 });
 
-test('ignores a tap when the linked phone has no hunt', async () => {
+test('refuses a tap without a hunt, and says so', async () => {
   const watch = await createTestWatch({ hunt: null });
 
   await watch.tapDisplay();
   await watch.advanceBy(250);
 
   expect(watch.getQueuedMessages()).toEqual([]);
+  expect(watch.getState().notice).toEqual({ type: 'noHunt' });
+  expect(watch.getVibrations()).toEqual(['failure']);
 });
 
 test.each([
-  ['no hunt is known', null],
-  ['the known hunt has ended', { ...HUNT, status: 'finished' }],
-])('queues a tap without a huntId when the phone is unreachable and %s', async (_name, hunt) => {
+  ['no hunt is known', 'linked', null],
+  ['no hunt is known', 'outOfRange', null],
+  ['the known hunt has ended', 'outOfRange', { ...HUNT, status: 'finished' }],
+])('logs a double tap without a huntId when %s and the link is %s', async (_name, status, hunt) => {
   const watch = await createTestWatch({ hunt });
-  await watch.setLinkStatus('outOfRange');
+  await watch.setLinkStatus(status);
 
+  await watch.tapDisplay();
   await watch.tapDisplay();
   await watch.advanceBy(250);
 
-  expect(watch.getQueuedMessages()).toMatchObject([{ type: 'flag', huntId: null }]);
+  expect(watch.getQueuedMessages()).toMatchObject([{ type: 'find', huntId: null }]);
+});
+
+test('takes a slow double tap as a find once Gloves is turned on', async () => {
+  const watch = await createTestWatch();
+  await watch.getServices().settingsService.setIsGlovesEnabled(true);
+
+  await watch.tapDisplay();
+  await watch.advanceBy(500);
+  await watch.tapDisplay();
+  await watch.advanceBy(550);
+
+  expect(watch.getQueuedMessages()).toMatchObject([{ type: 'settings' }, { type: 'find' }]);
 });
 
 test('keeps a tap in its hunt when the hunt ends before the sequence closes', async () => {

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { createTestWatch, HUNT, START_MS } from '../../test-utils/createTestWatch';
+import { createTestWatch, RECENT_FIND, START_MS } from '../../test-utils/createTestWatch';
 
 const SILENT_SETTINGS = { isHapticsEnabled: false, isPinchEnabled: false };
 
@@ -49,7 +49,7 @@ describe('failed write', () => {
 
   test('is retried once, with the original time and position', async () => {
     const watch = await createTestWatch();
-    const { retryFailedSave } = watch.device.getServices().itemService;
+    const { retryFailedSave } = watch.getServices();
     await watch.emitFix();
     watch.setStorageFull(true);
     await watch.logItem('find');
@@ -62,38 +62,87 @@ describe('failed write', () => {
   });
 });
 
-describe('undo', () => {
-  test('sends its own message after the item was acknowledged', async () => {
-    const watch = await createTestWatch();
-    await watch.logItem('find');
-    const [item] = await watch.drainPhoneInbox();
-    await watch.acknowledgeFirstMessage(42);
+describe('bag number', () => {
+  test('follows digging order out of range, across a restart', async () => {
+    const watch = await createTestWatch({ nextFindNumber: 14 });
+    await watch.setLinkStatus('outOfRange');
 
-    await watch.undoLastItem();
+    await Promise.all([watch.logItem('find'), watch.logItem('find')]);
+    await watch.launchApp();
+    await watch.logItem('find');
+
+    expect(watch.getQueuedMessages().map(({ findNumber }) => findNumber)).toEqual([14, 15, 16]);
+  });
+
+  test('is not given to trash', async () => {
+    const watch = await createTestWatch();
+
+    await watch.logItem('trash');
+
+    expect(watch.getQueuedMessages()[0]).not.toHaveProperty('findNumber');
+  });
+});
+
+test.each([
+  ['linked', true],
+  ['outOfRange', false],
+])('with the link %s, an item has isPhoneInRange %s', async (status, isPhoneInRange) => {
+  const watch = await createTestWatch();
+  await watch.setLinkStatus(status);
+
+  await watch.logItem('find');
+
+  expect(watch.getQueuedMessages()).toMatchObject([{ lat: null, isPhoneInRange }]);
+});
+
+describe('undo', () => {
+  test('sends its own message for an item that the phone has stored', async () => {
+    const watch = await createTestWatch({ recentItems: [RECENT_FIND] });
+
+    await watch.removeItem(RECENT_FIND.id);
 
     expect(await watch.drainPhoneInbox()).toMatchObject([
-      { type: 'undo', itemId: item.id, itemType: 'find' },
+      { type: 'undo', itemId: RECENT_FIND.id, itemType: 'find' },
     ]);
   });
 
-  test('removes one item when pressed twice', async () => {
-    const watch = await createTestWatch();
-    await watch.logItem('flag');
-    await watch.logItem('find');
+  test('sends one message when pressed twice', async () => {
+    const watch = await createTestWatch({ recentItems: [RECENT_FIND] });
 
-    await Promise.all([watch.undoLastItem(), watch.undoLastItem()]);
+    await Promise.all([watch.removeItem(RECENT_FIND.id), watch.removeItem(RECENT_FIND.id)]);
 
-    expect(watch.getQueuedMessages().map(({ type }) => type)).toEqual(['flag', 'find', 'undo']);
+    expect(watch.getQueuedMessages()).toMatchObject([{ type: 'undo' }]);
   });
 
-  test('does not reach into an earlier hunt', async () => {
-    const watch = await createTestWatch();
-    await watch.logItem('flag');
-    await watch.advanceBy(5000);
-    await watch.publishState({ hunt: { ...HUNT, id: 'b0000000-0000-4000-8000-000000000002' } });
+  test('claims no removal before the phone has answered', async () => {
+    const watch = await createTestWatch({ recentItems: [RECENT_FIND] });
 
-    await watch.undoLastItem();
+    await watch.removeItem(RECENT_FIND.id);
 
-    expect(watch.getQueuedMessages()).toMatchObject([{ type: 'flag' }]);
+    expect(watch.getState().notice.type).toBe('removing');
+  });
+
+  test.each([
+    ['removed', false],
+    ['kept', true],
+  ])('reports that the phone %s the item', async (expectedType, isItemKept) => {
+    const watch = await createTestWatch({ recentItems: [RECENT_FIND] });
+    await watch.removeItem(RECENT_FIND.id);
+
+    await watch.acknowledgeFirstMessage({}, isItemKept);
+
+    expect(watch.getState().notice.type).toBe(expectedType);
+  });
+
+  test('shows a refusal that arrived while dimmed at a later wrist raise', async () => {
+    const watch = await createTestWatch({ recentItems: [RECENT_FIND] });
+    await watch.removeItem(RECENT_FIND.id);
+    await watch.lowerWrist();
+    await watch.acknowledgeFirstMessage({}, true);
+    await watch.advanceBy(60_000);
+
+    await watch.raiseWrist();
+
+    expect(watch.getState().notice.type).toBe('kept');
   });
 });

@@ -39,7 +39,9 @@ describe('arrival', () => {
 
     await devices.logItem('find');
 
-    expect(devices.getWatchState().recentFinds).toMatchObject([{ findNumber: 2 }]);
+    expect(devices.getWatchRecentItems()).toContainEqual(
+      expect.objectContaining({ id: devices.lastItem.id, numberLabel: '2' }),
+    );
   });
 
   test('attaches queued items to their ended hunt while another is recording', async () => {

@@ -14,15 +14,17 @@ const CRASH_PROBABILITY = 0.002;
 const RANGE_CHANGE_PROBABILITY = 0.1;
 const UNDO_PROBABILITY = 0.1;
 
-/** The last item as the watch's disk holds it, which is the truth even after a crash. */
-async function readDurableItem({ watchStorage }) {
-  return JSON.parse(await watchStorage.getItem('furrow/v1/state')).lastItem;
-}
-
 function createFaultRun(devices, random) {
   const hasChance = (probability) => random.getFloat(0, 1) < probability;
   const expectedHuntIds = new Map();
   let restartCount = 0;
+  /** Every message that reached the watch's disk, which is the truth even after a crash. */
+  const savedMessagesById = new Map();
+  const getLastSavedMessage = () => [...savedMessagesById.values()].at(-1);
+  devices.watchStorage.beforeWrite = (_key, value) => {
+    const message = JSON.parse(value).outbox.entries.at(-1)?.message;
+    if (message) savedMessagesById.set(message.id, message);
+  };
 
   /** A launch can crash too, and can crash the other app. */
   async function relaunchCrashedApps() {
@@ -35,15 +37,15 @@ function createFaultRun(devices, random) {
 
   /** Repeats the gesture until the watch has saved it, as a user who felt no pulse would. */
   async function logItem(huntId) {
-    const previousItem = await readDurableItem(devices);
+    const previousItem = getLastSavedMessage();
     let item = previousItem;
     while (item?.id === previousItem?.id) {
       await relaunchCrashedApps();
       await devices.logItem(random.pickItem(['flag', 'find']));
-      item = await readDurableItem(devices);
+      item = getLastSavedMessage();
     }
     if (hasChance(UNDO_PROBABILITY)) await devices.undoLastItem();
-    const isUndone = (await readDurableItem(devices)) === null;
+    const isUndone = getLastSavedMessage().type === 'undo';
     if (!isUndone) expectedHuntIds.set(item.id, huntId);
   }
 

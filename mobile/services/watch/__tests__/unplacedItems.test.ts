@@ -70,7 +70,7 @@ describe('the list of unplaced items', () => {
   test('sends the number of a find to the watch before the find is placed', async () => {
     const { devices } = await createDevicesWithUnplacedItem('find');
 
-    expect(devices.getWatchState().recentFinds).toMatchObject([{ findNumber: 1 }]);
+    expect(devices.getWatchRecentItems()).toMatchObject([{ numberLabel: '1' }]);
   });
 
   test('keeps one copy of an item through a restart and a redelivery', async () => {

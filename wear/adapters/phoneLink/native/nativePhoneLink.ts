@@ -1,5 +1,0 @@
-import * as watchLinkModule from '@furrow/watch-link';
-
-import type { PhoneLink } from '../phoneLink';
-
-export const nativePhoneLink: PhoneLink = watchLinkModule;

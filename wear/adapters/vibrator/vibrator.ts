@@ -1,5 +1,0 @@
-export type VibrationPattern = 'flag' | 'find' | 'undo' | 'unlock' | 'failure';
-
-export interface Vibrator {
-  playPattern(pattern: VibrationPattern): void;
-}
