@@ -2,6 +2,7 @@ import type { Device, DeviceInfo } from '@furrow/mobile/adapters/device/device';
 
 export class FakeDevice implements Device {
   regionCode: string | null = 'GB';
+  decimalSeparator = (0.5).toLocaleString().charAt(1);
   openSettingsCallCount = 0;
   private isAppInForeground = true;
   private readonly foregroundListeners = new Set<(isInForeground: boolean) => void>();
@@ -16,6 +17,10 @@ export class FakeDevice implements Device {
 
   getRegionCode(): string | null {
     return this.regionCode;
+  }
+
+  getDecimalSeparator(): string {
+    return this.decimalSeparator;
   }
 
   isInForeground(): boolean {

@@ -1,3 +1,5 @@
+import { FLAG_DEFAULTS, formatTimestamp } from '@furrow/core';
+
 import { buildFindInput } from './buildFindInput';
 
 export const FINDSPOT = { lat: 51.972, lon: -1.3925, accuracyM: 4 };
@@ -43,11 +45,22 @@ export async function openEditDraft({ account }, overrides = {}) {
   return account.findDraftService.openDraft({ type: 'find', id: find.id });
 }
 
+export function insertFlag({ account, adapters }, overrides = {}) {
+  return account.repository.insertRecord('flag', crypto.randomUUID(), {
+    ...FLAG_DEFAULTS,
+    ...FINDSPOT,
+    flagNumber: 1,
+    source: 'phone',
+    createdAt: formatTimestamp(adapters.clock.getNowMs()),
+    utcOffsetMinutes: 0,
+    ...overrides,
+  });
+}
+
 /** A relic made from a flag of the active hunt, ten minutes after the flag was dropped. */
 export async function openFlagDraft({ account, adapters }) {
   const hunt = await account.recordingService.startHunt();
-  const flag = await account.flagService.createFlag(hunt.id, FINDSPOT);
-  await account.flagService.updateFlagNote(flag.id, 'Deep signal');
+  const flag = await insertFlag({ account, adapters }, { huntId: hunt.id, note: 'Deep signal' });
   adapters.clock.advanceBy(600_000);
   const editor = await account.findDraftService.openDraft({ type: 'flag', id: flag.id });
   await editor.updateFields({ category: 'relic' });

@@ -1,9 +1,4 @@
-import {
-  FIND_CATEGORIES,
-  RECORD_LIMITS,
-  type OptionalPosition,
-  type UnitSystem,
-} from '@furrow/core';
+import { FIND_CATEGORIES, RECORD_LIMITS, type UnitSystem } from '@furrow/core';
 import { z } from 'zod';
 
 import { i18n } from '../i18n/i18n';
@@ -28,7 +23,10 @@ export const findFieldsSchema = z.object({
 export type FindFields = z.infer<typeof findFieldsSchema>;
 
 /** A new field of a find is part of this type unless `FindDetails` omits it. */
-export type ParsedFindFields = Omit<FindDetails, 'photoKeys' | keyof OptionalPosition>;
+export type ParsedFindFields = Omit<
+  FindDetails,
+  'photoKeys' | 'material' | 'quantity' | 'detectorReading'
+>;
 
 export const EMPTY_FIND_FIELDS: FindFields = {
   category: null,

@@ -13,7 +13,11 @@ const HUNT = {
 };
 
 test('holds only rounded values and counts', () => {
-  const finds = [{ category: 'coin' }, { category: 'trash' }, { category: 'trash' }];
+  const finds = [
+    { category: 'coin', quantity: 1 },
+    { category: 'trash', quantity: 1 },
+    { category: 'trash', quantity: 1 },
+  ];
 
   expect(buildContribution('random-id', HUNT, finds)).toEqual({
     id: 'random-id',

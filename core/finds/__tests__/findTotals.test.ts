@@ -1,9 +1,14 @@
 import { expect, test } from 'vitest';
 
-import { computeTrashTotals, countFindsByCategory, getDominantCategory } from '../findTotals';
+import {
+  computeTrashTotals,
+  countFinds,
+  countFindsByCategory,
+  getDominantCategory,
+} from '../findTotals';
 
 function buildFinds(...categories) {
-  return categories.map((category) => ({ category }));
+  return categories.map((category) => ({ category, quantity: 1 }));
 }
 
 test('counts only the categories that occur', () => {
@@ -23,12 +28,36 @@ test('has no dominant category when every find is trash', () => {
   expect(getDominantCategory(buildFinds('trash'))).toBeNull();
 });
 
-test('counts unweighed trash as an item without weight', () => {
+test('counts each object of a find, and no trash', () => {
+  const finds = [{ category: 'coin', quantity: 6 }, ...buildFinds('relic', 'trash')];
+
+  expect(countFinds(finds)).toBe(7);
+});
+
+test('counts unweighed trash as items without weight', () => {
   const finds = [
-    { category: 'trash', weightKg: 0.25 },
-    { category: 'trash', weightKg: null },
-    { category: 'coin', weightKg: 0.01 },
+    { category: 'trash', quantity: 1, weightKg: 0.25 },
+    { category: 'trash', quantity: 3, weightKg: null },
+    { category: 'coin', quantity: 1, weightKg: 0.01 },
   ];
 
-  expect(computeTrashTotals(finds)).toEqual({ itemCount: 2, weightKg: 0.25 });
+  expect(computeTrashTotals(finds)).toEqual({ itemCount: 4, weightKg: 0.25, unweighedCount: 3 });
+});
+
+test.each([
+  [0.25, 0.6],
+  [5, 5],
+])('counts an item of %d kg and its bag of 0.6 kg as %d kg', (weightKg, expectedKg) => {
+  const finds = [
+    { category: 'trash', quantity: 1, huntId: 'hunt', weightKg },
+    { category: 'trash', quantity: 1, huntId: 'hunt', weightKg: null },
+  ];
+
+  const totals = computeTrashTotals(finds, [{ id: 'hunt', trashKg: 0.6 }]);
+
+  expect(totals).toEqual({ itemCount: 2, weightKg: expectedKg, unweighedCount: 0 });
+});
+
+test('counts the bag of a hunt without logged trash', () => {
+  expect(computeTrashTotals([], [{ id: 'hunt', trashKg: 2 }]).weightKg).toBe(2);
 });

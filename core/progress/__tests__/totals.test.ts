@@ -31,9 +31,9 @@ test('excludes an unfinished hunt', () => {
 
 test('counts unweighed trash as items only', () => {
   const finds = [
-    { category: 'trash', weightKg: 0.25 },
-    { category: 'trash', weightKg: null },
-    { category: 'relic', weightKg: 2 },
+    { category: 'trash', quantity: 1, weightKg: 0.25 },
+    { category: 'trash', quantity: 1, weightKg: null },
+    { category: 'relic', quantity: 1, weightKg: 2 },
   ];
 
   expect(computeProgressTotals([], finds)).toMatchObject({

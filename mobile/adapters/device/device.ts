@@ -10,6 +10,8 @@ export interface Device {
   getDeviceInfo(): DeviceInfo;
   /** The ISO 3166-1 code of the region in the phone's settings. */
   getRegionCode(): string | null;
+  /** The decimal separator of the phone's locale, which its number pad offers. */
+  getDecimalSeparator(): string | null;
   isInForeground(): boolean;
   /** Returns a function that removes `listener`. */
   onForegroundChange(listener: (isInForeground: boolean) => void): () => void;

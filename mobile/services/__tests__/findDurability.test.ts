@@ -90,7 +90,7 @@ describe.each(WRITE_FAULTS)('$name at each write', (faultType) => {
       expect(await readPhotos(await restartTestApp(app))).not.toContain(null);
     }));
 
-  test('keeps either a flag or the find that it becomes', () =>
+  test('keeps either an open flag or the find that it becomes', () =>
     failEachWrite(faultType, async (fault) => {
       const app = await createTestApp();
       const editor = await openFlagDraft(app);
@@ -98,7 +98,8 @@ describe.each(WRITE_FAULTS)('$name at each write', (faultType) => {
       await fault.injectInto(app.adapters, (runUserAction) => runUserAction(editor.saveDraft));
 
       const restartedApp = await restartTestApp(app);
-      expect([...getFlags(restartedApp), ...getFinds(restartedApp)]).toHaveLength(1);
+      const openFlags = getFlags(restartedApp).filter((flag) => !flag.closedAt);
+      expect([...openFlags, ...getFinds(restartedApp)]).toHaveLength(1);
     }));
 
   test('keeps a find once when its save is undone', () =>

@@ -1,4 +1,4 @@
-import type { Find, Flag } from '@furrow/core';
+import type { Find } from '@furrow/core';
 
 import type { DraftContext } from './draftContext';
 import { buildFindChanges, buildNewFind, hasDraftChanges, type FindDraft } from './findDraft';
@@ -7,7 +7,6 @@ import { buildFindChanges, buildNewFind, hasDraftChanges, type FindDraft } from 
 export interface DraftCommit {
   find: Find;
   draft: FindDraft;
-  replacedFlag: Flag | undefined;
 }
 
 function writeFind(context: DraftContext, draft: FindDraft): Promise<Find> {
@@ -18,18 +17,17 @@ function writeFind(context: DraftContext, draft: FindDraft): Promise<Find> {
   }
   // The hunt can have been deleted since the form opened.
   const hunt = draft.huntId ? stores.hunt.getState().getById(draft.huntId) : undefined;
-  return findService.createFind({ ...buildNewFind(draft), huntId: hunt?.id ?? null });
+  return findService.createFind({ ...buildNewFind(draft), huntId: hunt?.id ?? null }, draft.flagId);
 }
 
 /**
- * Removes a saved or discarded draft, the photos that its find does not use and, if it was saved,
- * its flag. Never rejects: after a failure the draft remains stored for the next launch.
+ * Removes a saved or discarded draft, and the photos that its find does not use. Never rejects:
+ * after a failure the draft remains stored for the next launch.
  */
 export async function cleanUpDraft(context: DraftContext, draft: FindDraft): Promise<void> {
-  const { draftStorage, errorLog, photoService, repository, stores } = context;
+  const { draftStorage, errorLog, photoService, stores } = context;
   const find = stores.find.getState().getById(draft.findId);
   try {
-    if (find && draft.flagId) await repository.deleteRecord('flag', draft.flagId);
     await draftStorage.removeDraft(draft.findId);
     await photoService.deletePhotos(
       draft.importedPhotoKeys.filter((photoKey) => !find?.photoKeys.includes(photoKey)),
@@ -40,10 +38,7 @@ export async function cleanUpDraft(context: DraftContext, draft: FindDraft): Pro
 }
 
 export async function commitDraft(context: DraftContext, draft: FindDraft): Promise<DraftCommit> {
-  const flags = context.stores.flag.getState();
-  const replacedFlag = draft.flagId ? flags.getById(draft.flagId) : undefined;
-  const find = await writeFind(context, draft);
-  return { find, draft, replacedFlag };
+  return { find: await writeFind(context, draft), draft };
 }
 
 /** True for an edit of a deleted find, and for a new find that is already among the records. */
@@ -80,22 +75,16 @@ async function copyDraft(
 }
 
 /**
- * Deletes a newly saved find and restores its flag. Resolves to a stored copy of its draft, or to
+ * Deletes a newly saved find and reopens its flag. Resolves to a stored copy of its draft, or to
  * null when the user entered nothing but the category.
  */
 export async function revertCommit(
   context: DraftContext,
-  { find, draft, replacedFlag }: DraftCommit,
+  { find, draft }: DraftCommit,
 ): Promise<FindDraft | null> {
-  const { adapters, draftStorage, findService, repository } = context;
-  const flag = replacedFlag && { ...replacedFlag, id: adapters.device.createUuid() };
-  const draftCopy = hasDetails(draft)
-    ? await copyDraft(context, { ...draft, flagId: flag?.id ?? null })
-    : null;
-
-  if (draftCopy) await draftStorage.writeDraft(draftCopy);
-  if (flag) await repository.insertRecord('flag', flag.id, flag);
-  // Last, so that an interruption leaves both the find and its flag rather than neither.
-  await findService.deleteFind(find.id);
+  const draftCopy = hasDetails(draft) ? await copyDraft(context, draft) : null;
+  // First, so that an interruption leaves both the find and its draft rather than neither.
+  if (draftCopy) await context.draftStorage.writeDraft(draftCopy);
+  await context.findService.undoFind(find.id, draft.flagId);
   return draftCopy;
 }

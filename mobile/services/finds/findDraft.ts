@@ -45,7 +45,7 @@ export const findDraftSchema = z.object({
   mode: z.enum(['new', 'edit']),
   /** Chosen before the find exists, so that saving one draft twice cannot create two finds. */
   findId: z.uuid(),
-  /** The flag that the find replaces. */
+  /** The flag that the find closes. */
   flagId: z.uuid().nullable(),
   /** The units of the typed depth and weight. */
   unitSystem: z.enum(UNIT_SYSTEMS),

@@ -1,36 +1,76 @@
 import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AccountContext } from '../accountContext';
 import { openAccountState } from '../storage/storedState';
 
 /** A find number is written on a bag, so it is never issued twice, even after a deletion. */
 export interface FindNumberCounter {
-  reserveFindNumber(): Promise<number>;
-  /** Skips the numbers up to `usedFindNumber`, which another phone issued. Never lowers the counter. */
+  store: StoreApi<{ nextFindNumber: number }>;
+  /** Resolves to the first of `count` consecutive numbers. */
+  reserveFindNumber(count?: number): Promise<number>;
+  /** Takes back a reserved number that no find got, unless another has been issued since. */
+  releaseFindNumber(findNumber: number): Promise<void>;
+  /** Skips the numbers up to `usedFindNumber`, which another device issued. Never lowers the counter. */
   raiseCounter(usedFindNumber: number): Promise<void>;
+  /** The lowest value that `setNextFindNumber` accepts. */
+  getMinNextFindNumber(): number;
+  setNextFindNumber(nextFindNumber: number): Promise<void>;
 }
 
 export async function openFindNumberCounter(context: AccountContext): Promise<FindNumberCounter> {
   const storedCounter = await openAccountState(context, 'lastFindNumber');
   const mutex = new Mutex();
-  let lastFindNumber = storedCounter.store.getState();
-  for (const { findNumber } of context.stores.find.getState().getAll()) {
-    lastFindNumber = Math.max(lastFindNumber, findNumber ?? 0);
+  let highestRemoteNumber = 0;
+  const store = createStore(() => ({
+    nextFindNumber: Math.max(storedCounter.store.getState() + 1, getMinNextFindNumber()),
+  }));
+  const getNextFindNumber = (): number => store.getState().nextFindNumber;
+
+  function getMinNextFindNumber(): number {
+    const finds = context.stores.find.getState().getAll();
+    return (
+      finds.reduce((max, find) => Math.max(max, find.findNumber ?? 0), highestRemoteNumber) + 1
+    );
+  }
+
+  async function writeNextFindNumber(nextFindNumber: number): Promise<void> {
+    await storedCounter.writeState(nextFindNumber - 1);
+    store.setState({ nextFindNumber });
   }
 
   return {
-    reserveFindNumber: () =>
+    store,
+    getMinNextFindNumber,
+
+    reserveFindNumber: (count = 1) =>
       mutex.runExclusive(async () => {
-        await storedCounter.writeState(lastFindNumber + 1);
-        lastFindNumber += 1;
-        return lastFindNumber;
+        const findNumber = getNextFindNumber();
+        await writeNextFindNumber(findNumber + count);
+        return findNumber;
+      }),
+
+    releaseFindNumber: (findNumber) =>
+      mutex.runExclusive(async () => {
+        const isLatest = findNumber + 1 === getNextFindNumber() && findNumber > highestRemoteNumber;
+        if (isLatest) await writeNextFindNumber(findNumber);
       }),
 
     raiseCounter: (usedFindNumber) =>
       mutex.runExclusive(async () => {
-        if (usedFindNumber <= lastFindNumber) return;
-        await storedCounter.writeState(usedFindNumber);
-        lastFindNumber = usedFindNumber;
+        highestRemoteNumber = Math.max(highestRemoteNumber, usedFindNumber);
+        if (usedFindNumber >= getNextFindNumber()) await writeNextFindNumber(usedFindNumber + 1);
+      }),
+
+    setNextFindNumber: (nextFindNumber) =>
+      mutex.runExclusive(async () => {
+        const minNumber = getMinNextFindNumber();
+        if (nextFindNumber < minNumber) {
+          throw new Error(
+            `Cannot set nextFindNumber to ${nextFindNumber}: expected at least ${minNumber}`,
+          );
+        }
+        await writeNextFindNumber(nextFindNumber);
       }),
   };
 }

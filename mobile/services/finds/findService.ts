@@ -1,45 +1,61 @@
-import { FIND_DEFAULTS, type Find, type Payload } from '@furrow/core';
+import {
+  areValuesEqual,
+  FIND_DEFAULTS,
+  formatTimestamp,
+  isTrash,
+  MS_PER_HOUR,
+  type Find,
+  type Hunt,
+  type OptionalPosition,
+  type Payload,
+} from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 import type { ComplianceService } from '../compliance/complianceService';
+import type { RecordEdit } from '../storage/recordEdits';
 import { createSuffixTracker, type SuffixTracker } from './findNumberSuffixTracker';
 
-type FindPayload = Payload<'find'>;
-
-/** Set once, by the caller that logs the find. */
-type OriginField = 'findNumber' | 'huntId' | 'createdAt' | 'source' | 'needsCompletion';
 /** Set by this service, the repository or the server. */
 type DerivedField =
   'complianceStatus' | 'utcOffsetMinutes' | 'removedPhotoKeys' | 'findNumberSuffix';
-/** A caller that omits one of these gets its default. */
-type OptionalField =
-  | 'siteId'
-  | 'groupId'
-  | 'material'
-  | 'quantity'
-  | 'detectorReading'
-  | 'region'
-  | 'reportStatus'
-  | 'reportReference'
-  | 'importId'
-  | 'importKey';
 
-/** The fields of the find form. A new field of a find is one of these until it is listed above. */
-export type FindDetails = Omit<FindPayload, OriginField | DerivedField | OptionalField>;
+export type FindChanges = Partial<Omit<Payload<'find'>, DerivedField>>;
 
-type OptionalDetails = Partial<Pick<FindPayload, OptionalField>>;
+/** An omitted field gets its value in `FIND_DEFAULTS`. */
+export type FindInput = FindChanges &
+  Pick<Find, 'id' | 'category' | 'huntId' | 'createdAt' | 'source'>;
 
-export type FindInput = FindDetails & OptionalDetails & Pick<Find, 'id' | OriginField>;
+type TrashInput = Pick<Find, 'huntId'> &
+  Partial<OptionalPosition & Pick<Find, 'id' | 'siteId' | 'createdAt' | 'source'>>;
+
+/** The fields that describe the object. A change to one completes a quick find from the watch. */
+const DETAIL_FIELDS = [
+  'category',
+  'title',
+  'material',
+  'quantity',
+  'estAge',
+  'depthCm',
+  'weightKg',
+  'detectorReading',
+  'notes',
+  'photoKeys',
+] as const;
+
+export type FindDetails = Pick<Find, (typeof DETAIL_FIELDS)[number]>;
 
 /** Sync erases the file of each photo that an edit or a deletion removes. */
 export interface FindService extends SuffixTracker {
-  /** `siteId` defaults to that of the hunt. */
-  createFind(input: FindInput): Promise<Find>;
-  /** Any edit completes a quick find from the watch. */
-  updateFind(findId: string, changes: Partial<FindDetails> & OptionalDetails): Promise<Find>;
+  /** `siteId` defaults to that of the hunt. The same write closes the flag `flagId`. */
+  createFind(input: FindInput, flagId?: string | null): Promise<Find>;
+  /** Creates one piece of trash without a number. `createdAt` defaults to the current time. */
+  logTrash(input: TrashInput, flagId?: string | null): Promise<Find>;
+  updateFind(findId: string, changes: FindChanges): Promise<Find>;
   /** Stores the current result of the find's check. Does nothing for a deleted find. */
   recheckFind(findId: string): Promise<void>;
   deleteFind(findId: string): Promise<void>;
+  /** Deletes the find, and reopens the flag `flagId` in the same write. */
+  undoFind(findId: string, flagId?: string | null): Promise<void>;
 }
 
 export function createFindService(
@@ -47,29 +63,88 @@ export function createFindService(
   { checkFind }: ComplianceService,
 ): FindService {
   const { adapters, repository, stores } = context;
+  const { clock, device } = adapters;
+
+  function getHunt(huntId: string | null): Hunt | undefined {
+    return huntId ? stores.hunt.getState().getById(huntId) : undefined;
+  }
+
+  /** A find can be stored after the phone has left its hunt's time zone. */
+  function getUtcOffsetMinutes({ createdAt, huntId }: Pick<Find, 'createdAt' | 'huntId'>): number {
+    const hunt = getHunt(huntId);
+    const createdAtMs = Date.parse(createdAt);
+    const hasLeftTimeZone =
+      hunt &&
+      clock.getNowMs() - createdAtMs > MS_PER_HOUR &&
+      clock.getUtcOffsetMinutes(Date.parse(hunt.startedAt)) !== hunt.utcOffsetMinutes;
+    return hasLeftTimeZone ? hunt.utcOffsetMinutes : clock.getUtcOffsetMinutes(createdAtMs);
+  }
+
+  /** Empty when the flag has been deleted. */
+  function buildFlagEdits(
+    flagId: string | null | undefined,
+    changes: Pick<Payload<'flag'>, 'closedAt' | 'outcome'>,
+  ): RecordEdit[] {
+    if (!flagId || !stores.flag.getState().getById(flagId)) return [];
+    return [{ type: 'update', entity: 'flag', id: flagId, changes }];
+  }
+
+  /** A group has the id of its first find, which joins it when the second is created. */
+  function buildGroupEdits(groupId: string | null): RecordEdit[] {
+    if (!groupId || stores.find.getState().getById(groupId)?.groupId !== null) return [];
+    return [{ type: 'update', entity: 'find', id: groupId, changes: { groupId } }];
+  }
+
+  async function createFind(input: FindInput, flagId?: string | null): Promise<Find> {
+    const fields = {
+      ...FIND_DEFAULTS,
+      ...input,
+      siteId: input.siteId ?? getHunt(input.huntId)?.siteId ?? null,
+      utcOffsetMinutes: getUtcOffsetMinutes(input),
+    };
+    const payload = { ...fields, complianceStatus: checkFind(fields).status };
+    await repository.writeEdits([
+      { type: 'insert', entity: 'find', id: input.id, payload },
+      ...buildGroupEdits(payload.groupId),
+      ...buildFlagEdits(flagId, {
+        closedAt: formatTimestamp(clock.getNowMs()),
+        outcome: isTrash(input) ? 'trash' : 'find',
+      }),
+    ]);
+    return repository.getRecord('find', input.id);
+  }
 
   return {
     ...createSuffixTracker(context),
+    createFind,
 
-    createFind(input) {
-      const hunt = input.huntId ? stores.hunt.getState().getById(input.huntId) : undefined;
-      return repository.insertRecord('find', input.id, {
-        ...FIND_DEFAULTS,
-        siteId: hunt?.siteId ?? null,
-        ...input,
-        complianceStatus: checkFind(input).status,
-        // A watch item can arrive after the phone has left the hunt's time zone.
-        utcOffsetMinutes:
-          hunt?.utcOffsetMinutes ?? adapters.clock.getUtcOffsetMinutes(Date.parse(input.createdAt)),
-      });
-    },
+    logTrash: (input, flagId) =>
+      createFind(
+        {
+          ...input,
+          category: 'trash',
+          id: input.id ?? device.createUuid(),
+          createdAt: input.createdAt ?? formatTimestamp(clock.getNowMs()),
+          source: input.source ?? 'phone',
+        },
+        flagId,
+      ),
 
     async updateFind(findId, changes) {
-      const previousFind = repository.getRecord('find', findId);
-      const completedChanges = { ...changes, needsCompletion: false };
+      const previous = repository.getRecord('find', findId);
+      const next = { ...previous, ...changes };
+      const hasSameDetails = DETAIL_FIELDS.every((name) =>
+        areValuesEqual(previous[name], next[name]),
+      );
+      const hasSameTime = next.createdAt === previous.createdAt && next.huntId === previous.huntId;
+      const derivedChanges = {
+        needsCompletion: next.needsCompletion && hasSameDetails,
+        utcOffsetMinutes: hasSameTime ? previous.utcOffsetMinutes : getUtcOffsetMinutes(next),
+      };
       return repository.updateRecord('find', findId, {
-        ...completedChanges,
-        complianceStatus: checkFind({ ...previousFind, ...completedChanges }).status,
+        ...changes,
+        ...derivedChanges,
+        complianceStatus: checkFind({ ...next, ...derivedChanges }).status,
       });
     },
 
@@ -82,5 +157,11 @@ export function createFindService(
     },
 
     deleteFind: (findId) => repository.deleteRecord('find', findId),
+
+    undoFind: (findId, flagId) =>
+      repository.writeEdits([
+        ...buildFlagEdits(flagId, { closedAt: null, outcome: null }),
+        { type: 'delete', entity: 'find', id: findId },
+      ]),
   };
 }

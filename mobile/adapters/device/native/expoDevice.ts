@@ -15,6 +15,7 @@ export const expoDevice: Device = {
     systemVersion: `${Platform.OS === 'ios' ? 'iOS' : 'Android'} ${osVersion ?? ''}`,
   }),
   getRegionCode: () => getLocales()[0].regionCode,
+  getDecimalSeparator: () => getLocales()[0].decimalSeparator,
   isInForeground: () => AppState.currentState === 'active',
   onForegroundChange(listener) {
     const subscription = AppState.addEventListener('change', (state) =>

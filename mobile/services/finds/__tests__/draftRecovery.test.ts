@@ -113,7 +113,7 @@ describe('after a crash between saving the find and removing its draft', () => {
     const app = await createTestApp();
     const editor = await openFlagDraft(app);
     await editor.addPhotos(['front.jpg']);
-    failWritesTo(app, /findDrafts|records\/flag/);
+    failWritesTo(app, /findDrafts/);
     await editor.saveDraft();
     allowWrites(app);
     return restartTestApp(app);
@@ -129,7 +129,7 @@ describe('after a crash between saving the find and removing its draft', () => {
     expect(getPhotoFileKeys(await saveAndCrash())).toHaveLength(1);
   });
 
-  test('deletes the flag', async () => {
-    expect(getFlags(await saveAndCrash())).toEqual([]);
+  test('has closed the flag', async () => {
+    expect(getFlags(await saveAndCrash())).toMatchObject([{ outcome: 'find' }]);
   });
 });

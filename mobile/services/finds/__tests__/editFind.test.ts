@@ -65,10 +65,19 @@ test('keeps changes to other fields that arrive while the form is open', async (
 
 test('completes a quick find from the watch', async () => {
   const editor = await openEditDraft(await createTestApp(), { needsCompletion: true });
+  await editor.updateFields({ title: 'Groat' });
 
   const { find } = await editor.saveDraft();
 
   expect(find.needsCompletion).toBe(false);
+});
+
+test('leaves a quick find incomplete when nothing is entered', async () => {
+  const editor = await openEditDraft(await createTestApp(), { needsCompletion: true });
+
+  const { find } = await editor.saveDraft();
+
+  expect(find.needsCompletion).toBe(true);
 });
 
 test('deletes the file of a replaced photo on save', async () => {

@@ -131,31 +131,31 @@ describe('from a flag', () => {
     });
   });
 
-  test('deletes the flag once the find is saved', async () => {
+  test('closes the flag once the find is saved', async () => {
     const app = await createTestApp();
     const editor = await openFlagDraft(app);
 
     await editor.saveDraft();
 
-    expect(getFlags(app)).toEqual([]);
+    expect(getFlags(app)).toMatchObject([{ outcome: 'find' }]);
   });
 
-  test('keeps the flag when the save fails', async () => {
+  test('keeps the flag open when the save fails', async () => {
     const app = await createTestApp();
     const editor = await openFlagDraft(app);
     failWritesTo(app, /records\/find/);
 
     await expect(editor.saveDraft()).rejects.toThrow('Cannot write');
 
-    expect(getFlags(app)).toHaveLength(1);
+    expect(getFlags(app)).toMatchObject([{ outcome: null }]);
   });
 
-  test('keeps the flag when the draft is discarded', async () => {
+  test('keeps the flag open when the draft is discarded', async () => {
     const app = await createTestApp();
     const editor = await openFlagDraft(app);
 
     await editor.discardDraft();
 
-    expect(getFlags(app)).toHaveLength(1);
+    expect(getFlags(app)).toMatchObject([{ outcome: null }]);
   });
 });

@@ -45,13 +45,13 @@ test('leaves a draft that saves the same details, photo and number again', async
   ]);
 });
 
-test('restores the flag that the find replaced', async () => {
+test('reopens the flag that the find closed', async () => {
   const app = await createTestApp();
   const editor = await openFlagDraft(app);
 
   await app.account.findDraftService.undoSave(await editor.saveDraft());
 
-  expect(getFlags(app)).toMatchObject([{ ...FINDSPOT, note: 'Deep signal' }]);
+  expect(getFlags(app)).toMatchObject([{ ...FINDSPOT, note: 'Deep signal', closedAt: null }]);
 });
 
 test('offers no duplicate when the find could not be deleted', async () => {
