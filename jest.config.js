@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 /** Packages that publish ES modules or JSX, in addition to those that jest-expo transforms. */
-const UNTRANSPILED_PACKAGES = ['@rnmapbox', 'geodesy', 'nativewind', 'uuid'];
+const UNTRANSPILED_PACKAGES = ['@exodus', '@rnmapbox', 'geodesy', 'nativewind', 'uuid'];
 
 /** Jest runs the code that imports React Native. Vitest runs the headless code. */
 module.exports = {

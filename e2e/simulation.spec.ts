@@ -26,7 +26,7 @@ test('records the distance that the walker covers on both sides of a relaunch', 
 });
 
 test('replays a GPX file to the figures of the command line', async ({ preview }) => {
-  const { segmentCount, ...expectedFigures } = await replayFixes(parseGpx(GPX_TEXT));
+  const { segmentCount, ...expectedFigures } = await replayFixes(await parseGpx(GPX_TEXT));
   await preview.startAs('new', { route: '/more' });
   const account = await preview.getAccount();
 

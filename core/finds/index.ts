@@ -1,2 +1,3 @@
 export * from './findNumber';
+export * from './findNumberSuffix';
 export * from './findTotals';

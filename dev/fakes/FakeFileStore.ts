@@ -15,6 +15,10 @@ export class FakeFileStore implements FileStore {
     this.contentsByPath.set(path, (this.contentsByPath.get(path) ?? '') + text);
   }
 
+  appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    return this.appendText(path, Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  }
+
   async readText(path: string): Promise<string | null> {
     return this.contentsByPath.get(path) ?? null;
   }

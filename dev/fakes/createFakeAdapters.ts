@@ -7,6 +7,7 @@ import { FakeCameraPermission } from './FakeCameraPermission';
 import { FakeClock } from './FakeClock';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeDevice } from './FakeDevice';
+import { FakeFilePicker } from './FakeFilePicker';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeIdentityProvider } from './FakeIdentityProvider';
 import { FakeKeyValueStore } from './FakeKeyValueStore';
@@ -29,6 +30,7 @@ export interface FakeAdapters extends ServiceAdapters {
   clock: FakeClock;
   connectivity: FakeConnectivity;
   device: FakeDevice;
+  filePicker: FakeFilePicker;
   fileStore: FakeFileStore;
   identityProviders: FakeIdentityProvider[];
   keyValueStore: FakeKeyValueStore;
@@ -71,6 +73,7 @@ export function createFakeAdapters(
     clock,
     connectivity,
     device: new FakeDevice(),
+    filePicker: new FakeFilePicker(),
     fileStore,
     identityProviders: [
       new FakeIdentityProvider('apple', apiClient),

@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
+import { EMPTY_TRACK_FIGURES } from '@furrow/core';
+
 import { replayFixes } from './headlessHunt';
 import { parseRecording } from './parseRecording';
 
@@ -14,8 +16,9 @@ async function replayFiles(filePaths: readonly string[]): Promise<void> {
   }
   for (const filePath of filePaths) {
     try {
-      const text = await readFile(resolve(workingDirectory, filePath), 'utf8');
-      console.log(JSON.stringify({ filePath, ...(await replayFixes(parseRecording(text))) }));
+      const fixes = await parseRecording(await readFile(resolve(workingDirectory, filePath)));
+      const figures = fixes.length > 0 ? await replayFixes(fixes) : EMPTY_TRACK_FIGURES;
+      console.log(JSON.stringify({ filePath, ...figures }));
     } catch (error) {
       console.error(`${filePath}: ${error instanceof Error ? error.message : String(error)}`);
       process.exitCode = 1;

@@ -1,4 +1,5 @@
 import { positionSchema, type LocationFix } from '@furrow/core';
+import { decodeText } from '@furrow/core/import';
 import { z } from 'zod';
 
 import { parseGpx } from '../simulation/parseGpx';
@@ -13,13 +14,13 @@ const jsonFixSchema = z
 
 const jsonRecordingSchema = z.object({ fixes: z.array(jsonFixSchema).min(1) });
 
-/** The fixes of a GPX or JSON recording, in delivery order. Throws an error that names the cause. */
-export function parseRecording(text: string): LocationFix[] {
-  const content = text.trim();
+/** The fixes of a GPX or JSON recording, in delivery order. A rejection names the cause. */
+export async function parseRecording(bytes: Uint8Array): Promise<LocationFix[]> {
+  const content = decodeText(bytes).trim();
   if (content === '') throw new Error('The file is empty');
   if (content.startsWith('<')) return parseGpx(content);
   if (content.startsWith('{')) return parseJsonRecording(content);
-  throw new Error('Unknown format: expected GPX or a JSON object with "fixes", encoded as UTF-8');
+  throw new Error('Unknown format: expected GPX or a JSON object with "fixes"');
 }
 
 function parseJsonRecording(jsonText: string): LocationFix[] {

@@ -6,6 +6,7 @@ import type { Clock } from './clock/clock';
 import type { Connectivity } from './connectivity/connectivity';
 import type { DatePicker } from './datePicker/datePicker';
 import type { Device } from './device/device';
+import type { FilePicker } from './filePicker/filePicker';
 import type { FileStore } from './fileStore/fileStore';
 import type { AppleButton, IdentityProvider } from './identity/identityProvider';
 import type { LegacyStore } from './keyValueStore/legacyStore';
@@ -28,6 +29,7 @@ export interface ServiceAdapters {
   clock: Clock;
   connectivity: Connectivity;
   device: Device;
+  filePicker: FilePicker;
   fileStore: FileStore;
   identityProviders: readonly IdentityProvider[];
   keyValueStore: KeyValueStore;

@@ -10,6 +10,7 @@ import { systemClock } from './clock/native/systemClock';
 import { expoConnectivity } from './connectivity/native/expoConnectivity';
 import { NativeDatePicker } from './datePicker/native/NativeDatePicker';
 import { expoDevice } from './device/native/expoDevice';
+import { expoFilePicker } from './filePicker/native/expoFilePicker';
 import { expoFileStore } from './fileStore/native/expoFileStore';
 import { createIdentityProviders } from './identity/native/createIdentityProviders';
 import { ExpoAppleButton } from './identity/native/ExpoAppleButton';
@@ -44,6 +45,7 @@ export function createNativeAdapters(): Adapters {
     connectivity: expoConnectivity,
     device: expoDevice,
     fileStore: expoFileStore,
+    filePicker: expoFilePicker,
     identityProviders: createIdentityProviders({ googleWebClientId, googleIosClientId }),
     keyValueStore: asyncKeyValueStore,
     legacyStore: asyncLegacyStore,

@@ -1,16 +1,7 @@
-import { editRecord, formatFindNumber, type SyncRecord } from '@furrow/core';
+import { editRecord, findFreeSuffix, formatFindNumber, type SyncRecord } from '@furrow/core';
 
 import { selectLiveRecords } from './recordRows';
 import type { RecordChange, RecordTransaction } from './recordTransaction';
-
-const SUFFIX_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
-
-/** The suffix of the find at `index` among those with one number: b, c, … z, aa, ab. */
-function formatSuffix(index: number): string {
-  const letterCount = SUFFIX_LETTERS.length;
-  const prefix = index < letterCount ? '' : formatSuffix(Math.floor(index / letterCount) - 1);
-  return prefix + SUFFIX_LETTERS.charAt(index % letterCount);
-}
 
 function getFindNumber(record: SyncRecord | undefined): number | null {
   return record?.entity === 'find' ? (record.payload?.findNumber ?? null) : null;
@@ -36,10 +27,9 @@ export async function resolveFindNumberCollisions(
 
   const usedLabels = new Set(finds.map(({ payload }) => formatFindNumber(payload)));
   function reserveSuffix(findNumber: number | null): string {
-    let index = 1;
-    while (usedLabels.has(`${findNumber}${formatSuffix(index)}`)) index += 1;
-    usedLabels.add(`${findNumber}${formatSuffix(index)}`);
-    return formatSuffix(index);
+    const suffix = findFreeSuffix(findNumber, usedLabels);
+    usedLabels.add(`${findNumber}${suffix}`);
+    return suffix;
   }
 
   const earlierLabels = new Set<string | null>();

@@ -34,7 +34,7 @@ export interface PreviewControl {
   walkMeters(distanceM: number): Promise<void>;
   digMinutes(durationMinutes: number): Promise<void>;
   /** Plays `gpxText` as soon as a hunt is recording. Throws when it is not a usable track. */
-  loadReplay(fileName: string, gpxText: string): void;
+  loadReplay(fileName: string, gpxText: string): Promise<void>;
   skipToReplayEnd(): Promise<void>;
   stopReplay(): void;
   setClockSpeed(clockSpeed: number): void;
@@ -138,11 +138,13 @@ export function createPreviewControl(host: PreviewHost, simulation: Simulation):
       return advanceClock(durationMinutes * MS_PER_MINUTE);
     },
 
-    loadReplay(fileName, gpxText) {
+    async loadReplay(fileName, gpxText) {
+      const replayFixes = await parseGpx(gpxText);
+      if (replayFixes.length === 0) throw new Error('The file has only waypoints');
       store.setState({
         activity: 'digging',
         replay: { fileName, nextFixIndex: 0, timeOffsetMs: null },
-        replayFixes: parseGpx(gpxText),
+        replayFixes,
       });
     },
 

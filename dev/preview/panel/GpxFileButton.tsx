@@ -1,3 +1,4 @@
+import { decodeText } from '@furrow/core/import';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { usePreview } from '../usePreview';
@@ -19,7 +20,7 @@ export function GpxFileButton(): ReactElement {
       if (file.size > MAX_FILE_SIZE_MB * 1e6) {
         throw new Error(`The file is larger than ${MAX_FILE_SIZE_MB} MB`);
       }
-      control.loadReplay(file.name, await file.text());
+      await control.loadReplay(file.name, decodeText(new Uint8Array(await file.arrayBuffer())));
       setErrorMessage(null);
     } catch (error) {
       const cause = error instanceof Error ? error.message : String(error);

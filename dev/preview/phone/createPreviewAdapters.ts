@@ -10,6 +10,7 @@ import { FakeDatePicker } from '../../fakes/FakeDatePicker';
 import { FakeOfflinePacks } from '../../fakes/FakeOfflinePacks';
 import { MapLibreMapView } from '../../map/MapLibreMapView';
 import type { PreviewHost } from '../host/previewHost';
+import { browserFilePicker } from './browserFilePicker';
 import { canvasPhotoEncoder, fileInputPhotoPicker } from './browserPhotos';
 import { createNetworkAdapters } from './createNetworkAdapters';
 import { DrawnCameraView } from './DrawnCameraView';
@@ -80,6 +81,7 @@ export function createPreviewAdapters(host: PreviewHost, exitSignal: AbortSignal
     cameraPermission: createPreviewCameraPermission(host),
     clock: createPreviewClock(host.clock, exitSignal),
     device: new PreviewDevice(host.systemPrompts),
+    filePicker: browserFilePicker,
     locationProvider: new PreviewLocationProvider(host, exitSignal),
     notifier: host.notifier,
     photoEncoder: canvasPhotoEncoder,

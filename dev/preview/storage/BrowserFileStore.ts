@@ -40,6 +40,11 @@ export class BrowserFileStore implements FileStore {
     this.appendChunk(path, text);
   }
 
+  async appendBytes(path: string, bytes: Uint8Array): Promise<void> {
+    this.beforeWrite(path);
+    this.appendChunk(path, new Blob([bytes.slice()]));
+  }
+
   async readText(path: string): Promise<string | null> {
     const chunks = this.chunksByPath.get(path);
     return chunks ? new Blob(chunks).text() : null;

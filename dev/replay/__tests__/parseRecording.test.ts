@@ -1,43 +1,71 @@
 import { expect, test } from 'vitest';
 
+import { replayFixes } from '../headlessHunt';
 import { parseRecording } from '../parseRecording';
 
-const TIME = '<time>1970-01-01T00:00:01Z</time>';
+const TIME = '<time>2020-01-01T00:00:01Z</time>';
+const TIME_MS = Date.UTC(2020, 0, 1, 0, 0, 1);
+const LAST_POINT = '<trkpt lat="52.5" lon="-1.5"><time>2020-01-01T00:00:04Z</time></trkpt>';
 
-function buildGpx(children, attributes = 'lat="52.5" lon="-1.5"') {
-  return `<gpx><trk><trkseg/><trkseg><trkpt ${attributes}>${children}</trkpt></trkseg></trk></gpx>`;
+function parseText(text) {
+  return parseRecording(Buffer.from(text));
 }
 
-test('gives a GPX point without an accuracy 5 m', () => {
-  expect(parseRecording(buildGpx(TIME))).toEqual([
-    { lat: 52.5, lon: -1.5, accuracyM: 5, recordedAtMs: 1000 },
-  ]);
+async function parseFirstPoint(children) {
+  const point = `<trkpt lat="52.5" lon="-1.5">${children}</trkpt>`;
+  const gpx = `<gpx><trk><trkseg/><trkseg>${point}${LAST_POINT}</trkseg></trk></gpx>`;
+  return (await parseText(gpx))[0];
+}
+
+test('gives a GPX point without an accuracy 5 m', async () => {
+  expect(await parseFirstPoint(TIME)).toEqual({
+    lat: 52.5,
+    lon: -1.5,
+    accuracyM: 5,
+    recordedAtMs: TIME_MS,
+  });
 });
 
-test('reads the accuracy of a GPX point', () => {
-  expect(parseRecording(buildGpx(`${TIME}<accuracy>31.5</accuracy>`))[0].accuracyM).toBe(31.5);
+test('reads the accuracy of a GPX point', async () => {
+  expect((await parseFirstPoint(`${TIME}<accuracy>31.5</accuracy>`)).accuracyM).toBe(31.5);
 });
 
-test('reads a GPX time without an offset as UTC', () => {
-  expect(parseRecording(buildGpx('<time>1970-01-01T00:00:01</time>'))[0].recordedAtMs).toBe(1000);
+test('reads a GPX time without an offset as UTC', async () => {
+  expect((await parseFirstPoint('<time>2020-01-01T00:00:01</time>')).recordedAtMs).toBe(TIME_MS);
 });
 
-test('reads JSON that starts with a byte order mark', () => {
+test.each([
+  ['times in 1901', 'trk', 'trkpt', '<time>1901-12-13T20:45:52.2073437Z</time>'],
+  ['no times', 'trk', 'trkpt', ''],
+  ['only a route', 'rte', 'rtept', ''],
+])('replays the whole length of a file with %s', async (_, lineName, pointName, time) => {
+  const points = [52, 52.001].map(
+    (lat) => `<${pointName} lat="${lat}" lon="-1">${time}</${pointName}>`,
+  );
+
+  const fixes = await parseText(`<gpx><${lineName}>${points.join('')}</${lineName}></gpx>`);
+
+  expect((await replayFixes(fixes)).distanceM).toBeCloseTo(111, -1);
+});
+
+test('reads no fixes from a file with only waypoints', async () => {
+  expect(await parseText('<gpx><wpt lat="52" lon="-1"/></gpx>')).toEqual([]);
+});
+
+test('reads JSON that starts with a byte order mark', async () => {
   const text =
     '\uFEFF{"fixes":[{"lat":1,"lon":2,"accuracyM":3,"recordedAt":"1970-01-01T00:00:01Z"}]}';
 
-  expect(parseRecording(text)).toEqual([{ lat: 1, lon: 2, accuracyM: 3, recordedAtMs: 1000 }]);
+  expect(await parseText(text)).toEqual([{ lat: 1, lon: 2, accuracyM: 3, recordedAtMs: 1000 }]);
 });
 
 test.each([
   ['The file is empty', ' '],
   ['Unknown format', 'lat,lon'],
   ['Invalid XML at line 1', '<gpx><trk>'],
-  ['Not a GPX file', '<kml/>'],
+  ['The root element is <html>', '<html/>'],
   ['no track points', '<gpx/>'],
-  ['Invalid track point 1: time', buildGpx('')],
-  ['Invalid track point 1: lat', buildGpx(TIME, 'lat="" lon="1"')],
   ['Invalid recording: fixes', '{}'],
-])('rejects unusable text with "%s"', (expectedMessage, text) => {
-  expect(() => parseRecording(text)).toThrow(expectedMessage);
+])('rejects unusable text with "%s"', async (expectedMessage, text) => {
+  await expect(parseText(text)).rejects.toThrow(expectedMessage);
 });

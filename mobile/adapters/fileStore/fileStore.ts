@@ -11,6 +11,7 @@ export interface TemporaryFile {
  */
 export interface FileStore {
   appendText(path: string, text: string): Promise<void>;
+  appendBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Resolves to null when the file does not exist, and rejects when it cannot be read. */
   readText(path: string): Promise<string | null>;
   /** As `readText`. */

@@ -21,10 +21,12 @@ function appendChunks(file: File, chunks: readonly Uint8Array[]): void {
 }
 
 export const expoFileStore: FileStore = {
-  async appendText(path, text) {
+  appendText: (path, text) => expoFileStore.appendBytes(path, new TextEncoder().encode(text)),
+
+  async appendBytes(path, bytes) {
     const file = getFile(path);
     if (!file.exists) file.create({ intermediates: true });
-    appendChunks(file, [new TextEncoder().encode(text)]);
+    appendChunks(file, [bytes]);
   },
 
   async readText(path) {

@@ -1,0 +1,82 @@
+import { doBoundingBoxesIntersect } from '../../geo';
+import { formatTimestamp, getTrackKey, HUNT_DEFAULTS } from '../../records';
+import { MS_PER_HOUR } from '../../time';
+import { toEpochMs } from '../dateText';
+import { visitInChunks, type ReportProgress } from '../progress';
+import type { SourceHunt } from '../sourceItems';
+import { createHuntIndex, indexHunt } from './huntIndex';
+import type { ImportChoices, ImportPlan, PlanContext } from './importPlan';
+import { fitName, fitNotes } from './recordTexts';
+import type { SiteIndex } from './siteIndex';
+
+const UNDATED_START_HOUR = 9;
+
+/** Adds the hunts to `plan`, without figures. */
+export async function planHunts(
+  plan: ImportPlan,
+  sourceHunts: readonly SourceHunt[],
+  context: PlanContext & { choices: ImportChoices; siteIndex: SiteIndex },
+  reportProgress: ReportProgress,
+): Promise<void> {
+  const existingHunts = createHuntIndex(context.records.hunt.map(indexHunt));
+
+  /** Such as a hunt's own GPX file, or one track in two formats. */
+  function isAlreadyRecorded({ startMs, endMs, bbox }: SourceHunt): boolean {
+    const huntsAtEnd = existingHunts.listHuntsAt(endMs);
+    return existingHunts
+      .listHuntsAt(startMs)
+      .filter(
+        (existing) =>
+          huntsAtEnd.includes(existing) && existing.startMs < endMs && startMs < existing.endMs,
+      )
+      .some(({ area }) => area && doBoundingBoxesIntersect(area, bbox));
+  }
+
+  function resolveShiftMs({ isDated, importKey, name, endMs }: SourceHunt): number {
+    if (isDated) return 0;
+    const { huntDates = {} } = context.choices;
+    const date = huntDates[importKey] ?? Object.values(huntDates)[0] ?? null;
+    plan.undatedHunts.push({ importKey, name, date });
+    if (!date) return context.nowMs - endMs;
+    const localMs = Date.parse(date) + UNDATED_START_HOUR * MS_PER_HOUR;
+    return toEpochMs(localMs, context.getUtcOffsetMinutes(localMs));
+  }
+
+  await visitInChunks(sourceHunts, 50, reportProgress, (source) => {
+    if (isAlreadyRecorded(source)) {
+      plan.repeatCount += 1;
+      return;
+    }
+    const { importKey, name, notes, points, bbox } = source;
+    const id = context.createUuid();
+    const shiftMs = resolveShiftMs(source);
+    const middlePoint = points[points.length >> 1];
+    const site =
+      (middlePoint && context.siteIndex.findSiteAt(middlePoint)) ??
+      context.siteIndex.findSiteByName(name);
+    const hasEstimatedSpan = points[0]?.isTimeEstimated || points.at(-1)?.isTimeEstimated;
+    plan.records.hunt.push({
+      entity: 'hunt',
+      id,
+      track: { points, shiftMs },
+      payload: {
+        ...HUNT_DEFAULTS,
+        importId: context.importId,
+        importKey,
+        siteId: site?.id ?? null,
+        siteName: fitName(name) || (site?.name ?? null),
+        notes: fitNotes(plan, { name }, [
+          notes,
+          hasEstimatedSpan === true && context.texts.estimatedTimes,
+        ]),
+        status: 'finished',
+        startedAt: formatTimestamp(source.startMs + shiftMs),
+        endedAt: formatTimestamp(source.endMs + shiftMs),
+        utcOffsetMinutes: context.getUtcOffsetMinutes(source.startMs + shiftMs),
+        bbox,
+        trackKey: getTrackKey(id),
+        recordingDeviceId: context.deviceId,
+      },
+    });
+  });
+}

@@ -1,0 +1,20 @@
+/** Receives a fraction from 0 to 1 between chunks. It yields to the screen, and cancels by rejecting. */
+export type ReportProgress = (fraction: number) => Promise<void>;
+
+/** Maps the progress of one stage to the range from `start` to `end`. */
+export function scaleProgress(report: ReportProgress, start: number, end: number): ReportProgress {
+  return (fraction) => report(start + fraction * (end - start));
+}
+
+export async function visitInChunks<T>(
+  items: readonly T[],
+  chunkLength: number,
+  reportProgress: ReportProgress,
+  visitItem: (item: T, index: number) => void,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += chunkLength) {
+    await reportProgress(startIndex / items.length);
+    const chunk = items.slice(startIndex, startIndex + chunkLength);
+    chunk.forEach((item, index) => visitItem(item, startIndex + index));
+  }
+}

@@ -1,0 +1,88 @@
+import { strFromU8 } from 'fflate';
+
+import { openZip } from './archive/openZip';
+import { readExport, type FurrowExport } from './archive/readExport';
+import type { ByteSource } from './byteSource';
+import { decodeText } from './decodeText';
+import { convertGeoDocument } from './geo/convertGeoDocument';
+import { readGeoDocument } from './geo/readGeoDocument';
+import { assertWithinLimit, ImportError } from './importError';
+import { scaleProgress, type ReportProgress } from './progress';
+import type { SourceItems } from './sourceItems';
+import { readTable, type Table } from './table/readTable';
+
+/** What a file holds, whatever the user then chooses. */
+export type ImportSource =
+  | { type: 'geo'; items: SourceItems; trackPointCounts: number[] }
+  | { type: 'table'; table: Table }
+  | { type: 'export'; furrowExport: FurrowExport };
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+const XLS_SIGNATURE = '\xd0\xcf\x11\xe0';
+/** Entries of Excel, OpenDocument and Numbers files. */
+const WORKBOOK_PATH_PATTERN = /^(xl\/|content\.xml$|Index\/)/;
+/** JSON, RTF, PDF, or the control characters of a binary file. */
+const UNSUPPORTED_TEXT_PATTERN = /^(\{|\[\s*[{[]|%PDF)|[\0-\x08]/;
+
+async function readText(
+  bytes: Uint8Array,
+  nowMs: number,
+  reportProgress: ReportProgress,
+): Promise<ImportSource> {
+  const text = decodeText(bytes);
+  const start = text.trimStart().slice(0, 1000);
+  if (start === '') throw new ImportError('empty', 'The file is empty');
+  if (UNSUPPORTED_TEXT_PATTERN.test(start)) {
+    throw new ImportError(
+      'unsupported',
+      'Unknown format: expected GPX, KML, KMZ, CSV or an export',
+    );
+  }
+  if (!start.startsWith('<'))
+    return { type: 'table', table: await readTable(text, reportProgress) };
+
+  const document = await readGeoDocument(text, scaleProgress(reportProgress, 0, 0.8));
+  const items = await convertGeoDocument(document, nowMs, scaleProgress(reportProgress, 0.8, 1));
+  return {
+    type: 'geo',
+    items,
+    trackPointCounts: document.tracks.map(({ points }) => points.length),
+  };
+}
+
+async function readArchive(
+  file: ByteSource,
+  nowMs: number,
+  reportProgress: ReportProgress,
+): Promise<ImportSource> {
+  const archive = await openZip(file);
+  const paths = [...archive.sizesByPath.keys()].filter((path) => !path.startsWith('__MACOSX/'));
+  const recordsPath = paths.find((path) => /(^|\/)records\.json$/.test(path));
+  if (recordsPath) {
+    return { type: 'export', furrowExport: await readExport(archive, recordsPath, reportProgress) };
+  }
+
+  const kmlPath = paths.includes('doc.kml')
+    ? 'doc.kml'
+    : paths.find((path) => /\.kml$/i.test(path));
+  if (!kmlPath) {
+    const isWorkbook = paths.some((path) => WORKBOOK_PATH_PATTERN.test(path));
+    const code = isWorkbook ? 'workbook' : 'unsupportedArchive';
+    throw new ImportError(code, 'The zip has neither records.json nor a KML entry');
+  }
+  const bytes = await archive.readEntry(kmlPath, scaleProgress(reportProgress, 0, 0.1));
+  return readText(bytes, nowMs, scaleProgress(reportProgress, 0.1, 1));
+}
+
+/** Tells the format by the contents, since pickers report unreliable names and types. */
+export async function readImportFile(
+  file: ByteSource,
+  nowMs: number,
+  reportProgress: ReportProgress,
+): Promise<ImportSource> {
+  const signature = strFromU8(await file.readBytes(0, ZIP_SIGNATURE.length), true);
+  if (signature === ZIP_SIGNATURE) return readArchive(file, nowMs, reportProgress);
+  if (signature === XLS_SIGNATURE) throw new ImportError('workbook', 'The file is an XLS workbook');
+  assertWithinLimit('textSizeBytes', file.sizeBytes);
+  return readText(await file.readBytes(0, file.sizeBytes), nowMs, reportProgress);
+}
