@@ -1,1 +1,2 @@
 export * from './flagNumber';
+export * from './openFlags';

@@ -1,38 +1,127 @@
 import {
+  findOpenFlagsNear,
   FLAG_DEFAULTS,
   formatTimestamp,
-  getNextFlagNumber,
-  type AccurateFix,
   type Flag,
+  type FlagOutcome,
+  type OptionalPosition,
+  type PlacedFlag,
+  type Position,
 } from '@furrow/core';
+import { Mutex } from 'async-mutex';
 
 import type { AccountContext } from '../accountContext';
+import type { Findspot } from '../finds/findspot';
+import { buildRenumberingEdits, selectFlagNumber, type FlagScope } from './flagNumbering';
 
+/**
+ * The defaults are a new id, the current time, the phone and the hunt's site. `flagNumber` is
+ * replaced when it is in use.
+ */
+type FlagDetails = Partial<
+  Pick<Flag, 'id' | 'createdAt' | 'utcOffsetMinutes' | 'source' | 'siteId' | 'flagNumber'>
+>;
+
+/** No two open flags of a site share a number: after any write, the newer one is renumbered. */
 export interface FlagService {
-  createFlag(huntId: string, fix: AccurateFix): Promise<Flag>;
+  createFlag(
+    huntId: string | null,
+    position: OptionalPosition | null,
+    details?: FlagDetails,
+  ): Promise<Flag>;
+  /** The number that `createFlag` would assign. */
+  getNextFlagNumber(huntId: string | null, position: Position | null): number;
+  /** Nearest first. */
+  getOpenFlagsNear(position: Position, radiusM: number): PlacedFlag[];
   /** A blank `note` removes the note. */
   updateFlagNote(flagId: string, note: string): Promise<Flag>;
+  moveFlag(flagId: string, findspot: Findspot): Promise<Flag>;
+  /** Stores only the outcome. `FindService` closes a flag together with its find or trash. */
+  closeFlag(flagId: string, outcome: FlagOutcome, closedAtMs?: number): Promise<Flag>;
+  /** The flag gets a new number if its own was reused while it was closed. */
+  reopenFlag(flagId: string): Promise<Flag>;
   deleteFlag(flagId: string): Promise<void>;
 }
 
-export function createFlagService({ adapters, repository, stores }: AccountContext): FlagService {
+export function createFlagService({
+  adapters,
+  errorLog,
+  repository,
+  stores,
+}: AccountContext): FlagService {
+  const { clock, device } = adapters;
+  // Held from reading the numbers in use until the new one is stored.
+  const numberMutex = new Mutex();
+
+  function buildScope(
+    huntId: string | null,
+    position: Pick<OptionalPosition, 'lat' | 'lon'> | null,
+  ): FlagScope {
+    const hunt = huntId ? stores.hunt.getState().getById(huntId) : undefined;
+    return {
+      huntId,
+      siteId: hunt?.siteId ?? null,
+      lat: position?.lat ?? null,
+      lon: position?.lon ?? null,
+    };
+  }
+
+  function insertFlag(
+    huntId: string | null,
+    position: OptionalPosition | null,
+    details: FlagDetails,
+  ): Promise<Flag> {
+    const huntScope = buildScope(huntId, position);
+    const scope = { ...huntScope, siteId: details.siteId ?? huntScope.siteId };
+    const createdAt = details.createdAt ?? formatTimestamp(clock.getNowMs());
+    return repository.insertRecord('flag', details.id ?? device.createUuid(), {
+      ...FLAG_DEFAULTS,
+      ...scope,
+      accuracyM: position?.accuracyM ?? null,
+      flagNumber: selectFlagNumber(stores, { ...scope, flagNumber: details.flagNumber }),
+      source: details.source ?? 'phone',
+      createdAt,
+      utcOffsetMinutes:
+        details.utcOffsetMinutes ?? clock.getUtcOffsetMinutes(Date.parse(createdAt)),
+    });
+  }
+
+  function startRenumbering(): void {
+    if (buildRenumberingEdits(stores).length === 0) return;
+    numberMutex
+      .runExclusive(() => repository.writeEdits(buildRenumberingEdits(stores)))
+      .catch((error: unknown) => errorLog.logError('renumberFlags', error));
+  }
+
+  stores.flag.subscribe(startRenumbering);
+  stores.site.subscribe(startRenumbering);
+
   return {
-    createFlag(huntId, { lat, lon, accuracyM }) {
-      const nowMs = adapters.clock.getNowMs();
-      return repository.insertRecord('flag', adapters.device.createUuid(), {
-        ...FLAG_DEFAULTS,
-        huntId,
-        lat,
-        lon,
-        accuracyM,
-        flagNumber: getNextFlagNumber(stores.flag.getState().getByHuntId(huntId)),
-        source: 'phone',
-        createdAt: formatTimestamp(nowMs),
-        utcOffsetMinutes: adapters.clock.getUtcOffsetMinutes(nowMs),
-      });
-    },
+    createFlag: (huntId, position, details = {}) =>
+      numberMutex.runExclusive(() => insertFlag(huntId, position, details)),
+
+    getNextFlagNumber: (huntId, position) => selectFlagNumber(stores, buildScope(huntId, position)),
+
+    getOpenFlagsNear: (position, radiusM) =>
+      findOpenFlagsNear(stores.flag.getState().getAll(), position, radiusM),
+
     updateFlagNote: (flagId, note) =>
       repository.updateRecord('flag', flagId, { note: note.trim() || null }),
+
+    moveFlag: (flagId, { lat, lon, accuracyM }) =>
+      repository.updateRecord('flag', flagId, { lat, lon, accuracyM }),
+
+    closeFlag: (flagId, outcome, closedAtMs = clock.getNowMs()) =>
+      repository.updateRecord('flag', flagId, { outcome, closedAt: formatTimestamp(closedAtMs) }),
+
+    reopenFlag: (flagId) =>
+      numberMutex.runExclusive(() =>
+        repository.updateRecord('flag', flagId, {
+          outcome: null,
+          closedAt: null,
+          flagNumber: selectFlagNumber(stores, repository.getRecord('flag', flagId)),
+        }),
+      ),
 
     deleteFlag: (flagId) => repository.deleteRecord('flag', flagId),
   };
