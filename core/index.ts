@@ -11,6 +11,7 @@ export * from './offline';
 export * from './permissions';
 export * from './progress';
 export * from './records';
+export * from './sites';
 export * from './storage';
 export * from './sync';
 export * from './time';

@@ -26,6 +26,7 @@ import { openOverlayService, type OverlayService } from './overlays/overlayServi
 import { openPermissionService, type PermissionService } from './permissions/permissionService';
 import { openSharingService, type SharingService } from './permissions/sharing/sharingService';
 import { openAchievementService, type AchievementService } from './progress/achievementService';
+import { createSiteService, type SiteService } from './sites/siteService';
 import { loadDeviceId } from './storage/deviceId';
 import { createRecordRepository } from './storage/recordRepository';
 import { openRecordStorage, type RecordStorage } from './storage/recordStorage';
@@ -57,6 +58,7 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
   recordingService: RecordingService;
   storeRatingService: StoreRatingService;
   sharingService: SharingService;
+  siteService: SiteService;
   syncService: SyncService;
   watchItemService: WatchItemService;
 }
@@ -142,6 +144,7 @@ async function openAccountServices(
     recordingService,
     storeRatingService: await openStoreRatingService(context, syncService.store),
     sharingService: await openSharingService(context, permissionService),
+    siteService: createSiteService(context),
     syncService,
     watchItemService: createWatchItemService(context, findService, findNumberCounter),
     async closeAccount() {

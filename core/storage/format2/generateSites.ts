@@ -9,10 +9,15 @@ export interface GeneratedSite {
   permissionId: string | null;
 }
 
-/** Ignores case, white space and Unicode normalization form. Null for a blank `siteName`. */
-export function deriveSiteId(userId: string, siteName: string | null): string | null {
+/** Ignores case, white space and Unicode normalization form. */
+export function getNameKey(name: string): string {
   // Both case mappings are needed to equate `ẞ` with `ß` and `ss`, and `σ` with `ς`.
-  const nameKey = siteName?.replace(/\s/g, '').toLowerCase().toUpperCase().normalize('NFC');
+  return name.replace(/\s/g, '').toLowerCase().toUpperCase().normalize('NFC');
+}
+
+/** Equal for names with one `getNameKey`. Null for a blank `siteName`. */
+export function deriveSiteId(userId: string, siteName: string | null): string | null {
+  const nameKey = getNameKey(siteName ?? '');
   // `createUuidV5` throws for an unpaired surrogate, which PostgreSQL receives as U+FFFD.
   return nameKey ? createUuidV5(nameKey.replace(/[\ud800-\udfff]/gu, '\ufffd'), userId) : null;
 }

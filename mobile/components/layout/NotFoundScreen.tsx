@@ -9,7 +9,7 @@ import { ScreenHeader } from './ScreenHeader';
 
 interface NotFoundScreenProps {
   /** Selects the texts at `<feature>.notFound`. */
-  feature: 'finds' | 'guidance' | 'hunts' | 'navigation' | 'permissions';
+  feature: 'finds' | 'guidance' | 'hunts' | 'navigation' | 'permissions' | 'sites';
   /** The list that the button opens. Without one, the button goes back. */
   listHref?: Href;
 }

@@ -16,6 +16,7 @@ import { offline } from './offline';
 import { overlays } from './overlays';
 import { permissions } from './permissions';
 import { progress } from './progress';
+import { sites } from './sites';
 import { sync } from './sync';
 import { system } from './system';
 import { units } from './units';
@@ -40,6 +41,7 @@ export const en = {
   overlays,
   permissions,
   progress,
+  sites,
   sync,
   system,
   units,

@@ -1,0 +1,3 @@
+export * from './findSiteAt';
+export * from './mergeBoundaries';
+export * from './siteIndex';

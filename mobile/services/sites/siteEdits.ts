@@ -1,0 +1,81 @@
+import {
+  getNameKey,
+  getSiteIndex,
+  mergeBoundaries,
+  RECORD_LIMITS,
+  type Hunt,
+  type Site,
+  type SiteIndex,
+} from '@furrow/core';
+
+import type { ReadonlyRecordStores } from '../../store/recordStore';
+import type { RecordEdit } from '../storage/recordEdits';
+
+export function readSiteIndex(stores: ReadonlyRecordStores): SiteIndex {
+  return getSiteIndex(stores.site.getState().getAll());
+}
+
+function isNamedAfter({ siteName }: Hunt, site: Site): boolean {
+  return siteName === null || getNameKey(siteName) === getNameKey(site.name);
+}
+
+/** A hunt to which the user gave its own `siteName` keeps it. */
+export function buildHuntRenames(
+  stores: ReadonlyRecordStores,
+  site: Site,
+  siteName: string,
+): RecordEdit[] {
+  const { resolveSite } = readSiteIndex(stores);
+  return stores.hunt
+    .getState()
+    .getAll()
+    .filter((hunt) => resolveSite(hunt.siteId)?.id === site.id && isNamedAfter(hunt, site))
+    .map(({ id }) => ({ type: 'update', entity: 'hunt', id, changes: { siteName } }));
+}
+
+/** Records keep their `siteId`, so those that another phone has yet to send are merged too. */
+export function buildMergeEdits(
+  stores: ReadonlyRecordStores,
+  source: Site,
+  target: Site,
+): RecordEdit[] {
+  const notes = [...new Set([target.notes, source.notes])].filter(Boolean).join('\n\n');
+  const changes = {
+    boundary: mergeBoundaries(target.boundary, source.boundary),
+    permissionId: target.permissionId ?? source.permissionId,
+    notes: notes.slice(0, RECORD_LIMITS.notesLength),
+  };
+  return [
+    { type: 'update', entity: 'site', id: target.id, changes },
+    { type: 'update', entity: 'site', id: source.id, changes: { mergedIntoId: target.id } },
+    ...buildHuntRenames(stores, source, target.name),
+  ];
+}
+
+/** A find or flag that the user assigned to another site than the hunt's stays there. */
+export function buildHuntMoveEdits(
+  stores: ReadonlyRecordStores,
+  hunt: Hunt,
+  site: Site | null,
+): RecordEdit[] {
+  const { resolveSite } = readSiteIndex(stores);
+  const previousSite = resolveSite(hunt.siteId);
+  if (previousSite?.id === site?.id) return [];
+
+  const siteId = site?.id ?? null;
+  const itemEdits = (['find', 'flag'] as const).flatMap((entity) =>
+    stores[entity]
+      .getState()
+      .getByHuntId(hunt.id)
+      .filter((item) => [previousSite, null].includes(resolveSite(item.siteId)))
+      .map(({ id }): RecordEdit => ({ type: 'update', entity, id, changes: { siteId } })),
+  );
+  const hasOwnName = previousSite !== null && !isNamedAfter(hunt, previousSite);
+  const hasOwnPermission = ![null, previousSite?.permissionId].includes(hunt.permissionId);
+  const changes = {
+    siteId,
+    siteName: hasOwnName ? hunt.siteName : (site?.name ?? null),
+    permissionId: hasOwnPermission ? hunt.permissionId : (site?.permissionId ?? null),
+  };
+  return [{ type: 'update', entity: 'hunt', id: hunt.id, changes }, ...itemEdits];
+}
