@@ -28,6 +28,8 @@ export const COLORS = {
   neutral: '#CFD1C4',
   /** The user's position on the map. */
   position: '#3D8BFF',
+  /** Ground searched on earlier visits. Soil and grass never have this color. */
+  searched: '#7CC4FF',
   white: '#FFFFFF',
   foreground: 'rgba(255, 255, 255, 0.94)',
   secondary: 'rgba(255, 255, 255, 0.7)',

@@ -1,8 +1,9 @@
-import { toCoordinates, type Position } from '@furrow/core';
+import type { Position } from '@furrow/core';
 import { COLORS } from '@furrow/theme';
 import type { MultiLineString } from 'geojson';
 
 import type { GeoJsonMapSource, MapSlot } from '../../adapters/map/mapSource';
+import { toLineCoordinates } from './lineCoordinates';
 import { buildGroundSize } from './mercator';
 
 const BAND_WIDTH_M = 2;
@@ -44,7 +45,7 @@ function buildSource(id: string, segments: TrailSegments, style: TrailStyle): Ge
   const lines = segments.filter((segment) => segment.length > 1);
   const data: MultiLineString = {
     type: 'MultiLineString',
-    coordinates: lines.map((line) => line.map(toCoordinates)),
+    coordinates: lines.map(toLineCoordinates),
   };
   return {
     type: 'geojson',
@@ -94,7 +95,7 @@ export function buildTrailSource(id: string, segments: TrailSegments): GeoJsonMa
   return buildSource(id, segments, CURRENT_STYLE);
 }
 
-/** For earlier hunts, and for the part of a replay that is still to come. */
+/** For the part of a replay that is still to come. */
 export function buildFaintTrailSource(id: string, segments: TrailSegments): GeoJsonMapSource {
   return buildSource(id, segments, FAINT_STYLE);
 }

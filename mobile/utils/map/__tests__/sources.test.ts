@@ -51,6 +51,17 @@ test('draws no line across the gap between two segments', () => {
   });
 });
 
+test.each([
+  [179.9999, -179.9999, 180.0001],
+  [-179.9999, 179.9999, -180.0001],
+])('draws a walk from longitude %d to %d as a short line', (startLon, endLon, expectedLon) => {
+  const { data } = buildTrailSource('trail', [
+    [startLon, endLon].map((lon) => ({ lat: -16.8, lon })),
+  ]);
+
+  expect(data.coordinates[0].map(([lon]) => lon)).toEqual([startLon, expectedLon]);
+});
+
 test('omits a segment of one point, which is not a valid line', () => {
   const { data } = buildTrailSource('trail', [[{ lat: 50, lon: 1 }]]);
 

@@ -2,6 +2,7 @@ import { toCoordinates, type Position } from '@furrow/core';
 
 import { COLORS } from '@furrow/theme';
 import type { GeoJsonMapSource } from '../../../adapters/map/mapSource';
+import { toLineCoordinates } from '../lineCoordinates';
 import type { DrawingMeasurement } from './measureDrawing';
 
 const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
@@ -22,7 +23,7 @@ function buildOutlineSource(path: readonly Position[], color: string): GeoJsonMa
   return {
     type: 'geojson',
     id: 'drawing-outline',
-    data: path.length > 1 ? { type: 'LineString', coordinates: path.map(toCoordinates) } : NO_DATA,
+    data: path.length > 1 ? { type: 'LineString', coordinates: toLineCoordinates(path) } : NO_DATA,
     layers: [
       {
         ...lineLayer,
