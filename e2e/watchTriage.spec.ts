@@ -44,7 +44,7 @@ test('watch: a find without a hunt or a position is placed by hand', async ({
   phone,
   watch,
 }) => {
-  await preview.startAs('sample', { route: '/watch/unplaced' });
+  await preview.startAs('sample', { route: '/watch/unplaced', watchGps: 'noSignal' });
   await watch.logItem('find');
 
   await getButton(phone, 'Choose a hunt').click();

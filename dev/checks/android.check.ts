@@ -86,6 +86,10 @@ describe('the Wear OS app', () => {
     expect(wear.valuesXml).toContain('<item>furrow_watch</item>');
   });
 
+  test('passes turns of the crown to the session module', () => {
+    expect(wear.mainActivitySource).toMatch(/handleRotaryEvent\(event\).*\n}\n$/);
+  });
+
   test('disables swipe-to-dismiss', () => {
     expect(wear.valuesXml).toContain('<item name="android:windowSwipeToDismiss">false</item>');
   });

@@ -42,6 +42,7 @@ interface AndroidProject {
   linkedClassNames: string[];
   applicationId: string | undefined;
   versionCode: number;
+  mainActivitySource: string;
   /** The app's own `res/values` files, concatenated. */
   valuesXml: string;
 }
@@ -105,6 +106,10 @@ export async function readAndroidProject(projectDirectory: string): Promise<Andr
     ]),
     applicationId: /applicationId '(.+)'/.exec(buildGradle)?.[1],
     versionCode: Number(/versionCode (\d+)/.exec(buildGradle)?.[1]),
+    mainActivitySource: await readFile(
+      `${appDirectory}/src/main/java/app/furrow/mobile/MainActivity.kt`,
+      'utf8',
+    ),
     valuesXml: await readDirectoryText(`${appDirectory}/src/main/res/values`),
   };
 }

@@ -188,7 +188,7 @@ test('wear: items', async ({ preview, watch, captureFace, publishState }) => {
   await captureFace('location-denied', 'Location off');
 });
 
-test('wear: reminders', async ({ preview, captureFace, publishState }) => {
+test('wear: reminders', async ({ preview, watch, captureFace, publishState }) => {
   for (const [type, title] of Object.entries(REMINDER_TITLES)) {
     await publishState({
       hunt: { ...HUNT, status: type === 'stillPaused' ? 'paused' : 'recording' },
@@ -199,4 +199,9 @@ test('wear: reminders', async ({ preview, captureFace, publishState }) => {
   await publishState({ reminders: [] });
   await preview.updateWatch({ watchBatteryPercent: 15 });
   await captureFace('reminder-lowBattery', 'Battery low');
+  await watch.showControls();
+  await watch.tapButton('Rain lock');
+  await captureFace('reminder-under-rain-lock', 'Hold to unlock');
+  await publishState({ hunt: null });
+  await captureFace('rain-lock-without-hunt', 'Rain lock');
 });

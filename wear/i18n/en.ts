@@ -68,7 +68,7 @@ export const en = {
   },
   reminder: {
     trailNotRecording: { title: 'Trail not recording', hint: 'Check your phone' },
-    phoneNotRecording: { title: 'Phone not recording', hint: 'Your watch still is' },
+    phoneNotRecording: { title: 'Phone not recording', hint: 'Watch has the trail' },
     stillPaused: { title: 'Still paused?', hint: 'You’re on the move' },
     leftField: { title: 'Still detecting?', hint: 'You’ve left the field\nSwipe left to end' },
     longStop: { title: 'Still detecting?', hint: 'You haven’t moved\nSwipe left to end' },
@@ -77,7 +77,7 @@ export const en = {
     permissionRevoked: { title: 'Permission revoked', hint: 'Ask the landowner' },
     permissionDeclined: { title: 'Permission declined', hint: 'Ask the landowner' },
     permissionNotStarted: { title: 'Permission not started', hint: 'Check its dates' },
-    lowBattery: { title: 'Battery low', hint: 'Carry your phone to keep the trail' },
+    lowBattery: { title: 'Battery low', hint: 'Carry your phone\nto keep the trail' },
     keepGoing: 'Keep going',
   },
   controls: {
@@ -100,7 +100,7 @@ export const en = {
     emptyHint: 'Tap during a hunt\nto flag a target',
     withOthers: '{{flagName}} · {{count}} more',
     next: 'Next flag',
-    noDirection: 'Walk for a direction',
+    noDirection: 'Walk a few steps',
     direction: 'Toward {{hour}} o’clock',
     within: 'Within {{distance}}',
     nothing: 'Nothing',

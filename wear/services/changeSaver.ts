@@ -33,7 +33,6 @@ export function createChangeSaver(
   let retrySave: (() => Promise<void>) | null = null;
 
   async function writeChange(subject: Subject, buildChange: BuildChange): Promise<void> {
-    retrySave = null;
     try {
       await storage.loadState();
       const change = buildChange(context.store.getState());
@@ -54,6 +53,12 @@ export function createChangeSaver(
   return {
     saveChange: (subject, buildChange) =>
       mutex.runExclusive(() => writeChange(subject, buildChange)),
-    retryFailedSave: () => mutex.runExclusive(async () => retrySave?.()),
+
+    retryFailedSave: () =>
+      mutex.runExclusive(async () => {
+        if (context.store.getState().notice?.type !== 'saveFailed') return;
+        noticeService.setNotice(null);
+        await retrySave?.();
+      }),
   };
 }

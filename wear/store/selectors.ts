@@ -62,7 +62,7 @@ export function selectLastFindLabel(state: WearState): string | null {
   return hunt && lastFind && lastFind.atMs >= hunt.startedAtMs ? lastFind.numberLabel : null;
 }
 
-type Face = 'dimmed' | 'dial' | 'notice' | 'reminder' | 'hunt' | 'ended' | 'start';
+type Face = 'dimmed' | 'dial' | 'notice' | 'reminder' | 'hunt' | 'ended' | 'locked' | 'start';
 
 export function selectFace(state: WearState): Face {
   if (state.isDimmed) return 'dimmed';
@@ -70,5 +70,6 @@ export function selectFace(state: WearState): Face {
   if (state.notice) return 'notice';
   if (state.reminder) return 'reminder';
   if (selectUnfinishedHunt(state)) return 'hunt';
-  return selectHasHuntJustEnded(state) ? 'ended' : 'start';
+  if (selectHasHuntJustEnded(state)) return 'ended';
+  return state.isRainLocked ? 'locked' : 'start';
 }

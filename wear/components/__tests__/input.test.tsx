@@ -140,6 +140,15 @@ describe('Rain lock', () => {
     expect(watch.getState().isRainLocked).toBe(true);
   });
 
+  test('replaces Undo with how to unlock', async () => {
+    const watch = await renderLockedWatch();
+
+    await act(() => watch.logItem('find'));
+
+    expect(screen.queryByText('Undo')).toBeNull();
+    expect(screen.getByText('Hold to unlock')).toBeOnTheScreen();
+  });
+
   test('turns off for a screen reader', async () => {
     const watch = await renderLockedWatch();
 

@@ -73,6 +73,16 @@ describe('controls', () => {
     expect(watch.getQueuedMessages()).toMatchObject([{ type: 'end', at: suggestedEndAtMs }]);
   });
 
+  test('show a scroll indicator', async () => {
+    await renderControls();
+
+    fireEvent(getButton('Recent'), 'contentSizeChange', 192, 400);
+
+    expect(
+      screen.getByTestId('watch-scroll-indicator', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   test('turn Gloves on', async () => {
     const watch = await renderControls();
 

@@ -14,6 +14,7 @@ import { DialFace } from './DialFace';
 import { DimmedFace } from './DimmedFace';
 import { DoneButton, EndedFace } from './EndedFace';
 import { HuntFace } from './HuntFace';
+import { LockedFace, UnlockHint } from './LockedFace';
 import { StartButton, StartFace } from './StartFace';
 
 /** `Content` takes no touches, so `Buttons` is a separate layer over it. */
@@ -27,6 +28,7 @@ const FACES: Record<
   reminder: { Content: ReminderFace, Buttons: ReminderButton },
   hunt: { Content: HuntFace },
   ended: { Content: EndedFace, Buttons: DoneButton },
+  locked: { Content: LockedFace },
   start: { Content: StartFace, Buttons: StartButton },
 };
 
@@ -63,7 +65,7 @@ export function FacePage(): ReactElement {
         <Content />
         {(face === 'hunt' || face === 'start') && !isRainLocked && <PageIndicator />}
       </GestureSurface>
-      {Buttons && !isRainLocked && <Buttons />}
+      {Buttons && (isRainLocked ? <UnlockHint /> : <Buttons />)}
     </>
   );
 }

@@ -49,7 +49,11 @@ export function ScrollPage({ children }: PropsWithChildren): ReactElement {
         {children}
       </ScrollView>
       {maxOffsetY > 0 && (
-        <Arcs strokeWidth={3} arcs={[TRACK, { startDeg, sweepDeg, color: 'foreground' }]} />
+        <Arcs
+          testID="watch-scroll-indicator"
+          strokeWidth={3}
+          arcs={[TRACK, { startDeg, sweepDeg, color: 'foreground' }]}
+        />
       )}
     </>
   );

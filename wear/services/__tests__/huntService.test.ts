@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { selectElapsedSeconds } from '../../store/selectors';
 import { createTestWatch, HUNT, START_MS, USER_ID } from '../../test-utils/createTestWatch';
@@ -84,4 +84,17 @@ test("pauses although the phone's clock is ahead", async () => {
   await watch.pauseHunt();
 
   expect(watch.getState().hunt.status).toBe('paused');
+});
+
+test('clears the failure of a pause on Try again when the phone has paused meanwhile', async () => {
+  vi.spyOn(console, 'warn').mockImplementation(() => undefined);
+  const watch = await createTestWatch();
+  watch.setStorageFull(true);
+  await watch.pauseHunt();
+  watch.setStorageFull(false);
+  await watch.publishState({ hunt: { ...HUNT, status: 'paused' } });
+
+  await watch.getServices().retryFailedSave();
+
+  expect(watch.getState().notice).toBeNull();
 });
