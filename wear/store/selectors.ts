@@ -53,13 +53,15 @@ export function selectRecentItems({
     .filter(({ type }, index) => type === 'find' || index < MAX_RECENT_ITEM_COUNT);
 }
 
-/** Of the unfinished hunt. */
+/** Of the unfinished hunt or, without one, of a find whose `huntId` is null. */
 export function selectLastFindLabel(state: WearState): string | null {
   const hunt = selectUnfinishedHunt(state);
   const lastFind = selectRecentItems(state).find(
     ({ type, status }) => type === 'find' && status !== 'removing',
   );
-  return hunt && lastFind && lastFind.atMs >= hunt.startedAtMs ? lastFind.numberLabel : null;
+  if (!lastFind) return null;
+  const isCurrent = hunt ? lastFind.atMs >= hunt.startedAtMs : lastFind.huntId === null;
+  return isCurrent ? lastFind.numberLabel : null;
 }
 
 type Face = 'dimmed' | 'dial' | 'notice' | 'reminder' | 'hunt' | 'ended' | 'locked' | 'start';

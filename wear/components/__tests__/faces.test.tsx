@@ -116,6 +116,20 @@ test('shows the time for the bag when the phone has published no number', async 
   expect(screen.getByText(/11:22/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['under Rain lock', HUNT, true],
+  ['without a hunt', null, false],
+  ['under Rain lock without a hunt', null, true],
+])('still shows the bag number after its confirmation %s', async (_name, hunt, isRainLocked) => {
+  const watch = await renderWatch({ hunt });
+  await act(() => watch.setIsRainLocked(isRainLocked));
+  await act(() => watch.logItem('find'));
+
+  await watch.advanceBy(5000);
+
+  expect(screen.getByText(/Last find No\. 215/)).toBeOnTheScreen();
+});
+
 test('shows the last find, until it is deleted on the phone', async () => {
   const watch = await renderWatch({ recentItems: [RECENT_FIND] });
   expect(screen.getByText('Last find No. 214')).toBeOnTheScreen();

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useWearState } from '../../hooks/useWearServices';
+import { getRainLockHints } from '../../utils/faceHints';
 import { IconLabel } from '../ui/IconLabel';
 import { Stack } from '../ui/Stack';
 import { FaceMessage } from './FaceMessage';
@@ -9,13 +11,14 @@ import { FaceMessage } from './FaceMessage';
 /** Rain lock without a hunt. */
 export function LockedFace(): ReactElement {
   const { t } = useTranslation('wear');
+  const hints = useWearState((state) => getRainLockHints(t, state));
 
   return (
     <FaceMessage
       icon="lock-closed"
       tone="info"
       title={t('status.rainLock')}
-      hint={t('hint.unlock')}
+      hint={hints.join('\n')}
     />
   );
 }

@@ -1,12 +1,11 @@
-import { getOutboxCounts } from '@furrow/core';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useWearServices, useWearState } from '../../hooks/useWearServices';
-import { selectIsPhoneOutdated } from '../../store/selectors';
 import type { WearState } from '../../store/wearStore';
+import { getCommonHints } from '../../utils/faceHints';
 import { FaceButton } from '../input/FaceButton';
 import { Glow } from '../ui/Glow';
 import { IconDisc } from '../ui/IconDisc';
@@ -19,12 +18,6 @@ function getStatus(t: TFunction<'wear'>, { gpsStatus }: WearState): IconLabelPro
   return gpsStatus === 'ready'
     ? { icon: 'locate', color: 'success', label: t('status.gpsReady') }
     : { icon: 'locate', color: 'warning', label: t('status.findingGps') };
-}
-
-function getHint(t: TFunction<'wear'>, state: WearState): string | null {
-  if (selectIsPhoneOutdated(state)) return t('hint.updatePhone');
-  const { waitingCount } = getOutboxCounts(state.outbox);
-  return waitingCount > 0 ? t('hint.waiting', { count: waitingCount }) : null;
 }
 
 export function StartFace(): ReactElement {
@@ -44,7 +37,7 @@ export function StartFace(): ReactElement {
 export function StartButton(): ReactElement {
   const { t } = useTranslation('wear');
   const { startHunt } = useWearServices().huntService;
-  const hint = useWearState((state) => getHint(t, state));
+  const hint = useWearState((state) => getCommonHints(t, state)[0]);
 
   return (
     <FaceButton style={styles.button} onPress={startHunt}>
