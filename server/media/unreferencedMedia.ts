@@ -1,15 +1,19 @@
-import { MS_PER_DAY } from '@furrow/core';
+import { MEDIA_FIELDS, MS_PER_DAY } from '@furrow/core';
 
 import { runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
+import { ENTITIES, ENTITY_TABLES } from '../sync/entityTables';
+import { getColumnName } from '../sync/recordRows';
 import { MEDIA_RETENTION_MS } from './releasedMedia';
 
 /** The SQL equivalent of `getMediaKeys`, for all records of user `$1`. */
-const REFERENCED_KEYS_SQL = `
-  SELECT unnest(photo_keys) FROM finds WHERE user_id = $1
-  UNION ALL SELECT unnest(photo_keys) FROM permissions WHERE user_id = $1
-  UNION ALL SELECT track_key FROM hunts WHERE user_id = $1
-  UNION ALL SELECT image_key FROM overlays WHERE user_id = $1`;
+const REFERENCED_KEYS_SQL = ENTITIES.flatMap((entity) => {
+  const field = MEDIA_FIELDS[entity];
+  if (!field) return [];
+  // `unnest` flattens every dimension, so the column may be `text` or `text[]`.
+  return `SELECT unnest(ARRAY[${getColumnName(field)}])
+    FROM ${ENTITY_TABLES[entity].tableName} WHERE user_id = $1`;
+}).join(' UNION ALL ');
 
 async function scanUserMedia(
   { pool, clock, mediaStore }: Dependencies,
