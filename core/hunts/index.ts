@@ -1,2 +1,4 @@
 export * from './coverage';
+export * from './huntDuration';
+export * from './huntSpan';
 export * from './track';

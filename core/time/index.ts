@@ -1,2 +1,3 @@
 export * from './durations';
+export * from './mapChunks';
 export * from './sortByTime';

@@ -1,5 +1,8 @@
 import type { Device, DeviceInfo } from '@furrow/mobile/adapters/device/device';
 
+/** Kept from before a test installs fake timers, which would never run the callback. */
+const startRealTimeout = setTimeout;
+
 export class FakeDevice implements Device {
   regionCode: string | null = 'GB';
   decimalSeparator = (0.5).toLocaleString().charAt(1);
@@ -30,6 +33,10 @@ export class FakeDevice implements Device {
   onForegroundChange(listener: (isInForeground: boolean) => void): () => void {
     this.foregroundListeners.add(listener);
     return () => this.foregroundListeners.delete(listener);
+  }
+
+  yieldToUi(): Promise<void> {
+    return new Promise((resolve) => startRealTimeout(resolve, 0));
   }
 
   async openSettings(): Promise<void> {

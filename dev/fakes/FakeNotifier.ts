@@ -1,5 +1,6 @@
 import type { CancelTimeout, Clock } from '@furrow/mobile/adapters/clock/clock';
 import type { LocalNotification, Notifier } from '@furrow/mobile/adapters/notifier/notifier';
+import { createEmitter } from '@furrow/mobile/utils/createEmitter';
 import { createStore } from 'zustand/vanilla';
 
 export class FakeNotifier implements Notifier {
@@ -7,6 +8,8 @@ export class FakeNotifier implements Notifier {
     shownNotifications: [],
   }));
   private readonly cancelTimeoutById = new Map<string, CancelTimeout>();
+  private readonly pressEmitter = createEmitter<LocalNotification['route']>();
+  readonly onNotificationPress = this.pressEmitter.addListener;
 
   constructor(private readonly clock: Clock) {}
 
@@ -15,18 +18,25 @@ export class FakeNotifier implements Notifier {
   }
 
   async scheduleNotification(notification: LocalNotification): Promise<void> {
-    const { id, delayMs } = notification;
+    const { id, atMs } = notification;
+    const delayMs = atMs - this.clock.getNowMs();
     const showNotification = (): void =>
       this.store.setState({
         shownNotifications: [...this.getOtherNotifications(id), notification],
       });
     this.cancelTimeoutById.get(id)?.();
-    this.cancelTimeoutById.set(id, this.clock.startTimeout(showNotification, delayMs));
+    if (delayMs <= 0) showNotification();
+    else this.cancelTimeoutById.set(id, this.clock.startTimeout(showNotification, delayMs));
   }
 
   async cancelNotification(id: string): Promise<void> {
     this.cancelTimeoutById.get(id)?.();
     this.store.setState({ shownNotifications: this.getOtherNotifications(id) });
+  }
+
+  pressNotification({ id, route }: LocalNotification): void {
+    this.store.setState({ shownNotifications: this.getOtherNotifications(id) });
+    this.pressEmitter.emitEvent(route);
   }
 
   cancelAllNotifications(): void {

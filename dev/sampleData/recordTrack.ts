@@ -1,5 +1,6 @@
 import {
   analyzeTrack,
+  FIGURES_VERSION,
   formatTrackEntries,
   isSampleDue,
   parseTrackFile,
@@ -14,7 +15,13 @@ interface RecordedTrack {
   trackText: string;
   summary: Pick<
     Hunt,
-    'activeSeconds' | 'idleSeconds' | 'distanceM' | 'areaM2' | 'bbox' | 'simplifiedTrack'
+    | 'activeSeconds'
+    | 'idleSeconds'
+    | 'distanceM'
+    | 'areaM2'
+    | 'bbox'
+    | 'simplifiedTrack'
+    | 'figuresVersion'
   >;
 }
 
@@ -27,5 +34,13 @@ export function recordTrack(fixes: readonly AccurateFix[]): RecordedTrack {
   const trackText = TRACK_FILE_HEADER + formatTrackEntries(entries);
   const { figures, bbox, segments } = analyzeTrack(parseTrackFile(trackText));
   const { segmentCount, ...huntFigures } = figures;
-  return { trackText, summary: { ...huntFigures, bbox, simplifiedTrack: simplifyTrack(segments) } };
+  return {
+    trackText,
+    summary: {
+      ...huntFigures,
+      bbox,
+      simplifiedTrack: simplifyTrack(segments),
+      figuresVersion: FIGURES_VERSION,
+    },
+  };
 }

@@ -48,8 +48,8 @@ export function createServices(platformAdapters: ServiceAdapters): Services {
   const authService = createAuthService(adapters, { errorLog, onboardingService, sessionService });
   const watchService = createWatchService(adapters, errorLog, sessionService);
   const handleFixes = createBackgroundFixHandler({
+    adapters,
     errorLog,
-    locationProvider,
     locationService,
     sessionService,
   });

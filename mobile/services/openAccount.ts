@@ -133,7 +133,7 @@ async function openAccountServices(
     findNumberCounter,
     findService,
     flagService: createFlagService(context),
-    huntService: createHuntService(context),
+    huntService: createHuntService(context, recordingService),
     liveCameraStore: createLiveCameraStore(),
     mapSettingsService: await openMapSettingsService(context),
     offlineAreaService: await openOfflineAreaService(context),

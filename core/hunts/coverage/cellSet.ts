@@ -50,11 +50,11 @@ export class CellSet {
 }
 
 /** `bitCount`, from 1 to 32, consecutive one bits that start at `firstBitIndex`. */
-function buildBitMask(firstBitIndex: number, bitCount: number): number {
+export function buildBitMask(firstBitIndex: number, bitCount: number): number {
   return (~0 >>> (32 - bitCount)) << firstBitIndex;
 }
 
-function countBits(bits: number): number {
+export function countBits(bits: number): number {
   let bitCount = 0;
   // Each step clears the lowest one bit.
   for (let remainingBits = bits; remainingBits !== 0; remainingBits &= remainingBits - 1) {

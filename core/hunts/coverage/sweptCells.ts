@@ -22,7 +22,7 @@ interface Sweep {
  * convex, so its cells form one span in each row.
  */
 export function visitSweptSpans(
-  edge: ProjectedEdge,
+  edge: Pick<ProjectedEdge, 'from' | 'to'>,
   cellSizeM: number,
   visitSpan: (row: number, firstColumn: number, lastColumn: number) => void,
 ): void {
@@ -50,7 +50,7 @@ export function getNearestFraction(edge: ProjectedEdge, eastM: number, northM: n
   return dotProduct < squaredLength ? dotProduct / squaredLength : 1;
 }
 
-function buildSweep({ from, to }: ProjectedEdge): Sweep {
+function buildSweep({ from, to }: Pick<ProjectedEdge, 'from' | 'to'>): Sweep {
   const deltaEastM = to.eastM - from.eastM;
   const deltaNorthM = to.northM - from.northM || MIN_DELTA_M;
   const lengthM = Math.sqrt(deltaEastM * deltaEastM + deltaNorthM * deltaNorthM);

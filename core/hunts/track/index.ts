@@ -1,10 +1,13 @@
 export * from './analyzeTrack';
+export type { Departure } from './departures';
+export * from './fixTrust';
 export * from './locationFix';
 export * from './positionAtTime';
 export * from './recordingPeriods';
 export * from './sampling';
 export * from './simplifyTrack';
 export { sampleTimeline, type TimelineInterval } from './timeline';
+export * from './track';
 export * from './trackAnalyzer';
 export { EMPTY_TRACK_FIGURES, type TrackFigures } from './trackFigures';
 export * from './trackFile';

@@ -1,5 +1,5 @@
 import { MS_PER_SECOND } from '../../time';
-import type { EventEntry } from './trackFile';
+import { sortEntries, type TrackEntry } from './trackFile';
 
 /** The time from a hunt's start or a resume to the next pause. `endMs` is null until that pause. */
 export interface RecordingPeriod {
@@ -8,22 +8,27 @@ export interface RecordingPeriod {
 }
 
 /**
- * Returns `periods` itself for a pause while paused, a resume while recording, and a resume from
- * before the last pause, which a retried append can repeat.
+ * `entries` can be in any order and can repeat. A `resume` without a `pause` follows an
+ * interruption, so the period before it ends at the preceding entry.
  */
-export function applyRecordingEvent(
-  periods: readonly RecordingPeriod[],
-  { type, recordedAtMs }: EventEntry,
-): readonly RecordingPeriod[] {
-  const openPeriod = periods.find(({ endMs }) => endMs === null);
-  if (type === 'resume') {
-    const isAfterLastPause = periods.every(({ endMs }) => endMs !== null && endMs <= recordedAtMs);
-    return isAfterLastPause ? [...periods, { startMs: recordedAtMs, endMs: null }] : periods;
+export function buildRecordingPeriods(
+  entries: readonly TrackEntry[],
+  startedAtMs: number,
+): RecordingPeriod[] {
+  let period: RecordingPeriod = { startMs: startedAtMs, endMs: null };
+  const periods = [period];
+  let previousMs = startedAtMs;
+  for (const { type, recordedAtMs } of sortEntries(entries)) {
+    const atMs = Math.max(startedAtMs, recordedAtMs);
+    if (type === 'pause') period.endMs ??= atMs;
+    if (type === 'resume' && (period.endMs !== null || atMs > previousMs)) {
+      period.endMs ??= previousMs;
+      period = { startMs: atMs, endMs: null };
+      periods.push(period);
+    }
+    previousMs = atMs;
   }
-  if (!openPeriod) return periods;
-
-  const { startMs } = openPeriod;
-  return [...periods.slice(0, -1), { startMs, endMs: Math.max(startMs, recordedAtMs) }];
+  return periods;
 }
 
 export function shiftPeriods(
@@ -41,11 +46,15 @@ export function isWithinPeriods(periods: readonly RecordingPeriod[], atMs: numbe
   return periods.some(({ startMs, endMs }) => atMs >= startMs && atMs <= (endMs ?? Infinity));
 }
 
-/** Whole seconds since the hunt started, without its pauses. */
-export function getElapsedSeconds(periods: readonly RecordingPeriod[], nowMs: number): number {
-  const elapsedMs = periods.reduce(
+/** The time since the hunt started, without its pauses. */
+export function getElapsedMs(periods: readonly RecordingPeriod[], nowMs: number): number {
+  return periods.reduce(
     (totalMs, { startMs, endMs }) => totalMs + Math.max(0, (endMs ?? nowMs) - startMs),
     0,
   );
-  return Math.floor(elapsedMs / MS_PER_SECOND);
+}
+
+/** `getElapsedMs` in whole seconds. */
+export function getElapsedSeconds(periods: readonly RecordingPeriod[], nowMs: number): number {
+  return Math.floor(getElapsedMs(periods, nowMs) / MS_PER_SECOND);
 }

@@ -5,12 +5,14 @@ import { createLocalProjection } from '../../geo/localProjection';
 import { encodePolyline } from '../../geo/polyline';
 import type { Position } from '../../records/fields';
 import { RECORD_LIMITS } from '../../records/limits';
+import { mapChunks, type YieldToUi } from '../../time';
 
 /** A third of the usual lane spacing of 1.5 m, so adjacent lanes stay distinct. */
 const INITIAL_TOLERANCE_M = 0.5;
 const TOLERANCE_GROWTH_FACTOR = 1.5;
 /** The two ends of a segment encode to at most 24 characters, so this many segments always fit. */
 const MAX_SEGMENT_COUNT = 500;
+const CHUNK_POINT_COUNT = 300;
 
 type Segment = readonly Position[];
 
@@ -25,6 +27,21 @@ export function simplifyTrack(segments: readonly Segment[]): string[] {
   }
 }
 
+/** As `simplifyTrack`, which then receives segments that were simplified one chunk at a time. */
+export async function simplifyTrackInChunks(
+  segments: readonly Segment[],
+  yieldToUi: YieldToUi,
+): Promise<string[]> {
+  const reducedSegments: Segment[] = [];
+  for (const segment of segments) {
+    const chunks = await mapChunks(segment, CHUNK_POINT_COUNT, yieldToUi, (chunk) =>
+      simplifySegment(chunk, INITIAL_TOLERANCE_M),
+    );
+    reducedSegments.push(chunks.flat());
+  }
+  return simplifyTrack(reducedSegments);
+}
+
 function selectLargestSegments(segments: readonly Segment[]): Segment[] {
   const largestSegments = new Set(
     [...segments].sort((first, second) => second.length - first.length).slice(0, MAX_SEGMENT_COUNT),
@@ -35,7 +52,7 @@ function selectLargestSegments(segments: readonly Segment[]): Segment[] {
 /** Simplifies in meters, because a tolerance in degrees would depend on latitude and direction. */
 function simplifySegment(segment: Segment, toleranceM: number): Position[] {
   const [origin] = segment;
-  if (!origin) return [];
+  if (!origin || segment.length <= 2) return [...segment];
 
   const projection = createLocalProjection(origin);
   const line = lineString(

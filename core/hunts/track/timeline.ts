@@ -7,28 +7,44 @@ interface TimeRange {
 
 export interface TimelineInterval extends TimeRange {
   activity: TrackActivity;
+  /** True for the `unrecorded` interval of a pause. */
+  isPause?: boolean;
 }
 
-/** Merges consecutive edges that have the same activity. */
-export function buildTimeline(edges: readonly TrackEdge[]): TimelineInterval[] {
-  const timeline: TimelineInterval[] = [];
+/** `timeline` followed by `edges`. Consecutive edges of one kind form one interval. */
+export function extendTimeline(
+  timeline: readonly TimelineInterval[],
+  edges: readonly TrackEdge[],
+): TimelineInterval[] {
+  const intervals = [...timeline];
   for (const { from, to, activity } of edges) {
-    const lastInterval = timeline.at(-1);
-    if (lastInterval?.activity === activity) lastInterval.endMs = to.recordedAtMs;
-    else timeline.push({ activity, startMs: from.recordedAtMs, endMs: to.recordedAtMs });
+    const isPause = to.breakBefore === 'pause';
+    const lastInterval = intervals.at(-1);
+    const isContinued = lastInterval?.activity === activity && lastInterval.isPause === isPause;
+    if (isContinued) intervals.pop();
+    const startMs = isContinued ? lastInterval.startMs : from.recordedAtMs;
+    intervals.push({ activity, isPause, startMs, endMs: to.recordedAtMs });
   }
-  return timeline;
+  return intervals;
 }
 
-/** Divides `range` into `tickCount` equal parts and returns the activity in the middle of each. */
+/**
+ * Divides `range`, without its pauses, into `tickCount` equal parts and returns the activity in the
+ * middle of each.
+ */
 export function sampleTimeline(
   timeline: readonly TimelineInterval[],
   range: TimeRange,
   tickCount: number,
 ): TrackActivity[] {
-  const tickDurationMs = (range.endMs - range.startMs) / tickCount;
+  const pauses = timeline.filter(({ isPause }) => isPause);
+  const pausedMs = pauses.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
+  const tickDurationMs = (range.endMs - range.startMs - pausedMs) / tickCount;
   return Array.from({ length: tickCount }, (_, index) => {
-    const middleMs = range.startMs + (index + 0.5) * tickDurationMs;
+    let middleMs = range.startMs + (index + 0.5) * tickDurationMs;
+    for (const { startMs, endMs } of pauses) {
+      if (startMs <= middleMs) middleMs += endMs - startMs;
+    }
     const interval = timeline.find(({ startMs, endMs }) => startMs <= middleMs && middleMs < endMs);
     return interval?.activity ?? 'unrecorded';
   });

@@ -1,12 +1,21 @@
 import { createCoverageGrid } from '../coverage/coverageGrid';
 import { createHeatmapGrid, type HeatmapChunk } from '../coverage/heatmapGrid';
+import {
+  findDepartures,
+  INITIAL_TRAVEL_STATE,
+  updateTravelState,
+  type Departure,
+} from './departures';
 import { createEdgeStage } from './stages/edgeStage';
-import { createIdleStage } from './stages/idleStage';
-import { createOrderingStage } from './stages/orderingStage';
+import { createOrderingStage, MAX_ENTRY_DELAY_MS } from './stages/orderingStage';
+import { createPauseStage } from './stages/pauseStage';
 import { createSegmentationStage } from './stages/segmentationStage';
 import { createSmoothingStage } from './stages/smoothingStage';
+import { createSourceStage } from './stages/sourceStage';
 import { chainStages, type Stage } from './stages/stage';
+import { createStopStage } from './stages/stopStage';
 import { createTrailStage } from './stages/trailStage';
+import { extendTimeline, type TimelineInterval } from './timeline';
 import {
   addEdgesToFigures,
   EMPTY_TRACK_FIGURES,
@@ -20,20 +29,33 @@ import { createTrailChunker, type TrailChunk } from './trailChunks';
 /** Each getter describes the track as if it ended with the entries added so far. */
 export interface TrackAnalyzer {
   addEntries(entries: readonly TrackEntry[]): void;
+  /** True when `entry` is too old for `addEntries` to put it in order. */
+  isTooLate(entry: TrackEntry): boolean;
   getFigures(): TrackFigures;
+  getTimeline(): TimelineInterval[];
+  getDepartures(): Departure[];
   getTrailChunks(): readonly TrailChunk[];
   /** Returns the same reference until entries are added. */
   getHeatmapChunks(): readonly HeatmapChunk[];
-  /** The only getter whose cost grows with the track. */
+  /** The only getter whose cost grows with the number of entries. */
   getEdges(): TrackEdge[];
 }
 
-/** Turns the lines of a track file into the classified edges that every figure is a sum over. */
-function createTrackPipeline(): Stage<TrackEntry, TrackEdge> {
-  const toPoints = chainStages(createOrderingStage(), createSegmentationStage());
-  const toSmoothedPoints = chainStages(toPoints, createSmoothingStage());
-  const toEdges = chainStages(toSmoothedPoints, createEdgeStage());
-  return chainStages(toEdges, createIdleStage());
+/** The part of the track that later entries can still change. */
+interface Tail {
+  entries: TrackEntry[];
+  edges: TrackEdge[];
+}
+
+/** Selects the lines of a track file that count, in time order. */
+function createEntryPipeline(): Stage<TrackEntry, TrackEntry> {
+  return chainStages(chainStages(createOrderingStage(), createPauseStage()), createSourceStage());
+}
+
+/** Turns the selected entries into the classified edges that every figure is a sum over. */
+function createEdgePipeline(): Stage<TrackEntry, TrackEdge> {
+  const toSmoothedPoints = chainStages(createSegmentationStage(), createSmoothingStage());
+  return chainStages(chainStages(toSmoothedPoints, createEdgeStage()), createStopStage());
 }
 
 /**
@@ -41,46 +63,69 @@ function createTrackPipeline(): Stage<TrackEntry, TrackEdge> {
  * recomputed when entries are added.
  */
 export function createTrackAnalyzer(): TrackAnalyzer {
-  const pipeline = createTrackPipeline();
+  const entryPipeline = createEntryPipeline();
+  const edgePipeline = createEdgePipeline();
   const trailStage = createTrailStage();
   const trailChunker = createTrailChunker();
   const coverageGrid = createCoverageGrid();
   const heatmapGrid = createHeatmapGrid();
   const committedEdges: TrackEdge[] = [];
   let committedFigures = EMPTY_TRACK_FIGURES;
-  let tailEdges: TrackEdge[] = [];
+  let committedTimeline: TimelineInterval[] = [];
+  let committedTravel = INITIAL_TRAVEL_STATE;
+  let newestEntryMs = -Infinity;
+  let cachedTail: Tail | null = null;
   let cachedHeatmapChunks: HeatmapChunk[] | null = null;
 
   function commitEdges(edges: readonly TrackEdge[]): void {
     for (const edge of edges) committedEdges.push(edge);
     committedFigures = addEdgesToFigures(committedFigures, edges);
+    committedTimeline = extendTimeline(committedTimeline, edges);
     trailChunker.commitPoints(trailStage.commit(edges));
     const walkedEdges = edges.filter(isWalkedEdge);
     coverageGrid.commitEdges(walkedEdges);
     heatmapGrid.commitEdges(walkedEdges);
   }
 
+  function getTail(): Tail {
+    if (cachedTail) return cachedTail;
+    const entries = entryPipeline.preview([]);
+    cachedTail = { entries, edges: edgePipeline.preview(entries) };
+    return cachedTail;
+  }
+
+  function getTimeline(): TimelineInterval[] {
+    return extendTimeline(committedTimeline, getTail().edges);
+  }
+
   return {
     addEntries(entries) {
-      const sortedEntries = [...entries].sort(
-        (first, second) => first.recordedAtMs - second.recordedAtMs,
-      );
-      commitEdges(pipeline.commit(sortedEntries));
-      tailEdges = pipeline.preview([]);
+      for (const entry of entries) newestEntryMs = Math.max(newestEntryMs, entry.recordedAtMs);
+      const finalEntries = entryPipeline.commit(entries);
+      committedTravel = finalEntries.reduce(updateTravelState, committedTravel);
+      commitEdges(edgePipeline.commit(finalEntries));
+      cachedTail = null;
       cachedHeatmapChunks = null;
     },
 
+    isTooLate: ({ recordedAtMs }) => newestEntryMs - recordedAtMs >= MAX_ENTRY_DELAY_MS,
+
     getFigures: () =>
       roundFigures({
-        ...addEdgesToFigures(committedFigures, tailEdges),
-        areaM2: coverageGrid.getAreaM2(tailEdges.filter(isWalkedEdge)),
+        ...addEdgesToFigures(committedFigures, getTail().edges),
+        areaM2: coverageGrid.getAreaM2(getTail().edges.filter(isWalkedEdge)),
       }),
 
-    getTrailChunks: () => trailChunker.getChunks(trailStage.preview(tailEdges)),
+    getTimeline,
+
+    getDepartures: () =>
+      findDepartures(getTail().entries.reduce(updateTravelState, committedTravel), getTimeline()),
+
+    getTrailChunks: () => trailChunker.getChunks(trailStage.preview(getTail().edges)),
 
     getHeatmapChunks: () =>
-      (cachedHeatmapChunks ??= heatmapGrid.getChunks(tailEdges.filter(isWalkedEdge))),
+      (cachedHeatmapChunks ??= heatmapGrid.getChunks(getTail().edges.filter(isWalkedEdge))),
 
-    getEdges: () => [...committedEdges, ...tailEdges],
+    getEdges: () => [...committedEdges, ...getTail().edges],
   };
 }

@@ -1,7 +1,9 @@
+import { mapChunks, type YieldToUi } from '../../time';
 import { isAccurateFix, type AccurateFix } from './locationFix';
 
 export interface FixEntry extends AccurateFix {
-  type: 'fix';
+  /** `fix` is the phone's. */
+  type: 'fix' | 'watchFix';
 }
 
 export interface EventEntry {
@@ -16,7 +18,17 @@ export const TRACK_FILE_HEADER = 'recordedAtMs,lat,lon,accuracyM,type';
 
 /** Seven decimals resolve about 1 cm. */
 const COORDINATE_DECIMAL_COUNT = 7;
-const LINE_PATTERN = /^\d{1,15},((-?\d+\.\d+,){3}fix|,,,pause|,,,resume)$/;
+const LINE_PATTERN = /^\d{1,15},((-?\d+\.\d+,){3}(fix|watchFix)|,,,pause|,,,resume)$/;
+const CHUNK_LINE_COUNT = 1000;
+
+export function isFixEntry(entry: TrackEntry): entry is FixEntry {
+  return entry.type === 'fix' || entry.type === 'watchFix';
+}
+
+/** Oldest first. Entries with equal times keep their order. */
+export function sortEntries(entries: readonly TrackEntry[]): TrackEntry[] {
+  return [...entries].sort((first, second) => first.recordedAtMs - second.recordedAtMs);
+}
 
 /**
  * The text to append for `entries`. The type comes last, so a line that is cut short is invalid.
@@ -28,18 +40,30 @@ export function formatTrackEntries(entries: readonly TrackEntry[]): string {
 
 /** The entries in file order, without the header and without truncated or invalid lines. */
 export function parseTrackFile(text: string): TrackEntry[] {
-  return text.split(/\r?\n/).flatMap((line) => parseLine(line) ?? []);
+  return parseLines(text.split(/\r?\n/));
+}
+
+/** As `parseTrackFile`, without blocking the user interface. */
+export async function parseTrackFileInChunks(
+  text: string,
+  yieldToUi: YieldToUi,
+): Promise<TrackEntry[]> {
+  return (await mapChunks(text.split(/\r?\n/), CHUNK_LINE_COUNT, yieldToUi, parseLines)).flat();
+}
+
+function parseLines(lines: readonly string[]): TrackEntry[] {
+  return lines.flatMap((line) => parseLine(line) ?? []);
 }
 
 function formatLine(entry: TrackEntry): string {
   const recordedAtMs = Math.round(entry.recordedAtMs);
-  if (entry.type !== 'fix') return `${recordedAtMs},,,,${entry.type}`;
+  if (!isFixEntry(entry)) return `${recordedAtMs},,,,${entry.type}`;
 
   const lat = entry.lat.toFixed(COORDINATE_DECIMAL_COUNT);
   const lon = entry.lon.toFixed(COORDINATE_DECIMAL_COUNT);
   // An accuracy that rounds to 0.0 would read back as an invalid fix.
   const accuracyM = Math.max(entry.accuracyM, 0.1).toFixed(1);
-  return `${recordedAtMs},${lat},${lon},${accuracyM},fix`;
+  return `${recordedAtMs},${lat},${lon},${accuracyM},${entry.type}`;
 }
 
 function parseLine(line: string): TrackEntry | null {
@@ -50,5 +74,5 @@ function parseLine(line: string): TrackEntry | null {
   if (type === 'pause' || type === 'resume') return { type, recordedAtMs };
 
   const fix = { lat: Number(lat), lon: Number(lon), accuracyM: Number(accuracyM), recordedAtMs };
-  return isAccurateFix(fix) ? { ...fix, type: 'fix' } : null;
+  return isAccurateFix(fix) ? { ...fix, type: type === 'fix' ? 'fix' : 'watchFix' } : null;
 }

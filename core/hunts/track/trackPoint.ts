@@ -5,7 +5,7 @@ export interface TrackPoint extends AccurateFix {
   breakBefore: 'gap' | 'pause' | null;
 }
 
-/** `unrecorded` is a pause, a drive or a long loss of signal. */
+/** `unrecorded` is a pause, a drive or a loss of signal. */
 export type TrackActivity = 'active' | 'idle' | 'unrecorded';
 
 /** The interval between two consecutive points, which can belong to different segments. */
@@ -15,6 +15,8 @@ export interface TrackEdge {
   lengthM: number;
   durationMs: number;
   activity: TrackActivity;
+  /** False inside a stop of any duration, where `lengthM` is GPS drift. */
+  isMoving: boolean;
 }
 
 export function isSegmentStart(point: TrackPoint): boolean {
@@ -22,8 +24,8 @@ export function isSegmentStart(point: TrackPoint): boolean {
 }
 
 /** Only these edges count toward distance and coverage. */
-export function isWalkedEdge({ to, activity }: TrackEdge): boolean {
-  return activity === 'active' && !isSegmentStart(to);
+export function isWalkedEdge({ to, isMoving }: TrackEdge): boolean {
+  return isMoving && !isSegmentStart(to);
 }
 
 export function splitIntoSegments(points: readonly TrackPoint[]): TrackPoint[][] {

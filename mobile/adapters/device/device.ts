@@ -15,6 +15,8 @@ export interface Device {
   isInForeground(): boolean;
   /** Returns a function that removes `listener`. */
   onForegroundChange(listener: (isInForeground: boolean) => void): () => void;
+  /** Lets the screen handle touches between two chunks of work. It resolves in the background too. */
+  yieldToUi: () => Promise<void>;
   /** Opens the app's page in the system settings. */
   openSettings(): Promise<void>;
 }

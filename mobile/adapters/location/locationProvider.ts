@@ -23,7 +23,7 @@ export interface LocationProvider {
   watchPosition(listener: (fix: LocationFix) => void): Promise<() => void>;
   /** Starts the background task, or restarts it. The app must be in the foreground. */
   startBackgroundUpdates(notification: RecordingNotification): Promise<void>;
-  /** Does nothing when the background task is not registered. */
+  /** Discards the fixes of a batch that is still buffered. Does nothing without the task. */
   stopBackgroundUpdates(): Promise<void>;
   /**
    * Sets the one handler of the background task. Batches can overlap, repeat and arrive out of

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { FindNumberToasts } from '../../components/finds/FindNumberToasts';
 import { DraftRecovery } from '../../components/finds/form/DraftRecovery';
+import { NotificationLinks } from '../../components/navigation/NotificationLinks';
 import { AnswerToasts } from '../../components/permissions/AnswerToasts';
 import { MilestonePrompts } from '../../components/progress/MilestonePrompts';
 import { WatchArrivalToasts } from '../../components/watch/WatchArrivalToasts';
@@ -33,6 +34,7 @@ export default function AccountLayout(): ReactElement | null {
       <FindNumberToasts />
       <DraftRecovery />
       <MilestonePrompts />
+      <NotificationLinks />
       <WatchArrivalToasts />
     </CurrentAccountContext>
   );

@@ -16,6 +16,8 @@ interface ConfirmDialogProps extends ModalProps {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
+  /** A third button, between confirming and canceling. */
+  alternative?: { label: string; onPress: () => void };
   isDestructive?: boolean;
   /** Shows a spinner. */
   isPending?: boolean;
@@ -29,6 +31,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   onConfirm,
+  alternative,
   onClose,
   isDestructive = false,
   isPending = false,
@@ -44,9 +47,9 @@ export function ConfirmDialog({
     if (canCancel) onClose();
   }
 
-  function handleConfirm(): void {
+  function handleAction(action: () => void): void {
     // The button stays on screen while the dialog fades out.
-    if (modalProps.isVisible) onConfirm();
+    if (modalProps.isVisible) action();
   }
 
   return (
@@ -86,11 +89,19 @@ export function ConfirmDialog({
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
             isLoading={isPending}
-            onPress={handleConfirm}
+            onPress={() => handleAction(onConfirm)}
           />
+          {alternative && (
+            <Button
+              label={alternative.label}
+              variant="secondary"
+              isDisabled={isPending}
+              onPress={() => handleAction(alternative.onPress)}
+            />
+          )}
           <Button
             label={cancelLabel ?? t('common.cancel')}
-            variant="secondary"
+            variant={alternative ? 'text' : 'secondary'}
             isDisabled={!canCancel}
             onPress={handleClose}
           />

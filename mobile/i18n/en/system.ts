@@ -1,4 +1,4 @@
 /** Text that the operating system shows for the app. */
 export const system = {
-  alertChannelName: 'Recording alerts',
+  channelNames: { recording: 'Recording alerts', deadlines: 'Reporting deadlines' },
 } as const;

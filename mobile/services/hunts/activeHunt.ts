@@ -1,6 +1,6 @@
 import {
+  formatTimestamp,
   MS_PER_HOUR,
-  type HeatmapChunk,
   type Hunt,
   type LocationFix,
   type TrackEntry,
@@ -8,115 +8,172 @@ import {
 
 import type { RecordingStore } from '../../store/recordingStore';
 import type { AccountContext } from '../accountContext';
-import { startUpdatesAndSave, stopBackgroundUpdates } from './backgroundUpdates';
+import {
+  startUpdatesAndSave,
+  startUpdatesIfPossible,
+  stopBackgroundUpdates,
+} from './backgroundUpdates';
 import { createGpsMonitor } from './gpsMonitor';
-import { finishHuntRecord } from './huntRecords';
-import { createTrackRecorder } from './trackRecorder';
+import { createHuntReminders, type ReminderLog } from './huntReminders';
+import { canRecoverHunt, MAX_RECOVERY_DELAY_MS } from './recovery';
+import { openTrackRecorder, type TrackRecorder } from './trackRecorder';
 
-/**
- * After a longer interruption only `resumeRecording` continues, as the user may have left the site.
- */
-const MAX_AUTOMATIC_RECOVERY_MS = MS_PER_HOUR;
+/** The location task runs on in a pause, to deliver its last batch and to notice a walk. */
+const MAX_PAUSED_UPDATES_MS = 2 * MS_PER_HOUR;
+const FIX_TIMEOUT_MS = 20_000;
+
+export interface RecordingContext extends AccountContext {
+  store: RecordingStore;
+  reminderLog: ReminderLog;
+}
 
 /** The transitions of the unfinished hunt. The caller checks the status and serializes calls. */
 export interface ActiveHunt {
   huntId: string;
-  /** For a hunt that was just created. */
-  beginRecording(): Promise<void>;
+  trackKey: string;
+  recorder: TrackRecorder;
+  /** For a hunt that was just created. `hasUpdates` tells whether the location task is running. */
+  beginRecording(hasUpdates: boolean): Promise<void>;
   /** For a hunt that an earlier launch left unfinished. */
   restoreRecording(): Promise<void>;
   recordFixes(fixes: readonly LocationFix[]): Promise<void>;
+  recordWatchEntries(entries: readonly TrackEntry[]): Promise<void>;
+  moveStart(startedAtMs: number): Promise<void>;
   pauseRecording(): Promise<void>;
   resumeRecording(): Promise<void>;
-  /** Saves the summary. Recording continues until `closeRecording`. */
-  finishRecord(): Promise<Hunt>;
+  /** Starts the location task again after `FIX_TIMEOUT_MS` without a fix, if the platform allows. */
+  restartSilentUpdates(): Promise<void>;
+  setIsWatchAway(isWatchAway: boolean): void;
+  dismissReminder(): Promise<void>;
+  /** Leaves the location task running. */
   closeRecording(): Promise<void>;
-  getHeatmapChunks(): readonly HeatmapChunk[];
 }
 
-export function createActiveHunt(
-  context: AccountContext,
-  store: RecordingStore,
+export async function openActiveHunt(
+  context: RecordingContext,
   hunt: Hunt,
   storedEntries: readonly TrackEntry[],
-): ActiveHunt {
-  const { repository } = context;
-  const huntId = hunt.id;
-  const recorder = createTrackRecorder(context, store, hunt, storedEntries);
-  const gpsMonitor = createGpsMonitor(context, store);
+): Promise<ActiveHunt> {
+  const { adapters, reminderLog, repository, store } = context;
+  const { id: huntId, trackKey } = hunt;
+  const recorder = await openTrackRecorder(context, store, hunt, storedEntries);
+  const gpsMonitor = createGpsMonitor(context, store, recorder, trackKey);
+  const reminders = createHuntReminders(context, store, recorder, reminderLog);
 
-  async function enterRecordingStatus(): Promise<void> {
-    await recorder.recordResume();
-    store.setState({ status: 'recording', huntId });
-    await gpsMonitor.startMonitoring();
+  async function enterRecordingStatus(hasUpdates: boolean): Promise<void> {
+    store.setState({ status: 'recording', huntId, gpsStatus: 'waiting', isStalled: false });
+    await (hasUpdates ? gpsMonitor.startMonitoring() : gpsMonitor.stopMonitoring());
   }
 
-  function canRecoverAutomatically(): boolean {
-    return (
-      store.getState().status === 'interrupted' &&
-      recorder.getUnrecordedMs() <= MAX_AUTOMATIC_RECOVERY_MS
-    );
+  async function enterPausedStatus(): Promise<void> {
+    store.setState({ status: 'paused', huntId });
+    await gpsMonitor.stopMonitoring();
+  }
+
+  async function applyWatchStatus(watchStatus: 'paused' | 'recording'): Promise<void> {
+    const { status } = store.getState();
+    if (watchStatus === status) return;
+    if (watchStatus === 'paused') return enterPausedStatus();
+    if (status === 'interrupted' && recorder.getUnrecordedMs() > MAX_RECOVERY_DELAY_MS) return;
+    await enterRecordingStatus(await startUpdatesIfPossible(context));
+  }
+
+  async function recoverRecording(fixes: readonly LocationFix[]): Promise<void> {
+    if (canRecoverHunt(recorder, fixes, adapters.device.isInForeground())) {
+      if (recorder.isPaused()) await recorder.recordResume();
+      await enterRecordingStatus(true);
+    } else if (recorder.getUnrecordedMs() > MAX_RECOVERY_DELAY_MS) {
+      await stopBackgroundUpdates(context);
+    }
   }
 
   return {
     huntId,
+    trackKey,
+    recorder,
+    dismissReminder: reminders.dismissReminder,
 
-    async beginRecording() {
+    setIsWatchAway(isWatchAway) {
+      recorder.setIsWatchAway(isWatchAway);
+      gpsMonitor.updateWatchState();
+    },
+
+    async beginRecording(hasUpdates) {
       // Not awaited: the hunt must record even if the prompt is never answered.
-      void gpsMonitor.requestNotificationPermission();
+      if (hasUpdates) void gpsMonitor.requestNotificationPermission();
       await recorder.createFile();
-      await enterRecordingStatus();
+      await enterRecordingStatus(hasUpdates);
     },
 
     async restoreRecording() {
       if (hunt.status === 'paused') {
         // The process can be killed after saving `status` and before appending the `pause` entry.
-        await recorder.recordPause();
-        store.setState({ status: 'paused', huntId });
+        if (!recorder.isPaused()) await recorder.recordPause();
+        await enterPausedStatus();
+        // Android can restart a headless process, and so open the account, for every delivery.
+        if (!adapters.device.isInForeground()) await stopBackgroundUpdates(context);
+      } else if (recorder.getFixAgeMs('watchFix') <= MAX_RECOVERY_DELAY_MS) {
+        // The watch went on recording, so the hunt was not interrupted.
+        await enterRecordingStatus(await startUpdatesIfPossible(context));
       } else {
         store.setState({ status: 'interrupted', huntId, gpsStatus: 'lost', isStalled: true });
       }
     },
 
     async recordFixes(fixes) {
-      if (canRecoverAutomatically()) await enterRecordingStatus();
-
+      if (store.getState().status === 'interrupted') await recoverRecording(fixes);
       const { status } = store.getState();
-      // While paused, a late batch can still hold fixes from before the pause.
-      if (status !== 'interrupted') await recorder.recordFixes(fixes);
-      if (status === 'recording') await gpsMonitor.reportFixes(fixes);
-      else await stopBackgroundUpdates(context);
+      if (status === 'interrupted') return;
+
+      // While paused, a batch can still hold fixes from before the pause.
+      await recorder.recordFixes(fixes);
+      if (status === 'recording') return gpsMonitor.reportFixes(fixes);
+      reminders.reportPausedFixes(fixes);
+      if (recorder.getUnrecordedMs() > MAX_PAUSED_UPDATES_MS) await stopBackgroundUpdates(context);
+    },
+
+    async recordWatchEntries(entries) {
+      const status = recorder.isPaused(entries) ? 'paused' : 'recording';
+      // `restoreRecording` adds a `pause` to a paused hunt whose file lacks one, hence this order.
+      if (status === 'recording') await repository.updateRecord('hunt', huntId, { status });
+      await recorder.recordWatchEntries(entries);
+      await applyWatchStatus(status);
+      gpsMonitor.updateWatchState();
+      await recorder.flushFile();
+      if (status === 'paused') await repository.updateRecord('hunt', huntId, { status });
+    },
+
+    async moveStart(startedAtMs) {
+      if (startedAtMs >= Date.parse(repository.getRecord('hunt', huntId).startedAt)) return;
+      await repository.updateRecord('hunt', huntId, { startedAt: formatTimestamp(startedAtMs) });
+      recorder.moveStart(startedAtMs);
     },
 
     async pauseRecording() {
       await repository.updateRecord('hunt', huntId, { status: 'paused' });
       await recorder.recordPause();
-      store.setState({ status: 'paused' });
-      await gpsMonitor.stopMonitoring();
-      await stopBackgroundUpdates(context);
+      await enterPausedStatus();
     },
 
     async resumeRecording() {
       await startUpdatesAndSave(context, () =>
         repository.updateRecord('hunt', huntId, { status: 'recording' }),
       );
-      // For an `interrupted` hunt, this appends a `pause` entry at the time of the last fix.
-      await recorder.recordPause();
-      await enterRecordingStatus();
+      await recorder.recordResume();
+      await enterRecordingStatus(true);
     },
 
-    async finishRecord() {
-      await recorder.flushFile();
-      return finishHuntRecord(context, huntId, recorder.getLastRecordedMs());
+    async restartSilentUpdates() {
+      const isSilent = recorder.getFixAgeMs('fix') > FIX_TIMEOUT_MS;
+      if (store.getState().status === 'recording' && isSilent)
+        await startUpdatesIfPossible(context);
     },
 
     async closeRecording() {
-      await stopBackgroundUpdates(context);
-      await recorder.closeFile();
       await gpsMonitor.stopMonitoring();
+      await reminders.closeReminders();
+      await recorder.closeFile();
       store.setState(store.getInitialState());
     },
-
-    getHeatmapChunks: recorder.getHeatmapChunks,
   };
 }

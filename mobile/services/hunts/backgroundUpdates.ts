@@ -3,7 +3,7 @@ import type { AccountContext } from '../accountContext';
 import { getLocationProblem, LocationAccessError } from '../location/locationProblem';
 
 /** Rejects with `LocationAccessError` when the task could deliver no accurate fix. */
-export async function startBackgroundUpdates({
+async function startBackgroundUpdates({
   adapters,
   locationService,
 }: AccountContext): Promise<void> {
@@ -16,6 +16,21 @@ export async function startBackgroundUpdates({
   });
 }
 
+/**
+ * For a hunt that goes on without the task. Resolves to false in the background, where neither
+ * platform reliably starts it, and without location access.
+ */
+export async function startUpdatesIfPossible(context: AccountContext): Promise<boolean> {
+  if (!context.adapters.device.isInForeground()) return false;
+  try {
+    await startBackgroundUpdates(context);
+    return true;
+  } catch (error) {
+    if (!(error instanceof LocationAccessError)) context.errorLog.logError('startUpdates', error);
+    return false;
+  }
+}
+
 /** Logs a failure instead of rejecting, because the task's next delivery calls this again. */
 export async function stopBackgroundUpdates({ adapters, errorLog }: AccountContext): Promise<void> {
   try {
@@ -23,6 +38,11 @@ export async function stopBackgroundUpdates({ adapters, errorLog }: AccountConte
   } catch (error) {
     errorLog.logError('stopBackgroundUpdates', error);
   }
+}
+
+export async function restartBackgroundUpdates(context: AccountContext): Promise<void> {
+  await stopBackgroundUpdates(context);
+  await startBackgroundUpdates(context);
 }
 
 /** Starts the task, then calls `saveRecord`, and stops the task again if that rejects. */

@@ -1,18 +1,14 @@
-import {
-  analyzeTrack,
-  formatTimestamp,
-  getTrackKey,
-  HUNT_DEFAULTS,
-  simplifyTrack,
-  type Hunt,
-} from '@furrow/core';
+import { formatTimestamp, getTrackKey, HUNT_DEFAULTS, type Hunt } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
-import { readTrackEntries } from './trackFiles';
 
-export interface NewHuntInput {
-  siteName?: string | null;
-  permissionId?: string | null;
+export type NewHuntInput = Partial<
+  Pick<Hunt, 'siteId' | 'siteName' | 'permissionId' | 'detectorDescription'>
+>;
+
+export interface WatchHuntInput extends NewHuntInput {
+  id: string;
+  startedAtMs: number;
 }
 
 /** Collapses whitespace. Returns null for a blank `siteName`. */
@@ -22,36 +18,18 @@ export function normalizeSiteName(siteName: string | null): string | null {
 
 export function insertHuntRecord(
   { adapters, deviceId, repository }: AccountContext,
-  { siteName = null, permissionId = null }: NewHuntInput,
+  { id, startedAtMs, ...details }: WatchHuntInput,
 ): Promise<Hunt> {
-  const nowMs = adapters.clock.getNowMs();
-  const huntId = adapters.device.createUuid();
-  return repository.insertRecord('hunt', huntId, {
+  return repository.insertRecord('hunt', id, {
     ...HUNT_DEFAULTS,
-    siteName: normalizeSiteName(siteName),
-    permissionId,
+    siteId: details.siteId ?? null,
+    siteName: normalizeSiteName(details.siteName ?? null),
+    permissionId: details.permissionId ?? null,
+    detectorDescription: details.detectorDescription?.trim() || null,
     status: 'recording',
-    startedAt: formatTimestamp(nowMs),
-    utcOffsetMinutes: adapters.clock.getUtcOffsetMinutes(nowMs),
-    trackKey: getTrackKey(huntId),
+    startedAt: formatTimestamp(startedAtMs),
+    utcOffsetMinutes: adapters.clock.getUtcOffsetMinutes(startedAtMs),
+    trackKey: getTrackKey(id),
     recordingDeviceId: deviceId,
-  });
-}
-
-/** Summarizes the whole track file, which includes fixes that came too late for the live figures. */
-export async function finishHuntRecord(
-  context: AccountContext,
-  huntId: string,
-  endedAtMs: number,
-): Promise<Hunt> {
-  const entries = await readTrackEntries(context, context.repository.getRecord('hunt', huntId));
-  const { figures, bbox, points, segments } = analyzeTrack(entries ?? []);
-  const { segmentCount, ...huntFigures } = figures;
-  return context.repository.updateRecord('hunt', huntId, {
-    ...huntFigures,
-    status: 'finished',
-    endedAt: formatTimestamp(Math.max(endedAtMs, points.at(-1)?.recordedAtMs ?? 0)),
-    bbox,
-    simplifiedTrack: simplifyTrack(segments),
   });
 }

@@ -1,5 +1,4 @@
 import {
-  analyzeTrack,
   doBoundingBoxesIntersect,
   type BoundingBox,
   type Hunt,
@@ -10,16 +9,17 @@ import {
 import type { AccountContext } from '../accountContext';
 import type { RecordEdit } from '../storage/recordEdits';
 import { normalizeSiteName } from './huntRecords';
-import { deleteTrackFile, readTrackEntries } from './trackFiles';
+import type { RecordingService } from './recordingService';
+import { deleteTrackFile } from './trackFiles';
 
 const RECENT_SITE_COUNT = 5;
 
-type HuntChanges = Partial<Pick<Payload<'hunt'>, 'siteName' | 'notes'>>;
+type HuntChanges = Partial<Pick<Payload<'hunt'>, 'siteName' | 'detectorDescription' | 'notes'>>;
 
 export interface HuntService {
   /** False for a hunt that another device is still recording. */
   canEditHunt(hunt: Hunt): boolean;
-  /** A blank `siteName` removes the name. */
+  /** A blank `siteName` or `detectorDescription` removes it. */
   updateHunt(huntId: string, changes: HuntChanges): Promise<Hunt>;
   /** Deletes the hunt, its closed flags and its track file. Its finds and open flags stay. */
   deleteHunt(huntId: string): Promise<void>;
@@ -31,7 +31,10 @@ export interface HuntService {
   getFinishedHuntsNear(bbox: BoundingBox): Hunt[];
 }
 
-export function createHuntService(context: AccountContext): HuntService {
+export function createHuntService(
+  context: AccountContext,
+  recordingService: RecordingService,
+): HuntService {
   const { deviceId, repository, stores } = context;
 
   function canEditHunt(hunt: Hunt): boolean {
@@ -47,35 +50,37 @@ export function createHuntService(context: AccountContext): HuntService {
   return {
     canEditHunt,
 
-    async updateHunt(huntId, { siteName, notes }) {
+    async updateHunt(huntId, { siteName, detectorDescription, notes }) {
       const hunt = repository.getRecord('hunt', huntId);
       if (!canEditHunt(hunt)) {
         throw new Error(`Cannot edit hunt ${huntId}: it is ${hunt.status} on another device`);
       }
       const changes: HuntChanges = {};
       if (siteName !== undefined) changes.siteName = normalizeSiteName(siteName);
+      if (detectorDescription !== undefined) {
+        changes.detectorDescription = detectorDescription?.trim() || null;
+      }
       if (notes !== undefined) changes.notes = notes.trim();
       return repository.updateRecord('hunt', huntId, changes);
     },
 
     async deleteHunt(huntId) {
-      const siteId = stores.hunt.getState().getById(huntId)?.siteId;
+      const hunt = stores.hunt.getState().getById(huntId);
       const flagEdits = stores.flag
         .getState()
         .getByHuntId(huntId)
         .map(({ id, ...flag }): RecordEdit => {
           if (flag.closedAt) return { type: 'delete', entity: 'flag', id };
-          const changes = { huntId: null, siteId: flag.siteId ?? siteId };
+          const changes = { huntId: null, siteId: flag.siteId ?? hunt?.siteId };
           return { type: 'update', entity: 'flag', id, changes };
         });
       await repository.writeEdits([...flagEdits, { type: 'delete', entity: 'hunt', id: huntId }]);
-      await deleteTrackFile(context, huntId);
+      if (hunt) await deleteTrackFile(context, hunt.trackKey);
     },
 
     async loadTrack(huntId) {
       const hunt = stores.hunt.getState().getById(huntId);
-      const entries = hunt ? await readTrackEntries(context, hunt) : null;
-      return entries && analyzeTrack(entries);
+      return hunt ? recordingService.loadAnalysis(hunt) : null;
     },
 
     getRecentSiteNames() {

@@ -1,125 +1,101 @@
-import type { HeatmapChunk, Hunt, LocationFix } from '@furrow/core';
+import type {
+  HeatmapChunk,
+  Hunt,
+  LocationFix,
+  Track,
+  TrackAnalysis,
+  TrackEntry,
+} from '@furrow/core';
 import { Mutex } from 'async-mutex';
 
-import {
-  createRecordingStore,
-  type RecordingStatus,
-  type RecordingStore,
-} from '../../store/recordingStore';
+import { createRecordingStore, type RecordingStore } from '../../store/recordingStore';
 import type { AccountContext } from '../accountContext';
-import { createActiveHunt, type ActiveHunt } from './activeHunt';
-import {
-  startBackgroundUpdates,
-  startUpdatesAndSave,
-  stopBackgroundUpdates,
-} from './backgroundUpdates';
-import { insertHuntRecord, type NewHuntInput } from './huntRecords';
-import { deleteTrackFile, readTrackEntries } from './trackFiles';
+import { openAccountState } from '../storage/storedState';
+import { restartBackgroundUpdates } from './backgroundUpdates';
+import { createFinishedTracks } from './finishedTracks';
+import { findHuntAt } from './huntAtTime';
+import { createHuntLifecycle, UNFINISHED_STATUSES } from './huntLifecycle';
+import type { NewHuntInput, WatchHuntInput } from './huntRecords';
+import { recomputeOutdatedFigures } from './outdatedFigures';
 
-const FIX_TIMEOUT_MS = 10_000;
 const NO_HEATMAP_CHUNKS: readonly HeatmapChunk[] = [];
 
-/** Calls run one at a time. One that rejects leaves the hunt as it was. */
+/** Calls that write run one at a time. One that rejects leaves the hunt as it was. */
 export interface RecordingService {
   store: RecordingStore;
   /** Rejects with `LocationAccessError` when location is denied, approximate or switched off. */
   startHunt(input?: NewHuntInput): Promise<Hunt>;
+  /** Needs no location access. The phone records too, from when the app is in the foreground. */
+  startWatchHunt(input: WatchHuntInput): Promise<Hunt>;
   pauseHunt(): Promise<void>;
   /** Continues a paused or interrupted hunt in a new segment. Rejects as `startHunt` does. */
   resumeHunt(): Promise<void>;
-  /** A recording hunt ends now, a paused one at its pause, an interrupted one at its last fix. */
-  endHunt(): Promise<Hunt>;
-  /** Returns the same reference until the track changes, so it can be a selector of `store`. */
-  getHeatmapChunks(): readonly HeatmapChunk[];
-  /** Receives the fixes of the background task. */
-  recordFixes(fixes: readonly LocationFix[]): Promise<void>;
+  /**
+   * Ends at `atMs` and erases later fixes. Without `atMs`, a recording hunt ends now, a paused one
+   * at its pause, and an interrupted one at its last fix.
+   */
+  endHunt(options?: { atMs?: number }): Promise<Hunt>;
   /** Like `endHunt`, but does nothing when there is no hunt. */
   endActiveHunt(): Promise<void>;
+  /** Deletes the unfinished hunt and its track. */
+  discardHunt(): Promise<void>;
+  /** Does nothing unless `startedAtMs` is before the unfinished hunt's start. */
+  moveHuntStart(startedAtMs: number): Promise<void>;
+  /** Answers the store's `departure` or `stillPaused` reminder: the hunt is to stay as it is. */
+  dismissReminder(): Promise<void>;
+  /** Registers the location task of a recording hunt again. Rejects as `startHunt` does. */
+  restartUpdates(): Promise<void>;
+  /** While true, a phone that stays where it is causes no `stationary` or `notRecording` reminder. */
+  setIsWatchAway(isWatchAway: boolean): void;
+  /** Receives the fixes of the background task. */
+  recordFixes(fixes: readonly LocationFix[]): Promise<void>;
+  /**
+   * Stores the watch's fixes, pauses and resumes, which can repeat and arrive in any order. A
+   * finished hunt drops those outside its times.
+   */
+  addWatchEntries(huntId: string, entries: readonly TrackEntry[]): Promise<void>;
+  /**
+   * Gives a finished hunt the result of `getRevisedTrack` under a new `trackKey`, without the
+   * entries outside its times. Rejects when the track file is not on this phone.
+   */
+  reviseTrack(huntId: string, getRevisedTrack: (track: Track) => Track): Promise<Hunt>;
+  /** Resolves to null when the track file is not on this phone. */
+  loadAnalysis(hunt: Hunt): Promise<TrackAnalysis | null>;
+  /** The hunt that a find or flag logged at `atMs` joins. */
+  findHuntAt(atMs: number): Hunt | null;
+  /** Returns the same reference until the track changes, so it can be a selector of `store`. */
+  getHeatmapChunks(): readonly HeatmapChunk[];
 }
 
 /** Restores the hunt that this device left unfinished, if there is one. */
 export async function openRecordingService(context: AccountContext): Promise<RecordingService> {
-  const { adapters, closeSignal, deviceId, errorLog, stores } = context;
+  const { adapters, closeSignal, errorLog, stores } = context;
   const store = createRecordingStore();
   const mutex = new Mutex();
-  let activeHunt: ActiveHunt | null = null;
+  const finishedTracks = createFinishedTracks(context);
+  const reminderLog = await openAccountState(context, 'huntReminders');
+  const lifecycle = createHuntLifecycle({ ...context, store, reminderLog }, finishedTracks);
+  const { getActiveHunt, requireHunt } = lifecycle;
 
-  function requireHunt(action: string, expectedStatuses: RecordingStatus[]): ActiveHunt {
-    const { status } = store.getState();
-    if (activeHunt && expectedStatuses.includes(status)) return activeHunt;
-    throw new Error(
-      `Cannot ${action} hunt: status is ${status}, expected ${expectedStatuses.join(' or ')}`,
-    );
+  function serializeCalls<Args extends unknown[], Result>(
+    task: (...args: Args) => Promise<Result>,
+  ): (...args: Args) => Promise<Result> {
+    return (...args) => mutex.runExclusive(() => task(...args));
   }
 
-  async function startHunt(input: NewHuntInput): Promise<Hunt> {
-    if (closeSignal.aborted) throw new Error('Cannot start hunt: the account is closed');
-    if (activeHunt) throw new Error(`Cannot start hunt: hunt ${activeHunt.huntId} is unfinished`);
-    const hunt = await startUpdatesAndSave(context, () => insertHuntRecord(context, input));
-    activeHunt = createActiveHunt(context, store, hunt, []);
-    await activeHunt.beginRecording();
-    return hunt;
-  }
-
-  async function closeHunt(): Promise<void> {
-    const closingHunt = activeHunt;
-    activeHunt = null;
-    await closingHunt?.closeRecording();
-  }
-
-  async function endHunt(): Promise<Hunt> {
-    const hunt = await requireHunt('end', ['recording', 'paused', 'interrupted']).finishRecord();
-    await closeHunt();
-    return hunt;
-  }
-
-  async function restoreHunt(): Promise<void> {
-    const hunt = stores.hunt
-      .getState()
-      .getAll()
-      .find(
-        ({ status, recordingDeviceId }) => status !== 'finished' && recordingDeviceId === deviceId,
-      );
-    if (!hunt) return;
-    // A read error must not fail `openAccount`. `finishHuntRecord` reads the file again.
-    const storedEntries = await readTrackEntries(context, hunt).catch((error: unknown) => {
-      errorLog.logError('readTrackEntries', error);
-      return null;
-    });
-    activeHunt = createActiveHunt(context, store, hunt, storedEntries ?? []);
-    await activeHunt.restoreRecording();
-  }
-
-  async function discardDeletedHunt(): Promise<void> {
-    const huntId = activeHunt?.huntId;
-    if (!huntId || stores.hunt.getState().getById(huntId)) return;
-    await closeHunt();
-    // An append that was in progress during the deletion has created the file again.
-    await deleteTrackFile(context, huntId);
-  }
-
-  /**
-   * A registered location task can stop delivering. Restarts it after `FIX_TIMEOUT_MS` without a
-   * fix.
-   */
-  async function restartStalledUpdates(): Promise<void> {
-    const { status, lastFixAtMs } = store.getState();
-    const fixAgeMs = adapters.clock.getNowMs() - (lastFixAtMs ?? 0);
-    if (status === 'recording' && fixAgeMs > FIX_TIMEOUT_MS) await startBackgroundUpdates(context);
-  }
-
-  function enqueueTask(operation: string, task: () => Promise<void>): void {
+  function enqueueTask(operation: string, task: () => Promise<void> | undefined): void {
     mutex.runExclusive(task).catch((error: unknown) => errorLog.logError(operation, error));
   }
 
-  await restoreHunt();
+  await lifecycle.restoreHunt();
+  recomputeOutdatedFigures(context);
 
   const removeHuntListener = stores.hunt.subscribe(() =>
-    enqueueTask('discardDeletedHunt', discardDeletedHunt),
+    enqueueTask('closeDeletedHunt', lifecycle.closeDeletedHunt),
   );
-  const removeForegroundListener = adapters.device.onForegroundChange((isInForeground) => {
-    if (isInForeground) enqueueTask('restartStalledUpdates', restartStalledUpdates);
-  });
+  const removeForegroundListener = adapters.device.onForegroundChange(() =>
+    enqueueTask('restartSilentUpdates', () => getActiveHunt()?.restartSilentUpdates()),
+  );
   closeSignal.addEventListener('abort', () => {
     removeHuntListener();
     removeForegroundListener();
@@ -127,19 +103,37 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
 
   return {
     store,
-    startHunt: (input = {}) => mutex.runExclusive(() => startHunt(input)),
-    pauseHunt: () => mutex.runExclusive(() => requireHunt('pause', ['recording']).pauseRecording()),
-    resumeHunt: () =>
-      mutex.runExclusive(() => requireHunt('resume', ['paused', 'interrupted']).resumeRecording()),
-    endHunt: () => mutex.runExclusive(endHunt),
-    getHeatmapChunks: () => activeHunt?.getHeatmapChunks() ?? NO_HEATMAP_CHUNKS,
-    recordFixes: (fixes) =>
-      mutex.runExclusive(() =>
-        activeHunt ? activeHunt.recordFixes(fixes) : stopBackgroundUpdates(context),
-      ),
-    endActiveHunt: () =>
-      mutex.runExclusive(async () => {
-        if (activeHunt) await endHunt();
-      }),
+    startHunt: serializeCalls(lifecycle.startHunt),
+    startWatchHunt: serializeCalls(lifecycle.startWatchHunt),
+    pauseHunt: serializeCalls(() => requireHunt('pause', ['recording']).pauseRecording()),
+    resumeHunt: serializeCalls(() =>
+      requireHunt('resume', ['paused', 'interrupted']).resumeRecording(),
+    ),
+    endHunt: serializeCalls(lifecycle.endHunt),
+    endActiveHunt: serializeCalls(async () => {
+      if (getActiveHunt()) await lifecycle.endHunt();
+    }),
+    discardHunt: serializeCalls(lifecycle.discardHunt),
+    moveHuntStart: serializeCalls((startedAtMs) =>
+      requireHunt('move the start of', UNFINISHED_STATUSES).moveStart(startedAtMs),
+    ),
+    dismissReminder: async () => getActiveHunt()?.dismissReminder(),
+    restartUpdates: serializeCalls(async () => {
+      requireHunt('restart the updates of', ['recording']);
+      await restartBackgroundUpdates(context);
+    }),
+    setIsWatchAway: (isWatchAway) => getActiveHunt()?.setIsWatchAway(isWatchAway),
+    recordFixes: serializeCalls(lifecycle.recordFixes),
+    addWatchEntries: serializeCalls((huntId, entries) => {
+      const activeHunt = getActiveHunt();
+      return activeHunt?.huntId === huntId
+        ? activeHunt.recordWatchEntries(entries)
+        : finishedTracks.addLateEntries(huntId, entries);
+    }),
+    reviseTrack: serializeCalls(finishedTracks.reviseTrack),
+    loadAnalysis: finishedTracks.loadAnalysis,
+    findHuntAt: (atMs) => findHuntAt(stores.hunt.getState().getAll(), store.getState(), atMs),
+    getHeatmapChunks: () =>
+      getActiveHunt()?.recorder.track.analyzer.getHeatmapChunks() ?? NO_HEATMAP_CHUNKS,
   };
 }

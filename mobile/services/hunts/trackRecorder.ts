@@ -1,86 +1,88 @@
 import {
-  applyRecordingEvent,
-  createTrackAnalyzer,
   formatTrackEntries,
-  isAccurateFix,
-  isSampleDue,
+  isFixEntry,
   isWithinPeriods,
   parseTrackFile,
+  selectNewEntries,
   shiftPeriods,
+  sortEntries,
   TRACK_FILE_HEADER,
-  type AccurateFix,
+  type Departure,
   type EventEntry,
-  type HeatmapChunk,
+  type FixEntry,
   type Hunt,
   type LocationFix,
-  type RecordingPeriod,
   type TrackEntry,
 } from '@furrow/core';
 
 import type { RecordingStore } from '../../store/recordingStore';
 import type { AccountContext } from '../accountContext';
+import type { HuntEnd } from './finishedTracks';
+import { createFixSampler } from './fixSampler';
+import { LiveTrack } from './liveTrack';
 import { createTrackClock } from './trackClock';
 import { createTrackWriter } from './trackWriter';
 
 /**
- * Writes one hunt's track file and keeps the store's figures, trail and periods equal to it. The
- * times of `fixes`, and the store's `periods` and `lastFixAtMs`, are on the phone's clock.
+ * Writes one hunt's track file and keeps the store's figures, trail and periods equal to it.
+ * Arguments, departures and the store have times on the phone's clock.
  */
-interface TrackRecorder {
+export interface TrackRecorder {
+  track: Readonly<LiveTrack>;
   createFile(): Promise<void>;
   /** Appends the fixes that are accurate, due, and from a time when the hunt was recording. */
   recordFixes(fixes: readonly LocationFix[]): Promise<void>;
-  /** Pauses at `getLastRecordedMs`. Does nothing while paused. */
+  /** Appends those of `entries` that the track lacks. */
+  recordWatchEntries(entries: readonly TrackEntry[]): Promise<void>;
+  /** Pauses at the last time at which the hunt was recording. */
   recordPause(): Promise<void>;
-  /** Does nothing while recording. */
   recordResume(): Promise<void>;
-  /** The latest time in the track at which the hunt is known to have been recording. */
-  getLastRecordedMs(): number;
-  /** The time since `getLastRecordedMs`. */
+  moveStart(startedAtMs: number): void;
+  /** Whether the latest event of the track and `watchEntries` is a pause. */
+  isPaused(watchEntries?: readonly TrackEntry[]): boolean;
+  /** The time since the hunt was last recording. */
   getUnrecordedMs(): number;
+  getFixAgeMs(source: FixEntry['type']): number;
+  setIsWatchAway(isWatchAway: boolean): void;
+  getDepartures(): Departure[];
   /** Rejects unless the file then holds everything recorded so far. */
   flushFile(): Promise<void>;
+  /** Appends the latest fix, and rejects as `flushFile` does. */
+  prepareEnd(atMs: number | undefined): Promise<HuntEnd>;
   closeFile(): Promise<void>;
-  getHeatmapChunks(): readonly HeatmapChunk[];
 }
 
-export function createTrackRecorder(
+export async function openTrackRecorder(
   context: AccountContext,
   store: RecordingStore,
   hunt: Hunt,
   storedEntries: readonly TrackEntry[],
-): TrackRecorder {
-  const writer = createTrackWriter(context, store, hunt.id);
-  const analyzer = createTrackAnalyzer();
-  const startedAtMs = Date.parse(hunt.startedAt);
-  const lastEntryMs = storedEntries.reduce(
-    (maxMs, entry) => Math.max(maxMs, entry.recordedAtMs),
-    startedAtMs,
-  );
-  const trackClock = createTrackClock(context.adapters.clock, lastEntryMs);
-  let periods: readonly RecordingPeriod[] = [{ startMs: startedAtMs, endMs: null }];
-  let lastFixAtMs: number | null = null;
-  let lastSample: AccurateFix | null = null;
-  /** The latest fix that `isSampleDue` rejected. `appendSegmentEnd` writes it. */
-  let skippedFix: AccurateFix | null = null;
+): Promise<TrackRecorder> {
+  const { clock, device } = context.adapters;
+  const writer = createTrackWriter(context, store, hunt.trackKey);
+  const sampler = createFixSampler();
+  const track = new LiveTrack(Date.parse(hunt.startedAt), device.yieldToUi);
+  const lastEntryMs = storedEntries
+    .filter(({ type }) => type !== 'watchFix')
+    .reduce((maxMs, entry) => Math.max(maxMs, entry.recordedAtMs), Date.parse(hunt.startedAt));
+  const trackClock = createTrackClock(clock, lastEntryMs);
 
-  function publishEntries(entries: readonly TrackEntry[]): void {
+  function publishTrack(): void {
     const offsetMs = trackClock.getOffsetMs();
-    for (const entry of entries) {
-      if (entry.type === 'fix') lastFixAtMs = Math.max(lastFixAtMs ?? 0, entry.recordedAtMs);
-      else periods = applyRecordingEvent(periods, entry);
-    }
-    analyzer.addEntries(entries);
     store.setState({
-      periods: shiftPeriods(periods, -offsetMs),
-      lastFixAtMs: lastFixAtMs === null ? null : lastFixAtMs - offsetMs,
-      figures: analyzer.getFigures(),
-      trailChunks: analyzer.getTrailChunks(),
+      periods: shiftPeriods(track.periods, -offsetMs),
+      lastFixAtMs: track.lastFix && track.lastFix.recordedAtMs - offsetMs,
+      figures: track.analyzer.getFigures(),
+      trailChunks: track.analyzer.getTrailChunks(),
     });
   }
 
-  function convertToTrackTime(fix: LocationFix): LocationFix {
-    return { ...fix, recordedAtMs: fix.recordedAtMs + trackClock.getOffsetMs() };
+  function convertToTrackTime<T extends { recordedAtMs: number }>(entry: T): T {
+    return { ...entry, recordedAtMs: entry.recordedAtMs + trackClock.getOffsetMs() };
+  }
+
+  function selectNewWatchEntries(entries: readonly TrackEntry[]): TrackEntry[] {
+    return selectNewEntries(track.entries, entries.map(convertToTrackTime));
   }
 
   async function appendEntries(entries: readonly TrackEntry[]): Promise<void> {
@@ -88,57 +90,72 @@ export function createTrackRecorder(
     const text = formatTrackEntries(entries);
     await writer.appendText(text);
     // Parsing the text gives the live figures the same rounded values as the summary.
-    publishEntries(parseTrackFile(text));
+    await track.addEntries(parseTrackFile(text));
+    publishTrack();
   }
 
-  function takeSample(fix: AccurateFix): TrackEntry {
-    lastSample = fix;
-    skippedFix = null;
-    return { ...fix, type: 'fix' };
-  }
-
-  async function appendSegmentEnd(): Promise<void> {
-    if (skippedFix) await appendEntries([takeSample(skippedFix)]);
-  }
-
-  async function appendEvent(event: EventEntry): Promise<void> {
-    if (applyRecordingEvent(periods, event) === periods) return;
-    await appendSegmentEnd();
-    lastSample = null;
-    await appendEntries([event]);
+  function appendEvent(type: EventEntry['type'], recordedAtMs: number): Promise<void> {
+    return appendEntries([...sampler.endSegment(), { type, recordedAtMs }]);
   }
 
   function getLastRecordedMs(): number {
     if (store.getState().status === 'recording') return trackClock.getNowMs();
-    return Math.max(lastFixAtMs ?? 0, ...periods.map(({ startMs, endMs }) => endMs ?? startMs));
+    const eventTimesMs = track.periods.map(({ startMs, endMs }) => endMs ?? startMs);
+    return Math.max(track.lastFix?.recordedAtMs ?? 0, ...eventTimesMs);
   }
 
-  publishEntries(storedEntries);
+  await track.addEntries(storedEntries);
+  publishTrack();
 
   return {
+    track,
     createFile: () => writer.appendText(TRACK_FILE_HEADER),
 
     recordFixes(fixes) {
-      const entries: TrackEntry[] = [];
-      for (const fix of fixes.map(convertToTrackTime)) {
-        if (!isAccurateFix(fix) || !isWithinPeriods(periods, fix.recordedAtMs)) continue;
-        if (isSampleDue(lastSample, fix)) entries.push(takeSample(fix));
-        else skippedFix = fix;
-      }
-      return appendEntries(entries);
+      const recordedFixes = fixes
+        .map(convertToTrackTime)
+        .filter(({ recordedAtMs }) => isWithinPeriods(track.periods, recordedAtMs));
+      return appendEntries(sampler.sampleFixes(recordedFixes));
     },
 
-    recordPause: () => appendEvent({ type: 'pause', recordedAtMs: getLastRecordedMs() }),
-    recordResume: () => appendEvent({ type: 'resume', recordedAtMs: trackClock.getNowMs() }),
-    getLastRecordedMs,
+    recordWatchEntries: (entries) => appendEntries(selectNewWatchEntries(entries)),
+    recordPause: () => appendEvent('pause', getLastRecordedMs()),
+    recordResume: () => appendEvent('resume', trackClock.getNowMs()),
+
+    moveStart(startedAtMs) {
+      track.setStart(startedAtMs);
+      publishTrack();
+    },
+
+    isPaused(watchEntries = []) {
+      const entries = [...track.entries, ...selectNewWatchEntries(watchEntries)];
+      return sortEntries(entries.filter((entry) => !isFixEntry(entry))).at(-1)?.type === 'pause';
+    },
+
     getUnrecordedMs: () => trackClock.getNowMs() - getLastRecordedMs(),
+    getFixAgeMs: (source) => trackClock.getNowMs() - (track.lastFixTimesMs[source] ?? -Infinity),
 
-    async flushFile() {
-      await appendSegmentEnd();
-      await writer.flushQueue();
+    setIsWatchAway(isWatchAway) {
+      const wasLeftBehind = track.isPhoneLeftBehind;
+      track.setIsWatchAway(isWatchAway);
+      if (track.isPhoneLeftBehind !== wasLeftBehind) publishTrack();
     },
 
+    getDepartures: () =>
+      track
+        .getDepartures()
+        .map(({ reason, atMs }) => ({ reason, atMs: atMs - trackClock.getOffsetMs() })),
+
+    async prepareEnd(atMs) {
+      await appendEntries(sampler.endSegment());
+      await writer.flushQueue();
+      return {
+        atMs: atMs === undefined ? undefined : atMs + trackClock.getOffsetMs(),
+        recordedUntilMs: getLastRecordedMs(),
+      };
+    },
+
+    flushFile: writer.flushQueue,
     closeFile: writer.closeWriter,
-    getHeatmapChunks: analyzer.getHeatmapChunks,
   };
 }

@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { CancelTimeout } from '../../adapters/clock/clock';
 import type { RecordingStore } from '../../store/recordingStore';
 import type { AccountContext } from '../accountContext';
-import { getTrackPath } from './trackFiles';
+import { getMediaPath } from '../media/mediaPaths';
 
 const RETRY_DELAY_MS = 5000;
 
@@ -20,7 +20,7 @@ interface TrackWriter {
 export function createTrackWriter(
   { adapters, errorLog, userId }: AccountContext,
   store: RecordingStore,
-  huntId: string,
+  trackKey: string,
 ): TrackWriter {
   const mutex = new Mutex();
   let queuedText = '';
@@ -29,7 +29,7 @@ export function createTrackWriter(
   async function writeQueuedText(): Promise<void> {
     const text = queuedText;
     if (text === '') return;
-    await adapters.fileStore.appendText(getTrackPath(userId, huntId), text);
+    await adapters.fileStore.appendText(getMediaPath(userId, trackKey), text);
     queuedText = queuedText.slice(text.length);
     if (store.getState().hasUnsavedTrack) store.setState({ hasUnsavedTrack: false });
   }

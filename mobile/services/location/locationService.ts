@@ -1,14 +1,22 @@
-import { isAccurateFix, type AccurateFix, type LocationFix } from '@furrow/core';
+import {
+  buildItemPosition,
+  type AccurateFix,
+  type ItemPosition,
+  type LocationFix,
+} from '@furrow/core';
 
 import type { ServiceAdapters } from '../../adapters/adapters';
 import type { LocationAccess } from '../../adapters/location/locationProvider';
 import { createLocationStore, type LocationStore } from '../../store/locationStore';
 import type { ErrorLog } from '../diagnostics/errorLog';
 import { createFixTimeConverter } from './fixTimeConverter';
+import { createFixTracker } from './fixTracker';
 import { getLocationProblem } from './locationProblem';
 import { createPositionWatcher } from './positionWatcher';
 
 const MAX_FIX_AGE_MS = 15_000;
+/** A walk of this duration widens `accuracyM` by about 170 m. */
+const MAX_ITEM_FIX_OFFSET_MS = 120_000;
 
 export interface LocationService {
   store: LocationStore;
@@ -18,8 +26,15 @@ export interface LocationService {
   requestAlwaysPermission(): Promise<LocationAccess>;
   /** Writes fixes to `store` while access allows it. Returns a function that stops watching. */
   watchPosition(): () => void;
-  /** The latest accurate fix, or null if it is older than `MAX_FIX_AGE_MS`. */
+  /** The latest trusted fix, or null if it is older than `MAX_FIX_AGE_MS`. */
   getCurrentFix(): AccurateFix | null;
+  /** True when the latest fix is a GPS jump, and no older than `MAX_FIX_AGE_MS`. */
+  isPositionJumping(): boolean;
+  /**
+   * The position to store for a find or flag logged at `atMs`, which defaults to now. Null when the
+   * latest trusted fix is over `MAX_ITEM_FIX_OFFSET_MS` before or after that time.
+   */
+  getItemPosition(atMs?: number): ItemPosition | null;
   /** Watches the position until there is a current fix. Resolves to null after `timeoutMs`. */
   waitForCurrentFix(timeoutMs: number): Promise<AccurateFix | null>;
   /** Receives the fixes of the background task, and returns them with times on the phone's clock. */
@@ -32,6 +47,7 @@ export function createLocationService(
 ): LocationService {
   const store = createLocationStore();
   const convertFixTimes = createFixTimeConverter(clock);
+  const fixTracker = createFixTracker(clock, store);
   const watcher = createPositionWatcher({
     locationProvider,
     errorLog,
@@ -46,26 +62,25 @@ export function createLocationService(
     return problem === null || problem === 'approximate';
   }
 
-  /** The absolute value lets a new fix replace `latestFix` after `clock` is set back. */
-  function getAgeMs(fix: LocationFix): number {
-    return Math.abs(clock.getNowMs() - fix.recordedAtMs);
+  function isCurrent(recordedAtMs: number): boolean {
+    return Math.abs(clock.getNowMs() - recordedAtMs) <= MAX_FIX_AGE_MS;
   }
 
   function reportFixes(deliveredFixes: readonly LocationFix[]): LocationFix[] {
     const fixes = convertFixTimes(deliveredFixes);
-    let { latestFix, reportedAccuracyM } = store.getState();
-    for (const fix of fixes) {
-      if (latestFix && getAgeMs(fix) > getAgeMs(latestFix)) continue;
-      if (fix.accuracyM !== null && fix.accuracyM > 0) reportedAccuracyM = fix.accuracyM;
-      if (isAccurateFix(fix)) latestFix = fix;
-    }
-    store.setState({ latestFix, reportedAccuracyM });
+    fixTracker.addFixes(fixes);
     return fixes;
   }
 
   function getCurrentFix(): AccurateFix | null {
-    const { latestFix } = store.getState();
-    return latestFix && getAgeMs(latestFix) <= MAX_FIX_AGE_MS ? latestFix : null;
+    const fix = fixTracker.getTrustedFix();
+    return fix && isCurrent(fix.recordedAtMs) ? fix : null;
+  }
+
+  function getItemPosition(atMs = clock.getNowMs()): ItemPosition | null {
+    const fix = fixTracker.getTrustedFix();
+    if (!fix || Math.abs(atMs - fix.recordedAtMs) > MAX_ITEM_FIX_OFFSET_MS) return null;
+    return buildItemPosition(fix, atMs);
   }
 
   function waitForNextFix(timeoutMs: number): Promise<AccurateFix | null> {
@@ -115,6 +130,8 @@ export function createLocationService(
     },
     watchPosition: watcher.addConsumer,
     getCurrentFix,
+    isPositionJumping: () => isCurrent(store.getState().lastJumpAtMs ?? 0),
+    getItemPosition,
     waitForCurrentFix: async (timeoutMs) => getCurrentFix() ?? waitForNextFix(timeoutMs),
     reportFixes,
   };

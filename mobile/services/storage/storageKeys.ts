@@ -41,6 +41,13 @@ export const DEVICE_STATES = {
   formatVersion: defineState(z.int(), 1),
   isOnboardingCompleted: defineState(z.boolean(), false),
   linkRequest: defineNullableState(z.object({ email: z.string(), intent: signInIntentSchema })),
+  recordingCheckpoint: defineNullableState(
+    z.object({
+      trackPath: z.string(),
+      fix: z.object({ lat: z.number(), lon: z.number(), recordedAtMs: z.number() }),
+      expiresAtMs: z.number(),
+    }),
+  ),
   userIdToErase: defineNullableState(z.uuid()),
   'watch/lastContactAtMs': defineNullableState(z.number()),
   'watch/lastMessage': defineNullableState(phoneMessageSchema),
@@ -75,6 +82,10 @@ export const ACCOUNT_STATES = {
     queuedFeedback: [],
   }),
   hiddenOverlayIds: defineState(idsSchema, []),
+  huntReminders: defineState(
+    z.object({ dismissedAtMs: z.number(), notifiedDepartureMs: z.number() }),
+    { dismissedAtMs: 0, notifiedDepartureMs: 0 },
+  ),
   lastFindNumber: defineState(z.int(), 0),
   mapSettings: defineState(mapSettingsSchema, mapSettingsSchema.parse({})),
   offlineAreas: defineState(z.array(offlineAreaSchema), []),

@@ -1,12 +1,18 @@
 import {
+  getDurationParts,
   MS_PER_SECOND,
   sampleTimeline,
   SECONDS_PER_HOUR,
   type Hunt,
   type TimelineInterval,
   type TrackActivity,
+  type TrackAnalysis,
 } from '@furrow/core';
 
+export { getDurationSeconds } from '@furrow/core';
+
+/** The share of a hunt's duration from which poor or missing GPS makes its figures rough. */
+const MIN_ROUGH_FRACTION = 0.25;
 /** Below this `activeSeconds`, an hourly rate is dominated by GPS noise. */
 const MIN_EFFICIENCY_SECONDS = 60;
 
@@ -21,15 +27,15 @@ export function getHuntTimeRange({ startedAt, endedAt }: Hunt): TimeRange {
   return { startMs, endMs: Math.max(startMs, Date.parse(endedAt ?? startedAt)) };
 }
 
-/** From start to finish, pauses included. */
-export function getDurationSeconds(hunt: Hunt): number {
-  const { startMs, endMs } = getHuntTimeRange(hunt);
-  return Math.round((endMs - startMs) / MS_PER_SECOND);
-}
-
-/** The time that was neither active nor idle: pauses, drives and losses of signal. */
-export function getUnrecordedSeconds(hunt: Hunt): number {
-  return Math.max(0, getDurationSeconds(hunt) - hunt.activeSeconds - hunt.idleSeconds);
+/** Why the figures of `hunt` are rough, or null. Without `analysis`, only `gaps` is known. */
+export function getRoughReason(
+  hunt: Hunt,
+  analysis: Pick<TrackAnalysis, 'poorSignalSeconds'> | null,
+): 'poorSignal' | 'gaps' | null {
+  const { totalSeconds, unrecordedSeconds } = getDurationParts(hunt);
+  const maxSeconds = MIN_ROUGH_FRACTION * totalSeconds;
+  if (analysis && analysis.poorSignalSeconds > maxSeconds) return 'poorSignal';
+  return unrecordedSeconds > maxSeconds ? 'gaps' : null;
 }
 
 /** Area per active hour. Null for a hunt that is too short to have a rate. */

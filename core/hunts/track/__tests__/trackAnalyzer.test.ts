@@ -33,25 +33,25 @@ test('gives the same result fix by fix as for the whole file', () => {
 });
 
 test('keeps the reference of a full trail chunk', () => {
-  const analyzer = createAnalyzerWith(buildWalk(0, 900));
+  const analyzer = createAnalyzerWith(buildWalk(0, 1200));
   const [firstChunk] = analyzer.getTrailChunks();
 
-  analyzer.addEntries(buildWalk(903, 960));
+  analyzer.addEntries(buildWalk(1203, 1260));
 
   expect(analyzer.getTrailChunks()[0]).toBe(firstChunk);
 });
 
 test('starts a trail chunk where the previous one ends', () => {
-  const [firstChunk, secondChunk] = createAnalyzerWith(buildWalk(0, 900)).getTrailChunks();
+  const [firstChunk, secondChunk] = createAnalyzerWith(buildWalk(0, 1200)).getTrailChunks();
 
   expect(secondChunk.segments[0][0]).toBe(firstChunk.segments[0][199]);
 });
 
 test('keeps the reference of a heatmap chunk that the track has left', () => {
-  const analyzer = createAnalyzerWith(buildWalk(0, 900));
+  const analyzer = createAnalyzerWith(buildWalk(0, 1200));
   const [firstChunk] = analyzer.getHeatmapChunks();
 
-  analyzer.addEntries(buildWalk(903, 960));
+  analyzer.addEntries(buildWalk(1203, 1260));
 
   expect(analyzer.getHeatmapChunks()[0]).toBe(firstChunk);
 });

@@ -1,10 +1,10 @@
 import { getDistanceM } from '../../../geo/distance';
-import { MS_PER_MINUTE } from '../../../time';
 import type { TrackEdge, TrackPoint } from '../trackPoint';
 import { createStage, type Stage } from './stage';
-import { isWalkingSpeed, MAX_FIX_INTERVAL_MS } from './walkingLimits';
+import { MAX_FIX_INTERVAL_MS } from './walkingLimits';
 
-const MAX_ACTIVE_GAP_MS = 10 * MS_PER_MINUTE;
+/** A loss of signal that ends within this distance of its start is part of a stop. */
+const MAX_STATIONARY_GAP_M = 5;
 
 /** Joins consecutive points into edges, each of them `active` or `unrecorded`. */
 export function createEdgeStage(): Stage<TrackPoint, TrackEdge> {
@@ -20,7 +20,7 @@ export function createEdgeStage(): Stage<TrackPoint, TrackEdge> {
 function buildEdge(from: TrackPoint, to: TrackPoint): TrackEdge {
   const lengthM = getDistanceM(from, to);
   const durationMs = to.recordedAtMs - from.recordedAtMs;
-  const isDrive = durationMs > MAX_FIX_INTERVAL_MS && !isWalkingSpeed(lengthM, durationMs);
-  const isUnrecorded = to.breakBefore === 'pause' || durationMs > MAX_ACTIVE_GAP_MS || isDrive;
-  return { from, to, lengthM, durationMs, activity: isUnrecorded ? 'unrecorded' : 'active' };
+  const hasMovedInGap = durationMs > MAX_FIX_INTERVAL_MS && lengthM >= MAX_STATIONARY_GAP_M;
+  const activity = to.breakBefore === 'pause' || hasMovedInGap ? 'unrecorded' : 'active';
+  return { from, to, lengthM, durationMs, activity, isMoving: activity === 'active' };
 }

@@ -1,33 +1,31 @@
-import type { TrackEntry } from '../trackFile';
-import { createStage, type Stage, type StageResult } from './stage';
+import { isFixEntry, sortEntries, type TrackEntry } from '../trackFile';
+import type { Stage } from './stage';
 
-/** About two minutes of samples. */
-const BUFFER_ENTRY_COUNT = 40;
+/** How far an entry can be behind the newest one and still be put in order. */
+export const MAX_ENTRY_DELAY_MS = 120_000;
 
-type Buffer = readonly TrackEntry[];
-
-/** Sorts entries by time. It drops duplicates, and fixes that are older than its whole buffer. */
+/** Sorts entries by time. It drops repeated fixes, and fixes older than its committed output. */
 export function createOrderingStage(): Stage<TrackEntry, TrackEntry> {
-  return createStage<Buffer, TrackEntry, TrackEntry>({
-    initialState: [],
-    processInput: insertEntry,
-    flushState: (buffer) => buffer,
-  });
-}
+  let buffer: TrackEntry[] = [];
+  let committedUntilMs = -Infinity;
 
-function insertEntry(buffer: Buffer, entry: TrackEntry): StageResult<Buffer, TrackEntry> {
-  const index = buffer.findLastIndex(({ recordedAtMs }) => recordedAtMs <= entry.recordedAtMs) + 1;
-  const isFull = buffer.length === BUFFER_ENTRY_COUNT;
-  const isTooLate = isFull && index === 0;
-  if (entry.type === 'fix' && (isTooLate || hasFixAt(buffer, entry.recordedAtMs))) {
-    return { state: buffer, outputs: [] };
+  function mergeWithBuffer(entries: readonly TrackEntry[]): TrackEntry[] {
+    const lastTimesMs = { fix: committedUntilMs, watchFix: committedUntilMs };
+    return sortEntries([...buffer, ...entries]).filter((entry) => {
+      if (!isFixEntry(entry)) return true;
+      if (entry.recordedAtMs <= lastTimesMs[entry.type]) return false;
+      lastTimesMs[entry.type] = entry.recordedAtMs;
+      return true;
+    });
   }
 
-  const entries = buffer.toSpliced(index, 0, entry);
-  const outputCount = isFull ? 1 : 0;
-  return { state: entries.slice(outputCount), outputs: entries.slice(0, outputCount) };
-}
-
-function hasFixAt(buffer: Buffer, atMs: number): boolean {
-  return buffer.some(({ type, recordedAtMs }) => type === 'fix' && recordedAtMs === atMs);
+  return {
+    preview: mergeWithBuffer,
+    commit(inputs) {
+      const entries = mergeWithBuffer(inputs);
+      committedUntilMs = (entries.at(-1)?.recordedAtMs ?? -Infinity) - MAX_ENTRY_DELAY_MS;
+      buffer = entries.filter(({ recordedAtMs }) => recordedAtMs > committedUntilMs);
+      return entries.slice(0, entries.length - buffer.length);
+    },
+  };
 }

@@ -6,6 +6,21 @@ import { AppState, Linking, Platform } from 'react-native';
 import { readBuildSettings } from '../../readBuildSettings';
 import type { Device } from '../device';
 
+/** Android suspends timers in the background, so this never waits for one there. */
+async function yieldToUi(): Promise<void> {
+  if (AppState.currentState !== 'active') return;
+  await new Promise<void>((resolve) => {
+    const timeoutId = setTimeout(stopWaiting, 0);
+    const subscription = AppState.addEventListener('change', stopWaiting);
+
+    function stopWaiting(): void {
+      clearTimeout(timeoutId);
+      subscription.remove();
+      resolve();
+    }
+  });
+}
+
 export const expoDevice: Device = {
   createUuid: randomUUID,
   getDeviceInfo: () => ({
@@ -23,5 +38,6 @@ export const expoDevice: Device = {
     );
     return () => subscription.remove();
   },
+  yieldToUi,
   openSettings: () => Linking.openSettings(),
 };

@@ -2,10 +2,13 @@ import type { LocationFix } from '@furrow/core';
 import { COLORS } from '@furrow/theme';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import type { LocationAccess, LocationProvider } from '../locationProvider';
 
 const TASK_NAME = 'furrow-hunt-recording';
+/** Each delivery is a job, and Android 16 counts jobs against a quota even in a foreground service. */
+const ANDROID_BATCH_INTERVAL_MS = 15_000;
 
 /** Android combines time and distance with AND, so the "3 s or 2 m" rule is applied in JavaScript. */
 const FIX_OPTIONS: Location.LocationOptions = {
@@ -65,6 +68,8 @@ export const expoLocationProvider: LocationProvider = {
     Location.startLocationUpdatesAsync(TASK_NAME, {
       ...FIX_OPTIONS,
       activityType: Location.ActivityType.Fitness,
+      // It applies only in the background, and stopping the task discards the buffered fixes.
+      deferredUpdatesInterval: Platform.OS === 'android' ? ANDROID_BATCH_INTERVAL_MS : 0,
       // The native default is true, and iOS would not resume after a long dig.
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,

@@ -8,6 +8,7 @@ import { HuntStatusBanner } from '../../../components/hunts/live/HuntStatusBanne
 import { IdleCard } from '../../../components/hunts/live/IdleCard';
 import { LiveCard } from '../../../components/hunts/live/LiveCard';
 import { LocationBanner } from '../../../components/hunts/live/LocationBanner';
+import { ReminderBanner } from '../../../components/hunts/live/ReminderBanner';
 import { StartHuntSheet } from '../../../components/hunts/live/StartHuntSheet';
 import { TopPanel } from '../../../components/hunts/live/TopPanel';
 import { UnsavedTrackBanner } from '../../../components/hunts/live/UnsavedTrackBanner';
@@ -42,6 +43,7 @@ export default function MapScreen(): ReactElement {
         {huntId ? <LiveCard huntId={huntId} onEndPress={openEndDialog} /> : <IdleCard />}
         <UnsavedTrackBanner />
         <LocationBanner />
+        <ReminderBanner onEndPress={openEndDialog} />
         <GpsBanner />
         <HuntStatusBanner />
       </TopPanel>

@@ -7,7 +7,13 @@ import { useAccount } from '../../../hooks/useServices';
 import { getGpsWarning } from '../../../services/location/gpsSignal';
 import { Notice } from '../../ui/Notice';
 
-const WARNING_TONES = { waiting: 'info', weak: 'warning', stopped: 'error' } as const;
+const WARNING_TONES = {
+  waiting: 'info',
+  poor: 'warning',
+  weak: 'warning',
+  jumping: 'error',
+  stopped: 'error',
+} as const;
 
 export function GpsBanner(): ReactElement | null {
   const { t } = useTranslation();
@@ -15,11 +21,7 @@ export function GpsBanner(): ReactElement | null {
   const warning = useLiveValue(() => getGpsWarning(account));
   const [restartGps] = useAsyncAction(
     'restartGps',
-    async () => {
-      // A pause unregisters the background task, and a resume registers it again.
-      await account.recordingService.pauseHunt();
-      await account.recordingService.resumeHunt();
-    },
+    account.recordingService.restartUpdates,
     t('hunts.live.start.failed'),
   );
   if (!warning) return null;

@@ -9,7 +9,9 @@ import { StatusLabel } from '../../ui/StatusLabel';
 
 const SIGNAL_COLORS = {
   good: 'success',
+  poor: 'warning',
   weak: 'warning',
+  jumping: 'warning',
   searching: 'secondary',
   unavailable: 'warning',
 } as const;
@@ -20,7 +22,7 @@ export function GpsStatus(): ReactElement {
   const { formatAccuracy } = useFormatters();
   const signal = useLiveValue(() => getGpsSignal(account));
   const accuracy = useLocationState(({ latestFix, reportedAccuracyM }) => {
-    const accuracyM = signal === 'good' ? latestFix?.accuracyM : reportedAccuracyM;
+    const accuracyM = signal === 'weak' ? reportedAccuracyM : latestFix?.accuracyM;
     return accuracyM ? formatAccuracy(accuracyM) : '';
   });
 

@@ -1,22 +1,16 @@
-import type { Hunt, TrackActivity } from '@furrow/core';
+import { getDurationParts, type Hunt, type TrackActivity } from '@furrow/core';
 import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { HuntTrack } from '../../../hooks/hunts/useHuntTrack';
-import {
-  buildActivityTicks,
-  getDurationSeconds,
-  getUnrecordedSeconds,
-} from '../../../utils/hunts/huntFigures';
+import { buildActivityTicks } from '../../../utils/hunts/huntFigures';
 import { formatDuration } from '../../../utils/timeFormatters';
 import { Text } from '../../ui/Text';
 import { TickRing } from './TickRing';
 
 const TICK_COUNT = 60;
-/** A smaller `unrecordedSeconds` is the usual wait for the first fix, and is not a break. */
-const MIN_BREAK_SECONDS = 60;
 /** `length` differs as well as `color`, for users with color blindness. */
 const TICK_STYLES = {
   active: { color: 'accent', length: 11 },
@@ -32,8 +26,7 @@ export function ActivitySummary({ hunt, track }: { hunt: Hunt; track: HuntTrack 
   const ticks = activities.map((activity) =>
     track.status === 'loading' ? LOADING_TICK_STYLE : TICK_STYLES[activity],
   );
-  const unrecordedSeconds = getUnrecordedSeconds(hunt);
-  const hasBreak = unrecordedSeconds >= MIN_BREAK_SECONDS;
+  const { totalSeconds, activeSeconds, idleSeconds, unrecordedSeconds } = getDurationParts(hunt);
 
   return (
     <View className="items-center gap-2">
@@ -44,18 +37,16 @@ export function ActivitySummary({ hunt, track }: { hunt: Hunt; track: HuntTrack 
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.1}
         >
-          {formatDuration(getDurationSeconds(hunt))}
+          {formatDuration(totalSeconds)}
         </Text>
         <Text variant="overline" maxFontSizeMultiplier={1.1} className="text-center">
-          {hasBreak ? t('hunts.summary.startToFinish') : t('hunts.summary.inTheField')}
+          {t('hunts.summary.inTheField')}
         </Text>
       </TickRing>
       <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
-        <LegendItem activity="active" seconds={hunt.activeSeconds} />
-        <LegendItem activity="idle" seconds={hunt.idleSeconds} />
-        {(hasBreak || activities.includes('unrecorded')) && (
-          <LegendItem activity="unrecorded" seconds={unrecordedSeconds} />
-        )}
+        <LegendItem activity="active" seconds={activeSeconds} />
+        <LegendItem activity="idle" seconds={idleSeconds} />
+        {unrecordedSeconds > 0 && <LegendItem activity="unrecorded" seconds={unrecordedSeconds} />}
       </View>
     </View>
   );

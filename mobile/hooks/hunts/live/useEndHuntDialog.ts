@@ -1,20 +1,72 @@
+import type { Departure } from '@furrow/core';
 import { useRouter } from 'expo-router';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '../../../utils/haptics';
 import { useConfirmDialog, type ConfirmDialogState } from '../../useConfirmDialog';
 import { useAccount } from '../../useServices';
+import { useToast } from '../../useToast';
 
-/** `openDialog` takes the id of the hunt in progress, whose summary opens once it has ended. */
-export function useEndHuntDialog(): ConfirmDialogState<string> {
+/** A shorter trail can be the drift of a phone that never moved. */
+const MIN_TRAIL_LENGTH_M = 10;
+
+export type EndChoice = 'save' | 'endAtDeparture' | 'discard';
+
+/** Fixed when the dialog opens, so that its buttons do not change under a finger. */
+interface EndRequest {
+  huntId: string;
+  departure: Departure | null;
+  isEmpty: boolean;
+}
+
+export interface EndHuntDialogProps extends Omit<ConfirmDialogState['dialogProps'], 'onConfirm'> {
+  request: EndRequest | undefined;
+  onChoose: (choice: EndChoice) => void;
+}
+
+/** `openDialog` takes the id of the hunt in progress, whose summary opens once it has been saved. */
+export function useEndHuntDialog(): {
+  openDialog: (huntId: string) => void;
+  dialogProps: EndHuntDialogProps;
+} {
+  const { t } = useTranslation();
   const router = useRouter();
-  const { recordingService } = useAccount();
+  const { showToast } = useToast();
+  const { recordingService, stores } = useAccount();
+  const choiceRef = useRef<EndChoice>('save');
 
-  return useConfirmDialog<string>({
+  const dialog = useConfirmDialog<EndRequest>({
     operation: 'endHunt',
-    async onConfirm() {
-      await recordingService.endHunt();
+    async onConfirm({ departure }) {
+      const choice = choiceRef.current;
+      if (choice === 'discard') return recordingService.discardHunt();
+      await recordingService.endHunt(choice === 'save' ? {} : { atMs: departure?.atMs });
       playHaptic('success');
     },
-    afterConfirm: (huntId) => router.push(`/hunt/${huntId}/summary`),
+    afterConfirm({ huntId }) {
+      if (choiceRef.current === 'discard') showToast({ message: t('hunts.live.end.discarded') });
+      else router.push(`/hunt/${huntId}/summary`);
+    },
   });
+  const { onConfirm, ...dialogProps } = dialog.dialogProps;
+
+  function openDialog(huntId: string): void {
+    const { departure, figures } = recordingService.store.getState();
+    const hasItems = [stores.find, stores.flag].some(
+      (store) => store.getState().getByHuntId(huntId).length > 0,
+    );
+    const isEmpty = !hasItems && figures.distanceM < MIN_TRAIL_LENGTH_M;
+    dialog.openDialog({ huntId, departure, isEmpty });
+  }
+
+  function handleChoice(choice: EndChoice): void {
+    choiceRef.current = choice;
+    onConfirm();
+  }
+
+  return {
+    openDialog,
+    dialogProps: { ...dialogProps, request: dialog.subject, onChoose: handleChoice },
+  };
 }

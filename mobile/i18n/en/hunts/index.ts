@@ -25,7 +25,6 @@ export const hunts = {
     overline: 'Hunt complete · {{day}}',
     close: 'Close summary',
     inTheField: 'In the field',
-    startToFinish: 'Start to finish',
     activities: {
       active: 'Active {{duration}}',
       idle: 'Idle {{duration}}',
@@ -40,7 +39,7 @@ export const hunts = {
     ring: {
       title: 'Active and idle',
       message:
-        'The ring is your hunt, clockwise from the top. Two minutes or more in one spot is idle, digging included. Pauses, drives and long gaps in GPS are not recorded.',
+        'The ring is your hunt, clockwise from the top. Two minutes or more in one spot is idle, digging included. Drives and gaps in GPS are not recorded, and pauses are left out.',
     },
     area: {
       title: 'Covered is an estimate',

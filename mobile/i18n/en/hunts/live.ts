@@ -24,7 +24,9 @@ export const live = {
   },
   gps: {
     good: 'GPS {{accuracy}}',
+    poor: 'Poor GPS {{accuracy}}',
     weak: 'Weak GPS {{accuracy}}',
+    jumping: 'Unsteady GPS',
     searching: 'Finding GPS…',
     unavailable: 'No GPS',
   },
@@ -32,9 +34,31 @@ export const live = {
     action: 'End hunt',
     shortAction: 'End',
     title: 'End this hunt?',
-    message: 'It goes into your history with its finds and flags, and can’t be resumed.',
+    message: 'It goes into your history with its finds and flags.',
     confirm: 'End and save',
     cancel: 'Not yet',
+    leftField: {
+      message: 'It looks like you left at {{time}}. Ending there erases your trail since then.',
+      confirm: 'End at {{time}}, when you left',
+    },
+    stationary: {
+      message: 'You haven’t moved since {{time}}. Ending there leaves out the time since then.',
+      confirm: 'End at {{time}}, when you stopped',
+    },
+    keepAll: 'End now and keep it all',
+    empty: {
+      message: 'It has no trail, finds or flags, so there’s nothing to keep.',
+      confirm: 'Discard hunt',
+    },
+    discarded: 'Hunt discarded',
+  },
+  reminders: {
+    leftField: 'It looks like you left the field at {{time}}.',
+    stationary: 'You haven’t moved since {{time}}.',
+    stillPaused: 'You’re walking again, but your trail is on hold.',
+    finish: 'I’ve finished',
+    keepGoing: 'Keep going',
+    stayPaused: 'Stay paused',
   },
   flag: {
     action: 'Flag',
@@ -74,6 +98,14 @@ export const live = {
     waiting: {
       title: 'Waiting for GPS',
       message: 'It’s quickest under open sky.',
+    },
+    poor: {
+      title: 'GPS is poor here',
+      message: 'Your trail and figures will be rough. Open sky helps.',
+    },
+    jumping: {
+      title: 'Your trail isn’t recording',
+      message: 'Your position keeps jumping. Move away from trees and buildings.',
     },
     weak: {
       title: 'GPS is too weak for a trail',

@@ -39,13 +39,13 @@ test('reports the signal as lost after 30 s without a fix', async () => {
   expect(app.recordingService.store.getState().gpsStatus).toBe('lost');
 });
 
-test('postpones the notification about twice a minute while fixes arrive', async () => {
+test('postpones the notification every three minutes while fixes arrive', async () => {
   const app = await createRecordingApp();
   const scheduleNotification = vi.spyOn(app.adapters.notifier, 'scheduleNotification');
 
-  await walkNorth(app, { distanceM: 300 });
+  await walkNorth(app, { distanceM: 400 });
 
-  expect(scheduleNotification).toHaveBeenCalledTimes(10);
+  expect(scheduleNotification).toHaveBeenCalledTimes(3);
   expect(getShownTitles(app)).toEqual([]);
 });
 

@@ -7,6 +7,9 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
 }));
 
 test('does not prompt after a final denial', async () => {
@@ -21,10 +24,29 @@ test.each([
   [60_000, 60],
   [0, 1],
 ])('schedules a delay of %d ms as %d s', async (delayMs, seconds) => {
-  await expoNotifier.scheduleNotification({ id: 'no-fixes', title: 'No GPS', body: '', delayMs });
+  await expoNotifier.scheduleNotification({
+    id: 'no-fixes',
+    channel: 'recording',
+    title: 'No GPS',
+    body: '',
+    atMs: Date.now() + delayMs,
+    route: '/',
+  });
 
   expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
     identifier: 'no-fixes',
-    trigger: { seconds },
+    content: { data: { route: '/' } },
+    trigger: { seconds, channelId: 'recording-alerts' },
   });
+});
+
+test('reports and clears the tap that launched the app', () => {
+  const request = { content: { data: { route: '/history' } } };
+  Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
+  const listener = jest.fn();
+
+  expoNotifier.onNotificationPress(listener);
+
+  expect(listener).toHaveBeenCalledWith('/history');
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

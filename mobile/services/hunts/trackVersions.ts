@@ -1,0 +1,111 @@
+import {
+  analyzeTrackInChunks,
+  clipTrack,
+  FIGURES_VERSION,
+  formatTimestamp,
+  formatTrackEntries,
+  getPausedSeconds,
+  getTrackKey,
+  mapChunks,
+  simplifyTrackInChunks,
+  TRACK_FILE_HEADER,
+  type Hunt,
+  type Track,
+  type TrackAnalysis,
+} from '@furrow/core';
+
+import type { AccountContext } from '../accountContext';
+import { getMediaPath } from '../media/mediaPaths';
+import { deleteTrackFile, readTrackEntries } from './trackFiles';
+
+const CHUNK_ENTRY_COUNT = 1000;
+
+type HuntFigures = Pick<
+  Hunt,
+  | 'activeSeconds'
+  | 'idleSeconds'
+  | 'pausedSeconds'
+  | 'distanceM'
+  | 'areaM2'
+  | 'bbox'
+  | 'simplifiedTrack'
+  | 'figuresVersion'
+>;
+
+export interface TrackVersion {
+  fields: HuntFigures & { trackKey: string; startedAt: string; endedAt: string };
+  analysis: TrackAnalysis;
+}
+
+/** The track of a finished hunt. Resolves to null when its file is not on this phone. */
+export async function readTrack(context: AccountContext, hunt: Hunt): Promise<Track | null> {
+  const entries = await readTrackEntries(context, hunt);
+  const endedAtMs = Date.parse(hunt.endedAt ?? hunt.startedAt);
+  return entries && { entries, startedAtMs: Date.parse(hunt.startedAt), endedAtMs };
+}
+
+/** Computes the fields of a hunt whose file `trackKey` holds `track`. */
+export async function analyzeTrackVersion(
+  { adapters }: AccountContext,
+  trackKey: string,
+  track: Track,
+): Promise<TrackVersion> {
+  const { yieldToUi } = adapters.device;
+  const pausedSeconds = getPausedSeconds(track);
+  const analysis = await analyzeTrackInChunks(track.entries, yieldToUi);
+  const { segmentCount, ...figures } = analysis.figures;
+  const fields = {
+    ...figures,
+    pausedSeconds,
+    bbox: analysis.bbox,
+    simplifiedTrack: await simplifyTrackInChunks(analysis.segments, yieldToUi),
+    figuresVersion: FIGURES_VERSION,
+    trackKey,
+    startedAt: formatTimestamp(track.startedAtMs),
+    endedAt: formatTimestamp(track.endedAtMs),
+  };
+  return { fields, analysis };
+}
+
+/** Writes the entries within the times of `fullTrack` to a file with a new `trackKey`. */
+export async function writeTrackVersion(
+  context: AccountContext,
+  fullTrack: Track,
+): Promise<TrackVersion> {
+  const { device, fileStore } = context.adapters;
+  const track = clipTrack(fullTrack);
+  const trackKey = getTrackKey(device.createUuid());
+  const version = await analyzeTrackVersion(context, trackKey, track);
+  const texts = await mapChunks(
+    track.entries,
+    CHUNK_ENTRY_COUNT,
+    device.yieldToUi,
+    formatTrackEntries,
+  );
+  try {
+    const path = getMediaPath(context.userId, trackKey);
+    await fileStore.appendText(path, TRACK_FILE_HEADER + texts.join(''));
+  } catch (error) {
+    await deleteTrackFile(context, trackKey);
+    throw error;
+  }
+  return version;
+}
+
+/** Stores `hunt` as finished with a new version of its track, and erases the previous version. */
+export async function replaceTrack(
+  context: AccountContext,
+  hunt: Hunt,
+  track: Track,
+): Promise<TrackVersion> {
+  const version = await writeTrackVersion(context, track);
+  try {
+    const changes = { ...version.fields, status: 'finished' as const };
+    await context.repository.updateRecord('hunt', hunt.id, changes);
+  } catch (error) {
+    await deleteTrackFile(context, version.fields.trackKey);
+    throw error;
+  }
+  await deleteTrackFile(context, hunt.trackKey);
+  return version;
+}
