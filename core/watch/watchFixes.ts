@@ -1,19 +1,37 @@
-import { isAccurateFix, type AccurateFix, type LocationFix } from '../hunts/track/locationFix';
+import {
+  addFixToHistory,
+  EMPTY_FIX_HISTORY,
+  getNewestFix,
+  getTrustedFix,
+  type FixHistory,
+} from '../hunts/track/fixTrust';
+import {
+  buildItemPosition,
+  isAccurateFix,
+  type AccurateFix,
+  type LocationFix,
+} from '../hunts/track/locationFix';
 import { isSampleDue } from '../hunts/track/sampling';
-import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/durations';
+import { MS_PER_MINUTE } from '../time/durations';
 import { roundToDigits } from '../units/measures';
 import { MAX_CHUNK_FIX_COUNT, type PackedFix } from './watchMessage';
 
 const MAX_FIX_AGE_MS = 10_000;
-const WALKING_SPEED_MPS = 1;
 const MIN_CHUNK_DURATION_MS = MS_PER_MINUTE;
 
-/** `fix` as the position at `nowMs`. Null when it is over 10 s old or, with its age, over ±25 m. */
-export function getAgedFix(fix: AccurateFix, nowMs: number): AccurateFix | null {
-  const ageMs = Math.abs(nowMs - fix.recordedAtMs);
-  const accuracyM = roundToDigits(fix.accuracyM + (WALKING_SPEED_MPS * ageMs) / MS_PER_SECOND, 1);
-  const agedFix = { ...fix, accuracyM };
-  return ageMs <= MAX_FIX_AGE_MS && isAccurateFix(agedFix) ? agedFix : null;
+/** Skips an inaccurate or repeated `fix`. An older one means that the clock was set back. */
+export function addWatchFix(history: FixHistory, fix: LocationFix): FixHistory {
+  const newestAtMs = getNewestFix(history)?.recordedAtMs ?? -Infinity;
+  if (!isAccurateFix(fix) || fix.recordedAtMs === newestAtMs) return history;
+  return addFixToHistory(fix.recordedAtMs > newestAtMs ? history : EMPTY_FIX_HISTORY, fix);
+}
+
+/** The trusted fix, with its age in `accuracyM`. Null when it is over 10 s old or over ±25 m. */
+export function getWatchItemFix(history: FixHistory, nowMs: number): AccurateFix | null {
+  const fix = getTrustedFix(history);
+  if (!fix || Math.abs(nowMs - fix.recordedAtMs) > MAX_FIX_AGE_MS) return null;
+  const itemFix = { ...fix, ...buildItemPosition(fix, nowMs) };
+  return isAccurateFix(itemFix) ? itemFix : null;
 }
 
 export interface SamplerState {

@@ -1,4 +1,10 @@
-import { getAgedFix, isAccurateFix, type AccurateFix, type LocationFix } from '@furrow/core';
+import {
+  addWatchFix,
+  EMPTY_FIX_HISTORY,
+  getWatchItemFix,
+  type AccurateFix,
+  type LocationFix,
+} from '@furrow/core';
 import { Mutex } from 'async-mutex';
 
 import { wearI18n } from '../i18n/i18n';
@@ -6,7 +12,7 @@ import type { GpsStatus, WearState } from '../store/wearStore';
 import { combineStops, runInBackground, type StopService, type WearContext } from './wearContext';
 
 export interface LocationService {
-  /** `getAgedFix` of the latest accurate fix. */
+  /** `getWatchItemFix` at the current time. */
   getRecentFix(): AccurateFix | null;
   requestPermission(): void;
   startService(): StopService;
@@ -24,7 +30,7 @@ function selectGpsMode({ isLoaded, hunt, page, isDimmed }: WearState): GpsMode {
 export function createLocationService({ adapters, store }: WearContext): LocationService {
   const { clock, locationProvider } = adapters;
   const mutex = new Mutex();
-  let latestFix: AccurateFix | null = null;
+  let fixHistory = EMPTY_FIX_HISTORY;
   let isRunning = false;
   let isLowPower: boolean | null = null;
   let shouldRestart = false;
@@ -32,7 +38,7 @@ export function createLocationService({ adapters, store }: WearContext): Locatio
   let shouldRequestPermission = true;
 
   function getRecentFix(): AccurateFix | null {
-    return latestFix && getAgedFix(latestFix, clock.getNowMs());
+    return getWatchItemFix(fixHistory, clock.getNowMs());
   }
 
   function getGpsStatus(): GpsStatus {
@@ -85,7 +91,7 @@ export function createLocationService({ adapters, store }: WearContext): Locatio
   }
 
   function handleFix(fix: LocationFix): void {
-    if (isAccurateFix(fix)) latestFix = fix;
+    fixHistory = addWatchFix(fixHistory, fix);
     publishGpsStatus();
   }
 

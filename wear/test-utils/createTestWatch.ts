@@ -105,6 +105,12 @@ export async function createTestWatch({
       }),
     ),
 
+    /** Emits a fix at `position` after a gap that is long enough for it not to count as a jump. */
+    async moveTo(position) {
+      await watch.advanceBy(31_000);
+      await watch.emitFix(position);
+    },
+
     /** Emits `fixCount` fixes, one every 3 s, so that each is a sample. */
     emitSamples: withFlush((fixCount) => {
       for (let index = 0; index < fixCount; index += 1) {

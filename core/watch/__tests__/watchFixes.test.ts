@@ -1,13 +1,16 @@
 import { describe, expect, test } from 'vitest';
 
+import { EMPTY_FIX_HISTORY } from '../../hunts/track/fixTrust';
 import {
-  getAgedFix,
+  addWatchFix,
+  getWatchItemFix,
   INITIAL_SAMPLER_STATE,
   isChunkDue,
   packFix,
   reduceSampler,
 } from '../watchFixes';
-import { aging, chunking, packing, sampling } from './cases/fixes.json';
+import { chunking, packing, sampling } from './cases/fixes.json';
+import itemFixCases from './cases/itemFix.json';
 
 describe('reduceSampler', () => {
   test.each(sampling)('$name', ({ events, expectedTimesMs }) => {
@@ -23,9 +26,11 @@ describe('reduceSampler', () => {
   });
 });
 
-describe('getAgedFix', () => {
-  test.each(aging)('$name', ({ fix, nowMs, expectedAccuracyM }) => {
-    expect(getAgedFix(fix, nowMs)?.accuracyM ?? null).toBe(expectedAccuracyM);
+describe('getWatchItemFix', () => {
+  test.each(itemFixCases)('$name', ({ fixes, nowMs, expected }) => {
+    const fix = getWatchItemFix(fixes.reduce(addWatchFix, EMPTY_FIX_HISTORY), nowMs);
+
+    expect(fix && { lat: fix.lat, accuracyM: fix.accuracyM }).toEqual(expected);
   });
 });
 

@@ -19,7 +19,7 @@ test('gives the item the time and position at which the dial opened', async () =
 
   await watch.turnCrown(2);
   await watch.advanceBy(1000);
-  await watch.emitFix({ lat: 52.2 });
+  await watch.emitFix({ lat: 52.10001 });
   await watch.turnCrown(2);
   await watch.advanceBy(COUNTDOWN_MS);
 

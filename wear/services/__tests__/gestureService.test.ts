@@ -31,7 +31,7 @@ test('gives a double tap the time and position of its first touch', async () => 
   await watch.emitFix({ lat: 52.1 });
 
   await watch.tapDisplay();
-  await watch.emitFix({ lat: 52.2 });
+  await watch.emitFix({ lat: 52.100001 });
   await watch.tapDisplay();
   await watch.advanceBy(250);
 

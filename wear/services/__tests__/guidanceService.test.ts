@@ -26,7 +26,7 @@ test('leads to the nearest flag', async () => {
 test('keeps its flag when another becomes nearer', async () => {
   const watch = await createGuidingWatch();
 
-  await watch.emitFix(getPosition(-30));
+  await watch.moveTo(getPosition(-30));
 
   expect(watch.getState().guidance.flag).toEqual(NEAR_FLAG);
 });
@@ -62,7 +62,7 @@ test('turns the arrow with the compass', async () => {
 test('turns the arrow with the direction of travel without a compass', async () => {
   const watch = await createGuidingWatch();
 
-  await watch.emitFix(getPosition(-6));
+  await watch.moveTo(getPosition(-6));
 
   expect(watch.getState().guidance.arrowDeg).toBeCloseTo(180);
 });
@@ -79,7 +79,7 @@ test('vibrates once on arrival, with the wrist lowered', async () => {
   const watch = await createGuidingWatch();
   await watch.lowerWrist();
 
-  for (const northM of [9, 11, 8, 12]) await watch.emitFix(getPosition(northM));
+  for (const northM of [9, 11, 8, 12]) await watch.moveTo(getPosition(northM));
 
   expect(watch.getVibrations()).toEqual(['arrival']);
 });
@@ -123,7 +123,7 @@ describe('closing a flag', () => {
     [9, null],
   ])('is offered for a find %i m north only within the accuracy', async (northM, expectedFlag) => {
     const watch = await createTestWatch({ openFlags: OPEN_FLAGS });
-    await watch.emitFix(getPosition(northM));
+    await watch.moveTo(getPosition(northM));
 
     await watch.logItem('find');
 

@@ -18,11 +18,13 @@ describe('position', () => {
   });
 
   test.each([
-    ['coarse', { lat: 53, accuracyM: 26 }],
+    ['coarse', { lat: 52.10001, accuracyM: 26 }],
+    ['jumping', { lat: 52.103 }],
     ['0,0', { lat: 0, lon: 0 }],
   ])('ignores a later %s fix', async (_description, fix) => {
     const watch = await createTestWatch();
-    await watch.emitFix();
+    await watch.emitSamples(5);
+    await watch.advanceBy(1000);
     await watch.emitFix(fix);
 
     await watch.logItem('flag');
