@@ -1,4 +1,4 @@
-import { isAccurateFix, type LocationFix } from '../hunts/track/locationFix';
+import { buildItemPosition, isAccurateFix, type AccurateFix } from '../hunts/track/locationFix';
 import type { Position } from '../records/fields';
 import type { WatchItem } from './watchMessage';
 
@@ -19,7 +19,7 @@ export function getWatchItemPosition(item: WatchItem): WatchItemPosition | null 
 }
 
 /** Binary search. Returns `points.length` when every point is earlier than `atMs`. */
-function findFirstIndexFrom(points: readonly LocationFix[], atMs: number): number {
+function findFirstIndexFrom(points: readonly AccurateFix[], atMs: number): number {
   let lowIndex = 0;
   let highIndex = points.length;
   while (lowIndex < highIndex) {
@@ -33,16 +33,14 @@ function findFirstIndexFrom(points: readonly LocationFix[], atMs: number): numbe
 
 /** The point nearest in time to `atMs`, if one is within 30 s. `points` must be in time order. */
 export function findTrackPosition(
-  points: readonly LocationFix[],
+  points: readonly AccurateFix[],
   atMs: number,
 ): WatchItemPosition | null {
-  const getOffsetMs = (point: LocationFix): number => Math.abs(point.recordedAtMs - atMs);
+  const getOffsetMs = (point: AccurateFix): number => Math.abs(point.recordedAtMs - atMs);
   const nextIndex = findFirstIndexFrom(points, atMs);
   const [nearestPoint] = points
     .slice(Math.max(0, nextIndex - 1), nextIndex + 1)
     .sort((first, second) => getOffsetMs(first) - getOffsetMs(second));
   if (!nearestPoint || getOffsetMs(nearestPoint) > MAX_TRACK_OFFSET_MS) return null;
-
-  const { lat, lon, accuracyM } = nearestPoint;
-  return { lat, lon, accuracyM };
+  return buildItemPosition(nearestPoint, atMs);
 }

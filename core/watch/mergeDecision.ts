@@ -1,8 +1,8 @@
-import type { LocationFix } from '../hunts/track/locationFix';
-import type { Entity, SyncRecord } from '../records/entities';
+import type { AccurateFix } from '../hunts/track/locationFix';
+import type { Entity, Payload, SyncRecord } from '../records/entities';
 import { parseJson } from '../storage/parseJson';
 import { findTrackPosition, getWatchItemPosition, type WatchItemPosition } from './itemPosition';
-import { selectItemHuntId, type HuntCandidates } from './selectItemHunt';
+import { selectItemHuntId, type HuntLookup } from './selectItemHunt';
 import {
   getWatchItemEntity,
   parseWatchMessageId,
@@ -12,8 +12,28 @@ import {
   type WatchUndo,
 } from './watchMessage';
 
-export interface WatchMergeContext extends HuntCandidates {
-  userId: string;
+/** An item that arrives this soon after its `at` was logged in range. */
+const MAX_IN_RANGE_DELAY_MS = 10_000;
+
+export type WatchMessageRoute =
+  | { action: 'merge'; message: WatchMessage }
+  /** Keep the message until `userId` signs in, then merge it. */
+  | { action: 'storeForUser'; userId: string; message: WatchMessage }
+  /** The message is malformed. Keep its text. */
+  | { action: 'quarantine'; id: string | null };
+
+/** Validates one message from the watch. `openUserId` is the user of the open account. */
+export function routeWatchMessage(json: string, openUserId: string): WatchMessageRoute {
+  const message = parseJson(json, watchMessageSchema);
+  if (!message) return { action: 'quarantine', id: parseWatchMessageId(json) };
+
+  const { userId } = message;
+  if (userId && userId !== openUserId) return { action: 'storeForUser', userId, message };
+  return { action: 'merge', message };
+}
+
+export interface WatchMergeContext extends HuntLookup {
+  nowMs: number;
   /** The stored record or its tombstone. */
   getRecord(entity: Entity, id: string): SyncRecord | undefined;
 }
@@ -26,65 +46,52 @@ export interface WatchPlacementDecision {
   position: WatchItemPosition | null;
 }
 
-/** The phone acknowledges every message that has an id, after the action's durable write. */
-export type WatchMergeDecision =
+type WatchItemDecision =
   | WatchPlacementDecision
   /** The item has no usable fix. Read the hunt's track and call `decideTrackPlacement`. */
   | { action: 'readTrack'; item: WatchItem; huntId: string }
-  /** Write a tombstone for `undo.itemId`. */
-  | { action: 'delete'; undo: WatchUndo }
-  /** Nothing changes: a duplicate, a deleted item, or the undo of an edited record. */
-  | { action: 'skip'; id: string; findNumber: number | null }
-  /** Keep the message until `userId` signs in, then merge it. */
-  | { action: 'storeForUser'; userId: string; message: WatchMessage }
-  /** The phone cannot store this type. Without an acknowledgement, it stays in the outbox. */
-  | { action: 'leaveOnWatch' }
-  /** The message is malformed. Keep its text. */
-  | { action: 'quarantine'; id: string | null };
+  /** The item is a duplicate, or was deleted. */
+  | { action: 'skip'; findNumber: number | null };
 
-function isEdited(record: SyncRecord): boolean {
-  if (record.entity === 'find') return record.payload?.needsCompletion === false;
-  return record.entity === 'flag' && Boolean(record.payload?.note);
-}
-
-function decideUndo(undo: WatchUndo, context: WatchMergeContext): WatchMergeDecision {
-  const record = context.getRecord(getWatchItemEntity(undo.itemType), undo.itemId);
-  if (record && (record.deletedAt !== null || isEdited(record))) {
-    return { action: 'skip', id: undo.id, findNumber: null };
-  }
-  return { action: 'delete', undo };
-}
-
-function decideItem(item: WatchItem, context: WatchMergeContext): WatchMergeDecision {
+export function decideWatchItem(item: WatchItem, context: WatchMergeContext): WatchItemDecision {
   const record = context.getRecord(getWatchItemEntity(item.type), item.id);
   if (record) {
-    const find = record?.entity === 'find' ? record.payload : null;
-    return { action: 'skip', id: item.id, findNumber: find?.findNumber ?? null };
+    const find = record.entity === 'find' ? record.payload : null;
+    return { action: 'skip', findNumber: find?.findNumber ?? null };
   }
 
-  const isHuntDeleted = Boolean(item.huntId && context.getRecord('hunt', item.huntId)?.deletedAt);
+  const isHuntDeleted =
+    item.huntId && context.getRecord('hunt', item.huntId) && !context.resolveHunt(item.huntId);
   const huntId = isHuntDeleted ? null : selectItemHuntId(item, context);
   const position = getWatchItemPosition(item);
-  if (huntId && !position) return { action: 'readTrack', item, huntId };
+  // A watch of protocol version 1 omits `isPhoneInRange`.
+  const isPhoneInRange = item.isPhoneInRange ?? context.nowMs - item.at <= MAX_IN_RANGE_DELAY_MS;
+  if (huntId && !position && isPhoneInRange) return { action: 'readTrack', item, huntId };
   return { action: 'insert', item, huntId, position };
-}
-
-/** Decides what the phone does with one unvalidated message from the watch. */
-export function decideWatchMerge(json: string, context: WatchMergeContext): WatchMergeDecision {
-  const message = parseJson(json, watchMessageSchema);
-  if (!message) return { action: 'quarantine', id: parseWatchMessageId(json) };
-
-  const { userId } = message;
-  if (userId && userId !== context.userId) return { action: 'storeForUser', userId, message };
-  if (message.type === 'undo') return decideUndo(message, context);
-  if (message.type === 'flag' || message.type === 'find') return decideItem(message, context);
-  return { action: 'leaveOnWatch' };
 }
 
 /** Completes a `readTrack` decision. It is separate so that a track is read only when needed. */
 export function decideTrackPlacement(
   { item, huntId }: { item: WatchItem; huntId: string },
-  trackPoints: readonly LocationFix[],
+  trackPoints: readonly AccurateFix[],
 ): WatchPlacementDecision {
   return { action: 'insert', item, huntId, position: findTrackPosition(trackPoints, item.at) };
+}
+
+/** Trash never has `needsCompletion`, so only its fields show an edit. */
+function hasDetails(find: Payload<'find'>): boolean {
+  if (find.category !== 'trash') return !find.needsCompletion;
+  const { title, notes, material, estAge, depthCm, weightKg, detectorReading } = find;
+  const values = [title, notes, material, estAge, depthCm, weightKg, detectorReading];
+  return values.some(Boolean) || find.quantity > 1 || find.photoKeys.length > 0;
+}
+
+/** `delete` also writes a tombstone for an item that has yet to arrive. */
+export function decideWatchUndo(
+  { itemId, itemType }: WatchUndo,
+  context: WatchMergeContext,
+): 'delete' | 'keep' {
+  const record = context.getRecord(getWatchItemEntity(itemType), itemId);
+  if (record?.entity === 'find' && record.payload && hasDetails(record.payload)) return 'keep';
+  return record?.entity === 'flag' && record.payload?.note ? 'keep' : 'delete';
 }

@@ -21,7 +21,11 @@ test('watch screen', async ({ preview, phone, watch, captureScreen }) => {
   await watch.logItem('flag', WATCH_FIX);
   await captureScreen('watch-unsaved-items');
 
-  await phone.getByRole('switch', { name: 'Pinch' }).scrollIntoViewIfNeeded();
+  await phone.getByText('Turn back to cancel').scrollIntoViewIfNeeded();
+  await captureScreen('watch-gestures');
+  await phone.getByText('look in Recent').scrollIntoViewIfNeeded();
+  await captureScreen('watch-tips');
+  await phone.getByRole('switch', { name: 'Gloves' }).scrollIntoViewIfNeeded();
   await captureScreen('watch-practice');
   await getButton(phone, 'Practice pad').click();
   await phone.getByText('Tap or double tap').waitFor({ state: 'detached' });
@@ -45,6 +49,21 @@ test('watch arrivals', async ({ preview, phone, watch, captureScreen }) => {
   await captureScreen('watch-summary-card');
 });
 
+test('watch hunt', async ({ page, preview, phone, watch, captureScreen }) => {
+  await watch.startWithHunt();
+  await preview.walkMeters(150);
+  await watch.logItem('find', { lat: null, lon: null, isPhoneInRange: false });
+  await phone.getByRole('alert').waitFor();
+  await page.evaluate(() => window.furrowPreview.watch.getServices().huntService.endHunt());
+  await phone.getByText('Hunt saved from your watch').waitFor();
+  await captureScreen('watch-hunt-saved');
+
+  await getButton(phone, /^View$/).click();
+  await getButton(phone, '1 watch find to complete').click();
+  await getButton(phone, 'Skip').waitFor();
+  await captureScreen('watch-completion-no-position');
+});
+
 test('watch completion', async ({ preview, phone, captureScreen }) => {
   await preview.startAs('sample', { route: '/history' });
   await captureScreen('watch-history-card');
@@ -65,7 +84,7 @@ test('watch completion', async ({ preview, phone, captureScreen }) => {
 });
 
 test('watch unplaced items', async ({ preview, phone, watch, captureScreen }) => {
-  await preview.startAs('sample', { route: '/watch/unplaced' });
+  await preview.startAs('sample', { route: '/watch/unplaced', watchGps: 'noSignal' });
   await captureScreen('watch-unplaced-empty');
 
   await watch.logItem('find', WATCH_FIX);

@@ -1,6 +1,7 @@
 export const WATCH_ITEM_STYLES = {
   flag: { glyph: 'flag', tone: 'flag' },
   find: { glyph: 'other', tone: 'accent' },
+  trash: { glyph: 'trash', tone: 'trash' },
 } as const;
 
 export const WATCH_LINK_STYLES = {
@@ -9,4 +10,5 @@ export const WATCH_LINK_STYLES = {
   appNotInstalled: { icon: 'download-outline', tone: 'info' },
   linked: { icon: 'checkmark', tone: 'flag' },
   outOfRange: { icon: 'cloud-offline-outline', tone: 'warning' },
+  unreachable: { icon: 'apps-outline', tone: 'neutral' },
 } as const;

@@ -57,7 +57,7 @@ export function createServices(platformAdapters: ServiceAdapters): Services {
   syncOnPush(adapters, errorLog, sessionService);
   locationProvider.setBackgroundFixHandler(async (fixes) => {
     await handleFixes(fixes);
-    await watchService.exchangeMessages();
+    await watchService.pollLink();
   });
 
   return {

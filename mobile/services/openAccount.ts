@@ -32,7 +32,8 @@ import { createRecordRepository } from './storage/recordRepository';
 import { openRecordStorage, type RecordStorage } from './storage/recordStorage';
 import { openServerClock } from './sync/serverClock';
 import { openSyncService, type SyncService } from './sync/syncService';
-import { createWatchItemService, type WatchItemService } from './watch/watchItemService';
+import { openHuntMergeLog, type HuntMergeLog } from './watch/hunts/huntMergeLog';
+import { openWatchItemService, type WatchItemService } from './watch/watchItemService';
 
 /** All that screens can reach of an account. They read `stores` and write through a service. */
 export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'locationService'> {
@@ -66,6 +67,7 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
 /** One user's records and services. Two accounts on one phone share none of them. */
 export interface Account extends AccountContext, Omit<AccountServices, 'stores'> {
   findNumberCounter: FindNumberCounter;
+  huntMergeLog: HuntMergeLog;
   /** Finishes the hunt and ends all other work of this account. Its data stays on the phone. */
   closeAccount(): Promise<void>;
 }
@@ -114,6 +116,8 @@ async function openAccountServices(
   const syncService = await openSyncService(context, findNumberCounter);
   syncService.onSyncSuccess(() => complianceService.refreshExpiredRules());
   const permissionService = await openPermissionService(context, syncService);
+  const flagService = createFlagService(context);
+  const siteService = createSiteService(context);
 
   return {
     ...context,
@@ -132,8 +136,9 @@ async function openAccountServices(
     findDraftService,
     findNumberCounter,
     findService,
-    flagService: createFlagService(context),
     huntService: createHuntService(context, recordingService),
+    flagService,
+    huntMergeLog: await openHuntMergeLog(context),
     liveCameraStore: createLiveCameraStore(),
     mapSettingsService: await openMapSettingsService(context),
     offlineAreaService: await openOfflineAreaService(context),
@@ -144,9 +149,15 @@ async function openAccountServices(
     recordingService,
     storeRatingService: await openStoreRatingService(context, syncService.store),
     sharingService: await openSharingService(context, permissionService),
-    siteService: createSiteService(context),
+    siteService,
     syncService,
-    watchItemService: createWatchItemService(context, findService, findNumberCounter),
+    watchItemService: await openWatchItemService({
+      ...context,
+      findNumberCounter,
+      findService,
+      flagService,
+      siteService,
+    }),
     async closeAccount() {
       await recordingService.endActiveHunt();
       closeController.abort();

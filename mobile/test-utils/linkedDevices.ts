@@ -9,6 +9,7 @@ import { FakeLink } from '../../dev/watch/FakeLink';
 import { FakeWatch } from '../../dev/watch/FakeWatch';
 import { createTestApp, TEST_START_MS } from './createTestApp';
 
+const MAX_AWAKE_MS = 60_000;
 const WATCH_FIX = { lat: 52.1, lon: 0.9, accuracyM: 4 };
 export const NO_WATCH_FIX = { lat: null, lon: null, accuracyM: null };
 
@@ -50,6 +51,8 @@ export async function createLinkedDevices(seed = 1) {
     link,
     watchStorage,
     phoneStorage: phoneAdapters.keyValueStore,
+    phoneFiles: phoneAdapters.fileStore,
+    restartCount: 0,
     /** Asked before and after each storage or link call. True kills the calling app. */
     shouldCrash: () => false,
 
@@ -57,10 +60,13 @@ export async function createLinkedDevices(seed = 1) {
       devices.phoneProcess?.kill();
       const process = createProcess(() => devices.shouldCrash());
       phoneAdapters = restartFakeAdapters(phoneAdapters);
+      // Without a real timeout, `flushPromises` outlasts every merge.
+      phoneAdapters.device.yieldToUi = () => Promise.resolve();
       devices.phoneProcess = process;
       // Not awaited, because a launch that crashes never resolves.
       void createTestApp({
         ...phoneAdapters,
+        fileStore: process.wrapAdapter(devices.phoneFiles),
         keyValueStore: process.wrapAdapter(devices.phoneStorage),
         watchLink: process.wrapAdapter(link.createPhoneEnd(process.exitSignal)),
       }).then((app) => Object.assign(devices, app));
@@ -81,9 +87,30 @@ export async function createLinkedDevices(seed = 1) {
       await flushPromises();
     },
 
+    /** A launch can crash too, and can crash the other app. */
+    async relaunchCrashedApps() {
+      while (devices.phoneProcess.exitSignal.aborted || devices.watchProcess.exitSignal.aborted) {
+        devices.restartCount += 1;
+        if (devices.phoneProcess.exitSignal.aborted) await devices.launchPhone();
+        else await devices.launchWatch();
+      }
+    },
+
+    /** Ends all faults and reconnects, so that the watch sends its whole queue. */
+    async deliverWithoutFaults() {
+      devices.shouldCrash = () => false;
+      link.faultRates = {};
+      await devices.setLinkStatus('outOfRange');
+      await devices.setLinkStatus('linked');
+    },
+
     async advanceBy(durationMs) {
+      // An awake display redraws each second, which makes a long wait slow.
+      const isLongWait = durationMs > MAX_AWAKE_MS;
+      if (isLongWait) devices.watch.display.lowerWrist();
       phoneAdapters.clock.advanceBy(durationMs);
       watchClock.advanceBy(durationMs);
+      if (isLongWait) devices.watch.display.raiseWrist();
       await flushPromises();
     },
 

@@ -1,4 +1,5 @@
-import { decideWatchMerge } from '../mergeDecision';
+import { findSpanAt } from '../../hunts/huntSpan';
+import { decideWatchItem } from '../mergeDecision';
 
 export const USER_ID = 'a0000000-0000-4000-8000-000000000001';
 export const ENDED_HUNT_ID = 'b0000000-0000-4000-8000-000000000001';
@@ -19,6 +20,7 @@ export function buildItem(overrides = {}) {
     userId: USER_ID,
     huntId: ENDED_HUNT_ID,
     accuracyM: 4,
+    isPhoneInRange: true,
     ...overrides,
   };
 }
@@ -28,15 +30,30 @@ export function buildRecord(entity, id, payload) {
 }
 
 /** The account has a hunt from 09:00 to 10:00 and an active one since `activeStartTime`. */
-export function decideMerge(message, { records = [], activeStartTime = '12:00:00' } = {}) {
-  return decideWatchMerge(typeof message === 'string' ? message : JSON.stringify(message), {
-    userId: USER_ID,
+export function buildContext({
+  records = [],
+  activeStartTime = '12:00:00',
+  time = '13:00:00',
+} = {}) {
+  const hunts = [
+    { id: ENDED_HUNT_ID, startedAt: '2027-01-08T09:00:00Z', endedAt: '2027-01-08T10:00:00Z' },
+    { id: ACTIVE_HUNT_ID, startedAt: `2027-01-08T${activeStartTime}Z`, endedAt: null },
+  ];
+  const spans = hunts.map(({ id, startedAt, endedAt }) => ({
+    id,
+    startMs: Date.parse(startedAt),
+    endMs: endedAt ? Date.parse(endedAt) : Infinity,
+  }));
+  return {
+    nowMs: parseTime(time),
     activeHuntId: ACTIVE_HUNT_ID,
-    hunts: [
-      { id: ENDED_HUNT_ID, startedAt: '2027-01-08T09:00:00Z', endedAt: '2027-01-08T10:00:00Z' },
-      { id: ACTIVE_HUNT_ID, startedAt: `2027-01-08T${activeStartTime}Z`, endedAt: null },
-    ],
+    resolveHunt: (huntId) => hunts.find(({ id }) => id === huntId) ?? null,
+    findHuntAt: (atMs) => findSpanAt(spans, atMs) ?? null,
     getRecord: (entity, id) =>
       records.find((record) => record.entity === entity && record.id === id),
-  });
+  };
+}
+
+export function decideMerge(item, options = {}) {
+  return decideWatchItem(item, buildContext(options));
 }

@@ -1,18 +1,10 @@
 import type { WatchItemType } from '@furrow/core';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  interpolate,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { WATCH_ITEM_STYLES } from '../../constants/watchItems';
+import { useLoopTime } from '../../hooks/watch/useLoopTime';
 import { Glow } from '../ui/Glow';
 import { ItemDisc } from './ItemDisc';
 import { WatchIllustration } from './WatchIllustration';
@@ -55,18 +47,7 @@ export function GestureAnimation({
 }: {
   type: Exclude<WatchItemType, 'trash'>;
 }): ReactElement {
-  const isMotionReduced = useReducedMotion();
-  const timeMs = useSharedValue(isMotionReduced ? STILL_FRAME_MS : 0);
-
-  useEffect(() => {
-    if (isMotionReduced) return;
-    const loop = withTiming(LOOP_DURATION_MS, {
-      duration: LOOP_DURATION_MS,
-      easing: Easing.linear,
-    });
-    timeMs.set(withRepeat(loop, -1));
-  }, [isMotionReduced, timeMs]);
-
+  const timeMs = useLoopTime(LOOP_DURATION_MS, STILL_FRAME_MS);
   const wristStyle = useAnimatedStyle(() => {
     const lowering = interpolate(timeMs.get(), RAISE_KEYFRAMES_MS, [1, 0, 0, 1]) ** 2;
     return {

@@ -4,17 +4,12 @@ import { View } from 'react-native';
 
 import { WATCH_ITEM_STYLES } from '../../constants/watchItems';
 import { GlowCard } from '../ui/GlowCard';
-import { Icon } from '../ui/Icon';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
+import { DialAnimation } from './DialAnimation';
 import { GestureAnimation } from './GestureAnimation';
 
 const ITEM_TYPES = ['flag', 'find'] as const;
-const TIPS = [
-  { name: 'bag', icon: 'pricetag-outline' },
-  { name: 'undo', icon: 'arrow-undo-outline' },
-  { name: 'controls', icon: 'rainy-outline' },
-] as const;
 
 export function GestureGuide(): ReactElement {
   const { t } = useTranslation();
@@ -39,16 +34,17 @@ export function GestureGuide(): ReactElement {
           </GlowCard>
         ))}
       </View>
-      <View className="gap-3 rounded-tile bg-surface p-4">
-        {TIPS.map(({ name, icon }) => (
-          <View key={name} className="flex-row gap-3">
-            <Icon name={icon} color="flag" />
-            <Text variant="footnote" className="flex-1">
-              {t(`watch.guide.tips.${name}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <GlowCard tone="trash" className="flex-row items-center gap-3 py-3 pl-3 pr-4">
+        <DialAnimation />
+        <View className="flex-1">
+          <Text variant="heading" maxFontSizeMultiplier={1.4}>
+            {t('watch.guide.dial.gesture')}
+          </Text>
+          <Text variant="footnote" color="foreground">
+            {t('watch.guide.dial.result')}
+          </Text>
+        </View>
+      </GlowCard>
     </View>
   );
 }

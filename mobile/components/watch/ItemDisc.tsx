@@ -7,13 +7,7 @@ import { WATCH_ITEM_STYLES } from '../../constants/watchItems';
 import { Glyph } from '../ui/Glyph';
 
 /** The mark that the watch shows when it has saved an item. */
-export function ItemDisc({
-  type,
-  size,
-}: {
-  type: Exclude<WatchItemType, 'trash'>;
-  size: number;
-}): ReactElement {
+export function ItemDisc({ type, size }: { type: WatchItemType; size: number }): ReactElement {
   const { glyph, tone } = WATCH_ITEM_STYLES[type];
 
   return (

@@ -33,7 +33,7 @@ export function LinkSummary(): ReactElement {
   const contactText = useContactText();
   const [refreshLink, isRefreshing] = useAsyncAction('refreshLink', watchService.refreshLink);
   const { icon, tone } = WATCH_LINK_STYLES[status];
-  const needsSetup = status !== 'linked' && status !== 'outOfRange';
+  const needsSetup = ['checking', 'notPaired', 'appNotInstalled'].includes(status);
 
   return (
     <View className="items-center gap-3">

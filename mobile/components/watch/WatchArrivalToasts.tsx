@@ -1,3 +1,4 @@
+import type { WatchItemType } from '@furrow/core';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -9,7 +10,7 @@ import { i18n } from '../../i18n/i18n';
 import {
   summarizeArrivals,
   type ArrivalSummary,
-  type WatchArrival,
+  type ItemArrival,
 } from '../../services/watch/arrivals';
 import type { ToastOptions } from '../../store/toastStore';
 import { formatWatchItemText } from '../../utils/watch/watchItemText';
@@ -24,33 +25,40 @@ function buildPlaceAction(): ToastOptions['action'] {
   };
 }
 
-function buildArrivalToast(arrival: WatchArrival): ToastOptions {
+function buildArrivalToast(arrival: ItemArrival): ToastOptions {
   const { id, type, outcome } = arrival;
   const message = formatWatchItemText(`watch.arrivals.${outcome}`, arrival);
   if (outcome === 'undone') return { kind: 'info', message };
   if (outcome === 'unplaced') return { kind: 'info', message, action: buildPlaceAction() };
   if (type === 'flag') return { kind: 'flag', message };
+  if (type === 'trash') return { message };
 
   const label = i18n.t('watch.arrivals.addDetails');
   return { message, action: { label, onPress: () => router.push(`/find/${id}/edit`) } };
 }
 
-function formatItemCounts(findCount: number, flagCount: number): string {
-  const finds = i18n.t('watch.arrivals.findCount', { count: findCount });
-  const flags = i18n.t('watch.arrivals.flagCount', { count: flagCount });
-  if (flagCount === 0) return finds;
-  if (findCount === 0) return flags;
-  return i18n.t('watch.arrivals.findsAndFlags', { finds, flags });
+function formatItemCounts(counts: Record<WatchItemType, number>): string {
+  const items = (['find', 'flag', 'trash'] as const)
+    .filter((type) => counts[type] > 0)
+    .map((type) => i18n.t(`watch.arrivals.${type}Count`, { count: counts[type] }));
+  const lastItem = items.pop() ?? '';
+  if (items.length === 0) return lastItem;
+  return i18n.t('watch.arrivals.list', { firstItems: items.join(', '), lastItem });
 }
 
 function buildToast(summary: ArrivalSummary): ToastOptions {
   switch (summary.kind) {
+    case 'hunt': {
+      const onPress = (): void => router.push(`/hunt/${summary.huntId}/summary`);
+      const action = { label: i18n.t('watch.arrivals.viewHunt'), onPress };
+      return { message: i18n.t('watch.arrivals.hunt'), action };
+    }
     case 'single':
       return buildArrivalToast(summary.arrival);
     case 'undone':
       return { kind: 'info', message: i18n.t('watch.arrivals.undoneCount', summary) };
     case 'added': {
-      const items = formatItemCounts(summary.findCount, summary.flagCount);
+      const items = formatItemCounts(summary.counts);
       const action = summary.unplacedCount > 0 ? buildPlaceAction() : undefined;
       return { message: i18n.t('watch.arrivals.added', { items }), action };
     }

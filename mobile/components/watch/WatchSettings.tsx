@@ -17,6 +17,13 @@ export function WatchSettings(): ReactElement {
   return (
     <SettingsSection title={t('watch.settings.title')}>
       <SwitchRow
+        icon="snow-outline"
+        label={t('watch.settings.gloves')}
+        hint={t('watch.settings.glovesHint')}
+        isOn={settings.isGlovesEnabled}
+        onChange={(isGlovesEnabled) => updateSettings({ isGlovesEnabled })}
+      />
+      <SwitchRow
         icon="pulse-outline"
         label={t('watch.settings.haptics')}
         hint={t('watch.settings.hapticsHint')}

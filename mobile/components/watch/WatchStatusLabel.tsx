@@ -8,13 +8,13 @@ import { StatusLabel } from '../ui/StatusLabel';
 export function WatchStatusLabel(): ReactElement | null {
   const { t } = useTranslation();
   const { status } = useWatchLink();
-  if (status !== 'linked' && status !== 'outOfRange') return null;
+  if (status !== 'linked' && status !== 'outOfRange' && status !== 'unreachable') return null;
 
   return (
     <StatusLabel
       icon="watch-outline"
       label={t(`watch.link.${status}.onMap`)}
-      color={status === 'linked' ? 'secondary' : 'warning'}
+      color={status === 'outOfRange' ? 'warning' : 'secondary'}
     />
   );
 }

@@ -6,8 +6,10 @@ import {
   type GestureState,
 } from '@furrow/core';
 import { useEffect, useReducer } from 'react';
+import { useStore } from 'zustand';
 
 import { playHaptic } from '../../utils/haptics';
+import { useServices } from '../useServices';
 
 type PracticeOutcome = 'ready' | 'ignored' | 'flag' | 'find';
 
@@ -24,8 +26,15 @@ const INITIAL_STATE: PracticeState = {
   result: { outcome: 'ready' },
 };
 
-function reducePractice(previous: PracticeState, event: GestureEvent): PracticeState {
-  const { state: gestureState, gesture } = reduceGesture(previous.gestureState, event);
+function reducePractice(
+  previous: PracticeState,
+  event: GestureEvent,
+  isGlovesEnabled: boolean,
+): PracticeState {
+  const { state: gestureState, gesture } = reduceGesture(
+    { ...previous.gestureState, isGlovesEnabled },
+    event,
+  );
   const state = { ...previous, gestureState, eventAtMs: event.atMs };
   if (gesture && gesture.type !== 'press') return { ...state, result: { outcome: gesture.type } };
 
@@ -41,7 +50,12 @@ interface PracticePad {
 
 /** Runs the watch's own gesture reducer, and saves nothing. */
 export function usePracticePad(): PracticePad {
-  const [state, dispatchEvent] = useReducer(reducePractice, INITIAL_STATE);
+  const { isGlovesEnabled } = useStore(useServices().watchService.settingsService.store);
+  const [state, dispatchEvent] = useReducer(
+    (previous: PracticeState, event: GestureEvent) =>
+      reducePractice(previous, event, isGlovesEnabled),
+    INITIAL_STATE,
+  );
   const { gestureState, eventAtMs, result } = state;
   const deadlineMs = getGestureDeadlineMs(gestureState);
 

@@ -14,6 +14,7 @@ import { z } from 'zod';
 
 import { signInIntentSchema } from '../account/auth/authApi';
 import { mapSettingsSchema } from '../map/mapSettings';
+import { huntMergeStateSchema, receivedFlagOutcomeSchema } from '../watch/storedSchemas';
 
 export interface StateDefinition<T> {
   schema: z.ZodType<T>;
@@ -49,6 +50,7 @@ export const DEVICE_STATES = {
     }),
   ),
   userIdToErase: defineNullableState(z.uuid()),
+  'watch/glovesChangedAtMs': defineState(z.number(), 0),
   'watch/lastContactAtMs': defineNullableState(z.number()),
   'watch/lastMessage': defineNullableState(phoneMessageSchema),
   'watch/quarantine': defineState(z.array(z.string()), []),
@@ -103,6 +105,8 @@ export const ACCOUNT_STATES = {
   /** The files whose upload may be later than the revision of the stored cursor. */
   unconfirmedUploadKeys: defineState(idsSchema, []),
   unsentLinkIds: defineState(idsSchema, []),
+  watchFlagOutcomes: defineState(z.array(receivedFlagOutcomeSchema), []),
+  watchHunts: defineState(z.array(huntMergeStateSchema), []),
 };
 
 /** The groups of one account's values that have a key per item. */

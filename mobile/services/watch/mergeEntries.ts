@@ -1,8 +1,20 @@
-import type { WatchAcknowledgement, WatchInboxEntry } from '@furrow/core';
+import {
+  routeWatchMessage,
+  type WatchAcknowledgement,
+  type WatchInboxEntry,
+  type WatchMessage,
+  type WatchMessageRoute,
+} from '@furrow/core';
 
 import type { Account } from '../openAccount';
 import type { WatchArrival } from './arrivals';
-import { createMessageMerger } from './messageMerger';
+import { buildHuntReports } from './hunts/huntReports';
+import { mergeHuntReport } from './hunts/mergeHuntReport';
+import { createMessageMerger, type MergeResult } from './messageMerger';
+import { deferMessage, quarantineMessage } from './retainedMessages';
+import type { WatchSettingsService } from './watchSettingsService';
+
+export type RoutedEntry = WatchInboxEntry & WatchMessageRoute;
 
 interface MergedBatch {
   /** The entries whose effect is durable. The others must be merged again. */
@@ -11,20 +23,67 @@ interface MergedBatch {
   arrivals: WatchArrival[];
 }
 
-/** An entry that fails is logged, and blocks no other. */
+/** An undo has no time, and sorts after its item. */
+function getSortTimeMs(entry: RoutedEntry): number {
+  return 'message' in entry && 'at' in entry.message ? entry.message.at : Number.MAX_SAFE_INTEGER;
+}
+
+/** Oldest first, so that the phone numbers finds in the order in which they were dug. */
+export function routeEntries(entries: readonly WatchInboxEntry[], userId: string): RoutedEntry[] {
+  return entries
+    .map((entry) => ({ ...entry, ...routeWatchMessage(entry.json, userId) }))
+    .sort((first, second) => getSortTimeMs(first) - getSortTimeMs(second));
+}
+
+async function mergeHunts(
+  account: Account,
+  messages: readonly WatchMessage[],
+): Promise<{ arrivals: WatchArrival[]; failedHuntIds: Set<unknown> }> {
+  const { closeSignal, errorLog, huntMergeLog } = account;
+  const arrivals: WatchArrival[] = [];
+  const failedHuntIds = new Set<string>();
+  for (const report of buildHuntReports(messages)) {
+    if (closeSignal.aborted) break;
+    try {
+      const wasFinished = huntMergeLog.resolveHunt(report.huntId)?.status === 'finished';
+      await mergeHuntReport(account, report);
+      const hunt = huntMergeLog.resolveHunt(report.huntId);
+      if (hunt?.status === 'finished' && !wasFinished) arrivals.push({ id: hunt.id, type: 'hunt' });
+    } catch (error) {
+      errorLog.logError('mergeWatchHunt', error);
+      failedHuntIds.add(report.huntId);
+    }
+  }
+  return { arrivals, failedHuntIds };
+}
+
+/** Hunts come first, so that an item finds its hunt. A failure is logged, and blocks no other hunt. */
 export async function mergeEntries(
   account: Account,
-  entries: readonly WatchInboxEntry[],
+  settingsService: WatchSettingsService,
+  entries: readonly RoutedEntry[],
 ): Promise<MergedBatch> {
-  const mergeMessage = createMessageMerger(account);
-  const batch: MergedBatch = { mergedKeys: [], acknowledgements: [], arrivals: [] };
+  const { keyValueStore } = account.adapters;
+  const messages = entries.flatMap((entry) => (entry.action === 'merge' ? [entry.message] : []));
+  const { arrivals, failedHuntIds } = await mergeHunts(account, messages);
+  const mergeMessage = createMessageMerger(account, settingsService);
 
-  for (const { key, json } of entries) {
+  async function mergeEntry(entry: RoutedEntry): Promise<MergeResult> {
+    if (entry.action === 'merge') return mergeMessage(entry.message);
+    if (entry.action === 'quarantine') await quarantineMessage(keyValueStore, entry.json);
+    else await deferMessage(keyValueStore, entry.userId, entry.message);
+    return {};
+  }
+
+  const batch: MergedBatch = { mergedKeys: [], acknowledgements: [], arrivals };
+  for (const entry of entries) {
     if (account.closeSignal.aborted) break;
+    const message = entry.action === 'quarantine' ? entry : entry.message;
+    if ('huntId' in message && failedHuntIds.has(message.huntId)) continue;
     try {
-      const { acknowledgement, arrival } = await mergeMessage(json);
-      batch.mergedKeys.push(key);
-      if (acknowledgement) batch.acknowledgements.push(acknowledgement);
+      const { arrival, ...answer } = await mergeEntry(entry);
+      batch.mergedKeys.push(entry.key);
+      if (message.id) batch.acknowledgements.push({ id: message.id, findNumber: null, ...answer });
       if (arrival) batch.arrivals.push(arrival);
     } catch (error) {
       account.errorLog.logError('mergeWatchMessage', error);

@@ -27,8 +27,9 @@ export function readDeferredMessages(
   return readPrefixedEntries(keyValueStore, getDeferredPrefix(userId));
 }
 
-/** Keeps the text of the latest malformed messages. */
+/** Keeps the text of the latest malformed messages, except fixes, which no trim could erase here. */
 export async function quarantineMessage(keyValueStore: KeyValueStore, json: string): Promise<void> {
+  if (json.includes('"fixes"')) return;
   const text = json.slice(0, MAX_QUARANTINED_LENGTH);
   await createDeviceState(keyValueStore, 'watch/quarantine').updateState((texts) =>
     [...new Set([...texts, text])].slice(-MAX_QUARANTINED_COUNT),

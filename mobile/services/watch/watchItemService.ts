@@ -1,8 +1,8 @@
 import {
-  FIND_DEFAULTS,
-  FLAG_DEFAULTS,
   formatTimestamp,
-  getNextFlagNumber,
+  type Flag,
+  type OptionalPosition,
+  type WatchItem,
   type WatchItemPosition,
   type WatchPlacementDecision,
 } from '@furrow/core';
@@ -10,15 +10,23 @@ import {
 import type { AccountContext } from '../accountContext';
 import type { FindNumberCounter } from '../finds/findNumberCounter';
 import type { FindService } from '../finds/findService';
+import type { FlagService } from '../flags/flagService';
+import type { SiteService } from '../sites/siteService';
+import { resolveFindNumberCollision } from './findNumberCollision';
+import { openFlagOutcomes, type FlagOutcomes } from './flagOutcomes';
 
 interface ItemKey {
   id: string;
   type: 'flag' | 'find';
 }
 
-/** Writes the finds and flags that come from the watch. */
-export interface WatchItemService {
-  /** Resolves to the find's number, or to null for a flag. The record takes the item's `id`. */
+type ItemFields = Pick<Flag, 'huntId' | 'siteId' | 'source' | 'createdAt'> & OptionalPosition;
+
+const NO_POSITION = { lat: null, lon: null, accuracyM: null };
+
+/** Writes the finds, trash and flags that come from the watch. */
+export interface WatchItemService extends FlagOutcomes {
+  /** The record takes the item's `id`. Resolves to its `findNumber`, if it has one. */
   insertItem(decision: WatchPlacementDecision): Promise<number | null>;
   /** Without `position`, the item keeps its own. A find still needs completion afterwards. */
   placeItem(item: ItemKey, huntId: string, position?: WatchItemPosition): Promise<void>;
@@ -26,54 +34,65 @@ export interface WatchItemService {
   discardItem(item: ItemKey): Promise<void>;
 }
 
-export function createWatchItemService(
-  { adapters, repository, stores }: AccountContext,
-  findService: FindService,
-  findNumberCounter: FindNumberCounter,
-): WatchItemService {
-  function getFlagNumber(huntId: string | null): number {
-    const flags = stores.flag.getState();
-    return getNextFlagNumber(
-      huntId ? flags.getByHuntId(huntId) : flags.getAll().filter((flag) => flag.huntId === null),
-    );
+interface Dependencies extends AccountContext {
+  findNumberCounter: FindNumberCounter;
+  findService: FindService;
+  flagService: FlagService;
+  siteService: SiteService;
+}
+
+export async function openWatchItemService(dependencies: Dependencies): Promise<WatchItemService> {
+  const { findNumberCounter, findService, flagService, repository, siteService, stores } =
+    dependencies;
+
+  function isFlagNumberTaken({ id, flagNumber }: Flag, huntId: string): boolean {
+    const flags = stores.flag.getState().getByHuntId(huntId);
+    return flags.some((other) => other.id !== id && other.flagNumber === flagNumber);
+  }
+
+  async function insertFlag({ id, flagNumber }: WatchItem, fields: ItemFields): Promise<void> {
+    const details = { ...fields, id, flagNumber: flagNumber ?? undefined };
+    await flagService.createFlag(fields.huntId, fields, details);
+  }
+
+  async function insertFind(item: WatchItem, fields: ItemFields): Promise<number> {
+    const { nextFindNumber } = findNumberCounter.store.getState();
+    const findNumber = item.findNumber ?? (await findNumberCounter.reserveFindNumber());
+    await findNumberCounter.raiseCounter(findNumber);
+    await findService.createFind({
+      ...fields,
+      id: item.id,
+      findNumber,
+      category: 'other',
+      needsCompletion: true,
+    });
+    if (findNumber < nextFindNumber) await resolveFindNumberCollision(dependencies, findNumber);
+    return findNumber;
   }
 
   return {
+    ...(await openFlagOutcomes(dependencies, flagService)),
+
     async insertItem({ item, huntId, position }) {
       const hunt = huntId ? stores.hunt.getState().getById(huntId) : undefined;
-      const fields = {
-        ...position,
+      const fields: ItemFields = {
+        ...(position ?? NO_POSITION),
         huntId,
-        siteId: hunt?.siteId ?? null,
+        siteId: hunt?.siteId ?? (position && siteService.findSiteAt(position)?.id) ?? null,
         source: 'watch',
         createdAt: formatTimestamp(item.at),
-      } as const;
-      if (item.type === 'flag') {
-        await repository.insertRecord('flag', item.id, {
-          ...FLAG_DEFAULTS,
-          ...fields,
-          flagNumber: getFlagNumber(huntId),
-          utcOffsetMinutes: hunt?.utcOffsetMinutes ?? adapters.clock.getUtcOffsetMinutes(item.at),
-        });
-        return null;
-      }
-
-      const { findNumber } = await findService.createFind({
-        ...FIND_DEFAULTS,
-        ...fields,
-        id: item.id,
-        findNumber: await findNumberCounter.reserveFindNumber(),
-        category: 'other',
-        needsCompletion: true,
-      });
-      return findNumber;
+      };
+      if (item.type === 'find') return insertFind(item, fields);
+      if (item.type === 'flag') await insertFlag(item, fields);
+      else await findService.logTrash({ ...fields, id: item.id });
+      return null;
     },
 
     async placeItem({ id, type }, huntId, position) {
-      const { siteId, utcOffsetMinutes } = repository.getRecord('hunt', huntId);
-      const changes = { ...position, huntId, siteId, utcOffsetMinutes };
-      if (type === 'flag' && repository.getRecord(type, id).huntId !== huntId) {
-        await repository.updateRecord(type, id, { ...changes, flagNumber: getFlagNumber(huntId) });
+      const changes = { ...position, huntId, siteId: repository.getRecord('hunt', huntId).siteId };
+      if (type === 'flag' && isFlagNumberTaken(repository.getRecord(type, id), huntId)) {
+        const flagNumber = flagService.getNextFlagNumber(huntId, position ?? null);
+        await repository.updateRecord(type, id, { ...changes, flagNumber });
       } else await repository.updateRecord(type, id, changes);
     },
 

@@ -17,10 +17,10 @@ export function selectUnplacedItems(finds: readonly Find[], flags: readonly Flag
   return sortByTime(items, ({ createdAt }) => createdAt);
 }
 
-/** The placed finds that still lack details, oldest first. A `huntId` limits them to one hunt. */
+/** The finds that still lack details, oldest first. A `huntId` limits them to one hunt. */
 export function selectQuickFinds(finds: readonly Find[], huntId?: string): Find[] {
   const findsInNumberOrder = finds
-    .filter((find) => find.needsCompletion && !isUnplaced(find))
+    .filter((find) => find.needsCompletion)
     .filter((find) => !huntId || find.huntId === huntId)
     .sort((first, second) => (first.findNumber ?? 0) - (second.findNumber ?? 0));
   return sortByTime(findsInNumberOrder, ({ createdAt }) => createdAt);

@@ -3,7 +3,7 @@ import type { Find, WatchItemType } from '@furrow/core';
 import { i18n } from '../../i18n/i18n';
 import { formatFindLabel } from '../finds/findTitle';
 
-/** Each of these keys has a `find` and a `flag` variant. */
+/** Each of these keys has a `flag` variant, and a `find` variant that also serves trash. */
 type ItemTextKey =
   | `watch.arrivals.${'saved' | 'unplaced' | 'undone'}`
   | `watch.triage.${'itemName' | 'discard.label' | 'discard.title' | 'unplaced.saved'}`;
@@ -17,6 +17,7 @@ export function formatWatchItemText(
   { type, findNumber = null, findNumberSuffix = null }: LabeledItem,
 ): string {
   if (type === 'flag') return i18n.t(`${key}.flag`);
-  const findLabel = formatFindLabel({ category: 'other', findNumber, findNumberSuffix });
+  const category = type === 'trash' ? 'trash' : 'other';
+  const findLabel = formatFindLabel({ category, findNumber, findNumberSuffix });
   return i18n.t(`${key}.find`, { findLabel });
 }

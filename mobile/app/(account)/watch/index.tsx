@@ -5,6 +5,7 @@ import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { Notice } from '../../../components/ui/Notice';
 import { GestureGuide } from '../../../components/watch/GestureGuide';
+import { HuntGuide } from '../../../components/watch/HuntGuide';
 import { LinkSummary } from '../../../components/watch/LinkSummary';
 import { PracticePad } from '../../../components/watch/PracticePad';
 import { WatchTaskCards } from '../../../components/watch/triage/WatchTaskCards';
@@ -30,6 +31,7 @@ export default function WatchScreen(): ReactElement {
       <GestureGuide />
       <PracticePad />
       <WatchSettings />
+      <HuntGuide />
     </ScrollScreen>
   );
 }

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { FakeLink } from '../../../../dev/watch/FakeLink';
 import { createTestApp, TEST_START_MS } from '../../../test-utils/createTestApp';
+import { pressControl } from '../../../test-utils/pressButton';
 import { advanceTimers, renderApp } from '../../../test-utils/renderApp';
 
 async function renderWatchScreen() {
@@ -23,14 +25,14 @@ async function deliverMessage({ link }, fields) {
   return message;
 }
 
-async function tapPracticePad(tapCount) {
+async function tapPracticePad(tapCount, intervalMs = 160) {
   const pad = screen.getByRole('button', { name: 'Practice pad' });
   const buildEvent = (timestamp) => ({ nativeEvent: { timestamp, pageX: 0, pageY: 0 } });
   for (let tapIndex = 0; tapIndex < tapCount; tapIndex += 1) {
-    fireEvent(pad, 'responderStart', buildEvent(tapIndex * 160));
-    fireEvent(pad, 'responderRelease', buildEvent(tapIndex * 160 + 60));
+    fireEvent(pad, 'responderStart', buildEvent(tapIndex * intervalMs));
+    fireEvent(pad, 'responderRelease', buildEvent(tapIndex * intervalMs + 60));
   }
-  await advanceTimers(350);
+  await advanceTimers(650);
 }
 
 describe('link status', () => {
@@ -38,13 +40,23 @@ describe('link status', () => {
     ['notPaired', 'No watch paired'],
     ['appNotInstalled', 'Get Furrow on your watch'],
     ['linked', 'Watch linked'],
-    ['outOfRange', 'Watch out of range'],
+    ['outOfRange', 'Open Furrow on your watch'],
   ])('%s is titled "%s"', async (status, title) => {
     const { link } = await renderWatchScreen();
 
     await act(async () => link.setStatus(status));
 
     expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
+  test('outOfRange is titled "Watch out of range" on Android, which can tell', async () => {
+    const { link } = await renderWatchScreen();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+    await act(async () => link.setStatus('outOfRange'));
+    platform.restore();
+
+    expect(screen.getByRole('heading', { name: 'Watch out of range' })).toBeOnTheScreen();
   });
 
   test('shows the last contact with a watch that is out of range', async () => {
@@ -67,6 +79,15 @@ describe('practice pad', () => {
     await tapPracticePad(tapCount);
 
     expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('takes a slow double tap as a find with Gloves on', async () => {
+    await renderWatchScreen();
+    await pressControl(/Gloves/, 'switch');
+
+    await tapPracticePad(2, 600);
+
+    expect(screen.getByText('That’s a find')).toBeOnTheScreen();
   });
 
   test('saves nothing', async () => {
@@ -102,10 +123,22 @@ describe('arrival toast', () => {
   test('summarizes a burst', async () => {
     const app = await renderWatchScreen();
 
-    for (const type of ['find', 'flag', 'find']) await deliverMessage(app, { type });
+    for (const type of ['find', 'flag', 'trash', 'find']) await deliverMessage(app, { type });
     await advanceTimers(400);
 
-    expect(screen.getByText('2 finds and 1 flag from your watch')).toBeOnTheScreen();
+    expect(
+      screen.getByText('2 finds, 1 flag and 1 piece of trash from your watch'),
+    ).toBeOnTheScreen();
+  });
+
+  test('announces a hunt that the watch has ended', async () => {
+    const app = await renderWatchScreen();
+    const { huntId } = app.account.recordingService.store.getState();
+
+    await deliverMessage(app, { type: 'end', huntId, huntStartedAtMs: TEST_START_MS });
+    await advanceTimers(400);
+
+    expect(screen.getByText('Hunt saved from your watch')).toBeOnTheScreen();
   });
 
   test('waits until the app returns to the foreground', async () => {

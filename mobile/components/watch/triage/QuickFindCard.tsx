@@ -8,6 +8,7 @@ import { formatFindLabel } from '../../../utils/finds/findTitle';
 import { getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { formatLocalTime } from '../../../utils/timeFormatters';
 import { GlowCard } from '../../ui/GlowCard';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { TrailPosition } from './TrailPosition';
 
@@ -28,8 +29,20 @@ export function QuickFindCard({ find }: { find: Find }): ReactElement {
           {formatLocalTime(createdAt, utcOffsetMinutes, 'dateTime')}
         </Text>
       </View>
-      {hasPosition(find) && (
+      {hasPosition(find) ? (
         <TrailPosition position={find} simplifiedTrack={hunt?.simplifiedTrack} />
+      ) : (
+        <View className="min-h-24 w-24 items-center justify-center gap-1 rounded-tile bg-glass p-2">
+          <Icon name="location-outline" size={28} color="warning" />
+          <Text
+            variant="caption"
+            color="warning"
+            maxFontSizeMultiplier={1.4}
+            className="text-center"
+          >
+            {t('watch.triage.unplaced.noPosition')}
+          </Text>
+        </View>
       )}
     </GlowCard>
   );

@@ -12,9 +12,15 @@ test('describes one arrival individually', () => {
 test('counts a burst by type', () => {
   expect(summarizeArrivals([FIND, { ...FLAG, outcome: 'unplaced' }])).toEqual({
     kind: 'added',
-    findCount: 1,
-    flagCount: 1,
+    counts: { find: 1, flag: 1, trash: 0 },
     unplacedCount: 1,
+  });
+});
+
+test('announces a finished hunt instead of its items', () => {
+  expect(summarizeArrivals([{ id: 'hunt', type: 'hunt' }, FIND])).toEqual({
+    kind: 'hunt',
+    huntId: 'hunt',
   });
 });
 

@@ -36,6 +36,7 @@ describe('arrival', () => {
   test('sends the find number to the watch', async () => {
     const devices = await createHuntingDevices();
     await devices.account.findNumberCounter.reserveFindNumber();
+    await devices.advanceBy(0);
 
     await devices.logItem('find');
 
@@ -219,6 +220,14 @@ describe('malformed message', () => {
 
     const json = await devices.phoneStorage.getItem('watch/quarantine');
     expect(JSON.parse(json)).toEqual([MALFORMED_JSON]);
+  });
+
+  test('is not kept when it holds fixes', async () => {
+    const devices = await createHuntingDevices();
+
+    await devices.deliverMessage('{"id":"broken","type":"fixes","fixes":[[1,52.1,0.9]]}');
+
+    expect(await devices.phoneStorage.getItem('watch/quarantine')).toBeNull();
   });
 
   test('does not block the item behind it', async () => {

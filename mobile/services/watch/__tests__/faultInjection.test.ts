@@ -17,7 +17,6 @@ const UNDO_PROBABILITY = 0.1;
 function createFaultRun(devices, random) {
   const hasChance = (probability) => random.getFloat(0, 1) < probability;
   const expectedHuntIds = new Map();
-  let restartCount = 0;
   /** Every message that reached the watch's disk, which is the truth even after a crash. */
   const savedMessagesById = new Map();
   const getLastSavedMessage = () => [...savedMessagesById.values()].at(-1);
@@ -26,21 +25,12 @@ function createFaultRun(devices, random) {
     if (message) savedMessagesById.set(message.id, message);
   };
 
-  /** A launch can crash too, and can crash the other app. */
-  async function relaunchCrashedApps() {
-    while (devices.phoneProcess.exitSignal.aborted || devices.watchProcess.exitSignal.aborted) {
-      restartCount += 1;
-      if (devices.phoneProcess.exitSignal.aborted) await devices.launchPhone();
-      else await devices.launchWatch();
-    }
-  }
-
   /** Repeats the gesture until the watch has saved it, as a user who felt no pulse would. */
   async function logItem(huntId) {
     const previousItem = getLastSavedMessage();
     let item = previousItem;
     while (item?.id === previousItem?.id) {
-      await relaunchCrashedApps();
+      await devices.relaunchCrashedApps();
       await devices.logItem(random.pickItem(['flag', 'find']));
       item = getLastSavedMessage();
     }
@@ -60,14 +50,14 @@ function createFaultRun(devices, random) {
       await logItem(hunt.id);
     }
     devices.shouldCrash = () => false;
-    await relaunchCrashedApps();
+    await devices.relaunchCrashedApps();
     await devices.advanceBy(2000);
     // A fix resumes a hunt that a crash interrupted.
     await deliverFix(devices);
     await devices.endHunt();
   }
 
-  return { expectedHuntIds, getRestartCount: () => restartCount, runHunt };
+  return { expectedHuntIds, runHunt };
 }
 
 /** Runs several hunts under faults, then reconnects over a faultless link. */
@@ -77,9 +67,7 @@ async function runWithFaults(seed) {
   devices.link.faultRates = FAULT_RATES;
   for (let huntIndex = 0; huntIndex < HUNTS_PER_RUN; huntIndex += 1) await run.runHunt();
 
-  devices.link.faultRates = {};
-  await devices.setLinkStatus('outOfRange');
-  await devices.setLinkStatus('linked');
+  await devices.deliverWithoutFaults();
   await devices.launchPhone();
   return { devices, ...run };
 }
@@ -87,11 +75,11 @@ async function runWithFaults(seed) {
 test.each(SEEDS)(
   'stores each item once, in its hunt, despite faults and crashes (seed %i)',
   async (seed) => {
-    const { devices, expectedHuntIds, getRestartCount } = await runWithFaults(seed);
+    const { devices, expectedHuntIds } = await runWithFaults(seed);
 
     const finds = devices.getRecords('find');
     const records = [...finds, ...devices.getRecords('flag')];
-    expect(getRestartCount()).toBeGreaterThan(0);
+    expect(devices.restartCount).toBeGreaterThan(0);
     expect(records.map(({ id, huntId }) => [id, huntId]).sort()).toEqual(
       [...expectedHuntIds].sort(),
     );

@@ -72,6 +72,15 @@ describe("the watch's hunt state", () => {
     expect(devices.getWatchHuntState().hunt.status).toBe('finished');
   });
 
+  test('carries the unit system', async () => {
+    const devices = await createLinkedDevices();
+
+    await devices.account.preferencesService.updatePreferences({ unitSystem: 'imperial' });
+    await devices.advanceBy(0);
+
+    expect(devices.getWatchHuntState().unitSystem).toBe('imperial');
+  });
+
   test('carries a changed setting', async () => {
     const devices = await createLinkedDevices();
 
@@ -88,6 +97,35 @@ describe("the watch's hunt state", () => {
     await devices.launchPhone();
 
     expect(devices.getWatchHuntState().settings.isHapticsEnabled).toBe(false);
+  });
+});
+
+describe('the Gloves setting', () => {
+  const getIsGlovesEnabled = ({ services }) =>
+    services.watchService.settingsService.store.getState().isGlovesEnabled;
+  const buildChange = (at) => ({
+    id: crypto.randomUUID(),
+    type: 'settings',
+    at,
+    isGlovesEnabled: true,
+  });
+
+  test('follows a change on the watch', async () => {
+    const devices = await createLinkedDevices();
+
+    await devices.deliverMessage(buildChange(TEST_START_MS));
+
+    expect(getIsGlovesEnabled(devices)).toBe(true);
+  });
+
+  test('keeps a later change on the phone', async () => {
+    const devices = await createLinkedDevices();
+    await devices.advanceBy(1000);
+    await devices.services.watchService.settingsService.updateSettings({ isGlovesEnabled: false });
+
+    await devices.deliverMessage(buildChange(TEST_START_MS));
+
+    expect(getIsGlovesEnabled(devices)).toBe(false);
   });
 });
 

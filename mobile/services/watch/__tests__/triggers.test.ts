@@ -1,10 +1,10 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { FakeLink } from '../../../../dev/watch/FakeLink';
 import { createTestApp, TEST_START_MS } from '../../../test-utils/createTestApp';
-import { deliverFix } from '../../../test-utils/walking';
+import { deliverFix, walkNorth } from '../../../test-utils/walking';
 
 /** A recording app whose inbox gained a flag while its JavaScript received no event. */
 async function createAppWithUnreadFlag() {
@@ -18,8 +18,50 @@ async function createAppWithUnreadFlag() {
   return app;
 }
 
-test('drains the inbox before the location task returns', async () => {
+async function createAppWithSpiedLink(status) {
+  const link = new FakeLink();
+  link.setStatus(status);
+  const app = await createTestApp({
+    ...createFakeAdapters(TEST_START_MS),
+    watchLink: link.phoneEnd,
+  });
+  await flushPromises();
+  const readInbox = vi.spyOn(link.phoneEnd, 'readInbox');
+  return { ...app, link, readInbox, publishState: vi.spyOn(link.phoneEnd, 'publishState') };
+}
+
+test('reads the inbox every five minutes of a hunt while nothing arrives', async () => {
+  const app = await createAppWithSpiedLink('linked');
+
+  await app.account.recordingService.startHunt();
+  await walkNorth(app, { distanceM: 600 });
+
+  expect(app.readInbox).toHaveBeenCalledTimes(2);
+});
+
+test('neither reads nor publishes during a hunt without a paired watch', async () => {
+  const app = await createAppWithSpiedLink('notPaired');
+
+  await app.account.recordingService.startHunt();
+  await walkNorth(app, { distanceM: 600 });
+
+  expect(app.readInbox).not.toHaveBeenCalled();
+  expect(app.publishState).not.toHaveBeenCalled();
+});
+
+test('publishes the hunt to a watch that is paired during it', async () => {
+  const { account, link } = await createAppWithSpiedLink('notPaired');
+  const { id } = await account.recordingService.startHunt();
+
+  link.setStatus('linked');
+  await flushPromises();
+
+  expect(JSON.parse(await link.watchEnd.readPeerState()).huntState.hunt.id).toBe(id);
+});
+
+test('drains the inbox from the location task after five minutes', async () => {
   const app = await createAppWithUnreadFlag();
+  app.adapters.clock.advanceBy(300_000);
 
   await deliverFix(app);
 

@@ -20,13 +20,25 @@ describe('an item without a usable watch fix', () => {
     ['position 0,0', { lat: 0, lon: 0 }],
   ])("with %s takes the phone's position at the gesture, not at delivery", async (_name, fix) => {
     const devices = await createHuntingDevices();
-    await devices.setLinkStatus('outOfRange');
+    devices.link.faultRates = { drop: 1 };
     await devices.logItem('find', fix);
     await walkNorth(devices, { distanceM: 100 });
 
-    await devices.setLinkStatus('linked');
+    await devices.deliverWithoutFaults();
 
     expect(devices.getRecords('find')[0].lat).toBeCloseTo(51.972, 4);
+  });
+
+  test('has no position on either device when the phone was out of range', async () => {
+    const devices = await createHuntingDevices();
+    await walkNorth(devices, { distanceM: 20 });
+    await devices.setLinkStatus('outOfRange');
+    await devices.logItem('find', NO_WATCH_FIX);
+
+    await devices.setLinkStatus('linked');
+
+    expect(devices.getRecords('find')).toMatchObject([{ lat: null, accuracyM: null }]);
+    expect(devices.getWatchRecentItems()).toMatchObject([{ hasPosition: false }]);
   });
 
   test('at 0,0 leaves the distance unchanged', async () => {
@@ -99,10 +111,9 @@ describe('the list of unplaced items', () => {
     expect(getUnplacedItems(devices)).toEqual([]);
   });
 
-  test('offers a find for completion only once it is placed', async () => {
+  test('still offers a find for completion once it is placed', async () => {
     const { devices, item } = await createDevicesWithUnplacedItem('find');
     const { id: huntId } = await devices.startHunt();
-    expect(selectQuickFinds(devices.getRecords('find'))).toEqual([]);
 
     await devices.account.watchItemService.placeItem(item, huntId, PIN_POSITION);
 
@@ -112,7 +123,7 @@ describe('the list of unplaced items', () => {
   test("moves a flag into the chosen hunt, after that hunt's flags", async () => {
     const { devices, item } = await createDevicesWithUnplacedItem('flag');
     const { id: huntId } = await devices.startHunt();
-    await devices.logItem('flag');
+    await devices.logItem('flag', { lat: 53 });
 
     await devices.account.watchItemService.placeItem(item, huntId);
 

@@ -1,12 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { buildFindInput } from '../../../../test-utils/buildFindInput';
-import { createTestApp } from '../../../../test-utils/createTestApp';
-import { openScreen } from '../../../../test-utils/findScreens';
-import { pressControl } from '../../../../test-utils/pressButton';
-import { advanceTimers } from '../../../../test-utils/renderApp';
-
-const DOUBLE_TAP_INTERVAL_MS = 200;
+import { buildFindInput } from '../../../test-utils/buildFindInput';
+import { createTestApp } from '../../../test-utils/createTestApp';
+import { openScreen } from '../../../test-utils/findScreens';
+import { doubleTapButton, pressControl } from '../../../test-utils/pressButton';
 
 async function openThreeQuickFinds() {
   const app = await createTestApp();
@@ -21,10 +18,7 @@ async function openThreeQuickFinds() {
 test('saves one find for a double tap on "Save and next"', async () => {
   await openThreeQuickFinds();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save and next' }));
-  await advanceTimers(0);
-  await advanceTimers(DOUBLE_TAP_INTERVAL_MS);
-  await pressControl('Save and next');
+  await doubleTapButton('Save and next');
 
   expect(screen.getByRole('heading', { name: /2 of 3/ })).toBeOnTheScreen();
 });

@@ -1,23 +1,20 @@
 import {
   getNextPublishedAtMs,
   MS_PER_MINUTE,
+  PHONE_MESSAGE_LIMITS,
   REPEATED_ACKNOWLEDGEMENT_COUNT,
   type PhoneMessage,
   type WatchAcknowledgement,
-  type WatchHuntState,
 } from '@furrow/core';
 
-import type { ServiceAdapters } from '../../adapters/adapters';
-import type { CancelTimeout } from '../../adapters/clock/clock';
-import type { ErrorLog } from '../diagnostics/errorLog';
-import { createDeviceState } from '../storage/storedState';
+import type { ServiceAdapters } from '../../../adapters/adapters';
+import type { CancelTimeout } from '../../../adapters/clock/clock';
+import type { ErrorLog } from '../../diagnostics/errorLog';
+import { createDeviceState } from '../../storage/storedState';
+import type { StateContent } from './stateContent';
 
-/** The watch stops its GPS after two hours without an item or a new state. */
+/** After two hours without an item or a new state, the watch asks whether the hunt is over. */
 const REPUBLISH_INTERVAL_MS = 10 * MS_PER_MINUTE;
-/** About 13 KB. WatchConnectivity refuses a message above about 64 KB. */
-const MAX_ACKNOWLEDGEMENTS_PER_MESSAGE = 200;
-
-type StateContent = Omit<WatchHuntState, 'publishedAtMs'>;
 
 interface StatePublisher {
   /** Without acknowledgements, it sends only a changed state or one that is due to be repeated. */
@@ -64,12 +61,9 @@ export function createStatePublisher(
     huntState,
     acknowledgements,
   }: PhoneMessage): Promise<void> {
-    for (
-      let start = 0;
-      start < acknowledgements.length;
-      start += MAX_ACKNOWLEDGEMENTS_PER_MESSAGE
-    ) {
-      const chunk = acknowledgements.slice(start, start + MAX_ACKNOWLEDGEMENTS_PER_MESSAGE);
+    const { acknowledgementCount } = PHONE_MESSAGE_LIMITS;
+    for (let start = 0; start < acknowledgements.length; start += acknowledgementCount) {
+      const chunk = acknowledgements.slice(start, start + acknowledgementCount);
       const json = JSON.stringify({ huntState, acknowledgements: chunk });
       await watchLink.sendMessage(`${huntState.publishedAtMs}-${start}`, json);
     }
@@ -80,10 +74,11 @@ export function createStatePublisher(
       if (acknowledgements.length === 0 && !isPublishDue(content)) return;
 
       const message = await buildMessage(content, acknowledgements);
-      lastMessage = message;
+      // A stored position could outlive its flag.
+      lastMessage = { ...message, huntState: { ...message.huntState, openFlags: [] } };
       // A full disk must not keep the hunt's state from the watch.
       await storedMessage
-        .writeState(message)
+        .writeState(lastMessage)
         .catch((error: unknown) => errorLog.logError('saveLastWatchMessage', error));
 
       if (acknowledgements.length > REPEATED_ACKNOWLEDGEMENT_COUNT) {
