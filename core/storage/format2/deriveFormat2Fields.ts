@@ -9,16 +9,23 @@ export interface Format2Fields {
   flags: { id: string; siteId: string | null; flagNumber: number; utcOffsetMinutes: number }[];
 }
 
-/** Numbers each hunt's flags from 1. Unplaced flags come last, because the server lacks them. */
-function numberFlags(flags: Format1Flag[]): (Format1Flag & { flagNumber: number })[] {
+/**
+ * Numbers the flags of each site, and of each hunt without a site, from 1. Unplaced flags come last,
+ * because the server lacks them.
+ */
+function numberFlags(
+  flags: Format1Flag[],
+  huntsById: ReadonlyMap<string | null, { siteId: string | null }>,
+): (Format1Flag & { flagNumber: number })[] {
   const sortedFlags = sortFormat1Records(flags, ({ createdAt }) => createdAt);
-  const countsByHuntId = new Map<string | null, number>();
+  const countsByGroupId = new Map<string | null, number>();
   return [
     ...sortedFlags.filter(({ isUnplaced }) => !isUnplaced),
     ...sortedFlags.filter(({ isUnplaced }) => isUnplaced),
   ].map((flag) => {
-    const flagNumber = (countsByHuntId.get(flag.huntId) ?? 0) + 1;
-    countsByHuntId.set(flag.huntId, flagNumber);
+    const groupId = huntsById.get(flag.huntId)?.siteId ?? flag.huntId;
+    const flagNumber = (countsByGroupId.get(groupId) ?? 0) + 1;
+    countsByGroupId.set(groupId, flagNumber);
     return { ...flag, flagNumber };
   });
 }
@@ -41,7 +48,7 @@ export function deriveFormat2Fields(account: Format1Account): Format2Fields {
       siteId: huntsById.get(huntId)?.siteId ?? null,
       region: complianceStatus === 'none' ? null : account.region,
     })),
-    flags: numberFlags(account.flags).map(({ id, huntId, flagNumber }) => ({
+    flags: numberFlags(account.flags, huntsById).map(({ id, huntId, flagNumber }) => ({
       id,
       siteId: huntsById.get(huntId)?.siteId ?? null,
       flagNumber,

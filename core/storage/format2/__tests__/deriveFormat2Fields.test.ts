@@ -90,3 +90,13 @@ test("numbers each hunt's flags by time and id, with unplaced flags last", () =>
 
   expect(labels).toEqual(['c1', 'd2', 'b3', 'e1', 'a4']);
 });
+
+test('numbers the flags of all hunts on one site together', () => {
+  const hunts = [buildHunt({ id: 'first' }), buildHunt({ id: 'second' })];
+  const flags = [
+    { id: 'a', huntId: 'first', createdAt: MORNING },
+    { id: 'b', huntId: 'second', createdAt: EVENING },
+  ];
+
+  expect(deriveFields({ hunts, flags }).flags.map(({ flagNumber }) => flagNumber)).toEqual([1, 2]);
+});

@@ -82,7 +82,7 @@ test('turns the watch items without a hunt or a position into unsynced records',
   expect(payloads.filter(({ source }) => source === 'watch')).toMatchObject([
     { flagNumber: 1, huntId: null, lat: 52.1 },
     { findNumber: 6, huntId: null, lat: 52.1, needsCompletion: true },
-    { flagNumber: 2, huntId: expect.any(String), lat: null },
+    { flagNumber: 4, huntId: expect.any(String), lat: null },
   ]);
 });
 
