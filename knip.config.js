@@ -26,7 +26,7 @@ module.exports = {
         '*.config.js',
         'benchmarks/{*.bench,runBenchmarkFile}.ts',
         'checks/*.check.ts',
-        'scripts/{renderAppIcons,servePreviewBuild}.ts',
+        'scripts/{renderAppIcons,renderMapSprites,servePreviewBuild}.ts',
         'server/main.ts',
       ],
     },

@@ -15,10 +15,10 @@ test('lists all four markers at one position', async ({ preview, phone }) => {
   await tapMarker(phone.getByRole('button', { name: /and 3 more here/ }));
 
   await expect(phone.getByRole('dialog').getByRole('button', { name: /09:42/ })).toContainText([
+    'Flag 1',
     'Denarius',
     'Livery button',
     'Posy ring',
-    'Flag',
   ]);
 });
 
@@ -32,7 +32,7 @@ test.describe('a finished hunt with two finds and a flag', () => {
   test('acceptance 5: tapping the flag marker shows the flag', async ({ phone }) => {
     await tapMarker(phone.getByRole('button', { name: 'Flag marker' }));
 
-    await expect(phone.getByRole('heading', { name: 'Flag', exact: true })).toBeVisible();
+    await expect(phone.getByRole('heading', { name: 'Flag 1', exact: true })).toBeVisible();
     await expect(phone.getByRole('textbox', { name: 'Note' })).toHaveValue('Deep iron signal');
   });
 
@@ -45,7 +45,7 @@ test.describe('a finished hunt with two finds and a flag', () => {
   });
 
   test('turns the flag into a find', async ({ phone }) => {
-    await phone.getByRole('button', { name: /^Flag 09:42/ }).click();
+    await phone.getByRole('button', { name: /^Flag 1 09:42/ }).click();
 
     await phone.getByRole('button', { name: 'Log as find' }).click();
     await phone.getByRole('radio', { name: 'Relic' }).click();

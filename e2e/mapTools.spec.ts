@@ -2,6 +2,7 @@ import { expect, test } from './support/fixtures';
 import { recordFinishedHunt } from './support/huntRecords';
 import { readFigure } from './support/liveHunt';
 import { closeLayersSheet, toggleLayer, zoomOutTo } from './support/mapTools';
+import { getPhoneUser } from './support/portalSteps';
 
 test.describe('Hunt Detail', () => {
   test.beforeEach(async ({ preview }) => {
@@ -60,5 +61,28 @@ test.describe('the Map of a Pro user', () => {
 
     // One point spans 1.04 m at zoom 15.5 and latitude 52.
     await expect.poll(() => readFigure(phone, 'Distance', 'm')).toBeCloseTo(208, -0.5);
+  });
+
+  test('closes the loop when its first point is tapped', async ({ page, preview, phone }) => {
+    await preview.openRoute('/measure');
+    await expect(phone.getByTestId('map').last()).toHaveAttribute('data-zoom', '15.5');
+    await page.mouse.click(100, 300);
+    await page.mouse.click(300, 300);
+    await page.mouse.click(300, 150);
+
+    await phone.getByRole('button', { name: 'Point 1' }).click();
+
+    await expect.poll(() => readFigure(phone, 'Perimeter', 'm')).toBeCloseTo(624, -1);
+  });
+
+  test('shows an overlay while measuring', async ({ page, preview, phone }) => {
+    await (await getPhoneUser(page)).addSampleOverlay();
+
+    await preview.openRoute('/measure');
+
+    await expect(phone.getByTestId('map').last()).toHaveAttribute(
+      'data-sources',
+      /overlay-.*drawing/,
+    );
   });
 });

@@ -7,7 +7,7 @@ test.beforeEach(({ watch }) => watch.startWithHunt());
 test('watch: a tap puts a flag on the map', async ({ watch, phone }) => {
   await watch.tapDisplay(1);
 
-  await expect(getButton(phone, /^Flag marker$/)).toBeVisible();
+  await expect(getButton(phone, /^Flag marker 1$/)).toBeVisible();
 });
 
 test('watch: a double tap puts one numbered find on the map', async ({ watch, phone }) => {

@@ -1,4 +1,5 @@
 export * from './glyphs';
 export * from './logo';
+export * from './mapSprites';
 export * from './overlayScene';
 export * from './tokens';

@@ -35,6 +35,8 @@ export const COLORS = {
   secondary: 'rgba(255, 255, 255, 0.7)',
   placeholder: 'rgba(255, 255, 255, 0.55)',
   selection: 'rgba(255, 255, 255, 0.14)',
+  /** The border of a dark button on the map, which separates it from dark soil. */
+  outline: 'rgba(255, 255, 255, 0.4)',
   hairline: 'rgba(255, 255, 255, 0.12)',
   divider: 'rgba(255, 255, 255, 0.08)',
   /** Nearly opaque, because glass has no blur and text scrolls behind it. */
@@ -65,8 +67,8 @@ export const GLOW_COLORS = {
 /** A bright content color. Every find category is one. */
 export type Tone = keyof typeof GLOW_COLORS;
 
-/** For cells with 1, 2, 3, and 4 or more passes. */
-export const HEATMAP_COLORS = ['#6B4A1C', '#C98A24', '#FFC24B', '#FFF1BD'] as const;
+/** For cells with 1, 2, 3, and 4 or more passes. Each is far lighter than soil and grass. */
+export const HEATMAP_COLORS = ['#FFD84D', '#FF9A2E', '#FF5C47', '#EE55E0'] as const;
 
 /** One family per weight, because Android does not select a loaded font by `fontWeight`. */
 export const FONT_FAMILIES = {

@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 /**
  * A map for Jest. The view with test id `map` carries the map's props and its latest `camera`
  * target, so a test can read `sources` or fire `press`, `cameraChange` and `touchChange` on it.
- * A pin is found by its label and takes `dragEnd`.
+ * A pin is found by its label and takes `dragEnd` and `press`.
  */
 export function FakeMapView({
   ref,
@@ -19,15 +19,13 @@ export function FakeMapView({
 
   return (
     <View testID="map" {...inspectableProps}>
-      {annotations.map(({ id, position, accessibilityLabel, content }) => (
+      {annotations.map(({ id, position, accessibilityLabel }) => (
         <Pressable
           key={id}
           role={mapProps.onPress ? 'button' : 'img'}
           aria-label={accessibilityLabel}
           onPress={() => mapProps.onPress?.(position)}
-        >
-          {content}
-        </Pressable>
+        />
       ))}
       {pins.map(({ id, content, ...pinProps }) => (
         <View key={id} accessible role="img" {...pinProps}>

@@ -5,6 +5,7 @@ import { FakeApiClient } from './FakeApiClient';
 import { FakeBilling } from './FakeBilling';
 import { FakeCameraPermission } from './FakeCameraPermission';
 import { FakeClock } from './FakeClock';
+import { FakeCompass } from './FakeCompass';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeDevice } from './FakeDevice';
 import { FakeFilePicker } from './FakeFilePicker';
@@ -28,6 +29,7 @@ export interface FakeAdapters extends ServiceAdapters {
   billing: FakeBilling;
   cameraPermission: FakeCameraPermission;
   clock: FakeClock;
+  compass: FakeCompass;
   connectivity: FakeConnectivity;
   device: FakeDevice;
   filePicker: FakeFilePicker;
@@ -71,6 +73,7 @@ export function createFakeAdapters(
     billing: new FakeBilling(apiClient, connectivity),
     cameraPermission: new FakeCameraPermission(),
     clock,
+    compass: new FakeCompass(),
     connectivity,
     device: new FakeDevice(),
     filePicker: new FakeFilePicker(),

@@ -1,14 +1,17 @@
 import type { Position } from '@furrow/core';
-import type { MapAnnotation } from '@furrow/mobile/adapters/map/mapView';
+import type { MapAnnotation, MapPin } from '@furrow/mobile/adapters/map/mapView';
 import { Marker, type Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useState, type KeyboardEvent, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 
-interface MapLibreAnnotationProps extends MapAnnotation {
+/** Gives an annotation the area that a click and the focus ring need. */
+const EMPTY_CONTENT = <div style={{ width: 24, height: 24 }} />;
+
+interface MapLibreAnnotationProps
+  extends MapAnnotation, Partial<Omit<MapPin, keyof MapAnnotation>> {
   map: MapLibreMap;
   /** For the keyboard only: a click bubbles to the map, which reports it. */
   onActivate?: (position: Position) => void;
-  onDragEnd?: (position: Position) => void;
 }
 
 function createMarker(position: Position, isDraggable: boolean): Marker {
@@ -25,11 +28,13 @@ export function MapLibreAnnotation({
   map,
   position,
   accessibilityLabel,
-  content,
+  content = EMPTY_CONTENT,
   onActivate,
+  onPress,
   onDragEnd,
 }: MapLibreAnnotationProps): ReactElement {
   const { lat, lon } = position;
+  const activate = onActivate ?? onPress;
   const [marker] = useState(() => createMarker(position, onDragEnd !== undefined));
 
   const handleDragEnd = useEffectEvent(() => {
@@ -54,15 +59,17 @@ export function MapLibreAnnotation({
   }, [marker, lat, lon]);
 
   function handleKeyDown({ key }: KeyboardEvent): void {
-    if (key === 'Enter' || key === ' ') onActivate?.(position);
+    if (key === 'Enter' || key === ' ') activate?.(position);
   }
 
   return createPortal(
     <div
-      role={onActivate ? 'button' : 'img'}
+      role={activate ? 'button' : 'img'}
       aria-label={accessibilityLabel}
-      tabIndex={onActivate ? 0 : undefined}
-      style={onActivate && { cursor: 'pointer' }}
+      tabIndex={activate ? 0 : undefined}
+      style={activate && { cursor: 'pointer' }}
+      // The marker's element stops a pin's click before it bubbles to React.
+      onClickCapture={onPress}
       onKeyDown={handleKeyDown}
     >
       {content}

@@ -13,6 +13,7 @@ import {
 } from 'react';
 
 import { createMapLibreMap, getViewport } from './createMapLibreMap';
+import { loadSprites } from './loadSprites';
 import { MapLibreAnnotation } from './MapLibreAnnotation';
 import { addAnchorLayers, replaceBaseLayers, replaceSources } from './mapLibreLayers';
 import { observePointers } from './observePointers';
@@ -49,7 +50,9 @@ export function MapLibreMapView({
     const map = createMapLibreMap(container, drawnStyleRef.current, mountCamera);
     mapRef.current = map;
     drawnSourcesRef.current = [];
-    map.on('style.load', () => {
+    void Promise.all([loadSprites(), map.once('style.load')]).then(([sprites]) => {
+      if (mapRef.current !== map) return;
+      for (const { name, image } of sprites) map.addImage(name, image);
       addAnchorLayers(map);
       setLoadedMap(map);
       reportCamera(map, false);
@@ -58,7 +61,7 @@ export function MapLibreMapView({
     map.on('move', ({ originalEvent }) =>
       reportCamera(map, originalEvent !== undefined || map.scrollZoom.isZooming()),
     );
-    map.on('click', ({ lngLat }) => reportPress(lngLat));
+    map.on('click', ({ lngLat }) => reportPress(lngLat.wrap()));
     const stopObserving = observePointers(container, (isTouching) => reportTouch(isTouching));
     return () => {
       stopObserving();

@@ -14,7 +14,7 @@ const MIN_INITIAL_ZOOM = 10;
 const FARM_OVERVIEW = { center: FARM_ORIGIN, zoom: 15.5 };
 
 export function getViewport(map: MapLibreMap): MapViewport {
-  const { lat, lng } = map.getCenter();
+  const { lat, lng } = map.getCenter().wrap();
   const bounds = map.getBounds();
   return {
     center: { lat, lon: lng },

@@ -4,6 +4,12 @@ import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 
 import { FARMLAND_LAYERS } from './farmlandLayers';
 
+const SYMBOL_LAYOUT = {
+  'icon-allow-overlap': true,
+  'icon-ignore-placement': true,
+  'symbol-z-order': 'source',
+} as const;
+
 export function addAnchorLayers(map: MapLibreMap): void {
   for (const slot of MAP_SLOTS) {
     map.addLayer({
@@ -35,7 +41,9 @@ function addLayers(map: MapLibreMap, source: MapSource): void {
     return;
   }
   for (const { slot, ...layer } of source.layers) {
-    map.addLayer({ ...layer, source: source.id }, getAnchorLayerId(slot));
+    const specification =
+      layer.type === 'symbol' ? { ...layer, layout: { ...layer.layout, ...SYMBOL_LAYOUT } } : layer;
+    map.addLayer({ ...specification, source: source.id }, getAnchorLayerId(slot));
   }
 }
 

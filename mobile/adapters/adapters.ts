@@ -3,6 +3,7 @@ import type { ApiClient } from './api/apiClient';
 import type { Billing } from './billing/billing';
 import type { CameraPermission, CameraView } from './camera/camera';
 import type { Clock } from './clock/clock';
+import type { Compass } from './compass/compass';
 import type { Connectivity } from './connectivity/connectivity';
 import type { DatePicker } from './datePicker/datePicker';
 import type { Device } from './device/device';
@@ -27,6 +28,7 @@ export interface ServiceAdapters {
   billing: Billing;
   cameraPermission: CameraPermission;
   clock: Clock;
+  compass: Compass;
   connectivity: Connectivity;
   device: Device;
   filePicker: FilePicker;

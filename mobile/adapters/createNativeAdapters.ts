@@ -7,6 +7,7 @@ import { createExpoBilling } from './billing/native/createExpoBilling';
 import { expoCameraPermission } from './camera/native/expoCameraPermission';
 import { ExpoCameraView } from './camera/native/ExpoCameraView';
 import { systemClock } from './clock/native/systemClock';
+import { expoCompass } from './compass/native/expoCompass';
 import { expoConnectivity } from './connectivity/native/expoConnectivity';
 import { NativeDatePicker } from './datePicker/native/NativeDatePicker';
 import { expoDevice } from './device/native/expoDevice';
@@ -17,7 +18,7 @@ import { ExpoAppleButton } from './identity/native/ExpoAppleButton';
 import { asyncKeyValueStore } from './keyValueStore/native/asyncKeyValueStore';
 import { asyncLegacyStore } from './keyValueStore/native/asyncLegacyStore';
 import { expoLocationProvider } from './location/native/expoLocationProvider';
-import { MapboxMapView } from './map/native/MapboxMapView';
+import { createMapboxMapView } from './map/native/createMapboxMapView';
 import { expoNotifier } from './notifier/native/expoNotifier';
 import { createMapboxOfflinePacks } from './offlinePacks/native/createMapboxOfflinePacks';
 import { expoPhotoEncoder } from './photos/native/expoPhotoEncoder';
@@ -42,6 +43,7 @@ export function createNativeAdapters(): Adapters {
     billing: createExpoBilling(),
     cameraPermission: expoCameraPermission,
     clock: systemClock,
+    compass: expoCompass,
     connectivity: expoConnectivity,
     device: expoDevice,
     fileStore: expoFileStore,
@@ -66,7 +68,7 @@ export function createNativeAdapters(): Adapters {
     AppleButton: ExpoAppleButton,
     CameraView: ExpoCameraView,
     DatePicker: NativeDatePicker,
-    MapView: MapboxMapView,
+    MapView: createMapboxMapView(mapboxAccessToken, expoConnectivity),
     portalUrl: `${apiUrl}${PORTAL_PATH}`,
     uiClock: systemClock,
   };

@@ -11,6 +11,8 @@ export const MAP_SLOTS = [
   'grid',
   'trail',
   'drawing',
+  'findDot',
+  'halo',
   'marker',
   'position',
 ] as const;
@@ -57,8 +59,22 @@ interface CircleLayer {
   };
 }
 
+/** Draws one of `MAP_SPRITES` per feature, in the features' order, and never hides one. */
+interface SymbolLayer {
+  type: 'symbol';
+  layout: {
+    'icon-image': PropertyExpression;
+    'icon-size': PropertyExpression;
+    /** `[x, y]` in pixels of the sprite. */
+    'icon-offset': PropertyExpression;
+    'icon-rotate': PropertyExpression;
+  };
+}
+
 /** The subset of the style specification that both maps draw. `id` is unique in a map. */
-export type MapLayer = { id: string; slot: MapSlot } & (LineLayer | FillLayer | CircleLayer);
+export type MapLayer = { id: string; slot: MapSlot } & (
+  LineLayer | FillLayer | CircleLayer | SymbolLayer
+);
 
 export interface GeoJsonMapSource {
   type: 'geojson';

@@ -44,16 +44,19 @@ export interface MapHandle {
   fitBounds(target: BoundsTarget): void;
 }
 
-/** A view centered on `position`, above every layer. */
+/** Names a feature of a layer for assistive technology. It draws nothing. */
 export interface MapAnnotation {
   id: string;
   position: Position;
   accessibilityLabel: string;
-  content: ReactElement;
 }
 
-/** A phone draws `content` once, as a bitmap: change `id` when its appearance changes. */
+/** A draggable view centered on `position`, above every layer. */
 export interface MapPin extends MapAnnotation {
+  /** A phone draws it once, as a bitmap: change `id` when its appearance changes. */
+  content: ReactElement;
+  /** A phone reports only the first of consecutive presses on one `id`. */
+  onPress?: () => void;
   onDragEnd: (position: Position) => void;
 }
 

@@ -35,9 +35,13 @@ function FlagRow({ flag, onPress }: { flag: Flag; onPress: () => void }): ReactE
         <GlowingGlyph name="flag" size={22} />
       </View>
       <View className="flex-1">
-        <Text variant="bodyBold">{t('hunts.flag.title')}</Text>
+        <Text variant="bodyBold">{t('flags.title', { flagNumber: flag.flagNumber })}</Text>
         <Text variant="caption" numberOfLines={1}>
-          {joinCaption([caption, flag.note])}
+          {joinCaption([
+            caption,
+            flag.outcome && t(`flags.outcomes.${flag.outcome}.status`),
+            flag.note,
+          ])}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} color="secondary" />

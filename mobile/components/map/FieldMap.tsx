@@ -1,47 +1,30 @@
 import type { Position } from '@furrow/core';
 import { useMemo, type ReactElement } from 'react';
 
-import type { CameraChange, MapAnnotation, MapViewProps } from '../../adapters/map/mapView';
-import { useMarkerStacks } from '../../hooks/map/useMarkerStacks';
+import type { CameraChange, MapViewProps } from '../../adapters/map/mapView';
+import { useMarkerLayout } from '../../hooks/map/useMarkerLayout';
 import { useAdapters } from '../../hooks/useServices';
-import { i18n } from '../../i18n/i18n';
-import type { MapMarker, MarkerStack } from '../../utils/map/markerStacks';
-import { buildMarkerDotsSource } from '../../utils/map/pointSources';
-import { MarkerDisc } from './MarkerDisc';
+import type { PlacedFind } from '../../utils/map/findDots';
+import type { MapMarker } from '../../utils/map/markerStacks';
+import { buildSelectionSource } from '../../utils/map/pointSources';
 
 const NO_MARKERS: readonly MapMarker[] = [];
+const NO_FINDS: readonly PlacedFind[] = [];
 
 interface FieldMapProps extends Omit<MapViewProps, 'annotations'> {
   /** Compared by identity. */
   markers?: readonly MapMarker[];
+  /** Drawn as small dots below `markers`. Compared by identity. */
+  dotFinds?: readonly PlacedFind[];
   selectedMarkerId?: string | null;
-  /** Receives every marker under the finger, nearest first. `onPress` gets the other presses. */
+  /** Receives every marker or dot under the finger, nearest first. `onPress` gets other presses. */
   onMarkersPress?: (markerIds: string[]) => void;
-}
-
-function buildAnnotation(
-  { topMarker, markers }: MarkerStack,
-  selectedMarkerId: FieldMapProps['selectedMarkerId'],
-): MapAnnotation {
-  const label = topMarker.getAccessibilityLabel();
-  const hiddenCount = markers.length - 1;
-  return {
-    id: topMarker.id,
-    position: topMarker.position,
-    accessibilityLabel: hiddenCount > 0 ? i18n.t('map.markerStack', { label, hiddenCount }) : label,
-    content: (
-      <MarkerDisc
-        glyph={topMarker.glyph}
-        markerCount={markers.length}
-        isHighlighted={markers.some(({ id }) => id === selectedMarkerId)}
-      />
-    ),
-  };
 }
 
 /** The injected map, with find and flag markers. It fills its parent. */
 export function FieldMap({
   markers = NO_MARKERS,
+  dotFinds = NO_FINDS,
   selectedMarkerId,
   sources = [],
   onMarkersPress,
@@ -50,26 +33,21 @@ export function FieldMap({
   ...mapProps
 }: FieldMapProps): ReactElement {
   const { MapView } = useAdapters();
-  const { stacks, viewStacks, trackCamera, findMarkersAt } = useMarkerStacks(
-    markers,
-    mapProps.initialCamera,
-  );
-  const dotsSource = useMemo(
-    () => buildMarkerDotsSource(stacks.map(({ topMarker }) => topMarker)),
-    [stacks],
-  );
-  const annotations = useMemo(
-    () => viewStacks.map((stack) => buildAnnotation(stack, selectedMarkerId)),
-    [selectedMarkerId, viewStacks],
-  );
+  const layout = useMarkerLayout(markers, dotFinds, mapProps.initialCamera);
+  const selectionSources = useMemo(() => {
+    if (!selectedMarkerId) return [];
+    const isSelected = ({ id }: { id: string }): boolean => id === selectedMarkerId;
+    const position = markers.find(isSelected)?.position ?? dotFinds.find(isSelected);
+    return position ? [buildSelectionSource(position)] : [];
+  }, [dotFinds, markers, selectedMarkerId]);
 
   function handleCameraChange(change: CameraChange): void {
-    trackCamera(change);
+    layout.trackCamera(change);
     onCameraChange?.(change);
   }
 
   function handlePress(position: Position): void {
-    const markerIds = findMarkersAt(position).map(({ id }) => id);
+    const markerIds = layout.findPressedIds(position);
     if (onMarkersPress && markerIds.length > 0) onMarkersPress(markerIds);
     else onPress?.(position);
   }
@@ -77,8 +55,8 @@ export function FieldMap({
   return (
     <MapView
       {...mapProps}
-      sources={[dotsSource, ...sources]}
-      annotations={annotations}
+      sources={[...layout.sources, ...selectionSources, ...sources]}
+      annotations={layout.annotations}
       onCameraChange={handleCameraChange}
       onPress={onMarkersPress || onPress ? handlePress : undefined}
     />

@@ -1,4 +1,4 @@
-import { COLORS } from '@furrow/theme';
+import { COLORS, type ColorName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -30,6 +30,7 @@ interface ButtonProps {
   /** `compact` is 48 points high, `regular` 52, and `field` 64, for gloved hands. */
   size?: keyof typeof SIZES;
   icon?: IconName;
+  iconColor?: ColorName;
   isLoading?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -42,6 +43,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  iconColor,
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
@@ -69,7 +71,7 @@ export function Button({
       <View
         className={mergeClasses('max-w-full flex-row items-center gap-2', isLoading && 'opacity-0')}
       >
-        {icon && <Icon name={icon} size={iconSize} color={contentColor} />}
+        {icon && <Icon name={icon} size={iconSize} color={iconColor ?? contentColor} />}
         <Text
           variant="bodyBold"
           color={contentColor}

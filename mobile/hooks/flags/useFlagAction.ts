@@ -5,6 +5,9 @@ import { useAsyncAction } from '../useAsyncAction';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 
+/** A less accurate flag could not lead back to its signal. */
+const MAX_FLAG_ACCURACY_M = 30;
+
 /** Returns a handler that flags the current position, or says that there is no usable one. */
 export function useFlagAction(huntId: string): () => Promise<void> {
   const { t } = useTranslation();
@@ -13,17 +16,17 @@ export function useFlagAction(huntId: string): () => Promise<void> {
   const [undoFlag] = useAsyncAction('undoFlag', flagService.deleteFlag);
 
   const [flagPosition] = useAsyncAction('createFlag', async () => {
-    const fix = locationService.getCurrentFix();
-    if (!fix) {
+    const position = locationService.getCurrentFix();
+    if (!position || position.accuracyM > MAX_FLAG_ACCURACY_M) {
       playHaptic('error');
-      showToast({ kind: 'error', message: t('hunts.live.flag.noFix') });
+      showToast({ kind: 'error', message: t('flags.noFix') });
       return;
     }
-    const flag = await flagService.createFlag(huntId, fix);
+    const flag = await flagService.createFlag(huntId, position);
     playHaptic('success');
     showToast({
       kind: 'flag',
-      message: t('hunts.live.flag.saved'),
+      message: t('flags.saved', { flagNumber: flag.flagNumber }),
       action: { label: t('common.undo'), onPress: () => void undoFlag(flag.id) },
     });
   });

@@ -1,4 +1,4 @@
-import type { Flag } from '@furrow/core';
+import type { Flag, FlagOutcome } from '@furrow/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import { useForm, type Control } from 'react-hook-form';
@@ -10,8 +10,12 @@ import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useModalFlow, type ModalFlow } from '../useModalFlow';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
+import { useCloseFlag } from './useCloseFlag';
 
 type FlagModal = 'details' | 'delete';
+
+/** Runs once the sheet has left the screen. */
+type NextAction = () => void;
 
 interface FlagSheetState {
   flow: ModalFlow<FlagModal>;
@@ -21,7 +25,9 @@ interface FlagSheetState {
   discardDialogProps: DiscardGuard['dialogProps'];
   isDeleting: boolean;
   saveNote: () => void;
-  logAsFind: () => void;
+  goToFlag: () => void;
+  selectOutcome: (outcome: FlagOutcome) => void;
+  reopenFlag: () => void;
   deleteFlag: () => void;
   requestClose: () => void;
 }
@@ -31,6 +37,7 @@ export function useFlagSheet(flag: Flag, onClose: () => void): FlagSheetState {
   const router = useRouter();
   const { flagService } = useAccount();
   const { showToast } = useToast();
+  const closeFlag = useCloseFlag();
   const flow = useModalFlow<FlagModal>('details', onClose);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(flagFormSchema),
@@ -39,16 +46,36 @@ export function useFlagSheet(flag: Flag, onClose: () => void): FlagSheetState {
   const { isDirty } = formState;
   const discardGuard = useDiscardGuard(isDirty, { isModal: true });
 
-  const [saveAndClose, isSaving] = useAsyncAction('updateFlagNote', (nextAction: () => void) =>
-    handleSubmit(async ({ note }) => {
-      if (isDirty) await flagService.updateFlagNote(flag.id, note);
-      flow.endFlow(nextAction);
-    })(),
+  // Every action but the deletion first saves a typed note.
+  const [saveAndClose, isSaving] = useAsyncAction(
+    'updateFlag',
+    (applyAction: () => NextAction | Promise<NextAction>) =>
+      handleSubmit(async ({ note }) => {
+        if (isDirty) await flagService.updateFlagNote(flag.id, note);
+        flow.endFlow(await applyAction());
+      })(),
   );
   const [deleteFlag, isDeleting] = useAsyncAction('deleteFlag', async () => {
     await flagService.deleteFlag(flag.id);
-    flow.endFlow(() => showToast({ message: t('hunts.flag.deleted') }));
+    flow.endFlow(() => showToast({ message: t('flags.deleted') }));
   });
+
+  function startGuidance(): NextAction {
+    flagService.startGuidance(flag.id);
+    return () => router.dismissTo('/');
+  }
+
+  async function applyOutcome(outcome: FlagOutcome): Promise<NextAction> {
+    if (outcome === 'find') return () => router.push(`/log-find?flagId=${flag.id}`);
+    const toast = await closeFlag(flag, outcome);
+    return () => showToast(toast);
+  }
+
+  async function reopenFlag(): Promise<NextAction> {
+    const { flagNumber } = await flagService.reopenFlag(flag.id);
+    const message = t(`flags.reopened.${flag.outcome ?? 'nothing'}`, { flagNumber });
+    return () => showToast({ kind: 'flag', message });
+  }
 
   return {
     flow,
@@ -58,8 +85,10 @@ export function useFlagSheet(flag: Flag, onClose: () => void): FlagSheetState {
     isSaving,
     isDeleting,
     deleteFlag,
-    saveNote: () => saveAndClose(() => showToast({ message: t('hunts.flag.noteSaved') })),
-    logAsFind: () => saveAndClose(() => router.push(`/log-find?flagId=${flag.id}`)),
+    saveNote: () => saveAndClose(() => () => showToast({ message: t('flags.noteSaved') })),
+    goToFlag: () => saveAndClose(startGuidance),
+    selectOutcome: (outcome) => saveAndClose(() => applyOutcome(outcome)),
+    reopenFlag: () => saveAndClose(reopenFlag),
     requestClose: () => discardGuard.leaveForm(flow.endFlow),
   };
 }

@@ -1,9 +1,8 @@
 import type { Hunt, TrackAnalysis } from '@furrow/core';
-import { useMemo } from 'react';
 
 import type { MapSource } from '../../adapters/map/mapSource';
-import { buildHeatmapSource } from '../../utils/map/heatmapSources';
 import { useProLayer } from '../billing/useProLayer';
+import { useHeatmapSources } from '../map/useHeatmapSources';
 import { useReplaySources } from './useReplaySources';
 
 interface HuntCoverage {
@@ -20,8 +19,8 @@ export function useHuntCoverage(
   const { isVisible } = useProLayer('isHuntDetailHeatmapVisible');
   const trailSources = useReplaySources(hunt, analysis, progress);
   const cells = isVisible ? analysis?.heatmapCells : undefined;
-  const heatmapSource = useMemo(() => cells && buildHeatmapSource('heatmap', cells), [cells]);
+  const heatmapSources = useHeatmapSources(cells);
 
-  if (!heatmapSource) return { isHeatmap: false, sources: trailSources };
-  return { isHeatmap: true, sources: [heatmapSource, ...(progress < 1 ? trailSources : [])] };
+  if (!cells) return { isHeatmap: false, sources: trailSources };
+  return { isHeatmap: true, sources: [...heatmapSources, ...(progress < 1 ? trailSources : [])] };
 }

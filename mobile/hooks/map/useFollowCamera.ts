@@ -8,7 +8,7 @@ import { useAdapters } from '../useServices';
 export interface FollowCamera {
   mapRef: RefObject<MapHandle | null>;
   isFollowing: boolean;
-  recenterCamera: () => void;
+  recenterCamera: (fallbackPosition?: Position) => void;
   handleCameraChange: (change: CameraChange) => void;
   handleTouchChange: (isTouching: boolean) => void;
 }
@@ -36,7 +36,10 @@ export function useFollowCamera(position: Position | null): FollowCamera {
     if (lat !== undefined && lon !== undefined) controllerRef.current?.setPosition({ lat, lon });
   }, [lat, lon]);
 
-  const recenterCamera = useCallback(() => controllerRef.current?.recenterCamera(), []);
+  const recenterCamera = useCallback(
+    (fallbackPosition?: Position) => controllerRef.current?.recenterCamera(fallbackPosition),
+    [],
+  );
 
   return {
     mapRef,

@@ -16,7 +16,7 @@ interface GridLayer {
 }
 
 export function useGridLayer(area: QueryArea | null): GridLayer {
-  const { baseStyle, gridSizeM } = useMapSettings();
+  const { gridSizeM } = useMapSettings();
   const { isVisible } = useProLayer('isGridVisible');
   const status = useStore(useAccount().liveCameraStore, ({ camera }): GridStatus => {
     if (!isVisible || !camera) return 'off';
@@ -24,8 +24,8 @@ export function useGridLayer(area: QueryArea | null): GridLayer {
   });
 
   const sources = useMemo(
-    () => (area && status === 'drawn' ? [buildGridSource(area.bbox, gridSizeM, baseStyle)] : []),
-    [area, baseStyle, gridSizeM, status],
+    () => (area && status === 'drawn' ? [buildGridSource(area.bbox, gridSizeM)] : []),
+    [area, gridSizeM, status],
   );
 
   return { status, sources };

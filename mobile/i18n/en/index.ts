@@ -6,6 +6,7 @@ import { contributions } from './contributions';
 import { exportTexts } from './export';
 import { feedback } from './feedback';
 import { finds } from './finds';
+import { flags } from './flags';
 import { guidance } from './guidance';
 import { history } from './history';
 import { hunts } from './hunts';
@@ -31,6 +32,7 @@ export const en = {
   export: exportTexts,
   feedback,
   finds,
+  flags,
   guidance,
   history,
   hunts,

@@ -1,6 +1,7 @@
 import {
   findOpenFlagsNear,
   getNextFlagNumber,
+  getSiteIndex,
   hasPosition,
   isOpenFlag,
   renumberDuplicateFlags,
@@ -16,43 +17,37 @@ const NEIGHBOR_RADIUS_M = 500;
 /** Where a flag is, which determines the flags whose numbers it must not repeat. */
 export type FlagScope = Pick<Flag, 'huntId' | 'siteId' | 'lat' | 'lon'>;
 
-/** Follows `mergedIntoId`. Concurrent merges can form a cycle, which resolves to its lowest id. */
-function resolveSiteId(stores: RecordStores, siteId: string): string {
-  const visitedIds = [siteId];
-  for (let id = siteId; ;) {
-    const nextId = stores.site.getState().getById(id)?.mergedIntoId;
-    if (!nextId) return id;
-    if (visitedIds.includes(nextId))
-      return visitedIds.slice(visitedIds.indexOf(nextId)).sort()[0] ?? id;
-    visitedIds.push(nextId);
-    id = nextId;
-  }
+/** Null for a flag without a site, and when its site is deleted. */
+function resolveSiteId(stores: RecordStores, { siteId }: Pick<Flag, 'siteId'>): string | null {
+  return getSiteIndex(stores.site.getState().getAll()).resolveSite(siteId)?.id ?? null;
 }
 
-function groupFlagsBySite(stores: RecordStores): Map<string, Flag[]> {
+function groupFlagsBySite(stores: RecordStores): Flag[][] {
   const flagsBySiteId = new Map<string, Flag[]>();
   for (const flag of stores.flag.getState().getAll()) {
-    if (!flag.siteId) continue;
-    const siteId = resolveSiteId(stores, flag.siteId);
+    const siteId = resolveSiteId(stores, flag);
+    if (!siteId) continue;
     const siteFlags = flagsBySiteId.get(siteId) ?? [];
     siteFlags.push(flag);
     flagsBySiteId.set(siteId, siteFlags);
   }
-  return flagsBySiteId;
+  return [...flagsBySiteId.values()];
 }
 
 /** The flags of the hunt, and the open flags of the site and near the position. */
 function listFlagsInScope(stores: RecordStores, scope: FlagScope): Flag[] {
-  const flags = stores.flag.getState();
-  const siteFlags =
-    scope.siteId && groupFlagsBySite(stores).get(resolveSiteId(stores, scope.siteId));
-  return [
-    ...(scope.huntId
-      ? flags.getByHuntId(scope.huntId)
-      : flags.getAll().filter((flag) => !flag.huntId && !flag.siteId && isOpenFlag(flag))),
-    ...(siteFlags ? siteFlags.filter(isOpenFlag) : []),
-    ...(hasPosition(scope) ? findOpenFlagsNear(flags.getAll(), scope, NEIGHBOR_RADIUS_M) : []),
-  ];
+  const flags = stores.flag.getState().getAll();
+  const siteId = resolveSiteId(stores, scope);
+
+  function sharesHuntOrSite(flag: Flag): boolean {
+    if (flag.huntId !== null && flag.huntId === scope.huntId) return true;
+    if (!isOpenFlag(flag) || resolveSiteId(stores, flag) !== siteId) return false;
+    // Flags with neither a site nor a hunt are numbered together.
+    return siteId !== null || flag.huntId === scope.huntId;
+  }
+
+  const nearbyFlags = hasPosition(scope) ? findOpenFlagsNear(flags, scope, NEIGHBOR_RADIUS_M) : [];
+  return [...flags.filter(sharesHuntOrSite), ...nearbyFlags];
 }
 
 /** Returns `flag.flagNumber` unless it is omitted or another flag in its scope has it. */
@@ -67,7 +62,7 @@ export function selectFlagNumber(
 
 /** Two offline phones, an import or a merge of sites can repeat an open flag's number on a site. */
 export function buildRenumberingEdits(stores: RecordStores): RecordEdit[] {
-  return [...groupFlagsBySite(stores).values()]
+  return groupFlagsBySite(stores)
     .flatMap(renumberDuplicateFlags)
     .map(({ id, flagNumber }) => ({ type: 'update', entity: 'flag', id, changes: { flagNumber } }));
 }

@@ -11,7 +11,7 @@ import {
 import { Mutex } from 'async-mutex';
 
 import type { AccountContext } from '../accountContext';
-import type { Findspot } from '../finds/findspot';
+import { createFlagGuidance, type FlagGuidance } from './flagGuidance';
 import { buildRenumberingEdits, selectFlagNumber, type FlagScope } from './flagNumbering';
 
 /**
@@ -23,7 +23,7 @@ type FlagDetails = Partial<
 >;
 
 /** No two open flags of a site share a number: after any write, the newer one is renumbered. */
-export interface FlagService {
+export interface FlagService extends FlagGuidance {
   createFlag(
     huntId: string | null,
     position: OptionalPosition | null,
@@ -35,7 +35,7 @@ export interface FlagService {
   getOpenFlagsNear(position: Position, radiusM: number): PlacedFlag[];
   /** A blank `note` removes the note. */
   updateFlagNote(flagId: string, note: string): Promise<Flag>;
-  moveFlag(flagId: string, findspot: Findspot): Promise<Flag>;
+  moveFlag(flagId: string, position: OptionalPosition): Promise<Flag>;
   /** Stores only the outcome. `FindService` closes a flag together with its find or trash. */
   closeFlag(flagId: string, outcome: FlagOutcome, closedAtMs?: number): Promise<Flag>;
   /** The flag gets a new number if its own was reused while it was closed. */
@@ -43,12 +43,8 @@ export interface FlagService {
   deleteFlag(flagId: string): Promise<void>;
 }
 
-export function createFlagService({
-  adapters,
-  errorLog,
-  repository,
-  stores,
-}: AccountContext): FlagService {
+export function createFlagService(context: AccountContext): FlagService {
+  const { adapters, errorLog, repository, stores } = context;
   const { clock, device } = adapters;
   // Held from reading the numbers in use until the new one is stored.
   const numberMutex = new Mutex();
@@ -97,6 +93,8 @@ export function createFlagService({
   stores.site.subscribe(startRenumbering);
 
   return {
+    ...createFlagGuidance(context),
+
     createFlag: (huntId, position, details = {}) =>
       numberMutex.runExclusive(() => insertFlag(huntId, position, details)),
 

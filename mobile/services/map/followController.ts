@@ -1,10 +1,12 @@
-import type { Position } from '@furrow/core';
+import { getDistanceM, type Position } from '@furrow/core';
 
 import type { CancelTimeout, Clock } from '../../adapters/clock/clock';
 import type { CameraTarget } from '../../adapters/map/mapView';
 
 export const RECENTER_ZOOM = 18;
 const RESUME_TIMEOUT_MS = 10_000;
+/** A shorter move is mostly GPS jitter, and each move renders the map for `CAMERA_ANIMATION_MS`. */
+const MIN_MOVE_DISTANCE_M = 2;
 
 interface FollowDependencies {
   clock: Clock;
@@ -17,7 +19,8 @@ export interface FollowController {
   setTouching(isTouching: boolean): void;
   /** Call it for every camera change that a gesture causes, deceleration included. */
   handleGesture(): void;
-  recenterCamera(): void;
+  /** Centers on `fallbackPosition` while there has been no `setPosition` call. */
+  recenterCamera(fallbackPosition?: Position): void;
   dispose(): void;
 }
 
@@ -28,6 +31,7 @@ export function createFollowController({
   onFollowingChange,
 }: FollowDependencies): FollowController {
   let position: Position | null = null;
+  let cameraCenter: Position | null = null;
   let isFollowing = true;
   let isTouching = false;
   let cancelResume: CancelTimeout | undefined;
@@ -35,7 +39,9 @@ export function createFollowController({
   let targetZoom: number | undefined;
 
   function centerOnPosition(): void {
-    if (position && isFollowing && !isTouching) moveCamera({ center: position, zoom: targetZoom });
+    if (!position || !isFollowing || isTouching) return;
+    cameraCenter = position;
+    moveCamera({ center: position, zoom: targetZoom });
   }
 
   function setFollowing(value: boolean): void {
@@ -59,7 +65,8 @@ export function createFollowController({
   return {
     setPosition(value) {
       position = value;
-      centerOnPosition();
+      const hasMoved = !cameraCenter || getDistanceM(cameraCenter, value) >= MIN_MOVE_DISTANCE_M;
+      if (hasMoved) centerOnPosition();
     },
     setTouching(value) {
       isTouching = value;
@@ -71,10 +78,11 @@ export function createFollowController({
       setFollowing(false);
       restartResumeTimeout();
     },
-    recenterCamera() {
+    recenterCamera(fallbackPosition) {
       isTouching = false;
       targetZoom = RECENTER_ZOOM;
       resumeFollowing();
+      if (!position && fallbackPosition) moveCamera({ center: fallbackPosition, zoom: targetZoom });
     },
     dispose() {
       cancelResume?.();

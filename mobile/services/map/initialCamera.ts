@@ -10,7 +10,8 @@ const OVERVIEW_LAT = 25;
 const OVERVIEW_ZOOM = 1.5;
 const MINUTES_PER_LONGITUDE_DEGREE = 4;
 
-function findLastKnownPosition({
+/** The latest fix, else the end of the live trail, else the end of the latest hunt. */
+export function findLastKnownPosition({
   locationService,
   recordingService,
   stores,

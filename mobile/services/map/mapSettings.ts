@@ -10,6 +10,7 @@ export const mapSettingsSchema = z.object({
   isLiveHeatmapVisible: z.boolean().default(false),
   isHuntDetailHeatmapVisible: z.boolean().default(false),
   areEarlierHuntsVisible: z.boolean().default(true),
+  isTrashVisible: z.boolean().default(false),
   arePermissionsVisible: z.boolean().default(true),
 });
 

@@ -1,7 +1,11 @@
-import { roundToDigits, wrapLongitude, type Coordinates, type Position } from '@furrow/core';
+import { wrapLongitude, type Coordinates, type Position } from '@furrow/core';
 
-/** About 1 cm. Further digits would double the text that iOS parses on its main thread. */
-const COORDINATE_DIGIT_COUNT = 7;
+/** A step is about 1 cm. Further digits would double the text that iOS parses on its main thread. */
+const STEPS_PER_DEGREE = 1e7;
+
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
+}
 
 /**
  * A longitude continues past ±180 where `positions` cross the antimeridian. A map draws the step
@@ -10,7 +14,7 @@ const COORDINATE_DIGIT_COUNT = 7;
 export function toLineCoordinates(positions: readonly Position[]): Coordinates[] {
   const firstLon = positions[0]?.lon ?? 0;
   return positions.map(({ lat, lon }) => [
-    roundToDigits(firstLon + wrapLongitude(lon - firstLon), COORDINATE_DIGIT_COUNT),
-    roundToDigits(lat, COORDINATE_DIGIT_COUNT),
+    roundDegrees(firstLon + wrapLongitude(lon - firstLon)),
+    roundDegrees(lat),
   ]);
 }

@@ -1,9 +1,9 @@
-import { formatFindNumber, hasPosition, type Position } from '@furrow/core';
+import { formatFindNumber, hasPosition, isOpenFlag, type Position } from '@furrow/core';
 import { i18n } from '../../i18n/i18n';
 import { getEventGlyph, isFind, type HuntEvent } from '../hunts/huntEvents';
 import type { MapMarker } from './markerStacks';
 
-function formatMarkerLabel(event: HuntEvent): string {
+export function formatMarkerLabel(event: HuntEvent): string {
   if (isFind(event)) {
     const name = event.title || i18n.t(`finds.categories.singular.${event.category}`);
     const findNumber = formatFindNumber(event);
@@ -11,8 +11,11 @@ function formatMarkerLabel(event: HuntEvent): string {
       ? i18n.t('map.findMarker', { findNumber, name })
       : i18n.t('map.unnumberedFindMarker', { name });
   }
-  const { note } = event;
-  return note ? i18n.t('map.flagMarkerWithNote', { note }) : i18n.t('map.flagMarker');
+  const { flagNumber, note } = event;
+  if (!isOpenFlag(event)) return i18n.t('map.dugFlagMarker', { flagNumber });
+  return note
+    ? i18n.t('map.flagMarkerWithNote', { flagNumber, note })
+    : i18n.t('map.flagMarker', { flagNumber });
 }
 
 function buildMarker(event: HuntEvent & Position): MapMarker {
@@ -20,16 +23,23 @@ function buildMarker(event: HuntEvent & Position): MapMarker {
     id: event.id,
     position: { lat: event.lat, lon: event.lon },
     glyph: getEventGlyph(event),
+    flag: isFind(event) ? undefined : { flagNumber: event.flagNumber, isOpen: isOpenFlag(event) },
     getAccessibilityLabel: () => formatMarkerLabel(event),
   };
 }
 
-/** One marker per event with a position, with the event's id. Finds stack above flags, and flags above trash. */
+function getStackRank({ flag, glyph }: MapMarker): number {
+  if (flag) return flag.isOpen ? 0 : 2;
+  return glyph === 'trash' ? 3 : 1;
+}
+
+/**
+ * One marker per event with a position, with the event's id. The order is that of a stack, from its
+ * top: open flags, finds, dug flags, trash.
+ */
 export function buildMapMarkers(events: readonly HuntEvent[]): MapMarker[] {
-  const markers = events.filter(hasPosition).map(buildMarker);
-  return [
-    ...markers.filter(({ glyph }) => glyph !== 'flag' && glyph !== 'trash'),
-    ...markers.filter(({ glyph }) => glyph === 'flag'),
-    ...markers.filter(({ glyph }) => glyph === 'trash'),
-  ];
+  return events
+    .filter(hasPosition)
+    .map(buildMarker)
+    .sort((first, second) => getStackRank(first) - getStackRank(second));
 }

@@ -1,18 +1,25 @@
 import type { Position } from '@furrow/core';
 
 import type { GlyphName } from '@furrow/theme';
-import { getScreenDistance, projectToScreen, type ScreenPoint } from './mercator';
+import {
+  getDistancePoints,
+  getScreenDistance,
+  projectToScreen,
+  type ScreenPoint,
+} from './mercator';
 
 /** Markers closer than this would overlap. */
 const STACK_DISTANCE_POINTS = 30;
 /** Half of the minimum touch target. */
-const HIT_RADIUS_POINTS = 24;
+export const HIT_RADIUS_POINTS = 24;
 
 export interface MapMarker {
   id: string;
   position: Position;
   glyph: GlyphName;
-  /** Lazy, because only a few of thousands of markers get a view. */
+  /** Draws a numbered pill in place of the disc. */
+  flag?: { flagNumber: number; isOpen: boolean };
+  /** Lazy, because only the markers near the map's center get an annotation. */
   getAccessibilityLabel: () => string;
 }
 
@@ -62,11 +69,10 @@ export function findStacksNear(
   zoom: number,
   radiusPoints: number,
 ): MarkerStack[] {
-  const origin = projectToScreen(position, zoom);
   return stacks
     .map((stack) => ({
       stack,
-      distance: getScreenDistance(origin, projectToScreen(stack.topMarker.position, zoom)),
+      distance: getDistancePoints(position, stack.topMarker.position, zoom),
     }))
     .filter(({ distance }) => distance < radiusPoints)
     .sort((first, second) => first.distance - second.distance)

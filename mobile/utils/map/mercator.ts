@@ -25,6 +25,12 @@ export function getScreenDistance(start: ScreenPoint, end: ScreenPoint): number 
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
+/** The distance on screen between two positions, measured the short way around the globe. */
+export function getDistancePoints(start: Position, end: Position, zoom: number): number {
+  const nearEnd = { lat: end.lat, lon: start.lon + wrapLongitude(end.lon - start.lon) };
+  return getScreenDistance(projectToScreen(start, zoom), projectToScreen(nearEnd, zoom));
+}
+
 /** The bounds of a frame of `width` by `height` points at the center of the map. */
 export function getFrameBounds(
   { center, zoom }: Required<CameraTarget>,
@@ -50,6 +56,12 @@ export function getBoundsCenter([west, south, east, north]: BoundingBox): Positi
 
 export function getPointsPerMeter(lat: number, zoom: number): number {
   return (WORLD_SIZE_POINTS * 2 ** zoom) / (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180));
+}
+
+/** The screen points per degree of longitude (`x`) and of latitude (`y`) around latitude `lat`. */
+export function getPointsPerDegree(lat: number, zoom: number): ScreenPoint {
+  const x = (WORLD_SIZE_POINTS * 2 ** zoom) / 360;
+  return { x, y: x / Math.cos((lat * Math.PI) / 180) };
 }
 
 /** A width or radius that spans `sizeM` on the ground at latitude `lat`, at every zoom. */

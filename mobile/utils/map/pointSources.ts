@@ -3,7 +3,7 @@ import { COLORS, ILLUSTRATION_COLORS } from '@furrow/theme';
 import type { Point } from 'geojson';
 
 import type { GeoJsonMapSource } from '../../adapters/map/mapSource';
-import type { MapMarker } from './markerStacks';
+import { toLineCoordinates } from './lineCoordinates';
 import { buildGroundSize } from './mercator';
 
 function buildPoint(position: Position): Point {
@@ -22,11 +22,11 @@ export function buildPositionSource(
     layers: [
       {
         id: 'position-accuracy',
-        slot: 'position',
+        slot: 'halo',
         type: 'circle',
         paint: {
           'circle-color': COLORS.white,
-          'circle-opacity': 0.18,
+          'circle-opacity': 0.14,
           'circle-radius': buildGroundSize(Math.max(fix.accuracyM ?? 0, 0), fix.lat),
           'circle-stroke-color': COLORS.position,
           'circle-stroke-opacity': 0.45,
@@ -69,54 +69,41 @@ export function buildReplayPositionSource(position: Position): GeoJsonMapSource 
   };
 }
 
-export function buildEarlierFlagsSource(flags: readonly Position[]): GeoJsonMapSource {
+/** A dotted line from the user to the flag that they are going to. */
+export function buildGuidanceSource(position: Position, flag: Position): GeoJsonMapSource {
+  const lineLayer = { slot: 'drawing', type: 'line', layout: { 'line-cap': 'round' } } as const;
+  // A dash array is in line widths, so both layers repeat every 9 points.
   return {
     type: 'geojson',
-    id: 'earlier-flags',
-    data: { type: 'MultiPoint', coordinates: flags.map(toCoordinates) },
+    id: 'guidance',
+    data: { type: 'LineString', coordinates: toLineCoordinates([flag, position]) },
     layers: [
       {
-        id: 'earlier-flags',
-        slot: 'earlierHunt',
-        type: 'circle',
-        paint: {
-          'circle-color': COLORS.flag,
-          'circle-opacity': 0.3,
-          'circle-radius': 4.5,
-          'circle-stroke-color': COLORS.flag,
-          'circle-stroke-opacity': 0.65,
-          'circle-stroke-width': 1.5,
-        },
+        ...lineLayer,
+        id: 'guidance-casing',
+        paint: { 'line-color': COLORS.background, 'line-width': 6, 'line-dasharray': [0, 1.5] },
+      },
+      {
+        ...lineLayer,
+        id: 'guidance',
+        paint: { 'line-color': COLORS.flag, 'line-width': 4, 'line-dasharray': [0, 2.25] },
       },
     ],
   };
 }
 
-/** Plain dots, which show wherever a marker has no view of its own. */
-export function buildMarkerDotsSource(markers: readonly MapMarker[]): GeoJsonMapSource {
+/** A ring around the marker whose sheet is open. */
+export function buildSelectionSource(position: Position): GeoJsonMapSource {
+  const paint = {
+    'circle-color': COLORS.selection,
+    'circle-radius': 30,
+    'circle-stroke-color': COLORS.primary,
+    'circle-stroke-width': 2,
+  };
   return {
     type: 'geojson',
-    id: 'marker-dots',
-    data: {
-      type: 'FeatureCollection',
-      features: markers.map(({ glyph, position }) => ({
-        type: 'Feature',
-        properties: { color: COLORS[glyph] },
-        geometry: buildPoint(position),
-      })),
-    },
-    layers: [
-      {
-        id: 'marker-dots',
-        slot: 'marker',
-        type: 'circle',
-        paint: {
-          'circle-color': ['get', 'color'],
-          'circle-radius': 6,
-          'circle-stroke-color': COLORS.background,
-          'circle-stroke-width': 2,
-        },
-      },
-    ],
+    id: 'selection',
+    data: buildPoint(position),
+    layers: [{ id: 'selection', slot: 'halo', type: 'circle', paint }],
   };
 }

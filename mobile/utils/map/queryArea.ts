@@ -1,4 +1,10 @@
-import { getBoundingBoxAround, getDistanceM, type BoundingBox, type Position } from '@furrow/core';
+import {
+  getBoundingBoxAround,
+  getDistanceM,
+  type BoundingBox,
+  type OptionalPosition,
+  type Position,
+} from '@furrow/core';
 
 import type { MapViewport } from '../../adapters/map/mapView';
 
@@ -35,6 +41,15 @@ export function getQueryArea(
   return { center, radiusM, bbox: getBoundingBoxAround(center, radiusM) };
 }
 
-export function isInQueryArea(position: Position, { center, radiusM }: QueryArea): boolean {
-  return getDistanceM(center, position) <= radiusM;
+/** The records whose position is inside `area.bbox`. It runs over every find at launch. */
+export function filterByArea<T extends Pick<OptionalPosition, 'lat' | 'lon'>>(
+  records: readonly T[],
+  { bbox: [west, south, east, north] }: QueryArea,
+): (T & Position)[] {
+  const crossesAntimeridian = west > east;
+  return records.filter((record): record is T & Position => {
+    const { lat, lon } = record;
+    if (lat === null || lon === null || lat < south || lat > north) return false;
+    return crossesAntimeridian ? lon >= west || lon <= east : lon >= west && lon <= east;
+  });
 }

@@ -1,18 +1,16 @@
-import { Camera, MapView } from '@rnmapbox/maps';
-import { useImperativeHandle, useRef, useState, type ComponentRef, type ReactElement } from 'react';
+import type { BoundingBox } from '@furrow/core';
+import { Camera, MapView, type MapState } from '@rnmapbox/maps';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
-import {
-  CAMERA_ANIMATION_MS,
-  MAX_ZOOM,
-  type BoundsTarget,
-  type CameraTarget,
-  type MapViewProps,
-} from '../mapView';
+import type { Connectivity } from '../../connectivity/connectivity';
+import { MAX_ZOOM, type MapViewProps } from '../mapView';
 import { MapboxAnnotations } from './MapboxAnnotations';
 import { MapboxBaseLayers } from './MapboxBaseLayers';
-import { buildCameraStop, parsePosition, parseViewport } from './mapboxCamera';
+import { parsePosition, parseViewport } from './mapboxCamera';
+import { MapboxPins } from './MapboxPins';
 import { MapboxSource } from './MapboxSource';
+import { useMapboxCamera } from './useMapboxCamera';
 import { useMapboxStyle } from './useMapboxStyle';
 
 const ORNAMENT_MARGIN = 8;
@@ -30,32 +28,32 @@ export function MapboxMapView({
   onCameraChange,
   onTouchChange,
   onPress,
-}: MapViewProps): ReactElement {
-  const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
-  const [defaultTarget, setDefaultTarget] = useState<CameraTarget | BoundsTarget>(initialCamera);
-  const { styleUrl, isLocal, handleLoad, handleError } = useMapboxStyle(baseStyle);
+  connectivity,
+}: MapViewProps & { connectivity: Connectivity }): ReactElement {
+  const { cameraRef, defaultStop, restoreTarget, clearTarget } = useMapboxCamera(
+    ref,
+    initialCamera,
+  );
+  const { styleUrl, isLocal, handleLoad, handleError } = useMapboxStyle(baseStyle, connectivity);
+  const [idleBounds, setIdleBounds] = useState<BoundingBox | null>(null);
   const bottom = (ornamentInsets?.bottom ?? 0) + ORNAMENT_MARGIN;
   const left = (ornamentInsets?.left ?? 0) + ORNAMENT_MARGIN;
 
-  useImperativeHandle(ref, () => {
-    function animateCamera(target: CameraTarget | BoundsTarget): void {
-      // The library mounts its children, the camera included, only after the first layout.
-      if (!cameraRef.current) {
-        setDefaultTarget((current) =>
-          'center' in current && 'center' in target
-            ? { center: target.center, zoom: target.zoom ?? current.zoom }
-            : target,
-        );
-        return;
-      }
-      cameraRef.current.setCamera({
-        ...buildCameraStop(target),
-        animationMode: 'easeTo',
-        animationDuration: CAMERA_ANIMATION_MS,
-      });
-    }
-    return { moveCamera: animateCamera, fitBounds: animateCamera };
-  }, []);
+  function handleStyleLoad(): void {
+    handleLoad();
+    restoreTarget();
+  }
+
+  function handleIdle(state: MapState): void {
+    const viewport = parseViewport(state);
+    setIdleBounds(viewport.bounds);
+    onCameraChange?.({ ...viewport, isGesture: false });
+  }
+
+  function handleTouchStart(): void {
+    clearTarget();
+    onTouchChange?.(true);
+  }
 
   function handleTouchEnd({ nativeEvent }: GestureResponderEvent): void {
     if (nativeEvent.touches.length === 0) onTouchChange?.(false);
@@ -66,7 +64,7 @@ export function MapboxMapView({
       testID="map"
       style={StyleSheet.absoluteFill}
       pointerEvents={isInteractive ? 'auto' : 'none'}
-      onTouchStart={() => onTouchChange?.(true)}
+      onTouchStart={handleTouchStart}
       onTouchEnd={handleTouchEnd}
       onTouchCancel={() => onTouchChange?.(false)}
     >
@@ -84,25 +82,25 @@ export function MapboxMapView({
         zoomEnabled={isInteractive}
         logoPosition={{ bottom, left }}
         attributionPosition={{ bottom, left: left + LOGO_WIDTH }}
-        onDidFinishLoadingStyle={handleLoad}
+        onDidFinishLoadingStyle={handleStyleLoad}
+        onDidFinishLoadingMap={restoreTarget}
         onMapLoadingError={handleError}
         onCameraChanged={(state) =>
           onCameraChange?.({ ...parseViewport(state), isGesture: state.gestures.isGestureActive })
         }
-        onMapIdle={(state) => onCameraChange?.({ ...parseViewport(state), isGesture: false })}
+        onMapIdle={handleIdle}
         onPress={({ geometry }) => onPress?.(parsePosition(geometry.coordinates))}
       >
-        <Camera
-          ref={cameraRef}
-          defaultSettings={buildCameraStop(defaultTarget)}
-          maxZoomLevel={MAX_ZOOM}
-        />
+        <Camera ref={cameraRef} defaultSettings={defaultStop} maxZoomLevel={MAX_ZOOM} />
         <MapboxBaseLayers hasImagery={isLocal} />
         {sources.map((source) => (
           <MapboxSource key={source.id} source={source} />
         ))}
-        <MapboxAnnotations annotations={annotations} pins={pins} onPress={onPress} />
+        <MapboxPins pins={pins} />
       </MapView>
+      {idleBounds && (
+        <MapboxAnnotations annotations={annotations} bounds={idleBounds} onPress={onPress} />
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import {
   LineLayer,
   RasterLayer,
   ShapeSource,
+  SymbolLayer,
 } from '@rnmapbox/maps';
 import { memo, type ReactElement } from 'react';
 
@@ -42,6 +43,18 @@ function renderLayer(layer: MapLayer): ReactElement {
         circleStrokeOpacity: layer.paint['circle-stroke-opacity'],
       };
       return <CircleLayer key={layer.id} {...placement} style={style} />;
+    }
+    case 'symbol': {
+      const style = {
+        iconImage: layer.layout['icon-image'],
+        iconSize: layer.layout['icon-size'],
+        iconOffset: layer.layout['icon-offset'],
+        iconRotate: layer.layout['icon-rotate'],
+        iconAllowOverlap: true,
+        iconIgnorePlacement: true,
+        symbolZOrder: 'source' as const,
+      };
+      return <SymbolLayer key={layer.id} {...placement} style={style} />;
     }
   }
 }

@@ -1,4 +1,4 @@
-import { toCoordinates, type Position } from '@furrow/core';
+import { toCoordinates, wrapLongitude, type Position } from '@furrow/core';
 import type { CameraStop, MapState } from '@rnmapbox/maps';
 
 import type { BoundsTarget, CameraTarget, MapViewport } from '../mapView';
@@ -10,7 +10,7 @@ export function parsePosition([lon, lat]: readonly number[]): Position {
   if (lon === undefined || lat === undefined) {
     throw new Error(`Cannot read map coordinates: lon is ${lon}, lat is ${lat}`);
   }
-  return { lat, lon };
+  return { lat, lon: wrapLongitude(lon) };
 }
 
 export function parseViewport({ properties }: MapState): MapViewport {

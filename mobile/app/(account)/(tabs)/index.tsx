@@ -18,6 +18,7 @@ import { StatusBarScrim } from '../../../components/map/StatusBarScrim';
 import { useEndHuntDialog } from '../../../hooks/hunts/live/useEndHuntDialog';
 import { useRecordingState } from '../../../hooks/hunts/live/useLiveState';
 import { usePositionWatch } from '../../../hooks/location/usePositionWatch';
+import { useStartHuntLink } from '../../../hooks/map/live/useStartHuntLink';
 
 export default function MapScreen(): ReactElement {
   const huntId = useRecordingState((state) => state.huntId);
@@ -26,6 +27,7 @@ export default function MapScreen(): ReactElement {
   const [markerIds, setMarkerIds] = useState<string[]>([]);
   const [topPanelBottom, setTopPanelBottom] = useState(0);
   usePositionWatch();
+  useStartHuntLink(() => setIsStartSheetVisible(true));
 
   function openEndDialog(): void {
     if (huntId) endDialog.openDialog(huntId);

@@ -59,7 +59,10 @@ export function HuntMap({
         markers={markers}
         ornamentInsets={{ bottom: PANEL_OVERLAP }}
       />
-      <MapLegend hasHeatmap={isHeatmap} ornamentBottom={PANEL_OVERLAP} side="right" />
+      <MapLegend
+        hasHeatmap={isHeatmap}
+        insets={{ bottom: PANEL_OVERLAP + SPACING.xs, right: SPACING.md }}
+      />
       <StatusBarScrim />
     </View>
   );

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useFlagGuidance } from '../../../hooks/flags/useFlagGuidance';
 import { useRecordingState } from '../../../hooks/hunts/live/useLiveState';
 import { useBottomInset } from '../../../hooks/useBottomInset';
+import { ArrivalActions } from '../../flags/ArrivalActions';
 import { HuntActions } from './HuntActions';
 import { RecoveryActions } from './RecoveryActions';
 import { StartHuntButton } from './StartHuntButton';
@@ -17,8 +19,10 @@ interface ActionRowProps {
 export function ActionRow({ huntId, onStartPress, onEndPress }: ActionRowProps): ReactElement {
   const bottom = useBottomInset();
   const isInterrupted = useRecordingState(({ status }) => status === 'interrupted');
+  const { flag, hasArrived } = useFlagGuidance();
 
   function renderActions(): ReactElement {
+    if (flag && hasArrived) return <ArrivalActions flag={flag} />;
     if (!huntId) return <StartHuntButton onReady={onStartPress} />;
     if (isInterrupted) return <RecoveryActions onEndPress={onEndPress} />;
     return <HuntActions huntId={huntId} />;

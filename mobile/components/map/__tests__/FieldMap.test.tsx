@@ -7,6 +7,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useFollowCamera } from '../../../hooks/map/useFollowCamera';
 import { AdaptersContext } from '../../../hooks/useServices';
 import { i18n } from '../../../i18n/i18n';
+import { buildFindInput } from '../../../test-utils/buildFindInput';
 import type { MapMarker } from '../../../utils/map/markerStacks';
 import { FieldMap } from '../FieldMap';
 
@@ -57,6 +58,26 @@ test('reports a press away from the markers as a map press', () => {
   expect(onPress).toHaveBeenCalledWith({ lat: 52, lon: 0.001 });
 });
 
+test.each([
+  ['reports a pressed dot', [], ['dot']],
+  ['gives a press to a marker, and not to the dot below it', [buildMarker('Groat')], ['Groat']],
+])('%s', (_description, markers, expectedIds) => {
+  const onMarkersPress = jest.fn();
+  const dotFinds = [buildFindInput({ id: 'dot', ...CENTER })];
+  renderWithAdapters(
+    <FieldMap
+      {...MAP_PROPS}
+      markers={markers}
+      dotFinds={dotFinds}
+      onMarkersPress={onMarkersPress}
+    />,
+  );
+
+  fireEvent(screen.getByTestId('map'), 'press', { lat: 52, lon: 0.00004 });
+
+  expect(onMarkersPress).toHaveBeenCalledWith(expectedIds);
+});
+
 test('separates a stack when the map zooms in', () => {
   const markers = [buildMarker('Groat'), buildMarker('Buckle', { lat: 52, lon: 0.00005 })];
   renderWithAdapters(<FieldMap {...MAP_PROPS} markers={markers} onMarkersPress={jest.fn()} />);
@@ -66,7 +87,7 @@ test('separates a stack when the map zooms in', () => {
   expect(screen.getAllByRole('button')).toHaveLength(2);
 });
 
-test('mounts 60 views for 400 markers', () => {
+test('annotates 60 of 400 markers', () => {
   const markers = Array.from({ length: 400 }, (_, index) =>
     buildMarker(`Find ${index}`, {
       lat: 52 + Math.floor(index / 20) / 1e4,

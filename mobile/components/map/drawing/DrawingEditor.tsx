@@ -10,17 +10,19 @@ import type { InitialCamera, MapHandle, MapPin } from '../../../adapters/map/map
 import { usePositionSources } from '../../../hooks/map/live/usePositionSources';
 import type { Drawing } from '../../../hooks/map/useDrawing';
 import { useMapSettings } from '../../../hooks/map/useMapSettings';
+import { useQueryArea } from '../../../hooks/map/useQueryArea';
+import { useOverlaySources } from '../../../hooks/overlays/useOverlaySources';
 import { useSafeBottomInset } from '../../../hooks/useBottomInset';
 import { useAccount } from '../../../hooks/useServices';
 import { buildDrawingSources } from '../../../utils/map/drawing/drawingSources';
 import { GlassSurface } from '../../ui/GlassSurface';
 import { IconButton } from '../../ui/IconButton';
-import { mergeClasses } from '../../ui/mergeClasses';
 import { Text } from '../../ui/Text';
 import { ToastSlot } from '../../ui/ToastSlot';
 import { FieldMap } from '../FieldMap';
 import { StatusBarScrim } from '../StatusBarScrim';
 import { DrawingPanel } from './DrawingPanel';
+import { getVertexKind, VertexHandle } from './VertexHandle';
 
 /** Shows a whole field of a few hectares. */
 export const FIELD_ZOOM = 15.5;
@@ -35,6 +37,8 @@ interface DrawingEditorProps {
   /** Replaces the hint. */
   error?: string;
   onClose: () => void;
+  /** Called when the first vertex of a line of three or more is pressed. */
+  onLoopClose?: () => void;
   /** Displayed at the bottom of the panel, such as a confirm button. */
   children?: ReactNode;
 }
@@ -47,6 +51,7 @@ export function DrawingEditor({
   sources = [],
   error,
   onClose,
+  onLoopClose,
   children,
 }: DrawingEditorProps): ReactElement {
   const { t } = useTranslation();
@@ -58,18 +63,21 @@ export function DrawingEditor({
   const [panelHeight, setPanelHeight] = useState(0);
   const currentFix = useStore(locationService.store, locationService.getCurrentFix);
   const positionSources = usePositionSources(currentFix);
+  const { queryArea, trackViewport } = useQueryArea();
+  const overlaySources = useOverlaySources(queryArea);
   const { vertices, measurement, editDrawing } = drawing;
   const drawingSources = useMemo(() => buildDrawingSources(measurement), [measurement]);
 
   useEffect(() => locationService.watchPosition(), [locationService]);
 
   const pins = vertices.map((vertex, index): MapPin => {
-    const isLast = index === vertices.length - 1;
+    const kind = getVertexKind(drawing, index);
     return {
-      id: isLast ? `last-vertex-${index}` : `vertex-${index}`,
+      id: `${kind}-vertex-${index}`,
       position: vertex,
       accessibilityLabel: t('map.drawing.vertex', { vertexNumber: index + 1 }),
-      content: <VertexHandle isLast={isLast} />,
+      content: <VertexHandle kind={kind} />,
+      onPress: kind === 'closing' ? onLoopClose : undefined,
       onDragEnd: (position) => editDrawing({ type: 'move', index, position }),
     };
   });
@@ -84,9 +92,10 @@ export function DrawingEditor({
         ref={mapRef}
         baseStyle={baseStyle}
         initialCamera={initialCamera}
-        sources={[...sources, ...drawingSources, ...positionSources]}
+        sources={[...overlaySources, ...sources, ...drawingSources, ...positionSources]}
         pins={pins}
         ornamentInsets={{ bottom: bottom + panelHeight, left: SPACING.md }}
+        onCameraChange={trackViewport}
         onPress={(position) => editDrawing({ type: 'add', position })}
       />
       <StatusBarScrim />
@@ -114,20 +123,6 @@ export function DrawingEditor({
         <DrawingPanel drawing={drawing} currentPosition={currentFix} error={error} />
         {children}
       </GlassSurface>
-    </View>
-  );
-}
-
-/** The last vertex is highlighted, because the next one connects to it. */
-function VertexHandle({ isLast }: { isLast: boolean }): ReactElement {
-  return (
-    <View collapsable={false} className="h-12 w-12 items-center justify-center">
-      <View
-        className={mergeClasses(
-          'h-5 w-5 rounded-full border-[3px] border-background bg-primary',
-          isLast && 'h-6 w-6 bg-accent',
-        )}
-      />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import type { Drawing } from '../../../hooks/map/useDrawing';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { drawing as drawingTexts } from '../../../i18n/en/map/drawing';
 import { hasMaxVertexCount } from '../../../utils/map/drawing/drawingState';
+import { canCloseLoop } from '../../../utils/map/drawing/measureDrawing';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Stat } from '../../ui/Stat';
@@ -18,6 +19,7 @@ const MAX_FONT_SCALE = 1.4;
 function getHintKey({ shape, vertices, measurement }: Drawing): keyof typeof drawingTexts.hints {
   if (measurement.crossings.length > 0) return 'selfCrossing';
   if (hasMaxVertexCount(vertices)) return 'full';
+  if (canCloseLoop(shape, vertices)) return 'closeLoop';
   const isComplete = shape === 'line' ? vertices.length > 1 : measurement.polygon !== null;
   return isComplete ? 'edit' : shape;
 }

@@ -46,6 +46,13 @@ export function LayersSheet(sheetProps: Pick<ModalProps, 'isVisible' | 'onClose'
           onChange={(areEarlierHuntsVisible) => void updateSettings({ areEarlierHuntsVisible })}
         />
         <SwitchRow
+          icon="trash"
+          label={t('map.trash.layer')}
+          hint={t('map.trash.layerHint')}
+          isOn={settings.isTrashVisible}
+          onChange={(isTrashVisible) => void updateSettings({ isTrashVisible })}
+        />
+        <SwitchRow
           icon="document-text-outline"
           label={t('permissions.layer.label')}
           hint={t('permissions.layer.hint')}

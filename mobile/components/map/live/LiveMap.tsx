@@ -1,23 +1,28 @@
-import type { ReactElement } from 'react';
+import { SPACING } from '@furrow/theme';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useArrivalVibration, useFlagGuidance } from '../../../hooks/flags/useFlagGuidance';
 import { useLocationState } from '../../../hooks/hunts/live/useLiveState';
-import { useEarlierHuntSources } from '../../../hooks/map/live/useEarlierHuntSources';
+import { useGroundSources } from '../../../hooks/map/live/useGroundSources';
 import { useLiveCamera } from '../../../hooks/map/live/useLiveCamera';
 import { useLiveCoverage } from '../../../hooks/map/live/useLiveCoverage';
 import { useLiveMarkers } from '../../../hooks/map/live/useLiveMarkers';
-import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
-import { usePositionSources } from '../../../hooks/map/live/usePositionSources';
+import { useLivePosition } from '../../../hooks/map/live/useLivePosition';
+import { MAP_BUTTON_SIZE, useMapLayout } from '../../../hooks/map/live/useMapLayout';
 import { useGridLayer } from '../../../hooks/map/useGridLayer';
 import { useMapSettings } from '../../../hooks/map/useMapSettings';
-import { useOverlaySources } from '../../../hooks/overlays/useOverlaySources';
-import { useBoundarySources } from '../../../hooks/permissions/useBoundarySources';
+import { GuidanceCard } from '../../flags/GuidanceCard';
 import { FieldMap } from '../FieldMap';
 import { MapLegend } from '../tools/MapLegend';
 import { MapButtons } from './MapButtons';
+import { ScaleBar } from './ScaleBar';
 
 /** The minimum distance from the top panel to the center of the position dot. */
 const POSITION_CLEARANCE = 28;
+/** From the top panel to the legend, which is below the scale bar. */
+const LEGEND_OFFSET = 40;
+const GUIDANCE_CARD_INSETS = { left: SPACING.md, right: MAP_BUTTON_SIZE + 2 * SPACING.md };
 
 interface LiveMapProps {
   topPanelBottom: number;
@@ -26,30 +31,23 @@ interface LiveMapProps {
 }
 
 export function LiveMap({ topPanelBottom, ...markerProps }: LiveMapProps): ReactElement {
-  const { baseStyle, areEarlierHuntsVisible } = useMapSettings();
-  const { actionRowTop } = useMapLayout();
+  const { baseStyle } = useMapSettings();
+  const { actionRowTop, mapButtonsBottom } = useMapLayout();
   const screenHeight = useWindowDimensions().height;
   // `overflowHeight` extends the map below the screen, which moves its center clear of the panel.
   const overflowHeight = Math.max(0, 2 * (topPanelBottom + POSITION_CLEARANCE) - screenHeight);
   const latestFix = useLocationState((state) => state.latestFix);
-  const { mapRef, ...camera } = useLiveCamera(latestFix);
-  const earlierArea = areEarlierHuntsVisible ? camera.queryArea : null;
+  const { mapRef, queryArea, ...camera } = useLiveCamera(latestFix);
+  const { flag, hasArrived } = useFlagGuidance();
+  const [guidanceCardHeight, setGuidanceCardHeight] = useState(0);
+  const ornamentBottom = flag ? mapButtonsBottom + guidanceCardHeight : actionRowTop;
+  useArrivalVibration();
 
-  const markers = useLiveMarkers(earlierArea);
-  const boundarySources = useBoundarySources();
-  const overlaySources = useOverlaySources(camera.queryArea);
-  const earlierHuntSources = useEarlierHuntSources(earlierArea);
-  const coverage = useLiveCoverage(camera.queryArea);
-  const grid = useGridLayer(camera.queryArea);
-  const positionSources = usePositionSources(latestFix);
-  const sources = [
-    ...boundarySources,
-    ...overlaySources,
-    ...earlierHuntSources,
-    ...coverage.sources,
-    ...grid.sources,
-    ...positionSources,
-  ];
+  const { markers, dotFinds } = useLiveMarkers(queryArea);
+  const groundSources = useGroundSources(queryArea);
+  const coverage = useLiveCoverage(queryArea);
+  const grid = useGridLayer(queryArea);
+  const position = useLivePosition(latestFix);
 
   return (
     <>
@@ -59,18 +57,30 @@ export function LiveMap({ topPanelBottom, ...markerProps }: LiveMapProps): React
           ref={mapRef}
           baseStyle={baseStyle}
           initialCamera={camera.initialCamera}
-          sources={sources}
+          sources={[...groundSources, ...coverage.sources, ...grid.sources, ...position.sources]}
           markers={markers}
-          ornamentInsets={{ bottom: actionRowTop + overflowHeight }}
+          dotFinds={dotFinds}
+          ornamentInsets={{ bottom: ornamentBottom + overflowHeight }}
           onCameraChange={camera.handleCameraChange}
           onTouchChange={camera.handleTouchChange}
         />
       </View>
+      <ScaleBar top={topPanelBottom + SPACING.sm} />
       <MapLegend
         hasHeatmap={coverage.isHeatmap}
         gridStatus={grid.status}
-        ornamentBottom={actionRowTop}
+        insets={{ top: topPanelBottom + LEGEND_OFFSET, left: SPACING.md }}
       />
+      {flag && (
+        <GuidanceCard
+          flag={flag}
+          hasArrived={hasArrived}
+          position={position.currentFix}
+          headingDeg={position.headingDeg}
+          style={{ ...GUIDANCE_CARD_INSETS, bottom: mapButtonsBottom }}
+          onLayout={({ nativeEvent }) => setGuidanceCardHeight(nativeEvent.layout.height)}
+        />
+      )}
       <MapButtons isFollowing={camera.isFollowing} onRecenter={camera.recenterCamera} />
     </>
   );

@@ -18,24 +18,26 @@ export const MapButtons = memo(function MapButtons({
   onRecenter,
 }: MapButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { mapButtonsBottom, isShort } = useMapLayout();
+  const { mapButtonsBottom, areMapButtonsInRow } = useMapLayout();
   const [isLayersSheetVisible, setIsLayersSheetVisible] = useState(false);
 
   return (
     <>
       <View
-        className={mergeClasses('absolute right-3 gap-2', isShort && 'flex-row')}
+        className={mergeClasses('absolute right-3 gap-2', areMapButtonsInRow && 'flex-row')}
         style={{ bottom: mapButtonsBottom }}
       >
         <IconButton
           icon="layers-outline"
           variant="glass"
+          className="border-outline"
           label={t('hunts.live.layers.title')}
           onPress={() => setIsLayersSheetVisible(true)}
         />
         <IconButton
           icon={isFollowing ? 'navigate' : 'navigate-outline'}
           variant="glass"
+          className="border-outline"
           label={t('hunts.live.recenter')}
           onPress={onRecenter}
         />

@@ -1,16 +1,15 @@
-import { HEATMAP_COLORS, SPACING } from '@furrow/theme';
+import { HEATMAP_COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { MapInsets } from '../../../adapters/map/mapView';
 import type { GridStatus } from '../../../hooks/map/useGridLayer';
 import { useMapSettings } from '../../../hooks/map/useMapSettings';
 import { GlassSurface } from '../../ui/GlassSurface';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 
-/** Clears the map's logo and attribution at the bottom left, which must stay visible. */
-const ORNAMENT_CLEARANCE = 36;
 const TEXT_PROPS = { variant: 'caption', color: 'foreground', maxFontSizeMultiplier: 1.3 } as const;
 
 function HeatmapScale(): ReactElement {
@@ -30,11 +29,7 @@ function HeatmapScale(): ReactElement {
             className="min-w-6 items-center rounded-md px-1 py-0.5"
             style={{ backgroundColor }}
           >
-            <Text
-              {...TEXT_PROPS}
-              color={index === 0 ? 'foreground' : 'background'}
-              className="font-bold"
-            >
+            <Text {...TEXT_PROPS} color="background" className="font-bold">
               {index === HEATMAP_COLORS.length - 1
                 ? t('map.tools.heatmap.maxPassCount', { passCount: index + 1 })
                 : index + 1}
@@ -66,24 +61,21 @@ function GridScale({ isDrawn }: { isDrawn: boolean }): ReactElement {
 interface MapLegendProps {
   hasHeatmap: boolean;
   gridStatus?: GridStatus;
-  /** The map's `ornamentInsets.bottom`. */
-  ornamentBottom: number;
-  side?: 'left' | 'right';
+  /** Points from the map's edges. The logo and attribution, at the bottom left, must stay visible. */
+  insets: Partial<MapInsets>;
 }
 
 export function MapLegend({
   hasHeatmap,
   gridStatus = 'off',
-  ornamentBottom,
-  side = 'left',
+  insets,
 }: MapLegendProps): ReactElement | null {
   if (!hasHeatmap && gridStatus === 'off') return null;
 
-  const bottom = ornamentBottom + (side === 'left' ? ORNAMENT_CLEARANCE : SPACING.xs);
   return (
     <GlassSurface
       className="pointer-events-none absolute max-w-[58%] gap-1.5 rounded-row px-2.5 py-2"
-      style={{ bottom, [side]: SPACING.md }}
+      style={insets}
     >
       {hasHeatmap && <HeatmapScale />}
       {gridStatus !== 'off' && <GridScale isDrawn={gridStatus === 'drawn'} />}

@@ -30,6 +30,7 @@ export function MeasureTool(): ReactElement {
       initialCamera={initialCamera}
       sources={[...boundarySources, ...trailSources]}
       onClose={goBack}
+      onLoopClose={() => setShape('polygon')}
     >
       <PreciseFigure drawing={drawing} />
       <SegmentedControl

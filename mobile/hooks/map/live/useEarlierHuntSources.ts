@@ -1,18 +1,16 @@
-import { decodeSimplifiedTrack, hasPosition } from '@furrow/core';
+import { decodeSimplifiedTrack } from '@furrow/core';
 import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
-import { shallow, useShallow } from 'zustand/shallow';
+import { shallow } from 'zustand/shallow';
 
 import type { MapSource } from '../../../adapters/map/mapSource';
-import { buildEarlierFlagsSource } from '../../../utils/map/pointSources';
 import type { QueryArea } from '../../../utils/map/queryArea';
 import { buildFaintTrailSource } from '../../../utils/map/trailSources';
 import { useRecords } from '../../useRecords';
 import { useAccount } from '../../useServices';
 
-/** The faint trails and flags of the finished hunts in `area`. */
+/** The faint trails of the finished hunts in `area`. */
 export function useEarlierHuntSources(area: QueryArea | null): MapSource[] {
-  const { huntService, stores } = useAccount();
+  const { huntService } = useAccount();
   const allHunts = useRecords('hunt');
   // Not a store selector, which would search every hunt again on each fix.
   const nearbyHunts = useMemo(
@@ -22,16 +20,11 @@ export function useEarlierHuntSources(area: QueryArea | null): MapSource[] {
   // Keeps the array's identity for the same hunts, so that the map does not reload their trails.
   const [hunts, setHunts] = useState(nearbyHunts);
   if (!shallow(hunts, nearbyHunts)) setHunts(nearbyHunts);
-  const flags = useStore(
-    stores.flag,
-    useShallow(({ getByHuntId }) => hunts.flatMap(({ id }) => getByHuntId(id))),
-  );
 
   const trailSource = useMemo(() => {
     const segments = hunts.flatMap(({ simplifiedTrack }) => decodeSimplifiedTrack(simplifiedTrack));
     return buildFaintTrailSource('earlier-trails', segments);
   }, [hunts]);
-  const flagSource = useMemo(() => buildEarlierFlagsSource(flags.filter(hasPosition)), [flags]);
 
-  return hunts.length > 0 ? [trailSource, flagSource] : [];
+  return hunts.length > 0 ? [trailSource] : [];
 }

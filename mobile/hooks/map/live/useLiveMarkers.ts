@@ -1,31 +1,46 @@
-import { hasPosition, type Flag } from '@furrow/core';
+import { isTrash, type Find } from '@furrow/core';
 import { useMemo } from 'react';
 
+import type { PlacedFind } from '../../../utils/map/findDots';
+import { selectEarlierFinds, selectLiveFlags } from '../../../utils/map/liveMarkers';
 import { buildMapMarkers } from '../../../utils/map/mapMarkers';
 import type { MapMarker } from '../../../utils/map/markerStacks';
-import { isInQueryArea, type QueryArea } from '../../../utils/map/queryArea';
+import type { QueryArea } from '../../../utils/map/queryArea';
 import { useRecordingState } from '../../hunts/live/useLiveState';
+import { useRecords } from '../../useRecords';
 import { useAccount } from '../../useServices';
 import { useVisibleSnapshot } from '../../useVisibleSnapshot';
+import { useMapSettings } from '../useMapSettings';
 
-const NO_FLAGS: readonly Flag[] = [];
+const NO_FINDS: readonly Find[] = [];
 
-/** The finds and flags of the hunt in progress. Between hunts, the finds in `earlierArea`. */
-export function useLiveMarkers(earlierArea: QueryArea | null): MapMarker[] {
-  const { find: findStore, flag: flagStore } = useAccount().stores;
+interface LiveMarkers {
+  markers: MapMarker[];
+  dotFinds: PlacedFind[];
+}
+
+/** Markers for the hunt in progress and for open flags, and dots for the earlier finds in `area`. */
+export function useLiveMarkers(area: QueryArea | null): LiveMarkers {
+  const findStore = useAccount().stores.find;
+  const { areEarlierHuntsVisible, isTrashVisible } = useMapSettings();
   const huntId = useRecordingState((state) => state.huntId);
-  const finds = useVisibleSnapshot(findStore.subscribe, () =>
-    huntId ? findStore.getState().getByHuntId(huntId) : findStore.getState().getAll(),
-  );
-  const flags = useVisibleSnapshot(flagStore.subscribe, () =>
-    huntId ? flagStore.getState().getByHuntId(huntId) : NO_FLAGS,
+  const allFinds = useRecords('find');
+  const allFlags = useRecords('flag');
+  const huntFinds = useVisibleSnapshot(findStore.subscribe, () =>
+    huntId ? findStore.getState().getByHuntId(huntId) : NO_FINDS,
   );
 
-  return useMemo(() => {
-    if (huntId) return buildMapMarkers([...finds, ...flags]);
-    if (!earlierArea) return [];
-    return buildMapMarkers(
-      finds.filter((find) => hasPosition(find) && isInQueryArea(find, earlierArea)),
-    );
-  }, [earlierArea, finds, flags, huntId]);
+  const markers = useMemo(() => {
+    const finds = huntFinds.filter((find) => isTrashVisible || !isTrash(find));
+    return buildMapMarkers([...finds, ...selectLiveFlags(allFlags, huntId, area)]);
+  }, [allFlags, area, huntFinds, huntId, isTrashVisible]);
+  const dotFinds = useMemo(
+    () =>
+      area && areEarlierHuntsVisible
+        ? selectEarlierFinds(allFinds, huntId, area, isTrashVisible)
+        : [],
+    [allFinds, area, areEarlierHuntsVisible, huntId, isTrashVisible],
+  );
+
+  return { markers, dotFinds };
 }

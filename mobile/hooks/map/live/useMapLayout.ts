@@ -1,10 +1,11 @@
 import { SPACING } from '@furrow/theme';
 import { useWindowDimensions } from 'react-native';
 
+import { useFlagGuidance } from '../../flags/useFlagGuidance';
 import { useBottomInset } from '../../useBottomInset';
 
 const ACTION_ROW_HEIGHT = 64;
-const MAP_BUTTON_HEIGHT = 48;
+export const MAP_BUTTON_SIZE = 48;
 const MIN_REGULAR_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 700;
 const MIN_WIDTH_FOR_ACTION_ICONS = 280;
@@ -17,6 +18,7 @@ interface MapLayout {
   toastBottom: number;
   isNarrow: boolean;
   isShort: boolean;
+  areMapButtonsInRow: boolean;
   hasActionIcons: boolean;
 }
 
@@ -26,13 +28,16 @@ export function useMapLayout(): MapLayout {
   const actionRowTop = useBottomInset() + ACTION_ROW_HEIGHT;
   const mapButtonsBottom = actionRowTop + SPACING.md;
   const isShort = height < MIN_REGULAR_HEIGHT;
-  const mapButtonRowCount = isShort ? 1 : 2;
+  const hasGuidanceCard = useFlagGuidance().flag !== null;
+  const areMapButtonsInRow = isShort && !hasGuidanceCard;
+  const mapButtonRowCount = areMapButtonsInRow ? 1 : 2;
   return {
     actionRowTop,
     mapButtonsBottom,
-    toastBottom: mapButtonsBottom + mapButtonRowCount * (MAP_BUTTON_HEIGHT + SPACING.sm),
+    toastBottom: mapButtonsBottom + mapButtonRowCount * (MAP_BUTTON_SIZE + SPACING.sm),
     isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
     isShort,
+    areMapButtonsInRow,
     hasActionIcons: width / fontScale >= MIN_WIDTH_FOR_ACTION_ICONS,
   };
 }

@@ -118,17 +118,4 @@ export const hunts = {
     listTitle: '{{markerCount}} at this spot',
     viewFind: 'View find',
   },
-  flag: {
-    title: 'Flag',
-    position: 'Position',
-    note: 'Note',
-    notePlaceholder: 'A deep signal, a spot to come back to…',
-    saveNote: 'Save note',
-    noteSaved: 'Note saved',
-    logAsFind: 'Log as find',
-    delete: 'Delete flag',
-    deleteTitle: 'Delete this flag?',
-    deleteMessage: 'Its position and note are deleted for good.',
-    deleted: 'Flag deleted',
-  },
 } as const;

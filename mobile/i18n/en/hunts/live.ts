@@ -60,11 +60,6 @@ export const live = {
     keepGoing: 'Keep going',
     stayPaused: 'Stay paused',
   },
-  flag: {
-    action: 'Flag',
-    saved: 'Spot flagged',
-    noFix: 'Not flagged: there’s no good GPS position right now. Try again in a moment.',
-  },
   recenter: 'Re-center map',
   layers: {
     title: 'Map layers',

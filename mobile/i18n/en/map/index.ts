@@ -6,7 +6,15 @@ export const map = {
   drawing,
   findMarker: 'Find marker {{findNumber}}: {{name}}',
   unnumberedFindMarker: 'Find marker: {{name}}',
-  flagMarker: 'Flag marker',
-  flagMarkerWithNote: 'Flag marker: {{note}}',
+  flagMarker: 'Flag marker {{flagNumber}}',
+  dugFlagMarker: 'Flag marker {{flagNumber}}, dug',
+  flagMarkerWithNote: 'Flag marker {{flagNumber}}: {{note}}',
   markerStack: '{{label}}, and {{hiddenCount}} more here',
+  scale: 'Map scale: {{length}}',
+  trash: {
+    action: 'Trash',
+    saved: 'Trash logged · {{itemCount}} this hunt',
+    layer: 'Trash',
+    layerHint: 'See where you dug it',
+  },
 } as const;

@@ -5,7 +5,8 @@ export const tools = {
     hint: 'Passes in your live hunt',
     passes: 'Passes',
     maxPassCount: '{{passCount}}+',
-    legend: 'Heatmap legend: from dark for one pass to bright for four or more',
+    legend:
+      'Heatmap legend: yellow for one pass, orange for two, red for three and magenta for four or more',
   },
   grid: {
     title: 'Grid',

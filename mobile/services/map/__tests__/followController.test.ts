@@ -129,3 +129,19 @@ test('cancels the timeout when disposed', () => {
 
   expect(moveCamera).not.toHaveBeenCalled();
 });
+
+test('does not move for a fix within 2 m of the center', () => {
+  const { controller, moveCamera } = createTestController();
+
+  controller.setPosition({ lat: 52.000015, lon: -1 });
+
+  expect(moveCamera).not.toHaveBeenCalled();
+});
+
+test('moves once short steps add up to 2 m', () => {
+  const { controller, moveCamera } = createTestController();
+
+  for (const lat of [52.00001, 52.00002, 52.00003]) controller.setPosition({ lat, lon: -1 });
+
+  expect(moveCamera.mock.calls).toEqual([[{ center: { lat: 52.00002, lon: -1 } }]]);
+});

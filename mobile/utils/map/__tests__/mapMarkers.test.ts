@@ -3,23 +3,26 @@ import { expect, test } from 'vitest';
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { buildMapMarkers } from '../mapMarkers';
 
-const FLAG = { id: 'flag', lat: 52, lon: -1, note: null };
+const FLAG = { id: 'flag', lat: 52, lon: -1, note: null, flagNumber: 3, closedAt: null };
+const DUG_FLAG = { ...FLAG, id: 'dugFlag', closedAt: '2027-01-02T09:00:00.000Z' };
 
-test('orders finds before flags, and flags before trash', () => {
+test('orders open flags, then finds, dug flags and trash', () => {
   const events = [
-    buildFindInput({ category: 'trash' }),
+    buildFindInput({ id: 'trash', category: 'trash' }),
+    DUG_FLAG,
+    buildFindInput({ id: 'coin', category: 'coin' }),
     FLAG,
-    buildFindInput({ category: 'coin' }),
   ];
 
-  expect(buildMapMarkers(events).map(({ glyph }) => glyph)).toEqual(['coin', 'flag', 'trash']);
+  expect(buildMapMarkers(events).map(({ id }) => id)).toEqual(['flag', 'coin', 'dugFlag', 'trash']);
 });
 
 test.each([
   ['Find marker 7: Groat', buildFindInput({ findNumber: 7, title: 'Groat' })],
   ['Find marker 7: Relic', buildFindInput({ findNumber: 7, title: '', category: 'relic' })],
-  ['Flag marker', FLAG],
-  ['Flag marker: Deep signal', { ...FLAG, note: 'Deep signal' }],
+  ['Flag marker 3', FLAG],
+  ['Flag marker 3, dug', DUG_FLAG],
+  ['Flag marker 3: Deep signal', { ...FLAG, note: 'Deep signal' }],
 ])('labels a marker "%s"', (expectedLabel, event) => {
   const [marker] = buildMapMarkers([event]);
 

@@ -1,30 +1,54 @@
 import { describe, expect, test } from 'vitest';
 
 import { isGridLegible } from '../gridSource';
-import { buildChunkedHeatmapSources, buildHeatmapSource } from '../heatmapSources';
+import { buildChunkedHeatmapSources, buildHeatmapSources } from '../heatmapSources';
 import { getFrameBounds } from '../mercator';
 
-function buildCell({ passCount = 1, lon = 0 }) {
+function buildCell({ passCount = 1, column = 0, row = 0, lon = column * 0.00002 }) {
   const corners = [
     { lat: 0, lon },
     { lat: 0, lon: lon + 0.00002 },
     { lat: 0.00002, lon: lon + 0.00002 },
     { lat: 0.00002, lon },
   ];
-  return { regionIndex: 0, column: 0, row: 0, passCount, corners };
+  return { regionIndex: 0, column, row, passCount, corners };
 }
 
 describe('heatmap sources', () => {
   test.each([
-    [1, '#6B4A1C'],
-    [2, '#C98A24'],
-    [3, '#FFC24B'],
-    [4, '#FFF1BD'],
-    [9, '#FFF1BD'],
+    [1, '#FFD84D'],
+    [2, '#FF9A2E'],
+    [3, '#FF5C47'],
+    [4, '#EE55E0'],
+    [9, '#EE55E0'],
   ])('colors a cell with %d passes %s', (passCount, color) => {
-    const source = buildHeatmapSource('heatmap', [buildCell({ passCount })]);
+    const [source] = buildHeatmapSources([buildCell({ passCount })]);
 
     expect(source.data).toMatchObject({ features: [{ properties: { color } }] });
+  });
+
+  test('merges adjacent cells of one row and color into one rectangle', () => {
+    const [source] = buildHeatmapSources([2, 0, 1].map((column) => buildCell({ column })));
+
+    expect(
+      source.data.features[0].geometry.coordinates.map(([ring]) => ring.map(([lon]) => lon)),
+    ).toEqual([[0, 0.00006, 0.00006, 0, 0]]);
+  });
+
+  test('keeps the gap between two cells of one row', () => {
+    const [source] = buildHeatmapSources([0, 2].map((column) => buildCell({ column })));
+
+    expect(source.data.features[0].geometry.coordinates).toHaveLength(2);
+  });
+
+  test('limits a source to 200 polygons', () => {
+    const sources = buildHeatmapSources(
+      Array.from({ length: 450 }, (_, row) => buildCell({ row })),
+    );
+
+    expect(sources.map(({ data }) => data.features[0].geometry.coordinates.length)).toEqual([
+      200, 200, 50,
+    ]);
   });
 
   test('omits a chunk outside the bounding box', () => {

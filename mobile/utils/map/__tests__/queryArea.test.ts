@@ -1,7 +1,7 @@
 import { getBoundingBoxAround, offsetPosition } from '@furrow/core';
 import { expect, test } from 'vitest';
 
-import { getQueryArea } from '../queryArea';
+import { filterByArea, getQueryArea } from '../queryArea';
 
 function buildViewport({ eastM = 0, zoom = 18 } = {}) {
   const center = offsetPosition({ lat: 52, lon: -1 }, { eastM, northM: 0 });
@@ -30,4 +30,12 @@ test('shrinks the area after zooming in', () => {
 
 test('has no area when zoomed far out', () => {
   expect(getQueryArea(null, buildViewport({ zoom: 9 }))).toBeNull();
+});
+
+test('selects the records on both sides of the antimeridian', () => {
+  const records = [179.5, -179.5, 0, null].map((lon) => ({ lat: lon === null ? null : 0, lon }));
+
+  expect(filterByArea(records, { bbox: [179, -1, -179, 1] }).map(({ lon }) => lon)).toEqual([
+    179.5, -179.5,
+  ]);
 });

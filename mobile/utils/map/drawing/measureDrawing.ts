@@ -22,6 +22,10 @@ export interface DrawingMeasurement {
   crossings: readonly Position[];
 }
 
+export function canCloseLoop(shape: DrawingShape, vertices: readonly Position[]): boolean {
+  return shape === 'line' && vertices.length >= 3;
+}
+
 export function measureDrawing(
   shape: DrawingShape,
   vertices: readonly Position[],

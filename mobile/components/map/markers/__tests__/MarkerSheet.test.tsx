@@ -7,8 +7,9 @@ import { MarkerSheet } from '../MarkerSheet';
 
 async function renderFlagSheet({ utcOffsetMinutes = 0 } = {}) {
   const app = await createRecordingApp();
-  await app.account.repository.updateRecord('hunt', app.hunt.id, { utcOffsetMinutes });
-  const { id } = await app.account.flagService.createFlag(app.hunt.id, buildFix(app));
+  const { id } = await app.account.flagService.createFlag(app.hunt.id, buildFix(app), {
+    utcOffsetMinutes,
+  });
   const onClose = jest.fn();
   await renderComponent(app, () => <MarkerSheet markerIds={[id]} onClose={onClose} />);
   await advanceTimers(400);

@@ -1,0 +1,22 @@
+import type { MapSource } from '../../../adapters/map/mapSource';
+import type { QueryArea } from '../../../utils/map/queryArea';
+import { useRecordingState } from '../../hunts/live/useLiveState';
+import { useOverlaySources } from '../../overlays/useOverlaySources';
+import { useBoundarySources } from '../../permissions/useBoundarySources';
+import { useSiteBoundarySources } from '../../sites/useSiteBoundarySources';
+import { useRecord } from '../../useRecords';
+import { useMapSettings } from '../useMapSettings';
+import { useEarlierHuntSources } from './useEarlierHuntSources';
+
+/** What lies below the hunt in progress: overlays, boundaries and the ground searched earlier. */
+export function useGroundSources(area: QueryArea | null): MapSource[] {
+  const { areEarlierHuntsVisible } = useMapSettings();
+  const huntId = useRecordingState((state) => state.huntId);
+  const siteId = useRecord('hunt', huntId)?.siteId ?? null;
+  return [
+    ...useOverlaySources(area),
+    ...useSiteBoundarySources(siteId),
+    ...useBoundarySources(),
+    ...useEarlierHuntSources(areEarlierHuntsVisible ? area : null),
+  ];
+}
