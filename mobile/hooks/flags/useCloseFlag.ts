@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ToastOptions } from '../../store/toastStore';
 import { playHaptic } from '../../utils/haptics';
 import { useAsyncAction } from '../useAsyncAction';
-import { useAccount } from '../useServices';
+import { useAccount, useAdapters } from '../useServices';
 
 /** The outcomes that need no form. */
 export type QuickOutcome = Exclude<FlagOutcome, 'find'>;
@@ -12,6 +12,7 @@ export type QuickOutcome = Exclude<FlagOutcome, 'find'>;
 /** Returns a function that closes `flag` and resolves to the toast that confirms and undoes it. */
 export function useCloseFlag(): (flag: Flag, outcome: QuickOutcome) => Promise<ToastOptions> {
   const { t } = useTranslation();
+  const { clock } = useAdapters();
   const { findService, flagService, recordingService } = useAccount();
   const [undoOutcome] = useAsyncAction(
     'undoFlagOutcome',
@@ -24,8 +25,8 @@ export function useCloseFlag(): (flag: Flag, outcome: QuickOutcome) => Promise<T
 
   /** The trash joins the hunt in progress, or else the hunt that placed the flag. */
   async function logTrash({ id, huntId, siteId, lat, lon, accuracyM }: Flag): Promise<string> {
-    const currentHuntId = recordingService.store.getState().huntId;
-    const input = { huntId: currentHuntId ?? huntId, siteId, lat, lon, accuracyM };
+    const currentHunt = recordingService.findHuntAt(clock.getNowMs());
+    const input = { huntId: currentHunt?.id ?? huntId, siteId, lat, lon, accuracyM };
     return (await findService.logTrash(input, id)).id;
   }
 

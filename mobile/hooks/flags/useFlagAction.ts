@@ -16,7 +16,7 @@ export function useFlagAction(huntId: string): () => Promise<void> {
   const [undoFlag] = useAsyncAction('undoFlag', flagService.deleteFlag);
 
   const [flagPosition] = useAsyncAction('createFlag', async () => {
-    const position = locationService.getCurrentFix();
+    const position = locationService.getItemPosition();
     if (!position || position.accuracyM > MAX_FLAG_ACCURACY_M) {
       playHaptic('error');
       showToast({ kind: 'error', message: t('flags.noFix') });

@@ -14,7 +14,7 @@ export function useTrashAction(huntId: string): () => Promise<void> {
   const [undoTrash] = useAsyncAction('undoTrash', findService.undoFind);
 
   const [logTrash] = useAsyncAction('logTrash', async () => {
-    const trash = await findService.logTrash({ huntId, ...locationService.getCurrentFix() });
+    const trash = await findService.logTrash({ huntId, ...locationService.getItemPosition() });
     const { itemCount } = computeTrashTotals(stores.find.getState().getByHuntId(huntId), []);
     playHaptic('success');
     showToast({

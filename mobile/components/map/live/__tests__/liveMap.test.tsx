@@ -16,6 +16,22 @@ import {
 
 const TRAIL_END = offsetPosition(FIELD_ORIGIN, { eastM: 0, northM: 30 });
 
+test.each([
+  ['Flag', 'flag'],
+  ['Trash', 'find'],
+])('%s during a 300 m jump stores the position on the trail', async (buttonName, entity) => {
+  const app = await createRecordingApp();
+  await walkNorth(app, { distanceM: 30 });
+  app.adapters.clock.advanceBy(1000);
+  await deliverFix(app, { eastM: 300, northM: 30 });
+  await renderLiveMap(app);
+
+  await pressButton(buttonName);
+
+  const [record] = app.account.stores[entity].getState().getAll();
+  expect(getDistanceM(record, TRAIL_END)).toBeLessThan(1);
+});
+
 test('counts trash without a fix', async () => {
   const app = await createRecordingApp();
   await renderLiveMap(app);
