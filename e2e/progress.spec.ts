@@ -9,18 +9,20 @@ test('acceptance 10: the third finished hunt shows the rating prompt, and the fo
 }) => {
   const ratingPrompt = page.getByRole('alertdialog', { name: 'Enjoying Furrow?' });
   await preview.startAs('new');
-  await recordFinishedHunt(preview, [{ walkM: 10 }]);
+  await recordFinishedHunt(preview, [{ walkM: 30 }]);
   // The prompt waits until no toast is open, and the stopped clock closes none.
   await phone.getByText('Badge earned: First Furrow').click();
-  await recordFinishedHunt(preview, [{ walkM: 10 }]);
+  await recordFinishedHunt(preview, [{ walkM: 30 }]);
 
   await startHunt(phone);
+  await preview.walkMeters(30);
   await endHunt(phone);
   await expect(ratingPrompt).toBeVisible();
   await preview.answerPrompt('Not now');
 
   await phone.getByRole('button', { name: 'Close summary' }).click();
   await startHunt(phone);
+  await preview.walkMeters(30);
   await endHunt(phone);
   await expect(phone.getByRole('button', { name: 'View hunt' })).toBeVisible();
 
@@ -37,7 +39,7 @@ test.describe('the badge for a first hunt', () => {
   test.beforeEach(async ({ preview, phone }) => {
     await preview.startAs('new', { route: '/progress' });
     await phone.getByText('Your season starts here').waitFor();
-    await recordFinishedHunt(preview, [{ walkM: 10 }]);
+    await recordFinishedHunt(preview, [{ walkM: 30 }]);
   });
 
   test('is announced', async ({ phone }) => {

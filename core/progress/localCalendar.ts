@@ -28,3 +28,7 @@ export function formatLocalMonth(time: LocalTime, monthOffset = 0): string {
   const monthStartMs = Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + monthOffset);
   return new Date(monthStartMs).toISOString().slice(0, 'YYYY-MM'.length);
 }
+
+export function formatLocalDate(time: LocalTime): string {
+  return new Date(getWallClockMs(time)).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}

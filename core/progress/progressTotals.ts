@@ -1,27 +1,37 @@
-import { computeTrashTotals, type TrashTotals } from '../finds';
-import type { Find, Hunt } from '../records';
+import { computeTrashTotals, countFinds, type TrashTotals } from '../finds';
+import { getDurationSeconds } from '../hunts';
+import type { Find, FindCategory, FindMaterial, Hunt } from '../records';
+import { isFinishedHunt } from './countedHunts';
+import { groupBy } from './groupBy';
+
+interface FindCount<Value> {
+  value: Value;
+  findCount: number;
+}
 
 export interface ProgressTotals {
   huntCount: number;
-  recordedSeconds: number;
+  durationSeconds: number;
   activeSeconds: number;
   distanceM: number;
   /** The sum of each hunt's area, so ground that two hunts covered counts twice. */
   areaM2: number;
-  /** Includes trash. */
+  /** `findCount`, `categoryCounts` and `materialCounts` exclude trash. */
   findCount: number;
+  categoryCounts: FindCount<FindCategory>[];
+  materialCounts: FindCount<FindMaterial | null>[];
   trash: TrashTotals;
-  unweighedTrashCount: number;
 }
 
-export function isFinishedHunt({ status }: Pick<Hunt, 'status'>): boolean {
-  return status === 'finished';
-}
-
-/** Excludes pauses, drives and losses of signal. */
-export function getRecordedSeconds(hunt: Pick<Hunt, 'activeSeconds' | 'idleSeconds'>): number {
-  // `idleSeconds` is capped, because a hunt that was never ended accumulates hours of it.
-  return hunt.activeSeconds + Math.min(hunt.idleSeconds, hunt.activeSeconds);
+/** The most frequent value first. */
+function countFindsBy<Value>(
+  finds: readonly Find[],
+  getValue: (find: Find) => Value,
+): FindCount<Value>[] {
+  return [...groupBy(finds, getValue)]
+    .map(([value, group]) => ({ value, findCount: countFinds(group) }))
+    .filter(({ findCount }) => findCount > 0)
+    .sort((first, second) => second.findCount - first.findCount);
 }
 
 /** An unfinished hunt is excluded, but its finds count. */
@@ -37,12 +47,13 @@ export function computeProgressTotals(
 
   return {
     huntCount: finishedHunts.length,
-    recordedSeconds: sumHunts(getRecordedSeconds),
+    durationSeconds: sumHunts(getDurationSeconds),
     activeSeconds: sumHunts((hunt) => hunt.activeSeconds),
     distanceM: sumHunts((hunt) => hunt.distanceM),
     areaM2: sumHunts((hunt) => hunt.areaM2),
-    findCount: finds.length,
-    trash: computeTrashTotals(finds),
-    unweighedTrashCount: finds.filter((find) => find.category === 'trash' && !find.weightKg).length,
+    findCount: countFinds(finds),
+    categoryCounts: countFindsBy(finds, ({ category }) => category),
+    materialCounts: countFindsBy(finds, ({ material }) => material),
+    trash: computeTrashTotals(finds, finishedHunts),
   };
 }

@@ -1,7 +1,7 @@
 import type { Hunt } from '../records';
 import { sortByTime } from '../time';
+import { isFinishedHunt } from './countedHunts';
 import { getLocalWeekIndex, getStartTime, type LocalTime } from './localCalendar';
-import { isFinishedHunt } from './progressTotals';
 
 interface HuntWeek {
   weekIndex: number;

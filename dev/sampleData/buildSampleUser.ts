@@ -5,6 +5,7 @@ import {
   getPhotoKey,
   getTrackKey,
   HUNT_DEFAULTS,
+  isTrash,
   MS_PER_DAY,
   type AccurateFix,
   type Payload,
@@ -12,16 +13,25 @@ import {
 } from '@furrow/core';
 
 import { createRandomSource, type RandomSource } from '../simulation/randomSource';
-import { COMMON_FINDS, FLAG_NOTES, TRASH_FINDS, type FindTemplate } from './findCatalog';
+import {
+  COMMON_FINDS,
+  FLAG_NOTES,
+  TARGET_ID_RANGES,
+  TRASH_FINDS,
+  type FindTemplate,
+} from './findCatalog';
 import { drawFindPhoto, type PhotoSubject } from './photos/drawFindPhoto';
 import { recordTrack } from './recordTrack';
-import { buildSamplePermissions, getSamplePermissionId } from './samplePermissions';
+import { buildSamplePermissions, getGrantedPermissionId } from './samplePermissions';
+import { buildSampleSites, getSampleSiteId } from './sampleSites';
 import { SEASON_PLAN, type HuntPlan } from './seasonPlan';
 import { simulateSampleHunt } from './simulateSampleHunt';
 
 const SEED = 1279;
 const DIG_OUTCOMES = ['trash', 'trash', 'trash', 'find', 'find', 'find', 'find', 'flag'] as const;
+const DUG_FLAG_FRACTION = 0.85;
 const QUICK_FIND: FindTemplate = { category: 'other', title: '' };
+const DETECTORS = { pasture: '13″ coil, Deep program', cultivated: '9″ coil, Fast program' };
 
 /** Keys are media keys. */
 interface SampleUser {
@@ -32,7 +42,7 @@ interface SampleUser {
 
 type Findspot = Pick<
   Payload<'flag'>,
-  'lat' | 'lon' | 'accuracyM' | 'huntId' | 'source' | 'createdAt' | 'utcOffsetMinutes'
+  'lat' | 'lon' | 'accuracyM' | 'huntId' | 'siteId' | 'source' | 'createdAt' | 'utcOffsetMinutes'
 >;
 
 function createSeededUuid(random: RandomSource): string {
@@ -41,10 +51,15 @@ function createSeededUuid(random: RandomSource): string {
   );
 }
 
-function buildFindspot(huntId: string, { recordedAtMs, ...position }: AccurateFix): Findspot {
+function buildFindspot(
+  huntId: string,
+  siteId: string,
+  { recordedAtMs, ...position }: AccurateFix,
+): Findspot {
   return {
     ...position,
     huntId,
+    siteId,
     source: 'phone',
     createdAt: formatTimestamp(recordedAtMs),
     utcOffsetMinutes: 0,
@@ -57,7 +72,7 @@ export function buildSampleUser(nowMs: number): SampleUser {
   const recordingDeviceId = createSeededUuid(random);
   const user: SampleUser = { records: [], trackTextsByKey: {}, photoSvgsByKey: {} };
   let lastFindNumber = 0;
-  let lastFlagNumber = 0;
+  const flagCountsBySiteId = new Map<string | null, number>();
 
   function buildVersion(updatedAt: string): Omit<SyncRecord, 'entity' | 'payload'> {
     return { id: createSeededUuid(random), updatedAt, deletedAt: null };
@@ -72,13 +87,16 @@ export function buildSampleUser(nowMs: number): SampleUser {
 
   function addFind(findspot: Findspot, { photoSubjects = [], ...details }: FindTemplate): void {
     const needsCompletion = findspot.source === 'watch';
-    const hasDepth = details.category !== 'trash' && !needsCompletion;
-    lastFindNumber += 1;
+    const hasDepth = !isTrash(details) && !needsCompletion;
+    if (!isTrash(details)) lastFindNumber += 1;
+    const targetId = details.material && random.getInteger(...TARGET_ID_RANGES[details.material]);
     const payload: Payload<'find'> = {
       ...FIND_DEFAULTS,
       ...details,
       ...findspot,
-      findNumber: lastFindNumber,
+      findNumber: isTrash(details) ? null : lastFindNumber,
+      detectorReading: targetId ? String(targetId) : null,
+      region: 'england-wales',
       depthCm: hasDepth ? random.getInteger(6, 24) : null,
       photoKeys: photoSubjects.map(addPhoto),
       needsCompletion,
@@ -86,17 +104,19 @@ export function buildSampleUser(nowMs: number): SampleUser {
     user.records.push({ ...buildVersion(findspot.createdAt), entity: 'find', payload });
   }
 
-  function addRandomDig(findspot: Findspot): void {
+  function addFlag(findspot: Findspot, details: Partial<Payload<'flag'>>): void {
+    const flagNumber = (flagCountsBySiteId.get(findspot.siteId) ?? 0) + 1;
+    flagCountsBySiteId.set(findspot.siteId, flagNumber);
+    const payload = { ...FLAG_DEFAULTS, ...findspot, flagNumber, ...details };
+    user.records.push({ ...buildVersion(findspot.createdAt), entity: 'flag', payload });
+  }
+
+  function addRandomDig(findspot: Findspot, huntEndedAt: string): void {
     const outcome = random.pickItem(DIG_OUTCOMES);
     if (outcome === 'flag') {
-      lastFlagNumber += 1;
-      const payload = {
-        ...FLAG_DEFAULTS,
-        ...findspot,
-        flagNumber: lastFlagNumber,
-        note: random.pickItem(FLAG_NOTES),
-      };
-      user.records.push({ ...buildVersion(findspot.createdAt), entity: 'flag', payload });
+      const note = random.pickItem(FLAG_NOTES);
+      const isDug = random.getFloat(0, 1) < DUG_FLAG_FRACTION;
+      addFlag(findspot, isDug ? { note, closedAt: huntEndedAt, outcome: 'nothing' } : { note });
     } else {
       addFind(findspot, random.pickItem(outcome === 'trash' ? TRASH_FINDS : COMMON_FINDS));
     }
@@ -109,13 +129,17 @@ export function buildSampleUser(nowMs: number): SampleUser {
     const { trackText, summary } = recordTrack(fixes);
     const endedAt = formatTimestamp(fixes.at(-1)?.recordedAtMs ?? startedAtMs);
     const version = buildVersion(endedAt);
+    const siteId = getSampleSiteId(plan.field);
     const payload: Payload<'hunt'> = {
       ...HUNT_DEFAULTS,
       ...summary,
       trackKey: getTrackKey(version.id),
+      siteId,
       siteName: plan.field.name,
+      detectorDescription: DETECTORS[plan.field.landUse === 'pasture' ? 'pasture' : 'cultivated'],
+      trashKg: plan.trashKg ?? null,
       notes: plan.notes ?? '',
-      permissionId: getSamplePermissionId(plan.field),
+      permissionId: getGrantedPermissionId(plan.field),
       status: 'finished',
       startedAt: formatTimestamp(startedAtMs),
       endedAt,
@@ -125,18 +149,20 @@ export function buildSampleUser(nowMs: number): SampleUser {
     user.records.push({ ...version, entity: 'hunt', payload });
     user.trackTextsByKey[payload.trackKey] = trackText;
 
+    const note = plan.openFlagNote;
     const notableDigIndex = random.getInteger(0, digFixes.length - 1);
     const otherFixes = digFixes.filter((_fix, index) => index !== notableDigIndex);
     const quickFixes = otherFixes.slice(otherFixes.length - (plan.quickFindCount ?? 0));
     for (const [index, fix] of digFixes.entries()) {
-      const findspot = buildFindspot(version.id, fix);
+      const findspot = buildFindspot(version.id, siteId, fix);
       if (plan.notableFind && index === notableDigIndex) addFind(findspot, plan.notableFind);
       else if (quickFixes.includes(fix)) addFind({ ...findspot, source: 'watch' }, QUICK_FIND);
-      else addRandomDig(findspot);
+      else if (note && fix === otherFixes[0]) addFlag(findspot, { note });
+      else addRandomDig(findspot, endedAt);
     }
   }
 
   SEASON_PLAN.forEach(addHunt);
-  user.records.push(...buildSamplePermissions(nowMs));
+  user.records.push(...buildSamplePermissions(nowMs), ...buildSampleSites(nowMs));
   return user;
 }

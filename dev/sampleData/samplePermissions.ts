@@ -4,6 +4,7 @@ import {
   getLocalDate,
   MS_PER_DAY,
   PERMISSION_DEFAULTS,
+  type Boundary,
   type Payload,
   type SyncRecord,
 } from '@furrow/core';
@@ -12,7 +13,7 @@ import { getCellCorners, toPosition } from '../map/farmGrid';
 import { HEADLAND_FRACTION, SAMPLE_FIELDS, type SampleField } from '../map/sampleFields';
 
 const TIME_ZONE = 'UTC';
-const [longMeadow, churchPiece, millGround] = SAMPLE_FIELDS;
+const [longMeadow, churchPiece, millGround, , brookFurlong] = SAMPLE_FIELDS;
 
 interface PermissionPlan {
   id: string;
@@ -24,6 +25,7 @@ interface PermissionPlan {
   dayOffsets: { created: number; validFrom: number; validTo: number };
   /** Set when the landowner has approved. */
   signatureName?: string;
+  isVerbal?: boolean;
 }
 
 const PERMISSION_PLANS: PermissionPlan[] = [
@@ -55,10 +57,23 @@ const PERMISSION_PLANS: PermissionPlan[] = [
     dayOffsets: { created: -123, validFrom: -120, validTo: -1 },
     signatureName: 'Mill Farm Office',
   },
+  {
+    id: '00000000-0000-4000-8000-000000000104',
+    field: brookFurlong,
+    ownerName: 'Brook Farm',
+    ownerContact: '07700 900318',
+    conditions: 'Not while the ewes are in.\nKnock at the farmhouse first.',
+    dayOffsets: { created: -106, validFrom: -106, validTo: 259 },
+    isVerbal: true,
+  },
 ];
 
+export function buildFieldBoundary(field: SampleField): Boundary | null {
+  return buildBoundary(getCellCorners(field, HEADLAND_FRACTION / 4).map(toPosition));
+}
+
 function buildPermission(plan: PermissionPlan, nowMs: number): SyncRecord<'permission'> {
-  const { id, field, dayOffsets, signatureName, ...terms } = plan;
+  const { id, field, dayOffsets, signatureName, isVerbal, ...terms } = plan;
   const getOffsetMs = (dayOffset: number): number => nowMs + dayOffset * MS_PER_DAY;
   const updatedAt = formatTimestamp(getOffsetMs(dayOffsets.created + 1));
   const request: Payload<'permission'> = {
@@ -66,11 +81,12 @@ function buildPermission(plan: PermissionPlan, nowMs: number): SyncRecord<'permi
     ...PERMISSION_DEFAULTS,
     requesterName: 'Sample Detectorist',
     siteName: field.name,
-    boundary: buildBoundary(getCellCorners(field, HEADLAND_FRACTION / 4).map(toPosition)),
+    boundary: buildFieldBoundary(field),
     validFrom: getLocalDate(getOffsetMs(dayOffsets.validFrom), TIME_ZONE),
     validTo: getLocalDate(getOffsetMs(dayOffsets.validTo), TIME_ZONE),
     timeZone: TIME_ZONE,
-    status: 'requested',
+    status: isVerbal ? 'granted' : 'requested',
+    agreementType: isVerbal ? 'verbal' : null,
     createdAt: formatTimestamp(getOffsetMs(dayOffsets.created)),
   };
   const payload: Payload<'permission'> = signatureName
@@ -86,12 +102,17 @@ function buildPermission(plan: PermissionPlan, nowMs: number): SyncRecord<'permi
   return { entity: 'permission', id, updatedAt, deletedAt: null, payload };
 }
 
-/** One granted, one requested and one that ended yesterday. The server adds their share tokens. */
+/** Signed, requested, ended yesterday and verbal. The server adds the requests' share tokens. */
 export function buildSamplePermissions(nowMs: number): SyncRecord<'permission'>[] {
   return PERMISSION_PLANS.map((plan) => buildPermission(plan, nowMs));
 }
 
-/** The permission that the sample hunts in `field` link to. */
 export function getSamplePermissionId(field: SampleField): string | null {
-  return PERMISSION_PLANS.find((plan) => plan.field === field && plan.signatureName)?.id ?? null;
+  return PERMISSION_PLANS.find((plan) => plan.field === field)?.id ?? null;
+}
+
+/** The permission that the sample hunts in `field` link to. */
+export function getGrantedPermissionId(field: SampleField): string | null {
+  const grantedPlans = PERMISSION_PLANS.filter((plan) => plan.signatureName ?? plan.isVerbal);
+  return grantedPlans.find((plan) => plan.field === field)?.id ?? null;
 }

@@ -8,6 +8,9 @@ export interface HuntPlan {
   strip: Strip;
   notableFind?: FindTemplate;
   notes?: string;
+  trashKg?: number;
+  /** The note of a flag that is still to be dug. */
+  openFlagNote?: string;
   /** How many of the last digs were logged on the watch and still lack their details. */
   quickFindCount?: number;
 }
@@ -31,8 +34,20 @@ export const SEASON_PLAN: HuntPlan[] = [
   { daysAgo: 41, field: millGround, strip: [0.5, 0.8], notes: 'Freshly rolled. Easy digging.' },
   { daysAgo: 34, field: homeClose, strip: [0.6, 1], notableFind: NOTABLE_FINDS.buckle },
   { daysAgo: 27, field: barnLeys, strip: [0.3, 0.7], notes: 'Frost until ten.' },
-  { daysAgo: 20, field: brookFurlong, strip: [0.6, 1], notableFind: NOTABLE_FINDS.crotalBell },
-  { daysAgo: 13, field: millGround, strip: [0.7, 1], notableFind: NOTABLE_FINDS.nummus },
+  {
+    daysAgo: 20,
+    field: brookFurlong,
+    strip: [0.6, 1],
+    notableFind: NOTABLE_FINDS.crotalBell,
+    trashKg: 1.1,
+  },
+  {
+    daysAgo: 13,
+    field: millGround,
+    strip: [0.7, 1],
+    notableFind: NOTABLE_FINDS.nummus,
+    openFlagNote: 'Faint high tone by the dark patch.',
+  },
   { daysAgo: 9, field: homeClose, strip: [0.2, 0.4], notes: 'A quick hour along the old path.' },
   { daysAgo: 6, field: churchPiece, strip: [0.6, 1], notableFind: NOTABLE_FINDS.brooch },
   {
@@ -42,5 +57,7 @@ export const SEASON_PLAN: HuntPlan[] = [
     notableFind: NOTABLE_FINDS.edwardPenny,
     notes: 'Damp soil, good depth. The west half is still to do.',
     quickFindCount: 3,
+    trashKg: 1.4,
+    openFlagNote: 'Deep signal, both ways.',
   },
 ];

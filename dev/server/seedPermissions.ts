@@ -4,7 +4,7 @@ import type { Dependencies } from '@furrow/server/dependencies';
 import { runRecordTransaction, writeRecords } from '@furrow/server/sync/recordTransaction';
 
 /**
- * Stores the permissions among `records` with their answers, each under a new share token.
+ * Stores the requests among `records` with their answers, each under a new share token.
  * A push would store them as drafts, and leaves them unchanged after this.
  */
 export function seedPermissions(
@@ -14,6 +14,7 @@ export function seedPermissions(
 ): Promise<void> {
   const changes = records.flatMap((record) => {
     if (record.entity !== 'permission' || !record.payload) return [];
+    if (record.payload.agreementType === 'verbal') return [];
     const payload = { ...record.payload, shareToken: generateToken() };
     return { previous: undefined, next: { ...record, payload } };
   });

@@ -11,6 +11,13 @@ test('progress of a season', async ({ preview, phone, captureScreen }) => {
   await captureScreen('progress-guide');
   await closeButton.click();
 
+  await phone.getByRole('radio', { name: 'Metal' }).evaluate((element) => element.scrollIntoView());
+  await captureScreen('progress-categories');
+
+  await phone.getByRole('radio', { name: 'Metal' }).click();
+  await phone.getByRole('radio', { name: 'Detector' }).click();
+  await captureScreen('progress-metals');
+
   await phone.getByText('Nothing is ranked').evaluate((element) => element.scrollIntoView());
   await captureScreen('progress-achievements');
 

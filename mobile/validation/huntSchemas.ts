@@ -5,6 +5,7 @@ import { createTextSchema } from './textSchema';
 
 export const huntFormSchema = z.object({
   siteName: createTextSchema(RECORD_LIMITS.nameLength),
+  detectorDescription: createTextSchema(RECORD_LIMITS.nameLength),
   notes: createTextSchema(RECORD_LIMITS.notesLength),
 });
 export type HuntFormValues = z.infer<typeof huntFormSchema>;

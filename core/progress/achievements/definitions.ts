@@ -6,7 +6,7 @@ export const ACHIEVEMENT_DEFINITIONS = [
   { code: 'firstFurrow', tier: 'bronze', metric: 'huntCount', target: 1 },
   { code: 'fourWeeks', tier: 'silver', metric: 'streakWeeks', target: 4 },
   { code: 'wideSweep', tier: 'gold', metric: 'areaM2', target: 100_000 },
-  { code: 'hundredHours', tier: 'gold', metric: 'recordedSeconds', target: 100 * SECONDS_PER_HOUR },
+  { code: 'hundredHours', tier: 'gold', metric: 'durationSeconds', target: 100 * SECONDS_PER_HOUR },
   { code: 'litterPicker', tier: 'bronze', metric: 'trashItemCount', target: 10 },
   { code: 'heavyPouch', tier: 'bronze', metric: 'trashWeightKg', target: 1 },
   { code: 'cleanGround', tier: 'silver', metric: 'trashItemCount', target: 250 },

@@ -1,8 +1,12 @@
+import { computeTrashTotals } from '../../finds';
+import { getDurationSeconds } from '../../hunts';
 import type { Find, Hunt, Payload, Permission, SyncRecord } from '../../records';
-import { getRecordedSeconds, isFinishedHunt } from '../progressTotals';
+import { isFinishedHunt } from '../countedHunts';
+import { groupBy } from '../groupBy';
 import type { AchievementMetric } from './definitions';
 
 export interface AchievementRecords {
+  /** From `listCountedHunts`. */
   hunts: readonly Hunt[];
   finds: readonly Find[];
   permissions: readonly Permission[];
@@ -15,14 +19,19 @@ export interface MetricIncrement {
   occurredAt: string;
 }
 
-function listHuntIncrements(hunt: Payload<'hunt'>): MetricIncrement[] {
+/** `trashKg` adds only its excess over the weights of `huntFinds`, which are increments too. */
+export function listHuntIncrements(hunt: Hunt, huntFinds: readonly Find[]): MetricIncrement[] {
   if (!isFinishedHunt(hunt)) return [];
   const occurredAt = hunt.endedAt ?? hunt.startedAt;
   const increments: MetricIncrement[] = [
     { metric: 'huntCount', amount: 1, occurredAt },
     { metric: 'areaM2', amount: hunt.areaM2, occurredAt },
-    { metric: 'recordedSeconds', amount: getRecordedSeconds(hunt), occurredAt },
+    { metric: 'durationSeconds', amount: getDurationSeconds(hunt), occurredAt },
   ];
+  if (hunt.trashKg) {
+    const amount = Math.max(0, hunt.trashKg - computeTrashTotals(huntFinds).weightKg);
+    increments.push({ metric: 'trashWeightKg', amount, occurredAt });
+  }
   if (hunt.summarySharedAt) {
     increments.push({ metric: 'sharedSummaryCount', amount: 1, occurredAt: hunt.summarySharedAt });
   }
@@ -33,7 +42,7 @@ function listFindIncrements(find: Payload<'find'>): MetricIncrement[] {
   const occurredAt = find.createdAt;
   if (find.category === 'trash') {
     return [
-      { metric: 'trashItemCount', amount: 1, occurredAt },
+      { metric: 'trashItemCount', amount: find.quantity, occurredAt },
       { metric: 'trashWeightKg', amount: find.weightKg ?? 0, occurredAt },
     ];
   }
@@ -48,16 +57,17 @@ function listPermissionIncrements(permission: Payload<'permission'>): MetricIncr
   return [{ metric: 'grantedPermissionCount', amount: 1, occurredAt: respondedAt }];
 }
 
+/** Excludes hunts, whose increments also depend on other records. */
 export function listRecordIncrements({ entity, payload }: SyncRecord): MetricIncrement[] {
-  if (entity === 'hunt' && payload) return listHuntIncrements(payload);
   if (entity === 'find' && payload) return listFindIncrements(payload);
   if (entity === 'permission' && payload) return listPermissionIncrements(payload);
   return [];
 }
 
 export function listAllIncrements(records: AchievementRecords): MetricIncrement[] {
+  const findsByHuntId = groupBy(records.finds, ({ huntId }) => huntId);
   return [
-    ...records.hunts.flatMap(listHuntIncrements),
+    ...records.hunts.flatMap((hunt) => listHuntIncrements(hunt, findsByHuntId.get(hunt.id) ?? [])),
     ...records.finds.flatMap(listFindIncrements),
     ...records.permissions.flatMap(listPermissionIncrements),
   ];

@@ -34,3 +34,15 @@ test('keeps every track inside its field', () => {
 test('draws every photo that a find refers to', () => {
   expect(finds.flatMap(({ payload }) => payload.photoKeys)).toEqual(Object.keys(photoSvgsByKey));
 });
+
+test('numbers every find except trash', () => {
+  const unnumberedFinds = finds.filter(({ payload }) => payload.findNumber === null);
+
+  expect(unnumberedFinds).toEqual(finds.filter(({ payload }) => payload.category === 'trash'));
+});
+
+test('has open and dug flags', () => {
+  const flags = records.filter(({ entity }) => entity === 'flag');
+
+  expect(new Set(flags.map(({ payload }) => payload.outcome))).toEqual(new Set([null, 'nothing']));
+});

@@ -18,7 +18,7 @@ const SUBJECTS = {
   crotalBell: { relief: artifacts.CROTAL_BELL, metal: 'brass', widthCm: 4 },
   musketBall: { relief: artifacts.MUSKET_BALL, metal: 'lead', widthCm: 2.5 },
   fingerRing: { relief: artifacts.FINGER_RING, metal: 'gold', widthCm: 2.6 },
-  brooch: { relief: artifacts.BROOCH, metal: 'bronze', widthCm: 3 },
+  brooch: { relief: artifacts.BROOCH, metal: 'silver', widthCm: 3 },
   button: { relief: artifacts.BUTTON, metal: 'brass', widthCm: 3.2 },
   spindleWhorl: { relief: artifacts.SPINDLE_WHORL, metal: 'lead', widthCm: 3.2 },
   ringPull: { relief: artifacts.RING_PULL, metal: 'aluminum', widthCm: 4.5 },

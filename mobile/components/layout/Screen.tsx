@@ -57,7 +57,7 @@ export function Screen({
 }
 
 /** Holds a screen's main buttons at its bottom edge, and rises with the keyboard. */
-function ScreenFooter({
+export function ScreenFooter({
   children,
   onLayout,
 }: Pick<ViewProps, 'children' | 'onLayout'>): ReactElement {

@@ -1,9 +1,15 @@
-import { getBoundaryProblem, getBoundaryVertices, type Boundary } from '@furrow/core';
+import {
+  getBoundaryProblem,
+  getBoundaryVertices,
+  type Boundary,
+  type BoundingBox,
+} from '@furrow/core';
 import { SPACING } from '@furrow/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { MapSource } from '../../adapters/map/mapSource';
 import type { InitialCamera } from '../../adapters/map/mapView';
 import { useDrawing } from '../../hooks/map/useDrawing';
 import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
@@ -20,12 +26,12 @@ import { Button } from '../ui/Button';
 const TITLE_BAR_CLEARANCE = 90;
 const PANEL_CLEARANCE = 290;
 
-function useEditorCamera(boundary: Boundary | null): InitialCamera {
+function useEditorCamera(bounds: BoundingBox | null): InitialCamera {
   const { clock } = useAdapters();
   const account = useAccount();
   const insets = useSafeAreaInsets();
   const [camera] = useState(() => getInitialCamera(account, clock));
-  if (!boundary) {
+  if (!bounds) {
     return 'zoom' in camera ? { ...camera, zoom: Math.min(camera.zoom, FIELD_ZOOM) } : camera;
   }
   const padding = {
@@ -34,11 +40,14 @@ function useEditorCamera(boundary: Boundary | null): InitialCamera {
     bottom: insets.bottom + PANEL_CLEARANCE,
     left: SPACING.xxl,
   };
-  return { bounds: getBoundaryBounds(boundary), padding };
+  return { bounds, padding };
 }
 
 interface BoundaryEditorModalProps {
   initialBoundary: Boundary | null;
+  /** Defaults to the bounds of `initialBoundary`. */
+  initialBounds?: BoundingBox | null;
+  sources?: readonly MapSource[];
   /** Does not close the modal. */
   onConfirm: (boundary: Boundary) => void;
   onClose: () => void;
@@ -47,6 +56,8 @@ interface BoundaryEditorModalProps {
 /** It opens when it mounts. */
 export function BoundaryEditorModal({
   initialBoundary,
+  initialBounds = initialBoundary && getBoundaryBounds(initialBoundary),
+  sources = [],
   onConfirm,
   onClose,
 }: BoundaryEditorModalProps): ReactElement {
@@ -55,7 +66,7 @@ export function BoundaryEditorModal({
     'polygon',
     initialBoundary ? getBoundaryVertices(initialBoundary) : [],
   );
-  const initialCamera = useEditorCamera(initialBoundary);
+  const initialCamera = useEditorCamera(initialBounds);
   const boundarySources = useBoundarySources();
   const discardGuard = useDiscardGuard(drawing.canUndo, { isModal: true });
   const { polygon } = drawing.measurement;
@@ -73,7 +84,7 @@ export function BoundaryEditorModal({
         drawing={drawing}
         title={t('permissions.boundary.draw')}
         initialCamera={initialCamera}
-        sources={boundarySources}
+        sources={[...boundarySources, ...sources]}
         error={hasSizeProblem ? t(`permissions.problems.${problem}`) : undefined}
         onClose={requestClose}
       >

@@ -19,11 +19,11 @@ interface EcoImpactCardProps {
 export function EcoImpactCard({ totals, achievements }: EcoImpactCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeight } = useFormatters();
-  const { trash, unweighedTrashCount } = totals;
+  const { trash } = totals;
   const hasWeight = trash.weightKg > 0;
   const itemCaption = joinCaption([
-    t('progress.eco.itemCount', { count: trash.itemCount }),
-    unweighedTrashCount > 0 && t('progress.eco.unweighedCount', { count: unweighedTrashCount }),
+    trash.itemCount > 0 && t('progress.eco.itemCount', { count: trash.itemCount }),
+    trash.unweighedCount > 0 && t('progress.eco.unweighedCount', { count: trash.unweighedCount }),
   ]);
 
   return (
@@ -60,7 +60,9 @@ function NextTarget({
     ({ metric, unlockedAt }) => metric === 'trashWeightKg' && !unlockedAt,
   );
   if (!nextAchievement) return <Text variant="label">{t('progress.eco.complete')}</Text>;
-  if (trash.itemCount === 0) return <Text variant="label">{t('progress.eco.noTrash')}</Text>;
+  if (trash.itemCount === 0 && trash.weightKg === 0) {
+    return <Text variant="label">{t('progress.eco.noTrash')}</Text>;
+  }
 
   const { code, progress, target } = nextAchievement;
   const name = t(`progress.achievements.${code}.name`);

@@ -9,10 +9,10 @@ import { Stat } from '../ui/Stat';
 
 export function HeadlineTotals({ totals }: { totals: ProgressTotals }): ReactElement {
   const { t } = useTranslation();
-  const { huntCount, recordedSeconds, findCount } = totals;
+  const { huntCount, durationSeconds, findCount } = totals;
   const stats = [
     { value: formatNumber(huntCount), label: t('progress.totals.hunts', { count: huntCount }) },
-    { value: formatHours(recordedSeconds), label: t('progress.totals.hours') },
+    { value: formatHours(durationSeconds), label: t('progress.totals.hours') },
     { value: formatNumber(findCount), label: t('progress.totals.finds', { count: findCount }) },
   ];
 

@@ -26,7 +26,7 @@ export function MonthlyChart({ monthlyTotals }: { monthlyTotals: MonthlyTotal[] 
   const { t } = useTranslation();
   const maxSeconds = Math.max(
     MIN_SCALE_SECONDS,
-    ...monthlyTotals.map(({ recordedSeconds }) => recordedSeconds),
+    ...monthlyTotals.map(({ durationSeconds }) => durationSeconds),
   );
 
   return (
@@ -48,10 +48,10 @@ export function MonthlyChart({ monthlyTotals }: { monthlyTotals: MonthlyTotal[] 
 
 function MonthColumn({ total, maxSeconds, isCurrent }: MonthColumnProps): ReactElement {
   const { t } = useTranslation();
-  const { huntCount, recordedSeconds } = total;
+  const { huntCount, durationSeconds } = total;
   const month = formatLocalTime(`${total.month}-01`, 0, 'month');
-  const hours = formatHours(recordedSeconds);
-  const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * recordedSeconds) / maxSeconds);
+  const hours = formatHours(durationSeconds);
+  const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * durationSeconds) / maxSeconds);
   const labelProps = {
     variant: 'caption',
     color: isCurrent ? 'accent' : 'secondary',

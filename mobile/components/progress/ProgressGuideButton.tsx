@@ -8,6 +8,7 @@ import { Sheet } from '../ui/Sheet';
 const TOPICS = [
   { name: 'hours', icon: 'time-outline' },
   { name: 'finds', icon: 'coin' },
+  { name: 'rates', icon: 'trending-up-outline' },
   { name: 'trash', icon: 'leaf-outline' },
   { name: 'ground', icon: 'speedometer-outline' },
 ] as const;

@@ -1,40 +1,33 @@
+import type { Site } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useAccount } from '../../hooks/useServices';
-import { Chip } from '../ui/Chip';
-import { SectionHeading } from '../ui/SectionHeading';
+import { useRecentSites } from '../../hooks/sites/useSites';
+import { FilterChips } from '../ui/FilterChips';
+
+const MAX_SITE_COUNT = 20;
 
 interface RecentSitesProps {
-  siteName: string;
+  site: Site | null;
   onSelect: (siteName: string) => void;
 }
 
-export function RecentSites({ siteName, onSelect }: RecentSitesProps): ReactElement | null {
+export function RecentSites({ site, onSelect }: RecentSitesProps): ReactElement | null {
   const { t } = useTranslation();
-  const { huntService } = useAccount();
-  // Read once per opening of the sheet, so that the new hunt does not reorder the chips.
-  const [recentNames] = useState(huntService.getRecentSiteNames);
-  if (recentNames.length === 0) return null;
+  const recentSites = useRecentSites();
+  // Read once per opening of the sheet, so that neither a tap nor the new hunt reorders the chips.
+  const [names] = useState(() => {
+    const sites = site ? [site, ...recentSites] : recentSites;
+    return [...new Set(sites.map(({ name }) => name))].slice(0, MAX_SITE_COUNT);
+  });
+  if (names.length === 0) return null;
 
   return (
-    <View className="gap-1">
-      <SectionHeading title={t('hunts.live.start.recentSites')} />
-      <View
-        role="radiogroup"
-        aria-label={t('hunts.live.start.recentSites')}
-        className="flex-row flex-wrap gap-x-2"
-      >
-        {recentNames.map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            isSelected={name === siteName}
-            onPress={() => onSelect(name)}
-          />
-        ))}
-      </View>
-    </View>
+    <FilterChips
+      accessibilityLabel={t('hunts.live.start.recentSites')}
+      options={names.map((name) => ({ value: name, label: name }))}
+      value={site?.name ?? ''}
+      onChange={onSelect}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import type { Hunt } from '@furrow/core';
+import type { Hunt, Site } from '@furrow/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import { useForm, type Control } from 'react-hook-form';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { huntFormSchema, type HuntFormValues } from '../../validation/huntSchemas';
 import { pickDirtyValues } from '../pickDirtyValues';
+import { useSite } from '../sites/useSites';
 import { useAsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useGoBack } from '../useGoBack';
@@ -14,16 +15,19 @@ import { useHuntRecords } from '../useRecords';
 import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 
-type HuntModal = 'menu' | 'edit' | 'delete';
+type HuntModal = 'menu' | 'edit' | 'site' | 'delete';
 
 interface HuntMenuState {
   flow: ModalFlow<HuntModal>;
   control: Control<HuntFormValues>;
+  site: Site | null;
   findCount: number;
   canEdit: boolean;
   isSaving: boolean;
   discardDialogProps: DiscardGuard['dialogProps'];
   openSummary: () => void;
+  openSite: (siteId: string) => void;
+  changeSite: (site: Site | null) => void;
   saveHunt: () => void;
   requestEditorClose: () => void;
   confirmDeletion: () => void;
@@ -33,14 +37,19 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
-  const { huntService } = useAccount();
+  const { huntService, siteService } = useAccount();
+  const site = useSite(hunt.siteId);
   const { showToast } = useToast();
   const findCount = useHuntRecords('find', hunt.id).length;
   const flow = useModalFlow<HuntModal>('menu', onClose);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(huntFormSchema),
     // A field that the user has not edited follows changes from other phones.
-    values: { siteName: hunt.siteName ?? '', notes: hunt.notes },
+    values: {
+      siteName: hunt.siteName ?? '',
+      detectorDescription: hunt.detectorDescription ?? '',
+      notes: hunt.notes,
+    },
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields } = formState;
@@ -50,9 +59,17 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
   const [saveHunt, isSaving] = useAsyncAction('updateHunt', () =>
     handleSubmit(async (values) => {
       if (isDirty) await huntService.updateHunt(hunt.id, pickDirtyValues(values, dirtyFields));
+      if (!site && dirtyFields.siteName && values.siteName) {
+        const { id } = await siteService.findOrCreateSite(values.siteName);
+        await siteService.setHuntSite(hunt.id, id);
+      }
       flow.endFlow();
     })(),
   );
+  const [changeSite] = useAsyncAction('setHuntSite', async (selectedSite: Site | null) => {
+    await siteService.setHuntSite(hunt.id, selectedSite?.id ?? null);
+    flow.endFlow();
+  });
   const [deleteHunt] = useAsyncAction(
     'deleteHunt',
     async () => {
@@ -66,10 +83,13 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
     flow,
     control,
     discardDialogProps: discardGuard.dialogProps,
+    site,
     findCount,
     canEdit: huntService.canEditHunt(hunt),
     isSaving,
     saveHunt,
+    changeSite,
+    openSite: (siteId) => flow.endFlow(() => router.push(`/site/${siteId}`)),
     openSummary: () => flow.endFlow(() => router.push(`/hunt/${hunt.id}/summary`)),
     requestEditorClose: () => discardGuard.leaveForm(flow.endFlow),
     // The dialog closes first: the deletion unmounts the screen that presents it.

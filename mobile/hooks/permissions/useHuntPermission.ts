@@ -8,14 +8,14 @@ import { usePermissionEntries, useStatusTimeMs } from './usePermissionEntries';
 export interface HuntPermission extends PositionCheck {
   /** The permissions that are valid now, with `suggestion` first. */
   validPermissions: Permission[];
-  /** The user's selection, and `suggestion` until there is one. */
+  /** The user's selection, or else the site's permission if it is valid, or else `suggestion`. */
   linkedPermission: Permission | null;
   selectPermission: (permissionId: string | null) => void;
   resetSelection: () => void;
 }
 
 /** The permission to link to a hunt that starts at the current position. */
-export function useHuntPermission(): HuntPermission {
+export function useHuntPermission(sitePermissionId: string | null): HuntPermission {
   const entries = usePermissionEntries();
   const nowMs = useStatusTimeMs();
   const currentFix = useLocationState(useAccount().locationService.getCurrentFix);
@@ -29,7 +29,8 @@ export function useHuntPermission(): HuntPermission {
     .filter(({ permission, state }) => state === 'granted' && permission !== suggestion)
     .map(({ permission }) => permission);
   const validPermissions = suggestion ? [suggestion, ...otherPermissions] : otherPermissions;
-  const linkedId = (selection ?? suggestion)?.id;
+  const sitePermission = validPermissions.find(({ id }) => id === sitePermissionId);
+  const linkedId = (selection ?? sitePermission ?? suggestion)?.id;
 
   return {
     suggestion,

@@ -1,7 +1,7 @@
-import type { Permission } from '@furrow/core';
+import type { Permission, Site } from '@furrow/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import dayjs from 'dayjs';
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import {
   type PermissionFormValues,
 } from '../../validation/permissionSchemas';
 import { pickDirtyValues } from '../pickDirtyValues';
+import { useSite } from '../sites/useSites';
 import { useAsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useGoBack } from '../useGoBack';
@@ -35,18 +36,19 @@ function buildDefaultValues(
   stores: ReadonlyRecordStores,
   clock: Clock,
   draft: Permission | undefined,
+  site?: Site | null,
 ): PermissionFormValues {
   const permissions = sortNewestFirst(stores.permission.getState().getAll());
   const lastRequesterName = permissions.find(({ requesterName }) => requesterName)?.requesterName;
   const today = dayjs(clock.getNowMs()).format(ISO_DATE_FORMAT);
   return {
     intent: 'send',
-    siteName: draft?.siteName ?? '',
+    siteName: draft?.siteName ?? site?.name ?? '',
     ownerName: draft?.ownerName ?? '',
     ownerContact: draft?.ownerContact ?? '',
     requesterName: draft?.requesterName ?? lastRequesterName ?? '',
     conditions: draft?.conditions ?? '',
-    boundary: draft?.boundary ?? null,
+    boundary: draft?.boundary ?? site?.boundary ?? null,
     validFrom: draft?.validFrom ?? today,
     validTo: draft?.validTo ?? null,
   };
@@ -58,12 +60,13 @@ export function usePermissionForm(initialDraft: Permission | undefined): Permiss
   const goBack = useGoBack();
   const { showToast } = useToast();
   const { clock } = useAdapters();
-  const { permissionService, stores } = useAccount();
+  const { permissionService, siteService, stores } = useAccount();
+  const site = useSite(useLocalSearchParams<{ siteId?: string }>().siteId ?? null);
   const [draftId, setDraftId] = useState(initialDraft?.id);
   const [reviewedDraft, setReviewedDraft] = useState<Permission | null>(null);
   const { control, formState, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(createPermissionFormSchema(clock)),
-    defaultValues: buildDefaultValues(stores, clock, initialDraft),
+    defaultValues: buildDefaultValues(stores, clock, initialDraft, site),
   });
   const { isDirty, dirtyFields } = formState;
   const { dialogProps, disableGuard } = useDiscardGuard(isDirty);
@@ -74,6 +77,7 @@ export function usePermissionForm(initialDraft: Permission | undefined): Permiss
       ? await permissionService.updateDraft(draftId, pickDirtyValues(input, dirtyFields))
       : await permissionService.createDraft(input);
     setDraftId(draft.id);
+    if (site) await siteService.linkPermission(site.id, draft, null);
     reset(buildDefaultValues(stores, clock, draft));
     Keyboard.dismiss();
     if (intent === 'send') {

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { MapSource } from '../../adapters/map/mapSource';
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { buildBoundarySource } from '../../utils/permissions/boundaryMap';
-import { usePermissionEntries } from '../permissions/usePermissionEntries';
+import { useSitePermission } from './useSitePermission';
 import { useSite } from './useSites';
 
 const SOURCE_ID = 'site-boundary';
@@ -11,9 +11,7 @@ const SOURCE_ID = 'site-boundary';
 /** The site's outline, in the color of its permission's status. */
 export function useSiteBoundarySources(siteId: string | null): MapSource[] {
   const site = useSite(siteId);
-  const entry = usePermissionEntries().find(
-    ({ permission }) => permission.id === site?.permissionId,
-  );
+  const entry = useSitePermission(site);
   const color = entry ? PERMISSION_STATUS_STYLES[entry.status].tone : 'primary';
   const boundary = site?.boundary;
 

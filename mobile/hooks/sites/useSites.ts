@@ -1,4 +1,11 @@
-import { getSiteIndex, sortByTime, type Site, type SiteIndex } from '@furrow/core';
+import {
+  getSiteIndex,
+  listRecentSites,
+  summarizeSites,
+  type Site,
+  type SiteIndex,
+  type SiteSummary,
+} from '@furrow/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -14,15 +21,19 @@ export function useSite(siteId: string | null): Site | null {
   return useSiteIndex().resolveSite(siteId);
 }
 
-/** Every site: the latest visited first, then those without a hunt by name. */
 export function useRecentSites(): Site[] {
-  const { sites, resolveSite } = useSiteIndex();
+  const siteIndex = useSiteIndex();
   const hunts = useRecords('hunt');
-  return useMemo(() => {
-    const visitedSites = sortByTime(hunts, ({ startedAt }) => startedAt, 'newestFirst').flatMap(
-      ({ siteId }) => resolveSite(siteId) ?? [],
-    );
-    const sitesByName = [...sites].sort((first, second) => first.name.localeCompare(second.name));
-    return [...new Set([...visitedSites, ...sitesByName])];
-  }, [hunts, resolveSite, sites]);
+  return useMemo(() => listRecentSites(siteIndex, hunts), [hunts, siteIndex]);
+}
+
+export function useSiteSummaries(): SiteSummary[] {
+  const siteIndex = useSiteIndex();
+  const hunts = useRecords('hunt');
+  const finds = useRecords('find');
+  const flags = useRecords('flag');
+  return useMemo(
+    () => summarizeSites(siteIndex, { hunts, finds, flags }),
+    [finds, flags, hunts, siteIndex],
+  );
 }

@@ -30,6 +30,22 @@ export const progress = {
     column_one: '{{month}}: {{hours}} hours, 1 hunt',
     column_other: '{{month}}: {{hours}} hours, {{count}} hunts',
   },
+  finds: {
+    title: 'Finds',
+    category: 'Category',
+    material: 'Metal',
+    noMaterial_one: '1 find has no metal entered.',
+    noMaterial_other: '{{count, number}} finds have no metal entered.',
+  },
+  rates: {
+    title: 'Finds an hour',
+    site: { label: 'Site', empty: 'Give your hunts a site to see which ground pays best.' },
+    detector: {
+      label: 'Detector',
+      empty: 'Note your detector and settings when you start a hunt to compare them here.',
+    },
+    more: 'And {{count, number}} more with fewer finds an hour.',
+  },
   ground: {
     title: 'On the ground',
     walked: 'Walked',
@@ -41,15 +57,21 @@ export const progress = {
     hours: {
       title: 'Hours',
       message:
-        'Active and idle time of your finished hunts. Pauses, drives and GPS gaps are left out, so this can be less than the start-to-finish times in History. Idle time counts only up to a hunt’s active time, in case you forgot to end it.',
+        'The time of your finished hunts, without pauses. A hunt with nothing in it doesn’t count. If you forgot to end one, trim it to put this right.',
     },
     finds: {
       title: 'Finds',
-      message: 'Everything you logged, trash included, on a hunt or not.',
+      message: 'Everything you logged, on a hunt or not. Trash is counted apart.',
+    },
+    rates: {
+      title: 'Finds an hour',
+      message:
+        'The finds of your hunts on a site, or with a detector, divided by their hours. A few hours prove little, so each shows its hours.',
     },
     trash: {
       title: 'Trash removed',
-      message: 'The weights you entered. Unweighed trash counts as pieces and is never guessed at.',
+      message:
+        'The bags and pieces you weighed. Unweighed trash counts as pieces and is never guessed at.',
     },
     ground: {
       title: 'Covered and per hour',
@@ -89,7 +111,7 @@ export const progress = {
     hundredHours: {
       name: 'Hundred Hours',
       requirement: 'Record {{target}} hours in the field.',
-      reason: 'Long enough to know your detector by ear. Pauses and drives don’t count.',
+      reason: 'Long enough to know your detector by ear. Pauses don’t count.',
     },
     litterPicker: {
       name: 'Litter Picker',
@@ -99,7 +121,7 @@ export const progress = {
     heavyPouch: {
       name: 'Heavy Pouch',
       requirement: 'Remove {{target}} of trash.',
-      reason: 'Only weighed trash counts. Tap a preset weight when you log it.',
+      reason: 'Only weighed trash counts. Weigh the day’s bag on the hunt’s summary.',
     },
     cleanGround: {
       name: 'Clean Ground',

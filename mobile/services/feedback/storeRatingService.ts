@@ -1,8 +1,8 @@
-import { isFinishedHunt } from '@furrow/core';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AccountContext } from '../accountContext';
 import { onHuntFinish } from '../hunts/onHuntFinish';
+import { isCountedHunt } from '../progress/countedHunt';
 import { openAccountState, type AccountStates } from '../storage/storedState';
 import { hasCompletedFirstPull, type SyncStore } from '../sync/syncState';
 
@@ -38,7 +38,10 @@ export async function openStoreRatingService(
     if (store.getState().status !== 'waiting' || !hasCompletedFirstPull(syncStore.getState())) {
       return;
     }
-    const huntCount = stores.hunt.getState().getAll().filter(isFinishedHunt).length;
+    const huntCount = stores.hunt
+      .getState()
+      .getAll()
+      .filter((hunt) => isCountedHunt(stores, hunt)).length;
     if (huntCount === PROMPT_HUNT_COUNT) writeState({ status: 'due' }).catch(logFailure);
   });
 

@@ -1,9 +1,14 @@
 import {
+  getBoundaryPolygons,
   getNameKey,
   getSiteIndex,
+  isInsideBoundary,
   mergeBoundaries,
   RECORD_LIMITS,
   type Hunt,
+  type Permission,
+  type Position,
+  type RecordChanges,
   type Site,
   type SiteIndex,
 } from '@furrow/core';
@@ -33,23 +38,49 @@ export function buildHuntRenames(
     .map(({ id }) => ({ type: 'update', entity: 'hunt', id, changes: { siteName } }));
 }
 
+function buildSiteUpdate({ id }: Site, changes: RecordChanges<'site'>): RecordEdit {
+  return { type: 'update', entity: 'site', id, changes };
+}
+
+export function buildPermissionEdits(
+  site: Site,
+  permission: Permission | null,
+  position: Position | null,
+): RecordEdit[] {
+  const polygons = permission?.boundary ? getBoundaryPolygons(permission.boundary) : [];
+  const polygon = polygons.find((candidate) =>
+    position ? isInsideBoundary(position, candidate) : polygons.length === 1,
+  );
+  const hasSameName = getNameKey(permission?.siteName ?? '') === getNameKey(site.name);
+  const boundary = site.boundary ?? (hasSameName ? permission?.boundary : polygon);
+  return [buildSiteUpdate(site, { permissionId: permission?.id ?? null, boundary })];
+}
+
 /** Records keep their `siteId`, so those that another phone has yet to send are merged too. */
 export function buildMergeEdits(
   stores: ReadonlyRecordStores,
   source: Site,
   target: Site,
-): RecordEdit[] {
-  const notes = [...new Set([target.notes, source.notes])].filter(Boolean).join('\n\n');
-  const changes = {
-    boundary: mergeBoundaries(target.boundary, source.boundary),
-    permissionId: target.permissionId ?? source.permissionId,
-    notes: notes.slice(0, RECORD_LIMITS.notesLength),
+): { edits: RecordEdit[]; undoEdits: RecordEdit[] } {
+  if (source.id === target.id) return { edits: [], undoEdits: [] };
+  const { boundary, permissionId, notes } = target;
+  const mergedNotes = [...new Set([notes, source.notes])].filter(Boolean).join('\n\n');
+  return {
+    edits: [
+      buildSiteUpdate(target, {
+        boundary: mergeBoundaries(boundary, source.boundary),
+        permissionId: permissionId ?? source.permissionId,
+        notes: mergedNotes.slice(0, RECORD_LIMITS.notesLength),
+      }),
+      buildSiteUpdate(source, { mergedIntoId: target.id }),
+      ...buildHuntRenames(stores, source, target.name),
+    ],
+    undoEdits: [
+      buildSiteUpdate(target, { boundary, permissionId, notes }),
+      buildSiteUpdate(source, { mergedIntoId: null }),
+      ...buildHuntRenames(stores, source, source.name),
+    ],
   };
-  return [
-    { type: 'update', entity: 'site', id: target.id, changes },
-    { type: 'update', entity: 'site', id: source.id, changes: { mergedIntoId: target.id } },
-    ...buildHuntRenames(stores, source, target.name),
-  ];
 }
 
 /** A find or flag that the user assigned to another site than the hunt's stays there. */

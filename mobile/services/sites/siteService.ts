@@ -1,12 +1,9 @@
 import {
-  checkPermissionsAt,
   deriveSiteId,
   findSiteAt,
-  isPermissionValid,
   SITE_DEFAULTS,
-  sortByTime,
-  type Hunt,
   type Payload,
+  type Permission,
   type Position,
   type Site,
 } from '@furrow/core';
@@ -14,24 +11,46 @@ import { Mutex } from 'async-mutex';
 
 import type { AccountContext } from '../accountContext';
 import { normalizeSiteName } from '../hunts/huntRecords';
-import { buildHuntMoveEdits, buildHuntRenames, buildMergeEdits, readSiteIndex } from './siteEdits';
+import { getHuntDefaults, type HuntDefaults } from './huntDefaults';
+import { createAreaMeasurer, type AreaMeasurer } from './searchedGround';
+import {
+  buildHuntMoveEdits,
+  buildHuntRenames,
+  buildMergeEdits,
+  buildPermissionEdits,
+  readSiteIndex,
+} from './siteEdits';
 
 type SiteChanges = Partial<Omit<Payload<'site'>, 'mergedIntoId'>>;
-type HuntDefaults = Pick<Hunt, 'siteId' | 'siteName' | 'permissionId' | 'detectorDescription'>;
 
 /** A `siteId` of a merged site stands for the site that replaced it. */
-export interface SiteService {
+export interface SiteService extends AreaMeasurer {
   getSite(siteId: string | null): Site | null;
   findSiteAt(position: Position): Site | null;
   /** Ignores case and white space. */
   findSiteByName(name: string): Site | null;
-  /** `fields` apply to a new site only. Rejects when `name` is blank. */
+  /** Rejects when `name` is blank. */
+  createSite(name: string, fields: Omit<SiteChanges, 'name'>): Promise<Site>;
+  /** `fields` apply to a new site only. */
   findOrCreateSite(name: string, fields?: Omit<SiteChanges, 'name'>): Promise<Site>;
   /** The site and valid permission at `position`, and the detector of the latest recorded hunt. */
   getHuntDefaults(position: Position | null): HuntDefaults;
+  /** The site of a new hunt, linked to its `permission`, whose name a blank `name` stands for. */
+  prepareHuntSite(
+    name: string,
+    permission: Permission | null,
+    position: Position | null,
+  ): Promise<Site | null>;
   /** A new `name` also renames the hunts that are named after the site. */
   updateSite(siteId: string, changes: SiteChanges): Promise<void>;
-  mergeSites(sourceId: string, targetId: string): Promise<void>;
+  /** A site without a boundary takes the permission's: of several polygons, the one at `position`. */
+  linkPermission(
+    siteId: string,
+    permission: Permission | null,
+    position: Position | null,
+  ): Promise<void>;
+  /** Resolves to a function that undoes the merge. */
+  mergeSites(sourceId: string, targetId: string): Promise<() => Promise<void>>;
   /** Its hunts, finds and flags stay, without a site. */
   deleteSite(siteId: string): Promise<void>;
   /** Also moves the hunt's finds and flags. */
@@ -66,7 +85,8 @@ export function createSiteService(context: AccountContext): SiteService {
     return storage.getStoredRecord('site', id) ? deriveUnusedId(id) : id;
   }
 
-  async function insertSite(name: string, fields: SiteChanges): Promise<Site> {
+  async function createSite(typedName: string, fields: SiteChanges): Promise<Site> {
+    const name = parseSiteName(typedName);
     const id = deriveUnusedId(name);
     const payload: Payload<'site'> = { ...SITE_DEFAULTS, ...fields, name };
     const defaultedFields = Object.entries(payload).flatMap(([field, value]) =>
@@ -76,36 +96,33 @@ export function createSiteService(context: AccountContext): SiteService {
     return requireSite(id);
   }
 
+  const findOrCreateSite: SiteService['findOrCreateSite'] = (name, fields = {}) =>
+    creationMutex.runExclusive(
+      () => readSiteIndex(stores).findSiteByName(name) ?? createSite(name, fields),
+    );
+
+  const linkPermission: SiteService['linkPermission'] = async (siteId, permission, position) =>
+    repository.writeEdits(buildPermissionEdits(requireSite(siteId), permission, position));
+
   return {
+    ...createAreaMeasurer(adapters.device.yieldToUi),
     getSite,
     findSiteAt: findSiteAtPosition,
     findSiteByName: (name) => readSiteIndex(stores).findSiteByName(name),
+    createSite,
+    findOrCreateSite,
+    linkPermission,
+    getHuntDefaults: (position) => getHuntDefaults(context, position),
 
-    findOrCreateSite: (name, fields = {}) =>
-      creationMutex.runExclusive(
-        () => readSiteIndex(stores).findSiteByName(name) ?? insertSite(parseSiteName(name), fields),
-      ),
-
-    getHuntDefaults(position) {
-      const nowMs = adapters.clock.getNowMs();
-      const permissions = stores.permission.getState().getAll();
-      const site = position && findSiteAtPosition(position);
-      const permission =
-        permissions.find(
-          (item) => item.id === site?.permissionId && isPermissionValid(item, nowMs),
-        ) ??
-        (position && checkPermissionsAt(permissions, position, nowMs).suggestion);
-      const recordedHunts = stores.hunt
-        .getState()
-        .getAll()
-        .filter(({ importId }) => !importId);
-      const latestHunt = sortByTime(recordedHunts, ({ startedAt }) => startedAt).at(-1);
-      return {
-        siteId: site?.id ?? null,
-        siteName: site?.name ?? normalizeSiteName(permission?.siteName ?? null),
-        permissionId: permission?.id ?? null,
-        detectorDescription: latestHunt?.detectorDescription ?? null,
-      };
+    async prepareHuntSite(typedName, permission, position) {
+      const name = typedName.trim() || permission?.siteName.trim();
+      if (!name) return null;
+      const siteAtPosition = position && findSiteAtPosition(position);
+      const site = await findOrCreateSite(name);
+      const isAtOtherSite = siteAtPosition !== null && siteAtPosition.id !== site.id;
+      // At another site, `permission` can be a mere suggestion for that one.
+      if (permission && !isAtOtherSite) await linkPermission(site.id, permission, position);
+      return site;
     },
 
     async updateSite(siteId, changes) {
@@ -119,7 +136,9 @@ export function createSiteService(context: AccountContext): SiteService {
 
     async mergeSites(sourceId, targetId) {
       const [source, target] = [requireSite(sourceId), requireSite(targetId)];
-      if (source !== target) await repository.writeEdits(buildMergeEdits(stores, source, target));
+      const { edits, undoEdits } = buildMergeEdits(stores, source, target);
+      await repository.writeEdits(edits);
+      return () => repository.writeEdits(undoEdits);
     },
 
     async deleteSite(siteId) {

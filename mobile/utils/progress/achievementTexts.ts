@@ -27,7 +27,7 @@ function formatAmount(
 ): string {
   if (metric === 'areaM2') return formatArea(amount).text;
   if (metric === 'trashWeightKg') return formatWeight(amount).text;
-  if (metric === 'recordedSeconds') return formatHours(amount);
+  if (metric === 'durationSeconds') return formatHours(amount);
   return formatNumber(amount);
 }
 

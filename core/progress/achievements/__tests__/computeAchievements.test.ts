@@ -14,7 +14,7 @@ function computeAchievement(code, records) {
 }
 
 function buildHunt(overrides) {
-  const figures = { activeSeconds: 600, idleSeconds: 60, areaM2: 400 };
+  const figures = { endedAt: '2027-01-02T09:15:00Z', pausedSeconds: 240, areaM2: 400 };
   return {
     status: 'finished',
     startedAt: TIMESTAMP,
@@ -25,7 +25,7 @@ function buildHunt(overrides) {
 }
 
 function buildTrash(weightKg, createdAt = TIMESTAMP) {
-  return { category: 'trash', weightKg, createdAt };
+  return { category: 'trash', quantity: 1, weightKg, createdAt };
 }
 
 test('dates an unlock by the record that reached the target, in any input order', () => {
@@ -42,6 +42,13 @@ test('reaches 1 kg with ten items of 100 g', () => {
   const finds = Array.from({ length: 10 }, () => buildTrash(0.1));
 
   expect(computeAchievement('heavyPouch', { finds }).unlockedAt).toBe(TIMESTAMP);
+});
+
+test('counts a weighed item in a weighed bag once', () => {
+  const hunts = [buildHunt({ id: 'hunt', trashKg: 0.75 })];
+  const finds = [{ ...buildTrash(0.5), huntId: 'hunt' }];
+
+  expect(computeAchievement('heavyPouch', { hunts, finds }).progress).toBe(0.75);
 });
 
 test('keeps a streak achievement after the streak has ended', () => {

@@ -5,6 +5,7 @@ import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { AchievementGrid } from '../../../components/progress/AchievementGrid';
 import { EcoImpactCard } from '../../../components/progress/EcoImpactCard';
+import { FindRatesCard } from '../../../components/progress/FindRatesCard';
 import { GroundTotals } from '../../../components/progress/GroundTotals';
 import { HeadlineTotals } from '../../../components/progress/HeadlineTotals';
 import { MonthlyChart } from '../../../components/progress/MonthlyChart';
@@ -18,8 +19,8 @@ import { useSyncRefresh } from '../../../hooks/sync/useSyncRefresh';
 export default function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
   const refreshProps = useSyncRefresh();
-  const { totals, monthlyTotals, achievements } = useProgress();
-  const isEmpty = totals.huntCount === 0 && totals.findCount === 0;
+  const { totals, monthlyTotals, achievements, ...rates } = useProgress();
+  const isEmpty = totals.huntCount === 0 && totals.findCount === 0 && totals.trash.itemCount === 0;
 
   return (
     <ScrollScreen
@@ -39,6 +40,7 @@ export default function ProgressScreen(): ReactElement {
           <HeadlineTotals totals={totals} />
           <EcoImpactCard totals={totals} achievements={achievements} />
           <MonthlyChart monthlyTotals={monthlyTotals} />
+          <FindRatesCard {...rates} />
           <AchievementGrid achievements={achievements} />
           <GroundTotals totals={totals} />
           <Text variant="caption" className="pt-1 text-center">

@@ -19,6 +19,7 @@ import { ReplayBar } from './ReplayBar';
 import { UnfinishedHuntNotice } from './UnfinishedHuntNotice';
 
 export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
+  const { t } = useTranslation();
   const { events, bounds, track, replayStore, pressedMarkerIds, setPressedMarkerIds, openEvent } =
     useHuntDetail(hunt);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -59,7 +60,8 @@ export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
           ) : (
             <UnfinishedHuntNotice hunt={hunt} />
           )}
-          <HuntNotes notes={hunt.notes} />
+          <TextSection title={t('sites.hunt.detector')} text={hunt.detectorDescription} />
+          <TextSection title={t('hunts.form.notes')} text={hunt.notes} />
         </HuntEventList>
       </HuntPanel>
       <MarkerSheet markerIds={pressedMarkerIds} onClose={() => setPressedMarkerIds([])} />
@@ -67,14 +69,13 @@ export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
   );
 }
 
-function HuntNotes({ notes }: { notes: string }): ReactElement | null {
-  const { t } = useTranslation();
-  if (!notes) return null;
+function TextSection({ title, text }: { title: string; text: string | null }): ReactElement | null {
+  if (!text) return null;
   return (
     <View className="gap-1">
-      <SectionHeading title={t('hunts.form.notes')} />
+      <SectionHeading title={title} />
       <Text selectable variant="footnote" color="foreground">
-        {notes}
+        {text}
       </Text>
     </View>
   );

@@ -7,6 +7,7 @@ import { useHuntMenu } from '../../../hooks/hunts/useHuntMenu';
 import { getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { ControlledTextField } from '../../form/ControlledTextField';
 import { DiscardChangesDialog } from '../../form/DiscardChangesDialog';
+import { SitePickerSheet } from '../../sites/SitePickerSheet';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { SettingsRow } from '../../ui/SettingsRow';
@@ -22,7 +23,7 @@ interface HuntMenuProps {
 /** The hunt's options, and the sheet and dialogs that they lead to. It opens when it mounts. */
 export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElement {
   const { t } = useTranslation();
-  const { flow, control, ...menu } = useHuntMenu(hunt, onClose);
+  const { flow, control, site, ...menu } = useHuntMenu(hunt, onClose);
 
   return (
     <>
@@ -53,6 +54,21 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
               onPress={() => flow.switchModal('edit')}
             />
           )}
+          {site && (
+            <SettingsRow
+              icon="map-outline"
+              label={t('sites.hunt.openSite')}
+              value={site.name}
+              onPress={() => menu.openSite(site.id)}
+            />
+          )}
+          {menu.canEdit && (
+            <SettingsRow
+              icon="swap-horizontal-outline"
+              label={site ? t('sites.hunt.changeSite') : t('sites.picker.title')}
+              onPress={() => flow.switchModal('site')}
+            />
+          )}
           <SettingsRow
             isDestructive
             icon="trash-outline"
@@ -73,8 +89,17 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
           control={control}
           name="siteName"
           label={t('hunts.form.siteName')}
+          hint={site ? t('sites.hunt.renameHint') : undefined}
           placeholder={t('common.optional')}
           autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <ControlledTextField
+          control={control}
+          name="detectorDescription"
+          label={t('sites.hunt.detector')}
+          placeholder={t('sites.hunt.detectorPlaceholder')}
+          autoCorrect={false}
           enterKeyHint="done"
         />
         <ControlledTextField
@@ -86,6 +111,12 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
         />
         <DiscardChangesDialog {...menu.discardDialogProps} />
       </Sheet>
+      <SitePickerSheet
+        {...flow.getModalProps('site')}
+        siteId={hunt.siteId}
+        onSelect={menu.changeSite}
+        onClose={() => flow.endFlow()}
+      />
       <ConfirmDialog
         {...flow.getModalProps('delete')}
         isDestructive

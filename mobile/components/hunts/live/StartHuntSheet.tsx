@@ -1,10 +1,10 @@
 import { RECORD_LIMITS, type PermissionWarning } from '@furrow/core';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { useHuntPermission } from '../../../hooks/permissions/useHuntPermission';
+import { useStartHuntForm } from '../../../hooks/sites/useStartHuntForm';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useAccount } from '../../../hooks/useServices';
 import { playHaptic } from '../../../utils/haptics';
 import { TextField } from '../../form/TextField';
 import { HuntPermissionField } from '../../permissions/HuntPermissionField';
@@ -14,32 +14,31 @@ import type { ModalProps } from '../../ui/ModalFrame';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 
-/** The typed site name survives closing the sheet, and is cleared once a hunt has started. */
 export function StartHuntSheet({
   isVisible,
   onClose,
 }: Pick<ModalProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
-  const { recordingService } = useAccount();
-  const [siteName, setSiteName] = useState('');
-  const huntPermission = useHuntPermission();
+  const form = useStartHuntForm(isVisible);
+  const { siteName, site, huntPermission, changeValues } = form;
   const { linkedPermission, warning } = huntPermission;
   const [startHunt, isStarting] = useAsyncAction(
     'startHunt',
     async () => {
       // The button takes presses during the closing animation, when `isVisible` is false.
       if (!isVisible) return;
-      await recordingService.startHunt({
-        siteName: siteName.trim() || linkedPermission?.siteName,
-        permissionId: linkedPermission?.id,
-      });
+      await form.startHunt();
       playHaptic('success');
-      setSiteName('');
-      huntPermission.resetSelection();
       onClose();
     },
     t('hunts.live.start.failed'),
   );
+
+  function describeSiteName(): string | undefined {
+    if (form.isAtSite) return t('sites.hunt.here');
+    if (siteName.trim() === '') return t('common.optional');
+    return site ? undefined : t('sites.hunt.newSite');
+  }
 
   return (
     <Sheet
@@ -47,25 +46,39 @@ export function StartHuntSheet({
       subtitle={t('hunts.live.start.subtitle')}
       isVisible={isVisible}
       onClose={onClose}
+      onClosed={form.handleClosed}
       footer={
         <Button label={t('hunts.live.start.confirm')} isLoading={isStarting} onPress={startHunt} />
       }
     >
       {warning && <PermissionWarningNotice {...warning} />}
-      <HuntPermissionField {...huntPermission} />
+      <View className="gap-1">
+        <TextField
+          label={t('hunts.live.start.siteName')}
+          detail={describeSiteName()}
+          placeholder={linkedPermission?.siteName ?? t('hunts.live.start.siteNamePlaceholder')}
+          value={siteName}
+          onChangeText={(text) => changeValues({ siteName: text })}
+          maxLength={RECORD_LIMITS.nameLength}
+          autoCapitalize="words"
+          autoCorrect={false}
+          selectTextOnFocus
+          returnKeyType="go"
+          onSubmitEditing={() => void startHunt()}
+        />
+        <RecentSites site={site} onSelect={(name) => changeValues({ siteName: name })} />
+      </View>
       <TextField
-        label={t('hunts.live.start.siteName')}
+        label={t('sites.hunt.detector')}
         detail={t('common.optional')}
-        placeholder={linkedPermission?.siteName ?? t('hunts.live.start.siteNamePlaceholder')}
-        value={siteName}
-        onChangeText={setSiteName}
+        placeholder={t('sites.hunt.detectorPlaceholder')}
+        value={form.detectorDescription}
+        onChangeText={(text) => changeValues({ detectorDescription: text })}
         maxLength={RECORD_LIMITS.nameLength}
-        autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={() => void startHunt()}
+        returnKeyType="done"
       />
-      <RecentSites siteName={siteName} onSelect={setSiteName} />
+      <HuntPermissionField {...huntPermission} />
     </Sheet>
   );
 }

@@ -28,7 +28,7 @@ test('follows the records while it is open', async () => {
   const app = await createPulledApp();
   await renderApp(app, '/progress');
 
-  await act(() => insertHunt(app, { activeSeconds: 4500, idleSeconds: 900 }));
+  await act(() => insertHunt(app, { endedAt: '2027-01-02T11:00:00.000Z', pausedSeconds: 1800 }));
 
   expect(screen.getByLabelText('Hours: 1.5')).toBeOnTheScreen();
 });

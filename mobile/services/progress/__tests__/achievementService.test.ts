@@ -18,7 +18,8 @@ async function getAnnouncements({ account }) {
 async function insertWeeklyHunts(phone, huntCount) {
   for (let index = 0; index < huntCount; index += 1) {
     const startedAt = new Date(Date.UTC(2026, 0, 3 + 7 * index)).toISOString();
-    await insertHunt(phone, { startedAt, areaM2: 5000 });
+    const endedAt = new Date(Date.UTC(2026, 0, 3 + 7 * index, 1)).toISOString();
+    await insertHunt(phone, { startedAt, endedAt, areaM2: 5000 });
   }
   await syncPhones(phone);
 }
@@ -29,6 +30,31 @@ test('announces the achievement that finishing a hunt unlocks', async () => {
   await finishHunts(phone);
 
   expect(await getAnnouncements(phone)).toEqual(['firstFurrow']);
+});
+
+test('announces nothing for an empty hunt', async () => {
+  const phone = await signInPhone();
+
+  await insertHunt(phone, { distanceM: 0 });
+
+  expect(await getAnnouncements(phone)).toEqual([]);
+});
+
+test('counts an empty hunt once a find is added to it', async () => {
+  const phone = await signInPhone();
+  const hunt = await insertHunt(phone, { distanceM: 0 });
+
+  await logFind(phone, { huntId: hunt.id });
+
+  expect(await getAnnouncements(phone)).toEqual(['firstFurrow']);
+});
+
+test('announces the achievement that a weighed bag unlocks', async () => {
+  const phone = await signInPhone();
+
+  await insertHunt(phone, { trashKg: 1.2 });
+
+  expect(await getAnnouncements(phone)).toContain('heavyPouch');
 });
 
 test('announces a streak in its fourth week', async () => {

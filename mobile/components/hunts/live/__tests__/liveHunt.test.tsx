@@ -38,7 +38,9 @@ async function createAppWithFinishedHunt() {
 
 describe('starting and ending', () => {
   test('names the hunt after the selected recent site', async () => {
-    await renderApp(await createAppWithFinishedHunt());
+    const app = await createTestApp();
+    await app.account.siteService.findOrCreateSite('Long Meadow');
+    await renderApp(app);
 
     await pressControl('Start hunt');
     await pressControl('Long Meadow', 'radio');

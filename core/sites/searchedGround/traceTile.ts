@@ -1,0 +1,120 @@
+import { TILE_SIZE, type GridPoint } from './cellTiles';
+
+/** The outer ring, then the holes. A ring does not repeat its first point. */
+type GridPolygon = GridPoint[][];
+
+/** A ring with fewer cell edges encloses at most two cells, which are too small to see. */
+const MIN_HOLE_EDGE_COUNT = 8;
+
+function hasCell(rowBits: Int32Array, x: number, y: number): boolean {
+  return x >= 0 && x < TILE_SIZE && (((rowBits[y] ?? 0) >>> x) & 1) === 1;
+}
+
+/** Identifies the west edge of the cell at `x`, `y`. */
+function getEdgeIndex(x: number, y: number): number {
+  return y * (TILE_SIZE + 1) + x;
+}
+
+/**
+ * Follows the cell edges from `start`, with the set cells on its left. `startDeltaY` is the first
+ * direction. `edgeIndexes` lists the north-south edges.
+ */
+function traceRing(
+  rowBits: Int32Array,
+  start: GridPoint,
+  startDeltaY: number,
+): { corners: GridPoint[]; edgeIndexes: number[]; edgeCount: number } {
+  const corners: GridPoint[] = [];
+  const edgeIndexes: number[] = [];
+  let { x, y } = start;
+  let [deltaX, deltaY] = [0, startDeltaY];
+  let edgeCount = 0;
+  do {
+    if (deltaY !== 0) edgeIndexes.push(getEdgeIndex(x, Math.min(y, y + deltaY)));
+    edgeCount += 1;
+    x += deltaX;
+    y += deltaY;
+    const hasLeftCell = hasCell(
+      rowBits,
+      x + (deltaX + deltaY - 1) / 2,
+      y + (deltaY - deltaX - 1) / 2,
+    );
+    const hasRightCell = hasCell(
+      rowBits,
+      x + (deltaX - deltaY - 1) / 2,
+      y + (deltaY + deltaX - 1) / 2,
+    );
+    if (hasLeftCell && !hasRightCell) continue;
+    corners.push({ x, y });
+    [deltaX, deltaY] = hasLeftCell ? [-deltaY, deltaX] : [deltaY, -deltaX];
+  } while (x !== start.x || y !== start.y || deltaY !== startDeltaY);
+  return { corners, edgeIndexes, edgeCount };
+}
+
+function getRingPoint(ring: readonly GridPoint[], index: number): GridPoint {
+  const point = ring[(index + ring.length) % ring.length];
+  if (!point) throw new RangeError(`Cannot read point ${index} of an empty ring`);
+  return point;
+}
+
+/** -1 or 1 by the side to which `ring` turns at `index`, and 0 where it is straight. */
+function getTurnSign(ring: readonly GridPoint[], index: number): number {
+  const previous = getRingPoint(ring, index - 1);
+  const { x, y } = getRingPoint(ring, index);
+  const next = getRingPoint(ring, index + 1);
+  return Math.sign((x - previous.x) * (next.y - y) - (y - previous.y) * (next.x - x));
+}
+
+/**
+ * Removes aliasing: an edge of one cell between opposite turns is replaced by its midpoint. Corners
+ * on the tile's border stay, so that neighboring tiles meet without a gap or an overlap.
+ */
+function smoothRing(corners: readonly GridPoint[]): GridPoint[] {
+  const turnSigns = corners.map((_corner, index) => getTurnSign(corners, index));
+  const midpoints = corners.map(({ x, y }, index) => {
+    const next = getRingPoint(corners, index + 1);
+    const isUnitEdge = Math.abs(next.x - x + next.y - y) === 1;
+    const isAliased = isUnitEdge && turnSigns[index] !== turnSigns[(index + 1) % corners.length];
+    return isAliased ? { x: (x + next.x) / 2, y: (y + next.y) / 2 } : null;
+  });
+
+  const points: GridPoint[] = [];
+  corners.forEach((corner, index) => {
+    const midpoint = midpoints[index];
+    const isOnBorder = corner.x % TILE_SIZE === 0 || corner.y % TILE_SIZE === 0;
+    if (isOnBorder || (!midpoint && !midpoints.at(index - 1))) points.push(corner);
+    if (midpoint) points.push(midpoint);
+  });
+  return points.filter((_point, index) => getTurnSign(points, index) !== 0);
+}
+
+/** The outlines of a tile's cells, in cells east and south of its north-west corner. */
+export function traceTile(rowBits: Int32Array): GridPolygon[] {
+  const polygons: GridPolygon[] = [];
+  const polygonsByEdge = new Map<number, GridPolygon>();
+
+  function addRing(polygon: GridPolygon, start: GridPoint, deltaY: number): GridPolygon {
+    const { corners, edgeIndexes, edgeCount } = traceRing(rowBits, start, deltaY);
+    for (const edgeIndex of edgeIndexes) polygonsByEdge.set(edgeIndex, polygon);
+    const isOuterRing = polygon.length === 0;
+    if (isOuterRing) polygons.push(polygon);
+    if (isOuterRing || edgeCount >= MIN_HOLE_EDGE_COUNT) polygon.push(smoothRing(corners));
+    return polygon;
+  }
+
+  // In this scan order, an outer ring is first met at the start of a span and a hole at its end.
+  rowBits.forEach((bits, y) => {
+    if (bits === 0) return;
+    let polygon: GridPolygon | null = null;
+    for (let x = 0; x <= TILE_SIZE; x += 1) {
+      const isSet = hasCell(rowBits, x, y);
+      if (isSet && !polygon) {
+        polygon = polygonsByEdge.get(getEdgeIndex(x, y)) ?? addRing([], { x, y }, 1);
+      } else if (!isSet && polygon) {
+        if (!polygonsByEdge.has(getEdgeIndex(x, y))) addRing(polygon, { x, y: y + 1 }, -1);
+        polygon = null;
+      }
+    }
+  });
+  return polygons;
+}

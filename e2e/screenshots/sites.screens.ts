@@ -1,0 +1,84 @@
+import { test } from '../support/fixtures';
+import { tapCorners } from '../support/permissionSteps';
+import { chooseSiteOption, openSite } from '../support/siteSteps';
+
+test('sites of a season', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/history' });
+  await phone.getByRole('tab', { name: 'Sites' }).click();
+  await captureScreen('sites');
+
+  await phone.getByRole('button', { name: /^Long Meadow, Last visit/ }).click();
+  await phone.getByRole('progressbar', { name: 'Searched ground' }).waitFor();
+  await captureScreen('site');
+
+  await phone.getByRole('button', { name: 'Show full list' }).click();
+  await captureScreen('site-expanded');
+
+  await phone.getByRole('button', { name: 'Start a hunt here' }).click();
+  await captureScreen('site-start-hunt');
+});
+
+test('site states', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/more' });
+  await openSite(preview, 'Barn Leys');
+  await phone
+    .getByText(/m² searched$/)
+    .last()
+    .waitFor();
+  await captureScreen('site-no-boundary');
+
+  await chooseSiteOption(phone, 'Choose its permission');
+  await phone.getByRole('radio', { name: 'None' }).waitFor();
+  await captureScreen('site-permission');
+  await phone.getByRole('radio', { name: 'None' }).click();
+
+  await openSite(preview, 'Mill Ground');
+  await phone.getByRole('progressbar', { name: 'Searched ground' }).waitFor();
+  await captureScreen('site-since-date');
+
+  await phone.getByRole('button', { name: 'Site layers' }).click();
+  await captureScreen('site-layers');
+});
+
+test('site merge', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/more' });
+  await openSite(preview, 'Long Meadow');
+  await phone.getByRole('button', { name: 'Site options' }).click();
+  await captureScreen('site-menu');
+
+  await phone.getByRole('button', { name: 'Merge into another site' }).click();
+  await phone.getByRole('button', { name: 'Brook Furlong' }).click();
+  await phone.getByRole('button', { name: 'Merge', exact: true }).waitFor();
+  await captureScreen('site-merge');
+
+  await phone.getByRole('button', { name: 'Merge', exact: true }).click();
+  await phone.getByText('Sites merged').click();
+  await captureScreen('site-merged');
+});
+
+test('sites of a new account', async ({ page, preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/history' });
+  await phone.getByRole('tab', { name: 'Sites' }).click();
+  await phone.getByText('No sites yet').waitFor();
+  await captureScreen('sites-empty');
+
+  await phone.getByRole('button', { name: 'New site' }).click();
+  await phone.getByRole('button', { name: 'Add site' }).click();
+  await captureScreen('site-form-error');
+
+  await phone
+    .getByRole('textbox', { name: 'Name' })
+    .fill('The big field behind Upper Swalcliffe Grange');
+  await phone.getByRole('button', { name: 'Add site' }).click();
+  await phone.getByText('Not on the map yet').waitFor();
+  await captureScreen('site-new');
+
+  await phone.getByRole('button', { name: 'Draw the boundary' }).click();
+  await tapCorners(page, phone);
+  await phone.getByRole('button', { name: 'Use this boundary' }).click();
+  await phone.getByText('Not searched yet').last().waitFor();
+  await captureScreen('site-no-visits');
+
+  await preview.openRoute(`/site/${crypto.randomUUID()}`);
+  await captureScreen('site-deleted');
+});

@@ -1,0 +1,56 @@
+import { countFinds, isTrash, sortByTime, type Find } from '@furrow/core';
+import { SPACING } from '@furrow/theme';
+import { useRouter } from 'expo-router';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { useDockedScrollProps } from '../../../hooks/useToastDock';
+import { EventRow } from '../../hunts/EventRow';
+import { SectionHeading } from '../../ui/SectionHeading';
+
+interface SiteFindListProps {
+  finds: readonly Find[];
+  /** Displayed above the rows, and scrolls with them. */
+  children: ReactNode;
+}
+
+/** Newest first, without trash. */
+export function SiteFindList({ finds, children }: SiteFindListProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const scrollProps = useDockedScrollProps({ paddingHorizontal: SPACING.lg });
+  const listedFinds = useMemo(
+    () =>
+      sortByTime(
+        finds.filter((find) => !isTrash(find)),
+        ({ createdAt }) => createdAt,
+        'newestFirst',
+      ),
+    [finds],
+  );
+
+  return (
+    <FlatList
+      {...scrollProps}
+      data={listedFinds}
+      renderItem={({ item }) => (
+        <View className="pb-2">
+          <EventRow event={item} onPress={() => router.push(`/find/${item.id}`)} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <View className="gap-3 pb-2 pt-1">
+          {children}
+          {listedFinds.length > 0 && (
+            <SectionHeading
+              title={t('hunts.findCount', { count: countFinds(finds) })}
+              className="pt-1"
+            />
+          )}
+        </View>
+      }
+      indicatorStyle="white"
+    />
+  );
+}

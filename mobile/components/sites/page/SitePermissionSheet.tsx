@@ -1,0 +1,73 @@
+import type { Site } from '@furrow/core';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePermissionEntries } from '../../../hooks/permissions/usePermissionEntries';
+import { useSiteActions } from '../../../hooks/sites/useSiteActions';
+import { useSitePermission } from '../../../hooks/sites/useSitePermission';
+import { useModalFlow } from '../../../hooks/useModalFlow';
+import { getPermissionTitle } from '../../../utils/permissions/permissionTexts';
+import { describeSitePermission } from '../../../utils/sites/siteTexts';
+import { Button } from '../../ui/Button';
+import { OptionList } from '../../ui/OptionList';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+
+/** It opens when it mounts. */
+export function SitePermissionSheet({
+  site,
+  onClose,
+}: {
+  site: Site;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const flow = useModalFlow('list', onClose);
+  const entries = usePermissionEntries();
+  const linkedEntry = useSitePermission(site);
+  const { linkPermission } = useSiteActions(site);
+  const options = entries.map((entry) => ({
+    value: entry.permission.id,
+    label: getPermissionTitle(entry.permission),
+    hint: describeSitePermission(entry),
+  }));
+
+  function selectPermission(permissionId: string | null): void {
+    linkPermission(entries.find(({ permission }) => permission.id === permissionId)?.permission);
+    flow.endFlow();
+  }
+
+  function openPermissionForm(): void {
+    router.push({ pathname: '/permissions/new', params: { siteId: site.id } });
+  }
+
+  return (
+    <Sheet
+      {...flow.getModalProps('list')}
+      title={t('sites.permission.title')}
+      subtitle={site.name}
+      footer={
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('sites.permission.create')}
+          onPress={() => flow.endFlow(openPermissionForm)}
+        />
+      }
+      onClose={() => flow.endFlow()}
+    >
+      {options.length > 0 ? (
+        <OptionList
+          accessibilityLabel={t('sites.permission.title')}
+          options={[...options, { value: null, label: t('sites.permission.unlink') }]}
+          value={linkedEntry?.permission.id ?? null}
+          onChange={selectPermission}
+        />
+      ) : (
+        <Text color="secondary">{t('sites.permission.empty')}</Text>
+      )}
+    </Sheet>
+  );
+}
