@@ -1,11 +1,11 @@
 import {
-  findOpenFlagsNear,
+  findSiteAt,
   FLAG_DEFAULTS,
   formatTimestamp,
+  hasPosition,
   type Flag,
   type FlagOutcome,
   type OptionalPosition,
-  type PlacedFlag,
   type Position,
 } from '@furrow/core';
 import { Mutex } from 'async-mutex';
@@ -15,12 +15,14 @@ import { createFlagGuidance, type FlagGuidance } from './flagGuidance';
 import { buildRenumberingEdits, selectFlagNumber, type FlagScope } from './flagNumbering';
 
 /**
- * The defaults are a new id, the current time, the phone and the hunt's site. `flagNumber` is
- * replaced when it is in use.
+ * The defaults are a new id, the current time, the phone, and the hunt's site or, without a hunt,
+ * the site at the position. `flagNumber` is replaced when it is in use.
  */
 type FlagDetails = Partial<
   Pick<Flag, 'id' | 'createdAt' | 'utcOffsetMinutes' | 'source' | 'siteId' | 'flagNumber'>
 >;
+
+type FlagPosition = Pick<OptionalPosition, 'lat' | 'lon'> | null;
 
 /** No two open flags of a site share a number: after any write, the newer one is renumbered. */
 export interface FlagService extends FlagGuidance {
@@ -31,8 +33,6 @@ export interface FlagService extends FlagGuidance {
   ): Promise<Flag>;
   /** The number that `createFlag` would assign. */
   getNextFlagNumber(huntId: string | null, position: Position | null): number;
-  /** Nearest first. */
-  getOpenFlagsNear(position: Position, radiusM: number): PlacedFlag[];
   /** A blank `note` removes the note. */
   updateFlagNote(flagId: string, note: string): Promise<Flag>;
   moveFlag(flagId: string, position: OptionalPosition): Promise<Flag>;
@@ -49,14 +49,19 @@ export function createFlagService(context: AccountContext): FlagService {
   // Held from reading the numbers in use until the new one is stored.
   const numberMutex = new Mutex();
 
-  function buildScope(
-    huntId: string | null,
-    position: Pick<OptionalPosition, 'lat' | 'lon'> | null,
-  ): FlagScope {
+  function findSiteId(position: FlagPosition): string | null {
+    if (!position || !hasPosition(position)) return null;
+    return (
+      findSiteAt(stores.site.getState().getAll(), stores.hunt.getState().getAll(), position)?.id ??
+      null
+    );
+  }
+
+  function buildScope(huntId: string | null, position: FlagPosition): FlagScope {
     const hunt = huntId ? stores.hunt.getState().getById(huntId) : undefined;
     return {
       huntId,
-      siteId: hunt?.siteId ?? null,
+      siteId: hunt ? hunt.siteId : findSiteId(position),
       lat: position?.lat ?? null,
       lon: position?.lon ?? null,
     };
@@ -99,9 +104,6 @@ export function createFlagService(context: AccountContext): FlagService {
       numberMutex.runExclusive(() => insertFlag(huntId, position, details)),
 
     getNextFlagNumber: (huntId, position) => selectFlagNumber(stores, buildScope(huntId, position)),
-
-    getOpenFlagsNear: (position, radiusM) =>
-      findOpenFlagsNear(stores.flag.getState().getAll(), position, radiusM),
 
     updateFlagNote: (flagId, note) =>
       repository.updateRecord('flag', flagId, { note: note.trim() || null }),

@@ -1,6 +1,7 @@
+import { findOpenFlagsNear } from '@furrow/core';
 import { expect, test } from 'vitest';
 
-import { buildFix, createRecordingApp } from '../../../test-utils/walking';
+import { buildFix, createRecordingApp, walkNorth } from '../../../test-utils/walking';
 
 test.each([
   ['trims a note', '  Deep signal\n', 'Deep signal'],
@@ -53,7 +54,20 @@ test('lists the open flags within a radius, nearest first', async () => {
   await flagService.closeFlag(dugFlag.id, 'nothing');
   await flagService.createFlag(app.hunt.id, null);
 
-  const flags = flagService.getOpenFlagsNear(buildFix(app), 100);
+  const flags = findOpenFlagsNear(app.account.stores.flag.getState().getAll(), buildFix(app), 100);
 
   expect(flags.map(({ flagNumber }) => flagNumber)).toEqual([2, 1]);
+});
+
+test('gives a flag without a hunt the site at its position', async () => {
+  const app = await createRecordingApp();
+  const { flagService, siteService } = app.account;
+  await walkNorth(app, { distanceM: 30 });
+  await app.recordingService.endHunt();
+  const site = await siteService.findOrCreateSite('Long Meadow');
+  await siteService.setHuntSite(app.hunt.id, site.id);
+
+  const flag = await flagService.createFlag(null, buildFix(app));
+
+  expect(flag.siteId).toBe(site.id);
 });
