@@ -3,7 +3,9 @@ import { expect, test } from 'vitest';
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { createLinkedDevices } from '../../../test-utils/linkedDevices';
 import {
+  captureMessages,
   createWatchHuntDevices,
+  deliverOneByOne,
   readWatchFixTimes,
   runOnWatch,
   walkWithWatch,
@@ -69,6 +71,34 @@ test("joins a start on the watch to the phone's earlier hunt", async () => {
 
   expect(devices.getRecords('hunt')).toMatchObject([{ id, status: 'recording' }]);
   expect(devices.getWatchState().hunt.id).toBe(id);
+});
+
+test("joins the phone's later hunt to that of a watch without GPS", async () => {
+  const devices = await createWatchHuntDevices('outOfRange');
+  await devices.advanceBy(1_200_000);
+  await devices.startHunt();
+
+  await reconnect(devices);
+
+  expect(devices.getRecords('hunt')).toHaveLength(1);
+  expect(devices.getWatchHuntState().hunt.elapsedMs).toBe(1_200_000);
+});
+
+test("keeps the phone's hunt running when an earlier end arrives after the join", async () => {
+  const devices = await createLinkedDevices();
+  const messages = await captureMessages(devices, async () => {
+    await runOnWatch(devices, 'startHunt');
+    await devices.advanceBy(600_000);
+    await endOnWatch(devices);
+  });
+  await devices.advanceBy(600_000);
+  await devices.startHunt();
+  await devices.advanceBy(60_000);
+
+  await deliverOneByOne(devices, messages);
+
+  const { huntState } = JSON.parse(await devices.link.watchEnd.readPeerState());
+  expect(huntState.hunt).toMatchObject({ status: 'recording', elapsedMs: 660_000 });
 });
 
 test("counts the watch's trail although the phone's hunt was paused", async () => {

@@ -1,10 +1,11 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 
-import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
+import { createFakeAdapters, restartFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { FakeLink } from '../../../../dev/watch/FakeLink';
 import { createTestApp, TEST_START_MS } from '../../../test-utils/createTestApp';
 import { deliverFix, walkNorth } from '../../../test-utils/walking';
+import { createServices } from '../../createServices';
 
 /** A recording app whose inbox gained a flag while its JavaScript received no event. */
 async function createAppWithUnreadFlag() {
@@ -47,6 +48,18 @@ test('neither reads nor publishes during a hunt without a paired watch', async (
 
   expect(app.readInbox).not.toHaveBeenCalled();
   expect(app.publishState).not.toHaveBeenCalled();
+});
+
+test('opens no account for an empty inbox in a headless launch', async () => {
+  const { adapters } = await createAppWithSpiedLink('linked');
+  const services = createServices({
+    ...restartFakeAdapters(adapters),
+    watchLink: new FakeLink().phoneEnd,
+  });
+
+  await services.watchService.pollLink();
+
+  expect(services.sessionService.store.getState().status).toBe('loading');
 });
 
 test('publishes the hunt to a watch that is paired during it', async () => {

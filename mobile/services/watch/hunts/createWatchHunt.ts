@@ -1,14 +1,17 @@
-import { HUNT_DEFAULTS, MS_PER_HOUR } from '@furrow/core';
+import { HUNT_DEFAULTS } from '@furrow/core';
 
 import { deleteTrackFile } from '../../hunts/trackFiles';
 import { writeTrackVersion } from '../../hunts/trackVersions';
 import type { Account } from '../../openAccount';
 import { applyWatchEnd } from './huntEnds';
 import type { HuntReport } from './huntReports';
-import { getLiveHunt, getStoppedAtMs, listLocalHunts, selectTimesWithin } from './localHunts';
-
-/** A hunt that has been paused or interrupted for longer is from an earlier outing. */
-const MAX_JOINED_BREAK_MS = MS_PER_HOUR;
+import {
+  getLiveHunt,
+  getStoppedAtMs,
+  listLocalHunts,
+  MAX_JOINED_BREAK_MS,
+  selectTimesWithin,
+} from './localHunts';
 
 async function endAbandonedHunt({ recordingService }: Account, nextStartMs: number): Promise<void> {
   const state = recordingService.store.getState();

@@ -1,16 +1,10 @@
-import {
-  HUNT_SPAN_TOLERANCE_MS,
-  selectNewEntries,
-  type Hunt,
-  type RecordChanges,
-  type TrackEntry,
-} from '@furrow/core';
+import { selectNewEntries, type Hunt, type RecordChanges, type TrackEntry } from '@furrow/core';
 
 import { readTrackEntries } from '../../hunts/trackFiles';
 import type { Account } from '../../openAccount';
 import { buildMoveEdit, listHuntItems } from './huntEnds';
 import type { HuntReport } from './huntReports';
-import { getEndMs, listLocalHunts, selectTimesWithin } from './localHunts';
+import { getEndMs, listLocalHunts, MAX_JOINED_BREAK_MS, selectTimesWithin } from './localHunts';
 
 /**
  * Another hunt during which the watch was active in `hunt`. Comparing spans alone would join a
@@ -22,13 +16,18 @@ function findConcurrentHunt(account: Account, hunt: Hunt, report: HuntReport): H
 
   const endMs = getEndMs(hunt);
   const timesMs = [report.startedAtMs, ...selectTimesWithin(hunt, report.activityTimesMs)];
-  const isStillRunning = getState(hunt.id).inferredEnd !== null && report.endTimesMs.length === 0;
+  const { inferredEnd } = getState(hunt.id);
+  const isStillRunning = inferredEnd !== null && report.endTimesMs.length === 0;
+
   return listLocalHunts(account).find((other) => {
     if (other.id === hunt.id) return false;
-    const canBeLater = isStillRunning && !getState(other.id).isKnownToWatch;
-    const maxStartMs = endMs + (canBeLater ? HUNT_SPAN_TOLERANCE_MS : 0);
-    const holdsEnd = Date.parse(other.startedAt) < maxStartMs && getEndMs(other) > endMs;
-    return holdsEnd || selectTimesWithin(other, timesMs).length > 0;
+    if (selectTimesWithin(other, timesMs).length > 0) return true;
+    if (getEndMs(other) <= endMs) return false;
+
+    const otherStartMs = Date.parse(other.startedAt);
+    if (!isStillRunning || getState(other.id).isKnownToWatch) return otherStartMs < endMs;
+    // A watch without GPS reports nothing between two items.
+    return otherStartMs <= Math.min(endMs + MAX_JOINED_BREAK_MS, inferredEnd.maxEndMs);
   });
 }
 

@@ -1,7 +1,10 @@
-import type { Hunt } from '@furrow/core';
+import { MS_PER_HOUR, type Hunt } from '@furrow/core';
 
 import type { RecordingState } from '../../../store/recordingStore';
 import type { Account } from '../../openAccount';
+
+/** Two unfinished hunts with a longer time without activity between them are separate outings. */
+export const MAX_JOINED_BREAK_MS = MS_PER_HOUR;
 
 /** The unfinished hunt of this phone. */
 export function getLiveHunt({ recordingService, stores }: Account): Hunt | undefined {
