@@ -111,7 +111,7 @@ const watchAcknowledgementSchema = z.object({
   id: z.string(),
   /** Only a watch of protocol version 1 reads it. Null unless the message is a stored find. */
   findNumber: z.int().positive().nullable(),
-  /** True for an undo that the phone refused, because the user edited or is editing the item. */
+  /** True for an undo that the phone refused, because the user edited the item. */
   isItemKept: z.boolean().optional(),
 });
 export type WatchAcknowledgement = z.infer<typeof watchAcknowledgementSchema>;
