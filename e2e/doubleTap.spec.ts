@@ -56,6 +56,7 @@ test('removes one photo for a double tap', async ({ preview, phone }) => {
   await preview.startAs('new', { route: '/log-find' });
   await takePhotos(phone, 2);
   await pressButton(phone, 'Done');
+  await pressButton(phone, 'Photo 1 of 2');
 
   await doubleTapButton(phone, /^Remove photo 1/);
 
@@ -64,12 +65,11 @@ test('removes one photo for a double tap', async ({ preview, phone }) => {
 
 test('leaves the pin unconfirmed after a double tap that places it', async ({ preview, phone }) => {
   await preview.startAs('new', { route: '/log-find', gpsSignal: 'off' });
-  await phone.getByRole('radio', { name: 'Coin' }).click();
-  await pressButton(phone, 'Save find');
+  await pressButton(phone, /^Place pin:/);
 
   await doubleTapButton(phone, 'Place pin at map center');
 
   await pressButton(phone, 'Cancel');
-  await pressButton(phone, 'Save find');
+  await pressButton(phone, /^Place pin:/);
   await expect(phone.getByRole('button', { name: 'Place pin at map center' })).toBeVisible();
 });

@@ -38,3 +38,14 @@ test('returns to the live map from a hunt in progress', async ({ preview, phone 
 
   await expect(phone.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 });
+
+test('keeps the selected filter in view after a change of tab', async ({ preview, phone }) => {
+  await preview.startAs('sample', { route: '/history' });
+  await phone.getByRole('tab', { name: 'Finds' }).click();
+  await phone.getByRole('radio', { name: 'Trash' }).click();
+
+  await phone.getByRole('tab', { name: 'Hunts' }).click();
+  await phone.getByRole('tab', { name: 'Finds' }).click();
+
+  await expect(phone.getByRole('radio', { name: 'Trash', checked: true })).toBeInViewport();
+});

@@ -70,6 +70,15 @@ export type Tone = keyof typeof GLOW_COLORS;
 /** For cells with 1, 2, 3, and 4 or more passes. Each is far lighter than soil and grass. */
 export const HEATMAP_COLORS = ['#FFD84D', '#FF9A2E', '#FF5C47', '#EE55E0'] as const;
 
+export const MATERIAL_COLORS = {
+  copper_alloy: '#C98544',
+  silver: '#8F979E',
+  gold: '#E0AE2E',
+  lead: '#6F7688',
+  iron: '#A3563A',
+  aluminum: '#9DB4C0',
+} as const;
+
 /** One family per weight, because Android does not select a loaded font by `fontWeight`. */
 export const FONT_FAMILIES = {
   display: 'InterTight_700Bold',

@@ -1,2 +1,4 @@
 export * from './matchRule';
 export * from './readAgeText';
+export * from './reportDeadline';
+export * from './treasure';

@@ -8,6 +8,7 @@ export function matchComplianceRule(
   rules: readonly ComplianceRule[],
   currentYear: number,
 ): ComplianceRule | undefined {
+  if (rules.length === 0) return undefined;
   const ageYears = estimateMaxAgeYears(estAge ?? '', currentYear) ?? Infinity;
   return rules.find(
     (rule) =>

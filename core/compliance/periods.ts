@@ -1,3 +1,5 @@
+import { RULER_START_YEARS } from './rulers';
+
 /**
  * The first year of each period and reign, negative for BC. Dates are English ones, moved earlier
  * where Scotland or common usage starts earlier. Keys are lowercase and have no hyphens.
@@ -5,6 +7,13 @@
  */
 export const PERIOD_START_YEARS = new Map(
   Object.entries({
+    prehistoric: -900_000,
+    'stone age': -900_000,
+    paleolithic: -900_000,
+    'lower paleolithic': -900_000,
+    'upper paleolithic': -40_000,
+    mesolithic: -10_000,
+    neolithic: -4000,
     'bronze age': -2500,
     'iron age': -800,
     celtic: -800,
@@ -12,6 +21,7 @@ export const PERIOD_START_YEARS = new Map(
     'romano british': 43,
     'roman republic': -509,
     'roman republican': -509,
+    byzantine: 330,
     'early medieval': 410,
     saxon: 410,
     'anglo saxon': 410,
@@ -33,25 +43,6 @@ export const PERIOD_START_YEARS = new Map(
     wwi: 1914,
     ww2: 1939,
     wwii: 1939,
-    'henry ii': 1154,
-    'henry iii': 1216,
-    'edward i': 1272,
-    'edward iii': 1327,
-    'henry viii': 1509,
-    'elizabeth i': 1558,
-    'james i': 1406,
-    'charles i': 1625,
-    'charles ii': 1649,
-    'william iii': 1689,
-    'george i': 1714,
-    'george ii': 1727,
-    'george iii': 1760,
-    'george iv': 1820,
-    'william iv': 1830,
-    victoria: 1837,
-    'edward vii': 1901,
-    'george v': 1910,
-    'george vi': 1936,
-    'elizabeth ii': 1952,
+    ...RULER_START_YEARS,
   }),
 );

@@ -76,8 +76,8 @@ const DISPLAY_RANGES: Record<Quantity, Record<UnitSystem, DisplayRange[]>> = {
     ],
   },
   depth: {
-    metric: [defineRange('centimeter', 0)],
-    imperial: [defineRange('inch', 0)],
+    metric: [defineRange('centimeter', 1)],
+    imperial: [defineRange('inch', 2)],
   },
   weight: {
     metric: [defineRange('gram', 2, 100), defineRange('gram', 0, 1000), defineRange('kilogram', 1)],
@@ -97,14 +97,21 @@ export function convertFromUnit(value: number, unit: Unit): number {
   return value * UNIT_SIZES[unit];
 }
 
+/** A whole centimeter, which is all that format 1 stored, is only precise to half an inch. */
+export function convertDepth(depthCm: number, unit: Unit): number {
+  const depth = convertToUnit(depthCm, unit);
+  return unit === 'inch' && Number.isInteger(depthCm) ? Math.round(depth * 2) / 2 : depth;
+}
+
 /** Converts a value in its storage unit to the unit and precision that suit its size. */
 export function getDisplayMeasure(
   quantity: Quantity,
   storedValue: number,
   unitSystem: UnitSystem,
 ): Measure {
+  const convertValue = quantity === 'depth' ? convertDepth : convertToUnit;
   for (const { unit, fractionDigits, maxValue } of DISPLAY_RANGES[quantity][unitSystem]) {
-    const value = roundToDigits(convertToUnit(storedValue, unit), fractionDigits);
+    const value = roundToDigits(convertValue(storedValue, unit), fractionDigits);
     if (value < maxValue) return { value, unit };
   }
   throw new Error(

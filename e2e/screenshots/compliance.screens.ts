@@ -1,4 +1,4 @@
-import { logCoin } from '../support/complianceSteps';
+import { logCoin, SILVER_HOOK } from '../support/complianceSteps';
 import { openNewFind, pressButton } from '../support/findSteps';
 import { expect, test } from '../support/fixtures';
 
@@ -28,6 +28,42 @@ test('the first check', async ({ preview, phone, captureScreen }) => {
   await phone.getByLabel('Estimated age').fill('really old');
   await phone.getByText('Counts as age unknown').scrollIntoViewIfNeeded();
   await captureScreen('log-find-age-unknown');
+});
+
+test('likely treasure', async ({ preview, phone, captureScreen }) => {
+  test.slow();
+  await preview.startAs('sample', { route: '/more' });
+  await openNewFind(preview, {
+    ...SILVER_HOOK,
+    findNumber: 914,
+    weightKg: 0.0031,
+    depthCm: 18,
+    detectorReading: '74',
+  });
+  await expect(phone.getByText('May be treasure')).toBeVisible();
+  await captureScreen('treasure');
+
+  await pressButton(phone, 'How to');
+  await captureScreen('treasure-rules');
+
+  await pressButton(phone, 'Close');
+  await pressButton(phone, 'Mark as reported');
+  await pressButton(phone, /^Reported/);
+  await captureScreen('treasure-reported');
+
+  await pressButton(phone, 'Save');
+  await openNewFind(preview, {
+    ...SILVER_HOOK,
+    findNumber: 915,
+    category: 'coin',
+    title: 'Denarius',
+    estAge: 'Hadrian',
+    quantity: 6,
+  });
+  await captureScreen('treasure-hoard');
+
+  await preview.openRoute('/history?filter=toReport');
+  await captureScreen('history-to-report');
 });
 
 test('other results', async ({ preview, phone, captureScreen }) => {

@@ -1,4 +1,4 @@
-import { openNewFind, pressButton, takePhotos } from '../support/findSteps';
+import { createFind, openNewFind, pressButton, takePhotos } from '../support/findSteps';
 import { expect, test } from '../support/fixtures';
 
 const MISSING_PHOTO_KEY = 'photo-00000000-0000-4000-8000-000000000000.jpg';
@@ -9,8 +9,11 @@ test('log find during a hunt', async ({ preview, phone, captureScreen }) => {
   const account = await preview.getAccount();
   await account.evaluate(({ recordingService }) => recordingService.startHunt());
   await preview.walkMeters(300);
+  await createFind(preview, { title: 'Tombac button', category: 'button', findNumber: null });
+  await createFind(preview, { title: 'Musket ball', category: 'relic', findNumber: null });
+  await createFind(preview, { title: 'Roman bronze', findNumber: null });
   await preview.openRoute('/log-find');
-  await expect(phone.getByText('Move pin')).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Move pin' })).toBeVisible();
   await captureScreen('log-find-empty');
 
   await phone.getByRole('radio', { name: 'Coin' }).click();
@@ -21,6 +24,8 @@ test('log find during a hunt', async ({ preview, phone, captureScreen }) => {
   await phone.getByLabel('Title').fill('Hammered silver penny');
   await phone.getByLabel('Estimated age').fill('c. 1600');
   await phone.getByLabel('Depth (cm)').fill('18');
+  await phone.getByLabel('Target ID').fill('74');
+  await phone.getByRole('radio', { name: 'Silver' }).click();
   await phone.getByRole('radio', { name: 'Coin' }).click();
   await captureScreen('log-find');
 
@@ -28,6 +33,20 @@ test('log find during a hunt', async ({ preview, phone, captureScreen }) => {
   await captureScreen('log-find-move-pin');
 
   await pressButton(phone, 'Use this spot');
+  await pressButton(phone, /Today/);
+  await phone.getByLabel('Time', { exact: true }).fill('09:43');
+  await captureScreen('log-find-origin');
+
+  await pressButton(phone, /^Hunt/);
+  await expect(phone.getByText('Which hunt?')).toBeVisible();
+  await captureScreen('log-find-hunt-picker');
+
+  await phone.getByRole('dialog').getByRole('radio', { checked: true }).click();
+  await pressButton(phone, 'Done');
+  await expect(phone.getByText('Put the pin there')).toBeVisible();
+  await phone.getByText('Another from this hole').scrollIntoViewIfNeeded();
+  await captureScreen('log-find-end');
+
   await pressButton(phone, 'Close');
   await captureScreen('log-find-discard');
 });
@@ -67,7 +86,7 @@ test('log find with problems', async ({ preview, phone, captureScreen }) => {
   await phone.getByLabel('Weight (g)').scrollIntoViewIfNeeded();
   await captureScreen('log-find-no-fix');
 
-  await pressButton(phone, 'Place pin');
+  await pressButton(phone, /^Place pin/);
   await captureScreen('log-find-place-pin');
 });
 
@@ -82,10 +101,22 @@ test('log find with six photos', async ({ preview, phone, captureScreen }) => {
   await pressButton(phone, 'Try again');
   await takePhotos(phone, 6);
   await pressButton(phone, 'Turn light on');
+  await phone.getByRole('radio', { name: '2×' }).click();
   await captureScreen('log-find-camera-full');
 
   await pressButton(phone, 'Done');
   await captureScreen('log-find-six-photos');
+
+  await pressButton(phone, 'Photo 2 of 6');
+  await captureScreen('log-find-viewer');
+});
+
+test('next find number', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/more' });
+  await pressButton(phone, /^Next find number/);
+  await phone.getByRole('textbox', { name: 'Number' }).fill('3');
+  await pressButton(phone, 'Save');
+  await captureScreen('next-find-number');
 });
 
 test('find detail with photos', async ({ preview, phone, captureScreen }) => {

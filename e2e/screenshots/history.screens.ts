@@ -10,6 +10,10 @@ test('history', async ({ preview, phone, captureScreen }) => {
   await phone.getByRole('tab', { name: 'Finds' }).click();
   await captureScreen('history-finds');
 
+  await phone.getByRole('button', { name: 'Show as photo grid' }).click();
+  await captureScreen('history-finds-grid');
+
+  await phone.getByRole('button', { name: 'Show as list' }).click();
   await phone.getByRole('radio', { name: 'Coin' }).click();
   await phone.getByRole('button', { name: 'Search' }).click();
   await phone.getByRole('searchbox').fill('penny');

@@ -9,3 +9,11 @@ export async function logCoin(phone: FrameLocator, estAge: string): Promise<void
   await phone.getByLabel('Estimated age').fill(estAge);
   await pressButton(phone, 'Save find');
 }
+
+export const SILVER_HOOK = {
+  category: 'jewelry',
+  title: 'Dress hook',
+  material: 'silver',
+  estAge: 'Tudor',
+  createdAt: new Date(new Date().setUTCHours(9, 22, 0, 0)).toISOString(),
+} as const;

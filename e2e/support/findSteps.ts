@@ -1,6 +1,6 @@
 import type { FindInput } from '@furrow/mobile/services/finds/findService';
 import { buildFindInput } from '@furrow/mobile/test-utils/buildFindInput';
-import { expect, type FrameLocator } from '@playwright/test';
+import { expect, type FrameLocator, type Page } from '@playwright/test';
 
 import type { PreviewDriver } from './previewDriver';
 
@@ -22,10 +22,20 @@ export async function getFinds(preview: PreviewDriver) {
   return account.evaluate(({ stores }) => stores.find.getState().getAll());
 }
 
-/** Stores a find and opens its detail screen. */
-export async function openNewFind(preview: PreviewDriver, overrides: Partial<FindInput> = {}) {
+export async function pickPhoto(page: Page, phone: FrameLocator, buffer: Buffer): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(phone, 'Gallery');
+  await (await fileChooser).setFiles({ name: 'coin.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export async function createFind(preview: PreviewDriver, overrides: Partial<FindInput> = {}) {
   const input: FindInput = { ...buildFindInput(), category: 'coin', source: 'phone', ...overrides };
   const account = await preview.getAccount();
-  await account.evaluate(({ findService }, findInput) => findService.createFind(findInput), input);
-  await preview.openRoute(`/find/${input.id}`);
+  return account.evaluate(({ findService }, findInput) => findService.createFind(findInput), input);
+}
+
+/** Stores a find and opens its detail screen. */
+export async function openNewFind(preview: PreviewDriver, overrides: Partial<FindInput> = {}) {
+  const find = await createFind(preview, overrides);
+  await preview.openRoute(`/find/${find.id}`);
 }

@@ -17,6 +17,10 @@ import { openFindDraftService, type FindDraftService } from './finds/findDraftSe
 import { openFindNumberCounter, type FindNumberCounter } from './finds/findNumberCounter';
 import { createFindService, type FindService } from './finds/findService';
 import { createFlagService, type FlagService } from './flags/flagService';
+import {
+  openHistorySettingsService,
+  type HistorySettingsService,
+} from './history/historySettingsService';
 import { createHuntService, type HuntService } from './hunts/huntService';
 import { openRecordingService, type RecordingService } from './hunts/recordingService';
 import { openMapSettingsService, type MapSettingsService } from './map/mapSettingsService';
@@ -46,8 +50,10 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
   contributionService: ContributionService;
   feedbackService: FeedbackService;
   findDraftService: FindDraftService;
+  findNumberCounter: FindNumberCounter;
   findService: FindService;
   flagService: FlagService;
+  historySettingsService: HistorySettingsService;
   huntService: HuntService;
   liveCameraStore: LiveCameraStore;
   mapSettingsService: MapSettingsService;
@@ -66,7 +72,6 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
 
 /** One user's records and services. Two accounts on one phone share none of them. */
 export interface Account extends AccountContext, Omit<AccountServices, 'stores'> {
-  findNumberCounter: FindNumberCounter;
   huntMergeLog: HuntMergeLog;
   /** Finishes the hunt and ends all other work of this account. Its data stays on the phone. */
   closeAccount(): Promise<void>;
@@ -139,6 +144,7 @@ async function openAccountServices(
     huntService: createHuntService(context, recordingService),
     flagService,
     huntMergeLog: await openHuntMergeLog(context),
+    historySettingsService: await openHistorySettingsService(context),
     liveCameraStore: createLiveCameraStore(),
     mapSettingsService: await openMapSettingsService(context),
     offlineAreaService: await openOfflineAreaService(context),

@@ -19,6 +19,8 @@ export interface ToastOptions {
   kind?: 'success' | 'error' | 'info' | 'flag';
   action?: { label: string; onPress: () => void };
   detail?: ToastDetail;
+  /** A last row, which offers an optional next step. */
+  suggestion?: { label: string; onPress: () => void };
 }
 
 export interface Toast extends ToastOptions {

@@ -1,4 +1,5 @@
 import {
+  convertDepth,
   convertFromUnit,
   convertToUnit,
   parseDecimal,
@@ -39,15 +40,17 @@ const SUFFIX_PATTERNS: Record<FindQuantity, [unitSize: number, pattern: RegExp][
   ],
 };
 
-const MEASURE_PATTERN = /^([\d.,]+) *([a-z"”″'’′]+)?\.?$/;
+const MEASURE_PATTERN = /^([\d.,/¼½¾ -]+)([a-z"”″'’′]+)?\.?$/;
 const MAX_MEASURE_LENGTH = 32;
 /** Micrograms: precise enough for any typed weight to read back unchanged. */
 const WEIGHT_KG_DIGITS = 9;
+/** Hundredths of an inch are exact. */
+const DEPTH_CM_DIGITS = 4;
 
 function splitMeasure(text: string): { numberText: string; suffix?: string } {
   const match = text.length <= MAX_MEASURE_LENGTH && MEASURE_PATTERN.exec(text.toLowerCase());
   const [, numberText = '', suffix] = match || [];
-  return { numberText, suffix };
+  return { numberText: numberText.trim(), suffix };
 }
 
 export function hasUnitSuffix(text: string): boolean {
@@ -62,14 +65,18 @@ function getAmbiguityMessage(numberText: string): string {
 }
 
 /** Parses text to the quantity's storage unit. Blank text is null. */
-function createMeasureSchema(quantity: FindQuantity, unitSystem: UnitSystem): MeasureSchema {
+function createMeasureSchema(
+  quantity: FindQuantity,
+  unitSystem: UnitSystem,
+  decimalSeparator: string | null,
+): MeasureSchema {
   return z
     .string()
     .trim()
     .transform((text, context) => {
       if (text === '') return null;
       const { numberText, suffix } = splitMeasure(text);
-      const decimal = parseDecimal(numberText);
+      const decimal = parseDecimal(numberText, decimalSeparator);
       const unitSize = suffix
         ? SUFFIX_PATTERNS[quantity].find(([, pattern]) => pattern.test(suffix))?.[0]
         : convertFromUnit(1, INPUT_UNITS[quantity][unitSystem]);
@@ -82,11 +89,20 @@ function createMeasureSchema(quantity: FindQuantity, unitSystem: UnitSystem): Me
     });
 }
 
-/** The output is in whole centimeters. */
-export function createDepthSchema(unitSystem: UnitSystem): MeasureSchema {
+/** Accepts the limit as it is displayed in inches, which is slightly deeper. */
+function roundDepth(depthCm: number): number {
+  const maxCm = Math.round(depthCm) === RECORD_LIMITS.depthCm ? RECORD_LIMITS.depthCm : Infinity;
+  return Math.min(roundToDigits(depthCm, DEPTH_CM_DIGITS), maxCm);
+}
+
+/** The output is in centimeters. */
+export function createDepthSchema(
+  unitSystem: UnitSystem,
+  decimalSeparator: string | null,
+): MeasureSchema {
   const maxMeasure = createMeasureFormatters(unitSystem).formatDepth(RECORD_LIMITS.depthCm).text;
-  return createMeasureSchema('depth', unitSystem)
-    .transform((depthCm) => depthCm && Math.round(depthCm))
+  return createMeasureSchema('depth', unitSystem, decimalSeparator)
+    .transform((depthCm) => depthCm && roundDepth(depthCm))
     .pipe(
       z
         .number()
@@ -96,9 +112,12 @@ export function createDepthSchema(unitSystem: UnitSystem): MeasureSchema {
 }
 
 /** The output is in kilograms. */
-export function createWeightSchema(unitSystem: UnitSystem): MeasureSchema {
+export function createWeightSchema(
+  unitSystem: UnitSystem,
+  decimalSeparator: string | null,
+): MeasureSchema {
   const maxMeasure = createMeasureFormatters(unitSystem).formatWeight(RECORD_LIMITS.weightKg).text;
-  return createMeasureSchema('weight', unitSystem)
+  return createMeasureSchema('weight', unitSystem, decimalSeparator)
     .transform((weightKg) => weightKg && roundToDigits(weightKg, WEIGHT_KG_DIGITS))
     .pipe(
       z
@@ -111,7 +130,7 @@ export function createWeightSchema(unitSystem: UnitSystem): MeasureSchema {
 
 export function formatDepthInput(depthCm: number | null, unitSystem: UnitSystem): string {
   if (depthCm === null) return '';
-  return String(Math.round(convertToUnit(depthCm, INPUT_UNITS.depth[unitSystem])));
+  return String(roundToDigits(convertDepth(depthCm, INPUT_UNITS.depth[unitSystem]), 2));
 }
 
 export function formatWeightInput(weightKg: number | null, unitSystem: UnitSystem): string {

@@ -39,6 +39,20 @@ test.each([
   ['early-medieval', 1617],
   ['post medieval', 527],
   ['King George II', 300],
+  ['Henry the 8th', 518],
+  ['George the Third', 267],
+  ['Edward the Confessor', 985],
+  ['Æthelred II', 1049],
+  ['Philip & Mary', 473],
+  ['Mary Queen of Scots', 485],
+  ['Edward', 1128],
+  ['Emperor Hadrian', 1910],
+  ['Constantine', 1721],
+  ['Constantine II', 1710],
+  ['Mark Antony', 2070],
+  ['late Neolithic', 6026],
+  ['Mesolithic', 12_026],
+  ['Palaeolithic', 902_026],
 ])('reads the period "%s" from its start, as %i years', (text, expectedAge) => {
   expect(estimateMaxAgeYears(text, CURRENT_YEAR)).toBe(expectedAge);
 });
@@ -86,7 +100,7 @@ test.each([
   '1.5 thousand years',
   'one hundred and five years',
   '2nd millennium BC',
-  'Victorian or Mesolithic',
+  'Victorian or Minoan',
   'Georgian (1920 copy)',
 ])('gives no age for "%s", which it does not fully understand', (text) => {
   expect(estimateMaxAgeYears(text, CURRENT_YEAR)).toBeNull();

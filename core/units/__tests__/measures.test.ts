@@ -30,3 +30,9 @@ test('reads whole inches back as typed after storage in whole centimeters', () =
 
   expect(shownInches).toEqual(typedInches);
 });
+
+test.each([7.5, 6.5, 8.5, 0.5, 7.25])('shows a depth of %d in as typed', (inches) => {
+  expect(getDisplayMeasure('depth', convertFromUnit(inches, 'inch'), 'imperial').value).toBe(
+    inches,
+  );
+});

@@ -2,7 +2,7 @@ import type { CameraViewProps } from '@furrow/mobile/adapters/camera/camera';
 import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
 
 import { drawFindPhoto, PHOTO_SIDE_PX } from '../../sampleData/photos/drawFindPhoto';
-import { canvasPhotoEncoder } from './browserPhotos';
+import { canvasPhotoEncoder, encodeCenter } from './browserPhotos';
 
 const SUBJECTS = [
   'pennyReverse',
@@ -26,7 +26,12 @@ function renderScene(sceneIndex: number): Promise<string> {
 }
 
 /** A viewfinder that shows a drawn find on soil, and a different one after each photo. */
-export function DrawnCameraView({ ref, isTorchOn, onReady }: CameraViewProps): ReactElement {
+export function DrawnCameraView({
+  ref,
+  isTorchOn,
+  zoomFactor,
+  onReady,
+}: CameraViewProps): ReactElement {
   const [sceneIndex, setSceneIndex] = useState(takenPhotoCount);
   const [sceneUri, setSceneUri] = useState<string>();
 
@@ -39,7 +44,7 @@ export function DrawnCameraView({ ref, isTorchOn, onReady }: CameraViewProps): R
       if (!sceneUri) throw new Error('Cannot take a photo before onReady');
       takenPhotoCount += 1;
       setSceneIndex(takenPhotoCount);
-      return sceneUri;
+      return encodeCenter(sceneUri, PHOTO_SIDE_PX, zoomFactor);
     },
   }));
 
@@ -49,6 +54,7 @@ export function DrawnCameraView({ ref, isTorchOn, onReady }: CameraViewProps): R
         <img
           src={sceneUri}
           alt=""
+          style={{ scale: zoomFactor }}
           onLoad={onReady}
           className={`absolute size-full object-cover ${isTorchOn ? 'brightness-150' : ''}`}
         />

@@ -19,6 +19,8 @@ export interface CameraHandle {
 export interface CameraViewProps {
   ref: Ref<CameraHandle>;
   isTorchOn: boolean;
+  /** The magnification of the preview and of the photo. The parent must clip its overflow. */
+  zoomFactor: number;
   onReady: () => void;
   onError: (error: Error) => void;
 }

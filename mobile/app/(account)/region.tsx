@@ -37,10 +37,12 @@ export default function RegionScreen(): ReactElement {
     );
   }
 
+  const heading = t(`compliance.picker.${findId ? 'findHeading' : 'heading'}`);
   const otherRegion = {
     id: OTHER_REGION_ID,
     name: t('compliance.picker.other'),
     permitNotice: null,
+    maxDepthCm: null,
     rules: [],
   };
 
@@ -48,9 +50,11 @@ export default function RegionScreen(): ReactElement {
     <ScrollScreen header={header}>
       <View className="gap-1">
         <Text role="heading" variant="title">
-          {t('compliance.picker.heading')}
+          {heading}
         </Text>
-        <Text variant="footnote">{t('compliance.picker.introduction')}</Text>
+        <Text variant="footnote">
+          {t(`compliance.picker.${findId ? 'findIntroduction' : 'introduction'}`)}
+        </Text>
       </View>
       {!hasPro && (
         <SettingsRow
@@ -60,7 +64,7 @@ export default function RegionScreen(): ReactElement {
           onPress={openPaywall}
         />
       )}
-      <View role="radiogroup" aria-label={t('compliance.picker.heading')} className="gap-2">
+      <View role="radiogroup" aria-label={heading} className="gap-2">
         {[...regions, otherRegion].map((region) => (
           <RegionOption
             key={region.id}

@@ -1,90 +1,94 @@
-import type { Find } from '@furrow/core';
+import { hasSeveralOldCoins, type ComplianceRegion, type Find } from '@furrow/core';
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { useProAccess } from '../../hooks/billing/useProAccess';
-import { useComplianceResult } from '../../hooks/compliance/useComplianceResult';
-import { useAccount } from '../../hooks/useServices';
-import { ProBadge } from '../billing/ProBadge';
+import { useComplianceInputs } from '../../hooks/compliance/useComplianceInputs';
+import { useAdapters } from '../../hooks/useServices';
+import {
+  checkTreasure,
+  getComplianceResult,
+  getFindReport,
+} from '../../services/compliance/complianceResult';
+import { getCurrentYear } from '../../services/compliance/currentYear';
 import { Notice } from '../ui/Notice';
 import { SettingsRow } from '../ui/SettingsRow';
-import { Text } from '../ui/Text';
-import { SourceLink } from './SourceLink';
+import { ReportCard } from './ReportCard';
+import { ReportStatusRow } from './ReportStatusRow';
+import { ResultRow } from './ResultRow';
+import { RulesSheet } from './RulesSheet';
+import { UncheckedNotice } from './UncheckedNotice';
 
-/** Shows the `ComplianceResult` of `find`, or the `reason` why it has not been checked. */
-export function ComplianceNotice({ find }: { find: Find }): ReactElement | null {
+/** Shows the result of checking `find`, or the reason why it has not been checked. */
+export function ComplianceNotice({ find }: { find: Find }): ReactElement {
+  const inputs = useComplianceInputs();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const result = getComplianceResult(find, inputs);
+  const hoardRow = <HoardRow group={[find, ...inputs.getCompanions(find)]} />;
+
+  if (result.status === 'none') {
+    return (
+      <>
+        <UncheckedNotice findId={find.id} reason={result.reason} />
+        {hoardRow}
+      </>
+    );
+  }
+
+  const report = getFindReport(find, inputs);
+  const onShowRules = (): void => setIsSheetOpen(true);
+  return (
+    <>
+      {!report && (
+        <ResultRow
+          find={find}
+          result={result}
+          treasureReason={checkTreasure(find, inputs)}
+          onShowRules={onShowRules}
+        />
+      )}
+      {report?.status === 'to_report' && (
+        <ReportCard find={find} report={report} region={result.region} onShowRules={onShowRules} />
+      )}
+      <ReportStatusRow find={find} />
+      <DepthLimitNotice find={find} region={result.region} />
+      {hoardRow}
+      {isSheetOpen && (
+        <RulesSheet
+          find={find}
+          result={result}
+          isReportRequired={getFindReport({ ...find, reportStatus: null }, inputs) !== null}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function HoardRow({ group }: { group: readonly Find[] }): ReactElement | null {
   const { t } = useTranslation();
   const router = useRouter();
-  const { refreshRules, store } = useAccount().complianceService;
-  const { isLoading } = useStore(store);
-  const { openPaywall } = useProAccess();
-  const result = useComplianceResult(find);
+  const { clock } = useAdapters();
+  if (!hasSeveralOldCoins(group, getCurrentYear(clock))) return null;
 
-  if (result.status === 'possibly_reportable') {
-    const { rule, regionName, isAgeUnknown } = result;
-    const hasAgeThreshold = rule.minAgeYears !== null || rule.cutoffYear !== null;
-    return (
-      <Notice title={t('compliance.reportable.title')} message={rule.message}>
-        {isAgeUnknown && hasAgeThreshold && (
-          <Text variant="footnote">{t('compliance.reportable.ageUnknown')}</Text>
-        )}
-        <SourceLink
-          label={t('compliance.reportable.source', { regionName, sourceName: rule.sourceName })}
-          url={rule.sourceUrl}
-          className="-mb-2.5"
-        />
-      </Notice>
-    );
-  }
+  return (
+    <SettingsRow
+      icon="hand-left-outline"
+      label={t('compliance.hoard.title')}
+      hint={t('compliance.hoard.hint')}
+      onPress={() => router.navigate('/guidance/hoards')}
+    />
+  );
+}
 
-  if (result.status === 'not_reportable') {
-    return (
-      <Notice
-        tone="neutral"
-        title={t('compliance.noMatch.title')}
-        message={t('compliance.noMatch.message', { regionName: result.regionName })}
-      />
-    );
-  }
-
-  switch (result.reason) {
-    case 'exempt':
-      return null;
-    case 'locked':
-      return (
-        <SettingsRow
-          icon="shield-checkmark-outline"
-          label={t('compliance.locked.title')}
-          hint={t('compliance.locked.hint')}
-          trailing={<ProBadge />}
-          onPress={openPaywall}
-        />
-      );
-    case 'rulesMissing':
-      return (
-        <Notice
-          tone="info"
-          icon="cloud-offline-outline"
-          title={t('compliance.rulesMissing.title')}
-          message={t('compliance.rulesMissing.message')}
-          action={{ label: t('common.tryAgain'), onPress: refreshRules, isLoading }}
-        />
-      );
-    case 'regionRequired':
-    case 'regionUnsupported':
-      return (
-        <Notice
-          tone="info"
-          icon="globe-outline"
-          title={t(`compliance.${result.reason}.title`)}
-          message={t(`compliance.${result.reason}.message`)}
-          action={{
-            label: t(`compliance.${result.reason}.action`),
-            onPress: () => router.navigate(`/region?findId=${find.id}`),
-          }}
-        />
-      );
-  }
+function DepthLimitNotice({
+  find: { depthCm },
+  region: { maxDepthCm, name: regionName },
+}: {
+  find: Find;
+  region: ComplianceRegion;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (maxDepthCm === null || (depthCm ?? 0) <= maxDepthCm) return null;
+  return <Notice message={t('compliance.tooDeep', { maxDepthCm, regionName })} />;
 }

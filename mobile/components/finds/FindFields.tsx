@@ -1,64 +1,70 @@
-import { hasPosition, type Find } from '@furrow/core';
+import { hasPosition, type Find, type FindCategory } from '@furrow/core';
 import * as Clipboard from 'expo-clipboard';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOriginName } from '../../hooks/finds/useOriginName';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRecord } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
-import { getHuntTitle } from '../../utils/hunts/huntTitle';
-import { formatPosition } from '../../utils/measureFormatters';
+import { formatPosition, joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { DetailRow } from '../ui/DetailRow';
+import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { AgeRow } from './AgeRow';
 
-/** One row per field that has a value. */
+interface Fact {
+  icon: IconName;
+  label: string;
+  value: string | null;
+}
+
+/** Only the fields that have a value are displayed. */
 export function FindFields({ find }: { find: Find }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const { formatDepth, formatWeight, formatFindspot } = useFormatters();
-  const hunt = useRecord('hunt', find.huntId);
-  const { category, estAge, depthCm, weightKg } = find;
+  const { category, material, estAge, depthCm, weightKg, detectorReading } = find;
 
   return (
     <View>
-      {estAge ? <AgeRow estAge={estAge} category={category} /> : null}
-      {depthCm !== null && (
-        <DetailRow
-          icon="arrow-down-outline"
-          iconColor={category}
-          label={t('finds.detail.depth')}
-          value={formatDepth(depthCm).text}
-        />
-      )}
-      {weightKg !== null && (
-        <DetailRow
-          icon="scale-outline"
-          iconColor={category}
-          label={t('finds.detail.weight')}
-          value={formatWeight(weightKg).text}
-        />
-      )}
-      <DetailRow
-        icon="time-outline"
-        iconColor={category}
-        label={t('finds.detail.foundAt')}
-        value={formatLocalTime(find.createdAt, find.utcOffsetMinutes, 'dateTime')}
-        hint={find.source === 'watch' ? t('finds.detail.loggedOnWatch') : undefined}
+      <FactPairRow
+        category={category}
+        pairLabel={t('finds.detail.materialAndWeight')}
+        facts={[
+          {
+            icon: 'diamond-outline',
+            label: t('finds.form.labels.material'),
+            value: material && t(`finds.materials.${material}`),
+          },
+          {
+            icon: 'scale-outline',
+            label: t('finds.detail.weight'),
+            value: weightKg === null ? null : formatWeight(weightKg).text,
+          },
+        ]}
       />
-      {hunt && (
-        <DetailRow
-          icon="footsteps-outline"
-          iconColor={category}
-          label={t('finds.detail.hunt')}
-          value={getHuntTitle(hunt)}
-          onPress={() => router.navigate(`/hunt/${hunt.id}`)}
-        />
-      )}
+      {estAge ? <AgeRow estAge={estAge} category={category} /> : null}
+      <FactPairRow
+        category={category}
+        pairLabel={t('finds.detail.depthAndSignal')}
+        facts={[
+          {
+            icon: 'arrow-down-outline',
+            label: t('finds.detail.depth'),
+            value: depthCm === null ? null : formatDepth(depthCm).text,
+          },
+          {
+            icon: 'pulse-outline',
+            label: t('finds.detail.signal'),
+            value: detectorReading && t('finds.detail.targetId', { detectorReading }),
+          },
+        ]}
+      />
+      <OriginRow find={find} />
       <DetailRow
         icon="location-outline"
         iconColor={category}
@@ -67,6 +73,45 @@ export function FindFields({ find }: { find: Find }): ReactElement {
         trailing={hasPosition(find) && <CopyFindspotButton text={formatPosition(find)} />}
       />
     </View>
+  );
+}
+
+interface FactPairRowProps {
+  category: FindCategory;
+  /** The label when both `facts` have a value. */
+  pairLabel: string;
+  facts: [Fact, Fact];
+}
+
+function FactPairRow({ category, pairLabel, facts }: FactPairRowProps): ReactElement | null {
+  const [first, second] = facts.filter(({ value }) => value);
+  if (!first) return null;
+  return (
+    <DetailRow
+      icon={first.icon}
+      iconColor={category}
+      label={second ? pairLabel : first.label}
+      value={joinCaption([first.value, second?.value])}
+    />
+  );
+}
+
+function OriginRow({ find }: { find: Find }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const hunt = useRecord('hunt', find.huntId);
+  const originName = useOriginName(find);
+  const dateTime = formatLocalTime(find.createdAt, find.utcOffsetMinutes, 'dateTime');
+
+  return (
+    <DetailRow
+      icon={hunt ? 'footsteps-outline' : 'time-outline'}
+      iconColor={find.category}
+      label={originName ? dateTime : t('finds.detail.foundAt')}
+      value={originName ?? dateTime}
+      hint={find.source === 'watch' ? t('finds.detail.loggedOnWatch') : undefined}
+      onPress={hunt && (() => router.navigate(`/hunt/${hunt.id}`))}
+    />
   );
 }
 

@@ -3,18 +3,41 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getFindTitle } from '../../utils/finds/findTitle';
+import { formatQuantity, getFindTitle } from '../../utils/finds/findTitle';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
+import { AddPhotoTile } from './form/PhotoTiles';
 
-export function FindHeading({ find }: { find: Find }): ReactElement {
+interface FindHeadingProps {
+  find: Find;
+  onAddPhoto: () => void;
+}
+
+export function FindHeading({ find, onAddPhoto }: FindHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const categoryName = t(`finds.categories.singular.${find.category}`);
+
   return (
     <View className="gap-1.5">
-      <StatusPill label={t(`finds.categories.singular.${find.category}`)} tone={find.category} />
-      <Text role="heading" variant="largeTitle">
-        {getFindTitle(find)}
-      </Text>
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 gap-1.5 pt-1">
+          <StatusPill
+            label={[categoryName, formatQuantity(find)].filter(Boolean).join(' ')}
+            tone={find.category}
+          />
+          <Text role="heading" variant="largeTitle">
+            {getFindTitle(find)}
+          </Text>
+        </View>
+        {find.photoKeys.length === 0 && (
+          <AddPhotoTile
+            icon="camera-outline"
+            label={t('finds.detail.addPhoto')}
+            onPress={onAddPhoto}
+            className="-m-1 w-[88px]"
+          />
+        )}
+      </View>
       {find.notes ? (
         <Text selectable className="text-secondary">
           {find.notes}

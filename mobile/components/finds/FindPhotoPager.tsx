@@ -6,18 +6,11 @@ import { View } from 'react-native';
 import { GlassSurface } from '../ui/GlassSurface';
 import { Pressable } from '../ui/Pressable';
 import { FindPhoto } from './FindPhoto';
-import { GlowingGlyph } from './GlowingGlyph';
 import { PhotoPages } from './PhotoPages';
 import { PhotoViewerModal } from './PhotoViewerModal';
 
-export function FindPhotoPager({ find }: { find: Find }): ReactElement {
-  if (find.photoKeys.length === 0) {
-    return (
-      <View className="h-48 overflow-hidden rounded-card">
-        <GlowingGlyph name={find.category} size={64} />
-      </View>
-    );
-  }
+export function FindPhotoPager({ find }: { find: Find }): ReactElement | null {
+  if (find.photoKeys.length === 0) return null;
   // The key returns to the first page when an edit changes the photos.
   return <PhotoPager key={find.photoKeys.join()} photoKeys={find.photoKeys} />;
 }

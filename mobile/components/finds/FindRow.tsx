@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { getFindTitle } from '../../utils/finds/findTitle';
+import { formatQuantity, getFindTitle } from '../../utils/finds/findTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { Icon } from '../ui/Icon';
@@ -22,6 +22,7 @@ export const FindRow = memo(function FindRow({ find, onPress }: FindRowProps): R
   const { formatDepth } = useFormatters();
   const caption = joinCaption([
     formatLocalTime(find.createdAt, find.utcOffsetMinutes, 'time'),
+    formatQuantity(find),
     find.depthCm !== null && t('finds.deep', { depth: formatDepth(find.depthCm).text }),
     find.source === 'watch' && t('finds.fromWatch'),
   ]);

@@ -3,8 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRecord } from '../../hooks/useRecords';
-import { formatFindLabel, getFindTitle } from '../../utils/finds/findTitle';
+import { formatFindLabel, formatQuantity, getFindTitle } from '../../utils/finds/findTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { mergeClasses } from '../ui/mergeClasses';
 import { Pressable } from '../ui/Pressable';
@@ -25,7 +24,6 @@ export const FindTile = memo(function FindTile({
   className,
 }: FindTileProps): ReactElement {
   const { t } = useTranslation();
-  const hunt = useRecord('hunt', find.huntId);
 
   return (
     <Pressable
@@ -37,10 +35,10 @@ export const FindTile = memo(function FindTile({
         <FindThumbnail find={find} glyphSize={52} className="h-full w-full" />
       </View>
       <Text variant="labelBold" numberOfLines={1} className="mt-2">
-        {getFindTitle(find)}
+        {find.needsCompletion ? t('history.watchFind') : getFindTitle(find)}
       </Text>
       <Text variant="caption" numberOfLines={1}>
-        {joinCaption([formatFindLabel(find), hunt?.siteName])}
+        {joinCaption([formatFindLabel(find), formatQuantity(find), find.estAge])}
       </Text>
       {find.needsCompletion && (
         <StatusPill

@@ -1,6 +1,6 @@
 import type { Position } from '@furrow/core';
 import { SPACING, type GlyphName } from '@furrow/theme';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,14 +8,11 @@ import { useHuntTrailSources } from '../../hooks/hunts/useHuntTrailSources';
 import { useMapSettings } from '../../hooks/map/useMapSettings';
 import { FINDSPOT_ZOOM } from '../../services/finds/findspot';
 import { FieldMap } from '../map/FieldMap';
-import { GlassSurface } from '../ui/GlassSurface';
 
 interface FindspotMapProps {
   position: Position;
   glyph: GlyphName;
   huntId: string | null;
-  /** Displayed in a bar over the map's bottom edge. */
-  children?: ReactNode;
 }
 
 /** A still map of one findspot on its hunt's trail. */
@@ -23,12 +20,10 @@ export function FindspotMap({
   position: { lat, lon },
   glyph,
   huntId,
-  children,
 }: FindspotMapProps): ReactElement {
   const { t } = useTranslation();
   const { baseStyle } = useMapSettings();
   const trailSources = useHuntTrailSources(huntId);
-  const [barHeight, setBarHeight] = useState(0);
   const markers = useMemo(
     () => [
       {
@@ -51,16 +46,8 @@ export function FindspotMap({
         isInteractive={false}
         sources={trailSources}
         markers={markers}
-        ornamentInsets={{ bottom: barHeight + SPACING.xs, left: SPACING.xs }}
+        ornamentInsets={{ bottom: SPACING.xs, left: SPACING.xs }}
       />
-      {children ? (
-        <GlassSurface
-          onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
-          className="absolute bottom-2 left-2 right-2 flex-row items-center justify-between gap-2 px-3 py-2"
-        >
-          {children}
-        </GlassSurface>
-      ) : null}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { FullScreenModal } from '../layout/FullScreenModal';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { mergeClasses } from '../ui/mergeClasses';
 import { Pressable } from '../ui/Pressable';
 import { ZoomableView } from '../ui/ZoomableView';
@@ -16,6 +17,8 @@ import { PhotoPages } from './PhotoPages';
 interface PhotoViewerProps {
   photoKeys: readonly string[];
   initialIndex: number;
+  /** Adds a button that removes the displayed photo. */
+  onRemove?: (photoKey: string) => void;
   onClose: () => void;
 }
 
@@ -31,7 +34,12 @@ export function PhotoViewerModal({
   );
 }
 
-function PhotoViewer({ photoKeys, initialIndex, onClose }: PhotoViewerProps): ReactElement {
+function PhotoViewer({
+  photoKeys,
+  initialIndex,
+  onRemove,
+  onClose,
+}: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useSafeBottomInset();
   const pagesRef = useRef<FlatList<string>>(null);
@@ -39,11 +47,26 @@ function PhotoViewer({ photoKeys, initialIndex, onClose }: PhotoViewerProps): Re
   const [isZoomedByIndex, setIsZoomedByIndex] = useState<Record<number, boolean>>({});
   const getLabel = (index: number): string =>
     t('finds.photo.label', { position: index + 1, photoCount: photoKeys.length });
+  const displayedKey = photoKeys[pageIndex];
+  const removeButton = onRemove && displayedKey && (
+    <IconButton
+      icon="trash-outline"
+      label={t('finds.form.photos.remove', { position: pageIndex + 1 })}
+      onPress={() => onRemove(displayedKey)}
+    />
+  );
 
   return (
     <Screen
       toastPlacement="top"
-      header={<ScreenHeader leading="close" onLeadingPress={onClose} title={getLabel(pageIndex)} />}
+      header={
+        <ScreenHeader
+          leading="close"
+          onLeadingPress={onClose}
+          title={getLabel(pageIndex)}
+          trailing={removeButton}
+        />
+      }
     >
       <PhotoPages
         ref={pagesRef}

@@ -8,8 +8,12 @@ import type { MapPin } from '../../adapters/map/mapView';
 import { usePinPlacement } from '../../hooks/finds/usePinPlacement';
 import { useHuntTrailSources } from '../../hooks/hunts/useHuntTrailSources';
 import { useMapSettings } from '../../hooks/map/useMapSettings';
+import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
+import { useSiteBoundarySources } from '../../hooks/sites/useSiteBoundarySources';
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useRecord } from '../../hooks/useRecords';
+import { useAccount } from '../../hooks/useServices';
 import type { Findspot } from '../../services/finds/findspot';
 import { FullScreenModal } from '../layout/FullScreenModal';
 import { FieldMap } from '../map/FieldMap';
@@ -19,6 +23,7 @@ import { GlassSurface } from '../ui/GlassSurface';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { ToastSlot } from '../ui/ToastSlot';
+import { PositionInput } from './PositionInput';
 
 const TOOLBAR_HEIGHT = 48;
 
@@ -28,8 +33,12 @@ interface PinPlacementProps {
   initialFindspot: Findspot | null;
   /** The hunt whose trail is drawn for orientation. */
   huntId: string | null;
+  /** The site whose boundary is drawn. Defaults to that of the hunt or of `initialFindspot`. */
+  siteId?: string | null;
   /** Does not close the modal. */
   onConfirm: (findspot: Findspot) => void;
+  /** Adds a button that removes the position. Does not close the modal. */
+  onClear?: () => void;
   onClose: () => void;
 }
 
@@ -49,7 +58,9 @@ function PinPlacement({
   glyph,
   initialFindspot,
   huntId,
+  siteId,
   onConfirm,
+  onClear,
   onClose,
 }: PinPlacementProps): ReactElement {
   const { t } = useTranslation();
@@ -57,6 +68,11 @@ function PinPlacement({
   const top = useSafeAreaInsets().top + SPACING.sm;
   const bottom = useSafeBottomInset();
   const { baseStyle } = useMapSettings();
+  const boundarySources = useBoundarySources();
+  const { siteService } = useAccount();
+  const huntSiteId = useRecord('hunt', huntId)?.siteId;
+  const pinSite = initialFindspot && siteService.findSiteAt(initialFindspot);
+  const siteSources = useSiteBoundarySources(siteId ?? huntSiteId ?? pinSite?.id ?? null);
   const trailSources = useHuntTrailSources(huntId);
   const { mapRef, findspot, ...placement } = usePinPlacement(initialFindspot, huntId);
   const [panelHeight, setPanelHeight] = useState(0);
@@ -75,25 +91,24 @@ function PinPlacement({
         ref={mapRef}
         baseStyle={baseStyle}
         initialCamera={placement.initialCamera}
-        sources={trailSources}
+        sources={[...boundarySources, ...siteSources, ...trailSources]}
         pins={pin ? [pin] : []}
         ornamentInsets={{ bottom: bottom + panelHeight, left: SPACING.md }}
         onCameraChange={placement.trackCamera}
         onPress={placement.placePin}
       />
-      <View className="absolute left-3" style={{ top }}>
+      <View className="absolute left-3 right-3 flex-row gap-2" style={{ top }}>
         <IconButton icon="close" variant="glass" label={t('common.cancel')} onPress={onClose} />
-      </View>
-      {placement.hasCurrentFix && (
-        <View className="absolute right-3" style={{ top }}>
+        <PositionInput onPlace={placement.placePinAtText} />
+        {placement.hasCurrentFix && (
           <IconButton
             icon="navigate"
             variant="glass"
             label={t('finds.pin.useMyPosition')}
             onPress={placement.placePinAtCurrentFix}
           />
-        </View>
-      )}
+        )}
+      </View>
       <ToastSlot
         className="absolute left-3 right-3"
         style={{ top: top + TOOLBAR_HEIGHT + SPACING.sm }}
@@ -112,7 +127,21 @@ function PinPlacement({
           </Text>
         </View>
         {findspot ? (
-          <Button label={t('finds.pin.confirm')} onPress={() => onConfirm(findspot)} />
+          <View className="flex-row items-center gap-2">
+            {onClear && (
+              <IconButton
+                icon="trash-outline"
+                variant="secondary"
+                label={t('finds.pin.clear')}
+                onPress={onClear}
+              />
+            )}
+            <Button
+              label={t('finds.pin.confirm')}
+              onPress={() => onConfirm(findspot)}
+              className="flex-1"
+            />
+          </View>
         ) : (
           <Button
             label={t('finds.pin.placeAtCenter')}

@@ -1,4 +1,10 @@
-import { countFindsByCategory, type CategoryCount, type Find } from '@furrow/core';
+import {
+  countFinds,
+  countFindsByCategory,
+  isTrash,
+  type CategoryCount,
+  type Find,
+} from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +24,9 @@ export function CategoryPills({ finds }: { finds: readonly Find[] }): ReactEleme
   const shownCounts = countFindsByCategory(finds)
     .sort((first, second) => getPriority(second) - getPriority(first))
     .slice(0, MAX_PILL_COUNT);
-  const otherCount = shownCounts.reduce((count, { findCount }) => count - findCount, finds.length);
+  const otherCount = shownCounts
+    .filter((count) => !isTrash(count))
+    .reduce((count, { findCount }) => count - findCount, countFinds(finds));
 
   return (
     <View className="flex-row flex-wrap items-center gap-1">

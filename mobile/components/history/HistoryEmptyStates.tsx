@@ -1,8 +1,8 @@
-import type { FindCategory } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { FindFilter } from '../../utils/history/findRows';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -52,30 +52,42 @@ export function NoMatchingHunts(): ReactElement {
 }
 
 interface NoMatchingFindsProps {
-  category: FindCategory | null;
-  onClearCategory: () => void;
+  filter: FindFilter;
+  hasQuery: boolean;
+  onClearFilter: () => void;
 }
 
-export function NoMatchingFinds({ category, onClearCategory }: NoMatchingFindsProps): ReactElement {
+export function NoMatchingFinds({
+  filter,
+  hasQuery,
+  onClearFilter,
+}: NoMatchingFindsProps): ReactElement {
   const { t } = useTranslation();
-  const message = category
-    ? t('history.noResults.categoryMessage', {
-        category: t(`finds.categories.singular.${category}`),
-      })
-    : t('history.noResults.findsMessage');
+
+  function getTexts(): { title: string; message: string } {
+    if (filter === 'toReport' && !hasQuery) {
+      return {
+        title: t('history.nothingToReport.title'),
+        message: t('history.nothingToReport.message'),
+      };
+    }
+    const title = t('history.noResults.findsTitle');
+    if (!filter) return { title, message: t('history.noResults.findsMessage') };
+    const filterName = t(
+      filter === 'toReport'
+        ? 'compliance.report.statuses.to_report'
+        : `finds.categories.singular.${filter}`,
+    );
+    return { title, message: t('history.noResults.filterMessage', { filterName }) };
+  }
 
   return (
-    <EmptyState
-      illustration="noResults"
-      title={t('history.noResults.findsTitle')}
-      message={message}
-      className={NO_RESULTS_CLASSES}
-    >
-      {category && (
+    <EmptyState {...getTexts()} illustration="noResults" className={NO_RESULTS_CLASSES}>
+      {filter && (
         <Button
           label={t('history.noResults.clearCategory')}
           variant="secondary"
-          onPress={onClearCategory}
+          onPress={onClearFilter}
         />
       )}
     </EmptyState>

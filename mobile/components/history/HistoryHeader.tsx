@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { HistoryTab } from '../../hooks/history/useHistoryScreen';
+import type { HistoryTab, HistoryView } from '../../hooks/history/useHistoryScreen';
+import type { FindLayout } from '../../services/history/historySettingsService';
 import { TabHeader } from '../layout/TabHeader';
 import { SyncStatusButton } from '../sync/SyncStatusButton';
 import { Button } from '../ui/Button';
@@ -10,29 +11,38 @@ import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
-const HISTORY_TABS: HistoryTab[] = ['hunts', 'finds'];
+const HISTORY_TABS: HistoryTab[] = ['hunts', 'finds', 'sites'];
+const LAYOUT_ICONS = { list: 'list-outline', grid: 'grid-outline' } as const;
 
-interface HistoryHeaderProps {
-  tab: HistoryTab;
-  /** Null while the search field is closed. */
-  searchText: string | null;
-  onTabChange: (tab: HistoryTab) => void;
-  onSearchTextChange: (searchText: string | null) => void;
+interface HistoryHeaderProps extends Pick<HistoryView, 'tab' | 'searchText'> {
+  layout: FindLayout;
+  onViewChange: (changes: Partial<HistoryView>) => void;
+  onLayoutChange: (layout: FindLayout) => void;
 }
 
 export function HistoryHeader({
   tab,
   searchText,
-  onTabChange,
-  onSearchTextChange,
+  layout,
+  onViewChange,
+  onLayoutChange,
 }: HistoryHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const setSearchText = (text: string | null): void => onViewChange({ searchText: text });
+  const otherLayout = layout === 'list' ? 'grid' : 'list';
+  const layoutButton = (
+    <IconButton
+      icon={LAYOUT_ICONS[otherLayout]}
+      label={t(`history.showLayout.${otherLayout}`)}
+      onPress={() => onLayoutChange(otherLayout)}
+    />
+  );
   const searchButton = (
     <IconButton
       icon="search-outline"
       iconSize={24}
       label={t('history.search.open')}
-      onPress={() => onSearchTextChange('')}
+      onPress={() => setSearchText('')}
       className="-mr-3"
     />
   );
@@ -45,6 +55,7 @@ export function HistoryHeader({
           trailing={
             <>
               <SyncStatusButton variant="header" />
+              {tab === 'finds' && layoutButton}
               {searchButton}
             </>
           }
@@ -55,14 +66,14 @@ export function HistoryHeader({
             autoFocus
             value={searchText}
             placeholder={t(`history.search.placeholders.${tab}`)}
-            onChangeText={onSearchTextChange}
+            onChangeText={setSearchText}
             className="flex-1"
           />
           <Button
             label={t('common.cancel')}
             variant="text"
             size="compact"
-            onPress={() => onSearchTextChange(null)}
+            onPress={() => setSearchText(null)}
           />
         </View>
       )}
@@ -70,7 +81,7 @@ export function HistoryHeader({
         <SegmentedControl
           options={HISTORY_TABS.map((value) => ({ value, label: t(`history.tabs.${value}`) }))}
           value={tab}
-          onChange={onTabChange}
+          onChange={(nextTab) => onViewChange({ tab: nextTab })}
         />
       </View>
     </>

@@ -1,4 +1,4 @@
-import { getDominantCategory, type Hunt } from '@furrow/core';
+import { countFinds, getDominantCategory, type Hunt } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ export const HuntCard = memo(function HuntCard({ hunt }: { hunt: Hunt }): ReactE
     formatDistance(hunt.distanceM).text,
     formatArea(hunt.areaM2).text,
   ];
-  const findCount = t('hunts.findCount', { count: finds.length });
+  const findCount = t('hunts.findCount', { count: countFinds(finds) });
 
   return (
     <GlowCard

@@ -1,4 +1,4 @@
-import type { Hunt } from '@furrow/core';
+import { countFinds, type Hunt } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ const STATUS_TONES = {
 export function UnfinishedHuntCard({ hunt }: { hunt: Hunt }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const findCount = useHuntRecords('find', hunt.id).length;
+  const findCount = countFinds(useHuntRecords('find', hunt.id));
   const status = useRecordingState((recording) =>
     recording.huntId === hunt.id && recording.status !== 'idle' ? recording.status : 'otherDevice',
   );

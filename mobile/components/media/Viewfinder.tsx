@@ -12,10 +12,14 @@ import { FindPhoto } from '../finds/FindPhoto';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { ShutterButton } from './ShutterButton';
+
+/** At 2×, a coin fills the frame from beyond the lens's minimum focus distance. */
+const ZOOM_FACTORS = [1, 2];
 
 export interface ViewfinderProps {
   photoKeys: readonly string[];
@@ -38,6 +42,7 @@ export function Viewfinder({
   const cameraRef = useRef<CameraHandle>(null);
   const [isReady, setIsReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [zoomFactor, setZoomFactor] = useState(1);
   const [takePhoto, isCapturing] = useAsyncAction(
     'takePhoto',
     async () => {
@@ -46,7 +51,7 @@ export function Viewfinder({
     },
     t('finds.form.photos.failed'),
   );
-  const maxCount = RECORD_LIMITS.formPhotoCount;
+  const maxCount = Math.max(RECORD_LIMITS.formPhotoCount, photoKeys.length);
   const lastPhotoKey = photoKeys.at(-1);
   const photoIcon = <Icon name="image-outline" color="placeholder" />;
 
@@ -73,9 +78,24 @@ export function Viewfinder({
         <CameraView
           ref={cameraRef}
           isTorchOn={isTorchOn}
+          zoomFactor={zoomFactor}
           onReady={() => setIsReady(true)}
           onError={onError}
         />
+        <View
+          role="radiogroup"
+          aria-label={t('finds.form.camera.zoom')}
+          className="absolute bottom-3 flex-row gap-1 self-center rounded-full bg-surface px-1"
+        >
+          {ZOOM_FACTORS.map((factor) => (
+            <Chip
+              key={factor}
+              label={t('finds.form.camera.zoomFactor', { factor })}
+              isSelected={factor === zoomFactor}
+              onPress={() => setZoomFactor(factor)}
+            />
+          ))}
+        </View>
       </View>
       <View className="gap-3 px-4 pt-3" style={{ paddingBottom }}>
         <Text variant="footnote" aria-live="polite" className="text-center">

@@ -12,7 +12,7 @@ const PLACEHOLDER_COUNT = 4;
 
 const LAYOUTS = {
   hunts: { Placeholder: CardPlaceholder, subject: 'huntsAndFinds' },
-  finds: { Placeholder: TilePlaceholder, subject: 'huntsAndFinds' },
+  finds: { Placeholder: RowPlaceholder, subject: 'huntsAndFinds' },
   permissions: { Placeholder: CardPlaceholder, subject: 'permissions' },
 } as const;
 
@@ -71,12 +71,14 @@ function CardPlaceholder(): ReactElement {
   );
 }
 
-function TilePlaceholder(): ReactElement {
+function RowPlaceholder(): ReactElement {
   return (
-    <View className="grow basis-2/5 gap-2 pb-1">
-      <Skeleton className="aspect-[4/3] w-full rounded-tile" />
-      <Skeleton className="h-4 w-3/4" />
-      <Skeleton className="h-3 w-1/2" />
+    <View className="w-full flex-row items-center gap-3">
+      <Skeleton className="h-14 w-14 rounded-2xl" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-4 w-1/2" />
+        <Skeleton className="h-3 w-3/4" />
+      </View>
     </View>
   );
 }

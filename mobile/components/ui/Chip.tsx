@@ -1,6 +1,6 @@
 import { COLORS, type Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { playHaptic } from '../../utils/haptics';
 import { Icon, type IconName } from './Icon';
@@ -14,12 +14,24 @@ interface ChipProps {
   isSelected?: boolean;
   /** The color of the dot, and of the fill while selected. */
   tone?: Tone;
+  /** A dot that keeps its color while selected. */
+  dotColor?: string;
   icon?: IconName;
+  onLayout?: ViewProps['onLayout'];
 }
 
-export function Chip({ label, onPress, isSelected, tone, icon }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  tone,
+  dotColor,
+  icon,
+  onLayout,
+}: ChipProps): ReactElement {
   const fillColor = isSelected ? (tone ?? 'primary') : 'surface';
   const contentColor = isSelected ? 'background' : 'foreground';
+  const dotFill = tone ? COLORS[isSelected ? 'background' : tone] : dotColor;
 
   function handlePress(): void {
     playHaptic('selection');
@@ -32,6 +44,7 @@ export function Chip({ label, onPress, isSelected, tone, icon }: ChipProps): Rea
       aria-label={label}
       aria-checked={isSelected}
       onPress={handlePress}
+      onLayout={onLayout}
       className="max-w-full py-1 active:opacity-70"
     >
       <View
@@ -42,12 +55,7 @@ export function Chip({ label, onPress, isSelected, tone, icon }: ChipProps): Rea
         <Text variant="labelBold" color={contentColor} numberOfLines={1} className="shrink">
           {label}
         </Text>
-        {tone && (
-          <View
-            className="h-2 w-2 rounded-full"
-            style={{ backgroundColor: COLORS[isSelected ? 'background' : tone] }}
-          />
-        )}
+        {dotFill && <View className="h-2 w-2 rounded-full" style={{ backgroundColor: dotFill }} />}
       </View>
     </Pressable>
   );

@@ -16,6 +16,8 @@ interface DetailRowProps {
   iconColor?: ColorName;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
+  /** Replaces the button's text for screen readers. */
+  accessibilityLabel?: string;
   /** A separate control, such as a copy button. */
   trailing?: ReactNode;
 }
@@ -27,6 +29,7 @@ export function DetailRow({
   hint,
   iconColor = 'accent',
   onPress,
+  accessibilityLabel,
   trailing,
 }: DetailRowProps): ReactElement {
   const content = (
@@ -45,6 +48,7 @@ export function DetailRow({
       {onPress ? (
         <Pressable
           role="button"
+          aria-label={accessibilityLabel}
           onPress={() => onPress()}
           className={`${CONTENT_CLASSES} active:opacity-70`}
         >

@@ -1,11 +1,11 @@
 import type { Tone } from '@furrow/theme';
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, type LayoutRectangle } from 'react-native';
 
 import { Chip } from './Chip';
 
 interface FilterChipsProps<T> {
-  options: readonly { value: T; label: string; tone?: Tone }[];
+  options: readonly { value: T; label: string; tone?: Tone; dotColor?: string }[];
   value: T;
   onChange: (value: T) => void;
   accessibilityLabel: string;
@@ -18,8 +18,24 @@ export function FilterChips<T extends string | number | null>({
   onChange,
   accessibilityLabel,
 }: FilterChipsProps<T>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: screenWidth } = useWindowDimensions();
+  const [scrollOffsetsByKey, setScrollOffsetsByKey] = useState<Record<string, number>>({});
+  const scrollOffset = scrollOffsetsByKey[String(value)];
+
+  // Keeps the selected chip in view, after mounting and after any change of `value`.
+  useEffect(() => {
+    if (scrollOffset !== undefined) scrollRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
+
+  function recordLayout(key: string, { x, width }: LayoutRectangle): void {
+    const offset = x + width <= screenWidth ? 0 : x - (screenWidth - width) / 2;
+    setScrollOffsetsByKey((previous) => ({ ...previous, [key]: offset }));
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={accessibilityLabel}
@@ -33,6 +49,8 @@ export function FilterChips<T extends string | number | null>({
           key={String(option.value)}
           label={option.label}
           tone={option.tone}
+          dotColor={option.dotColor}
+          onLayout={({ nativeEvent }) => recordLayout(String(option.value), nativeEvent.layout)}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -38,7 +38,7 @@ export function ToastSlot(
 }
 
 function ToastCard({ toast }: { toast: Toast }): ReactElement {
-  const { id, message, kind = 'success', action, detail } = toast;
+  const { id, message, kind = 'success', action, detail, suggestion } = toast;
   const { dismissToast } = useToast();
   const scale = useSharedValue(ENTRY_SCALE);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
@@ -89,6 +89,19 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
             <View className="justify-center">
               <Icon name="chevron-forward" size={18} color="secondary" />
             </View>
+          </Pressable>
+        )}
+        {suggestion && (
+          <Pressable
+            role="button"
+            onPress={() => dismissAndRun(suggestion.onPress)}
+            className="min-h-12 flex-row items-center gap-3 border-t border-divider py-2 pl-4 pr-3 active:opacity-70"
+          >
+            <Icon name="play-circle-outline" size={22} color="accent" />
+            <Text variant="labelBold" className="flex-1">
+              {suggestion.label}
+            </Text>
+            <Icon name="chevron-forward" size={18} color="secondary" />
           </Pressable>
         )}
       </GlassSurface>

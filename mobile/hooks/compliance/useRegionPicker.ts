@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { playHaptic } from '../../utils/haptics';
 import { useAsyncAction } from '../useAsyncAction';
 import { usePreferences } from '../usePreferences';
+import { useRecord } from '../useRecords';
 import { useAccount } from '../useServices';
 
 interface RegionPicker {
@@ -16,22 +17,23 @@ interface RegionPicker {
   refreshRules: () => void;
 }
 
-/** With `findId`, `selectRegion` also checks that find again and opens its screen. */
+/** With `findId`, the picker sets that find's region, and the user's only if they have none. */
 export function useRegionPicker(findId?: string): RegionPicker {
   const router = useRouter();
-  const { complianceService, findService, preferencesService } = useAccount();
+  const { complianceService, findService } = useAccount();
   const { refreshRules, store } = complianceService;
   const { regions, isLoading } = useStore(store);
-  const { region: selectedRegionId } = usePreferences();
+  const { region: currentRegionId } = usePreferences();
+  const find = useRecord('find', findId ?? null);
+  const selectedRegionId = find?.region ?? currentRegionId;
 
   useEffect(() => void refreshRules(), [refreshRules]);
 
   const [selectRegion] = useAsyncAction('selectRegion', async (region: string) => {
-    await preferencesService.updatePreferences({ region });
+    if (!findId || currentRegionId === null) await complianceService.setCurrentRegion(region);
+    if (find) await findService.updateFind(find.id, { region });
     playHaptic('selection');
-    if (!findId) return;
-    await findService.recheckFind(findId);
-    router.dismissTo(`/find/${findId}`);
+    if (findId) router.dismissTo(`/find/${findId}`);
   });
 
   return { regions, isLoading, selectedRegionId, selectRegion, refreshRules };

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { DraftEditor } from '../../services/finds/draftEditor';
-import type { DraftSource } from '../../services/finds/findDraftService';
+import type { DraftSource } from '../../services/finds/draftSeeds';
 import { useAccount, useServices } from '../useServices';
 
 type DraftResult =

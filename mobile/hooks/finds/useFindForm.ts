@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import type { DraftCommit } from '../../services/finds/draftCommit';
 import type { DraftEditor, DraftState } from '../../services/finds/draftEditor';
 import { hasDraftChanges, shouldRestoreDraft } from '../../services/finds/findDraft';
-import type { Findspot } from '../../services/finds/findspot';
+import type { RecentFind } from '../../utils/finds/recentFinds';
 import { playHaptic } from '../../utils/haptics';
 import {
   createFindFormSchema,
@@ -27,13 +27,10 @@ interface FindFormState extends DraftState {
   isRestored: boolean;
   isSaving: boolean;
   hasCategoryError: boolean;
-  isPlacingPin: boolean;
   discardDialogProps: DiscardGuard['dialogProps'];
   leaveForm: DiscardGuard['leaveForm'];
   saveFind: (onSaved: SaveListener) => Promise<void>;
-  openPinPlacement: () => void;
-  closePinPlacement: () => void;
-  confirmFindspot: (findspot: Findspot) => void;
+  repeatFind: (find: RecentFind) => void;
 }
 
 function hasUnsavedInput({ draft, isClosed, pendingPhotoCount }: DraftState): boolean {
@@ -49,11 +46,13 @@ export function useFindForm(editor: DraftEditor): FindFormState {
   const navigation = useNavigation();
   const state = useStore(editor.store);
   const guard = useDiscardGuard(hasUnsavedInput(state), { onDiscard: editor.discardDraft });
-  const { content, unitSystem } = state.draft;
+  const { content, decimalSeparator, unitSystem } = state.draft;
   const [isRestored] = useState(() => shouldRestoreDraft(state.draft));
-  const [isPlacingPin, setIsPlacingPin] = useState(false);
-  const resolver = useMemo(() => zodResolver(createFindFormSchema(unitSystem)), [unitSystem]);
-  const { control, formState, handleSubmit, subscribe } = useForm({
+  const resolver = useMemo(
+    () => zodResolver(createFindFormSchema(unitSystem, decimalSeparator)),
+    [decimalSeparator, unitSystem],
+  );
+  const { control, formState, getValues, handleSubmit, setValue, subscribe } = useForm({
     resolver,
     defaultValues: content.fields,
     mode: 'onTouched',
@@ -68,21 +67,30 @@ export function useFindForm(editor: DraftEditor): FindFormState {
     [editor, subscribe],
   );
 
+  // Trash has its own weight, so that a preset never becomes the weight of another category.
+  useEffect(() => {
+    let wasTrash = getValues('category') === 'trash';
+    let hiddenWeight = '';
+    return subscribe({
+      formState: { values: true },
+      callback({ values: { category, weight } }) {
+        if ((category === 'trash') === wasTrash) return;
+        const nextWeight = hiddenWeight;
+        wasTrash = !wasTrash;
+        hiddenWeight = weight;
+        setValue('weight', nextWeight, { shouldValidate: true });
+      },
+    });
+  }, [getValues, setValue, subscribe]);
+
   useEffect(
     () => navigation.addListener('beforeRemove', () => discardUnchangedDraft(editor)),
     [editor, navigation],
   );
 
-  function openPinPlacement(): void {
-    Keyboard.dismiss();
-    setIsPlacingPin(true);
-  }
-
   async function saveValidFields(onSaved: SaveListener): Promise<void> {
-    const { draft, isClosed } = editor.store.getState();
     // Save takes presses during the closing transition, when `isClosed` is true.
-    if (isClosed) return;
-    if (!draft.content.findspot) return openPinPlacement();
+    if (editor.store.getState().isClosed) return;
 
     const commit = await editor.saveDraft();
     Keyboard.dismiss();
@@ -104,18 +112,18 @@ export function useFindForm(editor: DraftEditor): FindFormState {
     isRestored,
     isSaving,
     hasCategoryError: formState.errors.category !== undefined,
-    isPlacingPin,
     discardDialogProps: guard.dialogProps,
     leaveForm(onLeave) {
       discardUnchangedDraft(editor);
       guard.leaveForm(onLeave);
     },
     saveFind,
-    openPinPlacement,
-    closePinPlacement: () => setIsPlacingPin(false),
-    confirmFindspot(findspot) {
-      void editor.setFindspot(findspot);
-      setIsPlacingPin(false);
+    repeatFind({ category, title, material, estAge }) {
+      const options = { shouldValidate: true };
+      setValue('category', category, options);
+      setValue('title', title, options);
+      setValue('material', material, options);
+      setValue('estAge', estAge ?? '', options);
     },
   };
 }

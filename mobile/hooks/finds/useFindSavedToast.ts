@@ -1,3 +1,4 @@
+import { hasPosition, MS_PER_HOUR } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -5,14 +6,15 @@ import type { DraftCommit } from '../../services/finds/draftCommit';
 import { formatFindLabel } from '../../utils/finds/findTitle';
 import { useComplianceToastDetail } from '../compliance/useComplianceToastDetail';
 import { useAsyncAction } from '../useAsyncAction';
-import { useAccount } from '../useServices';
+import { useAccount, useAdapters } from '../useServices';
 import { useToast } from '../useToast';
 
 /** Returns a function that confirms a new find. Its Undo reopens the form if details were entered. */
 export function useFindSavedToast(): (commit: DraftCommit) => void {
   const { t } = useTranslation();
   const router = useRouter();
-  const { findDraftService } = useAccount();
+  const { clock } = useAdapters();
+  const { findDraftService, recordingService } = useAccount();
   const { showToast } = useToast();
   const getComplianceDetail = useComplianceToastDetail();
 
@@ -27,10 +29,25 @@ export function useFindSavedToast(): (commit: DraftCommit) => void {
     t('finds.form.undoFailed'),
   );
 
+  /** False for a find that is written up later, whose time the user or its source has set. */
+  function shouldOfferHunt({ find }: DraftCommit): boolean {
+    const isRecent = clock.getNowMs() - Date.parse(find.createdAt) < MS_PER_HOUR;
+    return isRecent && !find.huntId && !recordingService.store.getState().huntId;
+  }
+
+  const huntSuggestion = {
+    label: t('finds.form.startHunt'),
+    onPress: () => router.navigate('/?action=startHunt'),
+  };
+
   return (commit) =>
     showToast({
-      message: t('finds.form.saved', { findLabel: formatFindLabel(commit.find) }),
+      message: t(
+        hasPosition(commit.find) ? 'finds.form.saved' : 'finds.form.savedWithoutPosition',
+        { findLabel: formatFindLabel(commit.find) },
+      ),
       action: { label: t('common.undo'), onPress: () => undoSave(commit) },
       detail: getComplianceDetail(commit.find),
+      suggestion: shouldOfferHunt(commit) ? huntSuggestion : undefined,
     });
 }

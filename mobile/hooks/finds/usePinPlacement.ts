@@ -1,5 +1,6 @@
-import type { Position } from '@furrow/core';
+import { parsePositionText, type Position } from '@furrow/core';
 import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { CameraTarget, InitialCamera, MapHandle } from '../../adapters/map/mapView';
@@ -8,6 +9,7 @@ import { getInitialCamera } from '../../services/map/initialCamera';
 import { playHaptic } from '../../utils/haptics';
 import { getBoundsCenter } from '../../utils/map/mercator';
 import { useAccount, useAdapters } from '../useServices';
+import { useToast } from '../useToast';
 
 const SITE_ZOOM = 17;
 
@@ -20,16 +22,23 @@ interface PinPlacement {
   placePin: (position: Position) => void;
   placePinAtCenter: () => void;
   placePinAtCurrentFix: () => void;
+  /** Returns false when `text` is neither a grid reference nor coordinates. */
+  placePinAtText: (text: string) => boolean;
 }
 
 export function usePinPlacement(
   initialFindspot: Findspot | null,
   huntId: string | null,
 ): PinPlacement {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
   const { clock } = useAdapters();
   const account = useAccount();
   const { locationService } = account;
-  const currentFix = useStore(locationService.store, locationService.getCurrentFix);
+  const hasCurrentFix = useStore(
+    locationService.store,
+    () => locationService.getItemPosition() !== null,
+  );
   const [findspot, setFindspot] = useState(initialFindspot && extractFindspot(initialFindspot));
   const [initialCamera] = useState((): InitialCamera => {
     if (findspot) return { center: findspot, zoom: FINDSPOT_ZOOM };
@@ -47,11 +56,18 @@ export function usePinPlacement(
     setFindspot({ lat, lon, accuracyM: null });
   }
 
+  function jumpToFindspot(nextFindspot: Findspot | null): boolean {
+    if (!nextFindspot) return false;
+    setFindspot(nextFindspot);
+    mapRef.current?.moveCamera({ center: nextFindspot, zoom: FINDSPOT_ZOOM });
+    return true;
+  }
+
   return {
     mapRef,
     initialCamera,
     findspot,
-    hasCurrentFix: currentFix !== null,
+    hasCurrentFix,
     placePin,
     placePinAtCenter() {
       if (centerRef.current) placePin(centerRef.current);
@@ -59,10 +75,10 @@ export function usePinPlacement(
     trackCamera({ center }) {
       centerRef.current = center;
     },
+    placePinAtText: (text) => jumpToFindspot(parsePositionText(text)),
     placePinAtCurrentFix() {
-      if (!currentFix) return;
-      setFindspot(extractFindspot(currentFix));
-      mapRef.current?.moveCamera({ center: currentFix, zoom: FINDSPOT_ZOOM });
+      if (jumpToFindspot(locationService.getItemPosition())) return;
+      showToast({ kind: 'error', message: t('finds.pin.noFix') });
     },
   };
 }

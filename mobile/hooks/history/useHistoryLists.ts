@@ -1,32 +1,62 @@
-import { sortByTime, type Find, type FindCategory } from '@furrow/core';
-import { useMemo } from 'react';
+import type { Find } from '@furrow/core';
+import { useCallback, useMemo } from 'react';
 
+import { getFindReport, type FindReport } from '../../services/compliance/complianceResult';
+import type { FindLayout } from '../../services/history/historySettingsService';
+import {
+  buildFindRows,
+  sortFindsNewestFirst,
+  type FindFilter,
+  type FindListRow,
+} from '../../utils/history/findRows';
 import { searchFinds, searchHunts } from '../../utils/history/historySearch';
 import { buildHuntSections, type HuntSection } from '../../utils/history/huntSections';
+import { useComplianceInputs } from '../compliance/useComplianceInputs';
 import { useRecords } from '../useRecords';
 
 export function useHuntSections(query: string): { sections: HuntSection[]; hasHunts: boolean } {
   const hunts = useRecords('hunt');
   const finds = useRecords('find');
-  const matchingHunts = useMemo(() => searchHunts(hunts, finds, query), [hunts, finds, query]);
+  const flags = useRecords('flag');
+  const sites = useRecords('site');
+  const matchingHunts = useMemo(
+    () => searchHunts(hunts, finds, query, { flags, sites }),
+    [hunts, finds, flags, sites, query],
+  );
   const sections = useMemo(() => buildHuntSections(matchingHunts), [matchingHunts]);
   return { sections, hasHunts: hunts.length > 0 };
 }
 
-/** Newest first. A null `category` matches every find. */
-export function useFilteredFinds(
-  query: string,
-  category: FindCategory | null,
-): { finds: readonly Find[]; hasFinds: boolean } {
+interface FindRows {
+  rows: FindListRow[];
+  hasFinds: boolean;
+  getReport: (find: Find) => FindReport | null;
+}
+
+export function useFindRows(query: string, filter: FindFilter, layout: FindLayout): FindRows {
   const hunts = useRecords('hunt');
+  const sites = useRecords('site');
   const allFinds = useRecords('find');
-  const sortedFinds = useMemo(
-    () => sortByTime(allFinds, (find) => find.createdAt).reverse(),
-    [allFinds],
+  const complianceInputs = useComplianceInputs();
+  const getReport = useCallback(
+    (find: Find) => getFindReport(find, complianceInputs),
+    [complianceInputs],
   );
-  const finds = useMemo(() => {
-    const categoryFinds = sortedFinds.filter((find) => !category || find.category === category);
-    return searchFinds(categoryFinds, hunts, query);
-  }, [sortedFinds, category, hunts, query]);
-  return { finds, hasFinds: allFinds.length > 0 };
+
+  const sortedFinds = useMemo(() => sortFindsNewestFirst(allFinds), [allFinds]);
+  const filteredFinds = useMemo(() => {
+    if (filter === null) return sortedFinds;
+    return sortedFinds.filter((find) =>
+      filter === 'toReport' ? getReport(find)?.status === 'to_report' : find.category === filter,
+    );
+  }, [filter, getReport, sortedFinds]);
+  const rows = useMemo(
+    () =>
+      buildFindRows(searchFinds(filteredFinds, hunts, query, sites), {
+        layout,
+        shouldCollapseTrash: !query && !filter,
+      }),
+    [filter, filteredFinds, hunts, layout, query, sites],
+  );
+  return { rows, hasFinds: allFinds.length > 0, getReport };
 }

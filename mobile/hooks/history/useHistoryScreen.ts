@@ -1,24 +1,50 @@
-import type { FindCategory } from '@furrow/core';
-import { useDeferredValue, useState } from 'react';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useCallback, useDeferredValue, useState } from 'react';
+import { useStore } from 'zustand';
 
-export type HistoryTab = 'hunts' | 'finds';
+import type { FindLayout } from '../../services/history/historySettingsService';
+import type { FindFilter } from '../../utils/history/findRows';
+import { useAsyncAction } from '../useAsyncAction';
+import { useAccount } from '../useServices';
 
-interface HistoryScreenState {
+export type HistoryTab = 'hunts' | 'finds' | 'sites';
+
+export interface HistoryView {
   tab: HistoryTab;
   /** Null while the search field is closed. */
   searchText: string | null;
-  /** Follows `searchText` at a lower priority, so that filtering never delays typing. */
-  query: string;
-  category: FindCategory | null;
-  setTab: (tab: HistoryTab) => void;
-  setSearchText: (searchText: string | null) => void;
-  setCategory: (category: FindCategory | null) => void;
+  filter: FindFilter;
 }
 
+interface HistoryScreenState extends HistoryView {
+  /** Follows `searchText` at a lower priority, so that filtering never delays typing. */
+  query: string;
+  layout: FindLayout;
+  updateView: (changes: Partial<HistoryView>) => void;
+  setLayout: (layout: FindLayout) => void;
+}
+
+const INITIAL_VIEW: HistoryView = { tab: 'hunts', searchText: null, filter: null };
+const TO_REPORT_VIEW: HistoryView = { tab: 'finds', searchText: null, filter: 'toReport' };
+
+/** The route parameter `filter=toReport` overrides the view until the user changes it. */
 export function useHistoryScreen(): HistoryScreenState {
-  const [tab, setTab] = useState<HistoryTab>('hunts');
-  const [searchText, setSearchText] = useState<string | null>(null);
-  const [category, setCategory] = useState<FindCategory | null>(null);
-  const query = useDeferredValue(searchText?.trim() ?? '');
-  return { tab, searchText, query, category, setTab, setSearchText, setCategory };
+  const router = useRouter();
+  const isLinked = useLocalSearchParams<{ filter?: string }>().filter === 'toReport';
+  const { store, setFindLayout } = useAccount().historySettingsService;
+  const { findLayout: layout } = useStore(store);
+  const [setLayout] = useAsyncAction('setFindLayout', setFindLayout);
+  const [chosenView, setChosenView] = useState(INITIAL_VIEW);
+  const view = isLinked ? TO_REPORT_VIEW : chosenView;
+  const query = useDeferredValue(view.searchText?.trim() ?? '');
+
+  const updateView = useCallback(
+    (changes: Partial<HistoryView>) => {
+      setChosenView((previous) => ({ ...(isLinked ? TO_REPORT_VIEW : previous), ...changes }));
+      if (isLinked) router.setParams({ filter: undefined });
+    },
+    [isLinked, router],
+  );
+
+  return { ...view, query, layout, setLayout, updateView };
 }

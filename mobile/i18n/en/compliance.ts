@@ -3,14 +3,65 @@ export const compliance = {
   openSourceFailed: 'Couldn’t open that page. Check that your phone has a browser.',
   reportable: {
     title: 'Possibly reportable',
-    ageUnknown: 'Its age is unknown, so it may be old enough.',
+    askMetal: 'What is it made of? Its metal decides if it may be treasure.',
+    notTreasure: 'Probably not treasure, unless it’s exceptional.',
+    hint: 'See the rules for {{regionName}}.',
+    ageUnknown: 'Its age is unknown, so it may be old enough. Add its age if it’s modern.',
     source: 'Source for {{regionName}}: {{sourceName}}',
   },
   noMatch: {
     title: 'No rule matched',
+    hint: 'This isn’t legal clearance.',
     message:
-      'This isn’t legal clearance. The check for {{regionName}} uses only category and age. Precious metal, or finds buried together, may still need reporting.',
+      'The check knows only what you entered. Something rare, or valuables that were hidden together, may still need reporting.',
   },
+  rules: {
+    track: 'I want to report it',
+    untrack: 'It doesn’t need reporting',
+    changeRegion: 'Found somewhere else?',
+  },
+  treasure: {
+    title: 'May be treasure',
+    reasons: {
+      preciousObject: 'It is {{metal}}, isn’t a coin, and may be over 300 years old.',
+      preciousCoins:
+        'Two or more gold or silver coins were found together, and may be over 300 years old.',
+      coinHoard: 'Ten or more coins were found together, and may be over 300 years old.',
+      prehistoricPreciousObject: 'It is {{metal}}, isn’t a coin, and may be prehistoric.',
+      prehistoricHoard: 'Two or more metal objects were found together, and may be prehistoric.',
+      foundWithTreasure: 'It was found with something that may be treasure.',
+    },
+  },
+  report: {
+    statuses: { to_report: 'To report', reported: 'Reported', returned: 'Returned' },
+    datedTitle: 'Report by {{deadline}}',
+    undatedTitle: 'Report it as soon as you can',
+    wasDue: 'It was due by {{deadline}}.',
+    mayBeReportable: 'It may be a find that the law wants reported.',
+    periods: {
+      day: 'In {{regionName}} you have {{count}} days.',
+      hour: 'In {{regionName}} you have {{count}} hours.',
+    },
+    overdue: 'Overdue',
+    daysLeft_zero: 'Today',
+    daysLeft_one: '1 day',
+    daysLeft_other: '{{count}} days',
+    markReported: 'Mark as reported',
+    howTo: 'How to',
+    howToTitle: 'How to report it',
+    sheetTitle: 'Reporting',
+    status: 'Status',
+    reference: 'Reference',
+    referencePlaceholder: 'Case or receipt number',
+    addReference: 'Add its reference',
+  },
+  reminder: {
+    title_one: 'You have a find to report',
+    title_other: 'You have {{count}} finds to report',
+    body: 'Report {{findLabel}} by {{deadline}}.',
+  },
+  hoard: { title: 'Could it be a hoard?', hint: 'Stop digging, and read this first' },
+  tooDeep: 'The legal limit for digging here is {{maxDepthCm}} cm ({{regionName}}).',
   locked: { title: 'Is it reportable?', hint: 'Check your region’s rules' },
   regionRequired: {
     title: 'Where do you detect?',
@@ -30,7 +81,9 @@ export const compliance = {
   picker: {
     heading: 'Where do you detect?',
     introduction:
-      'The law follows the findspot, so change this when you travel. It applies to all your finds.',
+      'The law follows the findspot, so change this when you travel. Each find keeps the region where you logged it.',
+    findHeading: 'Where did you find it?',
+    findIntroduction: 'The law follows the findspot.',
     notSet: 'Not set',
     other: 'Somewhere else',
     source: 'Source: {{sourceName}}',

@@ -1,5 +1,6 @@
 export const history = {
-  tabs: { hunts: 'Hunts', finds: 'Finds' },
+  tabs: { hunts: 'Hunts', finds: 'Finds', sites: 'Sites' },
+  showLayout: { list: 'Show as list', grid: 'Show as photo grid' },
   inProgress: 'In progress',
   statuses: {
     recording: 'Recording',
@@ -9,11 +10,37 @@ export const history = {
   },
   startedAt: 'Started {{day}} at {{time}}',
   otherFinds: '+{{otherCount}}',
-  categoryFilter: 'Category',
+  watchFind: 'Watch find',
+  trash: {
+    title_one: '1 piece of trash',
+    title_other: '{{count}} pieces of trash',
+    weighed: '{{weight}} taken off the field',
+    unweighed: 'Taken off the field',
+  },
+  findFilter: 'Filter',
   allCategories: 'All',
   search: {
     open: 'Search',
-    placeholders: { hunts: 'Search hunts', finds: 'Search finds' },
+    placeholders: { hunts: 'Search hunts', finds: 'Search finds', sites: 'Search sites' },
+    /** The words that match a category or a metal, in every spelling. */
+    categoryWords: {
+      coin: 'coins',
+      relic: 'relics',
+      jewelry: 'jewelry jewellery',
+      button: 'buttons',
+      token: 'tokens',
+      trash: 'trash rubbish',
+      other: 'other',
+    },
+    materialWords: {
+      copper_alloy: 'copper alloy',
+      silver: 'silver',
+      gold: 'gold',
+      lead: 'lead',
+      iron: 'iron',
+      aluminum: 'aluminum aluminium',
+      other: 'other',
+    },
   },
   noHunts: {
     title: 'Your logbook starts here',
@@ -25,12 +52,16 @@ export const history = {
     message: 'Everything you log shows up here, from pull tabs to hammered silver.',
     action: 'Log your first find',
   },
+  nothingToReport: {
+    title: 'Nothing to report',
+    message: 'Likely treasure and finds with a deadline wait here until you’ve reported them.',
+  },
   noResults: {
     huntsTitle: 'No hunts match',
     huntsMessage: 'Try a site name, a word from your notes or something you found.',
     findsTitle: 'No finds match',
-    findsMessage: 'Try a title, a site name, a find number or a word from your notes.',
-    categoryMessage: 'You’re only looking in {{category}}.',
+    findsMessage: 'Try a title, a metal, a site, a month, a find number or a word from your notes.',
+    filterMessage: 'You’re only looking in {{filterName}}.',
     clearCategory: 'Show all categories',
   },
 } as const;

@@ -14,5 +14,6 @@ export const units = {
     date: 'D MMM YYYY',
     dateTime: 'ddd D MMM YYYY · HH:mm',
     month: 'MMMM YYYY',
+    weekdayAndMonth: 'dddd MMMM',
   },
 } as const;

@@ -1,13 +1,22 @@
-import { complianceResponseSchema, MS_PER_DAY, type ComplianceRegion } from '@furrow/core';
+import { complianceResponseSchema, isTrash, MS_PER_DAY, type ComplianceRegion } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { coalesceCalls } from '../../utils/coalesceCalls';
 import type { PreferencesService } from '../account/preferencesService';
 import type { AccountContext } from '../accountContext';
+import { listCompanions } from '../finds/findGroups';
+import type { RecordEdit } from '../storage/recordEdits';
 import { createDeviceState } from '../storage/storedState';
 import { reportFailure } from '../sync/syncFailure';
-import { getComplianceResult, type CheckedFields, type ComplianceResult } from './complianceResult';
-import { getCurrentYear } from './currentYear';
+import {
+  getComplianceResult,
+  getFindReport,
+  type CheckedFind,
+  type ComplianceInputs,
+  type ComplianceResult,
+  type FindReport,
+} from './complianceResult';
+import { startReportReminders } from './reportReminders';
 
 const REFRESH_INTERVAL_MS = MS_PER_DAY;
 
@@ -20,7 +29,12 @@ interface RulesState {
 export interface ComplianceService {
   store: StoreApi<RulesState>;
   /** Uses the cached rules, so it never waits. A find's `complianceStatus` is only as of its last save. */
-  checkFind(find: CheckedFields): ComplianceResult;
+  checkFind(find: CheckedFind): ComplianceResult;
+  getReport(find: CheckedFind): FindReport | null;
+  /** The region that a new find gets. */
+  getCurrentRegionId(): string | null;
+  /** A find without a region first gets the previous one, so that its result does not change. */
+  setCurrentRegion(regionId: string): Promise<void>;
   /** Never rejects: after a failure the cached rules still apply. */
   refreshRules(): Promise<void>;
   /** Refreshes the rules once after launch, and then once a day. */
@@ -55,20 +69,40 @@ export async function openComplianceService(
     store.setState({ isLoading: false });
   });
 
+  const getCurrentRegionId = (): string | null => preferencesService.getPreferences().region;
+
+  function getInputs(): ComplianceInputs {
+    return {
+      hasPro: context.hasProAccess(),
+      defaultRegionId: getCurrentRegionId(),
+      regions: store.getState().regions,
+      getCompanions: (find) => listCompanions(context.stores.find.getState(), find),
+    };
+  }
+
+  const getReport = (find: CheckedFind): FindReport | null => getFindReport(find, getInputs());
+  startReportReminders(context, { getReport, store });
+
   return {
     store,
+    getReport,
+    getCurrentRegionId,
+    checkFind: (find) => getComplianceResult(find, getInputs()),
     refreshRules,
 
     refreshExpiredRules() {
       if (clock.getNowMs() >= expiresAtMs && !store.getState().isLoading) void refreshRules();
     },
 
-    checkFind: (find) =>
-      getComplianceResult(find, {
-        hasPro: context.hasProAccess(),
-        regionId: preferencesService.getPreferences().region,
-        regions: store.getState().regions,
-        currentYear: getCurrentYear(clock),
-      }),
+    async setCurrentRegion(regionId) {
+      const changes = { region: getCurrentRegionId() };
+      const edits = context.stores.find
+        .getState()
+        .getAll()
+        .filter((find) => find.region === null && !isTrash(find))
+        .map(({ id }): RecordEdit => ({ type: 'update', entity: 'find', id, changes }));
+      if (changes.region) await context.repository.writeEdits(edits);
+      await preferencesService.updatePreferences({ region: regionId });
+    },
   };
 }

@@ -86,7 +86,7 @@ function planRecordMedia(record: SyncRecord, reservePath: ReservePath): PlannedM
 
 export function planExport(
   { adapters, storage, stores }: AccountContext,
-  { checkFind }: ComplianceService,
+  { checkFind, getReport }: ComplianceService,
 ): ExportPlan {
   const reservePath = createPathReserver();
   const hunts = stores.hunt.getState().getAll();
@@ -94,7 +94,11 @@ export function planExport(
   const finds = stores.find
     .getState()
     .getAll()
-    .map((find) => ({ ...find, complianceStatus: checkFind(find).status }));
+    .map((find) => ({
+      ...find,
+      complianceStatus: checkFind(find).status,
+      reportStatus: getReport(find)?.status ?? find.reportStatus,
+    }));
   const storedRecordsByEntity = Object.fromEntries(
     Object.entries(stores).map(([entity, store]) => [entity, store.getState().getAll()]),
   );

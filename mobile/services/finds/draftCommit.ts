@@ -1,7 +1,9 @@
-import type { Find } from '@furrow/core';
+import { isTrash, type Find } from '@furrow/core';
 
+import { createSiteService } from '../sites/siteService';
 import type { DraftContext } from './draftContext';
 import { buildFindChanges, buildNewFind, hasDraftChanges, type FindDraft } from './findDraft';
+import type { Findspot } from './findspot';
 
 /** A saved find, with everything needed to undo the save. */
 export interface DraftCommit {
@@ -9,15 +11,29 @@ export interface DraftCommit {
   draft: FindDraft;
 }
 
-function writeFind(context: DraftContext, draft: FindDraft): Promise<Find> {
-  const { findService, repository, stores } = context;
-  if (draft.mode === 'edit') {
-    const changes = buildFindChanges(draft, repository.getRecord('find', draft.findId));
-    return findService.updateFind(draft.findId, changes);
-  }
+async function insertFind(context: DraftContext, draft: FindDraft): Promise<Find> {
+  const { findNumberCounter, findService, joinNextHunt, stores } = context;
+  const input = buildNewFind(draft);
   // The hunt can have been deleted since the form opened.
-  const hunt = draft.huntId ? stores.hunt.getState().getById(draft.huntId) : undefined;
-  return findService.createFind({ ...buildNewFind(draft), huntId: hunt?.id ?? null }, draft.flagId);
+  if (input.huntId && !stores.hunt.getState().getById(input.huntId)) input.huntId = null;
+  const { findspot, originChanges } = draft.content;
+  if (findspot && originChanges.siteId === undefined) {
+    input.siteId ??= createSiteService(context).findSiteAt(findspot)?.id;
+  }
+  if (!isTrash(input))
+    input.findNumber = draft.findNumber ?? (await findNumberCounter.reserveFindNumber());
+
+  const find = await findService.createFind(input, draft.flagId);
+  if (!find.huntId) joinNextHunt(find.id);
+  return find;
+}
+
+async function updateFind(context: DraftContext, draft: FindDraft, find: Find): Promise<Find> {
+  const changes = buildFindChanges(draft, find);
+  if (isTrash(find) && find.findNumber === null && !isTrash({ ...find, ...changes })) {
+    changes.findNumber = await context.findNumberCounter.reserveFindNumber();
+  }
+  return context.findService.updateFind(find.id, changes);
 }
 
 /**
@@ -26,7 +42,8 @@ function writeFind(context: DraftContext, draft: FindDraft): Promise<Find> {
  */
 export async function cleanUpDraft(context: DraftContext, draft: FindDraft): Promise<void> {
   const { draftStorage, errorLog, photoService, stores } = context;
-  const find = stores.find.getState().getById(draft.findId);
+  const finds = stores.find.getState();
+  const find = finds.getById(draft.findId) ?? finds.getById(draft.alternateFindId);
   try {
     await draftStorage.removeDraft(draft.findId);
     await photoService.deletePhotos(
@@ -37,19 +54,37 @@ export async function cleanUpDraft(context: DraftContext, draft: FindDraft): Pro
   }
 }
 
+/** The edit of a find that has been deleted creates a find, so that no input is lost. */
 export async function commitDraft(context: DraftContext, draft: FindDraft): Promise<DraftCommit> {
-  return { find: await writeFind(context, draft), draft };
+  const editedFind = draft.mode === 'edit' && context.stores.find.getState().getById(draft.findId);
+  const find = editedFind
+    ? await updateFind(context, draft, editedFind)
+    : await insertFind(context, draft);
+  return { find, draft };
 }
 
-/** True for an edit of a deleted find, and for a new find that is already among the records. */
+/** For a find that was saved before the first fix arrived. Never rejects. */
+export async function placeSavedFind(
+  { errorLog, findService, stores }: DraftContext,
+  findId: string,
+  findspot: Findspot,
+): Promise<void> {
+  if (stores.find.getState().getById(findId)?.lat !== null) return;
+  await findService
+    .updateFind(findId, findspot)
+    .catch((error: unknown) => errorLog.logError('placeSavedFind', error));
+}
+
+/** True when the draft has already created its find, and for an empty edit of a deleted find. */
 export function isDraftObsolete({ storage, stores }: DraftContext, draft: FindDraft): boolean {
+  const { findId, alternateFindId } = draft;
   const finds = stores.find.getState();
-  if (draft.mode === 'edit') return !finds.getById(draft.findId);
-  if (storage.getStoredRecord('find', draft.findId)) return true;
-  // An interrupted `revertCommit` leaves the same find under its previous id.
-  return finds
-    .getAll()
-    .some((find) => find.findNumber === draft.findNumber && find.createdAt === draft.createdAt);
+  if (draft.mode === 'new') {
+    // An interrupted `revertCommit` leaves the same find under `alternateFindId`.
+    return Boolean(storage.getStoredRecord('find', findId) ?? finds.getById(alternateFindId));
+  }
+  if (storage.getStoredRecord('find', alternateFindId)) return true;
+  return !finds.getById(findId) && !hasDraftChanges(draft);
 }
 
 function hasDetails(draft: FindDraft): boolean {
@@ -60,7 +95,7 @@ function hasDetails(draft: FindDraft): boolean {
 /** A tombstone is final and deletes its media, so the copy needs a new id and new photo keys. */
 async function copyDraft(
   { adapters, photoService }: DraftContext,
-  draft: FindDraft,
+  { draft, find }: DraftCommit,
 ): Promise<FindDraft> {
   const photoKeys: string[] = [];
   for (const photoKey of draft.content.photoKeys) {
@@ -69,6 +104,9 @@ async function copyDraft(
   return {
     ...draft,
     findId: adapters.device.createUuid(),
+    alternateFindId: find.id,
+    // Trash has released the number that its form reserved.
+    findNumber: find.findNumber,
     content: { ...draft.content, photoKeys },
     importedPhotoKeys: photoKeys,
   };
@@ -82,7 +120,7 @@ export async function revertCommit(
   context: DraftContext,
   { find, draft }: DraftCommit,
 ): Promise<FindDraft | null> {
-  const draftCopy = hasDetails(draft) ? await copyDraft(context, draft) : null;
+  const draftCopy = hasDetails(draft) ? await copyDraft(context, { draft, find }) : null;
   // First, so that an interruption leaves both the find and its draft rather than neither.
   if (draftCopy) await context.draftStorage.writeDraft(draftCopy);
   await context.findService.undoFind(find.id, draft.flagId);

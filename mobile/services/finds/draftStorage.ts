@@ -1,5 +1,6 @@
 import { parseJson } from '@furrow/core';
 import { Mutex } from 'async-mutex';
+import { z } from 'zod';
 
 import type { AccountContext } from '../accountContext';
 import { readPrefixedEntries } from '../storage/readPrefixedEntries';
@@ -17,11 +18,15 @@ export function createDraftStorage({ adapters, userId }: AccountContext): DraftS
   const { keyValueStore } = adapters;
   const keyPrefix = getCollectionPrefix(userId, 'findDrafts');
   const mutex = new Mutex();
+  // A draft of format 1 has no `alternateFindId`.
+  const schema = findDraftSchema.extend({
+    alternateFindId: z.uuid().default(() => adapters.device.createUuid()),
+  });
 
   return {
     async readDrafts() {
       const entries = await readPrefixedEntries(keyValueStore, keyPrefix);
-      return entries.flatMap(({ json }) => parseJson(json, findDraftSchema) ?? []);
+      return entries.flatMap(({ json }) => parseJson(json, schema) ?? []);
     },
     writeDraft: (draft) =>
       mutex.runExclusive(() =>

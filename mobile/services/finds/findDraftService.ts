@@ -1,18 +1,14 @@
-import { formatTimestamp, hasPosition, type Find, type Flag } from '@furrow/core';
-
-import { EMPTY_FIND_FIELDS, formatFindFields } from '../../validation/findFields';
+import { formatFindFields } from '../../validation/findFields';
 import type { PreferencesService } from '../account/preferencesService';
 import type { RecordingService } from '../hunts/recordingService';
+import { createDraftEditor } from './createDraftEditor';
 import { cleanUpDraft, isDraftObsolete, revertCommit, type DraftCommit } from './draftCommit';
 import type { DraftContext } from './draftContext';
-import { createDraftEditor, type DraftEditor } from './draftEditor';
+import type { DraftEditor } from './draftEditor';
+import { buildDraftSeed, type DraftSeed, type DraftSource } from './draftSeeds';
 import { createDraftStorage } from './draftStorage';
 import { shouldRestoreDraft, type FindDraft } from './findDraft';
-import type { FindNumberCounter } from './findNumberCounter';
-import { extractFindspot } from './findspot';
-
-/** A new find here and now, or the `id` of a flag to convert, a find to edit or a draft to resume. */
-export type DraftSource = { type: 'new' } | { type: 'flag' | 'find' | 'draft'; id: string };
+import { createHuntJoiner } from './huntJoiner';
 
 export interface FindDraftService {
   /** Resolves to null when the source's record or draft does not exist. */
@@ -25,24 +21,25 @@ export interface FindDraftService {
   undoSave(commit: DraftCommit): Promise<FindDraft | null>;
 }
 
-interface Dependencies extends Omit<DraftContext, 'draftStorage'> {
-  findNumberCounter: FindNumberCounter;
+interface Dependencies extends Omit<DraftContext, 'draftStorage' | 'joinNextHunt'> {
   preferencesService: PreferencesService;
   recordingService: RecordingService;
 }
 
-type DraftInput = Omit<
-  FindDraft,
-  'unitSystem' | 'initialContent' | 'importedPhotoKeys' | 'openPhotoSource'
->;
+function isDraftOf(source: DraftSource, { findId, flagId }: FindDraft): boolean {
+  if (source.type === 'flag') return flagId === source.id;
+  return (source.type === 'find' || source.type === 'draft') && findId === source.id;
+}
 
 export async function openFindDraftService(dependencies: Dependencies): Promise<FindDraftService> {
   const { adapters, closeSignal, errorLog, locationService, stores } = dependencies;
-  const { findNumberCounter, preferencesService, recordingService } = dependencies;
-  const context: DraftContext = { ...dependencies, draftStorage: createDraftStorage(dependencies) };
+  const { findNumberCounter, preferencesService } = dependencies;
+  const context: DraftContext = {
+    ...dependencies,
+    draftStorage: createDraftStorage(dependencies),
+    joinNextHunt: createHuntJoiner(dependencies),
+  };
   const editors = new Set<DraftEditor>();
-  /** The `findNumber` of a form that was closed without changes. The next new find reuses it. */
-  let unusedFindNumber: number | null = null;
 
   function addEditor(draft: FindDraft): DraftEditor {
     const editor = createDraftEditor(context, draft);
@@ -57,72 +54,48 @@ export async function openFindDraftService(dependencies: Dependencies): Promise<
     });
   }
 
-  function startDraft(input: DraftInput): DraftEditor {
-    return addEditor({
-      ...input,
-      unitSystem: preferencesService.getPreferences().unitSystem,
-      initialContent: input.content,
+  async function startDraft({ editedFind, findspot, ...seed }: DraftSeed): Promise<DraftEditor> {
+    const { unitSystem } = preferencesService.getPreferences();
+    const content = {
+      fields: formatFindFields(seed.fields ?? {}, unitSystem),
+      photoKeys: editedFind?.photoKeys ?? [],
+      findspot: findspot === 'current' ? locationService.getItemPosition() : findspot,
+      originChanges: {},
+    };
+    const editor = addEditor({
+      ...seed.origin,
+      mode: editedFind ? 'edit' : 'new',
+      findId: editedFind?.id ?? adapters.device.createUuid(),
+      alternateFindId: adapters.device.createUuid(),
+      findNumber: editedFind ? editedFind.findNumber : await findNumberCounter.reserveFindNumber(),
+      findNumberSuffix: editedFind?.findNumberSuffix ?? null,
+      flagId: seed.flagId ?? null,
+      groupId: seed.groupId ?? null,
+      unitSystem,
+      decimalSeparator: adapters.device.getDecimalSeparator(),
+      initialContent: content,
+      content,
       importedPhotoKeys: [],
       openPhotoSource: null,
     });
-  }
-
-  function isAboveAllFindNumbers(findNumber: number): boolean {
-    const finds = stores.find.getState().getAll();
-    return finds.every((find) => (find.findNumber ?? 0) < findNumber);
-  }
-
-  async function takeFindNumber(): Promise<number> {
-    const findNumber = unusedFindNumber;
-    unusedFindNumber = null;
-    if (findNumber && isAboveAllFindNumbers(findNumber)) return findNumber;
-    return findNumberCounter.reserveFindNumber();
-  }
-
-  async function startNewFind(flag?: Flag): Promise<DraftEditor> {
-    const position = flag ?? locationService.getCurrentFix();
-    const editor = startDraft({
-      mode: 'new',
-      findId: adapters.device.createUuid(),
-      flagId: flag?.id ?? null,
-      huntId: flag?.huntId ?? recordingService.store.getState().huntId,
-      createdAt: flag?.createdAt ?? formatTimestamp(adapters.clock.getNowMs()),
-      findNumber: await takeFindNumber(),
-      findNumberSuffix: null,
-      content: {
-        fields: { ...EMPTY_FIND_FIELDS, notes: flag?.note ?? '' },
-        photoKeys: [],
-        findspot: position && hasPosition(position) ? extractFindspot(position) : null,
-      },
-    });
-    if (!position) void editor.adoptFirstFix();
+    if (findspot === 'current' && !locationService.getCurrentFix()) void editor.adoptFirstFix();
     return editor;
   }
 
-  function startEdit(find: Find): DraftEditor {
-    const { id: findId, findNumber, findNumberSuffix, huntId, createdAt, photoKeys } = find;
-    const fields = formatFindFields(find, preferencesService.getPreferences().unitSystem);
-    const content = {
-      fields,
-      photoKeys,
-      findspot: hasPosition(find) ? extractFindspot(find) : null,
-    };
-    return startDraft({
-      mode: 'edit',
-      findId,
-      flagId: null,
-      huntId,
-      createdAt,
-      findNumber,
-      findNumberSuffix,
-      content,
-    });
+  /** The user may have written the number of a discarded find on a bag, so it is not released. */
+  function releaseUnusedNumber(draft: FindDraft): void {
+    if (draft.mode === 'edit' || draft.findNumber === null) return;
+    const find = stores.find.getState().getById(draft.findId);
+    if (find ? find.findNumber !== null : shouldRestoreDraft(draft)) return;
+    findNumberCounter
+      .releaseFindNumber(draft.findNumber)
+      .catch((error: unknown) => errorLog.logError('releaseFindNumber', error));
   }
 
   /** Android delivers a selection that was made after it killed the app behind the gallery. */
   async function importPendingPhotos(editor: DraftEditor): Promise<void> {
     try {
-      await editor.addPhotos(await adapters.photoPicker.getPendingPhotos());
+      await editor.addPickedPhotos(await adapters.photoPicker.getPendingPhotos());
     } catch (error) {
       errorLog.logError('importPendingPhotos', error);
     }
@@ -141,22 +114,17 @@ export async function openFindDraftService(dependencies: Dependencies): Promise<
 
   return {
     async openDraft(source) {
-      if (source.type === 'new') return startNewFind();
-      const editor = findEditor(({ findId, flagId }) => [findId, flagId].includes(source.id));
+      const editor = findEditor((draft) => isDraftOf(source, draft));
       if (editor) return editor;
-
-      const flag = source.type === 'flag' && stores.flag.getState().getById(source.id);
-      if (flag) return startNewFind(flag);
-      const find = source.type === 'find' && stores.find.getState().getById(source.id);
-      return find ? startEdit(find) : null;
+      const seed = buildDraftSeed(dependencies, source);
+      return seed ? startDraft(seed) : null;
     },
 
     releaseDraft(editor) {
       void editor.flushDraft();
       const { draft, isClosed } = editor.store.getState();
-      const isUntouched = !shouldRestoreDraft(draft);
-      if (isUntouched && draft.mode === 'new') unusedFindNumber = draft.findNumber;
-      if (isUntouched || isClosed) editors.delete(editor);
+      releaseUnusedNumber(draft);
+      if (isClosed || !shouldRestoreDraft(draft)) editors.delete(editor);
     },
 
     recoverDraft() {

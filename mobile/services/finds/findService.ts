@@ -3,9 +3,7 @@ import {
   FIND_DEFAULTS,
   formatTimestamp,
   isTrash,
-  MS_PER_HOUR,
   type Find,
-  type Hunt,
   type OptionalPosition,
   type Payload,
 } from '@furrow/core';
@@ -14,6 +12,7 @@ import type { AccountContext } from '../accountContext';
 import type { ComplianceService } from '../compliance/complianceService';
 import type { RecordEdit } from '../storage/recordEdits';
 import { createSuffixTracker, type SuffixTracker } from './findNumberSuffixTracker';
+import { getFindUtcOffset } from './findTime';
 
 /** Set by this service, the repository or the server. */
 type DerivedField =
@@ -28,8 +27,27 @@ export type FindInput = FindChanges &
 type TrashInput = Pick<Find, 'huntId'> &
   Partial<OptionalPosition & Pick<Find, 'id' | 'siteId' | 'createdAt' | 'source'>>;
 
-/** The fields that describe the object. A change to one completes a quick find from the watch. */
-const DETAIL_FIELDS = [
+/** Set from the circumstances of the find, or outside its form. */
+type ContextField =
+  | keyof OptionalPosition
+  | 'findNumber'
+  | 'huntId'
+  | 'siteId'
+  | 'groupId'
+  | 'createdAt'
+  | 'source'
+  | 'needsCompletion'
+  | 'region'
+  | 'reportStatus'
+  | 'reportReference'
+  | 'importId'
+  | 'importKey';
+
+/** The fields of the find form. A new field of a find is one of these until it is listed above. */
+export type FindDetails = Omit<Payload<'find'>, DerivedField | ContextField>;
+
+/** A change to one of these completes a quick find from the watch. */
+const DETAIL_FIELDS: (keyof FindDetails)[] = [
   'category',
   'title',
   'material',
@@ -40,19 +58,15 @@ const DETAIL_FIELDS = [
   'detectorReading',
   'notes',
   'photoKeys',
-] as const;
-
-export type FindDetails = Pick<Find, (typeof DETAIL_FIELDS)[number]>;
+];
 
 /** Sync erases the file of each photo that an edit or a deletion removes. */
 export interface FindService extends SuffixTracker {
-  /** `siteId` defaults to that of the hunt. The same write closes the flag `flagId`. */
+  /** `siteId` defaults to the hunt's and `region` to the user's. The same write closes the flag `flagId`. */
   createFind(input: FindInput, flagId?: string | null): Promise<Find>;
   /** Creates one piece of trash without a number. `createdAt` defaults to the current time. */
   logTrash(input: TrashInput, flagId?: string | null): Promise<Find>;
   updateFind(findId: string, changes: FindChanges): Promise<Find>;
-  /** Stores the current result of the find's check. Does nothing for a deleted find. */
-  recheckFind(findId: string): Promise<void>;
   deleteFind(findId: string): Promise<void>;
   /** Deletes the find, and reopens the flag `flagId` in the same write. */
   undoFind(findId: string, flagId?: string | null): Promise<void>;
@@ -60,25 +74,10 @@ export interface FindService extends SuffixTracker {
 
 export function createFindService(
   context: AccountContext,
-  { checkFind }: ComplianceService,
+  { checkFind, getCurrentRegionId }: ComplianceService,
 ): FindService {
   const { adapters, repository, stores } = context;
   const { clock, device } = adapters;
-
-  function getHunt(huntId: string | null): Hunt | undefined {
-    return huntId ? stores.hunt.getState().getById(huntId) : undefined;
-  }
-
-  /** A find can be stored after the phone has left its hunt's time zone. */
-  function getUtcOffsetMinutes({ createdAt, huntId }: Pick<Find, 'createdAt' | 'huntId'>): number {
-    const hunt = getHunt(huntId);
-    const createdAtMs = Date.parse(createdAt);
-    const hasLeftTimeZone =
-      hunt &&
-      clock.getNowMs() - createdAtMs > MS_PER_HOUR &&
-      clock.getUtcOffsetMinutes(Date.parse(hunt.startedAt)) !== hunt.utcOffsetMinutes;
-    return hasLeftTimeZone ? hunt.utcOffsetMinutes : clock.getUtcOffsetMinutes(createdAtMs);
-  }
 
   /** Empty when the flag has been deleted. */
   function buildFlagEdits(
@@ -96,11 +95,13 @@ export function createFindService(
   }
 
   async function createFind(input: FindInput, flagId?: string | null): Promise<Find> {
+    const hunt = input.huntId ? stores.hunt.getState().getById(input.huntId) : undefined;
     const fields = {
       ...FIND_DEFAULTS,
       ...input,
-      siteId: input.siteId ?? getHunt(input.huntId)?.siteId ?? null,
-      utcOffsetMinutes: getUtcOffsetMinutes(input),
+      siteId: input.siteId ?? hunt?.siteId ?? null,
+      region: input.region ?? getCurrentRegionId(),
+      utcOffsetMinutes: getFindUtcOffset(clock, Date.parse(input.createdAt), hunt),
     };
     const payload = { ...fields, complianceStatus: checkFind(fields).status };
     await repository.writeEdits([
@@ -136,24 +137,18 @@ export function createFindService(
       const hasSameDetails = DETAIL_FIELDS.every((name) =>
         areValuesEqual(previous[name], next[name]),
       );
-      const hasSameTime = next.createdAt === previous.createdAt && next.huntId === previous.huntId;
+      const hasSameTime = next.createdAt === previous.createdAt;
       const derivedChanges = {
         needsCompletion: next.needsCompletion && hasSameDetails,
-        utcOffsetMinutes: hasSameTime ? previous.utcOffsetMinutes : getUtcOffsetMinutes(next),
+        utcOffsetMinutes: hasSameTime
+          ? previous.utcOffsetMinutes
+          : getFindUtcOffset(clock, Date.parse(next.createdAt), previous),
       };
       return repository.updateRecord('find', findId, {
         ...changes,
         ...derivedChanges,
         complianceStatus: checkFind({ ...next, ...derivedChanges }).status,
       });
-    },
-
-    async recheckFind(findId) {
-      const find = stores.find.getState().getById(findId);
-      if (!find) return;
-      const { status } = checkFind(find);
-      if (status === find.complianceStatus) return;
-      await repository.updateRecord('find', findId, { complianceStatus: status });
     },
 
     deleteFind: (findId) => repository.deleteRecord('find', findId),

@@ -88,6 +88,9 @@ export const ACCOUNT_STATES = {
     z.object({ dismissedAtMs: z.number(), notifiedDepartureMs: z.number() }),
     { dismissedAtMs: 0, notifiedDepartureMs: 0 },
   ),
+  historySettings: defineState(z.object({ findLayout: z.enum(['list', 'grid']) }), {
+    findLayout: 'list',
+  }),
   lastFindNumber: defineState(z.int(), 0),
   mapSettings: defineState(mapSettingsSchema, mapSettingsSchema.parse({})),
   offlineAreas: defineState(z.array(offlineAreaSchema), []),

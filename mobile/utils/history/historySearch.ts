@@ -1,91 +1,112 @@
-import { FIND_CATEGORIES, type Find, type Hunt } from '@furrow/core';
+import { getSiteIndex, type Find, type Flag, type Hunt, type Site } from '@furrow/core';
 
-import { i18n } from '../../i18n/i18n';
-import { getHuntTitle } from '../hunts/huntTitle';
+import { getSearchEntry, type SearchEntry } from './searchEntries';
+import { buildSearchText, parseSearchTerms, type SearchTerm } from './searchText';
 
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  æ: 'ae',
-  œ: 'oe',
-  ß: 'ss',
-};
-/** "No. 214", "no 214" or "#214", after normalization. */
-const FIND_NUMBER_PATTERN = /^(?:no\.?|#)\s*(\d+)$/;
+/** "No. 214", "no 12b" or "#214". */
+const FIND_NUMBER_PATTERN = /^(?:no\.?|#)\s*(\d+)([a-z]*)$/;
 
-/** Records are immutable, so a cached text never needs invalidation. */
-const searchTextsByRecord = new WeakMap<Find | Hunt, string>();
+type IdSet = ReadonlySet<string | null>;
 
-/** Also drops apostrophes, which one keyboard types straight and another curly. */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’]/g, '')
-    .replace(/[øłđæœß]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .trim();
+/** A term, with the hunts and sites that contain it. */
+interface ResolvedTerm extends SearchTerm {
+  siteIds: IdSet;
+  huntIdsByName: IdSet;
+  huntIdsByAnyField: IdSet;
 }
 
-function getSearchText(record: Find | Hunt): string {
-  const cachedText = searchTextsByRecord.get(record);
-  if (cachedText !== undefined) return cachedText;
-
-  const fields = 'category' in record ? [record.title, record.estAge] : [getHuntTitle(record)];
-  const text = normalizeText([...fields, record.notes].join(' '));
-  searchTextsByRecord.set(record, text);
-  return text;
+function isInEntry(term: SearchTerm, { text, numbers }: SearchEntry): boolean {
+  return term.isInText(text) || numbers.includes(term.word);
 }
 
-function splitIntoTerms(query: string): string[] {
-  return normalizeText(query).split(/\s+/).filter(Boolean);
+function collectIds<T extends { id: string }>(
+  records: readonly T[],
+  isMatch: (record: T) => boolean,
+): IdSet {
+  return new Set(records.filter(isMatch).map(({ id }) => id));
 }
 
-function createFindPredicate(term: string, hunts: readonly Hunt[]): (find: Find) => boolean {
-  const findNumber = Number(term);
-  const categories = FIND_CATEGORIES.filter((category) =>
-    i18n.t(`finds.categories.plural.${category}`).toLowerCase().startsWith(term),
+function resolveTerms(
+  query: string,
+  hunts: readonly Hunt[],
+  sites: readonly Site[],
+): ResolvedTerm[] {
+  const { resolveSite } = getSiteIndex(sites);
+  return parseSearchTerms(query).map((term) => {
+    const siteIds = collectIds(sites, (site) =>
+      isInEntry(term, getSearchEntry(resolveSite(site.id) ?? site)),
+    );
+    return {
+      ...term,
+      siteIds,
+      huntIdsByName: collectIds(hunts, ({ siteName }) =>
+        term.isInText(buildSearchText([siteName])),
+      ),
+      huntIdsByAnyField: collectIds(
+        hunts,
+        (hunt) => siteIds.has(hunt.siteId) || isInEntry(term, getSearchEntry(hunt)),
+      ),
+    };
+  });
+}
+
+/** A hunt's notes and a day of the month narrow a search, but cannot match a find by themselves. */
+function isMatchingFind(find: Find, terms: readonly ResolvedTerm[]): boolean {
+  const entry = getSearchEntry(find);
+  const isDirectMatch = (term: ResolvedTerm): boolean =>
+    term.huntIdsByName.has(find.huntId) || term.siteIds.has(find.siteId) || isInEntry(term, entry);
+  const isNarrowingMatch = (term: ResolvedTerm): boolean =>
+    term.huntIdsByAnyField.has(find.huntId) || term.word === entry.dayOfMonth;
+  return (
+    terms.every((term) => isNarrowingMatch(term) || isDirectMatch(term)) &&
+    terms.some(isDirectMatch)
   );
-  const huntIds = new Set<string | null>(
-    hunts
-      .filter(({ siteName }) => normalizeText(siteName ?? '').includes(term))
-      .map(({ id }) => id),
-  );
-  return (find) =>
-    find.findNumber === findNumber ||
-    categories.includes(find.category) ||
-    huntIds.has(find.huntId) ||
-    getSearchText(find).includes(term);
 }
 
-/** Keeps the finds that have every term of `query` in their text, category, site name or number. */
+/** Keeps the finds in which every term of `query` starts a word, in any of their fields. */
 export function searchFinds(
   finds: readonly Find[],
   hunts: readonly Hunt[],
   query: string,
+  sites: readonly Site[] = [],
 ): readonly Find[] {
-  const terms = splitIntoTerms(query);
-  if (terms.length === 0) return finds;
+  if (query.trim() === '') return finds;
 
-  const numberMatch = FIND_NUMBER_PATTERN.exec(terms.join(' '));
-  if (numberMatch) return finds.filter((find) => find.findNumber === Number(numberMatch[1]));
-
-  const predicates = terms.map((term) => createFindPredicate(term, hunts));
-  return finds.filter((find) => predicates.every((isMatch) => isMatch(find)));
+  const [, digits, suffix] = FIND_NUMBER_PATTERN.exec(query.trim().toLowerCase()) ?? [];
+  if (digits) {
+    return finds.filter(
+      (find) => find.findNumber === Number(digits) && (!suffix || find.findNumberSuffix === suffix),
+    );
+  }
+  const terms = resolveTerms(query, hunts, sites);
+  return finds.filter((find) => isMatchingFind(find, terms));
 }
 
-/** Keeps the hunts that have every term of `query` in their name or notes, or a matching find. */
+/** Keeps the hunts that have every term of `query`, alone or together with one find or flag. */
 export function searchHunts(
   hunts: readonly Hunt[],
   finds: readonly Find[],
   query: string,
+  { flags = [], sites = [] }: { flags?: readonly Flag[]; sites?: readonly Site[] } = {},
 ): readonly Hunt[] {
-  const terms = splitIntoTerms(query);
-  if (terms.length === 0) return hunts;
+  if (query.trim() === '') return hunts;
 
-  const huntIds = new Set(searchFinds(finds, hunts, query).map((find) => find.huntId));
+  const terms = resolveTerms(query, hunts, sites);
+  if (terms.length === 0) return [];
+
+  const matchingFlags = flags.filter((flag) =>
+    terms.every(
+      (term) => term.huntIdsByAnyField.has(flag.huntId) || isInEntry(term, getSearchEntry(flag)),
+    ),
+  );
+  const matchingItems = [...searchFinds(finds, hunts, query, sites), ...matchingFlags];
+  const huntIds = new Set(matchingItems.map(({ huntId }) => huntId));
   return hunts.filter(
-    (hunt) => huntIds.has(hunt.id) || terms.every((term) => getSearchText(hunt).includes(term)),
+    (hunt) =>
+      huntIds.has(hunt.id) ||
+      terms.every(
+        (term) =>
+          term.huntIdsByAnyField.has(hunt.id) || term.word === getSearchEntry(hunt).dayOfMonth,
+      ),
   );
 }

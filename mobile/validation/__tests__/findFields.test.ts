@@ -27,6 +27,9 @@ test('treats blank fields as absent', () => {
   expect(parseFields({ title: ' ', estAge: ' ', depth: ' ', weight: ' ' }).data).toEqual({
     category: 'coin',
     title: '',
+    material: null,
+    quantity: 1,
+    detectorReading: null,
     estAge: null,
     depthCm: null,
     weightKg: null,
@@ -42,20 +45,32 @@ test.each([
   expect(getMessages({ [name]: 'x'.repeat(length) })).toEqual([expectedMessage]);
 });
 
+test.each([
+  [' 6 ', 6],
+  ['1,200', 1200],
+])('reads the quantity "%s" as %i', (quantity, expectedQuantity) => {
+  expect(parseFields({ quantity }).data.quantity).toBe(expectedQuantity);
+});
+
+test.each(['0', '1.5', 'few', '100001'])('refuses the quantity "%s"', (quantity) => {
+  expect(getMessages({ quantity })).toEqual(['Enter a whole number from 1 to 100,000.']);
+});
+
 describe('depth', () => {
   test.each([
     ['18', 'metric', 18],
     ['0', 'metric', 0],
-    ['17,6', 'metric', 18],
+    ['17,6', 'metric', 17.6],
     [' 18 CM ', 'imperial', 18],
     ['120mm', 'metric', 12],
     ['0,3 m', 'metric', 30],
-    ['7', 'imperial', 18],
-    ['7 in.', 'metric', 18],
-    ['7”', 'metric', 18],
-    ['1 ft', 'imperial', 30],
+    ['7', 'imperial', 17.78],
+    ['7½ in', 'metric', 19.05],
+    ['7 in.', 'metric', 17.78],
+    ['7”', 'metric', 17.78],
+    ['1 ft', 'imperial', 30.48],
     ['500', 'metric', 500],
-  ])('reads "%s" in %s units as %i cm', (depth, unitSystem, expectedCm) => {
+  ])('reads "%s" in %s units as %d cm', (depth, unitSystem, expectedCm) => {
     expect(parseFields({ depth }, unitSystem).data.depthCm).toBe(expectedCm);
   });
 
@@ -68,6 +83,18 @@ describe('depth', () => {
     ['198', 'imperial', 'Enter 197 in or less.'],
   ])('refuses "%s" in %s units', (depth, unitSystem, expectedMessage) => {
     expect(getMessages({ depth }, unitSystem)).toEqual([expectedMessage]);
+  });
+
+  test.each([
+    ['7.5', 'imperial', '7.5'],
+    ['6.5', 'imperial', '6.5'],
+    ['8.5', 'imperial', '8.5'],
+    ['0.5', 'imperial', '0.5'],
+    ['12,5', 'metric', '12.5'],
+  ])('reads "%s" in %s units back as %s', (depth, unitSystem, expectedText) => {
+    const { data } = parseFields({ depth }, unitSystem);
+
+    expect(formatFindFields(data, unitSystem).depth).toBe(expectedText);
   });
 
   test('reads every whole inch back as typed', () => {

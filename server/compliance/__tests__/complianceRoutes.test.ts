@@ -58,7 +58,6 @@ test('has a notice for each region that requires a permit', async () => {
 
 test.each([
   ['england-wales', 'coin', 1827],
-  ['denmark', 'relic', 1927],
   ['norway', 'coin', 1649],
   ['norway', 'relic', 1917],
   ['sweden', 'button', 1849],
@@ -75,3 +74,42 @@ test.each([
     expect(matchingYears).toEqual([year]);
   },
 );
+
+test.each([
+  ['ireland', '1916', { count: 96, unit: 'hour' }],
+  ['northern-ireland', '1916', { count: 14, unit: 'day' }],
+  ['ireland', '2015', null],
+  ['denmark', '2015', null],
+])('in %s, a relic of %s matches with the period %o', async (regionId, estAge, reportPeriod) => {
+  const { rules } = (await fetchRegions()).find(({ id }) => id === regionId);
+
+  expect(matchComplianceRule({ category: 'relic', estAge }, rules, 2027)).toMatchObject({
+    reportPeriod,
+  });
+});
+
+test('limits the depth in the Netherlands only', async () => {
+  const regions = await fetchRegions();
+
+  expect(regions.filter(({ maxDepthCm }) => maxDepthCm)).toMatchObject([
+    { id: 'netherlands', maxDepthCm: 30 },
+  ]);
+});
+
+test('cites only official sources', async () => {
+  const rules = (await fetchRegions()).flatMap((region) => region.rules);
+
+  expect([...new Set(rules.map(({ sourceUrl }) => new URL(sourceUrl).hostname))]).toEqual([
+    'natmus.dk',
+    'www.legislation.gov.uk',
+    'www.legifrance.gouv.fr',
+    'www.irishstatutebook.ie',
+    'www.inspectie-oe.nl',
+    'www.communities-ni.gov.uk',
+    'lovdata.no',
+    'treasuretrovescotland.co.uk',
+    'www.riksdagen.se',
+    'uscode.house.gov',
+    'www.ecfr.gov',
+  ]);
+});

@@ -1,9 +1,10 @@
 import * as ImagePicker from 'expo-image-picker';
 
-import type { PhotoPicker } from '../photoPicker';
+import type { PhotoPicker, PickedPhoto } from '../photoPicker';
+import { readExif } from '../readExif';
 
-function getAssetUris({ assets }: ImagePicker.ImagePickerResult): string[] {
-  return assets?.map((asset) => asset.uri) ?? [];
+function readAssets({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
+  return assets?.map(({ uri, exif }) => ({ uri, ...readExif(exif ?? {}) })) ?? [];
 }
 
 /** The system picker runs outside the app, so it needs no photo library permission. */
@@ -14,12 +15,13 @@ export const expoPhotoPicker: PhotoPicker = {
       allowsMultipleSelection: true,
       orderedSelection: true,
       selectionLimit: maxCount,
+      exif: true,
     });
-    return getAssetUris(result);
+    return readAssets(result);
   },
 
   async getPendingPhotos() {
     const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? getAssetUris(result) : [];
+    return result && 'assets' in result ? readAssets(result) : [];
   },
 };

@@ -10,6 +10,7 @@ import { RegionRow } from '../../../components/compliance/RegionRow';
 import { ContributionsRow } from '../../../components/contributions/ContributionsRow';
 import { ExportRow } from '../../../components/export/ExportRow';
 import { FeedbackRow } from '../../../components/feedback/FeedbackRow';
+import { NextFindNumberRow } from '../../../components/finds/NextFindNumberRow';
 import { GuidanceTile } from '../../../components/guidance/GuidanceTile';
 import { Logo } from '../../../components/illustrations/Logo';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
@@ -44,6 +45,7 @@ export default function MoreScreen(): ReactElement {
       <SettingsSection title={t('more.sections.preferences')}>
         <UnitsRow />
         <RegionRow />
+        <NextFindNumberRow />
       </SettingsSection>
       <SettingsSection title={t('account.sections.data')}>
         <AccountRow />

@@ -1,44 +1,21 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createFakeAdapters } from '../../../../dev/fakes/createFakeAdapters';
 import { buildFindInput } from '../../../test-utils/buildFindInput';
-import { createTestApp, TEST_START_MS } from '../../../test-utils/createTestApp';
+import { createAppWithRules, SILVER_HOOK } from '../../../test-utils/complianceRules';
+import { createTestApp } from '../../../test-utils/createTestApp';
 import { reportFix } from '../../../test-utils/findDrafts';
 import { openLogFind, openScreen, typeText } from '../../../test-utils/findScreens';
 import { pressControl } from '../../../test-utils/pressButton';
 import { setProState } from '../../../test-utils/setProState';
 
-const RULE = {
-  category: 'coin',
-  minAgeYears: null,
-  cutoffYear: null,
-  message: 'Tell the museum.',
-  sourceName: 'Museum',
-  sourceUrl: 'https://example.com/rules',
-};
-const REGIONS = [
-  {
-    id: 'england-wales',
-    name: 'England and Wales',
-    permitNotice: null,
-    rules: [{ ...RULE, minAgeYears: 200 }],
-  },
-  { id: 'ireland', name: 'Ireland', permitNotice: 'Searching needs consent.', rules: [RULE] },
-];
-
-async function createAppWithRules({ region = 'england-wales', proState = 'active' } = {}) {
-  const adapters = createFakeAdapters(TEST_START_MS);
-  await adapters.keyValueStore.setItem('complianceRules', JSON.stringify({ regions: REGIONS }));
-  const app = await createTestApp(adapters);
-  await app.account.preferencesService.updatePreferences({ region });
-  await setProState(app, proState);
-  return app;
+async function openFind(app, fields) {
+  const find = await app.account.findService.createFind(buildFindInput(fields));
+  await openScreen(app, `/find/${find.id}`);
 }
 
-async function openCoin(app, estAge) {
-  const find = await app.account.findService.createFind(buildFindInput({ estAge }));
-  await openScreen(app, `/find/${find.id}`);
+function openCoin(app, estAge) {
+  return openFind(app, { estAge });
 }
 
 describe('the find form', () => {
@@ -62,7 +39,7 @@ describe('the find form', () => {
     await pressControl('Save find');
 
     await pressControl(/Where do you detect/);
-    await pressControl(/Ireland/, 'radio');
+    await pressControl(/France/, 'radio');
 
     expect(screen.getByText('Possibly reportable')).toBeOnTheScreen();
   });
@@ -70,7 +47,12 @@ describe('the find form', () => {
   test('shows the notice when a quick find is completed', async () => {
     const app = await createAppWithRules();
     await app.account.findService.createFind(
-      buildFindInput({ category: 'other', source: 'watch', needsCompletion: true }),
+      buildFindInput({
+        huntId: crypto.randomUUID(),
+        category: 'other',
+        source: 'watch',
+        needsCompletion: true,
+      }),
     );
     await openScreen(app, '/watch/complete');
 
@@ -92,6 +74,7 @@ describe('Find Detail', () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
     await openCoin(await createAppWithRules(), '400 years');
 
+    await pressControl(/Possibly reportable/);
     await pressControl('Source for England and Wales: Museum', 'link');
 
     expect(openUrl).toHaveBeenCalledWith('https://example.com/rules');
@@ -103,13 +86,20 @@ describe('Find Detail', () => {
     expect(screen.getByText(/isn’t legal clearance/)).toBeOnTheScreen();
   });
 
-  test('follows a change of region', async () => {
-    const app = await createAppWithRules();
-    await openCoin(app, '1971');
+  test("follows a correction of the find's region", async () => {
+    await openCoin(await createAppWithRules(), '1971');
+    await pressControl(/No rule matched/);
+    await pressControl('Found somewhere else?');
 
-    await act(() => app.account.preferencesService.updatePreferences({ region: 'ireland' }));
+    await pressControl(/France/, 'radio');
 
     expect(screen.getByText('Possibly reportable')).toBeOnTheScreen();
+  });
+
+  test('warns of a depth beyond the legal limit', async () => {
+    await openFind(await createAppWithRules({ region: 'netherlands' }), { depthCm: 35 });
+
+    expect(screen.getByText(/legal limit for digging here is 30 cm/)).toBeOnTheScreen();
   });
 
   test('shows the result of an earlier find once the user has Pro', async () => {
@@ -139,6 +129,25 @@ describe('Find Detail', () => {
     await openCoin(app, '400 years');
 
     expect(screen.getByText('Not checked yet')).toBeOnTheScreen();
+  });
+});
+
+describe('likely treasure', () => {
+  test('is shown with its reason and deadline once the metal is chosen', async () => {
+    await openFind(await createAppWithRules(), { ...SILVER_HOOK, material: null });
+
+    await pressControl('Silver', 'radio');
+
+    expect(screen.getByRole('heading', { name: 'Report by Sat 16 Jan' })).toBeOnTheScreen();
+    expect(screen.getByText(/^It is silver, isn’t a coin/)).toBeOnTheScreen();
+  });
+
+  test('links several old coins to the hoard guidance, without Pro', async () => {
+    await openFind(await createTestApp(), { estAge: 'Roman', quantity: 3 });
+
+    await pressControl(/Could it be a hoard/);
+
+    expect(screen.getByText('Stop digging as soon as you suspect a hoard.')).toBeOnTheScreen();
   });
 });
 

@@ -45,7 +45,7 @@ test('has no link to a hunt that has been deleted', async () => {
   await openFindDetail({ huntId: crypto.randomUUID() });
 
   expect(screen.getByText('Findspot')).toBeOnTheScreen();
-  expect(screen.queryByText('Hunt')).toBeNull();
+  expect(screen.queryByRole('button', { name: /2 Jan 2027/ })).toBeNull();
 });
 
 test('keeps the find when its deletion is canceled', async () => {

@@ -43,7 +43,7 @@ export function CategoryField({ control }: { control: FindFormControl }): ReactE
                 role="radio"
                 aria-checked={isSelected}
                 onPress={() => selectCategory(category)}
-                className="min-h-[76px] items-center justify-center gap-1 rounded-tile py-2 active:opacity-70"
+                className="min-h-[72px] items-center justify-center gap-1 rounded-tile py-2 active:opacity-70"
                 style={{ backgroundColor: COLORS[isSelected ? category : 'surface'] }}
               >
                 <Glyph name={category} size={26} color={isSelected ? 'background' : category} />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFindForm } from '../../../hooks/finds/useFindForm';
+import { useOriginSuggestion } from '../../../hooks/finds/useOriginSuggestion';
+import { useRecord } from '../../../hooks/useRecords';
 import type { DraftCommit } from '../../../services/finds/draftCommit';
 import type { DraftEditor } from '../../../services/finds/draftEditor';
 import { formatFindLabel } from '../../../utils/finds/findTitle';
@@ -11,13 +13,15 @@ import { DiscardChangesDialog } from '../../form/DiscardChangesDialog';
 import { ScrollScreen } from '../../layout/ScrollScreen';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
-import { PinPlacementModal } from '../PinPlacementModal';
-import { AgeHint } from './AgeHint';
 import { CategoryField } from './CategoryField';
+import { DescriptionFields } from './DescriptionFields';
 import { FindspotField } from './FindspotField';
 import { MeasureField } from './MeasureField';
+import { OriginField } from './OriginField';
 import { PhotosField } from './PhotosField';
+import { RecentFindChips } from './RecentFindChips';
 import { RestoredDraftNotice } from './RestoredDraftNotice';
+import { SuggestionNotice } from './SuggestionNotice';
 import { TrashWeightField } from './TrashWeightField';
 
 interface FindFormActions {
@@ -27,11 +31,15 @@ interface FindFormActions {
   saveFind: (onSaved: (commit: DraftCommit) => void) => void;
   /** Discards the draft and calls `onLeave`, asking first if there is input. Going back does too. */
   leaveForm: (onLeave: () => void) => void;
+  /** Discards the draft without asking. */
+  discardDraft: () => Promise<void>;
 }
 
 export interface FindFormSlots {
   renderHeader: (actions: FindFormActions) => ReactNode;
   renderFooter: (actions: FindFormActions) => ReactNode;
+  /** Displayed below the fields, except for trash. */
+  renderSecondaryAction?: (actions: FindFormActions) => ReactNode;
   /** Displayed above the fields. */
   children?: ReactNode;
 }
@@ -40,15 +48,21 @@ export function DraftForm({
   editor,
   renderHeader,
   renderFooter,
+  renderSecondaryAction,
   children,
 }: FindFormSlots & { editor: DraftEditor }): ReactElement {
   const { t } = useTranslation();
   const { control, draft, isSaving, saveFind, leaveForm, ...form } = useFindForm(editor);
-  const { huntId, unitSystem, content } = draft;
+  const { suggestion, applySuggestion, setOrigin } = useOriginSuggestion(editor);
+  const editedFind = useRecord('find', draft.mode === 'edit' ? draft.findId : null);
+  const { unitSystem, content } = draft;
   const { category } = content.fields;
-  const glyph = category ?? 'other';
-  const findLabel = formatFindLabel({ ...draft, category: glyph });
-  const actions = { findLabel, isSaving, saveFind, leaveForm };
+  const findNumber = draft.mode === 'new' && category === 'trash' ? null : draft.findNumber;
+  const findLabel = formatFindLabel({ ...draft, findNumber, category: category ?? 'other' });
+  const actions = { findLabel, isSaving, saveFind, leaveForm, discardDraft: editor.discardDraft };
+  const suggestionNotice = suggestion && (
+    <SuggestionNotice draft={draft} suggestion={suggestion} onApply={applySuggestion} />
+  );
   // `CategoryField` cannot take the focus and may be out of view, so the footer repeats its error.
   const footer = (
     <>
@@ -74,37 +88,37 @@ export function DraftForm({
         {form.hasWriteFailed && (
           <Notice tone="error" icon="alert-circle-outline" message={t('finds.form.writeFailed')} />
         )}
+        {draft.mode === 'edit' && !editedFind && !form.isClosed && (
+          <Notice title={t('finds.form.deleted.title')} message={t('finds.form.deleted.message')} />
+        )}
+        {(draft.mode === 'new' || editedFind?.needsCompletion) && (
+          <RecentFindChips onSelect={form.repeatFind} />
+        )}
         <CategoryField control={control} />
         {category === 'trash' && <TrashWeightField control={control} unitSystem={unitSystem} />}
         <PhotosField editor={editor} />
-        <ControlledTextField
-          control={control}
-          name="title"
-          label={t('finds.form.labels.title')}
-          placeholder={t('finds.form.placeholders.title')}
-          returnKeyType="done"
-        />
+        {suggestion?.kind !== 'trailPosition' && suggestionNotice}
+        <DescriptionFields control={control} unitSystem={unitSystem} />
+        <View>
+          <OriginField draft={draft} onChange={setOrigin} />
+          <FindspotField editor={editor} />
+        </View>
+        {suggestion?.kind === 'trailPosition' && suggestionNotice}
         <View className="flex-row gap-2">
           <ControlledTextField
             control={control}
-            name="estAge"
-            label={t('finds.form.labels.estAge')}
-            placeholder={t('finds.form.placeholders.estAge')}
-            returnKeyType="done"
-            className="flex-[7]"
+            name="quantity"
+            label={t('finds.form.labels.quantity')}
+            placeholder={t('finds.form.placeholders.quantity')}
+            inputMode="numeric"
+            className="flex-1"
           />
-          <View className="flex-[5]">
-            <MeasureField control={control} quantity="depth" unitSystem={unitSystem} />
+          <View className="flex-1">
+            {category !== 'trash' && (
+              <MeasureField control={control} quantity="weight" unitSystem={unitSystem} />
+            )}
           </View>
         </View>
-        <AgeHint text={content.fields.estAge} />
-        <FindspotField
-          findspot={content.findspot}
-          glyph={glyph}
-          huntId={huntId}
-          isWaitingForFix={form.isWaitingForFix}
-          onPress={form.openPinPlacement}
-        />
         <ControlledTextField
           control={control}
           name="notes"
@@ -112,18 +126,8 @@ export function DraftForm({
           placeholder={t('finds.form.placeholders.notes')}
           multiline
         />
-        {category !== 'trash' && (
-          <MeasureField control={control} quantity="weight" unitSystem={unitSystem} />
-        )}
+        {category !== 'trash' && renderSecondaryAction?.(actions)}
       </ScrollScreen>
-      <PinPlacementModal
-        isVisible={form.isPlacingPin}
-        glyph={glyph}
-        initialFindspot={content.findspot}
-        huntId={huntId}
-        onConfirm={form.confirmFindspot}
-        onClose={form.closePinPlacement}
-      />
       <DiscardChangesDialog
         {...form.discardDialogProps}
         title={t(`finds.form.discard.${draft.mode}Title`)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDraftEditor } from '../../../hooks/finds/useDraftEditor';
-import type { DraftSource } from '../../../services/finds/findDraftService';
+import type { DraftSource } from '../../../services/finds/draftSeeds';
 import { MessageScreen } from '../../layout/MessageScreen';
 import { NotFoundScreen } from '../../layout/NotFoundScreen';
 import { Screen } from '../../layout/Screen';

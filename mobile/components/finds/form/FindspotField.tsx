@@ -1,70 +1,65 @@
-import type { GlyphName } from '@furrow/theme';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useServices } from '../../../hooks/useServices';
+import type { DraftEditor } from '../../../services/finds/draftEditor';
+import { getDraftOrigin } from '../../../services/finds/findDraft';
 import type { Findspot } from '../../../services/finds/findspot';
 import { getLocationProblem } from '../../../services/location/locationProblem';
-import { Notice } from '../../ui/Notice';
-import { Pressable } from '../../ui/Pressable';
-import { Text } from '../../ui/Text';
-import { FindspotMap } from '../FindspotMap';
+import { DetailRow } from '../../ui/DetailRow';
+import { PinPlacementModal } from '../PinPlacementModal';
 
-interface FindspotFieldProps {
-  findspot: Findspot | null;
-  glyph: GlyphName;
-  huntId: string | null;
-  isWaitingForFix: boolean;
-  onPress: () => void;
-}
-
-export function FindspotField({
-  findspot,
-  glyph,
-  huntId,
-  isWaitingForFix,
-  onPress,
-}: FindspotFieldProps): ReactElement {
+export function FindspotField({ editor }: { editor: DraftEditor }): ReactElement {
   const { t } = useTranslation();
   const { formatFindspot } = useFormatters();
-  if (!findspot)
-    return <MissingFindspotNotice isWaitingForFix={isWaitingForFix} onPress={onPress} />;
-
-  return (
-    <Pressable
-      role="button"
-      aria-label={`${t('finds.pin.move')}: ${formatFindspot(findspot)}`}
-      onPress={() => onPress()}
-      className="active:opacity-80"
-    >
-      <FindspotMap position={findspot} glyph={glyph} huntId={huntId}>
-        <Text variant="label" className="shrink">
-          {formatFindspot(findspot)}
-        </Text>
-        <Text variant="labelBold">{t('finds.pin.move')}</Text>
-      </FindspotMap>
-    </Pressable>
-  );
-}
-
-function MissingFindspotNotice({
-  isWaitingForFix,
-  onPress,
-}: Pick<FindspotFieldProps, 'isWaitingForFix' | 'onPress'>): ReactElement {
-  const { t } = useTranslation();
   const access = useStore(useServices().locationService.store, (location) => location.access);
-  const fixStatus = isWaitingForFix ? 'locating' : 'noFix';
-  const status = access && getLocationProblem(access) ? 'noAccess' : fixStatus;
+  const { draft, isWaitingForFix } = useStore(editor.store);
+  const [isPlacingPin, setIsPlacingPin] = useState(false);
+  const { fields, findspot } = draft.content;
+  const { huntId, siteId } = getDraftOrigin(draft);
+
+  function getValue(): string {
+    if (findspot) return formatFindspot(findspot);
+    if (!isWaitingForFix) return t('finds.noPosition');
+    return t(
+      `finds.form.findspot.${access && getLocationProblem(access) ? 'noAccess' : 'locating'}`,
+    );
+  }
+
+  function openPinPlacement(): void {
+    Keyboard.dismiss();
+    setIsPlacingPin(true);
+  }
+
+  function setFindspot(nextFindspot: Findspot | null): void {
+    void editor.setFindspot(nextFindspot);
+    setIsPlacingPin(false);
+  }
 
   return (
-    <Notice
-      tone={status === 'locating' ? 'info' : 'warning'}
-      icon={status === 'locating' ? 'locate-outline' : 'location-outline'}
-      title={t(`finds.form.findspot.${status}.title`)}
-      message={t(`finds.form.findspot.${status}.message`)}
-      action={{ label: t('finds.pin.place'), onPress }}
-    />
+    <>
+      <DetailRow
+        icon="location-outline"
+        iconColor={findspot ? 'accent' : 'warning'}
+        label={t('finds.detail.findspot')}
+        value={getValue()}
+        hint={findspot ? undefined : t('finds.form.findspot.hint')}
+        accessibilityLabel={`${t(findspot ? 'finds.pin.move' : 'finds.pin.place')}: ${getValue()}`}
+        onPress={openPinPlacement}
+      />
+      <PinPlacementModal
+        isVisible={isPlacingPin}
+        glyph={fields.category ?? 'other'}
+        initialFindspot={findspot}
+        huntId={huntId}
+        siteId={siteId}
+        onConfirm={setFindspot}
+        onClear={() => setFindspot(null)}
+        onClose={() => setIsPlacingPin(false)}
+      />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName } from '../../ui/Icon';
+import { mergeClasses } from '../../ui/mergeClasses';
 import { Pressable } from '../../ui/Pressable';
 import { Text } from '../../ui/Text';
 import { FindPhoto } from '../FindPhoto';
@@ -14,18 +15,10 @@ const TILE_CLASSES = 'flex-1 items-center justify-center overflow-hidden rounded
 interface PhotoTileProps {
   photoKey: string;
   label: string;
-  removeLabel: string;
   onPress: () => void;
-  onRemove: () => void;
 }
 
-export function PhotoTile({
-  photoKey,
-  label,
-  removeLabel,
-  onPress,
-  onRemove,
-}: PhotoTileProps): ReactElement {
+export function PhotoTile({ photoKey, label, onPress }: PhotoTileProps): ReactElement {
   return (
     <View className={CELL_CLASSES}>
       <Pressable
@@ -38,16 +31,6 @@ export function PhotoTile({
           photoKey={photoKey}
           placeholder={<Icon name="cloud-download-outline" size={24} color="secondary" />}
         />
-      </Pressable>
-      <Pressable
-        role="button"
-        aria-label={removeLabel}
-        onPress={() => onRemove()}
-        className="absolute -right-1 -top-1 h-12 w-12 items-center justify-center active:opacity-70"
-      >
-        <View className="h-6 w-6 items-center justify-center rounded-full border border-hairline bg-glass">
-          <Icon name="close" size={14} />
-        </View>
       </Pressable>
     </View>
   );
@@ -68,11 +51,13 @@ interface AddPhotoTileProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  /** Overrides the default `w-1/4`. */
+  className?: string;
 }
 
-export function AddPhotoTile({ icon, label, onPress }: AddPhotoTileProps): ReactElement {
+export function AddPhotoTile({ icon, label, onPress, className }: AddPhotoTileProps): ReactElement {
   return (
-    <View className={CELL_CLASSES}>
+    <View className={mergeClasses(CELL_CLASSES, className)}>
       <Pressable
         role="button"
         aria-label={label}

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { buildFinishedHunt } from '../../../test-utils/buildFinishedHunt';
+import { createAppWithRules, SILVER_HOOK } from '../../../test-utils/complianceRules';
 import { createTestApp } from '../../../test-utils/createTestApp';
 import { renderApp } from '../../../test-utils/renderApp';
 import { createRecordingApp, walkNorth } from '../../../test-utils/walking';
@@ -41,6 +42,27 @@ test('offers all categories when one has no finds', async () => {
   expect(screen.getByText('Groat')).toBeOnTheScreen();
 });
 
+test("lists only the finds to report, with their days left, from a reminder's link", async () => {
+  const app = await createAppWithRules();
+  await app.account.findService.createFind(buildFindInput({ title: 'Groat' }));
+  await app.account.findService.createFind(buildFindInput(SILVER_HOOK));
+
+  await renderApp(app, '/history?filter=toReport');
+
+  expect(screen.getByText('14 days')).toBeOnTheScreen();
+  expect(screen.queryByText('Groat')).toBeNull();
+});
+
+test('shows the trash of one day as one row', async () => {
+  const app = await createTestApp();
+  await app.account.findService.logTrash({ huntId: null });
+  await app.account.findService.logTrash({ huntId: null });
+
+  await renderFinds(app);
+
+  expect(screen.getByText('2 pieces of trash')).toBeOnTheScreen();
+});
+
 test('lists a hunt without reading its track file', async () => {
   const app = await createRecordingApp();
   await walkNorth(app, { distanceM: 50 });
@@ -64,11 +86,11 @@ test('mounts only the first cards of 500 hunts', async () => {
   expect(screen.getAllByText('Long Meadow')).toHaveLength(9);
 });
 
-test('mounts only the first tiles of 10,000 finds', async () => {
+test('mounts only the first rows of 10,000 finds', async () => {
   const app = await createTestApp();
   fillStore(app.account.stores.find, 10_000, buildFindInput);
 
   await renderFinds(app);
 
-  expect(screen.getAllByText('Hammered penny')).toHaveLength(8);
+  expect(screen.getAllByText('Hammered penny')).toHaveLength(10);
 });

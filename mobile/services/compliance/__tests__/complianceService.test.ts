@@ -79,9 +79,8 @@ test('checks a quick find when it is completed', async () => {
 test('stores the result of a find that was saved before the region was chosen', async () => {
   const phone = await createOfflinePhone({ region: null });
   const { id } = await logFind(phone, OLD_COIN);
-  await phone.account.preferencesService.updatePreferences({ region: 'sweden' });
 
-  await phone.account.findService.recheckFind(id);
+  await phone.account.findService.updateFind(id, { region: 'sweden' });
 
   expect(getFinds(phone)).toMatchObject([{ complianceStatus: 'possibly_reportable' }]);
 });

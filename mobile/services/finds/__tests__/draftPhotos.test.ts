@@ -42,6 +42,18 @@ test('restores a removed photo at its index', async () => {
   expect(getDraft(editor).content.photoKeys).toEqual([frontKey, backKey]);
 });
 
+test('restores one of six photos after another has been added', async () => {
+  const editor = await openCoinDraft(await createTestApp());
+  await editor.addPhotos(['1.jpg', '2.jpg', '3.jpg', '4.jpg', '5.jpg', '6.jpg']);
+  const [firstKey] = getDraft(editor).content.photoKeys;
+  await editor.removePhoto(firstKey);
+  await editor.addPhotos(['7.jpg']);
+
+  await editor.restorePhoto(firstKey, 0);
+
+  expect((await editor.saveDraft()).find.photoKeys).toHaveLength(7);
+});
+
 test('deletes the file of a removed photo on save', async () => {
   const app = await createTestApp();
   const editor = await openCoinDraft(app);

@@ -74,13 +74,13 @@ test('restores an edit', async () => {
   expect(find).toMatchObject({ id: getDraft(editor).findId, title: 'Groat' });
 });
 
-test('drops the edit of a find that has been deleted', async () => {
+test('restores the edit of a find that has been deleted', async () => {
   const app = await createTestApp();
   const editor = await openEditDraft(app);
   await editor.updateFields({ title: 'Groat' });
   await app.account.findService.deleteFind(getDraft(editor).findId);
 
-  expect(await recoverAfterRestart(app)).toBeNull();
+  expect(getDraft(await recoverAfterRestart(app)).content.fields.title).toBe('Groat');
 });
 
 test('does not restore an untouched form', async () => {

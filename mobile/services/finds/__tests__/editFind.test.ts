@@ -97,3 +97,28 @@ test('keeps only the original photo on discard', async () => {
 
   expect(getPhotoFileKeys(app)).toEqual([originalKey]);
 });
+
+test('numbers a piece of trash that proves to be a find', async () => {
+  const editor = await openEditDraft(await createTestApp(), {
+    category: 'trash',
+    findNumber: null,
+  });
+  await editor.updateFields({ category: 'relic' });
+
+  expect((await editor.saveDraft()).find.findNumber).toBe(1);
+});
+
+test('saves the edit of a deleted find with its number and its added photo', async () => {
+  const app = await createTestApp();
+  const { editor, replacementKey } = await openDraftWithReplacedPhoto(app);
+  await app.account.findService.deleteFind(getDraft(editor).findId);
+
+  const { find } = await editor.saveDraft();
+
+  expect(find).toMatchObject({
+    findNumber: 1,
+    title: 'Hammered penny',
+    photoKeys: [replacementKey],
+  });
+  expect(getPhotoFileKeys(app)).toEqual([replacementKey]);
+});

@@ -30,6 +30,24 @@ test('takes the position and time from when the form opened', async () => {
   expect(find).toMatchObject({ ...FINDSPOT, createdAt: '2027-01-02T09:00:00.000Z' });
 });
 
+test('stays on the trail during a GPS jump', async () => {
+  const app = await createTestApp();
+  for (const findspot of [...Array(60).fill(FINDSPOT), DISTANT_FINDSPOT]) {
+    app.adapters.clock.advanceBy(1000);
+    reportFix(app, findspot);
+  }
+
+  expect(getDraft(await openNewDraft(app)).content.findspot.lat).toBe(FINDSPOT.lat);
+});
+
+test("reads a weight with the decimal separator of the phone's locale", async () => {
+  const app = await createTestApp();
+  app.adapters.device.decimalSeparator = ',';
+  const editor = await openCoinDraft(app, { weight: '1,250' });
+
+  expect((await editor.saveDraft()).find.weightKg).toBe(0.00125);
+});
+
 test('attaches a find to the active hunt', async () => {
   const app = await createTestApp();
   const hunt = await app.account.recordingService.startHunt();
@@ -53,6 +71,24 @@ test('saves the same input on a retry after a failed save', async () => {
 });
 
 describe('without a fix', () => {
+  test('saves without a position', async () => {
+    const editor = await openNewDraft(await createTestApp());
+    await editor.updateFields({ category: 'coin' });
+
+    expect((await editor.saveDraft()).find).toMatchObject({ lat: null, lon: null });
+  });
+
+  test('gives a saved find the fix that arrives just after', async () => {
+    const app = await createTestApp();
+    const editor = await openNewDraft(app);
+    await editor.updateFields({ category: 'coin' });
+    await editor.saveDraft();
+
+    reportFix(app);
+
+    await expect.poll(() => getFinds(app)).toMatchObject([FINDSPOT]);
+  });
+
   test('saves at a placed pin while the provider stays silent', async () => {
     const editor = await openNewDraft(await createTestApp());
     await editor.updateFields({ category: 'coin' });
@@ -63,15 +99,15 @@ describe('without a fix', () => {
     expect(find).toMatchObject({ lat: 52, lon: -1, accuracyM: null });
   });
 
-  test('adopts a fix that arrives promptly', async () => {
+  test('adopts a fix that arrives 28 s later, with a wider accuracy', async () => {
     const app = await createTestApp();
     const editor = await openNewDraft(app);
 
-    app.adapters.clock.advanceBy(29_000);
+    app.adapters.clock.advanceBy(28_000);
     reportFix(app);
     await waitUntilFixSettles(editor);
 
-    expect(getDraft(editor).content.findspot).toEqual(FINDSPOT);
+    expect(getDraft(editor).content.findspot).toEqual({ ...FINDSPOT, accuracyM: 43 });
   });
 
   test('ignores a fix that arrives late', async () => {
@@ -103,6 +139,15 @@ describe('find number', () => {
     app.account.findDraftService.releaseDraft(await openNewDraft(app));
 
     expect(getDraft(await openNewDraft(app)).findNumber).toBe(1);
+  });
+
+  test('is not used up by trash', async () => {
+    const app = await createTestApp();
+    const editor = await openCoinDraft(app, { category: 'trash' });
+    const { find } = await editor.saveDraft();
+    app.account.findDraftService.releaseDraft(editor);
+
+    expect([find.findNumber, getDraft(await openNewDraft(app)).findNumber]).toEqual([null, 1]);
   });
 
   test.each(['saveDraft', 'discardDraft'])('is not reused after %s with input', async (method) => {

@@ -4,13 +4,17 @@ import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { buildFinishedHunt } from '../../../test-utils/buildFinishedHunt';
 import { searchFinds, searchHunts } from '../historySearch';
 
+function buildFind(fields) {
+  return buildFindInput({ utcOffsetMinutes: 0, ...fields });
+}
+
 const meadow = buildFinishedHunt({ siteName: 'Long Meadow', notes: 'Damp soil' });
 const glebe = buildFinishedHunt({ siteName: 'St Mary’s Glèbe' });
 const HUNTS = [meadow, glebe];
 const FINDS = [
-  buildFindInput({ findNumber: 1, title: 'Écu of Louis XV', huntId: meadow.id }),
-  buildFindInput({ findNumber: 2, title: '25 Øre', notes: 'Under the oak', huntId: glebe.id }),
-  buildFindInput({ findNumber: 25, title: '', category: 'button' }),
+  buildFind({ findNumber: 1, title: 'Écu of Louis XV', huntId: meadow.id }),
+  buildFind({ findNumber: 2, title: '25 Øre', notes: 'Under the oak', huntId: glebe.id }),
+  buildFind({ findNumber: 25, title: '', category: 'button' }),
 ];
 
 describe('searchFinds', () => {
@@ -50,4 +54,51 @@ describe('searchHunts', () => {
   ])('matches a hunt by %s', (_description, query, expectedHunt) => {
     expect(searchHunts(HUNTS, FINDS, query)).toEqual([expectedHunt]);
   });
+});
+
+describe('across fields', () => {
+  const field = buildFinishedHunt({ siteName: 'Spring Field', notes: 'Wheat stubble' });
+  const flags = [{ huntId: field.id, note: 'Under the oak' }];
+  const finds = [
+    buildFind({ title: 'Penny', material: 'silver', detectorReading: '74', huntId: field.id }),
+    buildFind({ title: 'Posy ring', category: 'jewelry', createdAt: '2026-10-04T09:00:00.000Z' }),
+  ];
+
+  test.each([
+    ['ring', ['Posy ring']],
+    ['stubble penny', ['Penny']],
+    ['stubble', []],
+    ['january', ['Penny']],
+    ['4 oct 2026', ['Posy ring']],
+    ['jewellery', ['Posy ring']],
+    ['silver 74', ['Penny']],
+  ])('"%s" matches the finds %j', (query, expectedTitles) => {
+    expect(searchFinds(finds, [field], query).map(({ title }) => title)).toEqual(expectedTitles);
+  });
+
+  test.each([
+    ['oak', 1],
+    ['stubble penny', 1],
+    ['january', 1],
+    ['ring', 0],
+  ])('"%s" matches %i hunts', (query, expectedCount) => {
+    expect(searchHunts([field], finds, query, { flags })).toHaveLength(expectedCount);
+  });
+});
+
+test.each([
+  ['muenze', 'Münze'],
+  ['munze', 'Münze'],
+  ['Münze', 'Muenze'],
+  ['gaard', 'Gård'],
+  ['thor', 'Þórr'],
+  ['altin', 'ALTIN'],
+  ['altin', 'Altın'],
+  ['zloty', 'Złoty'],
+  ['ecu', 'L’écu'],
+  ['οβολος', 'ΟΒΟΛΌΣ'],
+  ['петр', 'Пётр'],
+  ['通寶', '乾隆通寶'],
+])('"%s" matches the title "%s"', (query, title) => {
+  expect(searchFinds([buildFind({ title })], [], query)).toHaveLength(1);
 });

@@ -3,19 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FindForm } from '../../../../components/finds/form/FindForm';
-import { NotFoundScreen } from '../../../../components/layout/NotFoundScreen';
 import { ScreenHeader } from '../../../../components/layout/ScreenHeader';
 import { Button } from '../../../../components/ui/Button';
 import { useComplianceToastDetail } from '../../../../hooks/compliance/useComplianceToastDetail';
 import { useGoBack } from '../../../../hooks/useGoBack';
-import { useRecord } from '../../../../hooks/useRecords';
 import { useToast } from '../../../../hooks/useToast';
 import type { DraftCommit } from '../../../../services/finds/draftCommit';
 
 export default function EditFindScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const find = useRecord('find', id);
   const goBack = useGoBack();
   const { showToast } = useToast();
   const getComplianceDetail = useComplianceToastDetail();
@@ -24,8 +21,6 @@ export default function EditFindScreen(): ReactElement {
     showToast({ message: t('finds.form.changesSaved'), detail: getComplianceDetail(commit.find) });
     goBack();
   }
-
-  if (!find) return <NotFoundScreen feature="finds" />;
 
   return (
     <FindForm

@@ -31,6 +31,21 @@ describe('saving', () => {
     expect(getFinds(app)).toMatchObject([{ category: 'trash', weightKg: 0.25 }]);
   });
 
+  test.each([
+    ['', null],
+    ['3', 0.003],
+  ])('restores the weight "%s" when a trash preset gives way to Coin', async (weight, weightKg) => {
+    const app = await openLogFind();
+    await typeText('Weight (g)', weight);
+    await pressControl('Trash', 'radio');
+    await pressControl('1 kg', 'radio');
+    await pressControl('Coin', 'radio');
+
+    await pressControl('Save find');
+
+    expect(getFinds(app)).toMatchObject([{ category: 'coin', weightKg }]);
+  });
+
   test('shows a failure and keeps the input', async () => {
     const app = await openLogFind();
     await pressControl('Coin', 'radio');
@@ -126,6 +141,15 @@ describe('camera', () => {
     await pressControl('Turn light on');
 
     expect(screen.getByTestId('camera')).toHaveProp('isTorchOn', true);
+  });
+
+  test('zooms to 2×', async () => {
+    await openLogFind();
+    await pressControl('Camera');
+
+    await pressControl('2×', 'radio');
+
+    expect(screen.getByTestId('camera')).toHaveProp('zoomFactor', 2);
   });
 
   test('starts again on a retry after an error', async () => {
