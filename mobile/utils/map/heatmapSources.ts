@@ -81,7 +81,7 @@ function buildSource(id: string, runs: readonly CellRun[]): GeoJsonMapSource {
         id: `${id}-outline`,
         slot: 'trailBand',
         type: 'line',
-        paint: { 'line-color': COLORS.background, 'line-opacity': 0.8, 'line-width': 2.5 },
+        paint: { 'line-color': COLORS.background, 'line-opacity': 0.8, 'line-width': 3.5 },
       },
     ],
   };

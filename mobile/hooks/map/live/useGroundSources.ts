@@ -3,10 +3,10 @@ import type { QueryArea } from '../../../utils/map/queryArea';
 import { useRecordingState } from '../../hunts/live/useLiveState';
 import { useOverlaySources } from '../../overlays/useOverlaySources';
 import { useBoundarySources } from '../../permissions/useBoundarySources';
+import { useSearchedGroundSources } from '../../sites/useSearchedGroundSources';
 import { useSiteBoundarySources } from '../../sites/useSiteBoundarySources';
 import { useRecord } from '../../useRecords';
 import { useMapSettings } from '../useMapSettings';
-import { useEarlierHuntSources } from './useEarlierHuntSources';
 
 /** What lies below the hunt in progress: overlays, boundaries and the ground searched earlier. */
 export function useGroundSources(area: QueryArea | null): MapSource[] {
@@ -17,6 +17,6 @@ export function useGroundSources(area: QueryArea | null): MapSource[] {
     ...useOverlaySources(area),
     ...useSiteBoundarySources(siteId),
     ...useBoundarySources(),
-    ...useEarlierHuntSources(areEarlierHuntsVisible ? area : null),
+    ...useSearchedGroundSources(areEarlierHuntsVisible ? area : null),
   ];
 }

@@ -23,9 +23,10 @@ function getSourceIds() {
   return getMap().props.sources.map(({ id }) => id);
 }
 
-function reportViewport(center) {
+async function reportViewport(center) {
   const bounds = getBoundingBoxAround(center, 60);
   fireEvent(getMap(), 'cameraChange', { center, zoom: 18, bounds, isGesture: true });
+  await advanceTimers(0);
 }
 
 async function createAppWithFinishedHunt() {
@@ -33,6 +34,8 @@ async function createAppWithFinishedHunt() {
   await app.account.recordingService.startHunt({ siteName: 'Long Meadow' });
   await walkNorth(app, { distanceM: 30 });
   await app.account.recordingService.endHunt();
+  // The searched ground then loads without a real timeout.
+  app.adapters.device.yieldToUi = () => Promise.resolve();
   return app;
 }
 
@@ -147,28 +150,28 @@ describe('map', () => {
   test('draws an earlier hunt inside the viewport', async () => {
     await renderApp(await createAppWithFinishedHunt());
 
-    reportViewport(FIELD_ORIGIN);
+    await reportViewport(FIELD_ORIGIN);
 
-    expect(getSourceIds()).toContain('earlier-trails');
+    expect(getSourceIds()).toContain('searched-ground');
   });
 
   test('drops an earlier hunt once the viewport is far from it', async () => {
     await renderApp(await createAppWithFinishedHunt());
-    reportViewport(FIELD_ORIGIN);
+    await reportViewport(FIELD_ORIGIN);
 
-    reportViewport(offsetPosition(FIELD_ORIGIN, { eastM: 2000, northM: 0 }));
+    await reportViewport(offsetPosition(FIELD_ORIGIN, { eastM: 2000, northM: 0 }));
 
-    expect(getSourceIds()).not.toContain('earlier-trails');
+    expect(getSourceIds()).not.toContain('searched-ground');
   });
 
   test('hides earlier hunts when their layer is switched off', async () => {
     await renderApp(await createAppWithFinishedHunt());
-    reportViewport(FIELD_ORIGIN);
+    await reportViewport(FIELD_ORIGIN);
 
     await pressControl('Map layers');
     await pressControl(/Earlier hunts/, 'switch');
 
-    expect(getSourceIds()).not.toContain('earlier-trails');
+    expect(getSourceIds()).not.toContain('searched-ground');
   });
 });
 
@@ -198,11 +201,11 @@ describe('last hunt row', () => {
 });
 
 describe('rendering', () => {
-  test('does not rebuild the earlier trails when a hunt starts', async () => {
+  test('does not rebuild the searched ground when a hunt starts', async () => {
     const app = await createAppWithFinishedHunt();
     await renderApp(app);
-    reportViewport(FIELD_ORIGIN);
-    const source = getMap().props.sources.find(({ id }) => id === 'earlier-trails');
+    await reportViewport(FIELD_ORIGIN);
+    const source = getMap().props.sources.find(({ id }) => id === 'searched-ground');
 
     await act(() => app.account.recordingService.startHunt());
 
