@@ -1,7 +1,7 @@
 import type { AccurateFix } from '@furrow/core';
 
 import { STEP_DURATION_MS } from '../simulation/detectoristSimulator';
-import type { RandomSource } from '../simulation/randomSource';
+import { createRandomSource, type RandomSource } from '../simulation/randomSource';
 import { simulateHunt } from '../simulation/simulateHunt';
 import { planLanes } from './planLanes';
 import type { HuntPlan } from './seasonPlan';
@@ -10,11 +10,11 @@ const OPEN_SKY_NOISE = { rmsM: 0.8, correlationSeconds: 180 };
 
 interface SampleHuntTrack {
   fixes: AccurateFix[];
-  /** The last fix of each dig, where and when something was logged. */
+  /** The last fix of each dig at which something was logged. */
   digFixes: AccurateFix[];
 }
 
-/** Walks the plan's lanes and interrupts them with a dig every few minutes. */
+/** Walks the plan's lanes with a dig every 10 to 40 m. Most digs are short and log nothing. */
 export function simulateSampleHunt(
   { field, strip }: HuntPlan,
   startedAtMs: number,
@@ -41,14 +41,24 @@ export function simulateSampleHunt(
     return fix;
   }
 
-  let nextDigIndex = random.getInteger(120, 400);
+  function appendDig(laneFix: AccurateFix, durationSeconds: number): AccurateFix {
+    for (let second = 1; second < durationSeconds; second += 1) appendFix(laneFix);
+    return appendFix(laneFix);
+  }
+
+  const emptyDigRandom = createRandomSource(laneFixes.length);
+  let nextEmptyDigIndex = emptyDigRandom.getInteger(35, 140);
+  let nextLoggedDigIndex = random.getInteger(120, 400);
   for (const [index, laneFix] of laneFixes.entries()) {
     appendFix(laneFix);
-    if (index < nextDigIndex) continue;
-    const digSeconds = random.getInteger(130, 240);
-    for (let second = 1; second < digSeconds; second += 1) appendFix(laneFix);
-    digFixes.push(appendFix(laneFix));
-    nextDigIndex += random.getInteger(240, 760);
+    if (index === nextEmptyDigIndex) {
+      appendDig(laneFix, emptyDigRandom.getInteger(20, 60));
+      nextEmptyDigIndex += emptyDigRandom.getInteger(35, 140);
+    }
+    if (index === nextLoggedDigIndex) {
+      digFixes.push(appendDig(laneFix, random.getInteger(130, 240)));
+      nextLoggedDigIndex += random.getInteger(240, 760);
+    }
   }
   return { fixes, digFixes };
 }

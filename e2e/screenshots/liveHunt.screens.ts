@@ -1,3 +1,5 @@
+import { offsetPosition, type LocalPoint } from '@furrow/core';
+
 import { test } from '../support/fixtures';
 import { pressFlag, startHunt } from '../support/liveHunt';
 
@@ -64,6 +66,54 @@ test('recording problems', async ({ preview, phone, captureScreen }) => {
   await preview.relaunchApp();
   await phone.getByText('Your hunt was interrupted').waitFor();
   await captureScreen('map-interrupted');
+});
+
+type GetOffset = (seconds: number) => LocalPoint;
+
+/** One fix a second. `getOffset` gives the meters east and north of a point in the sample farm. */
+function buildGpx(durationSeconds: number, accuracyM: number, getOffset: GetOffset): string {
+  const points = Array.from({ length: durationSeconds }, (_, seconds) => {
+    const { lat, lon } = offsetPosition({ lat: 51.972, lon: -1.3925 }, getOffset(seconds));
+    const time = new Date(Date.UTC(2027, 0, 2, 9, 0, seconds)).toISOString();
+    return `<trkpt lat="${lat}" lon="${lon}"><time>${time}</time><accuracy>${accuracyM}</accuracy></trkpt>`;
+  });
+  return `<gpx><trk><trkseg>${points.join('')}</trkseg></trk></gpx>`;
+}
+
+test('reminders and GPS faults', async ({ preview, phone, captureScreen }) => {
+  async function replayFixes(
+    durationSeconds: number,
+    accuracyM: number,
+    getOffset: GetOffset,
+  ): Promise<void> {
+    await preview.loadReplay('fault.gpx', buildGpx(durationSeconds + 5, accuracyM, getOffset));
+    await preview.advanceClock(durationSeconds * 1000);
+  }
+
+  await preview.startAs('new');
+  await startHunt(phone);
+  await phone.getByRole('button', { name: 'End hunt' }).click();
+  await captureScreen('map-end-empty');
+
+  await phone.getByRole('button', { name: 'Not yet' }).click();
+  await preview.walkMeters(60);
+  await phone.getByRole('button', { name: 'Pause hunt' }).click();
+  await phone.getByText('Hunt paused').waitFor();
+  await preview.walkMeters(70);
+  await captureScreen('map-still-paused');
+
+  await phone.getByRole('button', { name: 'Resume', exact: true }).click();
+  await replayFixes(60, 15, (seconds) => ({ eastM: 0, northM: seconds / 2 }));
+  await captureScreen('map-gps-poor');
+
+  await replayFixes(40, 5, (seconds) => ({ eastM: 60 + 60 * (seconds % 3), northM: 10 * seconds }));
+  await captureScreen('map-gps-jumping');
+
+  await replayFixes(80, 5, (seconds) => ({ eastM: 15 * Math.max(0, seconds - 20), northM: 30 }));
+  await captureScreen('map-left-field');
+
+  await phone.getByRole('button', { name: 'I’ve finished' }).click();
+  await captureScreen('map-end-when-left');
 });
 
 test('location problems', async ({ preview, captureScreen }) => {

@@ -28,6 +28,8 @@ export interface RecordingState {
   isStalled: boolean;
   /** An append to the track file failed. Its lines are in memory and are being retried. */
   hasUnsavedTrack: boolean;
+  /** The watch can hold a trail and items that the phone has not received. */
+  isWatchAway: boolean;
   /** The most urgent thing to tell the user. */
   reminder: HuntReminder | null;
   /** The time at which End hunt offers to end. Null once the user has chosen to go on. */
@@ -47,6 +49,7 @@ export function createRecordingStore(): RecordingStore {
     gpsStatus: 'waiting',
     isStalled: false,
     hasUnsavedTrack: false,
+    isWatchAway: false,
     reminder: null,
     departure: null,
   }));

@@ -41,3 +41,13 @@ export async function createRecordingApp() {
   const { recordingService } = app.account;
   return { ...app, recordingService, hunt: await recordingService.startHunt() };
 }
+
+/** Advances the clock to the last of `fixes` and delivers them together. */
+export function deliverBatch({ adapters }, fixes) {
+  adapters.clock.advanceBy(fixes.at(-1).recordedAtMs - adapters.clock.getNowMs());
+  return adapters.locationProvider.deliverFixes(fixes);
+}
+
+export function getShownTitles({ adapters }) {
+  return adapters.notifier.store.getState().shownNotifications.map(({ title }) => title);
+}

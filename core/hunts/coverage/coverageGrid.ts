@@ -1,12 +1,12 @@
 import type { Position } from '../../records/fields';
 import { CellSet } from './cellSet';
-import { projectEdge, type Edge, type Region } from './regions';
+import { createEdgeProjector, type Edge, type Region } from './regions';
 import { visitSweptSpans } from './sweptCells';
 
 const CELL_SIZE_M = 0.25;
 
 interface CoverageGrid {
-  commitEdges(edges: Iterable<Edge>): void;
+  commitEdges(edges: readonly Edge[]): void;
   /** The area of the committed edges and `tailEdges` together. It does not commit `tailEdges`. */
   getAreaM2(tailEdges: readonly Edge[]): number;
 }
@@ -27,12 +27,14 @@ export function createCoverageGrid(): CoverageGrid {
   };
 }
 
-function addSweptCells(cells: CellSet, edges: Iterable<Edge>, regions: Region[]): void {
+function addSweptCells(cells: CellSet, edges: readonly Edge[], regions: Region[]): void {
+  const projectEdge = createEdgeProjector(regions);
+  const spanWriters: ReturnType<CellSet['createSpanWriter']>[] = [];
   for (const edge of edges) {
-    const projectedEdge = projectEdge(edge, regions);
-    visitSweptSpans(projectedEdge, CELL_SIZE_M, (row, firstColumn, lastColumn) =>
-      cells.addSpan(projectedEdge.region.index, row, firstColumn, lastColumn),
-    );
+    const projectedEdge = projectEdge(edge);
+    const { index } = projectedEdge.region;
+    spanWriters[index] ??= cells.createSpanWriter(index);
+    visitSweptSpans(projectedEdge, CELL_SIZE_M, spanWriters[index]);
   }
 }
 
@@ -42,11 +44,11 @@ function addSweptCells(cells: CellSet, edges: Iterable<Edge>, regions: Region[])
  */
 export function computeCoverageAreaM2(segments: readonly (readonly Position[])[]): number {
   const grid = createCoverageGrid();
-  for (const segment of segments) grid.commitEdges(iterateEdges(segment));
+  for (const segment of segments) grid.commitEdges(buildEdges(segment));
   return grid.getAreaM2([]);
 }
 
 /** The first edge has zero length, so that a segment of one position covers a circle. */
-function* iterateEdges(segment: readonly Position[]): Generator<Edge> {
-  for (const [index, to] of segment.entries()) yield { from: segment[index - 1] ?? to, to };
+function buildEdges(segment: readonly Position[]): Edge[] {
+  return segment.map((to, index) => ({ from: segment[index - 1] ?? to, to }));
 }

@@ -1,5 +1,5 @@
 import type { Position } from '../../records/fields';
-import { projectEdge, type Edge, type ProjectedEdge, type Region } from './regions';
+import { createEdgeProjector, type Edge, type ProjectedEdge, type Region } from './regions';
 import { getNearestFraction, visitSweptSpans } from './sweptCells';
 
 const CELL_SIZE_M = 2;
@@ -75,8 +75,8 @@ export function createHeatmapGrid(): HeatmapGrid {
     visits.set(cellId, { cell, trackDistanceM });
   }
 
-  function addEdge(state: GridState, edge: Edge): void {
-    const projectedEdge = shiftByHalfCell(projectEdge(edge, state.regions));
+  function addEdge(state: GridState, edge: ProjectedEdge): void {
+    const projectedEdge = shiftByHalfCell(edge);
     visitSweptSpans(projectedEdge, CELL_SIZE_M, (row, firstColumn, lastColumn) => {
       for (let column = firstColumn; column <= lastColumn; column += 1) {
         addVisit(state, projectedEdge, column, row);
@@ -96,7 +96,8 @@ export function createHeatmapGrid(): HeatmapGrid {
 
   return {
     commitEdges(edges) {
-      for (const edge of edges) addEdge(committed, edge);
+      for (const edge of edges.map(createEdgeProjector(committed.regions)))
+        addEdge(committed, edge);
     },
 
     getChunks(tailEdges) {
@@ -105,7 +106,7 @@ export function createHeatmapGrid(): HeatmapGrid {
         trackLengthM: committed.trackLengthM,
         visitsByChunkId: new Map(),
       };
-      for (const edge of tailEdges) addEdge(tail, edge);
+      for (const edge of tailEdges.map(createEdgeProjector(tail.regions))) addEdge(tail, edge);
       const visitsByChunkId = new Map([...committed.visitsByChunkId, ...tail.visitsByChunkId]);
       return Array.from(visitsByChunkId, ([id, visits]) => getChunk(id, visits));
     },

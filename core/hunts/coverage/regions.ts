@@ -9,7 +9,6 @@ import type { Position } from '../../records/fields';
 const REGION_RADIUS_M = 50_000;
 /** This far in both latitude and longitude is at most 48 km, so it is within `REGION_RADIUS_M`. */
 const NEARBY_OFFSET_DEG = 0.3;
-const MAX_EDGE_LENGTH_M = 50_000;
 
 export interface Edge {
   from: Position;
@@ -30,24 +29,41 @@ export interface ProjectedEdge {
   lengthM: number;
 }
 
-/** Projects `edge` in the first of `regions` that holds it, appending a region when none does. */
-export function projectEdge(edge: Edge, regions: Region[]): ProjectedEdge {
-  const lengthM = getDistanceM(edge.from, edge.to);
-  if (Number.isNaN(lengthM) || lengthM > MAX_EDGE_LENGTH_M) {
-    throw new RangeError(`Edge length is ${lengthM} m, expected at most ${MAX_EDGE_LENGTH_M} m`);
-  }
+/**
+ * Returns a function that projects an edge in the first of `regions` that holds it, and appends a
+ * region when none does.
+ */
+export function createEdgeProjector(regions: Region[]): (edge: Edge) => ProjectedEdge {
+  let lastEnd: Position | null = null;
+  let lastEdge: ProjectedEdge | null = null;
 
-  let region = regions.find((candidate) => isWithinRegion(candidate, edge.from));
-  if (!region) {
-    const origin = edge.from;
-    region = { index: regions.length, origin, projection: createLocalProjection(origin) };
-    regions.push(region);
-  }
-  const { toLocalPoint } = region.projection;
-  return { region, from: toLocalPoint(edge.from), to: toLocalPoint(edge.to), lengthM };
+  return (edge) => {
+    if (!isWithinRadius(edge.from, edge.to)) {
+      const lengthM = getDistanceM(edge.from, edge.to);
+      throw new RangeError(`Edge length is ${lengthM} m, expected at most ${REGION_RADIUS_M} m`);
+    }
+    const region = findOrAddRegion(regions, edge.from);
+    const { toLocalPoint } = region.projection;
+    const from =
+      lastEnd === edge.from && lastEdge?.region === region ? lastEdge.to : toLocalPoint(edge.from);
+    const to = toLocalPoint(edge.to);
+    const lengthM = Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
+    lastEnd = edge.to;
+    lastEdge = { region, from, to, lengthM };
+    return lastEdge;
+  };
 }
 
-function isWithinRegion({ origin }: Region, position: Position): boolean {
+function findOrAddRegion(regions: Region[], origin: Position): Region {
+  for (const region of regions) {
+    if (isWithinRadius(region.origin, origin)) return region;
+  }
+  const region = { index: regions.length, origin, projection: createLocalProjection(origin) };
+  regions.push(region);
+  return region;
+}
+
+function isWithinRadius(origin: Position, position: Position): boolean {
   const isNearby =
     Math.abs(position.lat - origin.lat) <= NEARBY_OFFSET_DEG &&
     Math.abs(position.lon - origin.lon) <= NEARBY_OFFSET_DEG;

@@ -5,21 +5,13 @@ export const SWEEP_RADIUS_M = 1;
 /** Replaces a `deltaNorthM` of 0, which is a divisor. */
 const MIN_DELTA_M = 1e-9;
 
-/** The terms of an edge's outline that are the same in every row. */
-interface Sweep {
-  startEastM: number;
-  startNorthM: number;
-  deltaEastM: number;
-  deltaNorthM: number;
-  /** The north-south distance from a circle's center to where it touches the outline. */
-  touchOffsetM: number;
-  /** The fraction of the edge that advances one meter north. */
-  fractionPerM: number;
-}
+const { abs, floor, sqrt } = Math;
 
 /**
- * Visits each cell whose center is within `SWEEP_RADIUS_M` of `edge`. The sweep is
- * convex, so its cells form one span in each row.
+ * Visits each cell whose center is within `SWEEP_RADIUS_M` of `edge`. The sweep is a circle moved
+ * along `edge`, so its cells form one span in each row. Each circle touches the outline at a right
+ * angle to `edge`, so a span ends on the circle that touches the outline in that row or, beyond the
+ * ends of `edge`, on the first or last circle.
  */
 export function visitSweptSpans(
   edge: Pick<ProjectedEdge, 'from' | 'to'>,
@@ -27,14 +19,36 @@ export function visitSweptSpans(
   visitSpan: (row: number, firstColumn: number, lastColumn: number) => void,
 ): void {
   const { from, to } = edge;
-  const sweep = buildSweep(edge);
-  const firstRow = getFirstCell(Math.min(from.northM, to.northM) - SWEEP_RADIUS_M, cellSizeM);
-  const lastRow = getLastCell(Math.max(from.northM, to.northM) + SWEEP_RADIUS_M, cellSizeM);
+  // Lengths are in cells, and the center of cell 0 is at 0.
+  const radius = SWEEP_RADIUS_M / cellSizeM;
+  const startX = from.eastM / cellSizeM - 0.5;
+  const startY = from.northM / cellSizeM - 0.5;
+  const deltaX = (to.eastM - from.eastM) / cellSizeM;
+  const deltaY = (to.northM - from.northM || MIN_DELTA_M) / cellSizeM;
+  const slope = deltaX / deltaY;
+  const minY = Math.min(0, deltaY);
+  const maxY = Math.max(0, deltaY);
+  const squaredRadius = radius * radius;
+  /** From a circle's center north to where it touches the west outline. */
+  const touchY = (radius * slope) / sqrt(1 + slope * slope);
 
-  for (let row = firstRow; row <= lastRow; row += 1) {
-    const northM = (row + 0.5) * cellSizeM;
-    const firstColumn = getFirstCell(getOutlineEastM(sweep, northM, -1), cellSizeM);
-    const lastColumn = getLastCell(getOutlineEastM(sweep, northM, 1), cellSizeM);
+  // Both sides are written out, because a call costs as much as a side without a JIT.
+  const lastRow = floor(startY + maxY + radius);
+  for (let row = floor(startY + minY - radius) + 1; row <= lastRow; row += 1) {
+    const y = row - startY;
+    let westCenterY = y - touchY;
+    if (westCenterY < minY) westCenterY = minY;
+    else if (westCenterY > maxY) westCenterY = maxY;
+    let eastCenterY = y + touchY;
+    if (eastCenterY < minY) eastCenterY = minY;
+    else if (eastCenterY > maxY) eastCenterY = maxY;
+
+    const westY = y - westCenterY;
+    const eastY = y - eastCenterY;
+    const westX = startX + westCenterY * slope - sqrt(abs(squaredRadius - westY * westY));
+    const eastX = startX + eastCenterY * slope + sqrt(abs(squaredRadius - eastY * eastY));
+    const firstColumn = floor(westX) + 1;
+    const lastColumn = floor(eastX);
     if (firstColumn <= lastColumn) visitSpan(row, firstColumn, lastColumn);
   }
 }
@@ -48,44 +62,4 @@ export function getNearestFraction(edge: ProjectedEdge, eastM: number, northM: n
   if (dotProduct <= 0) return 0;
   const squaredLength = edgeEastM * edgeEastM + edgeNorthM * edgeNorthM;
   return dotProduct < squaredLength ? dotProduct / squaredLength : 1;
-}
-
-function buildSweep({ from, to }: Pick<ProjectedEdge, 'from' | 'to'>): Sweep {
-  const deltaEastM = to.eastM - from.eastM;
-  const deltaNorthM = to.northM - from.northM || MIN_DELTA_M;
-  const lengthM = Math.sqrt(deltaEastM * deltaEastM + deltaNorthM * deltaNorthM);
-  return {
-    startEastM: from.eastM,
-    startNorthM: from.northM,
-    deltaEastM,
-    deltaNorthM,
-    touchOffsetM: (Math.sign(deltaNorthM) * SWEEP_RADIUS_M * deltaEastM) / lengthM,
-    fractionPerM: 1 / deltaNorthM,
-  };
-}
-
-/**
- * Where the sweep's west (`side` -1) or east (1) outline crosses `northM`. The sweep is a circle
- * moved along `edge`, and each circle touches the outline at a right angle to `edge`. So the outline
- * is on the circle that touches it at `northM` or, beyond the ends, on the first or last circle.
- */
-function getOutlineEastM(sweep: Sweep, northM: number, side: -1 | 1): number {
-  const rowOffsetM = northM - sweep.startNorthM;
-  const touchFraction = (rowOffsetM + side * sweep.touchOffsetM) * sweep.fractionPerM;
-  const fraction = Math.min(Math.max(touchFraction, 0), 1);
-  const offsetNorthM = rowOffsetM - fraction * sweep.deltaNorthM;
-  const halfChordM = Math.sqrt(
-    Math.max(0, SWEEP_RADIUS_M * SWEEP_RADIUS_M - offsetNorthM * offsetNorthM),
-  );
-  return sweep.startEastM + fraction * sweep.deltaEastM + side * halfChordM;
-}
-
-/** Along one axis, the index of the first cell whose center is above `minM`. */
-function getFirstCell(minM: number, cellSizeM: number): number {
-  return Math.floor(minM / cellSizeM + 0.5);
-}
-
-/** Along one axis, the index of the last cell whose center is at most `maxM`. */
-function getLastCell(maxM: number, cellSizeM: number): number {
-  return Math.floor(maxM / cellSizeM - 0.5);
 }

@@ -13,7 +13,7 @@ import { splitIntoSegments, type TrackPoint } from './trackPoint';
 /** Raise it when the analysis changes, so that stored hunts get their figures computed again. */
 export const FIGURES_VERSION = 2;
 
-const CHUNK_ENTRY_COUNT = 300;
+const CHUNK_ENTRY_COUNT = 400;
 
 export interface TrackAnalysis {
   figures: TrackFigures;

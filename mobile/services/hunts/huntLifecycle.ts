@@ -58,8 +58,11 @@ export function createHuntLifecycle(
   }
 
   async function recordLastBatch(huntId: string, fixes: readonly LocationFix[]): Promise<void> {
+    const endedAt = stores.hunt.getState().getById(huntId)?.endedAt;
+    if (!endedAt) return;
+    const huntFixes = fixes.filter(({ recordedAtMs }) => recordedAtMs <= Date.parse(endedAt));
     const sampler = createFixSampler();
-    const entries = [...sampler.sampleFixes(fixes), ...sampler.endSegment()];
+    const entries = [...sampler.sampleFixes(huntFixes), ...sampler.endSegment()];
     await finishedTracks
       .addLateEntries(huntId, entries)
       .catch((error: unknown) => errorLog.logError('recordLastBatch', error));

@@ -12,8 +12,6 @@ import { normalizeSiteName } from './huntRecords';
 import type { RecordingService } from './recordingService';
 import { deleteTrackFile } from './trackFiles';
 
-const RECENT_SITE_COUNT = 5;
-
 type HuntChanges = Partial<Pick<Payload<'hunt'>, 'siteName' | 'detectorDescription' | 'notes'>>;
 
 export interface HuntService {
@@ -25,8 +23,6 @@ export interface HuntService {
   deleteHunt(huntId: string): Promise<void>;
   /** Resolves to null when the track file is not on this phone. */
   loadTrack(huntId: string): Promise<TrackAnalysis | null>;
-  /** Newest first. Names that differ only in case count as one. */
-  getRecentSiteNames(): string[];
   /** The finished hunts whose bounding box intersects `bbox`, newest first. */
   getFinishedHuntsNear(bbox: BoundingBox): Hunt[];
 }
@@ -81,15 +77,6 @@ export function createHuntService(
     async loadTrack(huntId) {
       const hunt = stores.hunt.getState().getById(huntId);
       return hunt ? recordingService.loadAnalysis(hunt) : null;
-    },
-
-    getRecentSiteNames() {
-      const siteNamesByKey = new Map<string, string>();
-      for (const { siteName } of getHuntsNewestFirst()) {
-        if (siteName === null || siteNamesByKey.has(siteName.toLowerCase())) continue;
-        siteNamesByKey.set(siteName.toLowerCase(), siteName);
-      }
-      return [...siteNamesByKey.values()].slice(0, RECENT_SITE_COUNT);
     },
 
     getFinishedHuntsNear: (bbox) =>

@@ -24,7 +24,6 @@ export class LiveTrack {
   readonly lastFixTimesMs: Record<FixEntry['type'], number | null> = { fix: null, watchFix: null };
   /** From the watch leaving until it returns or the phone moves. */
   isPhoneLeftBehind = false;
-  private isWatchAway = false;
   private leftBehindFix: FixEntry | null = null;
 
   constructor(
@@ -54,10 +53,8 @@ export class LiveTrack {
     this.periods = buildRecordingPeriods(this.entries, startedAtMs);
   }
 
-  setIsWatchAway(isWatchAway: boolean): void {
-    if (isWatchAway === this.isWatchAway) return;
-    this.isWatchAway = isWatchAway;
-    this.isPhoneLeftBehind = isWatchAway;
+  setIsPhoneLeftBehind(isPhoneLeftBehind: boolean): void {
+    this.isPhoneLeftBehind = isPhoneLeftBehind;
     this.leftBehindFix = null;
   }
 

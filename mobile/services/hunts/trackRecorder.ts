@@ -115,7 +115,9 @@ export async function openTrackRecorder(
       const recordedFixes = fixes
         .map(convertToTrackTime)
         .filter(({ recordedAtMs }) => isWithinPeriods(track.periods, recordedAtMs));
-      return appendEntries(sampler.sampleFixes(recordedFixes));
+      const samples = sampler.sampleFixes(recordedFixes);
+      const isLastBatch = store.getState().status === 'paused';
+      return appendEntries(isLastBatch ? [...samples, ...sampler.endSegment()] : samples);
     },
 
     recordWatchEntries: (entries) => appendEntries(selectNewWatchEntries(entries)),
@@ -136,9 +138,9 @@ export async function openTrackRecorder(
     getFixAgeMs: (source) => trackClock.getNowMs() - (track.lastFixTimesMs[source] ?? -Infinity),
 
     setIsWatchAway(isWatchAway) {
-      const wasLeftBehind = track.isPhoneLeftBehind;
-      track.setIsWatchAway(isWatchAway);
-      if (track.isPhoneLeftBehind !== wasLeftBehind) publishTrack();
+      if (isWatchAway === store.getState().isWatchAway) return;
+      track.setIsPhoneLeftBehind(isWatchAway);
+      store.setState({ isWatchAway });
     },
 
     getDepartures: () =>

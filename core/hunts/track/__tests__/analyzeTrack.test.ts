@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { getDistanceM } from '../../../geo';
-import { analyzeTrack } from '../analyzeTrack';
+import { analyzeTrack, analyzeTrackInChunks } from '../analyzeTrack';
 import { getPositionAtTime } from '../positionAtTime';
 import { sampleTimeline } from '../timeline';
 import {
@@ -17,12 +17,29 @@ test('has no trail or bounding box without fixes', () => {
   expect(analyzeTrack([])).toMatchObject({ segments: [], bbox: null, figures: { distanceM: 0 } });
 });
 
+test('gives the same analysis in chunks', async () => {
+  const entries = buildWalk(0, 2100);
+
+  expect(await analyzeTrackInChunks(entries, async () => undefined)).toEqual(analyzeTrack(entries));
+});
+
 test('counts a dig as idle, without its drift', () => {
   expect(analyzeTrack(buildWalkWithDig()).figures).toMatchObject({
     distanceM: expect.closeTo(240, 0),
-    activeSeconds: 132,
-    idleSeconds: 288,
+    activeSeconds: 129,
+    idleSeconds: 291,
   });
+});
+
+test('counts a dig with a step of 4.5 m as idle', () => {
+  const entries = buildEntries([
+    [0, 0, 0],
+    [66, 0, 0],
+    [69, 0, 4.5],
+    [135, 0, 4.5],
+  ]);
+
+  expect(analyzeTrack(entries).figures.idleSeconds).toBe(135);
 });
 
 test('counts a stop under two minutes as active', () => {

@@ -4,15 +4,18 @@ import { MS_PER_SECOND } from '../../../time';
 /** After this long the fit of an edge is final, so a `Fit` needs no older stops. */
 export const COMMIT_DELAY_MS = 240_000;
 /** A slower leg scores as a walk at this speed that falls short of its distance. */
-const MIN_LEG_SPEED_MPS = 0.15;
+const MIN_LEG_SPEED_MPS = 0.17;
+/** Stops are at one spot while they are this near its first, with only a step between them. */
+const SPOT_RADIUS_M = 5;
+const MAX_STEP_DURATION_MS = 15_000;
 const NOISE_INTERVAL_MS = 6000;
 /** A lower value counts more drift as walking, and a higher one loses slow lanes. */
-const PENALTY_PER_NOISE = 30;
+const PENALTY_PER_NOISE = 38;
 const PENALTY_STEP_FACTOR = 1.02;
 /** Ignores small movements when there is no noise. */
 export const MIN_PENALTY = 0.5;
-/** Keeps a brisk walk in any noise. */
-const MAX_PENALTY = 20;
+/** Keeps a walk at 0.45 m/s in any noise. */
+const MAX_PENALTY = 9;
 
 export interface Sample extends LocalPoint {
   atMs: number;
@@ -21,6 +24,8 @@ export interface Sample extends LocalPoint {
 export interface Stop {
   startMs: number;
   endMs: number;
+  /** Where the first stop at this spot began. */
+  arrival: Sample;
 }
 
 /**
@@ -56,11 +61,20 @@ export function fitStop(stoppedFit: Fit, start: FittedSample, endMs: number, pen
   const lastStop = stoppedFit.stops.at(-1);
   const newStopScore = start.fit.score - penalty;
   if (lastStop && stoppedFit.score >= newStopScore) {
-    const stops = [...stoppedFit.stops.slice(0, -1), { startMs: lastStop.startMs, endMs }];
+    const stops = [...stoppedFit.stops.slice(0, -1), { ...lastStop, endMs }];
     return { score: stoppedFit.score, stops };
   }
   const recentStops = start.fit.stops.filter((stop) => start.atMs - stop.endMs < COMMIT_DELAY_MS);
-  return { score: newStopScore, stops: [...recentStops, { startMs: start.atMs, endMs }] };
+  return { score: newStopScore, stops: [...recentStops, buildStop(start, endMs)] };
+}
+
+function buildStop({ fit, ...start }: FittedSample, endMs: number): Stop {
+  const previousStop = fit.stops.at(-1);
+  const isSameSpot =
+    previousStop &&
+    start.atMs - previousStop.endMs <= MAX_STEP_DURATION_MS &&
+    getSquaredDistanceM2(previousStop.arrival, start) < SPOT_RADIUS_M ** 2;
+  return { startMs: start.atMs, endMs, arrival: isSameSpot ? previousStop.arrival : start };
 }
 
 /** Steps `penalty` toward `PENALTY_PER_NOISE` times the noise at `end`: a running median. */

@@ -15,7 +15,9 @@ import {
 /** Two minutes, less the error of a stop's fitted start and end. */
 const MIN_IDLE_DURATION_MS = 115_000;
 /** Longer legs admit more drift. */
-const MAX_LEG_DURATION_MS = 75_000;
+const MAX_LEG_DURATION_MS = 50_000;
+/** Smoothing spreads the walk this far into each end of a stop. */
+const STOP_MARGIN_MS = 6000;
 const INITIAL_PENALTY_RATIO = 1 / 30;
 
 /** The fit of the track since its start or its last `unrecorded` edge. */
@@ -31,7 +33,7 @@ interface Run {
   pendingEdges: readonly TrackEdge[];
 }
 
-/** Clears `isMoving` on the edges of a stop, and marks those of a long stop as `idle`. */
+/** Clears `isMoving` on the edges of a stop, and marks those of a long stay at one spot as `idle`. */
 export function createStopStage(): Stage<TrackEdge, TrackEdge> {
   return createStage<Run | null, TrackEdge, TrackEdge>({
     initialState: null,
@@ -45,12 +47,13 @@ export function createStopStage(): Stage<TrackEdge, TrackEdge> {
 
 function startRun(origin: TrackPoint): Run {
   const atMs = origin.recordedAtMs;
-  const lastSample = { eastM: 0, northM: 0, atMs, fit: { score: 0, stops: [] } };
+  const arrival = { eastM: 0, northM: 0, atMs };
+  const lastSample = { ...arrival, fit: { score: 0, stops: [] } };
   return {
     projection: createLocalProjection(origin),
     samples: [lastSample],
     lastSample,
-    stoppedFit: { score: -MIN_PENALTY, stops: [{ startMs: atMs, endMs: atMs }] },
+    stoppedFit: { score: -MIN_PENALTY, stops: [{ startMs: atMs, endMs: atMs, arrival }] },
     penaltyRatio: INITIAL_PENALTY_RATIO,
     pendingEdges: [],
   };
@@ -88,13 +91,15 @@ function flushRun(run: Run | null): TrackEdge[] {
   return run?.pendingEdges.map((edge) => classifyEdge(edge, run.lastSample.fit.stops)) ?? [];
 }
 
-/** A stop's first and last edges keep `isMoving`, because smoothing spreads the walk into them. */
 function classifyEdge(edge: TrackEdge, stops: readonly Stop[]): TrackEdge {
   const fromMs = edge.from.recordedAtMs;
   const toMs = edge.to.recordedAtMs;
-  const stop = stops.findLast(({ startMs }) => startMs <= fromMs);
-  if (!stop || stop.endMs < toMs) return edge;
-
-  const activity = stop.endMs - stop.startMs >= MIN_IDLE_DURATION_MS ? 'idle' : 'active';
-  return { ...edge, activity, isMoving: fromMs === stop.startMs || toMs === stop.endMs };
+  const isMoving = !stops.some(
+    ({ startMs, endMs }) => fromMs - startMs >= STOP_MARGIN_MS && endMs - toMs >= STOP_MARGIN_MS,
+  );
+  const isIdle = stops.some(
+    ({ arrival, endMs }) =>
+      arrival.atMs <= fromMs && toMs <= endMs && endMs - arrival.atMs >= MIN_IDLE_DURATION_MS,
+  );
+  return isMoving && !isIdle ? edge : { ...edge, isMoving, activity: isIdle ? 'idle' : 'active' };
 }

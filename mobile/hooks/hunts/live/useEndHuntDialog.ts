@@ -1,4 +1,4 @@
-import type { Departure } from '@furrow/core';
+import { isEmptyHunt, type Departure } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +7,6 @@ import { playHaptic } from '../../../utils/haptics';
 import { useConfirmDialog, type ConfirmDialogState } from '../../useConfirmDialog';
 import { useAccount } from '../../useServices';
 import { useToast } from '../../useToast';
-
-/** A shorter trail can be the drift of a phone that never moved. */
-const MIN_TRAIL_LENGTH_M = 10;
 
 export type EndChoice = 'save' | 'endAtDeparture' | 'discard';
 
@@ -52,11 +49,11 @@ export function useEndHuntDialog(): {
   const { onConfirm, ...dialogProps } = dialog.dialogProps;
 
   function openDialog(huntId: string): void {
-    const { departure, figures } = recordingService.store.getState();
-    const hasItems = [stores.find, stores.flag].some(
-      (store) => store.getState().getByHuntId(huntId).length > 0,
-    );
-    const isEmpty = !hasItems && figures.distanceM < MIN_TRAIL_LENGTH_M;
+    const { departure, figures, isWatchAway } = recordingService.store.getState();
+    const itemCount =
+      stores.find.getState().getByHuntId(huntId).length +
+      stores.flag.getState().getByHuntId(huntId).length;
+    const isEmpty = !isWatchAway && isEmptyHunt({ ...figures, trashKg: null }, itemCount);
     dialog.openDialog({ huntId, departure, isEmpty });
   }
 

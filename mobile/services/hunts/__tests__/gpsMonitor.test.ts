@@ -1,10 +1,11 @@
 import { expect, test, vi } from 'vitest';
 
-import { createRecordingApp, deliverFix, walkNorth } from '../../../test-utils/walking';
-
-function getShownTitles({ adapters }) {
-  return adapters.notifier.store.getState().shownNotifications.map(({ title }) => title);
-}
+import {
+  createRecordingApp,
+  deliverFix,
+  getShownTitles,
+  walkNorth,
+} from '../../../test-utils/walking';
 
 test('notifies in the background after a first minute without a fix', async () => {
   const app = await createRecordingApp();
@@ -78,4 +79,14 @@ test('restarts stalled location updates when the app returns to the foreground',
   device.setIsInForeground(true);
 
   await vi.waitFor(() => expect(locationProvider.isBackgroundTaskRegistered).toBe(true));
+});
+
+test('does not warn of a silent phone while the watch is away', async () => {
+  const app = await createRecordingApp();
+  app.recordingService.setIsWatchAway(true);
+  await deliverFix(app);
+
+  app.adapters.clock.advanceBy(600_000);
+
+  expect(getShownTitles(app)).toEqual([]);
 });

@@ -72,6 +72,29 @@ test('does not resume automatically when fixes return hours later', async () => 
   expect(app.recordingService.store.getState().status).toBe('interrupted');
 });
 
+test.each([
+  { eastM: 6000, isInForeground: true },
+  { eastM: 6000, isInForeground: false },
+  { eastM: 0, isInForeground: true },
+])('ends where it stopped after a relaunch 50 minutes later with %j', async (options) => {
+  const app = await createInterruptedApp(50 * 60_000);
+  app.adapters.device.setIsInForeground(options.isInForeground);
+  await walkNorth(app, { eastM: options.eastM, northM: 297, distanceM: 30 });
+
+  const hunt = await app.recordingService.endHunt();
+
+  expect(hunt.endedAt).toBe('2027-01-02T09:04:57.000Z');
+});
+
+test.each([
+  { delayMs: 4 * 60_000, hasHunt: true },
+  { delayMs: 24 * 3_600_000, hasHunt: false },
+])('gives an item $delayMs ms after an interruption a hunt: $hasHunt', async (options) => {
+  const { adapters, recordingService } = await createInterruptedApp(options.delayMs);
+
+  expect(recordingService.findHuntAt(adapters.clock.getNowMs()) !== null).toBe(options.hasHunt);
+});
+
 test('stays paused after a kill', async () => {
   const app = await createRecordingApp();
   await app.recordingService.pauseHunt();

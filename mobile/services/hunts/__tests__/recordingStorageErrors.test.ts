@@ -6,7 +6,7 @@ import {
   restartTestApp,
   throwStorageError,
 } from '../../../test-utils/createTestApp';
-import { createRecordingApp, walkNorth } from '../../../test-utils/walking';
+import { createRecordingApp, getShownTitles, walkNorth } from '../../../test-utils/walking';
 import { createServices } from '../../createServices';
 
 beforeEach(() => {
@@ -24,6 +24,16 @@ test('shows that an append failed', async () => {
   const { recordingService } = await createAppWithFailedAppends();
 
   expect(recordingService.store.getState().hasUnsavedTrack).toBe(true);
+});
+
+test('notifies when storage is full', async () => {
+  const app = await createRecordingApp();
+  app.adapters.fileStore.beforeWrite = throwStorageError;
+  app.adapters.keyValueStore.beforeWrite = throwStorageError;
+
+  await walkNorth(app, { distanceM: 30 });
+
+  expect(getShownTitles(app)).toEqual(['Your trail isn’t being saved']);
 });
 
 test('retries failed appends without waiting for another fix', async () => {
