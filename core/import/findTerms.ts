@@ -6,7 +6,8 @@ function createWordPattern(words: string): RegExp {
 
 /** The first match wins, so that a ring pull is trash and a coin weight is a relic. */
 const CATEGORY_PATTERNS: [FindCategory, RegExp][] = [
-  ['trash', createWordPattern('trash rubbish junk foil ring.?pull pull.?tab bottle.?(cap|top)')],
+  ['trash', /^(trash|rubbish|junk|scrap|foil)$/i],
+  ['trash', createWordPattern('ring.?pull pull.?tab bottle.?(cap|top)')],
   ['relic', createWordPattern('coin.weight (harness|key|curtain).ring harness.pendant')],
   ['token', createWordPattern('token jett?on')],
   ['button', createWordPattern('button')],
@@ -48,5 +49,6 @@ export function inferCategory(text: string): FindCategory | null {
 
 /** Matches the whole `text`, because "silver plated" is not silver. */
 export function parseMaterial(text: string): FindMaterial | null {
-  return MATERIAL_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+  const name = text.replace(/\.$/, '');
+  return MATERIAL_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? null;
 }

@@ -1,3 +1,5 @@
+import { mapChunks } from '../time';
+
 /** Receives a fraction from 0 to 1 between chunks. It yields to the screen, and cancels by rejecting. */
 export type ReportProgress = (fraction: number) => Promise<void>;
 
@@ -12,9 +14,10 @@ export async function visitInChunks<T>(
   reportProgress: ReportProgress,
   visitItem: (item: T, index: number) => void,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += chunkLength) {
-    await reportProgress(startIndex / items.length);
-    const chunk = items.slice(startIndex, startIndex + chunkLength);
-    chunk.forEach((item, index) => visitItem(item, startIndex + index));
-  }
+  let visitedCount = 0;
+  const yieldToUi = (): Promise<void> => reportProgress(visitedCount / items.length);
+  if (items.length > 0) await yieldToUi();
+  await mapChunks(items, chunkLength, yieldToUi, (chunk) => {
+    for (const item of chunk) visitItem(item, visitedCount++);
+  });
 }

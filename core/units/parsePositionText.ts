@@ -37,7 +37,7 @@ function normalizeText(text: string): string {
     .replace(/[−–—]/g, '-')
     .replace(/[º˚]|DEG(REES)?/g, '°')
     .replace(/\b(NORTH|SOUTH|EAST|WEST)\b/g, (word) => word.charAt(0))
-    .replace(/\b(LAT(ITUDE)?|LON(G|GITUDE)?|LNG|NGR)\b[:=]?|[()]/g, ' ')
+    .replace(/\b(LAT(ITUDE)?|LON(G|GITUDE)?|LNG|NGR)\b[:=]?/g, ' ')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -101,7 +101,7 @@ function parseAnglePair(text: string, isLongitudeLabelFirst: boolean): ParsedPos
  */
 export function parsePositionText(text: string): ParsedPosition | null {
   if (text.length > MAX_TEXT_LENGTH) return null;
-  const normalizedText = normalizeText(text);
+  const normalizedText = normalizeText(text.trim().replace(/^\(([^()]*)\)$/, '$1'));
   return (
     parseGridReference(normalizedText) ??
     parseAnglePair(normalizedText, /^\W*(lon|lng)/i.test(text))

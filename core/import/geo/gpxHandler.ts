@@ -1,5 +1,6 @@
 import type { Position } from '../../records';
 import { parseDateText } from '../dateText';
+import type { SourceTime } from '../sourceItems';
 import { addTrack, type ElementHandler, type GeoDocument, type GeoPoint } from './geoDocument';
 import {
   convertHtmlToText,
@@ -45,6 +46,14 @@ export function createGpxHandler(document: GeoDocument): ElementHandler {
     if (name === 'trkpt') trackPoint = point;
   }
 
+  /** Older Garmin devices write only a comment, in local time. */
+  function readWaypointTime(): SourceTime | null {
+    const time = parseDateText(getText('time') || getText('creationtime'), null);
+    if (time) return { ...time, utcOffsetMinutes: time.utcOffsetMinutes ?? 0 };
+    const commentTime = parseDateText(getText('cmt'), null);
+    return commentTime?.hasTimeOfDay ? commentTime : null;
+  }
+
   function closeItem(elementName: string): void {
     const name = getText('name');
     const texts = [getText('desc'), getText('cmt')].filter((text) => text !== name);
@@ -52,8 +61,7 @@ export function createGpxHandler(document: GeoDocument): ElementHandler {
     if (elementName !== 'wpt') {
       addTrack(document, { name, notes, points, continuesPrevious: false });
     } else if (waypointPosition) {
-      const localTime = parseDateText(getText('time'), null);
-      const time = localTime && { ...localTime, utcOffsetMinutes: localTime.utcOffsetMinutes ?? 0 };
+      const time = readWaypointTime();
       document.waypoints.push({ ...waypointPosition, name, notes, time, type: getText('type') });
     } else document.skippedItems.push({ name, reason: 'invalidPosition' });
   }
@@ -76,7 +84,7 @@ export function createGpxHandler(document: GeoDocument): ElementHandler {
         if (name === 'time' && parentName === 'trkpt') trackPoint.timeMs = parsePointTimeMs(text);
         if (ACCURACY_NAMES.has(name)) trackPoint.accuracyM = parseNumber(text) || null;
       } else if (ITEM_NAMES.has(name)) closeItem(name);
-      else if (ITEM_NAMES.has(parentName)) textsByName.set(name, text);
+      else if (ITEM_NAMES.has(parentName) || name === 'creationtime') textsByName.set(name, text);
     },
   };
 }

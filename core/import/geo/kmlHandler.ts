@@ -94,6 +94,11 @@ export function createKmlHandler(document: GeoDocument): ElementHandler {
     trackPositions.push(parsePosition(latText, lonText));
   }
 
+  function addDataValue(text: string): void {
+    placemark.notes.push(`${dataName}: ${text}`);
+    if (/^date( ?found)?$/i.test(dataName)) placemark.timeText ||= text;
+  }
+
   function closeFeatureChild(name: string, text: string): void {
     if (name === 'name') placemark.name = text;
     if (name === 'styleurl') placemark.styleUrl = text;
@@ -119,7 +124,7 @@ export function createKmlHandler(document: GeoDocument): ElementHandler {
       // The time in a viewpoint is that of the imagery.
       else if (parentName === 'lookat' || parentName === 'camera') {
         if (name === 'timestamp' || name === 'timespan') placemark.timeText = '';
-      } else if (isDataValue && text) placemark.notes.push(`${dataName}: ${text}`);
+      } else if (isDataValue && text) addDataValue(text);
       else if (isFeatureName(parentName)) closeFeatureChild(name, text);
       else if (name === 'placemark') addPlacemark(document, placemark);
       else if (reason) document.skippedItems.push({ name: placemark.name, reason });

@@ -26,6 +26,8 @@ export async function readGeoDocument(
   let handler: ElementHandler | undefined;
   let elementText = '';
 
+  // Hand-written descriptions use this entity of HTML.
+  parser.ENTITIES.nbsp = ' ';
   parser.on('error', ({ message }) => {
     const { line } = parser;
     throw new ImportError('invalidXml', `Invalid XML at line ${line}: ${message}`, line);

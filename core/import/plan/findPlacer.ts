@@ -1,3 +1,4 @@
+import { findSpanAt } from '../../hunts';
 import { formatTimestamp, type Find, type Position } from '../../records';
 import { MS_PER_HOUR } from '../../time';
 import { toEpochMs } from '../dateText';
@@ -59,9 +60,10 @@ export function createFindPlacer(plan: ImportPlan, context: PlanContext): FindPl
         return buildPlacement(toEpochMs(noonMs, phoneOffsetMinutes), phoneOffsetMinutes, location);
       }
       const timeMs = toEpochMs(localMs, utcOffsetMinutes ?? phoneOffsetMinutes);
-      const match = huntIndex
-        .listHuntsAt(timeMs)
-        .find((indexed) => !location.position || !indexed.area || holdsFind(indexed, location));
+      const candidates = huntIndex
+        .listHuntsNear(timeMs)
+        .filter((indexed) => !location.position || !indexed.area || holdsFind(indexed, location));
+      const match = findSpanAt(candidates, timeMs);
       // A time in UTC says nothing of the time zone in which it was recorded.
       return buildPlacement(timeMs, utcOffsetMinutes || phoneOffsetMinutes, location, match?.hunt);
     },

@@ -2,7 +2,6 @@ import { doBoundingBoxesIntersect, expandBoundingBox } from '../../geo';
 import type { BoundingBox, Payload, Position } from '../../records';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../time';
 
-const SPAN_TOLERANCE_MS = 5 * MS_PER_MINUTE;
 /** Holds the center of any six-figure grid square that the trail enters. */
 const AREA_MARGIN_M = 75;
 
@@ -14,8 +13,8 @@ export interface IndexedHunt {
 }
 
 export interface HuntIndex {
-  /** The hunts whose span holds `timeMs`, give or take `SPAN_TOLERANCE_MS`, nearest first. */
-  listHuntsAt(timeMs: number): IndexedHunt[];
+  /** The hunts that started from two days before `timeMs` to one day after. */
+  listHuntsNear(timeMs: number): IndexedHunt[];
   /** The hunts that started on the local date of `localMs`. */
   listHuntsOn(localMs: number): IndexedHunt[];
 }
@@ -46,13 +45,7 @@ export function createHuntIndex(hunts: readonly IndexedHunt[]): HuntIndex {
 
   return {
     listHuntsOn: (localMs) => huntsByDay.get(getDayNumber(localMs)) ?? [],
-    listHuntsAt(timeMs) {
-      const getDistanceMs = ({ startMs, endMs }: IndexedHunt): number =>
-        Math.max(0, startMs - timeMs, timeMs - endMs);
-      return [-2, -1, 0, 1]
-        .flatMap((dayOffset) => huntsByDay.get(getDayNumber(timeMs) + dayOffset) ?? [])
-        .filter((indexed) => getDistanceMs(indexed) <= SPAN_TOLERANCE_MS)
-        .sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
-    },
+    listHuntsNear: (timeMs) =>
+      [-2, -1, 0, 1].flatMap((dayOffset) => huntsByDay.get(getDayNumber(timeMs) + dayOffset) ?? []),
   };
 }

@@ -4,7 +4,6 @@ import {
   FLAG_DEFAULTS,
   formatTimestamp,
   hasPosition,
-  SITE_DEFAULTS,
   type Find,
   type Payload,
 } from '../../records';
@@ -13,7 +12,7 @@ import type { SourceFind } from '../sourceItems';
 import { createFindPlacer } from './findPlacer';
 import type { ImportChoices, ImportPlan, PlanContext } from './importPlan';
 import { fitName, fitNotes } from './recordTexts';
-import type { SiteIndex } from './siteIndex';
+import type { SiteMatcher } from './siteMatcher';
 
 /** Recognizes a find or a flag of the account in the CSV and GPX files of its own export. */
 function getEventKey({ createdAt, lat, lon }: Pick<Find, 'createdAt' | 'lat' | 'lon'>): string {
@@ -33,10 +32,10 @@ function getDefaultDate(finds: readonly SourceFind[], nowMs: number): string {
 export async function planFinds(
   plan: ImportPlan,
   sourceFinds: readonly SourceFind[],
-  context: PlanContext & { choices: ImportChoices; siteIndex: SiteIndex },
+  context: PlanContext & { choices: ImportChoices; siteMatcher: SiteMatcher },
   reportProgress: ReportProgress,
 ): Promise<void> {
-  const { choices, importId, records, siteIndex } = context;
+  const { choices, importId, records, siteMatcher } = context;
   const placer = createFindPlacer(plan, context);
   const date = choices.findDate ?? getDefaultDate(sourceFinds, context.nowMs);
   const defaultTime = { localMs: Date.parse(date), hasTimeOfDay: false, utcOffsetMinutes: null };
@@ -44,15 +43,10 @@ export async function planFinds(
   const loggedEventKeys = new Set(loggedEvents.map(getEventKey));
   const firstFlagNumber = getNextFlagNumber(records.flag.filter(({ closedAt }) => !closedAt));
 
-  function resolveNamedSiteId(siteName: string): string {
-    const name = fitName(siteName);
-    const existingSite = siteIndex.findSiteByName(name);
-    if (existingSite) return existingSite.id;
-    const id = context.createUuid();
-    const payload = { ...SITE_DEFAULTS, name, importId };
-    plan.records.site.push({ entity: 'site', id, payload });
-    siteIndex.addNamedSite({ ...payload, id });
-    return id;
+  function isAlreadyLogged({ time, fields: { lat = null, lon = null } }: SourceFind): boolean {
+    if (!time?.hasTimeOfDay) return false;
+    const { createdAt } = placer.placeAtTime(time, { position: null, siteId: null });
+    return loggedEventKeys.has(getEventKey({ createdAt, lat, lon }));
   }
 
   function addFlag({ label, fields }: SourceFind, find: Payload<'find'>): void {
@@ -79,12 +73,16 @@ export async function planFinds(
   }
 
   await visitInChunks(sourceFinds, 100, reportProgress, (source) => {
+    if (isAlreadyLogged(source)) {
+      plan.repeatCount += 1;
+      return;
+    }
     const { importKey, label, time, siteName } = source;
     const fields = { ...FIND_DEFAULTS, ...source.fields, importId, importKey };
     const position = hasPosition(fields) ? fields : null;
     const siteId = siteName
-      ? resolveNamedSiteId(siteName)
-      : position && siteIndex.findSiteAt(position)?.id;
+      ? siteMatcher.resolveNamedSiteId(fitName(siteName))
+      : position && siteMatcher.findBoundedSite(position)?.id;
     const location = { position, siteId: siteId ?? null };
     const knownPlacement = time
       ? placer.placeAtTime(time, location)
@@ -94,10 +92,6 @@ export async function planFinds(
       huntId: null,
     };
     const find = { ...fields, ...placement, source: 'phone' as const };
-    if (time?.hasTimeOfDay && loggedEventKeys.has(getEventKey(find))) {
-      plan.repeatCount += 1;
-      return;
-    }
 
     if (!position) plan.unplacedItems.push(label);
     if (!knownPlacement) plan.undatedFinds = { date, count: (plan.undatedFinds?.count ?? 0) + 1 };

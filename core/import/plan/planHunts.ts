@@ -1,4 +1,5 @@
 import { doBoundingBoxesIntersect } from '../../geo';
+import { findSpanAt } from '../../hunts';
 import { formatTimestamp, getTrackKey, HUNT_DEFAULTS } from '../../records';
 import { MS_PER_HOUR } from '../../time';
 import { toEpochMs } from '../dateText';
@@ -7,7 +8,7 @@ import type { SourceHunt } from '../sourceItems';
 import { createHuntIndex, indexHunt } from './huntIndex';
 import type { ImportChoices, ImportPlan, PlanContext } from './importPlan';
 import { fitName, fitNotes } from './recordTexts';
-import type { SiteIndex } from './siteIndex';
+import type { SiteMatcher } from './siteMatcher';
 
 const UNDATED_START_HOUR = 9;
 
@@ -15,20 +16,17 @@ const UNDATED_START_HOUR = 9;
 export async function planHunts(
   plan: ImportPlan,
   sourceHunts: readonly SourceHunt[],
-  context: PlanContext & { choices: ImportChoices; siteIndex: SiteIndex },
+  context: PlanContext & { choices: ImportChoices; siteMatcher: SiteMatcher },
   reportProgress: ReportProgress,
 ): Promise<void> {
   const existingHunts = createHuntIndex(context.records.hunt.map(indexHunt));
 
   /** Such as a hunt's own GPX file, or one track in two formats. */
   function isAlreadyRecorded({ startMs, endMs, bbox }: SourceHunt): boolean {
-    const huntsAtEnd = existingHunts.listHuntsAt(endMs);
     return existingHunts
-      .listHuntsAt(startMs)
-      .filter(
-        (existing) =>
-          huntsAtEnd.includes(existing) && existing.startMs < endMs && startMs < existing.endMs,
-      )
+      .listHuntsNear(startMs)
+      .filter((existing) => existing.startMs < endMs && startMs < existing.endMs)
+      .filter((existing) => findSpanAt([existing], startMs) && findSpanAt([existing], endMs))
       .some(({ area }) => area && doBoundingBoxesIntersect(area, bbox));
   }
 
@@ -42,7 +40,7 @@ export async function planHunts(
     return toEpochMs(localMs, context.getUtcOffsetMinutes(localMs));
   }
 
-  await visitInChunks(sourceHunts, 50, reportProgress, (source) => {
+  await visitInChunks(sourceHunts, 1, reportProgress, (source) => {
     if (isAlreadyRecorded(source)) {
       plan.repeatCount += 1;
       return;
@@ -51,9 +49,7 @@ export async function planHunts(
     const id = context.createUuid();
     const shiftMs = resolveShiftMs(source);
     const middlePoint = points[points.length >> 1];
-    const site =
-      (middlePoint && context.siteIndex.findSiteAt(middlePoint)) ??
-      context.siteIndex.findSiteByName(name);
+    const site = middlePoint && context.siteMatcher.findHuntSite(name, middlePoint);
     const hasEstimatedSpan = points[0]?.isTimeEstimated || points.at(-1)?.isTimeEstimated;
     plan.records.hunt.push({
       entity: 'hunt',

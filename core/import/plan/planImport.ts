@@ -16,7 +16,7 @@ import { planExport } from './planExport';
 import { planFinds } from './planFinds';
 import { planHunts } from './planHunts';
 import { fitName, fitNotes } from './recordTexts';
-import { createSiteIndex } from './siteIndex';
+import { createSiteMatcher } from './siteMatcher';
 
 async function planItems(
   items: SourceItems,
@@ -47,11 +47,7 @@ async function planItems(
     const payload = { ...SITE_DEFAULTS, ...texts, boundary, importId, importKey };
     plan.records.site.push({ entity: 'site', id: context.createUuid(), payload });
   }
-  const plannedSites = plan.records.site.map(({ id, payload }) => ({ ...payload, id }));
-  const indexedContext = {
-    ...context,
-    siteIndex: createSiteIndex([...records.site, ...plannedSites]),
-  };
+  const indexedContext = { ...context, siteMatcher: createSiteMatcher(plan, context) };
   await planHunts(
     plan,
     selectNewItems(items.hunts),

@@ -24,9 +24,14 @@ export function parsePositionCell(cell: string): ParsedPosition | null {
   return parsePositionText(lat ? `${lat}; ${lon}` : cell);
 }
 
+/** A spreadsheet writes a longitude near Greenwich as -5E-05. */
+function expandExponent(cell: string): string {
+  return /^-?\d([.,]\d+)?e[+-]\d+$/i.test(cell) ? Number(cell.replace(',', '.')).toFixed(9) : cell;
+}
+
 export function parseAngleCells(latText: string, lonText: string): ParsedPosition | null {
-  const lat = parseAngleText(latText, 'lat');
-  const lon = parseAngleText(lonText, 'lon');
+  const lat = parseAngleText(expandExponent(latText), 'lat');
+  const lon = parseAngleText(expandExponent(lonText), 'lon');
   return lat === null || lon === null ? null : { lat, lon, accuracyM: null };
 }
 

@@ -7,9 +7,11 @@ const HEADERS_BY_FIELD = {
     'discoverydate datedug huntdate date datetime dateandtime when day datum dato foundutc ' +
     'timestamp time yearfound',
   time: 'timefound time tid zeit uhrzeit tijd',
-  latitude: 'latitude lat gpslat gpslatitude findspotlat breitengrad fourfigurelat y',
+  latitude:
+    'latitude lat latn lats latituden latitudes gpslat gpslatitude findspotlat breitengrad fourfigurelat y',
   longitude:
-    'longitude lon long lng gpslon gpslong gpslongitude findspotlon längengrad fourfigurelon x',
+    'longitude lon long lng lonw longw longitudew lone longe longitudee ' +
+    'gpslon gpslong gpslongitude findspotlon längengrad fourfigurelon x',
   gridSquare: 'gridsquare square gridletters letters prefix sheet',
   easting: 'easting eastings east e x',
   northing: 'northing northings north n y',

@@ -76,10 +76,11 @@ export async function convertTable(
 
   await visitInChunks(table.rows, 100, reportProgress, ({ rowNumber, cells, importKey }) => {
     const reader = createRowReader(cells, format);
-    const label = { rowNumber, name: reader.getText('title') || (cells.find(Boolean) ?? '') };
+    const label = { rowNumber, name: reader.getText('title') };
     const skipReason = getSkipReason(cells, reader, table);
     if (skipReason) {
-      items.skippedItems.push({ ...label, reason: skipReason });
+      const name = cells.filter(Boolean).join(', ');
+      items.skippedItems.push({ rowNumber, name, reason: skipReason });
       return;
     }
     const time = reader.readTime(nowMs);

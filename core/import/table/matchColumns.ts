@@ -1,5 +1,5 @@
 import { parseAngleText } from '../../units';
-import { parseDateText } from '../dateText';
+import { DATE_ORDERS, parseDateText } from '../dateText';
 import { parseFindNumber, parsePositionCell } from './cellValues';
 import {
   allowsSeveralColumns,
@@ -18,7 +18,7 @@ const PRECISE_POSITION_PATTERN = /^[a-z]{2}.*\d{3}.*\d{3}|[.,]\d{4}|°/i;
 type CellTest = (cell: string) => boolean;
 
 const isDate: CellTest = (cell) =>
-  (parseDateText(cell, 'dayFirst') ?? parseDateText(cell, 'monthFirst'))?.isPartial === false;
+  !/^\d{4}$/.test(cell) && DATE_ORDERS.some((order) => parseDateText(cell, order));
 const isPosition: CellTest = (cell) => parsePositionCell(cell) !== null;
 const isWords: CellTest = (cell) => /[a-zà-ÿ]{3}/i.test(cell);
 
@@ -32,7 +32,23 @@ const CELL_TESTS: Partial<Record<ColumnField, CellTest>> = {
   latitude: (cell) => parseAngleText(cell, 'lat') !== null,
   longitude: (cell) => parseAngleText(cell, 'lon') !== null,
   position: isPosition,
+  title: isWords,
+  site: isWords,
 };
+
+/** For a field that no known header gave, as in "Approx. depth dug". */
+const KEYWORD_PATTERNS: [ColumnField, RegExp][] = [
+  ['date', /^(?!.*(report|return|sold|update|from|todate)).*(dat(e|um|o)|found)/],
+  ['latitude', /latitude|lat$|breddegrad/],
+  ['longitude', /longitude|l(on|ong|ng)$|længdegrad/],
+  ['easting', /easting/],
+  ['northing', /northing/],
+  ['position', /grid|ngr|gps|coord|findspot|location|position/],
+  ['depth', /depth|deep/],
+  ['weight', /weight/],
+  ['site', /site|field|farm|location/],
+  ['title', /item|object|description|what|name/],
+];
 
 interface Candidate {
   headerKey: string;
@@ -68,14 +84,14 @@ function matchByHeader(candidates: readonly Candidate[], field: ColumnField): vo
   }
 }
 
-function matchByContents(
+function matchRemaining(
   candidates: readonly Candidate[],
   field: ColumnField,
-  test: CellTest,
+  isMatch: (candidate: Candidate) => boolean,
 ): void {
   if (candidates.some((candidate) => candidate.field === field)) return;
   const match = candidates.find(
-    ({ field, cells }) => !field && cells.length > 0 && cells.every(test),
+    (candidate) => !candidate.field && candidate.cells.length > 0 && isMatch(candidate),
   );
   if (match) match.field = field;
 }
@@ -91,14 +107,22 @@ export function matchColumns(table: Table): ColumnField[] {
   for (const field of COLUMN_FIELDS) {
     if (field !== 'ignored' || isFurrowSheet) matchByHeader(candidates, field);
   }
-  const unnamedCandidates = candidates.filter(({ field, headerKey }) => field || !headerKey);
-  matchByContents(unnamedCandidates, 'date', (cell) => /\D/.test(cell) && isDate(cell));
-  matchByContents(
+  for (const [field, pattern] of KEYWORD_PATTERNS) {
+    matchRemaining(
+      candidates,
+      field,
+      ({ headerKey, cells }) => pattern.test(headerKey) && cells.some(CELL_TESTS[field] ?? Boolean),
+    );
+  }
+  matchRemaining(
     candidates,
-    'position',
-    (cell) => isPosition(cell) && PRECISE_POSITION_PATTERN.test(cell),
+    'date',
+    ({ headerKey, cells }) => !headerKey && cells.every((cell) => /\D/.test(cell) && isDate(cell)),
   );
-  matchByContents(candidates, 'title', isWords);
+  matchRemaining(candidates, 'position', ({ cells }) =>
+    cells.every((cell) => isPosition(cell) && PRECISE_POSITION_PATTERN.test(cell)),
+  );
+  matchRemaining(candidates, 'title', ({ cells }) => cells.every(isWords));
   return candidates.map(({ field }) => field ?? 'notes');
 }
 

@@ -40,6 +40,11 @@ function parseUnit(word: string, field: MeasureField): UnitMultiple | null {
   return unit ? { unit, factor } : null;
 }
 
+export function isUnitName(text: string): boolean {
+  const word = text.toLowerCase().replace(/[()[\].]/g, '');
+  return parseUnit(word, 'depth') !== null || parseUnit(word, 'weight') !== null;
+}
+
 /** The last unit in `text`, because the first word of "in cm" is also one. */
 export function findUnit(text: string, field: MeasureField): UnitMultiple | null {
   const words = text.toLowerCase().split(UNIT_WORD_PATTERN);
@@ -48,13 +53,18 @@ export function findUnit(text: string, field: MeasureField): UnitMultiple | null
 
 /** The separator of a number in `text` that cannot be a thousands separator. */
 export function findDecimalSeparator(text: string): DecimalSeparator | null {
-  const [number] = /\d+[.,]\d+/.exec(text.slice(0, MAX_TEXT_LENGTH)) ?? [];
+  const [number] = /\d+[.,]\d+/.exec(removeDigitGrouping(text.slice(0, MAX_TEXT_LENGTH))) ?? [];
   if (!number || parseDecimal(number).status !== 'valid') return null;
   return number.includes(',') ? ',' : '.';
 }
 
+/** Only where it is certain: in "1,250.5", "1.250,5" and "1 250". */
+function removeDigitGrouping(text: string): string {
+  return text.replace(/(\d)(?:,(?=\d{3}\.\d)|\.(?=\d{3},\d)|\s(?=\d{3}\b))/, '$1');
+}
+
 function parseAmount(text: string, separator: DecimalSeparator | null): DecimalResult {
-  const result = parseDecimal(text);
+  const result = parseDecimal(removeDigitGrouping(text));
   if (result.status !== 'ambiguous' || !separator) return result;
   const value = Number(text.replace(/[.,]/, (found) => (found === separator ? '.' : '')));
   return { status: 'valid', value };

@@ -4,6 +4,7 @@ import { assertWithinLimit, ImportError } from '../importError';
 import { createKeyDeriver } from '../importKey';
 import { scaleProgress, visitInChunks, type ReportProgress } from '../progress';
 import { COLUMN_FIELDS, getHeaderRank, normalizeHeader } from './columnFields';
+import { isUnitName } from './measureText';
 
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 20_000;
@@ -63,6 +64,11 @@ function findLayout(sample: string, delimiter: string): Layout {
   return { delimiter, headerIndex: isTextRow(rows[fullRowIndex] ?? []) ? fullRowIndex : -1, score };
 }
 
+/** A second header row, with "cm" under "Depth". */
+function isUnitRow(cells: readonly string[]): boolean {
+  return cells.some(isUnitName) && !cells.some((cell) => /\d/.test(cell));
+}
+
 /** Spreadsheets and the export put an apostrophe before text that looks like a formula. */
 function cleanCell(cell: string): string {
   return cell.trim().replace(/^'(?=\s*[=+\-@])/, '');
@@ -119,7 +125,9 @@ export async function readTable(text: string, reportProgress: ReportProgress): P
     throw new ImportError('unsupported', 'The text has no columns and no known header');
 
   const allRows = await parseRows(cleanText, delimiter, scaleProgress(reportProgress, 0, 0.3));
-  const dataRows = allRows.slice(headerIndex + 1);
+  const nextCells = allRows[headerIndex + 1]?.cells ?? [];
+  const unitCells = headerIndex >= 0 && isUnitRow(nextCells) ? nextCells : null;
+  const dataRows = allRows.slice(headerIndex + (unitCells ? 2 : 1));
   assertWithinLimit('itemCount', dataRows.length);
   const headerCells = allRows[headerIndex]?.cells;
   let columnCount = (headerCells?.findLastIndex(Boolean) ?? 0) + 1;
@@ -131,6 +139,10 @@ export async function readTable(text: string, reportProgress: ReportProgress): P
     rows.push({ ...row, importKey: deriveKey('row', ...row.cells.filter(Boolean)) });
   });
 
-  const headers = Array.from({ length: columnCount }, (_, index) => headerCells?.[index] ?? '');
+  const headers = Array.from({ length: columnCount }, (_, index) =>
+    [headerCells?.[index], unitCells?.[index]?.replace(/^[^([].*/, '($&)')]
+      .filter(Boolean)
+      .join(' '),
+  );
   return { delimiter, headers, expectedCellCount: headerCells?.length ?? columnCount, rows };
 }

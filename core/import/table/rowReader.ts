@@ -48,6 +48,12 @@ export function createRowReader(cells: readonly string[], format: TableFormat): 
     return texts[field] ?? '';
   }
 
+  function getAngleText(field: 'latitude' | 'longitude'): string {
+    return /[nsew]/i.test(getText(field))
+      ? getText(field)
+      : getText(field) + format.hemispheres[field];
+  }
+
   function addWarning(reason: WarningReason, fields: readonly ColumnField[]): void {
     const value = fields.map(getText).filter(Boolean).join(' ');
     for (const field of fields) unreadFields.add(field);
@@ -84,7 +90,7 @@ export function createRowReader(cells: readonly string[], format: TableFormat): 
 
     readPosition() {
       const position =
-        parseAngleCells(getText('latitude'), getText('longitude')) ??
+        parseAngleCells(getAngleText('latitude'), getAngleText('longitude')) ??
         parsePositionCell(getText('position')) ??
         parseGridCells(getText('gridSquare'), getText('easting'), getText('northing'));
       if (!position) addWarning('unreadablePosition', POSITION_FIELDS);

@@ -31,6 +31,8 @@ export interface TableFormat {
   /** For the cells without a unit. */
   units: Record<MeasureField, UnitMultiple>;
   decimalSeparator: DecimalSeparator | null;
+  /** From a header such as "Longitude (W)", for the cells without one. */
+  hemispheres: { latitude: 'S' | ''; longitude: 'W' | '' };
 }
 
 function getOnlyValue<T>(values: ReadonlySet<T>): T | null {
@@ -101,5 +103,13 @@ export async function resolveTableFormat(
       weight: resolveUnit('weight', 'gram'),
     },
     decimalSeparator: getOnlyValue(separators),
+    hemispheres: {
+      latitude: /[ (°]s(outh)?\)?$/i.test(table.headers[fields.indexOf('latitude')] ?? '')
+        ? 'S'
+        : '',
+      longitude: /[ (°]w(est)?\)?$/i.test(table.headers[fields.indexOf('longitude')] ?? '')
+        ? 'W'
+        : '',
+    },
   };
 }
