@@ -23,6 +23,7 @@ import {
 } from './history/historySettingsService';
 import { createHuntService, type HuntService } from './hunts/huntService';
 import { openRecordingService, type RecordingService } from './hunts/recordingService';
+import { openImportService, type ImportService } from './import/importService';
 import { openMapSettingsService, type MapSettingsService } from './map/mapSettingsService';
 import { createPhotoService, type PhotoService } from './media/photoService';
 import { openOfflineAreaService, type OfflineAreaService } from './offline/offlineAreaService';
@@ -55,6 +56,7 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
   flagService: FlagService;
   historySettingsService: HistorySettingsService;
   huntService: HuntService;
+  importService: ImportService;
   liveCameraStore: LiveCameraStore;
   mapSettingsService: MapSettingsService;
   offlineAreaService: OfflineAreaService;
@@ -145,6 +147,7 @@ async function openAccountServices(
     flagService,
     huntMergeLog: await openHuntMergeLog(context),
     historySettingsService: await openHistorySettingsService(context),
+    importService: await openImportService({ ...context, findNumberCounter, preferencesService }),
     liveCameraStore: createLiveCameraStore(),
     mapSettingsService: await openMapSettingsService(context),
     offlineAreaService: await openOfflineAreaService(context),

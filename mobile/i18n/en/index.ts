@@ -10,6 +10,7 @@ import { flags } from './flags';
 import { guidance } from './guidance';
 import { history } from './history';
 import { hunts } from './hunts';
+import { importTexts } from './import';
 import { map } from './map';
 import { more } from './more';
 import { navigation } from './navigation';
@@ -36,6 +37,7 @@ export const en = {
   guidance,
   history,
   hunts,
+  import: importTexts,
   map,
   more,
   navigation,

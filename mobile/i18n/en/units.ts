@@ -15,5 +15,6 @@ export const units = {
     dateTime: 'ddd D MMM YYYY · HH:mm',
     month: 'MMMM YYYY',
     weekdayAndMonth: 'dddd MMMM',
+    shortMonth: 'MMM YYYY',
   },
 } as const;

@@ -71,10 +71,10 @@ export async function analyzeTrackVersion(
 export async function writeTrackVersion(
   context: AccountContext,
   fullTrack: Track,
+  trackKey = getTrackKey(context.adapters.device.createUuid()),
 ): Promise<TrackVersion> {
   const { device, fileStore } = context.adapters;
   const track = clipTrack(fullTrack);
-  const trackKey = getTrackKey(device.createUuid());
   const version = await analyzeTrackVersion(context, trackKey, track);
   const texts = await mapChunks(
     track.entries,

@@ -13,6 +13,7 @@ import {
 import { z } from 'zod';
 
 import { signInIntentSchema } from '../account/auth/authApi';
+import { importEntrySchema } from '../import/importEntry';
 import { mapSettingsSchema } from '../map/mapSettings';
 import { huntMergeStateSchema, receivedFlagOutcomeSchema } from '../watch/storedSchemas';
 
@@ -91,6 +92,7 @@ export const ACCOUNT_STATES = {
   historySettings: defineState(z.object({ findLayout: z.enum(['list', 'grid']) }), {
     findLayout: 'list',
   }),
+  imports: defineState(z.array(importEntrySchema), []),
   lastFindNumber: defineState(z.int(), 0),
   mapSettings: defineState(mapSettingsSchema, mapSettingsSchema.parse({})),
   offlineAreas: defineState(z.array(offlineAreaSchema), []),

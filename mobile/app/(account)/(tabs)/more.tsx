@@ -13,6 +13,7 @@ import { FeedbackRow } from '../../../components/feedback/FeedbackRow';
 import { NextFindNumberRow } from '../../../components/finds/NextFindNumberRow';
 import { GuidanceTile } from '../../../components/guidance/GuidanceTile';
 import { Logo } from '../../../components/illustrations/Logo';
+import { ImportRow } from '../../../components/import/ImportRow';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { SettingsSection } from '../../../components/more/SettingsSection';
@@ -49,6 +50,7 @@ export default function MoreScreen(): ReactElement {
       </SettingsSection>
       <SettingsSection title={t('account.sections.data')}>
         <AccountRow />
+        <ImportRow />
         <ExportRow />
         <ContributionsRow />
         <PrivacyRow />

@@ -1,0 +1,51 @@
+import { test } from '../support/fixtures';
+import { chooseFile, FIELD_KML, FINDS_CSV } from '../support/importSteps';
+
+test('import of a spreadsheet', async ({ page, preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/import' });
+  await captureScreen('import');
+
+  await chooseFile(page, phone, 'finds 2016–2025.csv', FINDS_CSV);
+  await phone.getByRole('heading', { name: '42 finds' }).waitFor();
+  await captureScreen('import-preview');
+  await phone.getByRole('button', { name: /is skipped/ }).click();
+  await captureScreen('import-skipped');
+  await phone.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+  await phone.getByRole('button', { name: /Depth/ }).click();
+  await captureScreen('import-column');
+  await phone.getByRole('button', { name: 'Done' }).click();
+
+  await phone.getByRole('button', { name: 'Import 42 finds' }).click();
+  await phone.getByRole('heading', { name: 'Imported' }).waitFor();
+  await captureScreen('import-done');
+  await chooseFile(page, phone, 'finds 2016–2025.csv', FINDS_CSV);
+  await phone.getByText('Nothing new').waitFor();
+  await captureScreen('import-repeated');
+  await phone.getByRole('button', { name: 'Close' }).click();
+  await captureScreen('import-history');
+  await phone.getByRole('button', { name: /Undo the import/ }).click();
+  await captureScreen('import-undo');
+});
+
+test('import with questions', async ({ page, preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/import' });
+  await chooseFile(page, phone, 'finds.xls', Buffer.from('d0cf11e0', 'hex'));
+  await phone.getByText('Can’t import this file').waitFor();
+  await captureScreen('import-refused');
+
+  await chooseFile(page, phone, 'Top Field.kml', FIELD_KML);
+  await phone.getByRole('heading', { name: '1 hunt' }).waitFor();
+  await captureScreen('import-kml');
+  await phone.getByRole('button', { name: 'Close' }).click();
+  await chooseFile(page, phone, 'finds.csv', 'Item,Date,Depth\nGroat,03/04/2019,deep');
+  await phone.getByRole('heading', { name: '1 find' }).waitFor();
+  await captureScreen('import-date-order');
+
+  await phone.getByRole('radio', { name: /3 Apr 2019/ }).click();
+  const account = await preview.getAccount();
+  await account.evaluate(({ importService }) => {
+    importService.saveImport = (_, options) => new Promise(() => options?.onProgress?.(0.62));
+  });
+  await phone.getByRole('button', { name: 'Import 1 find' }).click();
+  await captureScreen('import-saving');
+});
