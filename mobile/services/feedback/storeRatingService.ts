@@ -41,7 +41,7 @@ export async function openStoreRatingService(
     const huntCount = stores.hunt
       .getState()
       .getAll()
-      .filter((hunt) => isCountedHunt(stores, hunt)).length;
+      .filter((hunt) => !hunt.importId && isCountedHunt(stores, hunt)).length;
     if (huntCount === PROMPT_HUNT_COUNT) writeState({ status: 'due' }).catch(logFailure);
   });
 
