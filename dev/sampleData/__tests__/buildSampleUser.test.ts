@@ -1,4 +1,4 @@
-import { getTrackKey, parseTrackFile, syncRecordSchema } from '@furrow/core';
+import { getTrackKey, isLikelyTreasure, parseTrackFile, syncRecordSchema } from '@furrow/core';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { polygon } from '@turf/helpers';
 import { expect, test } from 'vitest';
@@ -39,6 +39,12 @@ test('numbers every find except trash', () => {
   const unnumberedFinds = finds.filter(({ payload }) => payload.findNumber === null);
 
   expect(unnumberedFinds).toEqual(finds.filter(({ payload }) => payload.category === 'trash'));
+});
+
+test('has one likely treasure', () => {
+  const treasures = finds.filter(({ payload }) => isLikelyTreasure(payload, 2027));
+
+  expect(treasures.map(({ payload }) => payload.title)).toEqual(['Medieval annular brooch']);
 });
 
 test('has open and dug flags', () => {

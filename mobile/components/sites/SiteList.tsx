@@ -1,4 +1,4 @@
-import { getNameKey, sortByFindRate, type SiteSummary } from '@furrow/core';
+import { sortByFindRate, type SiteSummary } from '@furrow/core';
 import { useRouter, useScrollToTop } from 'expo-router';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { FlatList, View } from 'react-native';
 import { useHistoryListProps } from '../../hooks/history/useHistoryListProps';
 import { useSiteSummaries } from '../../hooks/sites/useSites';
 import { useModalFlow } from '../../hooks/useModalFlow';
+import { buildSearchText, parseSearchTerms } from '../../utils/history/searchText';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { Button } from '../ui/Button';
@@ -33,8 +34,9 @@ export const SiteList = memo(function SiteList({ query }: { query: string }): Re
   const listProps = useHistoryListProps();
   const listRef = useRef<FlatList<SiteSummary>>(null);
   useScrollToTop(listRef);
+  const terms = parseSearchTerms(query);
   const matches = summaries.filter(({ site }) =>
-    getNameKey(site.name + site.notes).includes(getNameKey(query)),
+    terms.every((term) => term.isInText(buildSearchText([site.name, site.notes]))),
   );
   const createProps = {
     icon: 'add',

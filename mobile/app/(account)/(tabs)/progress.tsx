@@ -5,6 +5,7 @@ import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { AchievementGrid } from '../../../components/progress/AchievementGrid';
 import { EcoImpactCard } from '../../../components/progress/EcoImpactCard';
+import { FindCountsCard } from '../../../components/progress/FindCountsCard';
 import { FindRatesCard } from '../../../components/progress/FindRatesCard';
 import { GroundTotals } from '../../../components/progress/GroundTotals';
 import { HeadlineTotals } from '../../../components/progress/HeadlineTotals';
@@ -40,6 +41,7 @@ export default function ProgressScreen(): ReactElement {
           <HeadlineTotals totals={totals} />
           <EcoImpactCard totals={totals} achievements={achievements} />
           <MonthlyChart monthlyTotals={monthlyTotals} />
+          <FindCountsCard totals={totals} />
           <FindRatesCard {...rates} />
           <AchievementGrid achievements={achievements} />
           <GroundTotals totals={totals} />

@@ -4,7 +4,7 @@ import { useToast } from '../../../hooks/useToast';
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { insertHunt } from '../../../test-utils/buildFinishedHunt';
 import { createTestApp } from '../../../test-utils/createTestApp';
-import { pressButton } from '../../../test-utils/pressButton';
+import { pressButton, pressControl } from '../../../test-utils/pressButton';
 import { advanceTimers, renderApp, renderComponent } from '../../../test-utils/renderApp';
 import { Button } from '../../ui/Button';
 
@@ -31,6 +31,27 @@ test('follows the records while it is open', async () => {
   await act(() => insertHunt(app, { endedAt: '2027-01-02T11:00:00.000Z', pausedSeconds: 1800 }));
 
   expect(screen.getByLabelText('Hours: 1.5')).toBeOnTheScreen();
+});
+
+test('counts finds by metal', async () => {
+  const app = await createTestApp();
+  await app.account.findService.createFind(buildFindInput({ material: 'silver', quantity: 2 }));
+  await renderApp(app, '/progress');
+
+  await pressControl('Metal', 'radio');
+
+  expect(screen.getByLabelText('Silver: 2')).toBeOnTheScreen();
+});
+
+test('shows finds an hour by detector', async () => {
+  const app = await createTestApp();
+  const hunt = await insertHunt(app, { detectorDescription: 'Big coil' });
+  await app.account.findService.createFind(buildFindInput({ huntId: hunt.id, quantity: 3 }));
+  await renderApp(app, '/progress');
+
+  await pressControl('Detector', 'radio');
+
+  expect(screen.getByLabelText('Big coil: 3, 1 h')).toBeOnTheScreen();
 });
 
 test('counts pieces when no trash was weighed', async () => {

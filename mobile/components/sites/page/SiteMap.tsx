@@ -1,14 +1,14 @@
-import { type BoundingBox, type SiteSummary } from '@furrow/core';
+import { hasPosition, isTrash, type BoundingBox, type SiteSummary } from '@furrow/core';
 import { RADII, SPACING } from '@furrow/theme';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useHuntDetailLayout } from '../../../hooks/hunts/useHuntDetailLayout';
 import { useMapSettings } from '../../../hooks/map/useMapSettings';
+import { useQueryArea } from '../../../hooks/map/useQueryArea';
 import { useSearchedGroundSources } from '../../../hooks/sites/useSearchedGroundSources';
 import { useSiteBoundarySources } from '../../../hooks/sites/useSiteBoundarySources';
 import { buildMapMarkers } from '../../../utils/map/mapMarkers';
-import { getQueryArea, type QueryArea } from '../../../utils/map/queryArea';
 import { FieldMap } from '../../map/FieldMap';
 import { StatusBarScrim } from '../../map/StatusBarScrim';
 
@@ -26,10 +26,14 @@ export function SiteMap({ summary, bounds, ...markerProps }: SiteMapProps): Reac
   const { site, visits, finds, openFlags } = summary;
   const { baseStyle } = useMapSettings();
   const { toolbarBottom, panelTop } = useHuntDetailLayout();
-  const [queryArea, setQueryArea] = useState<QueryArea | null>(null);
+  const { queryArea, trackViewport } = useQueryArea();
   const boundarySources = useSiteBoundarySources(site.id);
   const fillSources = useSearchedGroundSources(queryArea, visits);
-  const markers = useMemo(() => buildMapMarkers([...finds, ...openFlags]), [finds, openFlags]);
+  const markers = useMemo(() => buildMapMarkers(openFlags), [openFlags]);
+  const dotFinds = useMemo(
+    () => finds.filter((find) => !isTrash(find)).filter(hasPosition),
+    [finds],
+  );
   const padding = {
     top: toolbarBottom + SPACING.sm,
     right: SPACING.xl,
@@ -47,8 +51,9 @@ export function SiteMap({ summary, bounds, ...markerProps }: SiteMapProps): Reac
         initialCamera={{ bounds, padding }}
         sources={[...boundarySources, ...fillSources]}
         markers={markers}
+        dotFinds={dotFinds}
         ornamentInsets={{ bottom: PANEL_OVERLAP }}
-        onCameraChange={(viewport) => setQueryArea((area) => getQueryArea(area, viewport))}
+        onCameraChange={trackViewport}
       />
       <StatusBarScrim />
     </View>
