@@ -3,7 +3,7 @@ import { recordFinishedHunt } from '../support/huntRecords';
 import { holdRequests } from '../support/syncSteps';
 
 test('progress of a season', async ({ preview, phone, captureScreen }) => {
-  const closeButton = phone.getByRole('button', { name: 'Close' });
+  const closeButton = phone.getByRole('button', { name: 'Close', exact: true });
   await preview.startAs('sample', { route: '/progress' });
   await captureScreen('progress');
 

@@ -31,7 +31,7 @@ export function SiteCard({ summary }: { summary: SiteSummary }): ReactElement {
 
   return (
     <GlowCard
-      tone={getDominantCategory(finds) ?? 'neutral'}
+      tone={getDominantCategory(finds.filter((find) => !find.needsCompletion)) ?? 'neutral'}
       accessibilityLabel={[site.name, overline, caption, findCount].filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/site/${site.id}`)}
       className="min-h-[148px] flex-row gap-2 p-3 pl-5"

@@ -85,7 +85,7 @@ export const SiteList = memo(function SiteList({ query }: { query: string }): Re
           ) : (
             <FirstPullGate layout="hunts">
               <EmptyState
-                illustration="offlineMap"
+                illustration="noHunts"
                 title={t('sites.list.emptyTitle')}
                 message={t('sites.list.emptyMessage')}
                 className="py-0"

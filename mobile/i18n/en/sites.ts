@@ -11,8 +11,7 @@ export const sites = {
     lastVisit: 'Last visit {{date}}',
     create: 'New site',
     emptyTitle: 'No sites yet',
-    emptyMessage:
-      'Name the field when you start a hunt, and every visit to it comes together here. Or add one before you go.',
+    emptyMessage: 'Name the field when you start a hunt, and its visits gather here.',
     noResultsTitle: 'No sites match',
     noResultsMessage: 'Try a site’s name or a word from its notes.',
   },

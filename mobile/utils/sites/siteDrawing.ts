@@ -14,7 +14,7 @@ import { getBoundsCenter } from '../map/mercator';
 
 /** Large, so that integer coordinates are precise enough. */
 export const SITE_DRAWING_SIZE = 1000;
-const PADDING = 130;
+const PADDING = 90;
 const MIN_SPAN_M = 20;
 const MIN_STROKE_WIDTH = 12;
 /** Bounds the decoding that one card of the list costs. */

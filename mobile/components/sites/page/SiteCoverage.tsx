@@ -25,7 +25,6 @@ export function SiteCoverage({ summary }: { summary: SiteSummary }): ReactElemen
   }
 
   const texts = describeCoverage(summary.site, searchedM2, unitSystem);
-  const separator = summary.site.coverageStartDate ? '\n' : ' · ';
   return (
     <View className="gap-1.5">
       {texts.fraction !== null && (
@@ -35,10 +34,16 @@ export function SiteCoverage({ summary }: { summary: SiteSummary }): ReactElemen
           accessibilityLabel={t('sites.coverage.label')}
         />
       )}
-      <Text variant="footnote">
-        <Text variant="labelBold">{texts.summary}</Text>
-        {texts.remainder && separator + texts.remainder}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-1.5">
+        <Text variant="labelBold" className="shrink">
+          {texts.summary}
+        </Text>
+        {texts.remainder ? (
+          <Text variant="footnote" className="shrink">
+            {texts.remainder}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }

@@ -9,6 +9,8 @@ import { describeSitePermission } from '../../../utils/sites/siteTexts';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
 
+const MAX_LARGE_NAME_LENGTH = 24;
+
 interface SiteHeadingProps {
   site: Site;
   /** Displayed beside the name. */
@@ -20,7 +22,10 @@ export function SiteHeading({ site, children }: SiteHeadingProps): ReactElement 
     <View className="flex-row items-center gap-2">
       <View className="flex-1 gap-0.5">
         <PermissionLabel site={site} />
-        <Text role="heading" variant="largeTitle" numberOfLines={3}>
+        <Text
+          role="heading"
+          variant={site.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'largeTitle'}
+        >
           {site.name}
         </Text>
       </View>

@@ -37,7 +37,6 @@ export function SitePage({ summary, mergedSite }: SitePageProps): ReactElement {
   const [isDrawing, setIsDrawing] = useState(false);
   const [markerIds, setMarkerIds] = useState<string[]>([]);
   const hasHistory = visits.length > 0 || finds.length > 0;
-  const drawProps = { label: t('sites.menu.drawBoundary'), onPress: () => setIsDrawing(true) };
 
   return (
     <View className="flex-1 bg-background">
@@ -50,7 +49,7 @@ export function SitePage({ summary, mergedSite }: SitePageProps): ReactElement {
             onMarkersPress={setMarkerIds}
           />
         )}
-        <SiteToolbar site={site} hasMap={bounds !== null} onDraw={drawProps.onPress} />
+        <SiteToolbar site={site} hasMap={bounds !== null} onDraw={() => setIsDrawing(true)} />
         <HuntPanel isExpanded={isExpanded || !bounds}>
           <SiteFindList finds={finds}>
             <SiteHeading site={site}>
@@ -65,35 +64,32 @@ export function SitePage({ summary, mergedSite }: SitePageProps): ReactElement {
             )}
             {bounds && <SiteCoverage summary={summary} />}
             {hasHistory && <SiteTotals summary={summary} />}
-            {bounds || hasHistory ? (
-              <View className="gap-2">
-                {openFlags.length > 0 && (
-                  <SettingsRow
-                    icon="flag-outline"
-                    label={t('sites.page.openFlags', { count: openFlags.length })}
-                    onPress={() => setMarkerIds(openFlags.map(({ id }) => id))}
-                  />
-                )}
-                {!site.boundary && (
-                  <SettingsRow
-                    {...drawProps}
-                    icon="shapes-outline"
-                    hint={t('sites.page.drawHint')}
-                  />
-                )}
-                <SiteVisits visits={visits} />
-              </View>
-            ) : (
+            <View className="gap-2">
+              {openFlags.length > 0 && (
+                <SettingsRow
+                  icon="flag-outline"
+                  label={t('sites.page.openFlags', { count: openFlags.length })}
+                  onPress={() => setMarkerIds(openFlags.map(({ id }) => id))}
+                />
+              )}
+              {!site.boundary && (
+                <SettingsRow
+                  icon="shapes-outline"
+                  label={t('sites.menu.drawBoundary')}
+                  hint={t('sites.page.drawHint')}
+                  onPress={() => setIsDrawing(true)}
+                />
+              )}
+              <SiteVisits visits={visits} />
+            </View>
+            <SiteDetails summary={summary} />
+            {!bounds && !hasHistory && (
               <EmptyState
-                illustration="offlineMap"
+                illustration="noHunts"
                 title={t('sites.page.unmappedTitle')}
                 message={t('sites.page.unmappedMessage')}
-                className="pt-0"
-              >
-                <Button {...drawProps} variant="secondary" icon="shapes-outline" />
-              </EmptyState>
+              />
             )}
-            <SiteDetails summary={summary} />
           </SiteFindList>
         </HuntPanel>
       </View>
