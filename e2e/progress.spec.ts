@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { recordFinishedHunt } from './support/huntRecords';
-import { endHunt, startHunt } from './support/liveHunt';
+import { endHunt, pressFlag, startHunt } from './support/liveHunt';
 
 test('acceptance 10: the third finished hunt shows the rating prompt, and the fourth does not', async ({
   page,
@@ -8,12 +8,13 @@ test('acceptance 10: the third finished hunt shows the rating prompt, and the fo
   phone,
 }) => {
   const ratingPrompt = page.getByRole('alertdialog', { name: 'Enjoying Furrow?' });
-  await preview.startAs('new');
+  await preview.startAs('new', { route: '/progress' });
   await recordFinishedHunt(preview, [{ walkM: 30 }]);
   // The prompt waits until no toast is open, and the stopped clock closes none.
   await phone.getByText('Badge earned: First Furrow').click();
   await recordFinishedHunt(preview, [{ walkM: 30 }]);
 
+  await preview.openRoute('/');
   await startHunt(phone);
   await preview.walkMeters(30);
   await endHunt(phone);
@@ -22,7 +23,7 @@ test('acceptance 10: the third finished hunt shows the rating prompt, and the fo
 
   await phone.getByRole('button', { name: 'Close summary' }).click();
   await startHunt(phone);
-  await preview.walkMeters(30);
+  await pressFlag(phone);
   await endHunt(phone);
   await expect(phone.getByRole('button', { name: 'View hunt' })).toBeVisible();
 
