@@ -9,10 +9,8 @@ const MAX_HUNT_HINT_COUNT = 2;
 /** The bag number must stay readable after its confirmation has expired with the wrist lowered. */
 export function getRainLockHints(t: TFunction<'wear'>, state: WearState): string[] {
   const lastFindLabel = selectLastFindLabel(state);
-  return [
-    lastFindLabel ? t('hint.lastFind', { number: lastFindLabel }) : t('hint.crown'),
-    t('hint.unlock'),
-  ];
+  const lastFindHints = lastFindLabel ? [t('hint.lastFind', { number: lastFindLabel })] : [];
+  return [t('hint.crown'), ...lastFindHints, t('hint.unlock')];
 }
 
 /** The hints that apply with and without a hunt, most important first. */

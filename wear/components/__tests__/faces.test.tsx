@@ -152,7 +152,7 @@ test.each([
 });
 
 test.each([
-  [true, 'Placed by your phone'],
+  [true, 'Placed by phone'],
   [false, 'No position'],
 ])('reports hasPosition %s from the phone as "%s"', async (hasPosition, expectedText) => {
   const watch = await renderWatch();

@@ -28,7 +28,8 @@ export function RowButton({
   const isSwitch = isChecked !== undefined;
   const scaledStyle = {
     gap: 8 * scale,
-    paddingHorizontal: 14 * scale,
+    paddingLeft: 14 * scale,
+    paddingRight: 10 * scale,
     paddingVertical: 5 * scale,
     borderRadius: 24 * scale,
   };
