@@ -1,5 +1,5 @@
 import { CONTRIBUTION_PRECISION, type Contribution } from '../api';
-import { computeTrashTotals } from '../finds';
+import { computeTrashTotals, countFinds } from '../finds';
 import { wrapLongitude } from '../geo/longitude';
 import { formatLocalMonth, getStartTime } from '../progress';
 import type { Find, Hunt } from '../records';
@@ -27,7 +27,7 @@ export function buildContribution(
     month: formatLocalMonth(getStartTime(hunt)),
     activeMinutes: roundToStep(hunt.activeSeconds / 60, activeMinutesStep),
     areaM2: roundToStep(hunt.areaM2, areaStepM2),
-    findCount: huntFinds.length - trashCount,
+    findCount: countFinds(huntFinds),
     trashCount,
   };
 }

@@ -21,11 +21,18 @@ test('hunt detail and summary', async ({ preview, phone, captureScreen }) => {
 
   await phone.getByRole('button', { name: 'About these figures' }).click();
   await captureScreen('hunt-summary-guide');
+
+  await phone.getByRole('button', { name: 'Close', exact: true }).click();
+  await phone.getByRole('button', { name: 'Trim hunt' }).scrollIntoViewIfNeeded();
+  await captureScreen('hunt-summary-end');
+
+  await phone.getByRole('button', { name: /Weigh the trash|Bag of trash/ }).click();
+  await captureScreen('hunt-summary-weight');
 });
 
 test('hunt summary states', async ({ preview, phone, captureScreen }) => {
   await preview.startAs('new', { route: '/history' });
-  const shortHuntId = await recordFinishedHunt(preview, [{ walkM: 8 }]);
+  const shortHuntId = await recordFinishedHunt(preview, [{ walkM: 15 }]);
   const pausedHuntId = await recordFinishedHunt(preview, [
     { walkM: 300 },
     { digMinutes: 5 },
@@ -36,15 +43,21 @@ test('hunt summary states', async ({ preview, phone, captureScreen }) => {
   ]);
   await preview.setGpsSignal('off');
   const noFixHuntId = await recordFinishedHunt(preview, [{ digMinutes: 3 }]);
-  // The third finished hunt opens the rating prompt.
-  await preview.answerPrompt('Not now');
 
-  for (const [name, huntId] of Object.entries({
+  const huntIdsByName = {
     short: shortHuntId,
     paused: pausedHuntId,
     'no-fix': noFixHuntId,
+    rough: await insertRemoteHunt(preview, pausedHuntId, {
+      activeSeconds: 600,
+      trackKey: `track-${pausedHuntId}.csv`,
+    }),
     'no-track-file': await insertRemoteHunt(preview, pausedHuntId, { siteName: null }),
-  })) {
+  };
+  // The third hunt that is not empty opens the rating prompt.
+  await preview.answerPrompt('Not now');
+
+  for (const [name, huntId] of Object.entries(huntIdsByName)) {
     await preview.openRoute(`/hunt/${huntId}/summary`);
     await captureScreen(`hunt-summary-${name}`);
   }

@@ -102,6 +102,7 @@ export async function insertRemoteHunt(
       repository.insertRecord('hunt', adapters.device.createUuid(), {
         ...repository.getRecord('hunt', input.sourceHuntId),
         recordingDeviceId: adapters.device.createUuid(),
+        trackKey: `track-${adapters.device.createUuid()}.csv`,
         ...input.changes,
       }),
     { sourceHuntId, changes },

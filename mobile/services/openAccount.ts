@@ -21,6 +21,10 @@ import {
   openHistorySettingsService,
   type HistorySettingsService,
 } from './history/historySettingsService';
+import {
+  createHuntCorrectionService,
+  type HuntCorrectionService,
+} from './hunts/corrections/huntCorrectionService';
 import { createHuntService, type HuntService } from './hunts/huntService';
 import { openRecordingService, type RecordingService } from './hunts/recordingService';
 import { openImportService, type ImportService } from './import/importService';
@@ -55,6 +59,7 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
   findService: FindService;
   flagService: FlagService;
   historySettingsService: HistorySettingsService;
+  huntCorrectionService: HuntCorrectionService;
   huntService: HuntService;
   importService: ImportService;
   liveCameraStore: LiveCameraStore;
@@ -125,6 +130,7 @@ async function openAccountServices(
   const permissionService = await openPermissionService(context, syncService);
   const flagService = createFlagService(context);
   const siteService = createSiteService(context);
+  const exportService = createExportService(context, complianceService);
 
   return {
     ...context,
@@ -132,7 +138,7 @@ async function openAccountServices(
     achievementService: await openAchievementService(context, syncService.store),
     billingService: createBillingService(context),
     complianceService,
-    exportService: createExportService(context, complianceService),
+    exportService,
     contributionService: await openContributionService({
       ...context,
       preferencesService,
@@ -143,6 +149,7 @@ async function openAccountServices(
     findDraftService,
     findNumberCounter,
     findService,
+    huntCorrectionService: createHuntCorrectionService(context, recordingService, exportService),
     huntService: createHuntService(context, recordingService),
     flagService,
     huntMergeLog: await openHuntMergeLog(context),

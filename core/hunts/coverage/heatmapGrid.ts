@@ -2,7 +2,7 @@ import type { Position } from '../../records/fields';
 import { createEdgeProjector, type Edge, type ProjectedEdge, type Region } from './regions';
 import { getNearestFraction, visitSweptSpans } from './sweptCells';
 
-const CELL_SIZE_M = 2;
+export const CELL_SIZE_M = 2;
 const CHUNK_SIDE_CELL_COUNT = 32;
 /** The track length between two visits to a cell above which `passCount` increments. */
 const MIN_PASS_SEPARATION_M = 5;

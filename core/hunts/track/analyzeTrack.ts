@@ -2,6 +2,7 @@ import { computeBoundingBox } from '../../geo/boundingBox';
 import type { BoundingBox } from '../../records/fields';
 import { mapChunks, MS_PER_SECOND, type YieldToUi } from '../../time';
 import type { HeatmapCell } from '../coverage/heatmapGrid';
+import type { Departure } from './departures';
 import { POOR_ACCURACY_M } from './locationFix';
 import { createTrailStage } from './stages/trailStage';
 import type { TimelineInterval } from './timeline';
@@ -24,6 +25,7 @@ export interface TrackAnalysis {
   bbox: BoundingBox | null;
   heatmapCells: HeatmapCell[];
   timeline: TimelineInterval[];
+  departures: Departure[];
   /** The active and idle time with an accuracy worse than `POOR_ACCURACY_M`. */
   poorSignalSeconds: number;
 }
@@ -45,12 +47,16 @@ export async function analyzeTrackInChunks(
   return buildAnalysis(analyzer);
 }
 
+/** Skips the remaining entries once `signal` is aborted. */
 export async function addEntriesInChunks(
   analyzer: TrackAnalyzer,
   entries: readonly TrackEntry[],
   yieldToUi: YieldToUi,
+  signal?: { aborted: boolean },
 ): Promise<void> {
-  await mapChunks(sortEntries(entries), CHUNK_ENTRY_COUNT, yieldToUi, analyzer.addEntries);
+  await mapChunks(sortEntries(entries), CHUNK_ENTRY_COUNT, yieldToUi, (chunk) => {
+    if (!signal?.aborted) analyzer.addEntries(chunk);
+  });
 }
 
 function buildAnalysis(analyzer: TrackAnalyzer): TrackAnalysis {
@@ -67,6 +73,7 @@ function buildAnalysis(analyzer: TrackAnalyzer): TrackAnalysis {
     bbox: computeBoundingBox(trailPoints),
     heatmapCells: analyzer.getHeatmapChunks().flatMap(({ cells }) => cells),
     timeline: analyzer.getTimeline(),
+    departures: analyzer.getDepartures(),
     poorSignalSeconds: Math.round(poorSignalMs / MS_PER_SECOND),
   };
 }

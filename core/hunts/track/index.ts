@@ -6,7 +6,7 @@ export * from './positionAtTime';
 export * from './recordingPeriods';
 export * from './sampling';
 export * from './simplifyTrack';
-export { sampleTimeline, type TimelineInterval } from './timeline';
+export { isWalkingSpeed } from './stages/walkingLimits';
 export * from './track';
 export * from './trackAnalyzer';
 export { EMPTY_TRACK_FIGURES, type TrackFigures } from './trackFigures';

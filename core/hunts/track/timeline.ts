@@ -27,25 +27,3 @@ export function extendTimeline(
   }
   return intervals;
 }
-
-/**
- * Divides `range`, without its pauses, into `tickCount` equal parts and returns the activity in the
- * middle of each.
- */
-export function sampleTimeline(
-  timeline: readonly TimelineInterval[],
-  range: TimeRange,
-  tickCount: number,
-): TrackActivity[] {
-  const pauses = timeline.filter(({ isPause }) => isPause);
-  const pausedMs = pauses.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
-  const tickDurationMs = (range.endMs - range.startMs - pausedMs) / tickCount;
-  return Array.from({ length: tickCount }, (_, index) => {
-    let middleMs = range.startMs + (index + 0.5) * tickDurationMs;
-    for (const { startMs, endMs } of pauses) {
-      if (startMs <= middleMs) middleMs += endMs - startMs;
-    }
-    const interval = timeline.find(({ startMs, endMs }) => startMs <= middleMs && middleMs < endMs);
-    return interval?.activity ?? 'unrecorded';
-  });
-}

@@ -25,6 +25,11 @@ export default function AccountLayout(): ReactElement | null {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="log-find" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="find/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
+        {/* The start handle is inside the area of iOS's back gesture. */}
+        <Stack.Screen
+          name="hunt/[id]/trim"
+          options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        />
         <Stack.Screen name="permissions/new" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="permissions/[id]/edit" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />

@@ -1,4 +1,4 @@
-import type { Find } from '@furrow/core';
+import { hasPosition, type Find } from '@furrow/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,6 +25,7 @@ export const FindRow = memo(function FindRow({ find, onPress }: FindRowProps): R
     formatQuantity(find),
     find.depthCm !== null && t('finds.deep', { depth: formatDepth(find.depthCm).text }),
     find.source === 'watch' && t('finds.fromWatch'),
+    !hasPosition(find) && t('finds.noPosition'),
   ]);
 
   return (

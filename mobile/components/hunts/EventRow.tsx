@@ -1,4 +1,4 @@
-import type { Flag } from '@furrow/core';
+import { hasPosition, type Flag } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -40,6 +40,7 @@ function FlagRow({ flag, onPress }: { flag: Flag; onPress: () => void }): ReactE
           {joinCaption([
             caption,
             flag.outcome && t(`flags.outcomes.${flag.outcome}.status`),
+            !hasPosition(flag) && t('finds.noPosition'),
             flag.note,
           ])}
         </Text>

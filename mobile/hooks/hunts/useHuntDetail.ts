@@ -1,12 +1,12 @@
-import { hasPosition, type BoundingBox, type Hunt } from '@furrow/core';
+import { computeBoundingBox, hasPosition, type BoundingBox, type Hunt } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import type { ReplayStore } from '../../store/replayStore';
 import { computeHuntBounds } from '../../utils/hunts/huntBounds';
-import { isFind, sortEventsByTime, type HuntEvent } from '../../utils/hunts/huntEvents';
-import { useHuntRecords } from '../useRecords';
+import { isFind, type HuntEvent } from '../../utils/hunts/huntEvents';
 import { useAccount } from '../useServices';
+import { useHuntEvents } from './useHuntEvents';
 import { useHuntTrack, type HuntTrack } from './useHuntTrack';
 import { useReplayStore } from './useReplayStore';
 
@@ -25,16 +25,17 @@ interface HuntDetailState {
 export function useHuntDetail(hunt: Hunt): HuntDetailState {
   const router = useRouter();
   const { recordingService } = useAccount();
-  const finds = useHuntRecords('find', hunt.id);
-  const flags = useHuntRecords('flag', hunt.id);
-  const events = useMemo(() => sortEventsByTime([...finds, ...flags]), [finds, flags]);
+  const events = useHuntEvents(hunt.id);
   const [pressedMarkerIds, setPressedMarkerIds] = useState<string[]>([]);
   const bounds = useMemo(() => {
     // The camera is set once, so the live trail needs no subscription.
     const { huntId, trailChunks } = recordingService.store.getState();
     const liveChunks = huntId === hunt.id ? trailChunks : [];
     const livePoints = liveChunks.flatMap(({ segments }) => segments.flat());
-    return computeHuntBounds(hunt, [...livePoints, ...events.filter(hasPosition)]);
+    return computeHuntBounds(
+      hunt.bbox ?? computeBoundingBox(livePoints),
+      events.filter(hasPosition),
+    );
   }, [events, hunt, recordingService]);
 
   return {

@@ -1,4 +1,4 @@
-import type { Hunt, Site } from '@furrow/core';
+import { countFinds, type Hunt, type Site } from '@furrow/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import { useForm, type Control } from 'react-hook-form';
@@ -26,6 +26,7 @@ interface HuntMenuState {
   isSaving: boolean;
   discardDialogProps: DiscardGuard['dialogProps'];
   openSummary: () => void;
+  openTrim: () => void;
   openSite: (siteId: string) => void;
   changeSite: (site: Site | null) => void;
   saveHunt: () => void;
@@ -40,7 +41,7 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
   const { huntService, siteService } = useAccount();
   const site = useSite(hunt.siteId);
   const { showToast } = useToast();
-  const findCount = useHuntRecords('find', hunt.id).length;
+  const findCount = countFinds(useHuntRecords('find', hunt.id));
   const flow = useModalFlow<HuntModal>('menu', onClose);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(huntFormSchema),
@@ -91,6 +92,7 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
     changeSite,
     openSite: (siteId) => flow.endFlow(() => router.push(`/site/${siteId}`)),
     openSummary: () => flow.endFlow(() => router.push(`/hunt/${hunt.id}/summary`)),
+    openTrim: () => flow.endFlow(() => router.push(`/hunt/${hunt.id}/trim`)),
     requestEditorClose: () => discardGuard.leaveForm(flow.endFlow),
     // The dialog closes first: the deletion unmounts the screen that presents it.
     confirmDeletion: () =>

@@ -6,6 +6,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { PreferencesService } from '../account/preferencesService';
 import type { AccountContext } from '../accountContext';
 import { onHuntFinish } from '../hunts/onHuntFinish';
+import { isCountedHunt } from '../progress/countedHunt';
 import { openAccountState, type AccountStates } from '../storage/storedState';
 import { reportFailure } from '../sync/syncFailure';
 import type { SyncStore } from '../sync/syncState';
@@ -46,29 +47,64 @@ export async function openContributionService(
   }
 
   async function deleteContributions(): Promise<void> {
-    const { queuedContributions, sentIds } = store.getState();
+    const { queuedContributions, sentIds, sources } = store.getState();
     // A queued contribution is on the server if only the response to its upload was lost.
     const ids = [...sentIds, ...queuedContributions.map(({ id }) => id)];
-    if (ids.length === 0) return;
+    if (ids.length + sources.length === 0) return;
     await withdrawalQueue.enqueueIds(ids);
-    await writeState({ withdrawalCount: 0, queuedContributions: [], sentIds: [] });
+    await writeState({ withdrawalCount: 0, queuedContributions: [], sentIds: [], sources: [] });
   }
 
   async function applyConsent(): Promise<void> {
     if (!hasConsent()) await deleteContributions();
   }
 
+  async function withdrawHunt(huntId: string): Promise<void> {
+    const source = store.getState().sources.find((candidate) => candidate.huntId === huntId);
+    if (!source) return;
+    const { contributionId } = source;
+    if (contributionId) await withdrawalQueue.enqueueIds([contributionId]);
+    await updateState(({ withdrawalCount, queuedContributions, sentIds, sources }) => ({
+      withdrawalCount,
+      queuedContributions: queuedContributions.filter(({ id }) => id !== contributionId),
+      sentIds: sentIds.filter((id) => id !== contributionId),
+      sources: sources.filter((candidate) => candidate !== source),
+    }));
+  }
+
+  /** Replaces the earlier contribution of `hunt`, if there is one. */
   async function enqueueHunt(hunt: Hunt): Promise<void> {
     await applyConsent();
+    await withdrawHunt(hunt.id);
     const { contributeAnonData, withdrawalCount } = getPreferences();
+    if (!contributeAnonData) return;
+
     const huntFinds = stores.find.getState().getByHuntId(hunt.id);
-    const contribution = buildContribution(adapters.device.createUuid(), hunt, huntFinds);
-    if (!contributeAnonData || !contribution) return;
-    await updateState(({ queuedContributions, sentIds }) => ({
+    const contribution = isCountedHunt(stores, hunt)
+      ? buildContribution(adapters.device.createUuid(), hunt, huntFinds)
+      : null;
+    const source = {
+      huntId: hunt.id,
+      trackKey: hunt.trackKey,
+      contributionId: contribution?.id ?? null,
+    };
+    await updateState(({ queuedContributions, sentIds, sources }) => ({
       withdrawalCount,
       sentIds,
-      queuedContributions: [...queuedContributions, contribution],
+      queuedContributions: queuedContributions.concat(contribution ?? []),
+      sources: [...sources, source],
     }));
+  }
+
+  /** A trim, a resume or late fixes from the watch give a hunt a new `trackKey`, on any phone. */
+  async function replaceOutdatedContributions(): Promise<void> {
+    await applyConsent();
+    for (const { huntId, trackKey } of store.getState().sources) {
+      const hunt = stores.hunt.getState().getById(huntId);
+      const isDeleted = !hunt && storage.getStoredRecord('hunt', huntId) !== undefined;
+      if (isDeleted) await withdrawHunt(huntId);
+      else if (hunt && hunt.trackKey !== trackKey) await enqueueHunt(hunt);
+    }
   }
 
   async function uploadContribution(contribution: Contribution): Promise<void> {
@@ -80,15 +116,15 @@ export async function openContributionService(
       signal: closeSignal,
       responseSchema: z.unknown(),
     });
-    await updateState(({ withdrawalCount, queuedContributions, sentIds }) => ({
-      withdrawalCount,
+    await updateState(({ queuedContributions, sentIds, ...state }) => ({
+      ...state,
       queuedContributions: queuedContributions.filter(({ id }) => id !== contribution.id),
       sentIds: [...sentIds, contribution.id],
     }));
   }
 
   async function uploadQueue(): Promise<void> {
-    await applyConsent();
+    await replaceOutdatedContributions();
     for (const contribution of store.getState().queuedContributions) {
       if (hasConsent()) await uploadContribution(contribution);
     }
@@ -97,6 +133,7 @@ export async function openContributionService(
   void runTask('applyConsent', applyConsent);
   stores.preferences.subscribe(() => void runTask('applyConsent', applyConsent));
   onHuntFinish(storage, (hunt) => void runTask('enqueueContribution', () => enqueueHunt(hunt)));
+  stores.hunt.subscribe(() => void runTask('replaceContributions', replaceOutdatedContributions));
   // Uploads follow a complete pull, which delivers a withdrawal that was made on another phone.
   syncStore.subscribe(({ activeRunCount, failureCode }, previousState) => {
     const hasRunSucceeded = activeRunCount < previousState.activeRunCount && failureCode === null;

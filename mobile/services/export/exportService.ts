@@ -31,6 +31,8 @@ export type ExportResult =
   { status: 'ready'; archive: ExportedArchive } | { status: 'cancelled' | 'tooLarge' | 'failed' };
 
 export interface ExportService {
+  /** Deletes the latest archive from the cache. Never rejects. */
+  deleteArchive(): Promise<void>;
   /** Replaces the previous archive, and leaves no partial one. Never rejects. */
   exportData(options: ExportOptions): Promise<ExportResult>;
   listImageBatches(): ImageBatch[];
@@ -120,6 +122,7 @@ export function createExportService(
   closeSignal.addEventListener('abort', () => void mutex.runExclusive(deleteArchive));
 
   return {
+    deleteArchive: () => mutex.runExclusive(deleteArchive),
     exportData: (options) => mutex.runExclusive(() => exportData(options)),
     listImageBatches: () =>
       listImageBatches(context.storage.getStoredRecords().map(({ record }) => record)),

@@ -33,7 +33,8 @@ export async function openStoreRatingService(
     await adapters.storeRating.requestRating();
   }
 
-  onHuntFinish(storage, () => {
+  onHuntFinish(storage, (finishedHunt) => {
+    if (!isCountedHunt(stores, finishedHunt)) return;
     // Before its first pull, a phone does not know how many hunts the account has.
     if (store.getState().status !== 'waiting' || !hasCompletedFirstPull(syncStore.getState())) {
       return;

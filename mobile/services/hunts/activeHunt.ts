@@ -41,6 +41,8 @@ export interface ActiveHunt {
   moveStart(startedAtMs: number): Promise<void>;
   pauseRecording(): Promise<void>;
   resumeRecording(): Promise<void>;
+  /** As `resumeRecording`, once the location task runs and the stored status is `recording`. */
+  continueRecording(): Promise<void>;
   /** Starts the location task again after `FIX_TIMEOUT_MS` without a fix, if the platform allows. */
   restartSilentUpdates(): Promise<void>;
   setIsWatchAway(isWatchAway: boolean): void;
@@ -63,6 +65,11 @@ export async function openActiveHunt(
   async function enterRecordingStatus(hasUpdates: boolean): Promise<void> {
     store.setState({ status: 'recording', huntId, gpsStatus: 'waiting', isStalled: false });
     await (hasUpdates ? gpsMonitor.startMonitoring() : gpsMonitor.stopMonitoring());
+  }
+
+  async function continueRecording(): Promise<void> {
+    await recorder.recordResume();
+    await enterRecordingStatus(true);
   }
 
   async function enterPausedStatus(): Promise<void> {
@@ -91,6 +98,7 @@ export async function openActiveHunt(
     huntId,
     trackKey,
     recorder,
+    continueRecording,
     dismissReminder: reminders.dismissReminder,
 
     setIsWatchAway(isWatchAway) {
@@ -159,8 +167,7 @@ export async function openActiveHunt(
       await startUpdatesAndSave(context, () =>
         repository.updateRecord('hunt', huntId, { status: 'recording' }),
       );
-      await recorder.recordResume();
-      await enterRecordingStatus(true);
+      await continueRecording();
     },
 
     async restartSilentUpdates() {

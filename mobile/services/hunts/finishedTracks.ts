@@ -12,6 +12,7 @@ import {
 
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
+import type { RecordEdit } from '../storage/recordEdits';
 import { readTrackEntries } from './trackFiles';
 import { analyzeTrackVersion, readTrack, replaceTrack, type TrackVersion } from './trackVersions';
 
@@ -27,7 +28,11 @@ export interface FinishedTracks {
   /** Summarizes the whole file, which includes fixes that came too late for the live figures. */
   finishHunt(huntId: string, end: HuntEnd): Promise<Hunt>;
   /** Writes nothing when `getRevisedTrack` returns its argument. */
-  reviseTrack(huntId: string, getRevisedTrack: (track: Track) => Track): Promise<Hunt>;
+  reviseTrack(
+    huntId: string,
+    getRevisedTrack: (track: Track) => Track,
+    edits?: readonly RecordEdit[],
+  ): Promise<Hunt>;
   /** Adds those of `entries` that are new and within the hunt's times. */
   addLateEntries(huntId: string, entries: readonly TrackEntry[]): Promise<void>;
   /** Resolves to null when the track file is not on this phone. */
@@ -50,6 +55,7 @@ export function createFinishedTracks(context: AccountContext): FinishedTracks {
   async function reviseTrack(
     huntId: string,
     getRevisedTrack: (track: Track) => Track,
+    edits?: readonly RecordEdit[],
   ): Promise<Hunt> {
     const hunt = repository.getRecord('hunt', huntId);
     if (hunt.status !== 'finished') {
@@ -58,7 +64,8 @@ export function createFinishedTracks(context: AccountContext): FinishedTracks {
     const track = await readTrack(context, hunt);
     if (!track) throw new Error(`Cannot revise hunt ${huntId}: ${hunt.trackKey} is missing`);
     const revisedTrack = getRevisedTrack(track);
-    if (revisedTrack !== track) lastVersion = await replaceTrack(context, hunt, revisedTrack);
+    if (revisedTrack !== track)
+      lastVersion = await replaceTrack(context, hunt, revisedTrack, { edits });
     return repository.getRecord('hunt', huntId);
   }
 

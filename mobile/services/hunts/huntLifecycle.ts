@@ -7,9 +7,11 @@ import {
   startUpdatesIfPossible,
   stopBackgroundUpdates,
 } from './backgroundUpdates';
+import { reopenTrack } from './corrections/reopenTrack';
 import type { FinishedTracks } from './finishedTracks';
 import { createFixSampler } from './fixSampler';
 import { insertHuntRecord, type NewHuntInput, type WatchHuntInput } from './huntRecords';
+import { deleteStaleCheckpoint } from './recordingCheckpoint';
 import { deleteTrackFile, readTrackEntries } from './trackFiles';
 
 export const UNFINISHED_STATUSES: RecordingStatus[] = ['recording', 'paused', 'interrupted'];
@@ -21,6 +23,7 @@ interface HuntLifecycle {
   startHunt(input?: NewHuntInput): Promise<Hunt>;
   startWatchHunt(input: WatchHuntInput): Promise<Hunt>;
   restoreHunt(): Promise<void>;
+  reopenHunt(huntId: string): Promise<void>;
   recordFixes(fixes: readonly LocationFix[]): Promise<void>;
   endHunt(options?: { atMs?: number }): Promise<Hunt>;
   discardHunt(): Promise<void>;
@@ -110,7 +113,7 @@ export function createHuntLifecycle(
       const hunt = hunts.find(
         ({ status, recordingDeviceId }) => status !== 'finished' && recordingDeviceId === deviceId,
       );
-      if (!hunt) return;
+      if (!hunt) return deleteStaleCheckpoint(context);
       // A read error must not fail `openAccount`. `finishHunt` reads the file again.
       const storedEntries = await readTrackEntries(context, hunt).catch((error: unknown) => {
         errorLog.logError('readTrackEntries', error);
@@ -118,6 +121,14 @@ export function createHuntLifecycle(
       });
       activeHunt = await openActiveHunt(context, hunt, storedEntries ?? []);
       await activeHunt.restoreRecording();
+    },
+
+    async reopenHunt(huntId) {
+      assertCanStart();
+      const entries = await startUpdatesAndSave(context, () => reopenTrack(context, huntId));
+      huntIdAwaitingBatch = null;
+      activeHunt = await openActiveHunt(context, repository.getRecord('hunt', huntId), entries);
+      await activeHunt.continueRecording();
     },
 
     async recordFixes(fixes) {

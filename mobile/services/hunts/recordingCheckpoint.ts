@@ -31,3 +31,10 @@ export function createCheckpointWriter(
     clearCheckpoint: () => writeState(null).catch(logError),
   };
 }
+
+/** A process that is killed while it ends a hunt leaves the checkpoint, which holds a fix. */
+export async function deleteStaleCheckpoint({ adapters, errorLog }: AccountContext): Promise<void> {
+  await createDeviceState(adapters.keyValueStore, 'recordingCheckpoint')
+    .updateState(() => null)
+    .catch((error: unknown) => errorLog.logError('deleteStaleCheckpoint', error));
+}

@@ -10,8 +10,10 @@ import { Mutex } from 'async-mutex';
 
 import { createRecordingStore, type RecordingStore } from '../../store/recordingStore';
 import type { AccountContext } from '../accountContext';
+import type { RecordEdit } from '../storage/recordEdits';
 import { openAccountState } from '../storage/storedState';
 import { restartBackgroundUpdates } from './backgroundUpdates';
+import { deleteOrphanedTracks } from './corrections/trackJournal';
 import { createFinishedTracks } from './finishedTracks';
 import { findHuntAt } from './huntAtTime';
 import { createHuntLifecycle, UNFINISHED_STATUSES } from './huntLifecycle';
@@ -30,6 +32,8 @@ export interface RecordingService {
   pauseHunt(): Promise<void>;
   /** Continues a paused or interrupted hunt in a new segment. Rejects as `startHunt` does. */
   resumeHunt(): Promise<void>;
+  /** As `resumeHunt`, for a finished hunt whose track file is on this phone. */
+  reopenHunt(huntId: string): Promise<void>;
   /**
    * Ends at `atMs` and erases later fixes. Without `atMs`, a recording hunt ends now, a paused one
    * at its pause, and an interrupted one at its last fix.
@@ -56,9 +60,14 @@ export interface RecordingService {
   addWatchEntries(huntId: string, entries: readonly TrackEntry[]): Promise<void>;
   /**
    * Gives a finished hunt the result of `getRevisedTrack` under a new `trackKey`, without the
-   * entries outside its times. Rejects when the track file is not on this phone.
+   * entries outside its times, in one write with `edits`. Rejects when the track file is not on
+   * this phone.
    */
-  reviseTrack(huntId: string, getRevisedTrack: (track: Track) => Track): Promise<Hunt>;
+  reviseTrack(
+    huntId: string,
+    getRevisedTrack: (track: Track) => Track,
+    edits?: readonly RecordEdit[],
+  ): Promise<Hunt>;
   /** Resolves to null when the track file is not on this phone. */
   loadAnalysis(hunt: Hunt): Promise<TrackAnalysis | null>;
   /** The hunt that a find or flag logged at `atMs` joins. */
@@ -87,6 +96,7 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
     mutex.runExclusive(task).catch((error: unknown) => errorLog.logError(operation, error));
   }
 
+  await deleteOrphanedTracks(context);
   await lifecycle.restoreHunt();
   recomputeOutdatedFigures(context);
 
@@ -109,6 +119,7 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
     resumeHunt: serializeCalls(() =>
       requireHunt('resume', ['paused', 'interrupted']).resumeRecording(),
     ),
+    reopenHunt: serializeCalls(lifecycle.reopenHunt),
     endHunt: serializeCalls(lifecycle.endHunt),
     endActiveHunt: serializeCalls(async () => {
       if (getActiveHunt()) await lifecycle.endHunt();

@@ -10,12 +10,15 @@ import {
   simplifyTrackInChunks,
   TRACK_FILE_HEADER,
   type Hunt,
+  type RecordChanges,
   type Track,
   type TrackAnalysis,
 } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
+import type { RecordEdit } from '../storage/recordEdits';
+import { journalTrackKeys } from './corrections/trackJournal';
 import { deleteTrackFile, readTrackEntries } from './trackFiles';
 
 const CHUNK_ENTRY_COUNT = 1000;
@@ -92,16 +95,29 @@ export async function writeTrackVersion(
   return version;
 }
 
+interface ReplacementOptions {
+  /** Overrides the fields of the finished hunt. */
+  overrides?: RecordChanges<'hunt'>;
+  /** Written atomically with the hunt. */
+  edits?: readonly RecordEdit[];
+}
+
 /** Stores `hunt` as finished with a new version of its track, and erases the previous version. */
 export async function replaceTrack(
   context: AccountContext,
   hunt: Hunt,
   track: Track,
+  { overrides, edits = [] }: ReplacementOptions = {},
 ): Promise<TrackVersion> {
-  const version = await writeTrackVersion(context, track);
+  const trackKey = getTrackKey(context.adapters.device.createUuid());
+  await journalTrackKeys(context, hunt.id, [hunt.trackKey, trackKey]);
+  const version = await writeTrackVersion(context, track, trackKey);
   try {
-    const changes = { ...version.fields, status: 'finished' as const };
-    await context.repository.updateRecord('hunt', hunt.id, changes);
+    const changes = { ...version.fields, status: 'finished' as const, ...overrides };
+    await context.repository.writeEdits([
+      ...edits,
+      { type: 'update', entity: 'hunt', id: hunt.id, changes },
+    ]);
   } catch (error) {
     await deleteTrackFile(context, version.fields.trackKey);
     throw error;

@@ -78,8 +78,18 @@ export const ACCOUNT_STATES = {
       withdrawalCount: z.int(),
       queuedContributions: z.array(contributionSchema),
       sentIds: idsSchema,
+      /** Links each contribution to its track. `contributionId` is null for an empty hunt. */
+      sources: z
+        .array(
+          z.object({
+            huntId: z.string(),
+            trackKey: z.string(),
+            contributionId: z.string().nullable(),
+          }),
+        )
+        .default([]),
     }),
-    { withdrawalCount: 0, queuedContributions: [], sentIds: [] },
+    { withdrawalCount: 0, queuedContributions: [], sentIds: [], sources: [] },
   ),
   feedbackQueue: defineState(z.object({ queuedFeedback: z.array(feedbackSchema) }), {
     queuedFeedback: [],
@@ -107,6 +117,7 @@ export const ACCOUNT_STATES = {
   ratingPrompt: defineState(z.object({ status: z.enum(['waiting', 'due', 'requested']) }), {
     status: 'waiting',
   }),
+  trackJournal: defineNullableState(z.object({ huntId: z.string(), trackKeys: idsSchema })),
   /** The files whose upload may be later than the revision of the stored cursor. */
   unconfirmedUploadKeys: defineState(idsSchema, []),
   unsentLinkIds: defineState(idsSchema, []),

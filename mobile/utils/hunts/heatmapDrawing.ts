@@ -15,6 +15,8 @@ export interface HeatmapDrawing {
   isRotated: boolean;
   /** One SVG path for each of 1, 2, 3, and 4 or more passes. */
   paths: string[];
+  /** The center of a thumbnail's cell, in the units of `paths`. */
+  projectCell(cell: { column: number; row: number }): { x: number; y: number };
 }
 
 interface Block {
@@ -76,5 +78,9 @@ export function buildHeatmapDrawing(thumbnail: HeatmapThumbnail): HeatmapDrawing
         .map(({ column, row }) => `M${column + 0.25} ${row + 0.25}h.5v.5h-.5z`)
         .join(''),
     ),
+    projectCell: ({ column, row }) => ({
+      x: (isRotated ? columnCount - row - 0.5 : column + 0.5) / blockSize,
+      y: ((isRotated ? column : row) + 0.5) / blockSize,
+    }),
   };
 }

@@ -1,13 +1,4 @@
-import {
-  getDurationParts,
-  MS_PER_SECOND,
-  sampleTimeline,
-  SECONDS_PER_HOUR,
-  type Hunt,
-  type TimelineInterval,
-  type TrackActivity,
-  type TrackAnalysis,
-} from '@furrow/core';
+import { getDurationParts, SECONDS_PER_HOUR, type Hunt, type TrackAnalysis } from '@furrow/core';
 
 export { getDurationSeconds } from '@furrow/core';
 
@@ -45,26 +36,4 @@ export function computeEfficiencyM2PerHour({
 }: Pick<Hunt, 'areaM2' | 'activeSeconds'>): number | null {
   if (activeSeconds < MIN_EFFICIENCY_SECONDS) return null;
   return (areaM2 * SECONDS_PER_HOUR) / activeSeconds;
-}
-
-/**
- * The activity of `tickCount` equal parts of `hunt`. With a null `timeline`, `activeSeconds` comes
- * first and `idleSeconds` second.
- */
-export function buildActivityTicks(
-  hunt: Hunt,
-  timeline: readonly TimelineInterval[] | null,
-  tickCount: number,
-): TrackActivity[] {
-  const range = getHuntTimeRange(hunt);
-  const activeEndMs = range.startMs + hunt.activeSeconds * MS_PER_SECOND;
-  const totals: TimelineInterval[] = [
-    { activity: 'active', startMs: range.startMs, endMs: activeEndMs },
-    {
-      activity: 'idle',
-      startMs: activeEndMs,
-      endMs: activeEndMs + hunt.idleSeconds * MS_PER_SECOND,
-    },
-  ];
-  return sampleTimeline(timeline ?? totals, range, tickCount);
 }

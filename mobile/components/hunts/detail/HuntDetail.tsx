@@ -48,7 +48,7 @@ export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
             isLoading={track.status === 'loading'}
           />
         )}
-        <HuntEventList events={events} onEventPress={openEvent}>
+        <HuntEventList hunt={hunt} events={events} onEventPress={openEvent}>
           <HuntHeading hunt={hunt}>
             {bounds && <PanelToggle isExpanded={isExpanded} onChange={setIsExpanded} />}
           </HuntHeading>

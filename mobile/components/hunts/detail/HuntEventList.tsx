@@ -1,16 +1,21 @@
+import { isOpenFlag, type Hunt } from '@furrow/core';
 import { SPACING } from '@furrow/theme';
+import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useDockedScrollProps } from '../../../hooks/useToastDock';
 import { isFind, type HuntEvent } from '../../../utils/hunts/huntEvents';
-import { joinCaption } from '../../../utils/measureFormatters';
+import { formatHuntTotals } from '../../../utils/hunts/huntTotalsText';
+import { Button } from '../../ui/Button';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { EventRow } from '../EventRow';
 
 interface HuntEventListProps {
+  hunt: Hunt;
   events: readonly HuntEvent[];
   onEventPress: (event: HuntEvent) => void;
   /** Displayed above the rows, and scrolls with them. */
@@ -18,18 +23,16 @@ interface HuntEventListProps {
 }
 
 export function HuntEventList({
+  hunt,
   events,
   onEventPress,
   children,
 }: HuntEventListProps): ReactElement {
   const { t } = useTranslation();
   const scrollProps = useDockedScrollProps({ paddingHorizontal: SPACING.lg });
-  const findCount = events.filter(isFind).length;
-  const flagCount = events.length - findCount;
-  const heading = joinCaption([
-    findCount > 0 && t('hunts.findCount', { count: findCount }),
-    flagCount > 0 && t('hunts.flagCount', { count: flagCount }),
-  ]);
+  const router = useRouter();
+  const openFlagCount = events.filter((event) => !isFind(event) && isOpenFlag(event)).length;
+  const heading = formatHuntTotals(hunt, events.filter(isFind), openFlagCount, useFormatters());
 
   return (
     <FlatList
@@ -42,7 +45,14 @@ export function HuntEventList({
       ListHeaderComponent={
         <View className="gap-3 pb-2 pt-1">
           {children}
-          {heading ? <SectionHeading title={heading} /> : null}
+          <SectionHeading title={heading} />
+          <Button
+            variant="secondary"
+            size="compact"
+            icon="add"
+            label={t('hunts.detail.addFind')}
+            onPress={() => router.push(`/log-find?huntId=${hunt.id}`)}
+          />
         </View>
       }
       ListEmptyComponent={

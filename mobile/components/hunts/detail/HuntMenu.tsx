@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useHuntMenu } from '../../../hooks/hunts/useHuntMenu';
+import { useReopenHunt } from '../../../hooks/hunts/useReopenHunt';
 import { getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { ControlledTextField } from '../../form/ControlledTextField';
 import { DiscardChangesDialog } from '../../form/DiscardChangesDialog';
@@ -24,6 +25,7 @@ interface HuntMenuProps {
 export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElement {
   const { t } = useTranslation();
   const { flow, control, site, ...menu } = useHuntMenu(hunt, onClose);
+  const { canReopen, reopenHunt } = useReopenHunt(hunt);
 
   return (
     <>
@@ -44,6 +46,18 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
                 icon="share-outline"
                 label={t('permissions.sharing.summary.action')}
                 onPress={() => flow.endFlow(onShare)}
+              />
+              {canReopen && (
+                <SettingsRow
+                  icon="play-outline"
+                  label={t('hunts.reopening.action')}
+                  onPress={() => flow.endFlow(() => void reopenHunt())}
+                />
+              )}
+              <SettingsRow
+                icon="cut-outline"
+                label={t('hunts.trim.action')}
+                onPress={menu.openTrim}
               />
             </>
           )}

@@ -1,12 +1,13 @@
 import { COLORS, type ColorName } from '@furrow/theme';
 import { memo, useState, type ReactElement } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { getSliderProps } from '../getSliderProps';
 
 /** Half of the thumb, which is also the padding on each side of the track. */
 const THUMB_RADIUS = 12;
 const ACCESSIBILITY_STEP = 0.05;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ScrubberDot {
   id: string;
@@ -39,11 +40,6 @@ export function Scrubber({
     onSeek((x - THUMB_RADIUS) / trackWidth);
   }
 
-  function seekByStep({ nativeEvent }: AccessibilityActionEvent): void {
-    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
-    onSeek(progress + direction * ACCESSIBILITY_STEP);
-  }
-
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
@@ -53,16 +49,12 @@ export function Scrubber({
   return (
     <GestureDetector gesture={dragGesture}>
       <View
-        accessible
-        // `role="slider"` does not give the view the adjustable trait on iOS.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(progress * 100)}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={seekByStep}
+        {...getSliderProps({
+          label,
+          progress,
+          valueText,
+          onStep: (direction) => onSeek(progress + direction * ACCESSIBILITY_STEP),
+        })}
         collapsable={false}
         className="h-12 flex-1 px-3"
       >

@@ -1,74 +1,62 @@
-import { getDurationParts, type Hunt, type TrackActivity } from '@furrow/core';
+import { getDurationParts, type Hunt } from '@furrow/core';
 import { COLORS } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { HuntTrack } from '../../../hooks/hunts/useHuntTrack';
-import { buildActivityTicks } from '../../../utils/hunts/huntFigures';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { computeEfficiencyM2PerHour } from '../../../utils/hunts/huntFigures';
 import { formatDuration } from '../../../utils/timeFormatters';
 import { Text } from '../../ui/Text';
-import { TickRing } from './TickRing';
 
-const TICK_COUNT = 60;
-/** `length` differs as well as `color`, for users with color blindness. */
-const TICK_STYLES = {
-  active: { color: 'accent', length: 11 },
-  idle: { color: 'placeholder', length: 7 },
-  unrecorded: { color: 'info', length: 0.5 },
-} as const;
-const LOADING_TICK_STYLE = { color: 'hairline', length: 11 } as const;
+/** `unrecorded` is hollow, so that the parts differ by more than color. */
+const PART_STYLES = {
+  active: { backgroundColor: COLORS.accent },
+  idle: { backgroundColor: COLORS.outline },
+  unrecorded: { borderColor: COLORS.info, borderWidth: 1.5 },
+};
 
-/** The hunt's duration inside a ring of its timeline, with the time spent on each activity. */
-export function ActivitySummary({ hunt, track }: { hunt: Hunt; track: HuntTrack }): ReactElement {
+/** The parts of the hunt's duration, which add up to it, and the area per active hour. */
+export function ActivitySummary({ hunt }: { hunt: Hunt }): ReactElement {
   const { t } = useTranslation();
-  const activities = buildActivityTicks(hunt, track.analysis?.timeline ?? null, TICK_COUNT);
-  const ticks = activities.map((activity) =>
-    track.status === 'loading' ? LOADING_TICK_STYLE : TICK_STYLES[activity],
-  );
-  const { totalSeconds, activeSeconds, idleSeconds, unrecordedSeconds } = getDurationParts(hunt);
+  const { formatArea } = useFormatters();
+  const efficiencyM2PerHour = computeEfficiencyM2PerHour(hunt);
+  const durations = getDurationParts(hunt);
+  const parts = (['active', 'idle', 'unrecorded'] as const)
+    .map((activity) => ({ activity, seconds: durations[`${activity}Seconds`] }))
+    .filter(({ activity, seconds }) => activity !== 'unrecorded' || seconds > 0);
 
   return (
-    <View className="items-center gap-2">
-      <TickRing ticks={ticks}>
-        <Text
-          variant="largeTitle"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.1}
-        >
-          {formatDuration(totalSeconds)}
-        </Text>
-        <Text variant="overline" maxFontSizeMultiplier={1.1} className="text-center">
-          {t('hunts.summary.inTheField')}
-        </Text>
-      </TickRing>
-      <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
-        <LegendItem activity="active" seconds={activeSeconds} />
-        <LegendItem activity="idle" seconds={idleSeconds} />
-        {unrecordedSeconds > 0 && <LegendItem activity="unrecorded" seconds={unrecordedSeconds} />}
+    <View className="gap-2">
+      <View aria-hidden className="h-2 flex-row gap-0.5">
+        {parts
+          .filter(({ seconds }) => seconds > 0)
+          .map(({ activity, seconds }) => (
+            <View
+              key={activity}
+              className="min-w-2 rounded-full"
+              style={[PART_STYLES[activity], { flex: seconds }]}
+            />
+          ))}
       </View>
-    </View>
-  );
-}
-
-function LegendItem({
-  activity,
-  seconds,
-}: {
-  activity: TrackActivity;
-  seconds: number;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View
-        className="h-2 w-2 rounded-full"
-        style={{ backgroundColor: COLORS[TICK_STYLES[activity].color] }}
-      />
-      <Text variant="caption">
-        {t(`hunts.summary.activities.${activity}`, { duration: formatDuration(seconds) })}
-      </Text>
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
+        {parts.map(({ activity, seconds }) => (
+          <View key={activity} className="flex-row items-center gap-1.5">
+            <View className="h-2 w-2 rounded-full" style={PART_STYLES[activity]} />
+            <Text variant="caption">
+              {t(`hunts.summary.activities.${activity}`, {
+                duration:
+                  seconds > 0 ? formatDuration(seconds) : t('units.minutes', { minutes: 0 }),
+              })}
+            </Text>
+          </View>
+        ))}
+        {efficiencyM2PerHour !== null && (
+          <Text variant="caption">
+            {t('hunts.summary.efficiency', { area: formatArea(efficiencyM2PerHour).text })}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import type { ModalProps } from '../../ui/ModalFrame';
 import { Sheet } from '../../ui/Sheet';
 
 const TOPICS = [
-  { name: 'ring', icon: 'time-outline' },
+  { name: 'activity', icon: 'time-outline' },
   { name: 'area', icon: 'scan-outline' },
   { name: 'efficiency', icon: 'speedometer-outline' },
   { name: 'heatmap', icon: 'flame-outline' },

@@ -6,18 +6,39 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { buildHeatmapDrawing, HEATMAP_STROKE_WIDTH } from '../../../utils/hunts/heatmapDrawing';
+import type { HuntEvent } from '../../../utils/hunts/huntEvents';
+import { createThumbnailLocator } from '../../../utils/hunts/thumbnailLocator';
+import { buildMapMarkers } from '../../../utils/map/mapMarkers';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
+import { ThumbnailMarkers } from './ThumbnailMarkers';
 
 /** A lower bound on the view box, which limits the cell size of a short hunt. */
 const MIN_VIEW_BOX_HEIGHT = 8;
 
-export function HeatmapThumbnail({ cells }: { cells: readonly HeatmapCell[] }): ReactElement {
+interface HeatmapThumbnailProps {
+  cells: readonly HeatmapCell[];
+  /** The finds, except trash, and the open flags are marked when they are on the searched ground. */
+  events: readonly HuntEvent[];
+}
+
+export function HeatmapThumbnail({ cells, events }: HeatmapThumbnailProps): ReactElement {
   const { t } = useTranslation();
-  const { columnCount, rowCount, isRotated, paths } = useMemo(
-    () => buildHeatmapDrawing(buildHeatmapThumbnail(cells)),
-    [cells],
-  );
+  const { columnCount, rowCount, isRotated, paths, projectCell, locateCell } = useMemo(() => {
+    const thumbnail = buildHeatmapThumbnail(cells);
+    return {
+      ...buildHeatmapDrawing(thumbnail),
+      locateCell: createThumbnailLocator(cells, thumbnail),
+    };
+  }, [cells]);
+  const markers = buildMapMarkers(events)
+    .filter(({ glyph, flag }) => (flag ? flag.isOpen : glyph !== 'trash'))
+    .flatMap((marker) => {
+      const cell = locateCell(marker.position);
+      if (!cell) return [];
+      const { x, y } = projectCell(cell);
+      return { marker, offset: { x: x - columnCount / 2, y: y - rowCount / 2 } };
+    });
   const height = Math.max(rowCount, MIN_VIEW_BOX_HEIGHT);
 
   return (
@@ -44,6 +65,7 @@ export function HeatmapThumbnail({ cells }: { cells: readonly HeatmapCell[] }): 
             />
           ))}
         </Svg>
+        <ThumbnailMarkers markers={markers} viewBox={{ width: columnCount, height }} />
       </View>
       <View className="flex-row items-center gap-0.5">
         {HEATMAP_COLORS.map((color) => (

@@ -2,29 +2,103 @@ import type { Hunt } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useHuntTrack } from '../../../hooks/hunts/useHuntTrack';
-import { useHuntRecords } from '../../../hooks/useRecords';
+import { useIsEmptyHunt } from '../../../hooks/hunts/useIsEmptyHunt';
+import type { ReopenAction } from '../../../hooks/hunts/useReopenHunt';
+import { getRoughReason } from '../../../utils/hunts/huntFigures';
 import { getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { ScrollScreen } from '../../layout/ScrollScreen';
 import { ShareSummaryButton } from '../../permissions/sharing/ShareSummaryButton';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { WatchTaskCards } from '../../watch/triage/WatchTaskCards';
+import { HuntStats } from '../HuntStats';
 import { TrackNotice } from '../TrackNotice';
 import { ActivitySummary } from './ActivitySummary';
-import { CategoryTotals } from './CategoryTotals';
 import { CoverageCard } from './CoverageCard';
+import { DiscardHuntButton } from './DiscardHuntButton';
 import { FigureGuideSheet } from './FigureGuideSheet';
-import { SummaryFigures } from './SummaryFigures';
+import { SummaryActions } from './SummaryActions';
+import { SummaryFinds } from './SummaryFinds';
 import { SummaryHeader } from './SummaryHeader';
 
-export function HuntSummary({ hunt }: { hunt: Hunt }): ReactElement {
+interface HuntSummaryProps {
+  hunt: Hunt;
+  reopenAction: ReopenAction;
+}
+
+export function HuntSummary({ hunt, reopenAction }: HuntSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const track = useHuntTrack(hunt);
+  const isEmpty = useIsEmptyHunt(hunt);
+  const roughReason =
+    track.status !== 'noTrail' && !isEmpty && getRoughReason(hunt, track.analysis);
+  const [isGuideVisible, setIsGuideVisible] = useState(false);
+
+  return (
+    <>
+      <ScrollScreen
+        glowTone="accent"
+        header={<SummaryHeader hunt={hunt} onGuidePress={() => setIsGuideVisible(true)} />}
+        footer={<SummaryFooter hunt={hunt} isEmpty={isEmpty} />}
+        contentClassName="gap-3 pt-0"
+      >
+        <SummaryTitle hunt={hunt} reopenAction={reopenAction} />
+        {isEmpty ? (
+          <Notice
+            tone="info"
+            title={t('hunts.summary.empty.title')}
+            message={t('hunts.summary.empty.message')}
+          />
+        ) : (
+          <CoverageCard hunt={hunt} track={track} />
+        )}
+        <TrackNotice track={track} />
+        <HuntStats hunt={hunt} size="medium" />
+        <ActivitySummary hunt={hunt} />
+        {roughReason && (
+          <Notice
+            icon="cellular-outline"
+            title={t('hunts.summary.rough.title')}
+            message={t(`hunts.summary.rough.${roughReason}`)}
+          />
+        )}
+        <SummaryFinds hunt={hunt} />
+        <WatchTaskCards huntId={hunt.id} />
+        <SummaryActions hunt={hunt} departures={track.analysis?.departures ?? []} />
+      </ScrollScreen>
+      <FigureGuideSheet isVisible={isGuideVisible} onClose={() => setIsGuideVisible(false)} />
+    </>
+  );
+}
+
+function SummaryTitle({ hunt, reopenAction }: HuntSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2">
+      <Text role="heading" variant="largeTitle" numberOfLines={3} className="flex-1">
+        {getHuntTitle(hunt)}
+      </Text>
+      {reopenAction.canReopen && (
+        <Button
+          variant="secondary"
+          size="compact"
+          label={t('hunts.reopening.shortAction')}
+          accessibilityLabel={t('hunts.reopening.action')}
+          isLoading={reopenAction.isReopening}
+          onPress={reopenAction.reopenHunt}
+        />
+      )}
+    </View>
+  );
+}
+
+function SummaryFooter({ hunt, isEmpty }: { hunt: Hunt; isEmpty: boolean }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const finds = useHuntRecords('find', hunt.id);
-  const track = useHuntTrack(hunt);
-  const [isGuideVisible, setIsGuideVisible] = useState(false);
 
   /** Returns to Hunt Detail when that opened the summary, and replaces the summary otherwise. */
   function openHuntDetail(): void {
@@ -32,29 +106,11 @@ export function HuntSummary({ hunt }: { hunt: Hunt }): ReactElement {
   }
 
   return (
-    <>
-      <ScrollScreen
-        glowTone="accent"
-        header={<SummaryHeader hunt={hunt} onGuidePress={() => setIsGuideVisible(true)} />}
-        footer={
-          <>
-            <Button label={t('hunts.summary.viewHunt')} onPress={openHuntDetail} />
-            <ShareSummaryButton hunt={hunt} />
-          </>
-        }
-        contentClassName="gap-3 pt-0"
-      >
-        <Text role="heading" variant="largeTitle" numberOfLines={3} className="text-center">
-          {getHuntTitle(hunt)}
-        </Text>
-        <ActivitySummary hunt={hunt} track={track} />
-        <SummaryFigures hunt={hunt} finds={finds} />
-        <WatchTaskCards huntId={hunt.id} />
-        <CoverageCard hunt={hunt} track={track} />
-        <TrackNotice track={track} />
-        <CategoryTotals finds={finds} />
-      </ScrollScreen>
-      <FigureGuideSheet isVisible={isGuideVisible} onClose={() => setIsGuideVisible(false)} />
-    </>
+    <View className="flex-row flex-wrap gap-2">
+      <View className="max-w-full grow">
+        {isEmpty ? <DiscardHuntButton hunt={hunt} /> : <ShareSummaryButton hunt={hunt} />}
+      </View>
+      <Button label={t('hunts.summary.viewHunt')} onPress={openHuntDetail} className="grow" />
+    </View>
   );
 }

@@ -12,7 +12,7 @@ export function ShareSummaryButton({ hunt }: { hunt: Hunt }): ReactElement {
     <>
       <Button
         label={t('permissions.sharing.summary.action')}
-        icon={hunt.summarySharedAt ? 'checkmark-circle-outline' : 'share-outline'}
+        icon={hunt.summarySharedAt ? 'checkmark-circle-outline' : undefined}
         variant="secondary"
         onPress={() => setIsSharing(true)}
       />

@@ -1,45 +1,40 @@
 import { live } from './live';
 import { recording } from './recording';
+import { summary } from './summary';
+import { trim } from './trim';
 
 export const hunts = {
   recording,
   live,
+  summary,
+  trim,
   unnamed: { morning: 'Morning hunt', afternoon: 'Afternoon hunt', evening: 'Evening hunt' },
   findCount_zero: 'No finds',
   findCount_one: '{{count}} find',
   findCount_other: '{{count}} finds',
-  flagCount_one: '{{count}} flag',
-  flagCount_other: '{{count}} flags',
+  totals: {
+    trash_one: '{{count}} piece of trash',
+    trash_other: '{{count}} pieces of trash',
+    weighedTrash_zero: '{{weight}} of trash',
+    weighedTrash_one: '{{count}} piece of trash, {{weight}}',
+    weighedTrash_other: '{{count}} pieces of trash, {{weight}}',
+    atLeast: '{{value}}+ {{unit}}',
+    openFlags_one: '{{count}}\u00a0flag\u00a0to\u00a0dig',
+    openFlags_other: '{{count}}\u00a0flags\u00a0to\u00a0dig',
+  },
   figures: {
     duration: 'Duration',
     distance: 'Distance',
     covered: 'Covered',
-    perHour: '{{unit}} per hour',
-    trash: 'Trash out',
-    items_one: 'item',
-    items_other: 'items',
-    atLeast: '{{value}}+',
     unavailable: '–',
-  },
-  summary: {
-    overline: 'Hunt complete · {{day}}',
-    close: 'Close summary',
-    inTheField: 'In the field',
-    activities: {
-      active: 'Active {{duration}}',
-      idle: 'Idle {{duration}}',
-      unrecorded: 'Not recorded {{duration}}',
-    },
-    noFinds: 'No finds this time.',
-    viewHunt: 'View hunt',
   },
   heatmap: { label: 'Heatmap of the ground you covered', legend: '1 to 4+ passes', north: 'N' },
   guide: {
     title: 'About these figures',
-    ring: {
+    activity: {
       title: 'Active and idle',
       message:
-        'The ring is your hunt, clockwise from the top. Two minutes or more in one spot is idle, digging included. Drives and gaps in GPS are not recorded, and pauses are left out.',
+        'Two minutes or more in one spot is idle, digging included. Drives and gaps in GPS are not recorded, and pauses are left out.',
     },
     area: {
       title: 'Covered is an estimate',
@@ -47,7 +42,7 @@ export const hunts = {
         'It is the ground within {{sweep}} of your trail, counted once. GPS can’t tell close lanes apart, so careful gridding reads low.',
     },
     efficiency: {
-      title: 'Per hour',
+      title: 'Ground an hour',
       message: 'Ground covered divided by active time. It needs at least a minute of detecting.',
     },
     heatmap: {
@@ -55,9 +50,9 @@ export const hunts = {
       message: 'The brighter a square, the more often you passed over it.',
     },
     trash: {
-      title: 'Trash out',
+      title: 'Trash',
       message:
-        'The weights you entered. A + means some trash wasn’t weighed. With no weights, items are counted.',
+        'It’s counted apart from finds. Weigh the day’s bag once. Until then, a + means some pieces weren’t weighed.',
     },
   },
   track: {
@@ -74,9 +69,16 @@ export const hunts = {
     showList: 'Show full list',
     showMap: 'Show map',
     viewSummary: 'View summary',
+    addFind: 'Add find',
     noEvents: 'No finds or flags on this hunt.',
   },
   replay: { play: 'Play replay', pause: 'Pause replay', position: 'Replay time' },
+  reopening: {
+    action: 'Resume hunt',
+    shortAction: 'Resume',
+    missingTrack: 'The trail isn’t on this phone yet. {{hint}}',
+    failed: 'Couldn’t resume the hunt. Try again.',
+  },
   unfinished: {
     title: 'This hunt isn’t over',
     message: 'End it on the map to get its summary and replay.',
@@ -98,10 +100,11 @@ export const hunts = {
   },
   deletion: {
     title: 'Delete this hunt?',
-    message_zero: 'Its trail, flags and notes are deleted for good.',
-    message_one: 'Its trail, flags and notes are deleted for good. Its find is kept in History.',
+    message_zero: 'Its trail, dug flags and notes are deleted for good.',
+    message_one:
+      'Its trail, dug flags and notes are deleted for good. Its find is kept in History.',
     message_other:
-      'Its trail, flags and notes are deleted for good. Its {{count}} finds are kept in History.',
+      'Its trail, dug flags and notes are deleted for good. Its {{count}} finds are kept in History.',
     done_zero: 'Hunt deleted',
     done_one: 'Hunt deleted. Its find was kept.',
     done_other: 'Hunt deleted. Its {{count}} finds were kept.',

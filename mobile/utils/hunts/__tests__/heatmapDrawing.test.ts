@@ -39,3 +39,9 @@ test('rotates a tall heatmap so that its northern cell is on the right', () => {
   expect(drawing).toMatchObject({ columnCount: 3, rowCount: 1, isRotated: true });
   expect(drawing.paths[1]).toBe('M2.25 0.25h.5v.5h-.5z');
 });
+
+test('projects a cell of a rotated heatmap to the center of its square', () => {
+  const drawing = buildHeatmapDrawing(buildGrid(1, 3, () => 1));
+
+  expect(drawing.projectCell({ column: 0, row: 0 })).toEqual({ x: 2.5, y: 0.5 });
+});

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildFindInput } from '../../../../test-utils/buildFindInput';
 import { insertHunt } from '../../../../test-utils/buildFinishedHunt';
 import { createTestApp, throwStorageError } from '../../../../test-utils/createTestApp';
 import { pressButton } from '../../../../test-utils/pressButton';
@@ -115,6 +116,42 @@ describe('editing', () => {
 
     expect(screen.getByRole('button', { name: 'Delete hunt' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Edit name and notes' })).toBeNull();
+  });
+});
+
+describe('finds and flags', () => {
+  async function renderHuntWithFind(overrides) {
+    const app = await createTestApp();
+    const hunt = await insertHunt(app, { bbox: [-1.393, 51.971, -1.392, 51.972] });
+    await app.account.findService.createFind(buildFindInput({ huntId: hunt.id, ...overrides }));
+    await app.account.flagService.createFlag(hunt.id, null);
+    const router = await renderApp(app, `/hunt/${hunt.id}`, {
+      ...EMPTY_MAP_TAB,
+      '(account)/log-find': () => null,
+    });
+    return { hunt, router };
+  }
+
+  test('frames the trail when a pin is far away', async () => {
+    await renderHuntWithFind({ lat: 53, lon: -2 });
+
+    const [, , , north] = screen.getByTestId('map').props.camera.bounds;
+    expect(north).toBeCloseTo(51.972, 3);
+  });
+
+  test('lists those without a position', async () => {
+    await renderHuntWithFind({ lat: null, lon: null, accuracyM: null });
+
+    expect(screen.getAllByRole('button', { name: /No position/ })).toHaveLength(2);
+  });
+
+  test('opens Log Find for this hunt', async () => {
+    const { hunt, router } = await renderHuntWithFind();
+
+    await pressButton('Add find');
+
+    expect(router.getPathname()).toBe('/log-find');
+    expect(router.getSearchParams().huntId).toBe(hunt.id);
   });
 });
 

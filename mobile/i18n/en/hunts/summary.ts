@@ -1,0 +1,45 @@
+export const summary = {
+  overline: 'Hunt complete · {{day}}',
+  close: 'Close summary',
+  activities: {
+    active: 'Active {{duration}}',
+    idle: 'Idle {{duration}}',
+    unrecorded: 'Not recorded {{duration}}',
+  },
+  efficiency: '{{area}} an hour',
+  rough: {
+    title: 'These figures are rough',
+    poorSignal:
+      'GPS was poor for much of this hunt, so distance and ground covered may be well off.',
+    gaps: 'Much of this hunt wasn’t recorded. Any ground you searched then is missing.',
+  },
+  categories: {
+    coin_one: '{{count}} coin',
+    coin_other: '{{count}} coins',
+    relic_one: '{{count}} relic',
+    relic_other: '{{count}} relics',
+    jewelry_one: '{{count}} piece of jewelry',
+    jewelry_other: '{{count}} pieces of jewelry',
+    button_one: '{{count}} button',
+    button_other: '{{count}} buttons',
+    token_one: '{{count}} token',
+    token_other: '{{count}} tokens',
+    other_one: '{{count}} other',
+    other_other: '{{count}} others',
+  },
+  openFlags: 'Flags to dig',
+  trash: {
+    title: 'Weigh the trash',
+    label: 'Bag of trash',
+    hint: 'Everything you carried off this hunt, including pieces you’ve already weighed.',
+  },
+  empty: {
+    title: 'Nothing in this hunt',
+    message: 'It has no ground covered, finds or flags, so it doesn’t count toward your progress.',
+    discard: 'Discard hunt',
+    dialogTitle: 'Discard this hunt?',
+    dialogMessage: 'It’s deleted for good, with any notes.',
+    confirm: 'Discard',
+  },
+  viewHunt: 'View hunt',
+} as const;
