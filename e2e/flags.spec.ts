@@ -13,7 +13,7 @@ test('flag: Go to leads to a flag, and a find closes it', async ({ preview, phon
   await pressFlag(phone);
 
   await goToFlag(phone, 1);
-  await phone.getByText('You’re at Flag 1').waitFor();
+  await phone.getByText('At Flag 1').waitFor();
   await phone.getByRole('button', { name: 'Log as find' }).click();
   await phone.getByRole('radio', { name: 'Coin' }).click();
   await phone.getByRole('button', { name: 'Save find' }).click();
@@ -79,7 +79,7 @@ test('trash takes one tap', async ({ preview, phone }) => {
 
   await phone.getByRole('button', { name: 'Trash', exact: true }).click();
 
-  await expect(phone.getByText('Trash logged · 1 this hunt')).toBeVisible();
+  await expect(phone.getByText('Trash logged · 1 so far')).toBeVisible();
   expect(await account.evaluate(({ stores }) => stores.find.getState().getAll())).toMatchObject([
     { category: 'trash', findNumber: null },
   ]);

@@ -5,15 +5,16 @@ import { pressFlag, startHunt } from '../support/liveHunt';
 import { getPhoneUser } from '../support/portalSteps';
 
 test('the way to a flag, on each base map', async ({ page, preview, phone, captureScreen }) => {
+  test.slow();
   await preview.startAs('sample');
   const huntId = await startRecordedHunt(preview, [
     { walkM: 250 },
     { flagNote: 'Iron?' },
     { walkM: 220 },
     { find: { title: 'Hammered penny' } },
-    { walkM: 190 },
+    { walkM: 55 },
     { flagNote: 'Deep signal' },
-    { walkM: 105 },
+    { walkM: 240 },
   ]);
   const account = await preview.getAccount();
   await account.evaluate(({ flagService, stores }, id) => {

@@ -28,7 +28,7 @@ async function renderArrival() {
 test('names the direction before there is a heading', async () => {
   await renderGuidance();
 
-  expect(screen.getByText('20 m north')).toBeOnTheScreen();
+  expect(screen.getByText('20 m N')).toBeOnTheScreen();
 });
 
 test('turns the arrow with the compass', async () => {
@@ -80,7 +80,7 @@ test.each(['Log as trash', 'Nothing there'])('asks again after "%s" is undone', 
 
   await pressButton('Undo');
 
-  expect(screen.getByText('You’re at Flag 1')).toBeOnTheScreen();
+  expect(screen.getByText('At Flag 1')).toBeOnTheScreen();
   expect(account.stores.find.getState().getAll()).toEqual([]);
 });
 

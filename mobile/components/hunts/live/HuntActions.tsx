@@ -45,7 +45,7 @@ export function HuntActions({ huntId }: { huntId: string }): ReactElement {
         icon={isNarrow ? undefined : 'other'}
         label={t('navigation.logFind')}
         onPress={openLogFind}
-        className="shrink grow-[2] px-2"
+        className="shrink grow px-2"
       />
     </>
   );

@@ -13,7 +13,7 @@ export const map = {
   scale: 'Map scale: {{length}}',
   trash: {
     action: 'Trash',
-    saved: 'Trash logged · {{itemCount}} this hunt',
+    saved: 'Trash logged · {{itemCount}} so far',
     layer: 'Trash',
     layerHint: 'See where you dug it',
   },
