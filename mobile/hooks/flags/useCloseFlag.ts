@@ -23,11 +23,13 @@ export function useCloseFlag(): (flag: Flag, outcome: QuickOutcome) => Promise<T
     },
   );
 
-  /** The trash joins the hunt in progress, or else the hunt that placed the flag. */
-  async function logTrash({ id, huntId, siteId, lat, lon, accuracyM }: Flag): Promise<string> {
+  /** The trash joins the hunt in progress. Without one, it takes the hunt and time of `flag`. */
+  async function logTrash(flag: Flag): Promise<string> {
+    const { huntId, createdAt, siteId, lat, lon, accuracyM } = flag;
     const currentHunt = recordingService.findHuntAt(clock.getNowMs());
-    const input = { huntId: currentHunt?.id ?? huntId, siteId, lat, lon, accuracyM };
-    return (await findService.logTrash(input, id)).id;
+    const origin = currentHunt ? { huntId: currentHunt.id } : { huntId, createdAt };
+    const trash = await findService.logTrash({ ...origin, siteId, lat, lon, accuracyM }, flag.id);
+    return trash.id;
   }
 
   return async (flag, outcome) => {

@@ -74,6 +74,21 @@ test('logs trash at the position of the flag', async () => {
   ]);
 });
 
+test('gives trash that is written up later the hunt and time of its flag', async () => {
+  const app = await createRecordingApp();
+  const { createdAt } = await app.account.flagService.createFlag(app.hunt.id, buildFix(app));
+  await app.recordingService.endHunt();
+  app.adapters.clock.advanceBy(3_600_000);
+  await renderLiveMap(app);
+  await pressButton('Flag marker 1');
+
+  await pressButton('Log as trash');
+
+  expect(app.account.stores.find.getState().getAll()).toMatchObject([
+    { huntId: app.hunt.id, createdAt },
+  ]);
+});
+
 test.each(['Log as trash', 'Nothing there'])('asks again after "%s" is undone', async (name) => {
   const { account } = await renderArrival();
   await pressButton(name);
