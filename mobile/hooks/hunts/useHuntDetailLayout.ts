@@ -12,11 +12,12 @@ interface HuntDetailLayout {
   panelTop: number;
 }
 
-export function useHuntDetailLayout(): HuntDetailLayout {
+export function useHuntDetailLayout(minPanelHeight = 0): HuntDetailLayout {
   const toolbarTop = useSafeAreaInsets().top + SPACING.sm;
+  const { height } = useSafeAreaFrame();
   return {
     toolbarTop,
     toolbarBottom: toolbarTop + TOOLBAR_HEIGHT,
-    panelTop: Math.round(useSafeAreaFrame().height * MAP_HEIGHT_RATIO),
+    panelTop: Math.min(Math.round(height * MAP_HEIGHT_RATIO), height - minPanelHeight),
   };
 }

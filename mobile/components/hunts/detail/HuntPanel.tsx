@@ -11,11 +11,12 @@ import { ToastDock } from '../../ui/ToastDock';
 interface HuntPanelProps {
   /** An expanded panel covers the map up to the toolbar. */
   isExpanded: boolean;
+  minHeight?: number;
   children: ReactNode;
 }
 
-export function HuntPanel({ isExpanded, children }: HuntPanelProps): ReactElement {
-  const { toolbarBottom, panelTop } = useHuntDetailLayout();
+export function HuntPanel({ isExpanded, minHeight, children }: HuntPanelProps): ReactElement {
+  const { toolbarBottom, panelTop } = useHuntDetailLayout(minHeight);
   const top = isExpanded ? toolbarBottom + SPACING.md : panelTop;
   const animatedStyle = useAnimatedStyle(() => ({ top: withTiming(top) }));
 

@@ -5,8 +5,10 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { useComplianceInputs } from '../../../hooks/compliance/useComplianceInputs';
 import { useDockedScrollProps } from '../../../hooks/useToastDock';
-import { EventRow } from '../../hunts/EventRow';
+import { getFindReport } from '../../../services/compliance/complianceResult';
+import { CompactFindRow } from '../../history/FindListRows';
 import { SectionHeading } from '../../ui/SectionHeading';
 
 interface SiteFindListProps {
@@ -19,6 +21,7 @@ interface SiteFindListProps {
 export function SiteFindList({ finds, children }: SiteFindListProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const complianceInputs = useComplianceInputs();
   const scrollProps = useDockedScrollProps({ paddingHorizontal: SPACING.lg });
   const listedFinds = useMemo(
     () =>
@@ -35,9 +38,11 @@ export function SiteFindList({ finds, children }: SiteFindListProps): ReactEleme
       {...scrollProps}
       data={listedFinds}
       renderItem={({ item }) => (
-        <View className="pb-2">
-          <EventRow event={item} onPress={() => router.push(`/find/${item.id}`)} />
-        </View>
+        <CompactFindRow
+          find={item}
+          getReport={(find) => getFindReport(find, complianceInputs)}
+          onPress={(findId) => router.push(`/find/${findId}`)}
+        />
       )}
       ListHeaderComponent={
         <View className="gap-3 pb-2 pt-1">

@@ -12,6 +12,8 @@ import { buildMapMarkers } from '../../../utils/map/mapMarkers';
 import { FieldMap } from '../../map/FieldMap';
 import { StatusBarScrim } from '../../map/StatusBarScrim';
 
+/** Fits the heading, the coverage, the totals and the footer on a short screen. */
+export const MIN_PANEL_HEIGHT = 284;
 /** The map continues behind the panel's rounded corners. */
 const PANEL_OVERLAP = RADII.card;
 
@@ -25,7 +27,7 @@ interface SiteMapProps {
 export function SiteMap({ summary, bounds, ...markerProps }: SiteMapProps): ReactElement {
   const { site, visits, finds, openFlags } = summary;
   const { baseStyle } = useMapSettings();
-  const { toolbarBottom, panelTop } = useHuntDetailLayout();
+  const { toolbarBottom, panelTop } = useHuntDetailLayout(MIN_PANEL_HEIGHT);
   const { queryArea, trackViewport } = useQueryArea();
   const boundarySources = useSiteBoundarySources(site.id);
   const fillSources = useSearchedGroundSources(queryArea, visits);

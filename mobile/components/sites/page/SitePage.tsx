@@ -18,7 +18,7 @@ import { SiteCoverage } from './SiteCoverage';
 import { SiteDetails } from './SiteDetails';
 import { SiteFindList } from './SiteFindList';
 import { SiteHeading } from './SiteHeading';
-import { SiteMap } from './SiteMap';
+import { MIN_PANEL_HEIGHT, SiteMap } from './SiteMap';
 import { SiteToolbar } from './SiteToolbar';
 import { SiteTotals } from './SiteTotals';
 import { SiteVisits } from './SiteVisits';
@@ -50,7 +50,7 @@ export function SitePage({ summary, mergedSite }: SitePageProps): ReactElement {
           />
         )}
         <SiteToolbar site={site} hasMap={bounds !== null} onDraw={() => setIsDrawing(true)} />
-        <HuntPanel isExpanded={isExpanded || !bounds}>
+        <HuntPanel isExpanded={isExpanded || !bounds} minHeight={MIN_PANEL_HEIGHT}>
           <SiteFindList finds={finds}>
             <SiteHeading site={site}>
               {bounds && <PanelToggle isExpanded={isExpanded} onChange={setIsExpanded} />}
