@@ -13,29 +13,33 @@ interface CompletionFlow {
   stepCount: number;
   savedCount: number;
   remainingCount: number;
+  /** Passes over the finds that have been deleted. */
   showNextFind: () => void;
 }
 
-/** Steps through the quick finds that exist on mount, so that an arrival never replaces the form. */
+/**
+ * Steps through the quick finds that exist on mount. Neither an arrival nor an undo from the watch
+ * replaces the open form.
+ */
 export function useCompletionFlow(huntId?: string): CompletionFlow {
   const { stores } = useAccount();
-  const [findIds] = useState(() =>
-    selectQuickFinds(stores.find.getState().getAll(), huntId).map(({ id }) => id),
-  );
+  const [initialFinds] = useState(() => selectQuickFinds(stores.find.getState().getAll(), huntId));
   const finds = useStore(
     stores.find,
-    useShallow((records) => findIds.map(records.getById)),
+    useShallow(({ getById }) => initialFinds.map(({ id }) => getById(id))),
   );
-  const [firstOpenIndex, setFirstOpenIndex] = useState(0);
-  // A find that is deleted, here or by an undo on the watch, is skipped.
-  const stepIndex = finds.findIndex((find, index) => index >= firstOpenIndex && find !== undefined);
+  const remainingCount = useStore(
+    stores.find,
+    ({ getAll }) => selectQuickFinds(getAll(), huntId).length,
+  );
+  const [stepIndex, setStepIndex] = useState(0);
 
   return {
-    find: finds[stepIndex],
+    find: finds[stepIndex] ?? initialFinds[stepIndex],
     stepNumber: stepIndex + 1,
-    stepCount: findIds.length,
+    stepCount: initialFinds.length,
     savedCount: finds.filter((find) => find?.needsCompletion === false).length,
-    remainingCount: finds.filter((find) => find?.needsCompletion).length,
-    showNextFind: () => setFirstOpenIndex(stepIndex + 1),
+    remainingCount,
+    showNextFind: () => setStepIndex(finds.findIndex((find, index) => index > stepIndex && find)),
   };
 }

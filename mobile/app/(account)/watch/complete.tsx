@@ -4,13 +4,25 @@ import type { ReactElement } from 'react';
 import { CompletionResult } from '../../../components/watch/triage/CompletionResult';
 import { CompletionStep } from '../../../components/watch/triage/CompletionStep';
 import { DiscardItemDialog } from '../../../components/watch/triage/DiscardItemDialog';
+import { useConfirmDialog } from '../../../hooks/useConfirmDialog';
+import { useAccount } from '../../../hooks/useServices';
 import { useCompletionFlow } from '../../../hooks/watch/useCompletionFlow';
-import { useDiscardItemDialog } from '../../../hooks/watch/useWatchItems';
+import type { WatchRecord } from '../../../services/watch/watchItems';
+
+type DiscardRequest = WatchRecord & { discardDraft: () => Promise<void> };
 
 export default function CompleteWatchFindsScreen(): ReactElement {
   const { huntId } = useLocalSearchParams<{ huntId?: string }>();
   const { find, ...flow } = useCompletionFlow(huntId);
-  const discardDialog = useDiscardItemDialog();
+  const { watchItemService } = useAccount();
+  const discardDialog = useConfirmDialog<DiscardRequest>({
+    operation: 'discardWatchItem',
+    async onConfirm({ discardDraft, ...item }) {
+      await watchItemService.discardItem(item);
+      await discardDraft();
+      flow.showNextFind();
+    },
+  });
 
   return (
     <>
@@ -20,7 +32,9 @@ export default function CompleteWatchFindsScreen(): ReactElement {
           stepNumber={flow.stepNumber}
           stepCount={flow.stepCount}
           onNext={flow.showNextFind}
-          onDiscard={() => discardDialog.openDialog({ ...find, type: 'find' })}
+          onDiscard={(discardDraft) =>
+            discardDialog.openDialog({ ...find, type: 'find', discardDraft })
+          }
         />
       ) : (
         <CompletionResult savedCount={flow.savedCount} remainingCount={flow.remainingCount} />

@@ -22,7 +22,8 @@ interface CompletionStepProps {
   stepCount: number;
   /** Called after a save or a skip. */
   onNext: () => void;
-  onDiscard: () => void;
+  /** Call `discardDraft` once the find is deleted, as a draft outlives its find. */
+  onDiscard: (discardDraft: () => Promise<void>) => void;
 }
 
 export function CompletionStep({
@@ -55,12 +56,18 @@ export function CompletionStep({
   return (
     <FindForm
       source={{ type: 'find', id: find.id }}
-      renderHeader={() => (
+      renderHeader={({ discardDraft }) => (
         <>
           <ScreenHeader
             leading="close"
             title={title}
-            trailing={<IconButton icon="trash-outline" label={discardLabel} onPress={onDiscard} />}
+            trailing={
+              <IconButton
+                icon="trash-outline"
+                label={discardLabel}
+                onPress={() => onDiscard(discardDraft)}
+              />
+            }
           />
           <View className="px-4 pb-3">
             <ProgressBar

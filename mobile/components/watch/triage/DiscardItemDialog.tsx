@@ -7,7 +7,7 @@ import { formatWatchItemText } from '../../../utils/watch/watchItemText';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 
 interface DiscardItemDialogProps {
-  dialog: ConfirmDialogState<WatchRecord>;
+  dialog: Omit<ConfirmDialogState<WatchRecord>, 'openDialog'>;
 }
 
 export function DiscardItemDialog({ dialog }: DiscardItemDialogProps): ReactElement | null {
