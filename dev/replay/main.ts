@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 
 import { EMPTY_TRACK_FIGURES } from '@furrow/core';
 
+import '../raiseListenerLimit';
 import { replayFixes } from './headlessHunt';
 import { parseRecording } from './parseRecording';
 
