@@ -17,7 +17,7 @@ async function insertFind(context: DraftContext, draft: FindDraft): Promise<Find
   // The hunt can have been deleted since the form opened.
   if (input.huntId && !stores.hunt.getState().getById(input.huntId)) input.huntId = null;
   const { findspot, originChanges } = draft.content;
-  if (findspot && originChanges.siteId === undefined) {
+  if (!input.huntId && findspot && originChanges.siteId === undefined) {
     input.siteId ??= createSiteService(context).findSiteAt(findspot)?.id;
   }
   if (!isTrash(input))

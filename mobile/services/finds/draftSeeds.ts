@@ -26,9 +26,14 @@ export interface DraftSeed {
 
 type SeedContext = AccountContext & { recordingService: RecordingService };
 
-function buildCurrentSeed({ adapters, recordingService }: SeedContext): DraftSeed {
+function buildCurrentSeed({ adapters, recordingService, stores }: SeedContext): DraftSeed {
   const nowMs = adapters.clock.getNowMs();
-  const hunt = recordingService.findHuntAt(nowMs);
+  const { huntId, status } = recordingService.store.getState();
+  // `findHuntAt` reads every hunt, and a recording hunt always spans the present.
+  const hunt =
+    huntId && status === 'recording'
+      ? stores.hunt.getState().getById(huntId)
+      : recordingService.findHuntAt(nowMs);
   return {
     origin: {
       createdAt: formatTimestamp(nowMs),

@@ -62,12 +62,13 @@ export function parseSearchTerms(query: string): SearchTerm[] {
   );
   return words.map((word, index) => {
     const wordStart = UNSPACED_SCRIPT_PATTERN.test(word) ? '' : ' ';
-    const prefixes = [...new Set([word, digraphWords[index] ?? word])].map(
-      (prefix) => wordStart + prefix,
-    );
+    const prefix = wordStart + word;
+    const digraphPrefix = wordStart + (digraphWords[index] ?? word);
     return {
       word,
-      isInText: (searchText) => prefixes.some((prefix) => searchText.includes(prefix)),
+      isInText: (searchText) =>
+        searchText.includes(prefix) ||
+        (digraphPrefix !== prefix && searchText.includes(digraphPrefix)),
     };
   });
 }

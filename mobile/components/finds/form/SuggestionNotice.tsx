@@ -21,13 +21,14 @@ export function SuggestionNotice({
   const { t } = useTranslation();
   const getUtcOffset = useFindUtcOffset(draft);
   const atMs = Date.parse(origin.createdAt);
-  const dateTime = formatLocalTime(atMs, getUtcOffset(atMs), 'dateTime');
+  const date = formatLocalTime(atMs, getUtcOffset(atMs), 'date');
+  const time = formatLocalTime(atMs, getUtcOffset(atMs), 'time');
 
   return (
     <Notice
       tone="info"
       icon={kind === 'trailPosition' ? 'footsteps-outline' : 'time-outline'}
-      message={t(`finds.form.suggestions.${kind}.message`, { dateTime })}
+      message={t(`finds.form.suggestions.${kind}.message`, { date, time })}
       action={{ label: t(`finds.form.suggestions.${kind}.action`), onPress: onApply }}
     />
   );

@@ -78,16 +78,19 @@ export const form = {
   },
   suggestions: {
     photoOnTrail: {
-      message: 'That photo was taken on your trail, {{dateTime}}.',
+      message: 'That photo was taken on your trail, on {{date}} at {{time}}.',
       action: 'Use that time and place',
     },
     photoWithPosition: {
-      message: 'That photo was taken {{dateTime}}, and has its own position.',
+      message: 'That photo was taken on {{date}} at {{time}}, and has its own position.',
       action: 'Use that time and place',
     },
-    photoTime: { message: 'That photo was taken {{dateTime}}.', action: 'Use that time' },
+    photoTime: {
+      message: 'That photo was taken on {{date}} at {{time}}.',
+      action: 'Use that time',
+    },
     trailPosition: {
-      message: 'Your trail shows where you were on {{dateTime}}.',
+      message: 'Your trail shows where you were on {{date}} at {{time}}.',
       action: 'Put the pin there',
     },
   },

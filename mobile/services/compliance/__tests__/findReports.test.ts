@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { createAppWithRules, SILVER_HOOK } from '../../../test-utils/complianceRules';
+import { exportAndOpen } from '../../../test-utils/exportedArchive';
 import { getFinds } from '../../../test-utils/findDrafts';
 
 function createFind({ account }, fields) {
@@ -69,6 +70,17 @@ describe('getReport', () => {
 });
 
 describe('a change of region', () => {
+  test('leaves the exported result of an earlier find unchanged', async () => {
+    const app = await createAppWithRules();
+    await createFind(app, { ...SILVER_HOOK, estAge: '1700' });
+
+    await app.account.complianceService.setCurrentRegion('norway');
+
+    expect(await (await exportAndOpen(app)).readCsv()).toMatchObject([
+      { region: 'england-wales', possibly_reportable: 'yes', report_status: 'to_report' },
+    ]);
+  });
+
   test.each(['england-wales', null])(
     'keeps the result of a coin logged with the region %s',
     async (region) => {
