@@ -3,7 +3,7 @@ import {
   hasPosition,
   MS_PER_MINUTE,
   type Departure,
-  type FixEntry,
+  type AccurateFix,
 } from '@furrow/core';
 
 import { isNearBounds } from './huntBounds';
@@ -15,11 +15,11 @@ const SHORT_STEP_MS = 5000;
 
 export type RangeEdge = keyof TimeRange;
 
-export function getStepMs({ startMs, endMs }: TimeRange): number {
+function getStepMs({ startMs, endMs }: TimeRange): number {
   return endMs - startMs < SHORT_HUNT_MS ? SHORT_STEP_MS : MS_PER_MINUTE;
 }
 
-export function isWithinRange({ startMs, endMs }: TimeRange, atMs: number): boolean {
+function isWithinRange({ startMs, endMs }: TimeRange, atMs: number): boolean {
   return atMs >= startMs && atMs <= endMs;
 }
 
@@ -59,14 +59,14 @@ export function selectDeparture(
   });
 }
 
-export function selectKeptFixes(fixes: readonly FixEntry[], range: TimeRange): FixEntry[] {
+export function selectKeptFixes(fixes: readonly AccurateFix[], range: TimeRange): AccurateFix[] {
   return fixes.filter(({ recordedAtMs }) => isWithinRange(range, recordedAtMs));
 }
 
 /** The events whose pin would reveal the erased trail: logged outside `range`, away from the rest. */
 export function selectEventsOnErasedTrail(
   events: readonly HuntEvent[],
-  fixes: readonly FixEntry[],
+  fixes: readonly AccurateFix[],
   range: TimeRange,
 ): HuntEvent[] {
   const keptBounds = computeBoundingBox(selectKeptFixes(fixes, range));

@@ -1,4 +1,4 @@
-import { toCoordinates, type FixEntry, type TrackPoint } from '@furrow/core';
+import { toCoordinates, type AccurateFix, type TrackPoint } from '@furrow/core';
 import { COLORS } from '@furrow/theme';
 
 import type { GeoJsonMapSource } from '../../adapters/map/mapSource';
@@ -7,7 +7,7 @@ import { buildTrailSource } from '../map/trailSources';
 import type { TimeRange } from './huntFigures';
 import { sliceTrail } from './huntReplay';
 
-function buildErasedSource(lines: readonly FixEntry[][]): GeoJsonMapSource {
+function buildErasedSource(lines: readonly AccurateFix[][]): GeoJsonMapSource {
   const lineLayer = { slot: 'trailBand', type: 'line', layout: { 'line-cap': 'round' } } as const;
   // A dash array is in line widths, so both layers repeat every 7.5 points.
   return {
@@ -34,7 +34,7 @@ function buildErasedSource(lines: readonly FixEntry[][]): GeoJsonMapSource {
   };
 }
 
-function buildCutSource(cutFixes: readonly FixEntry[]): GeoJsonMapSource {
+function buildCutSource(cutFixes: readonly AccurateFix[]): GeoJsonMapSource {
   const paint = {
     'circle-color': COLORS.primary,
     'circle-radius': 7,
@@ -52,7 +52,7 @@ function buildCutSource(cutFixes: readonly FixEntry[]): GeoJsonMapSource {
 /** The trail within `range`, a dotted line through the other fixes, and a dot where they meet. */
 export function buildTrimSources(
   segments: readonly TrackPoint[][],
-  fixes: readonly FixEntry[],
+  fixes: readonly AccurateFix[],
   range: TimeRange,
 ): GeoJsonMapSource[] {
   const earlierCount = fixes.filter(({ recordedAtMs }) => recordedAtMs < range.startMs).length;

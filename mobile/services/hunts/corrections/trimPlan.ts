@@ -5,9 +5,10 @@ import {
   mapChunks,
   sortEntries,
   type Departure,
-  type FixEntry,
+  type AccurateFix,
   type Track,
   type TrackAnalysis,
+  type TrackEntry,
   type TrackPoint,
   type YieldToUi,
 } from '@furrow/core';
@@ -26,8 +27,8 @@ export interface TrimPlan {
   activityLevels: number[];
   /** The trail, thinned. */
   segments: TrackPoint[][];
-  /** The fixes in time order, thinned. Unlike `segments`, they include drives. */
-  fixes: FixEntry[];
+  /** The user's route in time order, thinned. Unlike `segments`, it includes stops and drives. */
+  fixes: AccurateFix[];
 }
 
 /** Keeps every `stride`th item and the last one. */
@@ -59,7 +60,29 @@ async function sumWalkedDistances(
   return distancesM;
 }
 
-function findTravelBars(track: Track, fixes: readonly FixEntry[]): Set<number> {
+/**
+ * The analyzed points, which omit GPS jumps and a phone that was left behind, and the raw fixes of
+ * the times that have no such points.
+ */
+function buildRoute(
+  sortedEntries: readonly TrackEntry[],
+  { points, timeline }: TrackAnalysis,
+  stride: number,
+): AccurateFix[] {
+  const gaps = [
+    { startMs: -Infinity, endMs: timeline[0]?.startMs ?? Infinity },
+    ...timeline.filter(({ activity }) => activity === 'unrecorded'),
+    { startMs: timeline.at(-1)?.endMs ?? Infinity, endMs: Infinity },
+  ];
+  const gapFixes = thinItems(sortedEntries.filter(isFixEntry), stride).filter(({ recordedAtMs }) =>
+    gaps.some(({ startMs, endMs }) => recordedAtMs > startMs && recordedAtMs < endMs),
+  );
+  return [...thinItems(points, stride), ...gapFixes].sort(
+    (first, second) => first.recordedAtMs - second.recordedAtMs,
+  );
+}
+
+function findTravelBars(track: Track, fixes: readonly AccurateFix[]): Set<number> {
   const travelFixes = fixes.filter((fix, index) => {
     const previous = fixes[index - 1] ?? fix;
     return !isWalkingSpeed(getDistanceM(previous, fix), fix.recordedAtMs - previous.recordedAtMs);
@@ -69,14 +92,15 @@ function findTravelBars(track: Track, fixes: readonly FixEntry[]): Set<number> {
 
 export async function buildTrimPlan(
   track: Track,
-  { departures, segments }: TrackAnalysis,
+  analysis: TrackAnalysis,
   yieldToUi: YieldToUi,
 ): Promise<TrimPlan> {
+  const { departures, segments } = analysis;
   const distancesM = await sumWalkedDistances(track, segments, yieldToUi);
   await yieldToUi();
   const entries = sortEntries(track.entries);
   const stride = Math.ceil(entries.length / MAX_DRAWN_POINT_COUNT);
-  const fixes = thinItems(entries.filter(isFixEntry), stride);
+  const fixes = buildRoute(entries, analysis, stride);
   const travelBars = findTravelBars(track, fixes);
   const maxDistanceM = Math.max(...distancesM, 1);
 

@@ -1,6 +1,7 @@
 import { decodeSimplifiedTrack, getDurationSeconds } from '@furrow/core';
 import { describe, expect, test } from 'vitest';
 
+import { recordFixBatch } from '../../../../../dev/replay/headlessHunt';
 import { buildFindInput } from '../../../../test-utils/buildFindInput';
 import { createTestApp, TEST_START_MS } from '../../../../test-utils/createTestApp';
 import { exportAndOpen } from '../../../../test-utils/exportedArchive';
@@ -10,7 +11,12 @@ import {
   HOME_POSITION,
   recordForgottenHunt,
 } from '../../../../test-utils/forgottenHunt';
-import { createRecordingApp, walkNorth } from '../../../../test-utils/walking';
+import {
+  buildWalkFixes,
+  createRecordingApp,
+  FIELD_ORIGIN,
+  walkNorth,
+} from '../../../../test-utils/walking';
 import { createMeasureFormatters } from '../../../../utils/measureFormatters';
 import { buildSummaryMessage } from '../../../../utils/permissions/shareMessages';
 
@@ -107,6 +113,25 @@ test('tells walking, driving and resting apart in the activity levels', async ()
     1,
     0,
   ]);
+});
+
+test('leaves a phone that stayed in the car out of the route', async () => {
+  const app = await createRecordingApp();
+  const watchFixes = buildWalkFixes(app, { northM: 300, distanceM: 120 });
+  await recordFixBatch(
+    app.adapters,
+    app.recordingService,
+    watchFixes.map((fix) => ({ ...fix, ...FIELD_ORIGIN })),
+  );
+  await app.recordingService.addWatchEntries(
+    app.hunt.id,
+    watchFixes.map((fix) => ({ ...fix, type: 'watchFix' })),
+  );
+  await app.recordingService.endHunt();
+
+  const { fixes } = await app.account.huntCorrectionService.loadTrimPlan(app.hunt.id);
+
+  expect(getSouthernmostLat(fixes)).toBeGreaterThan(FIELD_ORIGIN.lat);
 });
 
 test('keeps a find of the erased part in the hunt, without the position that was to be erased', async () => {
