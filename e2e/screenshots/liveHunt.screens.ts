@@ -106,7 +106,7 @@ test('reminders and GPS faults', async ({ preview, phone, captureScreen }) => {
   await replayFixes(60, 15, (seconds) => ({ eastM: 0, northM: seconds / 2 }));
   await captureScreen('map-gps-poor');
 
-  await replayFixes(40, 5, (seconds) => ({ eastM: 60 + 60 * (seconds % 3), northM: 10 * seconds }));
+  await replayFixes(40, 5, (seconds) => ({ eastM: 60 * (seconds % 3), northM: 30 + 10 * seconds }));
   await captureScreen('map-gps-jumping');
 
   await replayFixes(80, 5, (seconds) => ({ eastM: 15 * Math.max(0, seconds - 20), northM: 30 }));

@@ -35,10 +35,12 @@ export function createFixTracker(clock: Clock, store: LocationStore): FixTracker
     const newestFix = getNewestFix(history);
     if (!newestFix || fix.recordedAtMs > newestFix.recordedAtMs) {
       history = addFixToHistory(history, fix);
-    } else if (!isSameFix(fix, newestFix)) {
-      // Speeds cannot be compared unless `recordedAtMs` increases.
-      history = addFixToHistory(EMPTY_FIX_HISTORY, fix);
+      return;
     }
+    // Neither case has a speed to check, so `history` starts again.
+    const isClockSetBack = fix.recordedAtMs < newestFix.recordedAtMs;
+    const isRevisedFix = !history.isJumping && !isSameFix(fix, newestFix);
+    if (isClockSetBack || isRevisedFix) history = addFixToHistory(EMPTY_FIX_HISTORY, fix);
   }
 
   return {
