@@ -3,7 +3,8 @@ import { getHunts } from './support/huntRecords';
 import { endHunt, pressFlag, readFigure, startHunt } from './support/liveHunt';
 
 test.beforeEach(async ({ preview, phone }) => {
-  await preview.startAs('new');
+  // A watch with GPS would keep recording while the phone cannot.
+  await preview.startAs('new', { watchGps: 'noSignal' });
   await startHunt(phone);
 });
 

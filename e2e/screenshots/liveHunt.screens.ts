@@ -41,7 +41,7 @@ test('live hunt', async ({ preview, phone, captureScreen }) => {
 });
 
 test('recording problems', async ({ preview, phone, captureScreen }) => {
-  await preview.startAs('new');
+  await preview.startAs('new', { watchGps: 'noSignal' });
   await captureScreen('map-new-user');
   await startHunt(phone, 'The far side of Church Piece, below the old orchard');
   await preview.walkMeters(140);
@@ -90,7 +90,7 @@ test('reminders and GPS faults', async ({ preview, phone, captureScreen }) => {
     await preview.advanceClock(durationSeconds * 1000);
   }
 
-  await preview.startAs('new');
+  await preview.startAs('new', { watchGps: 'noSignal' });
   await startHunt(phone);
   await phone.getByRole('button', { name: 'End hunt' }).click();
   await captureScreen('map-end-empty');

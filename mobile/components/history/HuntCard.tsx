@@ -1,4 +1,4 @@
-import { countFinds, getDominantCategory, type Hunt } from '@furrow/core';
+import { countFinds, getDominantCategory, getDurationSeconds, type Hunt } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHuntRecords } from '../../hooks/useRecords';
-import { getDurationSeconds } from '../../utils/hunts/huntFigures';
 import { getHuntTitle } from '../../utils/hunts/huntTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatDuration, formatLocalTime } from '../../utils/timeFormatters';

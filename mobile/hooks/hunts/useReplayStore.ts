@@ -1,9 +1,8 @@
-import type { Hunt } from '@furrow/core';
+import { getDurationSeconds, type Hunt } from '@furrow/core';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { createReplayStore, type ReplayStore } from '../../store/replayStore';
-import { getDurationSeconds } from '../../utils/hunts/huntFigures';
 
 const FRAME_INTERVAL_MS = 50;
 const PLAYBACK_SPEED = 240;

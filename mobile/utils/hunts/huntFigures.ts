@@ -1,7 +1,5 @@
 import { getDurationParts, SECONDS_PER_HOUR, type Hunt, type TrackAnalysis } from '@furrow/core';
 
-export { getDurationSeconds } from '@furrow/core';
-
 /** The share of a hunt's duration from which poor or missing GPS makes its figures rough. */
 const MIN_ROUGH_FRACTION = 0.25;
 /** Below this `activeSeconds`, an hourly rate is dominated by GPS noise. */

@@ -4,6 +4,7 @@ import {
   type Find,
   type Hunt,
   type Permission,
+  getDurationSeconds,
 } from '@furrow/core';
 
 import type { ShareMessage } from '../../adapters/shareSheet/shareSheet';
@@ -12,7 +13,6 @@ import {
   getLandownerRecipient,
   type Recipient,
 } from '../../services/permissions/sharing/recipients';
-import { getDurationSeconds } from '../hunts/huntFigures';
 import type { MeasureFormatters } from '../measureFormatters';
 import { formatDuration, formatLocalTime } from '../timeFormatters';
 import { formatPeriod } from './permissionTexts';
