@@ -12,7 +12,11 @@ module.exports = {
   rules: { cycles: 'error' },
   workspaces: {
     core: { entry: [TEST_FILES] },
-    mobile: { entry: [TEST_FILES, '*.config.js', 'plugins/*.js'] },
+    mobile: {
+      entry: [TEST_FILES, '*.config.js', 'plugins/*.js'],
+      // Jest mocks these dependencies of core and expo.
+      ignoreDependencies: ['@exodus/bytes', 'expo-modules-core'],
+    },
     wear: { entry: [TEST_FILES, 'plugins/*.js'] },
     server: {
       entry: [TEST_FILES, 'main.ts'],

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** Measured between the two releases. Longer than the platforms' 300 ms, to allow for gloves. */
-export const DOUBLE_TAP_INTERVAL_MS = 500;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 /** In points along each axis. Less than the 48 between the centers of adjacent controls. */
 export const DOUBLE_TAP_SLOP = 32;
 
