@@ -1,10 +1,11 @@
 import { HUNT_SPAN_TOLERANCE_MS, type Find, type Flag, type Hunt } from '@furrow/core';
 
 import type { RecordingState } from '../../../store/recordingStore';
+import { readTrackEntries } from '../../hunts/trackFiles';
 import type { Account } from '../../openAccount';
 import type { RecordEdit } from '../../storage/recordEdits';
 import type { HuntReport } from './huntReports';
-import { getEndMs, getStoppedAtMs } from './localHunts';
+import { getEndMs, getLiveHunt, getStoppedAtMs } from './localHunts';
 
 type HuntItem = (Find | Flag) & { entity: 'find' | 'flag' };
 
@@ -22,12 +23,20 @@ export function buildMoveEdit({ entity, id }: HuntItem, hunt: Hunt | null): Reco
   return { type: 'update', entity, id, changes };
 }
 
+async function isResumedAfter(account: Account, hunt: Hunt, atMs: number): Promise<boolean> {
+  const entries = (await readTrackEntries(account, hunt)) ?? [];
+  return entries.some(({ type, recordedAtMs }) => type === 'resume' && recordedAtMs > atMs);
+}
+
 /** Ends the live hunt at `atMs`, or shortens a finished one. Later fixes are erased. */
 export async function applyWatchEnd(account: Account, hunt: Hunt, atMs: number): Promise<void> {
   const { huntMergeLog, recordingService, repository } = account;
+  const isResumedOnOtherPhone = hunt.endedAt === null && hunt.id !== getLiveHunt(account)?.id;
+  if (isResumedOnOtherPhone) return;
+
   const { latestStartMs, minEndMs } = huntMergeLog.getState(hunt.id);
-  if (atMs < latestStartMs) {
-    // Only the earlier of two joined hunts has ended.
+  if (atMs < latestStartMs || (await isResumedAfter(account, hunt, atMs))) {
+    // Only the earlier part of a joined or resumed hunt has ended.
     await recordingService.addWatchEntries(hunt.id, [{ type: 'pause', recordedAtMs: atMs }]);
     return;
   }
