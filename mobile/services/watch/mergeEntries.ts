@@ -1,4 +1,6 @@
 import {
+  getSpanDistanceMs,
+  isWatchItem,
   routeWatchMessage,
   type WatchAcknowledgement,
   type WatchInboxEntry,
@@ -57,6 +59,14 @@ async function mergeHunts(
   return { arrivals, failedHuntIds };
 }
 
+/** False for a message that can be merged while the hunt's track file is on another phone. */
+function dependsOnHuntMerge({ huntMergeLog }: Account, message: WatchMessage): boolean {
+  if (!isWatchItem(message)) return message.type !== 'undo';
+  const hunt = message.huntId ? huntMergeLog.resolveHunt(message.huntId) : null;
+  const needsTrackPosition = message.lat === null && message.isPhoneInRange !== false;
+  return !hunt || getSpanDistanceMs(hunt, message.at) > 0 || needsTrackPosition;
+}
+
 /** Hunts come first, so that an item finds its hunt. A failure is logged, and blocks no other hunt. */
 export async function mergeEntries(
   account: Account,
@@ -75,11 +85,16 @@ export async function mergeEntries(
     return {};
   }
 
+  function isBlocked(message: WatchMessage): boolean {
+    const hasHuntFailed = 'huntId' in message && failedHuntIds.has(message.huntId);
+    return hasHuntFailed && dependsOnHuntMerge(account, message);
+  }
+
   const batch: MergedBatch = { mergedKeys: [], acknowledgements: [], arrivals };
   for (const entry of entries) {
     if (account.closeSignal.aborted) break;
+    if (entry.action === 'merge' && isBlocked(entry.message)) continue;
     const message = entry.action === 'quarantine' ? entry : entry.message;
-    if ('huntId' in message && failedHuntIds.has(message.huntId)) continue;
     try {
       const { arrival, ...answer } = await mergeEntry(entry);
       batch.mergedKeys.push(entry.key);

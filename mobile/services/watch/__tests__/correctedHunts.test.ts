@@ -1,7 +1,13 @@
-import { describe, expect, test } from 'vitest';
+import { getTrackKey } from '@furrow/core';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createHuntingDevices } from '../../../test-utils/linkedDevices';
-import { getQueuedMessages, runOnWatch, walkWithWatch } from '../../../test-utils/watchHunts';
+import {
+  deliverOneByOne,
+  getQueuedMessages,
+  runOnWatch,
+  walkWithWatch,
+} from '../../../test-utils/watchHunts';
 
 describe('a late end from the watch', () => {
   async function endOnBothDevicesApart() {
@@ -42,4 +48,25 @@ describe('a late end from the watch', () => {
 
     expect(recordingService.store.getState()).toMatchObject({ huntId, status: 'recording' });
   });
+});
+
+test('saves a late find, and keeps its fixes queued, while another phone has the track file', async () => {
+  const devices = await createHuntingDevices();
+  await devices.setLinkStatus('outOfRange');
+  await devices.logItem('find');
+  await walkWithWatch(devices, { distanceM: 40 });
+  await runOnWatch(devices, 'endHunt');
+  await devices.endHunt();
+  const { repository, syncService } = devices.account;
+  const trackKey = getTrackKey(crypto.randomUUID());
+  await repository.updateRecord('hunt', devices.hunt.id, { trackKey });
+  vi.spyOn(syncService, 'fetchMedia').mockResolvedValue('notUploaded');
+  const messages = getQueuedMessages(devices);
+  devices.watchProcess.kill();
+  await devices.setLinkStatus('linked');
+
+  await deliverOneByOne(devices, messages.reverse());
+
+  expect(devices.getRecords('find')).toMatchObject([{ huntId: devices.hunt.id }]);
+  expect(devices.services.watchService.linkStore.getState().hasUnsavedItems).toBe(true);
 });
