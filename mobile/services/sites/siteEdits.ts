@@ -84,6 +84,21 @@ export function buildMergeEdits(
 }
 
 /** A find or flag that the user assigned to another site than the hunt's stays there. */
+export function buildItemSiteEdits(
+  stores: ReadonlyRecordStores,
+  hunt: Hunt,
+  siteId: string | null,
+): RecordEdit[] {
+  const { resolveSite } = readSiteIndex(stores);
+  return (['find', 'flag'] as const).flatMap((entity) =>
+    stores[entity]
+      .getState()
+      .getByHuntId(hunt.id)
+      .filter((item) => [resolveSite(hunt.siteId), null].includes(resolveSite(item.siteId)))
+      .map(({ id }): RecordEdit => ({ type: 'update', entity, id, changes: { siteId } })),
+  );
+}
+
 export function buildHuntMoveEdits(
   stores: ReadonlyRecordStores,
   hunt: Hunt,
@@ -94,13 +109,7 @@ export function buildHuntMoveEdits(
   if (previousSite?.id === site?.id) return [];
 
   const siteId = site?.id ?? null;
-  const itemEdits = (['find', 'flag'] as const).flatMap((entity) =>
-    stores[entity]
-      .getState()
-      .getByHuntId(hunt.id)
-      .filter((item) => [previousSite, null].includes(resolveSite(item.siteId)))
-      .map(({ id }): RecordEdit => ({ type: 'update', entity, id, changes: { siteId } })),
-  );
+  const itemEdits = buildItemSiteEdits(stores, hunt, siteId);
   const hasOwnName = previousSite !== null && !isNamedAfter(hunt, previousSite);
   const hasOwnPermission = ![null, previousSite?.permissionId].includes(hunt.permissionId);
   const changes = {

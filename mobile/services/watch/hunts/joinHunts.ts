@@ -2,6 +2,7 @@ import { selectNewEntries, type Hunt, type RecordChanges, type TrackEntry } from
 
 import { readTrackEntries } from '../../hunts/trackFiles';
 import type { Account } from '../../openAccount';
+import { buildItemSiteEdits } from '../../sites/siteEdits';
 import { buildMoveEdit, listHuntItems } from './huntEnds';
 import type { HuntReport } from './huntReports';
 import { getEndMs, listLocalHunts, MAX_JOINED_BREAK_MS, selectTimesWithin } from './localHunts';
@@ -79,7 +80,9 @@ async function joinHunts(account: Account, watchHunt: Hunt, phoneHunt: Hunt): Pr
     await recordingService.addWatchEntries(target.id, entries);
   }
 
-  const hunt = await repository.updateRecord('hunt', target.id, mergeDetails(phoneHunt, watchHunt));
+  const details = mergeDetails(phoneHunt, watchHunt);
+  await repository.writeEdits(buildItemSiteEdits(account.stores, target, details.siteId ?? null));
+  const hunt = await repository.updateRecord('hunt', target.id, details);
   const items = listHuntItems(account, source.id);
   await repository.writeEdits(items.map((item) => buildMoveEdit(item, hunt)));
   const states = [target, source].map(({ id }) => huntMergeLog.getState(id));

@@ -1,6 +1,7 @@
 import { checkPermissionsAt, isFixEntry, type Hunt, type TrackEntry } from '@furrow/core';
 
 import type { Account } from '../../openAccount';
+import { buildItemSiteEdits } from '../../sites/siteEdits';
 import { createWatchHunt } from './createWatchHunt';
 import { applyWatchEnd, extendInferredEnd } from './huntEnds';
 import type { HuntReport } from './huntReports';
@@ -22,12 +23,16 @@ async function locateHunt(account: Account, hunt: Hunt, { position }: HuntReport
   const check = checkPermissionsAt(permissions, position, Date.parse(hunt.startedAt));
   if (isStartedOnWatch && !hunt.siteId) {
     const defaults = siteService.getHuntDefaults(position);
-    await repository.updateRecord('hunt', hunt.id, {
+    const changes = {
       siteId: defaults.siteId,
       siteName: hunt.siteName ?? defaults.siteName,
       permissionId: hunt.permissionId ?? check.suggestion?.id ?? defaults.permissionId,
       detectorDescription: hunt.detectorDescription ?? defaults.detectorDescription,
-    });
+    };
+    await repository.writeEdits([
+      ...buildItemSiteEdits(stores, hunt, changes.siteId),
+      { type: 'update', entity: 'hunt', id: hunt.id, changes },
+    ]);
   }
   const warningPermissionId = check.warning?.permission.id ?? null;
   await huntMergeLog.updateState(hunt.id, { isLocated: true, warningPermissionId });
