@@ -37,3 +37,22 @@ describe('the site of a hunt from the watch', () => {
     expect(devices.getRecords('find')).toMatchObject([{ huntId, siteId: site.id }]);
   });
 });
+
+test.each(['linked', 'outOfRange'])(
+  'gives the last detector to a hunt that the watch records while %s',
+  async (status) => {
+    const devices = await createLinkedDevices();
+    await devices.startHunt({ detectorDescription: 'Deus II' });
+    await devices.endHunt();
+    await devices.advanceBy(600_000);
+    await devices.setLinkStatus(status);
+
+    await runOnWatch(devices, 'startHunt');
+    await walkWithWatch(devices, { distanceM: 10 });
+    await runOnWatch(devices, 'endHunt');
+    await devices.setLinkStatus('linked');
+
+    const descriptions = devices.getRecords('hunt').map((hunt) => hunt.detectorDescription);
+    expect(descriptions).toEqual(['Deus II', 'Deus II']);
+  },
+);

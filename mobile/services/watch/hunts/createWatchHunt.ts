@@ -25,12 +25,14 @@ async function insertFinishedHunt(
   account: Account,
   { entries, huntId, startedAtMs }: HuntReport,
   endedAtMs: number,
+  detectorDescription: string | null,
 ): Promise<void> {
   const { fields } = await writeTrackVersion(account, { entries, startedAtMs, endedAtMs });
   try {
     await account.repository.insertRecord('hunt', huntId, {
       ...HUNT_DEFAULTS,
       ...fields,
+      detectorDescription,
       status: 'finished',
       utcOffsetMinutes: account.adapters.clock.getUtcOffsetMinutes(startedAtMs),
       recordingDeviceId: account.deviceId,
@@ -66,6 +68,10 @@ export async function createWatchHunt(account: Account, report: HuntReport): Pro
     isStartedOnWatch: true,
     inferredEnd: isLive || hasEnd ? null : { endedAtMs, maxEndMs: adapters.clock.getNowMs() },
   });
-  if (isLive) await recordingService.startWatchHunt({ id: huntId, startedAtMs });
-  else await insertFinishedHunt(account, report, endedAtMs);
+  const { detectorDescription } = account.siteService.getHuntDefaults(null);
+  if (isLive) {
+    await recordingService.startWatchHunt({ id: huntId, startedAtMs, detectorDescription });
+  } else {
+    await insertFinishedHunt(account, report, endedAtMs, detectorDescription);
+  }
 }

@@ -27,7 +27,6 @@ async function locateHunt(account: Account, hunt: Hunt, { position }: HuntReport
       siteId: defaults.siteId,
       siteName: hunt.siteName ?? defaults.siteName,
       permissionId: hunt.permissionId ?? check.suggestion?.id ?? defaults.permissionId,
-      detectorDescription: hunt.detectorDescription ?? defaults.detectorDescription,
     };
     await repository.writeEdits([
       ...buildItemSiteEdits(stores, hunt, changes.siteId),
