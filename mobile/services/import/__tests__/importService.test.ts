@@ -98,6 +98,31 @@ test('keeps a find with an added photo on undo', async () => {
   expect(countRecords(app)).toBe(1);
 });
 
+test('removes the finds on undo after a change of region', async () => {
+  const app = await createTestApp();
+  await app.account.complianceService.setCurrentRegion('ireland');
+  const importId = await importContents(app, 'Item\nGroat');
+  await app.account.complianceService.setCurrentRegion('norway');
+
+  await app.account.importService.undoImport(importId);
+
+  expect(countRecords(app)).toBe(0);
+});
+
+test('removes a hunt on undo after its site was merged', async () => {
+  const app = await createTestApp();
+  const { importService, siteService } = app.account;
+  const source = await siteService.findOrCreateSite('Top Field');
+  const target = await siteService.findOrCreateSite('Home Farm');
+  const gpx = buildGpx().replace('<trk>', '<trk><name>Top Field</name>');
+  const importId = await importContents(app, gpx);
+  await siteService.mergeSites(source.id, target.id);
+
+  await importService.undoImport(importId);
+
+  expect(listRecords(app, 'hunt')).toEqual([]);
+});
+
 test('imports a file again after its undo', async () => {
   const app = await createTestApp();
   await app.account.importService.undoImport(await importContents(app, buildGpx()));
