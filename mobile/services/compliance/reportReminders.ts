@@ -13,6 +13,7 @@ import { coalesceCalls } from '../../utils/coalesceCalls';
 import { formatDeadline } from '../../utils/compliance/reportTexts';
 import { formatFindLabel } from '../../utils/finds/findTitle';
 import type { AccountContext } from '../accountContext';
+import { createRecentRecordIndex } from '../storage/recentRecordIndex';
 import type { FindReport } from './complianceResult';
 import type { ComplianceService } from './complianceService';
 
@@ -72,18 +73,10 @@ export function startReportReminders(
   const { clock, device, notifier } = adapters;
   /** Null until the first update, because an earlier launch may have scheduled any of the ids. */
   let scheduledReminders: LocalNotification[] | null = null;
-  /** The recent and the edited finds, so that an update does not read the whole account. */
-  let candidateIds: Set<string> | null = null;
+  const listRecentFinds = createRecentRecordIndex({ storage, stores }, 'find');
 
   function listDueFinds(): DueFind[] {
-    const finds = stores.find.getState();
-    const minCreatedAtMs = clock.getNowMs() - MAX_FIND_AGE_DAYS * MS_PER_DAY;
-    candidateIds ??= new Set(finds.getAll().map(({ id }) => id));
-    const recentFinds = [...candidateIds]
-      .flatMap((findId) => finds.getById(findId) ?? [])
-      .filter(({ createdAt }) => Date.parse(createdAt) > minCreatedAtMs);
-    candidateIds = new Set(recentFinds.map(({ id }) => id));
-
+    const recentFinds = listRecentFinds(clock.getNowMs() - MAX_FIND_AGE_DAYS * MS_PER_DAY);
     return recentFinds.flatMap((find) => {
       const report = getReport(find);
       if (report?.status !== 'to_report' || report.deadlineMs === null) return [];
@@ -113,11 +106,7 @@ export function startReportReminders(
     rulesStore.subscribe(updateReminders),
     // Covers a change of Pro access, which has no event.
     device.onForegroundChange(updateReminders),
-    storage.onWrite((writes) => {
-      const findWrites = writes.filter(({ next }) => next.record.entity === 'find');
-      for (const { next } of findWrites) candidateIds?.add(next.record.id);
-      if (findWrites.length > 0) updateReminders();
-    }),
+    stores.find.subscribe(updateReminders),
   ];
   closeSignal.addEventListener('abort', () => {
     for (const removeListener of removeListeners) removeListener();

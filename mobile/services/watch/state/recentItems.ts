@@ -12,10 +12,18 @@ import {
 } from '@furrow/core';
 
 import type { Account } from '../../openAccount';
+import { createRecentRecordIndex } from '../../storage/recentRecordIndex';
 
 const MAX_AGE_MS = 18 * MS_PER_HOUR;
 /** The watch's clock can be ahead of the phone's. */
 const MAX_CLOCK_SKEW_MS = MS_PER_HOUR;
+
+interface RecentIndexes {
+  listFinds: (minCreatedAtMs: number) => Find[];
+  listFlags: (minCreatedAtMs: number) => Flag[];
+}
+
+const indexesByAccount = new WeakMap<Account, RecentIndexes>();
 
 function describeNewest(type: WatchItemType, records: readonly (Find | Flag)[]): WatchRecentItem[] {
   return sortByTime(records, ({ createdAt }) => createdAt)
@@ -31,16 +39,25 @@ function describeNewest(type: WatchItemType, records: readonly (Find | Flag)[]):
     }));
 }
 
-export function buildRecentItems({ stores }: Account, nowMs: number): WatchRecentItem[] {
-  function isRecent({ createdAt, importId }: Find | Flag): boolean {
-    const ageMs = nowMs - Date.parse(createdAt);
-    return !importId && ageMs < MAX_AGE_MS && ageMs > -MAX_CLOCK_SKEW_MS;
+function getIndexes(account: Account): RecentIndexes {
+  const indexes = indexesByAccount.get(account) ?? {
+    listFinds: createRecentRecordIndex(account, 'find'),
+    listFlags: createRecentRecordIndex(account, 'flag'),
+  };
+  indexesByAccount.set(account, indexes);
+  return indexes;
+}
+
+export function buildRecentItems(account: Account, nowMs: number): WatchRecentItem[] {
+  function isLoggedItem({ createdAt, importId }: Find | Flag): boolean {
+    return !importId && Date.parse(createdAt) < nowMs + MAX_CLOCK_SKEW_MS;
   }
 
-  const finds = stores.find.getState().getAll().filter(isRecent);
+  const { listFinds, listFlags } = getIndexes(account);
+  const finds = listFinds(nowMs - MAX_AGE_MS).filter(isLoggedItem);
   const keptFinds = finds.filter((find) => !isTrash(find));
   return [
-    ...describeNewest('flag', stores.flag.getState().getAll().filter(isRecent)),
+    ...describeNewest('flag', listFlags(nowMs - MAX_AGE_MS).filter(isLoggedItem)),
     ...describeNewest('find', keptFinds),
     ...describeNewest('trash', finds.filter(isTrash)),
   ];
