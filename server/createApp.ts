@@ -1,3 +1,5 @@
+import { PORTAL_PATH } from '@furrow/core';
+import compression from 'compression';
 import express, { type Express } from 'express';
 
 import { createAccountRoutes } from './account/accountRoutes';
@@ -19,6 +21,9 @@ import { createAssetRoutes } from './pages/assetRoutes';
 import { createPermissionRoutes } from './permissions/permissionRoutes';
 import { createSyncRoutes } from './sync/syncRoutes';
 
+/** Large text responses. None contains a token, which its compressed length could reveal. */
+const COMPRESSED_PATHS = ['/sync/pull', '/sync/lookup', '/compliance', PORTAL_PATH];
+
 export function createApp(dependencies: Dependencies): Express {
   const guards = createGuards(dependencies);
   const app = express();
@@ -27,6 +32,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(createRequestLogger(dependencies.logger));
   app.use(createSecurityHeaders());
+  app.use(COMPRESSED_PATHS, compression());
 
   app.use(createHealthRoutes(dependencies));
   app.use(createAssetRoutes());

@@ -5,6 +5,7 @@ import type { AppleClient } from './account/auth/appleClient';
 import type { GoogleClient } from './account/auth/googleClient';
 import type { StoreVerifier } from './billing/storeVerifier';
 import type { RateLimits } from './http/rateLimits';
+import type { ResourceLimits } from './http/resourceLimits';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/mediaStore';
 import type { PortalMap } from './overlays/portal/portalMap';
@@ -30,4 +31,5 @@ export interface Dependencies {
   /** The addresses and subnets whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string[];
   rateLimits: RateLimits;
+  resourceLimits: ResourceLimits;
 }

@@ -10,6 +10,7 @@ import { createPool } from './database/pool';
 import type { Dependencies } from './dependencies';
 import { startListening, stopListening, waitForShutdownSignal } from './http/lifecycle';
 import { RATE_LIMITS } from './http/rateLimits';
+import { RESOURCE_LIMITS } from './http/resourceLimits';
 import { createLogger } from './logging/logger';
 import { createMailer } from './mail/mailer';
 import { scheduleMaintenance } from './maintenance/maintenance';
@@ -18,12 +19,15 @@ import { BLANK_PORTAL_MAP, createMapboxPortalMap } from './overlays/portal/porta
 import { startPushServer } from './push/pushServer';
 import { systemClock } from './time';
 
+/** Ends the requests that wait for a frozen database. */
+const QUERY_TIMEOUT_MS = 60_000;
+
 async function createDependencies(config: Config): Promise<Dependencies> {
   const { googleClientIds, appleCredentials } = config;
   const clock = systemClock;
   const logger = createLogger(config.logLevel);
   return {
-    pool: createPool(config.databaseUrl, logger),
+    pool: createPool(config.databaseUrl, logger, QUERY_TIMEOUT_MS),
     clock,
     logger,
     mailer: createMailer(config.smtpUrl, config.mailFrom),
@@ -36,6 +40,7 @@ async function createDependencies(config: Config): Promise<Dependencies> {
     appLinkBase: 'furrow://',
     trustedProxies: config.trustedProxies,
     rateLimits: RATE_LIMITS,
+    resourceLimits: RESOURCE_LIMITS,
   };
 }
 
@@ -43,7 +48,10 @@ async function main(): Promise<void> {
   const config = parseConfig(process.env);
   const dependencies = await createDependencies(config);
   const { pool, logger } = dependencies;
-  await migrateDatabase(pool, logger);
+  // A migration can take longer than `QUERY_TIMEOUT_MS`.
+  const migrationPool = createPool(config.databaseUrl, logger);
+  await migrateDatabase(migrationPool, logger);
+  await migrationPool.end();
 
   const shutdownSignal = waitForShutdownSignal();
   const server = createServer(createApp(dependencies));
@@ -55,6 +63,8 @@ async function main(): Promise<void> {
   logger.info({ signal: await shutdownSignal }, 'Server stopping');
   await Promise.all([stopListening(server), stopPushServer(), stopMaintenance()]);
   await pool.end();
+  // Apple's library cannot cancel a request, and a hanging one would keep the process alive.
+  process.exit(0);
 }
 
 main().catch((error: unknown) => {

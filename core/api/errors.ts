@@ -20,6 +20,8 @@ const apiErrorCodeSchema = z.enum([
   'update_required',
   'payload_too_large',
   'too_many_pixels',
+  'image_too_complex',
+  'quota_exceeded',
   'too_many_records',
   'unsupported_media_type',
   'rate_limited',
@@ -37,7 +39,7 @@ export const errorResponseSchema = z.object({
     message: z.string(),
     /** Present with `account_deleted`. */
     restorableUntil: timestampSchema.optional(),
-    /** Present with `rate_limited`. */
+    /** Present with `rate_limited`, and with `unavailable` from a server at its limit. */
     retryAfterSeconds: z.int().optional(),
   }),
 });

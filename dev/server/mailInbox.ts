@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { z } from 'zod';
 
 import type { ReceivedMail } from './devApi';
@@ -14,11 +14,12 @@ export interface MailInbox {
 }
 
 /** Starts an SMTP server on an ephemeral loopback port. It keeps mail in memory and relays none. */
-export async function startMailInbox(): Promise<MailInbox> {
+export async function startMailInbox(options: SMTPServerOptions = {}): Promise<MailInbox> {
   const receivedMail: ReceivedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    ...options,
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         receivedMail.unshift({
@@ -34,12 +35,14 @@ export async function startMailInbox(): Promise<MailInbox> {
       }, callback);
     },
   });
+  // A client that rejects the certificate causes an `error` event.
+  smtpServer.on('error', (error) => console.warn(`SMTP connection failed: ${error.message}`));
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   const { port } = z.object({ port: z.int() }).parse(listener.address());
 
   return {
-    smtpUrl: `smtp://127.0.0.1:${port}`,
+    smtpUrl: `${options.secure ? 'smtps' : 'smtp'}://127.0.0.1:${port}`,
     listMail: (recipient) => receivedMail.filter(({ to }) => !recipient || to === recipient),
     stop: () => new Promise((resolve) => smtpServer.close(() => resolve())),
   };

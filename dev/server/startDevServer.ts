@@ -10,6 +10,7 @@ import { createPool } from '@furrow/server/database/pool';
 import type { Dependencies } from '@furrow/server/dependencies';
 import { startListening, stopListening } from '@furrow/server/http/lifecycle';
 import type { RateLimits } from '@furrow/server/http/rateLimits';
+import { RESOURCE_LIMITS, type ResourceLimits } from '@furrow/server/http/resourceLimits';
 import { createLogger } from '@furrow/server/logging/logger';
 import { createMailer } from '@furrow/server/mail/mailer';
 import { openMediaStore } from '@furrow/server/media/mediaStore';
@@ -34,7 +35,14 @@ const DEV_RATE_LIMITS: RateLimits = {
   anonymousRequestsPerMinute: 1_000_000,
   userRequestsPerMinute: 1_000_000,
   mediaRequestsPerMinute: 1_000_000,
-  pendingLinksPerEmail: 1_000_000,
+  pendingLinksPerMailbox: 1_000_000,
+};
+
+/** Tests of concurrent edits push for many phones of one user, and a developer's disk can be low. */
+export const DEV_RESOURCE_LIMITS: ResourceLimits = {
+  ...RESOURCE_LIMITS,
+  activeSyncRequests: { perClient: 200, total: 1000 },
+  minFreeDiskBytes: 0,
 };
 
 /** Any of the server's dependencies, such as `clock`, can be replaced. */
@@ -89,6 +97,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     appLinkBase: previewOrigin ? `${previewOrigin}/` : 'furrow://',
     trustedProxies: PRIVATE_NETWORKS,
     rateLimits: DEV_RATE_LIMITS,
+    resourceLimits: DEV_RESOURCE_LIMITS,
     ...overrides,
   };
   const fakes = { inbox, google, apple, appStore };

@@ -9,6 +9,7 @@ import { createPool } from '@furrow/server/database/pool';
 import { createLogger } from '@furrow/server/logging/logger';
 import { systemClock } from '@furrow/server/time';
 import type { Pool } from 'pg';
+import type { SMTPServerOptions } from 'smtp-server';
 import { z } from 'zod';
 
 import { startMailInbox, type MailInbox } from './mailInbox';
@@ -23,6 +24,12 @@ const listeningLineSchema = z.object({
   pid: z.int(),
 });
 
+interface ProductionServerOptions {
+  /** Further environment variables of the server. */
+  environment?: Record<string, string>;
+  smtpOptions?: SMTPServerOptions;
+}
+
 export interface ProductionServer {
   url: string;
   processId: number;
@@ -36,12 +43,15 @@ export interface ProductionServer {
 }
 
 /** Builds the production entry and runs it through `npm start`, on temporary storage. */
-export async function startProductionServer(): Promise<ProductionServer> {
+export async function startProductionServer({
+  environment,
+  smtpOptions,
+}: ProductionServerOptions = {}): Promise<ProductionServer> {
   await promisify(execFile)('npm', ['run', 'build', '--workspace', 'server'], {
     cwd: ROOT_DIRECTORY,
   });
   const { databaseUrl, mediaDirectory, deleteStorage } = await createTemporaryStorage();
-  const inbox = await startMailInbox();
+  const inbox = await startMailInbox(smtpOptions);
   const pool = createPool(databaseUrl, createLogger('error'));
   const child = spawn('npm', ['start'], {
     cwd: ROOT_DIRECTORY,
@@ -55,6 +65,8 @@ export async function startProductionServer(): Promise<ProductionServer> {
       MEDIA_DIRECTORY: mediaDirectory,
       HOST: '127.0.0.1',
       PORT: '0',
+      npm_config_update_notifier: 'false',
+      ...environment,
     },
   });
   const exit = once(child, 'exit');

@@ -51,6 +51,17 @@ test('sync with pending work', async ({ page, preview, phone, captureScreen }) =
   await captureScreen('sync-refused');
 });
 
+test('sync past the quota', async ({ page, preview, phone, captureScreen }) => {
+  const json = { error: { code: 'quota_exceeded', message: 'Past the quota' } };
+  await page.route('**/media/photo-*', (route) => route.fulfill({ status: 413, json }));
+  await preview.startAs('new');
+  await startHunt(phone);
+  await logCoinWithPhoto(phone);
+  await preview.advanceClock(12_000);
+  await getSyncButton(phone, 'Sync failed').click();
+  await captureScreen('sync-quota');
+});
+
 test('the first pull', async ({ page, preview, phone, captureScreen }) => {
   await holdRequests(page, '**/sync/pull*');
   await preview.startAs('new', { route: '/history' });
@@ -70,6 +81,7 @@ const STATE_CHANGES_BY_NAME = {
   'newer-records': { deferredFileCount: 0, newerRecordCount: 3 },
   restoring: { newerRecordCount: 0, isRestoring: true },
   intercepted: { isRestoring: false, failureCode: 'invalid_response' },
+  busy: { failureCode: 'rate_limited' },
   'update-needed': { failureCode: 'update_required' },
 } as const;
 

@@ -182,6 +182,10 @@ export const en = {
       'This file is over {{uploadMegabytes}} MB. Crop it or save it as a JPEG, and try again.',
     too_many_pixels:
       'This image is over {{uploadMegapixels}} megapixels. Crop it or scale it down, and try again.',
+    image_too_complex:
+      'This image is too big to open the way it was saved. Scale it down or save it as a standard (not progressive) JPEG, and try again.',
+    quota_exceeded:
+      'Your online storage is full. Delete overlays or finds you don’t need, and try again.',
     other: 'Something went wrong on our side. Try again in a moment.',
   },
 } as const;

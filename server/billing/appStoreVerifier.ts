@@ -1,4 +1,5 @@
 import {
+  APIError,
   APIException,
   AppStoreServerAPIClient,
   AutoRenewStatus,
@@ -18,6 +19,13 @@ import {
   type StoreSubscription,
   type StoreVerifier,
 } from './storeVerifier';
+
+/** Apple answers these with status 404, although the purchase can exist. */
+const RETRYABLE_API_ERRORS: APIException['apiError'][] = [
+  APIError.ACCOUNT_NOT_FOUND_RETRYABLE,
+  APIError.APP_NOT_FOUND_RETRYABLE,
+  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND_RETRYABLE,
+];
 
 export interface AppStoreSettings {
   bundleId: string;
@@ -59,7 +67,11 @@ function hasVerificationStatus(error: unknown, status: VerificationStatus): bool
 }
 
 function isInvalidPurchaseError(error: unknown): boolean {
-  if (error instanceof APIException) return [400, 404].includes(error.httpStatusCode);
+  if (error instanceof APIException) {
+    return (
+      [400, 404].includes(error.httpStatusCode) && !RETRYABLE_API_ERRORS.includes(error.apiError)
+    );
+  }
   return (
     error instanceof VerificationException &&
     error.status !== VerificationStatus.RETRYABLE_VERIFICATION_FAILURE
@@ -120,6 +132,7 @@ export function createAppStoreVerifier(
       willRenew: status === Status.ACTIVE && renewal.autoRenewStatus === AutoRenewStatus.ON,
       expiresAtMs: transaction.revocationDate ?? periodEndMs,
       replacedPurchaseId: null,
+      needsAcknowledgement: false,
     };
   }
 

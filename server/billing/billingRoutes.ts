@@ -12,6 +12,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import type { Guards } from '../http/guards';
 import { parseInput, readJsonBody } from '../http/parseInput';
+import { acknowledgePurchase } from './acknowledgePurchase';
 import { checkUserSubscriptions, getVerifier } from './subscriptionChecks';
 import { saveSubscription } from './subscriptions';
 
@@ -38,8 +39,10 @@ export function createBillingRoutes(dependencies: Dependencies, guards: Guards):
   router.post('/billing/purchases', guards.user, readJsonBody, async (request, response) => {
     const userId = getSession(request).user.id;
     const { storeName, purchaseToken } = parseInput(purchaseRequestSchema, request.body);
-    const subscription = await getVerifier(dependencies, storeName).verifyPurchase(purchaseToken);
+    const verifier = getVerifier(dependencies, storeName);
+    const subscription = await verifier.verifyPurchase(purchaseToken);
     const ownerId = await saveSubscription(dependencies, subscription, userId);
+    await acknowledgePurchase(verifier, subscription, dependencies.logger);
     if (ownerId !== userId) {
       throw new ApiError('purchase_in_use', 'The purchase belongs to another account');
     }

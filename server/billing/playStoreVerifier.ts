@@ -1,3 +1,4 @@
+import { PRO_PRODUCT_IDS } from '@furrow/core';
 import { gaxios, JWT } from 'google-auth-library';
 import { z } from 'zod';
 
@@ -6,6 +7,7 @@ import type { Clock } from '../time';
 import {
   awaitStoreQuery,
   requireBillingPeriod,
+  STORE_TIMEOUT_MS,
   type StoreSubscription,
   type StoreVerifier,
 } from './storeVerifier';
@@ -29,6 +31,7 @@ export interface PlayStoreSettings {
 
 const purchaseSchema = z.object({
   subscriptionState: z.string(),
+  acknowledgementState: z.string().optional(),
   linkedPurchaseToken: z.string().optional(),
   testPurchase: z.object({}).optional(),
   externalAccountIdentifiers: z
@@ -53,17 +56,17 @@ export function createPlayStoreVerifier(
   clock: Clock,
   fetchImplementation = fetch,
 ): StoreVerifier {
-  const tokensUrl = `${API_URL}/applications/${packageName}/purchases/subscriptionsv2/tokens`;
+  const purchasesUrl = `${API_URL}/applications/${packageName}/purchases`;
   const client = new JWT({
     email: clientEmail,
     key: privateKey,
     scopes: API_SCOPE,
-    transporterOptions: { fetchImplementation },
+    transporterOptions: { fetchImplementation, timeout: STORE_TIMEOUT_MS },
   });
 
   async function fetchSubscription(purchaseId: string): Promise<StoreSubscription> {
     const { data } = await client.request({
-      url: `${tokensUrl}/${encodeURIComponent(purchaseId)}`,
+      url: `${purchasesUrl}/subscriptionsv2/tokens/${encodeURIComponent(purchaseId)}`,
     });
     const purchase = purchaseSchema.parse(data);
     const items = purchase.lineItems.flatMap(({ expiryTime, ...item }) =>
@@ -74,16 +77,19 @@ export function createPlayStoreVerifier(
 
     const { subscriptionState: state } = purchase;
     const isAutoRenewing = item.autoRenewingPlan?.autoRenewEnabled ?? false;
+    const isActive = ENTITLED_STATES.includes(state) && item.expiresAtMs > clock.getNowMs();
     return {
       storeName: 'playStore',
       purchaseId,
       isSandbox: purchase.testPurchase !== undefined,
       period: requireBillingPeriod(item.productId),
       buyerId: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
-      isActive: ENTITLED_STATES.includes(state) && item.expiresAtMs > clock.getNowMs(),
+      isActive,
       willRenew: state === 'SUBSCRIPTION_STATE_ACTIVE' && isAutoRenewing,
       expiresAtMs: item.expiresAtMs,
       replacedPurchaseId: purchase.linkedPurchaseToken ?? null,
+      needsAcknowledgement:
+        isActive && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
     };
   }
 
@@ -95,5 +101,13 @@ export function createPlayStoreVerifier(
     storeName: 'playStore',
     verifyPurchase,
     fetchSubscription: ({ purchaseId }) => verifyPurchase(purchaseId),
+    async sendAcknowledgement({ period, purchaseId }) {
+      const tokensUrl = `${purchasesUrl}/subscriptions/${PRO_PRODUCT_IDS[period]}/tokens`;
+      const url = `${tokensUrl}/${encodeURIComponent(purchaseId)}:acknowledge`;
+      await awaitStoreQuery(
+        client.request({ url, method: 'POST', data: {} }),
+        isInvalidPurchaseError,
+      );
+    },
   };
 }

@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-
 import {
   getBillingPeriod,
   type BillingPeriod,
@@ -7,9 +5,10 @@ import {
   type Subscription,
 } from '@furrow/core';
 
+import { awaitWithTimeout } from '../awaitWithTimeout';
 import { ApiError } from '../http/apiError';
 
-const STORE_TIMEOUT_MS = 10_000;
+export const STORE_TIMEOUT_MS = 10_000;
 
 export interface PurchaseReference {
   purchaseId: string;
@@ -25,24 +24,23 @@ export interface StoreSubscription extends Subscription, PurchaseReference {
   expiresAtMs: number;
   /** The purchase that this one supersedes, after a change of plan on Google Play. */
   replacedPurchaseId: string | null;
+  /** Google Play refunds a purchase that is not acknowledged within three days. */
+  needsAcknowledgement: boolean;
 }
 
-/** Both methods reject with the `ApiError` `purchase_invalid` or `unavailable`. */
+/** Each method rejects with the `ApiError` `purchase_invalid` or `unavailable`. */
 export interface StoreVerifier {
   storeName: StoreName;
   verifyPurchase(purchaseToken: string): Promise<StoreSubscription>;
   fetchSubscription(reference: PurchaseReference): Promise<StoreSubscription>;
+  /** Absent for a store that never sets `needsAcknowledgement`. */
+  sendAcknowledgement?(subscription: StoreSubscription): Promise<void>;
 }
 
 export function requireBillingPeriod(productId: string): BillingPeriod {
   const period = getBillingPeriod(productId);
   if (!period) throw new ApiError('purchase_invalid', `The product ${productId} is not Pro`);
   return period;
-}
-
-async function rejectAfterTimeout(): Promise<never> {
-  await setTimeout(STORE_TIMEOUT_MS, null, { ref: false });
-  throw new Error(`The store did not answer within ${STORE_TIMEOUT_MS} ms`);
 }
 
 /**
@@ -54,7 +52,7 @@ export async function awaitStoreQuery<T>(
   isInvalidPurchaseError: (error: unknown) => boolean,
 ): Promise<T> {
   try {
-    return await Promise.race([query, rejectAfterTimeout()]);
+    return await awaitWithTimeout(query, STORE_TIMEOUT_MS);
   } catch (cause) {
     if (cause instanceof ApiError) throw cause;
     throw isInvalidPurchaseError(cause)

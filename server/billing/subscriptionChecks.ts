@@ -3,6 +3,7 @@ import { MS_PER_MINUTE, type StoreName } from '@furrow/core';
 import { runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { acknowledgePurchase } from './acknowledgePurchase';
 import type { PurchaseReference, StoreVerifier } from './storeVerifier';
 import { saveSubscription, updateProFields } from './subscriptions';
 
@@ -42,8 +43,10 @@ function deactivateIfExpired({ pool, clock }: Dependencies, row: SubscriptionRow
  */
 async function checkSubscription(dependencies: Dependencies, row: SubscriptionRow): Promise<void> {
   try {
-    const subscription = await getVerifier(dependencies, row.storeName).fetchSubscription(row);
+    const verifier = getVerifier(dependencies, row.storeName);
+    const subscription = await verifier.fetchSubscription(row);
     await saveSubscription(dependencies, subscription, row.userId);
+    await acknowledgePurchase(verifier, subscription, dependencies.logger);
   } catch (error) {
     dependencies.logger.warn({ err: error }, 'Subscription check failed');
     const isUnverifiable = error instanceof ApiError && error.code !== 'unavailable';

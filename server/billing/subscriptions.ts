@@ -10,8 +10,13 @@ import type { StoreSubscription } from './storeVerifier';
 /** Both stores retry a failed payment for up to this long, and then reactivate the subscription. */
 const RECOVERY_PERIOD_MS = 60 * MS_PER_DAY;
 
-/** Daily, to detect refunds, and at every maintenance run from an hour before `expiresAtMs`. */
-function getNextCheckAt({ isActive, expiresAtMs }: StoreSubscription, nowMs: number): Date | null {
+/**
+ * Daily, to detect refunds, and at every maintenance run until the purchase is acknowledged and
+ * from an hour before `expiresAtMs`.
+ */
+function getNextCheckAt(subscription: StoreSubscription, nowMs: number): Date | null {
+  const { isActive, expiresAtMs, needsAcknowledgement } = subscription;
+  if (needsAcknowledgement) return new Date(nowMs);
   const dailyCheckMs = nowMs + MS_PER_DAY;
   if (isActive) return new Date(Math.min(dailyCheckMs, expiresAtMs - MS_PER_HOUR));
   return nowMs < expiresAtMs + RECOVERY_PERIOD_MS ? new Date(dailyCheckMs) : null;

@@ -19,11 +19,12 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
+export function createPool(databaseUrl: string, logger: Logger, queryTimeoutMs?: number): Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     types: createTypeParsers(),
   });

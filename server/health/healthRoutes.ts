@@ -1,13 +1,24 @@
 import { Router } from 'express';
 
+import { awaitWithTimeout } from '../awaitWithTimeout';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { requireFreeDiskSpace } from '../media/mediaQuota';
 
-export function createHealthRoutes({ pool }: Dependencies): Router {
-  return Router().get('/health', async (_request, response) => {
-    await pool.query('SELECT 1').catch((cause: unknown) => {
-      throw new ApiError('unavailable', 'The database is unreachable', { cause });
+export function createHealthRoutes(dependencies: Dependencies): Router {
+  const { pool, resourceLimits } = dependencies;
+
+  async function awaitCheck(check: Promise<unknown>, failureMessage: string): Promise<void> {
+    await awaitWithTimeout(check, resourceLimits.healthTimeoutMs).catch((cause: unknown) => {
+      throw new ApiError('unavailable', failureMessage, { cause });
     });
+  }
+
+  return Router().get('/health', async (_request, response) => {
+    await Promise.all([
+      awaitCheck(pool.query('SELECT 1'), 'The database is unreachable'),
+      awaitCheck(requireFreeDiskSpace(dependencies), 'The media volume is full or unreachable'),
+    ]);
     response.json({ status: 'ok' });
   });
 }

@@ -18,6 +18,8 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   link_used: 410,
   payload_too_large: 413,
   too_many_pixels: 413,
+  image_too_complex: 413,
+  quota_exceeded: 413,
   too_many_records: 413,
   unsupported_media_type: 415,
   update_required: 426,

@@ -1,10 +1,15 @@
+import { finished } from 'node:stream';
+
 import { MS_PER_MINUTE } from '@furrow/core';
 import { Router, type Request, type RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 
 import { createAuthenticator, getSession } from '../account/auth/authenticator';
 import type { Dependencies } from '../dependencies';
+import { createSlotCounter } from './admission';
 import { ApiError } from './apiError';
+import { getClientAddress } from './clientAddress';
+import type { ResourceLimits } from './resourceLimits';
 
 /** The first handler of a route. It runs before the body is read. */
 export interface Guards {
@@ -37,21 +42,41 @@ function createRateLimiter(
   });
 }
 
+/** Limits a client's open requests, and closes one whose body has stopped arriving. */
+function createConcurrencyLimiter(
+  { activeRequestsPerClient, bodyIdleTimeoutMs }: ResourceLimits,
+  getClientKey: (request: Request) => string,
+): RequestHandler {
+  const acquireSlot = createSlotCounter({ perClient: activeRequestsPerClient, total: Infinity });
+  return (request, response, next) => {
+    const releaseSlot = acquireSlot(getClientKey(request));
+    finished(response, releaseSlot);
+    response.setTimeout(bodyIdleTimeoutMs, () => {
+      if (!request.complete) request.destroy();
+    });
+    next();
+  };
+}
+
 function getUserId(request: Request): string {
   return getSession(request).user.id;
 }
 
 export function createGuards(dependencies: Dependencies): Guards {
-  const { rateLimits } = dependencies;
+  const { rateLimits, resourceLimits } = dependencies;
   const authenticateApp = createAuthenticator(dependencies, ['app']);
   const authenticateAppOrPortal = createAuthenticator(dependencies, ['app', 'portal']);
   const limitUserRate = createRateLimiter(rateLimits.userRequestsPerMinute, getUserId);
   const limitMediaRate = createRateLimiter(rateLimits.mediaRequestsPerMinute, getUserId);
+  const limitUserConcurrency = createConcurrencyLimiter(resourceLimits, getUserId);
 
   return {
-    anonymous: createRateLimiter(rateLimits.anonymousRequestsPerMinute),
-    user: Router().use(authenticateApp, limitUserRate),
-    portal: Router().use(authenticateAppOrPortal, limitUserRate),
-    media: Router().use(authenticateApp, limitMediaRate),
+    anonymous: Router().use(
+      createRateLimiter(rateLimits.anonymousRequestsPerMinute),
+      createConcurrencyLimiter(resourceLimits, getClientAddress),
+    ),
+    user: Router().use(authenticateApp, limitUserRate, limitUserConcurrency),
+    portal: Router().use(authenticateAppOrPortal, limitUserRate, limitUserConcurrency),
+    media: Router().use(authenticateApp, limitMediaRate, limitUserConcurrency),
   };
 }

@@ -5,6 +5,6 @@ export const RATE_LIMITS = {
   /** Per user, and above what a phone that restores its photos over fast Wi-Fi reaches. */
   mediaRequestsPerMinute: 20_000,
   /** Unused, unexpired links. It is counted in the database, so it holds across instances. */
-  pendingLinksPerEmail: 5,
+  pendingLinksPerMailbox: 5,
 };
 export type RateLimits = typeof RATE_LIMITS;

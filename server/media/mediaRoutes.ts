@@ -9,29 +9,38 @@ import { z } from 'zod';
 
 import { getSession } from '../account/auth/authenticator';
 import type { Dependencies } from '../dependencies';
+import { createAdmissionControl } from '../http/admission';
 import { ApiError } from '../http/apiError';
 import type { Guards } from '../http/guards';
 import { parseInput, readJsonBody } from '../http/parseInput';
 import { startRevision } from '../sync/recordTransaction';
-import { readUpload } from './readUpload';
+import { addMediaUsage, requireMediaCapacity } from './mediaQuota';
+import { getContentLength, readUpload } from './readUpload';
 import { eraseLateUpload, isMediaReleased } from './releasedMedia';
 
 const uploadParamsSchema = z.object({ key: mediaKeySchema });
 const downloadParamsSchema = z.object({ key: mediaKeySchema.or(overlayImageKeySchema) });
 
 export function createMediaRoutes(dependencies: Dependencies, guards: Guards): Router {
-  const { pool, mediaStore } = dependencies;
+  const { pool, mediaStore, resourceLimits } = dependencies;
   const router = Router();
+  const admitUpload = createAdmissionControl(resourceLimits.activeMediaUploads);
 
-  router.put('/media/:key', guards.media, async (request, response) => {
-    const { user } = getSession(request);
-    const { key } = parseInput(uploadParamsSchema, request.params);
-    const chunks = readUpload(request, getMediaFormat(key));
-    const sha256 = await mediaStore.writeFile(user.id, key, chunks);
-    await eraseLateUpload(dependencies, user.id, key);
-    await startRevision(dependencies, user.id);
-    response.json({ sha256 });
-  });
+  router.put(
+    '/media/:key',
+    guards.media,
+    admitUpload(async (request, response) => {
+      const { user } = getSession(request);
+      const { key } = parseInput(uploadParamsSchema, request.params);
+      const chunks = readUpload(request, getMediaFormat(key));
+      await requireMediaCapacity(dependencies, user.id, key, getContentLength(request));
+      const sha256 = await mediaStore.writeFile(user.id, key, chunks);
+      await addMediaUsage(dependencies, user.id, key);
+      await eraseLateUpload(dependencies, user.id, key);
+      await startRevision(dependencies, user.id);
+      response.json({ sha256 });
+    }),
+  );
 
   router.post('/media/missing', guards.media, readJsonBody, async (request, response) => {
     const { mediaKeys } = parseInput(mediaKeyListSchema, request.body);

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 
 /** Files on a volume that all instances share. Callers validate each `mediaKey`. */
@@ -13,6 +13,9 @@ export interface MediaStore {
   writeFile(userId: string, mediaKey: string, chunks: AsyncIterable<Buffer>): Promise<string>;
   /** Resolves to null when the file does not exist. */
   computeSha256(userId: string, mediaKey: string): Promise<string | null>;
+  /** Resolves to null when the file does not exist. */
+  getFileSize(userId: string, mediaKey: string): Promise<number | null>;
+  getFreeBytes(): Promise<number>;
   listMediaKeys(userId: string): Promise<string[]>;
   deleteFile(userId: string, mediaKey: string): Promise<void>;
   deleteUserDirectory(userId: string): Promise<void>;
@@ -58,6 +61,14 @@ export async function openMediaStore(mediaDirectory: string): Promise<MediaStore
 
     computeSha256: (userId, mediaKey) =>
       computeFileSha256(join(getUserDirectory(userId), mediaKey)).catch(ignoreMissingFile),
+
+    getFileSize: (userId, mediaKey) =>
+      stat(join(getUserDirectory(userId), mediaKey)).then(({ size }) => size, ignoreMissingFile),
+
+    async getFreeBytes() {
+      const { bavail, bsize } = await statfs(temporaryDirectory);
+      return bavail * bsize;
+    },
 
     listMediaKeys: async (userId) =>
       (await readdir(getUserDirectory(userId)).catch(ignoreMissingFile)) ?? [],

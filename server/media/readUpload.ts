@@ -30,11 +30,16 @@ async function* readChunks(request: Request, format: MediaFormat): AsyncIterable
   checkSignature(firstBytes, format);
 }
 
+/** 0 for a chunked body. */
+export function getContentLength(request: Request): number {
+  return Number(request.get('Content-Length') ?? 0);
+}
+
 /** Checks the headers at once. The returned body throws at the first chunk that breaks `format`. */
 export function readUpload(request: Request, format: MediaFormat): AsyncIterable<Buffer> {
   if (!request.is(format.contentType)) {
     throw new ApiError('unsupported_media_type', `Expected Content-Type ${format.contentType}`);
   }
-  checkSize(Number(request.get('Content-Length') ?? 0), format);
+  checkSize(getContentLength(request), format);
   return readChunks(request, format);
 }

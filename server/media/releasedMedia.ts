@@ -3,6 +3,7 @@ import type { PoolClient } from 'pg';
 
 import { runTransaction, type Queryable } from '../database/pool';
 import type { Dependencies } from '../dependencies';
+import { removeMediaUsage } from './mediaQuota';
 
 /** How long an unreferenced file stays. Superseded tracks and deleted records' files go at once. */
 export const MEDIA_RETENTION_MS = 30 * MS_PER_DAY;
@@ -96,7 +97,10 @@ export async function eraseReleasedMedia(
        RETURNING user_id AS "userId", media_key AS "mediaKey"`,
       [new Date(clock.getNowMs()), userId],
     );
-    for (const row of rows) await mediaStore.deleteFile(row.userId, row.mediaKey);
+    for (const row of rows) {
+      await mediaStore.deleteFile(row.userId, row.mediaKey);
+      await removeMediaUsage(client, row.userId, row.mediaKey);
+    }
   });
 }
 

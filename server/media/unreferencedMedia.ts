@@ -4,6 +4,7 @@ import { runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { ENTITIES, ENTITY_TABLES } from '../sync/entityTables';
 import { getColumnName } from '../sync/recordRows';
+import { reconcileMediaUsage } from './mediaQuota';
 import { MEDIA_RETENTION_MS } from './releasedMedia';
 
 /** The SQL equivalent of `getMediaKeys`, for all records of user `$1`. */
@@ -49,5 +50,8 @@ export async function releaseUnreferencedMedia(dependencies: Dependencies): Prom
      WHERE scanned_at IS NULL OR scanned_at <= $1`,
     [new Date(dependencies.clock.getNowMs() - MS_PER_DAY)],
   );
-  for (const { id } of rows) await scanUserMedia(dependencies, id);
+  for (const { id } of rows) {
+    await reconcileMediaUsage(dependencies, id);
+    await scanUserMedia(dependencies, id);
+  }
 }

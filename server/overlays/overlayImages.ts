@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import { runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
+import { addMediaUsage, requireMediaCapacity } from '../media/mediaQuota';
 import { updateReleasedMedia } from '../media/releasedMedia';
 import { encodeOverlayImage } from './encodeOverlayImage';
 
@@ -17,18 +18,21 @@ const THUMBNAIL_HEIGHT_PX = 450;
 
 /** The image starts as released media, so maintenance erases it unless its overlay is saved. */
 export async function storeOverlayImage(
-  { pool, clock, mediaStore }: Dependencies,
+  dependencies: Dependencies,
   userId: string,
   upload: Buffer,
 ): Promise<OverlayUpload> {
+  const { pool, clock, mediaStore } = dependencies;
   const { bytes, extension } = await encodeOverlayImage(upload);
   const id = randomUUID();
   const imageKey = `overlay-${id}.${extension}`;
+  await requireMediaCapacity(dependencies, userId, imageKey, bytes.length);
   const release = { recordId: id, isDeleted: false, previousKeys: [imageKey], nextKeys: [] };
   await runTransaction(pool, (client) =>
     updateReleasedMedia(client, userId, [release], clock.getNowMs()),
   );
   await mediaStore.writeFile(userId, imageKey, Readable.from(bytes));
+  await addMediaUsage(dependencies, userId, imageKey);
   return { id, imageKey };
 }
 

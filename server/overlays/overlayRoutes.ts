@@ -8,20 +8,20 @@ import {
   overlayInputSchema,
   type MediaFormat,
 } from '@furrow/core';
-import { Semaphore } from 'async-mutex';
 import { Router, type Request } from 'express';
 import { z } from 'zod';
 
 import { getSession } from '../account/auth/authenticator';
 import { requireProAccess } from '../billing/requireProAccess';
 import type { Dependencies } from '../dependencies';
+import { createAdmissionControl, createFairQueue } from '../http/admission';
 import type { Guards } from '../http/guards';
 import { parseInput, readJsonBody } from '../http/parseInput';
 import { readUpload } from '../media/readUpload';
 import { renderThumbnail, requireImagePath, storeOverlayImage } from './overlayImages';
 import { deleteOverlay, listOverlays, saveOverlay, updateOverlay } from './overlayRecords';
 
-/** A decoded image takes up to 400 MB and a thread of the pool that file access shares. */
+/** A decoded image takes hundreds of megabytes and a thread of the pool that file access shares. */
 const MAX_CONCURRENT_ENCODINGS = 2;
 
 const UPLOAD_FORMAT: MediaFormat = {
@@ -40,9 +40,10 @@ function getProUserId(request: Request): string {
 }
 
 export function createOverlayRoutes(dependencies: Dependencies, guards: Guards): Router {
-  const { pool, mediaStore } = dependencies;
+  const { pool, mediaStore, resourceLimits } = dependencies;
   const router = Router();
-  const encodingSemaphore = new Semaphore(MAX_CONCURRENT_ENCODINGS);
+  const admitUpload = createAdmissionControl(resourceLimits.activeOverlayUploads);
+  const queueEncoding = createFairQueue(MAX_CONCURRENT_ENCODINGS);
 
   router.get('/overlays', guards.portal, async (request, response) => {
     response.json({ overlays: await listOverlays(pool, getProUserId(request)) });
@@ -69,13 +70,18 @@ export function createOverlayRoutes(dependencies: Dependencies, guards: Guards):
     response.sendStatus(204);
   });
 
-  router.post('/overlays/images', guards.portal, async (request, response) => {
-    const userId = getProUserId(request);
-    const upload = await buffer(readUpload(request, UPLOAD_FORMAT));
-    await encodingSemaphore.runExclusive(async () => {
-      response.status(201).json(await storeOverlayImage(dependencies, userId, upload));
-    });
-  });
+  router.post(
+    '/overlays/images',
+    guards.portal,
+    admitUpload(async (request, response) => {
+      const userId = getProUserId(request);
+      const upload = await buffer(readUpload(request, UPLOAD_FORMAT));
+      const image = await queueEncoding(userId, () =>
+        storeOverlayImage(dependencies, userId, upload),
+      );
+      response.status(201).json(image);
+    }),
+  );
 
   // Unlike `/media/:key`, this also serves an image whose overlay is not saved yet.
   router.get('/overlays/images/:key', guards.portal, (request, response) => {
@@ -87,7 +93,8 @@ export function createOverlayRoutes(dependencies: Dependencies, guards: Guards):
   router.get('/overlays/thumbnails/:key', guards.portal, async (request, response) => {
     const userId = getProUserId(request);
     const { key } = parseInput(imageParamsSchema, request.params);
-    const thumbnail = await renderThumbnail(await requireImagePath(dependencies, userId, key));
+    const imagePath = await requireImagePath(dependencies, userId, key);
+    const thumbnail = await queueEncoding(userId, () => renderThumbnail(imagePath));
     response.type('webp').send(thumbnail);
   });
 

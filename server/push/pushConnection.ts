@@ -14,14 +14,16 @@ import type { Dependencies } from '../dependencies';
 import { getSessionTopic, getUserTopic } from './topics';
 
 const INTERNAL_ERROR_CLOSE_CODE = 1011;
+const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 
 /** Serves one socket until it closes. `topics` emits an event named after each notified topic. */
 export function servePushConnection(
   dependencies: Dependencies,
   topics: EventEmitter,
   socket: WebSocket,
+  onRegistration: () => void,
 ): void {
-  const { logger } = dependencies;
+  const { logger, resourceLimits } = dependencies;
   /** Set by the registration, then by each pong. A socket has one interval for either. */
   let hasResponded = false;
 
@@ -46,11 +48,18 @@ export function servePushConnection(
     const session = await findSession(dependencies, registration.sessionToken, ['app']);
     if (!session) return closeAsUnauthorized();
 
+    const userTopic = getUserTopic(session.user.id);
+    const limit = resourceLimits.pushSocketsPerUser;
+    if (topics.listenerCount(userTopic) >= limit) {
+      return socket.close(TRY_AGAIN_LATER_CLOSE_CODE, `The limit is ${limit} sockets per user`);
+    }
+
+    onRegistration();
     hasResponded = true;
     socket.on('pong', () => {
       hasResponded = true;
     });
-    subscribeToTopic(getUserTopic(session.user.id), (excludedTopic) => {
+    subscribeToTopic(userTopic, (excludedTopic) => {
       if (excludedTopic !== sessionTopic) sendMessage({ type: 'sync' });
     });
     sendMessage({ type: 'sync' });

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { Server } from 'node:http';
 
 import { PUSH_SOCKET_PATH } from '@furrow/core';
-import { WebSocketServer } from 'ws';
+import { WebSocketServer, type WebSocket } from 'ws';
 
 import type { Dependencies } from '../dependencies';
 import { servePushConnection } from './pushConnection';
@@ -21,7 +21,23 @@ export async function startPushServer(
     path: PUSH_SOCKET_PATH,
     maxPayload: MAX_MESSAGE_BYTES,
   });
-  socketServer.on('connection', (socket) => servePushConnection(dependencies, topics, socket));
+  const unregisteredSockets = new Set<WebSocket>();
+
+  /** A phone registers within one round trip, so idle sockets cannot keep it from connecting. */
+  function evictOldestSockets(): void {
+    for (const socket of unregisteredSockets) {
+      if (unregisteredSockets.size <= dependencies.resourceLimits.unregisteredPushSockets) return;
+      unregisteredSockets.delete(socket);
+      socket.terminate();
+    }
+  }
+
+  socketServer.on('connection', (socket) => {
+    unregisteredSockets.add(socket);
+    socket.once('close', () => unregisteredSockets.delete(socket));
+    servePushConnection(dependencies, topics, socket, () => unregisteredSockets.delete(socket));
+    evictOldestSockets();
+  });
 
   /** Each client then reconnects, which checks its session again and makes it sync. */
   function disconnectClients(): void {

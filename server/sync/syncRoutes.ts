@@ -1,3 +1,5 @@
+import { promisify } from 'node:util';
+
 import {
   API_LIMITS,
   APP_VERSION_HEADER,
@@ -10,12 +12,12 @@ import {
   type PushRequest,
   type PushResponse,
 } from '@furrow/core';
-import { Semaphore } from 'async-mutex';
 import express, { Router, type RequestHandler } from 'express';
 
 import { getSession } from '../account/auth/authenticator';
 import { recordUsage } from '../account/usageData';
 import type { Dependencies } from '../dependencies';
+import { createAdmissionControl, createFairQueue } from '../http/admission';
 import { ApiError } from '../http/apiError';
 import type { Guards } from '../http/guards';
 import { parseInput, readJsonBody } from '../http/parseInput';
@@ -52,8 +54,11 @@ function requireAccurateClock(sentAtMs: number | undefined, receivedAtMs: number
 
 export function createSyncRoutes(dependencies: Dependencies, guards: Guards): Router {
   const router = Router();
-  const readPushBody = express.raw({ type: 'application/json', limit: API_LIMITS.pushBodyBytes });
-  const pushSemaphore = new Semaphore(MAX_CONCURRENT_PUSHES);
+  const readPushBody = promisify(
+    express.raw({ type: 'application/json', limit: API_LIMITS.pushBodyBytes }),
+  );
+  const admitRequest = createAdmissionControl(dependencies.resourceLimits.activeSyncRequests);
+  const queuePush = createFairQueue(MAX_CONCURRENT_PUSHES);
 
   // The body of a push can take a minute to arrive, so its time is taken at the headers.
   const recordArrivalTime: RequestHandler = (_request, response, next) => {
@@ -65,11 +70,11 @@ export function createSyncRoutes(dependencies: Dependencies, guards: Guards): Ro
     '/sync/push',
     recordArrivalTime,
     guards.user,
-    readPushBody,
-    async (request, response) => {
+    admitRequest(async (request, response) => {
       const { user, sessionToken } = getSession(request);
+      await readPushBody(request, response);
       await recordUsage(dependencies, user.id, request.get(APP_VERSION_HEADER));
-      await pushSemaphore.runExclusive(async () => {
+      await queuePush(user.id, async () => {
         const { formatVersion, cursor, sentAtMs, records } = parsePushBody(request.body);
         requireCurrentFormat(formatVersion);
         const { cursorNumber } = await readSyncPosition(dependencies, user.id, cursor);
@@ -82,25 +87,34 @@ export function createSyncRoutes(dependencies: Dependencies, guards: Guards): Ro
           cursor: formatCursor(cursorNumber, revisionId),
         } satisfies PushResponse);
       });
-    },
+    }),
   );
 
-  router.get('/sync/pull', guards.user, async (request, response) => {
-    const { user } = getSession(request);
-    const query = parseInput(pullQuerySchema, request.query);
-    await recordUsage(dependencies, user.id, request.get(APP_VERSION_HEADER));
-    requireCurrentFormat(query.formatVersion);
-    response.json(await pullRecords(dependencies, user, query));
-  });
+  router.get(
+    '/sync/pull',
+    guards.user,
+    admitRequest(async (request, response) => {
+      const { user } = getSession(request);
+      const query = parseInput(pullQuerySchema, request.query);
+      await recordUsage(dependencies, user.id, request.get(APP_VERSION_HEADER));
+      requireCurrentFormat(query.formatVersion);
+      response.json(await pullRecords(dependencies, user, query));
+    }),
+  );
 
-  router.post('/sync/lookup', guards.user, readJsonBody, async (request, response) => {
-    const { user } = getSession(request);
-    const { ids } = parseInput(lookupRequestSchema, request.body);
-    const recordsByEntity = await Promise.all(
-      ENTITIES.map((entity) => readRecords(dependencies.pool, user.id, entity, ids)),
-    );
-    response.json({ records: recordsByEntity.flat() });
-  });
+  router.post(
+    '/sync/lookup',
+    guards.user,
+    readJsonBody,
+    admitRequest(async (request, response) => {
+      const { user } = getSession(request);
+      const { ids } = parseInput(lookupRequestSchema, request.body);
+      const recordsByEntity = await Promise.all(
+        ENTITIES.map((entity) => readRecords(dependencies.pool, user.id, entity, ids)),
+      );
+      response.json({ records: recordsByEntity.flat() });
+    }),
+  );
 
   return router;
 }

@@ -25,6 +25,13 @@ export async function startDatabaseProxy(databaseUrl: string) {
       isAvailable = false;
       for (const socket of sockets) socket.destroy();
     },
+    /** The open connections deliver no query until the test has finished. */
+    freezeConnections() {
+      for (const socket of sockets) socket.pause();
+      onTestFinished(() => {
+        for (const socket of sockets) socket.resume();
+      });
+    },
     endOutage() {
       isAvailable = true;
     },

@@ -30,6 +30,8 @@ interface AppStoreSubscription {
   status: Status;
   transaction: JWSTransactionDecodedPayload;
   renewal: JWSRenewalInfoDecodedPayload;
+  /** While set, the API answers 404 with this code. */
+  errorCode?: number;
 }
 
 /** Signs transactions, and answers the App Store Server API without a network. */
@@ -111,8 +113,9 @@ export class FakeAppStore {
     await jwtVerify(bearerToken, this.apiKeyPair.publicKey, expectedClaims);
 
     const subscription = this.subscriptionsByPath.get(path);
-    if (!subscription) {
-      return new Response(JSON.stringify({ errorCode: TRANSACTION_ID_NOT_FOUND }), { status: 404 });
+    if (!subscription || subscription.errorCode) {
+      const errorCode = subscription?.errorCode ?? TRANSACTION_ID_NOT_FOUND;
+      return new Response(JSON.stringify({ errorCode }), { status: 404 });
     }
     const lastTransaction = {
       status: subscription.status,

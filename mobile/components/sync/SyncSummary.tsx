@@ -18,6 +18,7 @@ const SUMMARY_KEY_BY_FAILURE_CODE: Record<string, SummaryKey> = {
   storage_error: 'storage',
   update_required: 'updateNeeded',
   invalid_response: 'intercepted',
+  rate_limited: 'busy',
 };
 
 function getSummaryKey(state: SyncState): SummaryKey {

@@ -49,6 +49,10 @@ export const sync = {
       message:
         'Everything is saved on this phone. If this Wi-Fi has a sign-in page, open it, or try another network.',
     },
+    busy: {
+      title: 'The server is busy',
+      message: 'Everything is saved on this phone, and Furrow tries again in a moment.',
+    },
     server: {
       title: 'Sync didn’t finish',
       message:
@@ -118,6 +122,8 @@ export const sync = {
     download: '{{files}} to download',
     notUploaded: '{{files}} still on another phone',
     transferFailed: '{{files}} didn’t transfer. Furrow keeps trying.',
+    quotaExceeded:
+      '{{files}} kept on this phone: your online backup is full. Delete finds you don’t need to make room.',
     fileRefused: '{{files}} refused as damaged or too large.',
   },
   rejections: {

@@ -93,7 +93,10 @@ export function createMediaSync(
   /** Omits dirty records, because the server erases a file that none of its records names. */
   function listUploadEntries(): RecordMediaTask[] {
     const pushedRecords = storage.getPendingRecords().filter(({ isDirty }) => !isDirty);
-    return listMediaTasks(pushedRecords, 'upload');
+    const entries = listMediaTasks(pushedRecords, 'upload');
+    // At the quota, the other files wait until the refused one fits, which saves mobile data.
+    const refusedEntries = entries.filter(({ task }) => task.failure?.code === 'quota_exceeded');
+    return refusedEntries.length > 0 ? refusedEntries : entries;
   }
 
   const uploadQueue = createMediaQueue(context, {

@@ -28,6 +28,7 @@ function getTaskMessageKey(task: MediaTask): TaskMessageKey {
     case 'overdue':
       return 'notUploaded';
     case 'failed':
+      if (task.failure?.code === 'quota_exceeded') return 'quotaExceeded';
       return FILE_REFUSAL_CODES.includes(task.failure?.code ?? '')
         ? 'fileRefused'
         : 'transferFailed';

@@ -10,6 +10,7 @@ import {
 import { Router } from 'express';
 
 import type { Dependencies } from '../../dependencies';
+import { getClientAddress } from '../../http/clientAddress';
 import type { Guards } from '../../http/guards';
 import { parseInput, readJsonBody } from '../../http/parseInput';
 import { getSession } from './authenticator';
@@ -28,7 +29,7 @@ export function createAuthRoutes(dependencies: Dependencies, guards: Guards): Ro
 
   router.post('/auth/magic', guards.anonymous, readJsonBody, async (request, response) => {
     const { email } = parseInput(magicLinkRequestSchema, request.body);
-    await sendMagicLink(dependencies, { email, audience: 'app' });
+    await sendMagicLink(dependencies, { email, audience: 'app' }, getClientAddress(request));
     response.sendStatus(204);
   });
 

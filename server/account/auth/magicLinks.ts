@@ -1,15 +1,11 @@
-import {
-  MAGIC_LINK_LIFETIME_MINUTES,
-  MS_PER_DAY,
-  MS_PER_MINUTE,
-  MS_PER_SECOND,
-  PORTAL_PATH,
-} from '@furrow/core';
+import { MAGIC_LINK_LIFETIME_MINUTES, MS_PER_DAY, MS_PER_MINUTE, PORTAL_PATH } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
-import { acquireAdvisoryLock, runTransaction, type Queryable } from '../../database/pool';
+import { runTransaction, type Queryable } from '../../database/pool';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
+import { requireLinkAllowance } from '../../mail/linkLimits';
+import { getMailbox } from '../../mail/mailbox';
 import { renderMagicLinkMail } from './magicLinkMail';
 import type { Audience } from './sessions';
 import { generateToken, hashToken } from './tokens';
@@ -31,40 +27,37 @@ async function insertMagicLink(
   { pool, clock, rateLimits }: Dependencies,
   { email, audience }: MagicLink,
   token: string,
+  clientAddress: string,
 ): Promise<void> {
   const nowMs = clock.getNowMs();
+  const mailbox = getMailbox(email);
+  const requesterHash = hashToken(`${mailbox} ${clientAddress}`);
   await runTransaction(pool, async (client) => {
-    await acquireAdvisoryLock(client, `magic-link:${email}`);
-    const { rows: pendingLinks } = await client.query<{ expiresAt: string }>(
-      `SELECT expires_at AS "expiresAt" FROM magic_links
-       WHERE email = $1 AND NOT is_used AND expires_at > $2 ORDER BY expires_at`,
-      [email, new Date(nowMs)],
-    );
-    const [oldestLink] = pendingLinks;
-    const limit = rateLimits.pendingLinksPerEmail;
-    if (oldestLink && pendingLinks.length >= limit) {
-      throw new ApiError('rate_limited', `The limit is ${limit} unused links per address`, {
-        retryAfterSeconds: Math.ceil((Date.parse(oldestLink.expiresAt) - nowMs) / MS_PER_SECOND),
-      });
-    }
+    const request = { email, audience, mailbox, requesterHash };
+    await requireLinkAllowance(client, request, rateLimits.pendingLinksPerMailbox, nowMs);
     const expiresAt = new Date(nowMs + MAGIC_LINK_LIFETIME_MINUTES * MS_PER_MINUTE);
     await client.query(
-      'INSERT INTO magic_links (token_hash, email, audience, expires_at) VALUES ($1, $2, $3, $4)',
-      [hashToken(token), email, audience, expiresAt],
+      `INSERT INTO magic_links (token_hash, email, audience, expires_at, mailbox, requester_hash)
+       VALUES ($1, $2, $3, $4, $5, $6)`,
+      [hashToken(token), email, audience, expiresAt, mailbox, requesterHash],
     );
   });
 }
 
 /** It reads no account, so it cannot reveal one. */
-export async function sendMagicLink(dependencies: Dependencies, link: MagicLink): Promise<void> {
+export async function sendMagicLink(
+  dependencies: Dependencies,
+  link: MagicLink,
+  clientAddress: string,
+): Promise<void> {
   const { pool, mailer, publicUrl } = dependencies;
   const token = generateToken();
-  await insertMagicLink(dependencies, link, token);
+  await insertMagicLink(dependencies, link, token, clientAddress);
   try {
     const linkUrl = `${publicUrl}${LINK_PAGE_PATHS[link.audience]}?token=${token}`;
     await mailer.sendMail(link.email, await renderMagicLinkMail(linkUrl));
   } catch (cause) {
-    // An unsent link must not count toward `pendingLinksPerEmail`.
+    // An unsent link must not count toward `pendingLinksPerMailbox`.
     await pool.query('DELETE FROM magic_links WHERE token_hash = $1', [hashToken(token)]);
     throw new ApiError('unavailable', 'The mail could not be sent', { cause });
   }

@@ -101,3 +101,16 @@ test('refuses a purchase from a store that is not configured', async () => {
 
   expect(body.error.code).toBe('provider_disabled');
 });
+
+test.each([
+  [4040002, 'unavailable'],
+  [4040004, 'unavailable'],
+  [4040006, 'unavailable'],
+  [4040010, 'purchase_invalid'],
+])("reports Apple's error %i as %s", async (errorCode, expectedCode) => {
+  const buyer = await createBuyer(server);
+  const purchase = await server.appStore.sellSubscription(buyer.order);
+  purchase.subscription.errorCode = errorCode;
+
+  expect((await buyer.submitPurchase(purchase)).body.error.code).toBe(expectedCode);
+});

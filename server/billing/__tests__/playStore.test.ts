@@ -4,12 +4,14 @@ import { FakePlayStore } from '../../../dev/server/stores/FakePlayStore';
 import { createBuyer, createSubscriber } from '../../test-utils/purchases';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { systemClock } from '../../time';
+import { checkDueSubscriptions } from '../subscriptionChecks';
 
 const playStore = new FakePlayStore(systemClock);
 const { server } = await setUpTestServer({ storeVerifiers: [playStore.createVerifier()] });
 
 afterEach(() => {
   playStore.isAvailable = true;
+  playStore.acceptsAcknowledgements = true;
 });
 
 test.each([
@@ -78,4 +80,14 @@ test('stops counting a purchase that another one has replaced', async () => {
   const { body } = await subscriber.submitPurchase(replacement);
 
   expect(body.user.isPro).toBe(false);
+});
+
+test('retries a failed acknowledgement at the next maintenance run', async () => {
+  playStore.acceptsAcknowledgements = false;
+  const { subscription } = await createSubscriber(server, playStore, 'playStore');
+  playStore.acceptsAcknowledgements = true;
+
+  await checkDueSubscriptions(server.dependencies);
+
+  expect(subscription.acknowledgementState).toBe('ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
 });

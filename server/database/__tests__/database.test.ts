@@ -30,6 +30,17 @@ test('reports itself unhealthy while the database is down', async () => {
   expect((await client.http.get('/health')).status).toBe(503);
 });
 
+test('fails a query that a frozen database does not answer', async () => {
+  const proxy = await startDatabaseProxy(server.databaseUrl);
+  const proxiedPool = createPool(proxy.databaseUrl, logger, 50);
+  onTestFinished(() => proxiedPool.end());
+  (await proxiedPool.connect()).release();
+
+  proxy.freezeConnections();
+
+  await expect(proxiedPool.query('SELECT 1')).rejects.toThrow('Query read timeout');
+});
+
 test('serves the same session after a database restart', async () => {
   const { client, proxy } = await createClientBehindProxy();
   proxy.startOutage();

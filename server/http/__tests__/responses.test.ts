@@ -3,9 +3,10 @@ import { expect, test, vi } from 'vitest';
 
 import { startDevServer } from '../../../dev/server/startDevServer';
 import { listTemporaryFiles } from '../../test-utils/mediaFiles';
-import { generatePhotoKey } from '../../test-utils/records';
+import { buildFindRecord, generatePhotoKey } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { startUpload } from '../../test-utils/startUpload';
+import { createUserClient } from '../../test-utils/testClient';
 
 const { server } = await setUpTestServer();
 const http = supertest(server.url);
@@ -43,6 +44,17 @@ test('serves every font that the stylesheet of a page names', async () => {
   const fonts = await Promise.all(fontPaths.map((path) => http.get(path)));
 
   expect(fonts.map(({ type }) => type)).toEqual(['font/woff2', 'font/woff2', 'font/woff2']);
+});
+
+test('compresses a page of records', async () => {
+  const client = await createUserClient(server);
+  await client.pushRecords(Array.from({ length: 10 }, () => buildFindRecord()));
+
+  const { headers, body } = await client.http
+    .get('/sync/pull?formatVersion=2')
+    .set('Accept-Encoding', 'gzip');
+
+  expect([headers['content-encoding'], body.records.length]).toEqual(['gzip', 10]);
 });
 
 test('finishes an active upload during shutdown', async () => {

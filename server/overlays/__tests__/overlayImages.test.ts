@@ -1,6 +1,8 @@
+import { crc32 } from 'node:zlib';
+
 import { MS_PER_DAY } from '@furrow/core';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { eraseReleasedMedia } from '../../media/releasedMedia';
 import { listUserFiles } from '../../test-utils/mediaFiles';
@@ -74,6 +76,31 @@ test.each([
 
   expect(body.error.code).toBe('unsupported_media_type');
   expect(listUserFiles(server, client.user.id)).toEqual([]);
+});
+
+test('refuses an SVG without parsing it', async () => {
+  const client = await createOverlayClient(server);
+  const readMetadata = vi.spyOn(sharp.prototype, 'metadata');
+
+  await client.uploadImage(Buffer.from('<svg width="9" height="9"/>')).expect(415);
+
+  expect(readMetadata).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['an interlaced', true, 9000, 9000],
+  ['a very wide', false, 1_000_000, 100],
+])('refuses %s 16-bit PNG from its header alone', async (_name, progressive, width, height) => {
+  const client = await createOverlayClient(server);
+  const png = await createImage().toColourspace('rgb16').png({ progressive }).toBuffer();
+  const headerChunk = png.subarray(png.indexOf('IHDR'));
+  headerChunk.writeUInt32BE(width, 4);
+  headerChunk.writeUInt32BE(height, 8);
+  headerChunk.writeUInt32BE(crc32(headerChunk.subarray(0, 17)), 17);
+
+  const { body } = await client.uploadImage(png).expect(413);
+
+  expect(body.error.code).toBe('image_too_complex');
 });
 
 test('refuses a file over 40 MB', async () => {

@@ -9,6 +9,7 @@ import { getSession } from '../../account/auth/authenticator';
 import { sendMagicLink } from '../../account/auth/magicLinks';
 import { requireProAccess } from '../../billing/requireProAccess';
 import type { Dependencies } from '../../dependencies';
+import { getClientAddress } from '../../http/clientAddress';
 import { handleUnknownRoute } from '../../http/errorHandlers';
 import type { Guards } from '../../http/guards';
 import { parseInput, readJsonBody } from '../../http/parseInput';
@@ -50,7 +51,7 @@ export function createPortalRoutes(dependencies: Dependencies, guards: Guards): 
     readJsonBody,
     async (request, response) => {
       const { email } = parseInput(magicLinkRequestSchema, request.body);
-      await sendMagicLink(dependencies, { email, audience: 'portal' });
+      await sendMagicLink(dependencies, { email, audience: 'portal' }, getClientAddress(request));
       response.sendStatus(204);
     },
   );

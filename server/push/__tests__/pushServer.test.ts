@@ -1,37 +1,18 @@
-import { on, once } from 'node:events';
-
 import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { WebSocket } from 'ws';
 
 import { startDevServer } from '../../../dev/server/startDevServer';
 import { createSession } from '../../account/auth/sessions';
 import { startDatabaseProxy } from '../../test-utils/databaseProxy';
 import { createRequest } from '../../test-utils/permissions';
+import { createSocketHelpers, SYNC_MESSAGE } from '../../test-utils/pushSockets';
 import { buildFindRecord } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { createUserClient } from '../../test-utils/testClient';
 import { notifyUser } from '../topics';
 
-const SYNC_MESSAGE = '{"type":"sync"}';
 const { server, logLines } = await setUpTestServer();
 const { pool, logger } = server.dependencies;
-
-async function openSocket(instance = server, options = {}) {
-  const socket = new WebSocket(`${instance.url}/push`, options);
-  onTestFinished(() => socket.terminate());
-  const messages = on(socket, 'message', { close: ['close'] });
-  const closeCode = once(socket, 'close').then(([code]) => code);
-  await once(socket, 'open');
-  /** Resolves to undefined once the socket has closed. */
-  const readMessage = async () => (await messages.next()).value?.[0].toString();
-  return { socket, closeCode, readMessage };
-}
-
-async function registerSocket({ session }, instance = server, options = {}) {
-  const connection = await openSocket(instance, options);
-  connection.socket.send(JSON.stringify({ sessionToken: session.sessionToken }));
-  return { ...connection, firstMessage: await connection.readMessage() };
-}
+const { openSocket, registerSocket } = createSocketHelpers(server);
 
 function startInstance(databaseUrl = server.databaseUrl) {
   return startDevServer({ databaseUrl, mediaDirectory: server.mediaDirectory, logger });

@@ -98,6 +98,7 @@ test.each([
   [{ newerRecordCount: 2 }, '2 items need a newer Furrow'],
   [{ isRestoring: true, failureCode: null }, 'Checking your backup'],
   [{ failureCode: 'update_required' }, 'Update Furrow to sync'],
+  [{ failureCode: 'rate_limited' }, 'The server is busy'],
   [{ failureCode: 'invalid_response' }, 'Can’t get through'],
 ])('explains the state %o', async (state, expectedText) => {
   const app = await createTestApp();
