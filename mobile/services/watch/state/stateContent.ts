@@ -3,12 +3,14 @@ import {
   hasPosition,
   PHONE_MESSAGE_LIMITS,
   WATCH_PROTOCOL_VERSION,
+  type Flag,
   type Position,
   type WatchHuntState,
   type WatchOpenFlag,
   type WatchSettings,
 } from '@furrow/core';
 
+import { createMemo } from '../../../utils/createMemo';
 import type { Account } from '../../openAccount';
 import { buildRecentItems } from './recentItems';
 import { buildReminders } from './reminders';
@@ -16,17 +18,16 @@ import { buildWatchHunt } from './watchHunt';
 
 export type StateContent = Omit<WatchHuntState, 'publishedAtMs'>;
 
+const memoizeOpenFlags = createMemo<WatchOpenFlag[]>();
+
 function getHuntPosition({ locationService, recordingService }: Account): Position | null {
   const { trailChunks } = recordingService.store.getState();
   return trailChunks.at(-1)?.segments.at(-1)?.at(-1) ?? locationService.getCurrentFix();
 }
 
 /** Sorted by `id`, so that walking changes the state only when it changes the selection. */
-function buildOpenFlags(account: Account): WatchOpenFlag[] {
-  const position = getHuntPosition(account);
-  return account.stores.flag
-    .getState()
-    .getAll()
+function selectOpenFlags(flags: readonly Flag[], position: Position | null): WatchOpenFlag[] {
+  return flags
     .filter(({ closedAt }) => closedAt === null)
     .filter(hasPosition)
     .map((flag) => ({
@@ -37,6 +38,12 @@ function buildOpenFlags(account: Account): WatchOpenFlag[] {
     .slice(0, PHONE_MESSAGE_LIMITS.openFlagCount)
     .map(({ flag: { id, flagNumber, lat, lon } }) => ({ id, flagNumber, lat, lon }))
     .sort((first, second) => (first.id < second.id ? -1 : 1));
+}
+
+function buildOpenFlags(account: Account): WatchOpenFlag[] {
+  const flags = account.stores.flag.getState().getAll();
+  const position = getHuntPosition(account);
+  return memoizeOpenFlags([flags, position], () => selectOpenFlags(flags, position));
 }
 
 export function buildStateContent(

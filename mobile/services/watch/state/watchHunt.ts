@@ -10,10 +10,18 @@ import {
   type WatchHunt,
 } from '@furrow/core';
 
+import { createMemo } from '../../../utils/createMemo';
 import type { Account } from '../../openAccount';
 import { getEndMs, getLiveHunt, getStatusChangedAtMs, listLocalHunts } from '../hunts/localHunts';
 
 const JUST_ENDED_MS = MS_PER_HOUR;
+
+const memoizeFlagNumber = createMemo<number>();
+
+function getNextFlagNumber({ flagService, stores }: Account, huntId: string): number {
+  const records = [stores.flag, stores.hunt, stores.site].map((store) => store.getState().getAll());
+  return memoizeFlagNumber([huntId, ...records], () => flagService.getNextFlagNumber(huntId, null));
+}
 
 function findJustEndedHunt(account: Account, nowMs: number): Hunt | undefined {
   const hunts = listLocalHunts(account).filter((hunt) => nowMs - getEndMs(hunt) < JUST_ENDED_MS);
@@ -53,6 +61,6 @@ export function buildWatchHunt(account: Account, nowMs: number): WatchHunt | nul
     flagCount: flags.length,
     findCount: countFinds(finds),
     trashCount: computeTrashTotals(finds).itemCount,
-    nextFlagNumber: account.flagService.getNextFlagNumber(hunt.id, null),
+    nextFlagNumber: getNextFlagNumber(account, hunt.id),
   };
 }
