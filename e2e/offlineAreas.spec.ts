@@ -19,13 +19,13 @@ test('downloads the framed area under its name', async ({ preview, phone }) => {
   await expect(phone.getByText('Ready', { exact: true })).toBeVisible();
 });
 
-test('finishes a download that is retried after airplane mode', async ({ preview, phone }) => {
+test('finishes a download by itself after airplane mode', async ({ preview, phone }) => {
   await createOfflineAreas(preview, ['Manor Farm']);
   await preview.setIsAirplaneMode(true);
   await preview.advanceClock(1000);
-  await preview.setIsAirplaneMode(false);
+  await phone.getByRole('button', { name: 'Try again: Manor Farm' }).waitFor();
 
-  await phone.getByRole('button', { name: 'Try again: Manor Farm' }).click();
+  await preview.setIsAirplaneMode(false);
   await phone.getByRole('progressbar', { name: 'Download of Manor Farm' }).waitFor();
   await preview.advanceClock(10_000);
 

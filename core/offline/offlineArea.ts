@@ -5,6 +5,9 @@ import { boundingBoxSchema, nameSchema } from '../records/fields';
 export const OFFLINE_MIN_ZOOM = 10;
 export const OFFLINE_MAX_ZOOM = 18;
 
+/** The `maxZoom` of each detail level. Any other `maxZoom` downloads the tiles of one of them. */
+export const OFFLINE_DETAIL_ZOOMS = { overview: 13, full: OFFLINE_MAX_ZOOM };
+
 const zoomSchema = z.int().min(OFFLINE_MIN_ZOOM).max(OFFLINE_MAX_ZOOM);
 
 export const offlineAreaSchema = z.object({

@@ -1,10 +1,10 @@
 import type { OfflineArea, OfflineRegion } from './offlineArea';
-import { estimateDownload } from './tilePacks';
+import { countUniqueTilePacks, estimateDownload } from './tilePacks';
 
 export const OFFLINE_LIMITS = {
   areaCount: 5,
   totalSizeBytes: 500_000_000,
-  /** Mapbox fails a download that takes the phone past this count. */
+  /** Mapbox fails a download that takes the phone past this count of unique packs. */
   tilePackCount: 750,
 } as const;
 
@@ -19,6 +19,19 @@ export function getFreeOfflineBytes(areas: readonly OfflineArea[]): number {
   return Math.max(OFFLINE_LIMITS.totalSizeBytes - getUsedOfflineBytes(areas), 0);
 }
 
+/** The fraction of each limit that `areas` use, together with `region` when it is given. */
+export function getOfflineUsage(
+  areas: readonly OfflineArea[],
+  region?: OfflineRegion,
+): Record<'totalSizeBytes' | 'tilePackCount', number> {
+  const sizeBytes = getUsedOfflineBytes(areas) + (region ? estimateDownload(region).sizeBytes : 0);
+  const tilePackCount = countUniqueTilePacks(region ? [...areas, region] : areas);
+  return {
+    totalSizeBytes: sizeBytes / OFFLINE_LIMITS.totalSizeBytes,
+    tilePackCount: tilePackCount / OFFLINE_LIMITS.tilePackCount,
+  };
+}
+
 /** The first limit that adding `region` to `areas` would exceed. */
 export function findExceededOfflineLimit(
   areas: readonly OfflineArea[],
@@ -26,10 +39,5 @@ export function findExceededOfflineLimit(
 ): OfflineLimit | null {
   if (areas.length >= OFFLINE_LIMITS.areaCount) return 'areaCount';
   if (estimateDownload(region).sizeBytes > getFreeOfflineBytes(areas)) return 'totalSizeBytes';
-
-  const tilePackCount = [...areas, region].reduce(
-    (totalCount, item) => totalCount + estimateDownload(item).tilePackCount,
-    0,
-  );
-  return tilePackCount > OFFLINE_LIMITS.tilePackCount ? 'tilePackCount' : null;
+  return getOfflineUsage(areas, region).tilePackCount > 1 ? 'tilePackCount' : null;
 }

@@ -19,6 +19,14 @@ interface ZoomRange {
 const OVERVIEW_BAND: ZoomRange = { minZoom: 11, maxZoom: 14 };
 const DETAIL_BAND: ZoomRange = { minZoom: 15, maxZoom: 16 };
 
+/** The bounds are inclusive. */
+interface TileRange {
+  minColumn: number;
+  maxColumn: number;
+  minRow: number;
+  maxRow: number;
+}
+
 interface DownloadEstimate {
   sizeBytes: number;
   tilePackCount: number;
@@ -38,26 +46,63 @@ export function getTileZoomRange({ baseStyle, minZoom, maxZoom }: OfflineRegion)
   };
 }
 
-export function hasDetailBand({ baseStyle, maxZoom }: OfflineRegion): boolean {
-  return getBand(baseStyle, maxZoom) === DETAIL_BAND;
+function listBands({ baseStyle, minZoom, maxZoom }: OfflineRegion): ZoomRange[] {
+  return [...new Set([getBand(baseStyle, minZoom), getBand(baseStyle, maxZoom)])];
 }
 
-function countTiles([west, south, east, north]: BoundingBox, zoom: number): number {
+function getTileRange([west, south, east, north]: BoundingBox, zoom: number): TileRange {
   const sideTileCount = 2 ** zoom;
   const getColumn = (lon: number): number => Math.floor((sideTileCount * lon) / 360);
   function getRow(lat: number): number {
     const latRad = (Math.max(-MAX_MERCATOR_LAT, Math.min(lat, MAX_MERCATOR_LAT)) * Math.PI) / 180;
     return Math.floor((sideTileCount * Math.asinh(Math.tan(latRad))) / (2 * Math.PI));
   }
-  const columnCount = getColumn(east < west ? east + 360 : east) - getColumn(west) + 1;
-  return columnCount * (getRow(north) - getRow(south) + 1);
+  return {
+    minColumn: getColumn(west),
+    maxColumn: getColumn(east < west ? east + 360 : east),
+    minRow: getRow(south),
+    maxRow: getRow(north),
+  };
+}
+
+function countTiles({ minColumn, maxColumn, minRow, maxRow }: TileRange): number {
+  return Math.max(maxColumn - minColumn + 1, 0) * Math.max(maxRow - minRow + 1, 0);
+}
+
+function intersectRanges(first: TileRange, second: TileRange): TileRange {
+  return {
+    minColumn: Math.max(first.minColumn, second.minColumn),
+    maxColumn: Math.min(first.maxColumn, second.maxColumn),
+    minRow: Math.max(first.minRow, second.minRow),
+    maxRow: Math.min(first.maxRow, second.maxRow),
+  };
+}
+
+/** By inclusion-exclusion, whose cost is independent of the size of a range. */
+function countUniqueTiles([range, ...otherRanges]: TileRange[]): number {
+  if (!range) return 0;
+  const overlaps = otherRanges.map((otherRange) => intersectRanges(range, otherRange));
+  return countTiles(range) + countUniqueTiles(otherRanges) - countUniqueTiles(overlaps);
+}
+
+/** Regions of one `baseStyle` share the tile packs where they overlap. */
+export function countUniqueTilePacks(regions: readonly OfflineRegion[]): number {
+  const rangesByLayer = new Map<string, TileRange[]>();
+  for (const region of regions) {
+    for (const { minZoom } of listBands(region)) {
+      const layerKey = `${region.baseStyle}/${minZoom}`;
+      const ranges = rangesByLayer.get(layerKey) ?? [];
+      rangesByLayer.set(layerKey, [...ranges, getTileRange(region.bbox, minZoom)]);
+    }
+  }
+  return [...rangesByLayer.values()].reduce((count, ranges) => count + countUniqueTiles(ranges), 0);
 }
 
 export function estimateDownload(region: OfflineRegion): DownloadEstimate {
-  const { bbox, baseStyle, minZoom, maxZoom } = region;
+  const { bbox, baseStyle } = region;
   const estimate = { sizeBytes: STYLE_SIZES_BYTES[baseStyle], tilePackCount: 0 };
-  for (const band of new Set([getBand(baseStyle, minZoom), getBand(baseStyle, maxZoom)])) {
-    const tilePackCount = countTiles(bbox, band.minZoom);
+  for (const band of listBands(region)) {
+    const tilePackCount = countTiles(getTileRange(bbox, band.minZoom));
     const levelCount = band.maxZoom - band.minZoom + 1;
     const tilesPerPack = (4 ** levelCount - 1) / 3;
     estimate.tilePackCount += tilePackCount;

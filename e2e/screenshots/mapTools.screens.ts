@@ -79,6 +79,12 @@ test('offline area list', async ({ preview, phone, captureScreen }) => {
   await phone.getByRole('button', { name: /Offline areas/ }).click();
   await preview.setIsAirplaneMode(true);
   await createOfflineAreas(preview, ['The far side of Church Piece, below the old orchard']);
+  await captureScreen('offline-failed');
+
+  await phone.getByRole('button', { name: /^Show The far side/ }).click();
+  await captureScreen('offline-detail-failed');
+
+  await phone.getByRole('button', { name: 'Back', exact: true }).click();
   await preview.setIsAirplaneMode(false);
   await createOfflineAreas(preview, ['Mill Ground']);
   await preview.advanceClock(4000);
@@ -94,4 +100,8 @@ test('offline area list', async ({ preview, phone, captureScreen }) => {
   await phone.getByRole('button', { name: 'Cancel' }).click();
   await phone.getByRole('button', { name: 'Show Long Meadow on the map' }).click();
   await captureScreen('offline-detail');
+
+  await phone.getByRole('button', { name: 'Back', exact: true }).click();
+  await preview.setProState('lapsed');
+  await captureScreen('offline-lapsed');
 });

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import type { OfflineArea, OfflineRegion } from '../offlineArea';
-import { findExceededOfflineLimit, getFreeOfflineBytes } from '../offlineLimits';
-import { estimateDownload, getTileZoomRange } from '../tilePacks';
+import { OFFLINE_DETAIL_ZOOMS, type OfflineArea, type OfflineRegion } from '../offlineArea';
+import { findExceededOfflineLimit, getFreeOfflineBytes, getOfflineUsage } from '../offlineLimits';
+import { countUniqueTilePacks, estimateDownload, getTileZoomRange } from '../tilePacks';
 
 /** Inside one tile of zoom 11 (0.176° wide), and across 2 × 2 tiles of zoom 15 (0.011° wide). */
 const REGION: OfflineRegion = {
@@ -69,11 +69,42 @@ describe('findExceededOfflineLimit', () => {
 
   test('refuses more than 750 tile packs across all areas', () => {
     const area = buildArea({ bbox: [0.001, 0.001, 0.22, 0.22] });
+    const region = { ...REGION, bbox: [1.001, 0.001, 1.22, 0.22] };
 
-    expect(findExceededOfflineLimit([area], area)).toBe('tilePackCount');
+    expect(findExceededOfflineLimit([area], region)).toBe('tilePackCount');
+  });
+
+  test('accepts a region whose tile packs are already stored', () => {
+    const area = buildArea({ bbox: [0.001, 0.001, 0.22, 0.22] });
+
+    expect(findExceededOfflineLimit([area], area)).toBeNull();
   });
 });
 
 test('has no free bytes when downloads turned out larger than the limit', () => {
   expect(getFreeOfflineBytes([buildArea({ sizeBytes: 510_000_000 })])).toBe(0);
+});
+
+test('counts a tile pack that three regions share once', () => {
+  const shiftedRegion = { ...REGION, bbox: [0.012, 0.012, 0.03, 0.03] };
+
+  expect(countUniqueTilePacks([REGION, shiftedRegion, REGION])).toBe(8);
+});
+
+test('counts the tile packs of each base style separately', () => {
+  expect(countUniqueTilePacks([REGION, { ...REGION, baseStyle: 'outdoors' }])).toBe(10);
+});
+
+test('includes the selected region in the usage of both limits', () => {
+  const area = buildArea({ baseStyle: 'outdoors', sizeBytes: 43_700_000 });
+
+  expect(getOfflineUsage([area], REGION)).toEqual({ totalSizeBytes: 0.1, tilePackCount: 10 / 750 });
+});
+
+test.each(['satellite', 'outdoors'])('each detail level of %s has its own tiles', (baseStyle) => {
+  const tileZooms = Object.values(OFFLINE_DETAIL_ZOOMS).map(
+    (maxZoom) => getTileZoomRange({ ...REGION, baseStyle, maxZoom }).maxZoom,
+  );
+
+  expect(tileZooms).toEqual([14, 16]);
 });

@@ -11,6 +11,8 @@ import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { FieldMap } from '../map/FieldMap';
 import { AreaFacts } from './AreaFacts';
+import { DownloadFailure } from './DownloadFailure';
+import { DownloadProgress } from './DownloadProgress';
 
 const PADDING = { top: SPACING.xxl, right: SPACING.xl, bottom: SPACING.xxl, left: SPACING.xl };
 
@@ -22,7 +24,13 @@ export function AreaDetail({ area }: { area: OfflineArea }): ReactElement {
     <Screen
       toastPlacement="top"
       header={<ScreenHeader title={area.name} />}
-      footer={<AreaFacts area={area} />}
+      footer={
+        <>
+          <AreaFacts area={area} />
+          {area.status === 'downloading' && <DownloadProgress area={area} />}
+          {area.status === 'failed' && <DownloadFailure area={area} />}
+        </>
+      }
     >
       <View className="flex-1">
         <FieldMap

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useProAccess } from '../../hooks/billing/useProAccess';
 import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
 import { useConfirmDialog } from '../../hooks/useConfirmDialog';
 import { useAccount } from '../../hooks/useServices';
@@ -13,9 +14,9 @@ import { ScrollScreen } from '../layout/ScrollScreen';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { EmptyState } from '../ui/EmptyState';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { AreaCard } from './AreaCard';
+import { UsageMeters } from './UsageMeters';
 
 function UsageSummary({ areas }: { areas: readonly OfflineArea[] }): ReactElement {
   const { t } = useTranslation();
@@ -32,18 +33,45 @@ function UsageSummary({ areas }: { areas: readonly OfflineArea[] }): ReactElemen
           {t('offline.usage.areaCount', { areaCount: areas.length, maxAreaCount })}
         </Text>
       </View>
-      <ProgressBar
-        color="info"
-        fraction={usedBytes / totalSizeBytes}
-        accessibilityLabel={t('offline.usage.label')}
-      />
+      <UsageMeters areas={areas} />
     </View>
+  );
+}
+
+function ListFooter({ areas }: { areas: readonly OfflineArea[] }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { hasPro, openPaywall } = useProAccess();
+  const isFull = areas.length >= OFFLINE_LIMITS.areaCount;
+
+  return (
+    <>
+      {(isFull || !hasPro) && (
+        <Text variant="footnote" className="text-center">
+          {hasPro ? describeLimit('areaCount', areas) : t('offline.lapsed')}
+        </Text>
+      )}
+      {hasPro ? (
+        <Button
+          icon="add"
+          label={t('offline.add')}
+          isDisabled={isFull}
+          onPress={() => router.navigate('/offline-areas/new')}
+        />
+      ) : (
+        <Button
+          variant="accent"
+          icon="sparkles"
+          label={t('billing.locked.lapsed.action')}
+          onPress={openPaywall}
+        />
+      )}
+    </>
   );
 }
 
 export function AreaList(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const areas = useOfflineAreas();
   const { offlineAreaService } = useAccount();
   const deletion = useConfirmDialog<OfflineArea>({
@@ -51,29 +79,12 @@ export function AreaList(): ReactElement {
     errorMessage: t('offline.delete.failed'),
     onConfirm: (area) => offlineAreaService.deleteArea(area.id),
   });
-  const isFull = areas.length >= OFFLINE_LIMITS.areaCount;
-
-  const footer = (
-    <>
-      {isFull && (
-        <Text variant="footnote" className="text-center">
-          {describeLimit('areaCount', areas)}
-        </Text>
-      )}
-      <Button
-        icon="add"
-        label={t('offline.add')}
-        isDisabled={isFull}
-        onPress={() => router.navigate('/offline-areas/new')}
-      />
-    </>
-  );
 
   return (
     <>
       <ScrollScreen
         header={<ScreenHeader title={t('offline.title')} />}
-        footer={footer}
+        footer={<ListFooter areas={areas} />}
         contentClassName="gap-3"
       >
         {areas.length > 0 ? (

@@ -1,4 +1,4 @@
-import { estimateDownload, findExceededOfflineLimit, getFreeOfflineBytes } from '@furrow/core';
+import { estimateDownload, findExceededOfflineLimit, OFFLINE_DETAIL_ZOOMS } from '@furrow/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,19 +10,15 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useAccount } from '../../hooks/useServices';
 import { suggestAreaName } from '../../services/offline/suggestAreaName';
 import { joinCaption } from '../../utils/measureFormatters';
-import {
-  describeLimit,
-  formatDimensions,
-  formatEstimate,
-  formatMegabytes,
-} from '../../utils/offline/areaTexts';
+import { describeLimit, formatDimensions, formatEstimate } from '../../utils/offline/areaTexts';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { Button } from '../ui/Button';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { AreaNameSheet } from './AreaNameSheet';
 import { AreaPickerMap } from './AreaPickerMap';
-import { ZoomStepper } from './ZoomStepper';
+import { UsageMeters } from './UsageMeters';
 
 /** At a larger font scale, the controls would cover the whole map. */
 const TEXT_PROPS = { maxFontSizeMultiplier: 1.3 };
@@ -42,7 +38,6 @@ export function AreaPicker(): ReactElement {
   });
   const { region } = picker;
   const limit = findExceededOfflineLimit(areas, region);
-  const freeSize = formatMegabytes(getFreeOfflineBytes(areas));
 
   function openNameSheet(): void {
     setSheet({ isVisible: true, suggestedName: suggestAreaName(account, region.bbox), region });
@@ -60,11 +55,20 @@ export function AreaPicker(): ReactElement {
           <Text {...TEXT_PROPS} variant="footnote" isTabular numberOfLines={1}>
             {joinCaption([
               formatDimensions(region.bbox, formatters),
-              t('offline.picker.freeSize', { freeSize }),
+              t('offline.zoomRange', { minZoom: region.minZoom, maxZoom: region.maxZoom }),
             ])}
           </Text>
         </View>
-        <ZoomStepper {...TEXT_PROPS} region={region} onMaxZoomChange={picker.setMaxZoom} />
+        <UsageMeters areas={areas} region={region} />
+        <SegmentedControl
+          accessibilityLabel={t('offline.picker.detail.label')}
+          options={[
+            { value: OFFLINE_DETAIL_ZOOMS.overview, label: t('offline.picker.detail.overview') },
+            { value: OFFLINE_DETAIL_ZOOMS.full, label: t('offline.picker.detail.full') },
+          ]}
+          value={region.maxZoom}
+          onChange={picker.setMaxZoom}
+        />
         <Button
           label={t('offline.picker.next')}
           isDisabled={limit !== null}

@@ -1,22 +1,20 @@
 import { getUsedOfflineBytes, OFFLINE_LIMITS } from '@furrow/core';
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProAccess } from '../../hooks/billing/useProAccess';
-import { useOfflineAreas } from '../../hooks/offline/useOfflineAreas';
+import { useOfflineAreas, useOpenOfflineAreas } from '../../hooks/offline/useOfflineAreas';
 import { formatMegabytes } from '../../utils/offline/areaTexts';
 import { FeatureTile } from '../more/FeatureTile';
 
 export function OfflineAreasTile(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
-  const { hasPro, runProAction } = useProAccess();
+  const openOfflineAreas = useOpenOfflineAreas();
+  const { hasPro } = useProAccess();
   const areas = useOfflineAreas();
 
   function getStatus(): string {
-    if (!hasPro) return t('offline.tile.locked');
-    if (areas.length === 0) return t('offline.tile.empty');
+    if (areas.length === 0) return t(hasPro ? 'offline.tile.empty' : 'offline.tile.locked');
     if (areas.some(({ status }) => status === 'failed')) return t('offline.tile.failed');
     return t('offline.tile.usage', {
       areaCount: areas.length,
@@ -31,7 +29,7 @@ export function OfflineAreasTile(): ReactElement {
       tone="info"
       title={t('offline.title')}
       status={getStatus()}
-      onPress={() => runProAction(() => router.navigate('/offline-areas'))}
+      onPress={openOfflineAreas}
     />
   );
 }

@@ -9,9 +9,13 @@ import {
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { CancelTimeout } from '../../adapters/clock/clock';
 import type { DownloadEvent } from '../../adapters/offlinePacks/offlinePacks';
 import type { AccountContext } from '../accountContext';
 import { openAccountState } from '../storage/storedState';
+
+/** A download without an event for this time is `failed`. Later progress reverts that. */
+const STALL_TIMEOUT_MS = 60_000;
 
 interface OfflineAreaState {
   /** Newest first. */
@@ -20,7 +24,7 @@ interface OfflineAreaState {
   fractionsById: Record<string, number>;
 }
 
-/** The areas stay on this phone. Opening the service resumes their interrupted downloads. */
+/** The areas stay on this phone. Unfinished downloads resume at launch and on reconnecting. */
 export interface OfflineAreaService {
   store: StoreApi<OfflineAreaState>;
   /** Resolves once the download has started or failed. Rejects past one of `OFFLINE_LIMITS`. */
@@ -32,18 +36,17 @@ export interface OfflineAreaService {
 
 export async function openOfflineAreaService(context: AccountContext): Promise<OfflineAreaService> {
   const { adapters, closeSignal, errorLog } = context;
-  const { connectivity, device, offlinePacks } = adapters;
+  const { clock, connectivity, device, offlinePacks } = adapters;
   const storedAreas = await openAccountState(context, 'offlineAreas');
   const store = createStore<OfflineAreaState>(() => ({ areas: [], fractionsById: {} }));
   /** The areas whose last write failed. `store` reports them as `failed`, so the user can retry. */
   const unsavedAreaIds = new Set<string>();
+  const stallTimeoutsById = new Map<string, CancelTimeout>();
   const mutex = new Mutex();
 
   const getAreas = (): OfflineArea[] => store.getState().areas;
   const findArea = (areaId: string): OfflineArea | undefined =>
     getAreas().find(({ id }) => id === areaId);
-  const getDownloadingAreas = (): OfflineArea[] =>
-    getAreas().filter(({ status }) => status === 'downloading');
 
   function publishAreas(): void {
     const areas = storedAreas.store
@@ -73,9 +76,17 @@ export async function openOfflineAreaService(context: AccountContext): Promise<O
     }
   }
 
+  function restartStallTimeout(areaId: string): void {
+    stallTimeoutsById.get(areaId)?.();
+    const failArea = (): void => void setStatus(areaId, 'failed');
+    stallTimeoutsById.set(areaId, clock.startTimeout(failArea, STALL_TIMEOUT_MS));
+  }
+
   function handleEvent(areaId: string, event: DownloadEvent): Promise<void> {
+    stallTimeoutsById.get(areaId)?.();
     switch (event.type) {
       case 'progress':
+        restartStallTimeout(areaId);
         store.setState(({ fractionsById }) => ({
           fractionsById: { ...fractionsById, [areaId]: event.fraction },
         }));
@@ -92,6 +103,7 @@ export async function openOfflineAreaService(context: AccountContext): Promise<O
     try {
       if (!(await connectivity.isOnline())) return setStatus(area.id, 'failed');
       await setStatus(area.id, 'downloading');
+      restartStallTimeout(area.id);
       await offlinePacks.startDownload(area.id, area, (event) => void handleEvent(area.id, event));
     } catch (error) {
       await handleEvent(area.id, { type: 'error', message: String(error) });
@@ -115,14 +127,25 @@ export async function openOfflineAreaService(context: AccountContext): Promise<O
     return area;
   }
 
+  /** Without a network this fails the downloads, which can otherwise stall without an error. */
+  function restartUnfinishedDownloads(): void {
+    void mutex.runExclusive(async () => {
+      await Promise.all(
+        getAreas()
+          .filter(({ status }) => status !== 'ready')
+          .map(startDownload),
+      );
+    });
+  }
+
   publishAreas();
   storedAreas.store.subscribe(publishAreas);
-  // A download can stall without an error when the network is lost. Later progress reverts this.
-  const removeListener = connectivity.onConnectivityChange((isOnline) => {
-    if (!isOnline) for (const { id } of getDownloadingAreas()) void setStatus(id, 'failed');
+  const removeListener = connectivity.onConnectivityChange(restartUnfinishedDownloads);
+  closeSignal.addEventListener('abort', () => {
+    removeListener();
+    for (const cancelTimeout of stallTimeoutsById.values()) cancelTimeout();
   });
-  closeSignal.addEventListener('abort', removeListener);
-  for (const area of getDownloadingAreas()) void mutex.runExclusive(() => startDownload(area));
+  restartUnfinishedDownloads();
 
   return {
     store,

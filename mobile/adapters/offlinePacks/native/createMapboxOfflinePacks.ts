@@ -48,8 +48,13 @@ export function createMapboxOfflinePacks(accessToken: string): OfflinePacks {
         if (event.type !== 'progress') offlineManager.unsubscribe(packId);
         listener(event);
       }
-      function handleStatus(_pack: unknown, status: unknown): void {
-        emitEvent(parseStatus(status));
+      function handleStatus(_pack: unknown, status: { state: unknown }): void {
+        const event = parseStatus(status);
+        emitEvent(event);
+        // `offlineManager` unsubscribes on any `complete` state, once this listener has returned.
+        if (event.type === 'progress' && status.state === 'complete') {
+          queueMicrotask(() => void offlineManager.subscribe(packId, handleStatus, handleError));
+        }
       }
       function handleError(_pack: unknown, { message }: { message: string }): void {
         if (!CANCELLATION_PATTERN.test(message)) emitEvent({ type: 'error', message });
@@ -65,7 +70,7 @@ export function createMapboxOfflinePacks(accessToken: string): OfflinePacks {
       const status = await pack.status();
       await offlineManager.subscribe(packId, handleStatus, handleError);
       // A pack with all its tiles may send no event. It is still resumed, to complete its style.
-      handleStatus(pack, status);
+      emitEvent(parseStatus(status));
       await pack.resume();
     },
 

@@ -1,10 +1,11 @@
-import { useRouter, type Href } from 'expo-router';
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useProAccess } from '../../../hooks/billing/useProAccess';
 import { useProLayer } from '../../../hooks/billing/useProLayer';
+import { useOpenOfflineAreas } from '../../../hooks/offline/useOfflineAreas';
 import { ProBadge } from '../../billing/ProBadge';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { SettingsRow } from '../../ui/SettingsRow';
@@ -16,6 +17,7 @@ export function ProToolsSection({ onNavigate }: { onNavigate: () => void }): Rea
   const { t } = useTranslation();
   const router = useRouter();
   const { hasPro, runProAction } = useProAccess();
+  const openOfflineAreas = useOpenOfflineAreas();
   const heatmap = useProLayer('isLiveHeatmapVisible');
   const grid = useProLayer('isGridVisible');
 
@@ -24,9 +26,14 @@ export function ProToolsSection({ onNavigate }: { onNavigate: () => void }): Rea
     toggleLayer();
   }
 
-  function openTool(href: Href): void {
+  function handleMeasurePress(): void {
     onNavigate();
-    runProAction(() => router.navigate(href));
+    runProAction(() => router.navigate('/measure'));
+  }
+
+  function handleOfflinePress(): void {
+    onNavigate();
+    openOfflineAreas();
   }
 
   return (
@@ -54,12 +61,12 @@ export function ProToolsSection({ onNavigate }: { onNavigate: () => void }): Rea
         icon="analytics-outline"
         label={t('map.tools.measure.title')}
         hint={t('map.tools.measure.hint')}
-        onPress={() => openTool('/measure')}
+        onPress={handleMeasurePress}
       />
       <SettingsRow
         icon="cloud-download-outline"
         label={t('offline.title')}
-        onPress={() => openTool('/offline-areas')}
+        onPress={handleOfflinePress}
       />
     </View>
   );

@@ -96,15 +96,47 @@ test('fails an area whose download cannot start', async () => {
   expect(getState(app).areas).toMatchObject([{ status: 'failed' }]);
 });
 
-test('retries a failed download from where it stopped', async () => {
+test('retries a failed download on request', async () => {
+  const app = await createTestApp();
+  vi.spyOn(app.adapters.offlinePacks, 'startDownload').mockRejectedValueOnce(
+    new Error('Disk full'),
+  );
+  const { id } = await app.account.offlineAreaService.createArea('Manor Farm', REGION);
+
+  await app.account.offlineAreaService.retryDownload(id);
+  await advanceClock(app, 10_000);
+
+  expect(getState(app).areas).toMatchObject([{ status: 'ready' }]);
+});
+
+test('resumes a failed download from where it stopped when the network returns', async () => {
   const app = await startDownload();
   await advanceClock(app, 6000);
   app.adapters.connectivity.setIsOnline(false);
   await advanceClock(app, 1000);
-  app.adapters.connectivity.setIsOnline(true);
 
-  await app.service.retryDownload(app.areaId);
+  app.adapters.connectivity.setIsOnline(true);
+  await advanceClock(app, 0);
   await advanceClock(app, 4000);
+
+  expect(getState(app).areas).toMatchObject([{ status: 'ready' }]);
+});
+
+test('fails a download that has no event for a minute', async () => {
+  const app = await createTestApp();
+  app.adapters.offlinePacks.startDownload = async () => undefined;
+  await app.account.offlineAreaService.createArea('Manor Farm', REGION);
+
+  await advanceClock(app, 60_000);
+
+  expect(getState(app).areas).toMatchObject([{ status: 'failed' }]);
+});
+
+test('keeps a finished area ready past the stall timeout', async () => {
+  const app = await startDownload();
+  await advanceClock(app, 10_000);
+
+  await advanceClock(app, 60_000);
 
   expect(getState(app).areas).toMatchObject([{ status: 'ready' }]);
 });

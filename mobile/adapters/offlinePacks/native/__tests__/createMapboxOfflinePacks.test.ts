@@ -1,134 +1,140 @@
-import type { OfflineRegion } from '@furrow/core';
-import { offlineManager, setAccessToken } from '@rnmapbox/maps';
+import { setAccessToken } from '@rnmapbox/maps';
+import { NativeModules } from 'react-native';
 
 import { createMapboxOfflinePacks } from '../createMapboxOfflinePacks';
 
-jest.mock('@rnmapbox/maps', () => ({
-  setAccessToken: jest.fn(),
-  offlineManager: {
-    createPack: jest.fn(),
-    deletePack: jest.fn(),
-    getPack: jest.fn(),
-    subscribe: jest.fn(),
-    unsubscribe: jest.fn(),
-  },
-}));
+// The real `offlineManager`, without the entry point that also loads every native view.
+jest.mock('@rnmapbox/maps', () => {
+  const { FakeMapboxOfflineModule, MAPBOX_CONSTANTS } = jest.requireActual(
+    '../../../../test-utils/FakeMapboxOfflineModule',
+  );
+  Object.assign(jest.requireActual('react-native').NativeModules, {
+    RNMBXModule: MAPBOX_CONSTANTS,
+    RNMBXOfflineModule: new FakeMapboxOfflineModule(),
+  });
+  const packagePath = require.resolve('@rnmapbox/maps/package.json');
+  const managerPath = packagePath.replace('package.json', 'src/modules/offline/offlineManager');
+  return { setAccessToken: jest.fn(), offlineManager: jest.requireActual(managerPath).default };
+});
 
-const REGION: OfflineRegion = {
-  bbox: [-1.4, 51.9, -1.3, 52],
-  baseStyle: 'satellite',
-  minZoom: 10,
-  maxZoom: 18,
-};
-const manager = jest.mocked(offlineManager);
+const REGION = { bbox: [-1.4, 51.9, -1.3, 52], baseStyle: 'satellite', minZoom: 10, maxZoom: 18 };
+const COMPLETE_EVENT = { type: 'complete', sizeBytes: 4000 };
+const nativeModule = NativeModules.RNMBXOfflineModule;
 const offlinePacks = createMapboxOfflinePacks('pk.test');
+let packId;
 
-function buildStatus(completedResourceCount, requiredResourceCount) {
-  const state = completedResourceCount === requiredResourceCount ? 'complete' : 'active';
-  return { state, completedResourceCount, requiredResourceCount, completedResourceSize: 9000 };
-}
+// `offlineManager` is a singleton that caches packs by name.
+beforeEach(() => {
+  packId = expect.getState().currentTestName;
+  jest.clearAllMocks();
+});
 
 async function startDownload(region = REGION) {
-  const listener = jest.fn();
-  await offlinePacks.startDownload('farm', region, listener);
-  const [options, onStatus, onError] = manager.createPack.mock.lastCall ?? [];
-  return { listener, options, onStatus, onError };
+  const events = [];
+  await offlinePacks.startDownload(packId, region, (event) => events.push(event));
+  return events;
 }
-
-function mockStoredPack(status) {
-  const pack = { status: async () => status, resume: jest.fn() };
-  manager.getPack.mockResolvedValue(pack);
-  return pack;
-}
-
-beforeEach(() => jest.resetAllMocks());
 
 test('creates a pack with its north-east corner first and whole zoom bands', async () => {
-  const { options } = await startDownload();
+  await startDownload();
 
-  expect(options).toEqual({
-    name: 'farm',
+  const { options } = nativeModule.packsByName.get(packId);
+  expect(options).toMatchObject({
     styleURL: 'mapbox://styles/mapbox/satellite-v9',
-    bounds: [
-      [-1.3, 52],
-      [-1.4, 51.9],
-    ],
     minZoom: 11,
     maxZoom: 16,
   });
+  expect(JSON.parse(options.bounds).features.map(({ geometry }) => geometry.coordinates)).toEqual([
+    [-1.3, 52],
+    [-1.4, 51.9],
+  ]);
 });
 
 test('downloads the style that the outdoors map loads', async () => {
-  const { options } = await startDownload({ ...REGION, baseStyle: 'outdoors' });
+  await startDownload({ ...REGION, baseStyle: 'outdoors' });
 
+  const { options } = nativeModule.packsByName.get(packId);
   expect(options.styleURL).toBe('mapbox://styles/mapbox/outdoors-v12');
 });
 
 test('sets the access token before it opens the tile store', async () => {
+  const getPacks = jest.spyOn(nativeModule, 'getPacks');
+
   await startDownload();
 
-  expect(jest.mocked(setAccessToken).mock.invocationCallOrder[0]).toBeLessThan(
-    manager.getPack.mock.invocationCallOrder[0],
+  expect(setAccessToken.mock.invocationCallOrder[0]).toBeLessThan(
+    getPacks.mock.invocationCallOrder[0],
   );
 });
 
 test.each([
   [0, 0, { type: 'progress', fraction: 0 }],
   [1, 4, { type: 'progress', fraction: 0.25 }],
-  [4, 4, { type: 'complete', sizeBytes: 9000 }],
+  [4, 4, COMPLETE_EVENT],
 ])('reports %d of %d resources as %j', async (completedCount, requiredCount, expectedEvent) => {
-  const { listener, onStatus } = await startDownload();
+  const events = await startDownload();
 
-  onStatus({}, buildStatus(completedCount, requiredCount));
+  await nativeModule.emitProgress(packId, completedCount, requiredCount);
 
-  expect(listener.mock.calls).toEqual([[expectedEvent]]);
+  expect(events).toEqual([expectedEvent]);
 });
 
-test('reports an error and unsubscribes', async () => {
-  const { listener, onError } = await startDownload();
+test('completes a download whose first event is 0 of 0 resources', async () => {
+  const events = await startDownload();
+  await nativeModule.emitProgress(packId, 0, 0);
 
-  onError({}, { name: 'farm', message: 'Disk full' });
+  await nativeModule.emitProgress(packId, 4, 4);
 
-  expect(listener).toHaveBeenCalledWith({ type: 'error', message: 'Disk full' });
-  expect(manager.unsubscribe).toHaveBeenCalledWith('farm');
+  expect(events.at(-1)).toEqual(COMPLETE_EVENT);
+});
+
+test('reports nothing after an error', async () => {
+  const events = await startDownload();
+
+  await nativeModule.emitError(packId, 'Disk full');
+  await nativeModule.emitProgress(packId, 1, 4);
+
+  expect(events).toEqual([{ type: 'error', message: 'Disk full' }]);
 });
 
 test('ignores the cancellation of a superseded load', async () => {
-  const { listener, onError } = await startDownload();
+  const events = await startDownload();
 
-  onError({}, { name: 'farm', message: 'Load was canceled' });
+  await nativeModule.emitError(packId, 'Load was canceled');
 
-  expect(listener).not.toHaveBeenCalled();
+  expect(events).toEqual([]);
 });
 
 test('resumes a stored pack instead of creating a duplicate', async () => {
-  const pack = mockStoredPack(buildStatus(1, 4));
-
   await startDownload();
+  await nativeModule.emitProgress(packId, 1, 4);
+  await nativeModule.emitError(packId, 'No network');
 
-  expect(pack.resume).toHaveBeenCalled();
-  expect(manager.createPack).not.toHaveBeenCalled();
+  const events = await startDownload();
+
+  expect(events).toEqual([{ type: 'progress', fraction: 0.25 }]);
+  expect(nativeModule.packsByName.get(packId).loadCount).toBe(2);
 });
 
 test('completes a stored pack that already has every resource', async () => {
-  mockStoredPack(buildStatus(4, 4));
+  await startDownload();
+  await nativeModule.emitProgress(packId, 4, 4);
 
-  const { listener } = await startDownload();
-
-  expect(listener).toHaveBeenCalledWith({ type: 'complete', sizeBytes: 9000 });
+  expect(await startDownload()).toEqual([COMPLETE_EVENT]);
 });
 
 test('reads a status without counts as no progress', async () => {
-  mockStoredPack({ name: 'farm', state: 'unknown', percentage: null });
+  await startDownload();
 
-  const { listener } = await startDownload();
-
-  expect(listener).toHaveBeenCalledWith({ type: 'progress', fraction: 0 });
+  expect(await startDownload()).toEqual([{ type: 'progress', fraction: 0 }]);
 });
 
 test('deletes a pack and its listeners', async () => {
-  await offlinePacks.deletePack('farm');
+  const events = await startDownload();
 
-  expect(manager.deletePack).toHaveBeenCalledWith('farm');
-  expect(manager.unsubscribe).toHaveBeenCalledWith('farm');
+  await offlinePacks.deletePack(packId);
+  await nativeModule.emitError(packId, 'Region does not exist');
+
+  expect(nativeModule.packsByName.has(packId)).toBe(false);
+  expect(events).toEqual([]);
 });
