@@ -13,8 +13,16 @@ export const emailSchema = z
   // The default pattern refuses valid addresses, such as those with `&` or a Punycode domain.
   .pipe(z.email({ pattern: z.regexes.html5Email }).regex(/@.+\../, 'Expected a full domain name'));
 
+/** `signIn` creates a missing account and refuses a deleted one. `restore` does the opposite. */
+export const signInIntentSchema = z.enum(['signIn', 'restore']);
+export type SignInIntent = z.infer<typeof signInIntentSchema>;
+
 /** `POST /auth/magic` answers 204, whether or not the address has an account. */
-export const magicLinkRequestSchema = z.object({ email: emailSchema });
+export const magicLinkRequestSchema = z.object({
+  email: emailSchema,
+  /** Selects the text of the mail and of its link's page. */
+  intent: signInIntentSchema.optional(),
+});
 export type MagicLinkRequest = z.infer<typeof magicLinkRequestSchema>;
 
 /** `POST /auth/verify` answers a `Session`. */

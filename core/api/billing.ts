@@ -14,7 +14,7 @@ export const purchaseRequestSchema = z.object({
 });
 export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
 
-const subscriptionSchema = z.object({
+export const subscriptionSchema = z.object({
   storeName: storeNameSchema,
   period: z.enum(BILLING_PERIODS),
   willRenew: z.boolean(),

@@ -20,7 +20,7 @@ function isRoundedCoordinate(degrees: number): boolean {
 
 /** `POST /contrib`. It is strict, so that the server refuses any extra field or precision. */
 export const contributionSchema = z.strictObject({
-  /** Random. Only the phone that sent the contribution knows whose it is. */
+  /** From `deriveContributionId`. Without its secret, it cannot be linked to a user. */
   id: z.uuid(),
   lat: latitudeSchema.refine(isRoundedCoordinate, UNROUNDED_COORDINATE_MESSAGE),
   lon: longitudeSchema.refine(isRoundedCoordinate, UNROUNDED_COORDINATE_MESSAGE),

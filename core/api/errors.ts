@@ -12,6 +12,7 @@ const apiErrorCodeSchema = z.enum([
   'not_found',
   'account_not_found',
   'account_deleted',
+  'email_in_use',
   'pro_required',
   'purchase_invalid',
   'purchase_in_use',
@@ -37,7 +38,9 @@ export const errorResponseSchema = z.object({
     code: apiErrorCodeSchema,
     /** For developers. The app selects its own text by `code`. */
     message: z.string(),
-    /** Present with `account_deleted`. */
+    /** Present with `email_in_use`. */
+    email: z.string().optional(),
+    /** Present with `account_deleted`, and with `unauthorized` when the account is deleted. */
     restorableUntil: timestampSchema.optional(),
     /** Present with `rate_limited`, and with `unavailable` from a server at its limit. */
     retryAfterSeconds: z.int().optional(),

@@ -9,7 +9,7 @@ function roundToStep(value: number, step: number): number {
   return Math.round(value / step) * step;
 }
 
-/** Returns null for a hunt without a trail. `id` must be random and stored in no synced record. */
+/** Returns null for a hunt without a trail. */
 export function buildContribution(
   id: string,
   hunt: Hunt,

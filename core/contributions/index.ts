@@ -1,1 +1,2 @@
 export * from './buildContribution';
+export * from './contributionIds';

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
+import { createBoundedArraySchema } from './boundedArray';
 import { regionIdSchema } from './fields';
+
+const MAX_CONTRIBUTION_SECRET_COUNT = 1000;
 
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
@@ -13,10 +16,15 @@ export const preferencesPayloadSchema = z.object({
   contributeAnonData: z.boolean(),
   /** Counts withdrawals of `contributeAnonData`, so that an offline phone detects each one. */
   withdrawalCount: z.int32().nonnegative(),
+  /** A sorted set that never shrinks. The ids of contributions are derived from its values. */
+  contributionSecrets: createBoundedArraySchema(z.uuid(), {
+    maxLength: MAX_CONTRIBUTION_SECRET_COUNT,
+  }),
 });
 
 export const PREFERENCES_DEFAULTS = {
   region: null,
   contributeAnonData: false,
   withdrawalCount: 0,
+  contributionSecrets: [],
 } satisfies Omit<z.infer<typeof preferencesPayloadSchema>, 'unitSystem'>;

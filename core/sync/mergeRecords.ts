@@ -38,6 +38,12 @@ function mergePhotoSets(records: RawRecord[], times: ReadonlyMap<string, number>
   return { photoKeys, removedPhotoKeys: [...removedKeys].sort() };
 }
 
+/** Keeps every secret of both versions, because rows on the server can depend on each. */
+function mergeContributionSecrets(records: RawRecord[]): Fields {
+  const secrets = records.flatMap(({ payload }) => payload?.contributionSecrets ?? []);
+  return secrets.length > 0 ? { contributionSecrets: [...new Set(secrets)].sort() } : {};
+}
+
 /** An answer outranks a request, and a request outranks any edit. Revoking changes only `status`. */
 function mergePermissionRequests(first: RawRecord, second: RawRecord): Fields {
   const winner = selectGreater(first, second, ({ payload }) =>
@@ -77,5 +83,8 @@ export function mergeRecords<R extends RawRecord>(first: R, second: R): R {
     );
   }
   if (first.entity === 'permission') Object.assign(payload, mergePermissionRequests(first, second));
+  if (first.entity === 'preferences') {
+    Object.assign(payload, mergeContributionSecrets([first, second]));
+  }
   return applyFieldTimes({ ...first, payload }, times);
 }

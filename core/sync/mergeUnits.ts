@@ -98,6 +98,7 @@ const MERGE_UNITS: { [E in Entity]: Record<keyof Payload<E>, SharedUnit | null> 
   preferences: {
     contributeAnonData: 'consent',
     withdrawalCount: 'consent',
+    contributionSecrets: null,
     unitSystem: null,
     region: null,
   },

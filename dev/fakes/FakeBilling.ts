@@ -60,7 +60,8 @@ export class FakeBilling implements Billing {
       purchases: storePurchase
         ? [this.buildPurchase(storePurchase.purchaseToken, storePurchase.isFinished)]
         : [],
-      hasPendingPurchase: this.deferredPurchase !== null,
+      // StoreKit has no transaction for a purchase that awaits approval.
+      hasPendingPurchase: false,
     };
   }
 

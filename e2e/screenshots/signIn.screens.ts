@@ -4,6 +4,8 @@ import { test } from '../support/fixtures';
 import {
   continueWithProvider,
   generateEmail,
+  getServerUrl,
+  readLatestMail,
   requestLink,
   requestLinkRemotely,
 } from '../support/signIn';
@@ -72,6 +74,19 @@ test('sign-in outcomes', async ({ page, preview, phone, captureScreen }) => {
   await captureScreen('verify-expired');
 });
 
+test('existing account', async ({ page, preview, phone, captureScreen }) => {
+  const json = { error: { code: 'email_in_use', message: '', email: generateEmail() } };
+  await page.route('**/auth/google', (route) => route.fulfill({ status: 409, json }));
+  await preview.startAs('signedOut');
+  await continueWithProvider(page, 'Google', 'new');
+  await phone.getByRole('heading', { name: 'You already have an account' }).waitFor();
+  await captureScreen('verify-existing-account');
+
+  await phone.getByRole('button', { name: 'Email me a link' }).click();
+  await phone.getByRole('heading', { name: 'Check your email' }).waitFor();
+  await captureScreen('verify-existing-account-mailed');
+});
+
 test('unrequested link', async ({ page, preview, phone, captureScreen }) => {
   await preview.startAs('signedOut', { route: '/verify?token=cut-off' });
   await phone.getByRole('heading', { name: 'Link not valid' }).waitFor();
@@ -108,4 +123,15 @@ test('mail and link pages', async ({ page, preview, captureScreen }) => {
 
   await page.goto(linkUrl.slice(0, -4));
   await captureScreen('link-page-invalid');
+});
+
+test('restore mail', async ({ page, captureScreen }) => {
+  const data = { email: generateEmail(), intent: 'restore' };
+  await page.request.post(`${await getServerUrl(page)}/auth/magic`, { data });
+  const { mailUrl, linkUrl } = await readLatestMail(page, data.email);
+  await page.goto(mailUrl);
+  await captureScreen('mail-restore');
+
+  await page.goto(linkUrl);
+  await captureScreen('link-page-restore');
 });

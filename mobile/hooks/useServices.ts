@@ -16,13 +16,15 @@ type ScreenAdapters = Omit<
 /** `SessionState` with `account` narrowed to `AccountServices`. */
 export type ScreenSession =
   | Extract<SessionState, { account: null }>
-  | { status: 'signedIn' | 'expired'; user: User; account: AccountServices };
+  | { status: 'signedIn'; user: User; account: AccountServices }
+  | { status: 'expired'; user: User; account: AccountServices; restorableUntil: string | null };
 
 interface ScreenServices extends Omit<Services, 'sessionService'> {
   sessionService: {
     store: Omit<StoreApi<ScreenSession>, 'setState'>;
     loadAccount(): Promise<unknown>;
     endSession(): Promise<void>;
+    eraseAccount(userId: string): Promise<void>;
   };
 }
 

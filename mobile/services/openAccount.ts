@@ -1,9 +1,10 @@
 import { createLiveCameraStore, type LiveCameraStore } from '../store/liveCameraStore';
+import { createProActionStore, type ProActionStore } from '../store/proActionStore';
 import type { ReadonlyRecordStores } from '../store/recordStore';
 import { createAccountApiClient } from './account/accountApiClient';
 import { createPreferencesService, type PreferencesService } from './account/preferencesService';
 import type { AccountContext } from './accountContext';
-import { createBillingService, type BillingService } from './billing/billingService';
+import { openBillingService, type BillingService } from './billing/billingService';
 import { openComplianceService, type ComplianceService } from './compliance/complianceService';
 import {
   openContributionService,
@@ -69,6 +70,7 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
   permissionService: PermissionService;
   photoService: PhotoService;
   preferencesService: PreferencesService;
+  proActionStore: ProActionStore;
   recordingService: RecordingService;
   storeRatingService: StoreRatingService;
   sharingService: SharingService;
@@ -92,7 +94,7 @@ type AccountDependencies = Pick<
 async function openAccountServices(
   { adapters, errorLog, locationService, hasProAccess, withdrawalQueue }: AccountDependencies,
   userId: string,
-  onUnauthorized: () => void,
+  onUnauthorized: (restorableUntil?: string) => void,
   closeController: AbortController,
 ): Promise<Account> {
   const storage = await openRecordStorage(adapters.keyValueStore, userId);
@@ -136,7 +138,7 @@ async function openAccountServices(
     ...context,
     storageStatus: storage,
     achievementService: await openAchievementService(context, syncService.store),
-    billingService: createBillingService(context),
+    billingService: await openBillingService(context),
     complianceService,
     exportService,
     contributionService: await openContributionService({
@@ -162,6 +164,7 @@ async function openAccountServices(
     permissionService,
     photoService,
     preferencesService,
+    proActionStore: createProActionStore(),
     recordingService,
     storeRatingService: await openStoreRatingService(context, syncService.store),
     sharingService: await openSharingService(context, permissionService),
@@ -184,7 +187,7 @@ async function openAccountServices(
 export async function openAccount(
   dependencies: AccountDependencies,
   userId: string,
-  onUnauthorized: () => void,
+  onUnauthorized: (restorableUntil?: string) => void,
 ): Promise<Account> {
   const closeController = new AbortController();
   try {

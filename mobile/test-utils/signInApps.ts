@@ -26,6 +26,13 @@ export function relaunchPhone({ adapters }) {
   return launchPhone(restartFakeAdapters(adapters));
 }
 
+/** The file paths and storage keys that hold data of `userId`. */
+export function listStoredNames({ adapters }, userId) {
+  const { fileStore, keyValueStore } = adapters;
+  const names = [...fileStore.contentsByPath.keys(), ...keyValueStore.valuesByKey.keys()];
+  return names.filter((name) => name.includes(userId));
+}
+
 /** Starts the real server, on a fake clock, for one test file. */
 export async function setUpSignInServer(options = {}) {
   const { server, clock: serverClock } = await setUpTestServer(options);

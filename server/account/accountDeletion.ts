@@ -3,7 +3,7 @@ import { formatTimestamp, type DeleteAccountResponse } from '@furrow/core';
 import { runTransaction } from '../database/pool';
 import type { Dependencies } from '../dependencies';
 import { releaseAppleToken, revokeAppleToken } from './auth/appleRefreshTokens';
-import { deleteUserSessions } from './auth/sessions';
+import { endDeletedAccountSessions } from './auth/sessions';
 import { RESTORE_PERIOD_MS } from './users';
 
 /** Ends all access to the account at once. Its rows and media stay until the purge. */
@@ -12,13 +12,14 @@ export async function deleteAccount(
   userId: string,
 ): Promise<DeleteAccountResponse> {
   const nowMs = dependencies.clock.getNowMs();
+  const restorableUntil = formatTimestamp(nowMs + RESTORE_PERIOD_MS);
   const appleToken = await runTransaction(dependencies.pool, async (client) => {
     await client.query('UPDATE users SET deleted_at = $2 WHERE id = $1', [userId, new Date(nowMs)]);
-    await deleteUserSessions(client, userId);
+    await endDeletedAccountSessions(client, userId, restorableUntil);
     return releaseAppleToken(client, userId);
   });
   if (appleToken) await revokeAppleToken(dependencies, appleToken);
-  return { restorableUntil: formatTimestamp(nowMs + RESTORE_PERIOD_MS) };
+  return { restorableUntil };
 }
 
 /** Every table of user data must reference `users` with `ON DELETE CASCADE`. */

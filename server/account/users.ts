@@ -3,25 +3,20 @@ import {
   MS_PER_DAY,
   RESTORE_PERIOD_DAYS,
   userSchema,
+  type SignInIntent,
   type User,
 } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { acquireAdvisoryLock } from '../database/pool';
 import { ApiError } from '../http/apiError';
-import type { Identity } from './auth/identity';
+import { getEmailIdentity, type Identity } from './auth/identity';
 
 export const RESTORE_PERIOD_MS = RESTORE_PERIOD_DAYS * MS_PER_DAY;
 
 /** Selects a `User` from `users`. */
 export const USER_COLUMNS = `users.id, users.email, users.auth_provider AS "authProvider",
   users.is_pro AS "isPro", users.pro_expires_at AS "proExpiresAt", users.created_at AS "createdAt"`;
-
-/**
- * `signIn` creates a missing account and rejects a deleted one. `restore` rejects a missing account
- * and restores a deleted one.
- */
-export type SignInIntent = 'signIn' | 'restore';
 
 type UserRow = User & { deletedAt: string | null };
 
@@ -65,6 +60,19 @@ async function insertUser(client: PoolClient, identity: Identity, nowMs: number)
   return userSchema.parse(rows[0]);
 }
 
+/** `claimedEmail` must not open the account with that address, nor start a duplicate of it. */
+async function assertEmailIsUnused(
+  client: PoolClient,
+  claimedEmail: string,
+  nowMs: number,
+): Promise<void> {
+  if (await findUnexpiredUser(client, getEmailIdentity(claimedEmail), nowMs)) {
+    throw new ApiError('email_in_use', 'email belongs to an account. Use POST /auth/magic', {
+      email: claimedEmail,
+    });
+  }
+}
+
 /** Finds, creates or restores the account of `identity`, and links the identity to it. */
 export async function resolveUser(
   client: PoolClient,
@@ -76,6 +84,8 @@ export async function resolveUser(
   await acquireAdvisoryLock(client, `identity:${identity.verifiedEmail ?? identity.subject}`);
   const row = await findUnexpiredUser(client, identity, nowMs);
 
+  if (!row && identity.claimedEmail)
+    await assertEmailIsUnused(client, identity.claimedEmail, nowMs);
   if (!row && intent === 'restore') {
     throw new ApiError('account_not_found', 'This identity has no account to restore');
   }
@@ -86,6 +96,7 @@ export async function resolveUser(
   }
   if (row?.deletedAt) {
     await client.query('UPDATE users SET deleted_at = NULL WHERE id = $1', [row.id]);
+    await client.query('DELETE FROM deleted_account_sessions WHERE user_id = $1', [row.id]);
   }
 
   const user = row ? userSchema.parse(row) : await insertUser(client, identity, nowMs);

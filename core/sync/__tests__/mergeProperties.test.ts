@@ -38,6 +38,8 @@ const CASES = [
       { contributeAnonData: true },
       { contributeAnonData: false, withdrawalCount: 1 },
       { withdrawalCount: 10 },
+      { contributionSecrets: ['first'] },
+      { contributionSecrets: ['second'] },
     ),
   },
   {

@@ -10,11 +10,13 @@ import { SubscriptionCard } from '../../components/billing/SubscriptionCard';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { usePaywall } from '../../hooks/billing/usePaywall';
+import { usePendingProAction } from '../../hooks/billing/useProAccess';
 
 export default function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const paywall = usePaywall();
   const hasPro = paywall.proState === 'active';
+  usePendingProAction();
 
   return (
     <ScrollScreen

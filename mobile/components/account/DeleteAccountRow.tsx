@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountExit } from '../../hooks/account/useAccountExit';
+import { useBackup } from '../../hooks/account/useBackup';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -18,6 +19,12 @@ export function DeleteAccountRow(): ReactElement {
     authService.deleteAccount,
     t('account.deletion.failed'),
   );
+  const backup = useBackup();
+  const backupAction = {
+    label: t('account.deletion.backUp'),
+    isLoading: backup.isRunning,
+    onPress: backup.runBackup,
+  };
 
   return (
     <>
@@ -37,7 +44,12 @@ export function DeleteAccountRow(): ReactElement {
         isDestructive
       >
         {warning && (
-          <Notice tone="error" icon="warning-outline" message={t(`account.deletion.${warning}`)} />
+          <Notice
+            tone="error"
+            icon="warning-outline"
+            message={t(`account.deletion.${warning}`)}
+            action={backup.isNeeded ? backupAction : undefined}
+          />
         )}
         {user?.isPro && <Notice message={t('account.deletion.subscription')} />}
       </ConfirmDialog>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Paywall } from '../../hooks/billing/usePaywall';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useAdapters } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { PaywallNotice } from './PaywallNotice';
@@ -10,10 +11,26 @@ import { PaywallNotice } from './PaywallNotice';
 function MainAction({ paywall }: { paywall: Paywall }): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const { storeName } = useAdapters().billing;
   const { proState, notice, plans, selectedPlan: plan, isPurchasing, isRestoring } = paywall;
 
   if (proState === 'active' || notice === 'pending') {
-    return <Button label={t('common.done')} onPress={goBack} />;
+    // The App Store does not report a declined request, so `pending` can be outdated.
+    const canAskAgain = notice === 'pending' && storeName === 'appStore';
+    return (
+      <>
+        <Button label={t('common.done')} onPress={goBack} />
+        {canAskAgain && plan && (
+          <Button
+            variant="text"
+            size="compact"
+            label={t('billing.askAgain')}
+            isLoading={isPurchasing}
+            onPress={() => paywall.purchasePlan(plan.period)}
+          />
+        )}
+      </>
+    );
   }
   if (notice === 'unconfirmed') {
     return (

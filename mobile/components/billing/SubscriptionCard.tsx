@@ -13,7 +13,8 @@ export function SubscriptionCard({ paywall }: { paywall: Paywall }): ReactElemen
   const { t } = useTranslation();
   const { billing } = useAdapters();
   const { expiry, subscription } = paywall;
-  const futureKey = subscription?.willRenew ? 'renews' : 'runs';
+  const renewalKey = subscription?.willRenew ? 'renews' : 'runs';
+  const futureKey = subscription ? renewalKey : 'paid';
   const isFromOtherStore = subscription !== null && subscription.storeName !== billing.storeName;
 
   return (

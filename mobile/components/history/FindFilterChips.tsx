@@ -14,7 +14,7 @@ interface FindFilterChipsProps {
 
 export function FindFilterChips({ filter, onChange }: FindFilterChipsProps): ReactElement {
   const { t } = useTranslation();
-  const { hasPro, openPaywall } = useProAccess();
+  const { runProAction } = useProAccess();
 
   return (
     <View className="px-4">
@@ -29,7 +29,9 @@ export function FindFilterChips({ filter, onChange }: FindFilterChipsProps): Rea
           })),
         ]}
         value={filter}
-        onChange={(value) => (value === 'toReport' && !hasPro ? openPaywall() : onChange(value))}
+        onChange={(value) =>
+          value === 'toReport' ? runProAction(() => onChange(value)) : onChange(value)
+        }
         accessibilityLabel={t('history.findFilter')}
       />
     </View>

@@ -1,9 +1,9 @@
+import type { SignInIntent } from '@furrow/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import { useForm, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import type { SignInIntent } from '../../services/account/auth/authApi';
 import type { SignInProblem } from '../../services/account/auth/signInFailure';
 import { signInFormSchema, type SignInFormValues } from '../../validation/signInSchemas';
 import { useSession } from '../useSession';

@@ -1,8 +1,8 @@
+import type { SignInIntent } from '@furrow/core';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { IdentityProvider } from '../../adapters/identity/identityProvider';
-import type { SignInIntent } from '../../services/account/auth/authApi';
 import { useAsyncAction } from '../useAsyncAction';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';

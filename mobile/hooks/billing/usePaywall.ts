@@ -92,7 +92,7 @@ export function usePaywall(): Paywall {
   return {
     proState,
     expiry: user?.proExpiresAt ? describeExpiry(Date.parse(user.proExpiresAt)) : null,
-    subscription: state.status?.subscription ?? null,
+    subscription: state.subscription,
     plans: state.plans,
     selectedPlan:
       loadedPlans.find(({ period }) => period === selectedPeriod) ?? loadedPlans[0] ?? null,

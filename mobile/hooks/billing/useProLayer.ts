@@ -8,18 +8,18 @@ type ProLayerSetting = 'isGridVisible' | 'isLiveHeatmapVisible' | 'isHuntDetailH
 interface ProLayer {
   /** False without Pro. The setting is kept, so the layer returns after a renewal. */
   isVisible: boolean;
-  /** Opens the Paywall for a user without Pro. */
+  /** Without Pro it opens the Paywall, and shows the layer after a purchase. */
   toggleLayer: () => void;
 }
 
 export function useProLayer(setting: ProLayerSetting): ProLayer {
   const { mapSettingsService } = useAccount();
   const { hasPro, runProAction } = useProAccess();
-  const isEnabled = useMapSettings()[setting];
+  const isVisible = useMapSettings()[setting] && hasPro;
   const [updateSettings] = useAsyncAction('updateMapSettings', mapSettingsService.updateSettings);
 
   return {
-    isVisible: hasPro && isEnabled,
-    toggleLayer: () => runProAction(() => void updateSettings({ [setting]: !isEnabled })),
+    isVisible,
+    toggleLayer: () => runProAction(() => void updateSettings({ [setting]: !isVisible })),
   };
 }

@@ -49,6 +49,7 @@ export const billing = {
   renewalSummary: 'Renews automatically. Cancel anytime.',
   renewalTerms:
     'You pay through {{store}} when you confirm. Your plan renews automatically unless you cancel there at least 24 hours before it ends. After canceling, you keep Pro for the time you’ve paid for.',
+  askAgain: 'Ask again',
   restore: 'Restore purchase',
   manage: 'Manage subscription',
   terms: 'Terms of use',
@@ -57,6 +58,7 @@ export const billing = {
   subscription: {
     renews: 'Renews on {{date}}',
     runs: 'Runs until {{date}}',
+    paid: 'Paid until {{date}}',
     overdue: 'Was due to renew on {{date}}',
     billedBy: 'Billed through {{store}}',
   },

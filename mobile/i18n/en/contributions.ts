@@ -33,12 +33,11 @@ export const contributions = {
     heading: 'If you change your mind',
     title: 'Withdraw at any time',
     message:
-      'Switching off stops uploads and deletes what you sent. Deleting needs the random IDs, which only the phone that recorded each hunt keeps. If you lose that phone or remove Furrow from it first, its contributions stay.',
+      'Switching off stops uploads and deletes what you sent. You can do it from any phone you’re signed in on, even if you’ve lost the one that recorded the hunts.',
     pendingTitle: 'Deleting your contributions',
     pendingMessage: 'This finishes by itself once you’re online.',
     dialogTitle: 'Stop contributing?',
-    dialogMessage:
-      'What this phone sent is deleted, and nothing more goes. Your other phones delete theirs when they next sync.',
+    dialogMessage: 'What you sent from any of your phones is deleted, and nothing more goes.',
     confirm: 'Stop and delete',
   },
 } as const;

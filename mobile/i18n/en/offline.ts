@@ -43,7 +43,7 @@ export const offline = {
     totalSizeBytes:
       'That’s more than the {{freeSize}} you have left. Frame less ground, or delete an area.',
     tilePackCount:
-      'Your areas would cover too much ground, however small the download. Frame less, choose Overview or delete an area.',
+      'That’s more ground than your areas can cover. Frame less, choose Overview or delete an area.',
   },
   picker: {
     title: 'New offline area',

@@ -1,4 +1,4 @@
-import { ApiError, hasApiErrorCode } from '@furrow/core';
+import { ApiError } from '@furrow/core';
 import type { ServiceAdapters } from '../../adapters/adapters';
 import type { ApiClient, ApiRequest } from '../../adapters/api/apiClient';
 
@@ -9,7 +9,7 @@ import type { ApiClient, ApiRequest } from '../../adapters/api/apiClient';
 export function createAccountApiClient(
   { apiClient, tokenStore }: Pick<ServiceAdapters, 'apiClient' | 'tokenStore'>,
   closeSignal: AbortSignal,
-  onUnauthorized: () => void,
+  onUnauthorized: (restorableUntil?: string) => void,
 ): ApiClient {
   async function sendAuthorized<Request extends ApiRequest, Result>(
     request: Request,
@@ -27,10 +27,11 @@ export function createAccountApiClient(
     try {
       return await send({ ...request, sessionToken, signal: request.signal ?? closeSignal });
     } catch (error) {
-      // The refusal of a token that has since been replaced must not end the new session.
-      const isCurrentTokenRefused =
-        hasApiErrorCode(error, 'unauthorized') && (await tokenStore.readToken()) === sessionToken;
-      if (isCurrentTokenRefused && !closeSignal.aborted) onUnauthorized();
+      if (error instanceof ApiError && error.code === 'unauthorized') {
+        // The refusal of a token that has since been replaced must not end the new session.
+        const isCurrentToken = (await tokenStore.readToken()) === sessionToken;
+        if (isCurrentToken && !closeSignal.aborted) onUnauthorized(error.details.restorableUntil);
+      }
       throw error;
     }
   }

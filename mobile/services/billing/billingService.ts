@@ -1,8 +1,10 @@
 import {
   billingStatusSchema,
   hasProAccess,
+  MS_PER_DAY,
   type BillingPeriod,
   type BillingStatus,
+  type Subscription,
 } from '@furrow/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -10,10 +12,13 @@ import type { ProPlan, StorePurchase } from '../../adapters/billing/billing';
 import type { CancelTimeout } from '../../adapters/clock/clock';
 import { coalesceCalls } from '../../utils/coalesceCalls';
 import type { AccountContext } from '../accountContext';
+import { openAccountState } from '../storage/storedState';
 import { reportFailure } from '../sync/syncFailure';
 import { createPurchaseSubmitter, type VerificationResult } from './purchaseSubmitter';
 
 const RESUBMIT_DELAY_MS = 60_000;
+/** The App Store reports neither a waiting nor a declined request, and drops one after this time. */
+const APPROVAL_TIMEOUT_MS = MS_PER_DAY;
 
 /** `unavailable`: no purchase was started, as the server is unreachable or lacks this store. */
 export type BillingOutcome =
@@ -23,6 +28,8 @@ export interface BillingState {
   plans: readonly ProPlan[] | 'loading' | 'unreachable';
   /** The server's last response. Its `user` replaces the session's. */
   status: BillingStatus | null;
+  /** The `subscription` of the last `status`, also of an earlier launch. */
+  subscription: Subscription | null;
   isServerUnreachable: boolean;
   /** A purchase that awaits the store (`pending`) or the server (`unconfirmed`). */
   incompletePurchase: 'pending' | 'unconfirmed' | null;
@@ -44,20 +51,36 @@ function isUnfinished({ isFinished }: StorePurchase): boolean {
   return !isFinished;
 }
 
-export function createBillingService(context: AccountContext): BillingService {
+export async function openBillingService(context: AccountContext): Promise<BillingService> {
   const { apiClient, closeSignal, userId } = context;
   const { billing, clock, connectivity, device } = context.adapters;
+  const storedSubscription = await openAccountState(context, 'subscription');
+  const approvalRequestTime = await openAccountState(context, 'approvalRequestedAtMs');
   const store = createStore<BillingState>(() => ({
     plans: 'loading',
     status: null,
+    subscription: storedSubscription.store.getState(),
     isServerUnreachable: false,
-    incompletePurchase: null,
+    incompletePurchase: getApprovalStatus(),
   }));
   const sendPurchases = createPurchaseSubmitter(context, storeStatus);
   let cancelResubmit: CancelTimeout | null = null;
 
+  function getApprovalStatus(): 'pending' | null {
+    const requestedAtMs = approvalRequestTime.store.getState() ?? -Infinity;
+    return clock.getNowMs() < requestedAtMs + APPROVAL_TIMEOUT_MS ? 'pending' : null;
+  }
+
+  function storeApprovalRequest(requestedAtMs: number | null): Promise<unknown> {
+    const write = approvalRequestTime.updateState(() => requestedAtMs);
+    return runWithFallback('storeApprovalRequest', write, null);
+  }
+
   function storeStatus(status: BillingStatus): void {
-    store.setState({ status, isServerUnreachable: false });
+    const { subscription } = status;
+    store.setState({ status, subscription, isServerUnreachable: false });
+    const write = storedSubscription.updateState(() => subscription);
+    void runWithFallback('storeSubscription', write, null);
   }
 
   async function runWithFallback<T>(operation: string, task: Promise<T>, fallback: T): Promise<T> {
@@ -70,7 +93,8 @@ export function createBillingService(context: AccountContext): BillingService {
   async function submitPurchases(purchases: readonly StorePurchase[]): Promise<VerificationResult> {
     const result = await sendPurchases(purchases);
     const needsResubmit = result === 'unconfirmed' && purchases.some(isUnfinished);
-    store.setState({ incompletePurchase: needsResubmit ? 'unconfirmed' : null });
+    if (purchases.some(isUnfinished)) await storeApprovalRequest(null);
+    store.setState({ incompletePurchase: needsResubmit ? 'unconfirmed' : getApprovalStatus() });
     cancelResubmit?.();
     if (needsResubmit) cancelResubmit = clock.startTimeout(submitInForeground, RESUBMIT_DELAY_MS);
     return result;
@@ -80,7 +104,8 @@ export function createBillingService(context: AccountContext): BillingService {
     const { purchases, hasPendingPurchase } = await billing.getStatus();
     const unfinishedPurchases = purchases.filter(isUnfinished);
     if (unfinishedPurchases.length > 0) await submitPurchases(unfinishedPurchases);
-    else store.setState({ incompletePurchase: hasPendingPurchase ? 'pending' : null });
+    else
+      store.setState({ incompletePurchase: hasPendingPurchase ? 'pending' : getApprovalStatus() });
   }
 
   const submitUnfinishedPurchases = coalesceCalls(() =>
@@ -115,6 +140,10 @@ export function createBillingService(context: AccountContext): BillingService {
 
     const result = await billing.purchase(period, userId);
     if (result === 'alreadyOwned') return restorePurchases();
+    if (result === 'pending') {
+      if (billing.storeName === 'appStore') await storeApprovalRequest(clock.getNowMs());
+      store.setState({ incompletePurchase: 'pending' });
+    }
     return typeof result === 'string' ? result : submitPurchases([result]);
   }
 

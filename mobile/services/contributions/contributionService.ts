@@ -3,28 +3,24 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { PreferencesService } from '../account/preferencesService';
-import type { AccountContext } from '../accountContext';
 import { onHuntFinish } from '../hunts/onHuntFinish';
 import { isCountedHunt } from '../progress/countedHunt';
 import { openAccountState, type AccountStates } from '../storage/storedState';
 import { reportFailure } from '../sync/syncFailure';
 import type { SyncStore } from '../sync/syncState';
-import type { WithdrawalQueue } from './withdrawalQueue';
+import { openContributionIdRegistry, type ContributionIdContext } from './contributionIdRegistry';
 
-interface ContributionContext extends AccountContext {
-  preferencesService: PreferencesService;
+interface ContributionContext extends ContributionIdContext {
   syncStore: SyncStore;
-  withdrawalQueue: WithdrawalQueue;
 }
 
 export interface ContributionService {
   store: StoreApi<AccountStates['contributions']>;
   /** Applies to the hunts that are finished from now on. */
   grantConsent(): Promise<void>;
-  /** Each of the user's phones deletes its own contributions once it has this preference. */
+  /** Also deletes the contributions of the user's other phones. */
   withdrawConsent(): Promise<void>;
-  /** Queues the deletion of this phone's contributions, whatever the preference. Never rejects. */
+  /** Queues the deletion of every phone's contributions, whatever the preference. Never rejects. */
   deleteContributions(): Promise<void>;
 }
 
@@ -34,6 +30,7 @@ export async function openContributionService(
   const { adapters, closeSignal, storage, stores, syncStore, withdrawalQueue } = context;
   const { getPreferences, updatePreferences } = context.preferencesService;
   const { store, updateState, writeState } = await openAccountState(context, 'contributions');
+  const idRegistry = await openContributionIdRegistry(context);
   // Serializes the tasks, so that `deleteContributions` waits for a running upload.
   const mutex = new Mutex();
 
@@ -46,17 +43,19 @@ export async function openContributionService(
     return contributeAnonData && withdrawalCount <= store.getState().withdrawalCount;
   }
 
-  async function deleteContributions(): Promise<void> {
+  /** The stored ids are included, because those of format 1 are not derived from a secret. */
+  async function deleteContributions(derivedIds: readonly string[] = []): Promise<void> {
     const { queuedContributions, sentIds, sources } = store.getState();
     // A queued contribution is on the server if only the response to its upload was lost.
-    const ids = [...sentIds, ...queuedContributions.map(({ id }) => id)];
-    if (ids.length + sources.length === 0) return;
-    await withdrawalQueue.enqueueIds(ids);
+    const storedIds = [...sentIds, ...queuedContributions.map(({ id }) => id)];
+    await idRegistry.enqueueWithdrawnIds([...storedIds, ...derivedIds]);
+    if (storedIds.length + sources.length === 0) return;
     await writeState({ withdrawalCount: 0, queuedContributions: [], sentIds: [], sources: [] });
   }
 
-  async function applyConsent(): Promise<void> {
-    if (!hasConsent()) await deleteContributions();
+  function applyConsent(): Promise<void> {
+    // Another phone's secret can arrive after a withdrawal and a new consent.
+    return hasConsent() ? idRegistry.enqueueWithdrawnIds([]) : deleteContributions();
   }
 
   async function withdrawHunt(huntId: string): Promise<void> {
@@ -81,7 +80,7 @@ export async function openContributionService(
 
     const huntFinds = stores.find.getState().getByHuntId(hunt.id);
     const contribution = isCountedHunt(stores, hunt)
-      ? buildContribution(adapters.device.createUuid(), hunt, huntFinds)
+      ? buildContribution(await idRegistry.reserveId(), hunt, huntFinds)
       : null;
     const source = {
       huntId: hunt.id,
@@ -125,6 +124,8 @@ export async function openContributionService(
 
   async function uploadQueue(): Promise<void> {
     await replaceOutdatedContributions();
+    // Until the server has the secret, no other phone could withdraw these rows.
+    if (storage.getStoredRecord('preferences', context.userId)?.isDirty) return;
     for (const contribution of store.getState().queuedContributions) {
       if (hasConsent()) await uploadContribution(contribution);
     }
@@ -148,6 +149,7 @@ export async function openContributionService(
         contributeAnonData: false,
         withdrawalCount: getPreferences().withdrawalCount + 1,
       }),
-    deleteContributions: () => runTask('deleteContributions', deleteContributions),
+    deleteContributions: () =>
+      runTask('deleteContributions', () => deleteContributions(idRegistry.listCurrentIds())),
   };
 }

@@ -6,13 +6,14 @@ import {
   feedbackSchema,
   offlineAreaSchema,
   phoneMessageSchema,
+  signInIntentSchema,
+  subscriptionSchema,
   timestampSchema,
   userSchema,
   watchSettingsSchema,
 } from '@furrow/core';
 import { z } from 'zod';
 
-import { signInIntentSchema } from '../account/auth/authApi';
 import { importEntrySchema } from '../import/importEntry';
 import { mapSettingsSchema } from '../map/mapSettings';
 import { huntMergeStateSchema, receivedFlagOutcomeSchema } from '../watch/storedSchemas';
@@ -50,6 +51,8 @@ export const DEVICE_STATES = {
       expiresAtMs: z.number(),
     }),
   ),
+  /** Set while the server reports the account of `currentUser` as deleted. */
+  restorableUntil: defineNullableState(timestampSchema),
   userIdToErase: defineNullableState(z.uuid()),
   'watch/glovesChangedAtMs': defineState(z.number(), 0),
   'watch/lastContactAtMs': defineNullableState(z.number()),
@@ -68,10 +71,16 @@ export const ACCOUNT_STATES = {
   ),
   /** Null until the first pull has completed. */
   announcedAnswerIds: defineNullableState(idsSchema),
+  /** When the App Store last deferred a purchase for a parent's approval. */
+  approvalRequestedAtMs: defineNullableState(z.number()),
   clockOffset: defineState(z.object({ offsetMs: z.number(), verifiedAtMs: z.number() }), {
     offsetMs: 0,
     verifiedAtMs: 0,
   }),
+  /** The one of `contributionSecrets` that this phone derives ids from. */
+  contributionSecret: defineNullableState(z.object({ secret: z.uuid(), nextIndex: z.int() })),
+  /** By secret, the `withdrawalCount` up to which this phone has queued its ids for deletion. */
+  contributionWithdrawals: defineState(z.record(z.string(), z.int()), {}),
   contributions: defineState(
     z.object({
       /** The preference's value when these contributions were made. A later withdrawal exceeds it. */
@@ -117,6 +126,7 @@ export const ACCOUNT_STATES = {
   ratingPrompt: defineState(z.object({ status: z.enum(['waiting', 'due', 'requested']) }), {
     status: 'waiting',
   }),
+  subscription: defineNullableState(subscriptionSchema),
   trackJournal: defineNullableState(z.object({ huntId: z.string(), trackKeys: idsSchema })),
   /** The files whose upload may be later than the revision of the stored cursor. */
   unconfirmedUploadKeys: defineState(idsSchema, []),

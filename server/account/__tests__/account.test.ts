@@ -163,6 +163,7 @@ test('the deletion of a user cascades to all but the known tables', async () => 
     'compliance_regions',
     'compliance_rules',
     'contributions',
+    'deleted_account_sessions',
     'magic_links',
     'migrations',
     'users',

@@ -28,17 +28,23 @@ export function createAuthRoutes(dependencies: Dependencies, guards: Guards): Ro
   }
 
   router.post('/auth/magic', guards.anonymous, readJsonBody, async (request, response) => {
-    const { email } = parseInput(magicLinkRequestSchema, request.body);
-    await sendMagicLink(dependencies, { email, audience: 'app' }, getClientAddress(request));
+    const { email, intent } = parseInput(magicLinkRequestSchema, request.body);
+    await sendMagicLink(
+      dependencies,
+      { email, audience: 'app' },
+      getClientAddress(request),
+      intent,
+    );
     response.sendStatus(204);
   });
 
   // Mail scanners fetch links, so this route only reads the token's status.
   router.get(LINK_PAGE_PATHS.app, guards.anonymous, async (request, response) => {
     const token = typeof request.query.token === 'string' ? request.query.token : '';
+    const intent = request.query.intent === 'restore' ? 'restore' : 'signIn';
     const status = await getMagicLinkStatus(pool, token, clock.getNowMs());
     response.status(status === 'valid' ? 200 : 410);
-    response.send(renderOpenAppPage(status, token, appLinkBase));
+    response.send(renderOpenAppPage(status, token, appLinkBase, intent));
   });
 
   router.post('/auth/verify', guards.anonymous, readJsonBody, async (request, response) => {

@@ -3,7 +3,7 @@ import type { Request, RequestHandler } from 'express';
 
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { findSession, type Audience } from './sessions';
+import { findRestoreDeadline, findSession, type Audience } from './sessions';
 
 const sessionByRequest = new WeakMap<Request, Session>();
 
@@ -19,6 +19,9 @@ export function createAuthenticator(
       throw new ApiError(
         'unauthorized',
         'The session token is missing, unknown, ended or for other routes',
+        {
+          restorableUntil: sessionToken && (await findRestoreDeadline(dependencies, sessionToken)),
+        },
       );
     }
     sessionByRequest.set(request, session);

@@ -24,8 +24,13 @@ export function createGoogleClient(
       // For a mailbox that Google does not host, `email_verified` stays true after the address
       // passes to another person.
       const isHostedByGoogle = Boolean(claims.hd) || claims.email?.endsWith('@gmail.com');
-      const verifiedEmail = claims.email_verified && isHostedByGoogle ? claims.email : null;
-      return { provider: 'google', subject: claims.sub, verifiedEmail };
+      const email = claims.email_verified ? claims.email : null;
+      return {
+        provider: 'google',
+        subject: claims.sub,
+        verifiedEmail: isHostedByGoogle ? email : null,
+        claimedEmail: isHostedByGoogle ? null : email,
+      };
     },
   };
 }

@@ -14,6 +14,8 @@ export interface Identity {
   subject: string;
   /** Null unless the provider guarantees that the person owns the address. */
   verifiedEmail: string | null;
+  /** An address that the provider verified once, and that can since have changed owner. */
+  claimedEmail?: string | null;
 }
 
 const claimsSchema = z.object({

@@ -1,4 +1,4 @@
-import { MAGIC_LINK_LIFETIME_MINUTES } from '@furrow/core';
+import { MAGIC_LINK_LIFETIME_MINUTES, type SignInIntent } from '@furrow/core';
 import { COLORS, RADII } from '@furrow/theme';
 import sharp from 'sharp';
 
@@ -11,12 +11,23 @@ const LOGO_SIZE_PX = 36;
 const LOGO_PIXEL_RATIO = 3;
 const LOGO_CONTENT_ID = 'logo@furrow';
 
-const TEXT = {
-  title: 'Sign in to Furrow',
-  instruction: `Open this link on the device where you’re signing in. It works once, for ${MAGIC_LINK_LIFETIME_MINUTES} minutes.`,
-  button: 'Sign in',
-  fallback: 'Or paste this link into your browser:',
-  footnote: 'If you didn’t ask to sign in, you can ignore this email. Don’t forward it to anyone.',
+const LIFETIME_TEXT = `It works once, for ${MAGIC_LINK_LIFETIME_MINUTES} minutes.`;
+
+const TEXT_BY_INTENT = {
+  signIn: {
+    title: 'Sign in to Furrow',
+    instruction: `Open this link on the device where you’re signing in. ${LIFETIME_TEXT}`,
+    button: 'Sign in',
+    footnote:
+      'If you didn’t ask to sign in, you can ignore this email. Don’t forward it to anyone.',
+  },
+  restore: {
+    title: 'Restore your Furrow account',
+    instruction: `Open this link on your phone to get your account back, with its hunts and finds. ${LIFETIME_TEXT}`,
+    button: 'Restore account',
+    footnote:
+      'If you didn’t ask for this, ignore this email and nothing changes. Don’t forward it to anyone.',
+  },
 };
 
 /** Mail clients reliably support only inline styles, opaque colors and table layouts. */
@@ -32,14 +43,15 @@ const STYLES = {
   link: `color: ${COLORS.accent}; word-break: break-all`,
 };
 
-function renderDocument(linkUrl: string): Html {
+function renderDocument(linkUrl: string, intent: SignInIntent): Html {
+  const text = TEXT_BY_INTENT[intent];
   return html`<!doctype html>
     <html lang="en">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="color-scheme" content="dark" />
-        <title>${TEXT.title}</title>
+        <title>${text.title}</title>
       </head>
       <body style="${STYLES.body}">
         <div style="${STYLES.frame}">
@@ -58,18 +70,18 @@ function renderDocument(linkUrl: string): Html {
             </tr>
             <tr>
               <td align="center" style="${STYLES.card}">
-                <h1 style="${STYLES.title}">${TEXT.title}</h1>
-                <p style="${STYLES.instruction}">${TEXT.instruction}</p>
-                <a href="${linkUrl}" style="${STYLES.button}">${TEXT.button}</a>
+                <h1 style="${STYLES.title}">${text.title}</h1>
+                <p style="${STYLES.instruction}">${text.instruction}</p>
+                <a href="${linkUrl}" style="${STYLES.button}">${text.button}</a>
                 <p style="${STYLES.note}">
-                  ${TEXT.fallback}<br />
+                  Or paste this link into your browser:<br />
                   <a href="${linkUrl}" style="${STYLES.link}">${linkUrl}</a>
                 </p>
               </td>
             </tr>
             <tr>
               <td align="center" style="padding: 0 24px">
-                <p style="${STYLES.note}">${TEXT.footnote}</p>
+                <p style="${STYLES.note}">${text.footnote}</p>
               </td>
             </tr>
           </table>
@@ -79,13 +91,17 @@ function renderDocument(linkUrl: string): Html {
 }
 
 /** The logo is an attached PNG: mail clients drop SVG, and a remote image reports each opening. */
-export async function renderMagicLinkMail(linkUrl: string): Promise<MailContent> {
+export async function renderMagicLinkMail(
+  linkUrl: string,
+  intent: SignInIntent,
+): Promise<MailContent> {
+  const text = TEXT_BY_INTENT[intent];
   const logoSvg = renderLogo(LOGO_SIZE_PX * LOGO_PIXEL_RATIO).toString();
   const logoPng = await sharp(Buffer.from(logoSvg)).png().toBuffer();
   return {
-    subject: TEXT.title,
-    text: [TEXT.title, TEXT.instruction, linkUrl, TEXT.footnote].join('\n\n'),
-    html: renderDocument(linkUrl).toString(),
+    subject: text.title,
+    text: [text.title, text.instruction, linkUrl, text.footnote].join('\n\n'),
+    html: renderDocument(linkUrl, intent).toString(),
     attachments: [{ filename: 'furrow.png', content: logoPng, cid: LOGO_CONTENT_ID }],
   };
 }

@@ -1,4 +1,10 @@
-import { MAGIC_LINK_LIFETIME_MINUTES, MS_PER_DAY, MS_PER_MINUTE, PORTAL_PATH } from '@furrow/core';
+import {
+  MAGIC_LINK_LIFETIME_MINUTES,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+  PORTAL_PATH,
+  type SignInIntent,
+} from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { runTransaction, type Queryable } from '../../database/pool';
@@ -49,13 +55,15 @@ export async function sendMagicLink(
   dependencies: Dependencies,
   link: MagicLink,
   clientAddress: string,
+  intent: SignInIntent = 'signIn',
 ): Promise<void> {
   const { pool, mailer, publicUrl } = dependencies;
   const token = generateToken();
   await insertMagicLink(dependencies, link, token, clientAddress);
   try {
-    const linkUrl = `${publicUrl}${LINK_PAGE_PATHS[link.audience]}?token=${token}`;
-    await mailer.sendMail(link.email, await renderMagicLinkMail(linkUrl));
+    const query = new URLSearchParams(intent === 'restore' ? { token, intent } : { token });
+    const linkUrl = `${publicUrl}${LINK_PAGE_PATHS[link.audience]}?${query}`;
+    await mailer.sendMail(link.email, await renderMagicLinkMail(linkUrl, intent));
   } catch (cause) {
     // An unsent link must not count toward `pendingLinksPerMailbox`.
     await pool.query('DELETE FROM magic_links WHERE token_hash = $1', [hashToken(token)]);

@@ -1,4 +1,4 @@
-import { MAGIC_LINK_LIFETIME_MINUTES } from '@furrow/core';
+import { MAGIC_LINK_LIFETIME_MINUTES, type SignInIntent } from '@furrow/core';
 
 import { renderNoticePage, type Notice } from '../../pages/layout';
 import type { MagicLinkStatus } from './magicLinks';
@@ -31,15 +31,22 @@ const NOTICE_BY_STATUS: Record<MagicLinkStatus, Notice> = {
   },
 };
 
+const RESTORE_TEXT = {
+  title: 'Almost restored',
+  message: 'Open the app to finish restoring your account.',
+};
+
 /** Mail clients strip links with an app's own scheme, so the mail links to this page. */
 export function renderOpenAppPage(
   status: MagicLinkStatus,
   token: string,
   appLinkBase: string,
+  intent: SignInIntent,
 ): string {
   const appRoute = status === 'valid' ? `verify?${new URLSearchParams({ token })}` : '';
   return renderNoticePage({
     ...NOTICE_BY_STATUS[status],
+    ...(status === 'valid' && intent === 'restore' && RESTORE_TEXT),
     action: { label: 'Open Furrow', url: `${appLinkBase}${appRoute}` },
   });
 }

@@ -44,8 +44,29 @@ export async function deleteSession(database: Queryable, sessionToken: string): 
   await database.query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(sessionToken)]);
 }
 
-export async function deleteUserSessions(database: Queryable, userId: string): Promise<void> {
-  await database.query('DELETE FROM sessions WHERE user_id = $1', [userId]);
+export async function endDeletedAccountSessions(
+  database: Queryable,
+  userId: string,
+  restorableUntil: string,
+): Promise<void> {
+  await database.query(
+    `WITH ended AS (DELETE FROM sessions WHERE user_id = $1 RETURNING token_hash, audience)
+     INSERT INTO deleted_account_sessions (token_hash, user_id, restorable_until)
+     SELECT token_hash, $1, $2 FROM ended WHERE audience = 'app'`,
+    [userId, restorableUntil],
+  );
+}
+
+/** Undefined unless a deletion ended `sessionToken` and the account has not been restored. */
+export async function findRestoreDeadline(
+  { pool }: Dependencies,
+  sessionToken: string,
+): Promise<string | undefined> {
+  const { rows } = await pool.query<{ deadline: string }>(
+    'SELECT restorable_until AS deadline FROM deleted_account_sessions WHERE token_hash = $1',
+    [hashToken(sessionToken)],
+  );
+  return rows[0]?.deadline;
 }
 
 export async function deleteExpiredSessions({ pool, clock }: Dependencies): Promise<void> {

@@ -1,10 +1,10 @@
-import type { Session, SignInProof } from '@furrow/core';
+import type { Session, SignInIntent, SignInProof } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { runTransaction } from '../../database/pool';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { resolveUser, type SignInIntent } from '../users';
+import { resolveUser } from '../users';
 import { storeAppleRefreshToken } from './appleRefreshTokens';
 import { getEmailIdentity, type Identity } from './identity';
 import { consumeMagicLink } from './magicLinks';

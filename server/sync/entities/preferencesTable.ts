@@ -7,6 +7,7 @@ export const preferencesTable: EntityTable<'preferences'> = {
     region: 'text',
     contributeAnonData: 'boolean',
     withdrawalCount: 'integer',
+    contributionSecrets: 'text[]',
   },
 
   getRefusalReason({ id, deletedAt }, userId) {

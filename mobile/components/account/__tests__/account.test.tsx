@@ -46,3 +46,14 @@ test('tells a Pro user that deleting does not cancel the subscription', async ()
 
   expect(screen.getByText(/doesn’t cancel Furrow Pro/)).toBeOnTheScreen();
 });
+
+test('says when the backup before a deletion cannot finish', async () => {
+  const testApp = await createTestApp();
+  await testApp.account.findService.createFind(buildFindInput());
+  await renderApp(testApp, '/account');
+  await pressButton(/Delete account/);
+
+  await pressButton('Back up first');
+
+  expect(screen.getByText(/Couldn’t finish backing up/)).toBeOnTheScreen();
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../hooks/useServices';
+import { isPurgedAccountReplaced } from '../../../services/account/auth/authService';
 import { getAccountName } from '../../../utils/account/authTexts';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -15,23 +16,27 @@ interface ConfirmAccountPageProps {
   onBack: () => void;
 }
 
+function selectQuestion(user: User | null, nextUser: User): 'confirm' | 'replace' | 'switch' {
+  if (!user) return 'confirm';
+  return isPurgedAccountReplaced(user, nextUser) ? 'replace' : 'switch';
+}
+
 export function ConfirmAccountPage({ nextUser, onBack }: ConfirmAccountPageProps): ReactElement {
   const { t } = useTranslation();
   const { authService, sessionService } = useServices();
   // Read once, because `confirmAttempt` signs `user` out while this page is still visible.
   const [{ user, account }] = useState(sessionService.store.getState);
   const [confirmAttempt, isPending] = useAsyncAction('confirmAttempt', authService.confirmAttempt);
+  const question = selectQuestion(user, nextUser);
   const hasHunt = Boolean(account?.recordingService.store.getState().huntId);
 
   return (
     <OutcomePage
       illustration="account"
-      title={t(user ? 'account.auth.verify.switchTitle' : 'account.auth.verify.confirmTitle')}
-      message={
-        user
-          ? t('account.auth.verify.switchMessage', { name: getAccountName(user) })
-          : t('account.auth.verify.confirmMessage')
-      }
+      title={t(`account.auth.verify.${question}Title`)}
+      message={t(`account.auth.verify.${question}Message`, {
+        name: getAccountName(user ?? nextUser),
+      })}
       onBack={onBack}
       details={
         <>
@@ -46,7 +51,7 @@ export function ConfirmAccountPage({ nextUser, onBack }: ConfirmAccountPageProps
       }
     >
       <Button
-        label={t(user ? 'account.auth.verify.switch' : 'account.auth.verify.confirm')}
+        label={t(`account.auth.verify.${question}`)}
         isLoading={isPending}
         onPress={confirmAttempt}
       />

@@ -1,9 +1,9 @@
+import type { SignInIntent } from '@furrow/core';
 import type { ReactElement } from 'react';
 
 import type { IdentityProvider } from '../../../adapters/identity/identityProvider';
 import { useProviderSignIn } from '../../../hooks/account/useProviderSignIn';
 import { useAdapters } from '../../../hooks/useServices';
-import type { SignInIntent } from '../../../services/account/auth/authApi';
 import { GoogleButton } from './GoogleButton';
 
 const BUTTON_HEIGHT = 52;

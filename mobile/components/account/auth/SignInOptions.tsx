@@ -1,10 +1,10 @@
+import type { SignInIntent } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useEmailForm } from '../../../hooks/account/useEmailForm';
 import { useAdapters } from '../../../hooks/useServices';
-import type { SignInIntent } from '../../../services/account/auth/authApi';
 import { ControlledTextField } from '../../form/ControlledTextField';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';

@@ -52,6 +52,13 @@ export const auth = {
   deleted: {
     title: 'Account deleted',
     message: 'You can restore it until {{deadline}}. After that it’s erased for good.',
+    purgedMessage: 'The time to restore it has passed. Signing in starts a new account.',
+    copyMessage: 'This phone still has a copy of its hunts and finds.',
+    erase: 'Erase the copy',
+    eraseTitle: 'Erase this phone’s copy?',
+    eraseMessage: 'Its hunts, finds, photos and offline maps are removed from this phone.',
+    eraseConfirm: 'Erase it',
+    eraseFailed: 'Couldn’t erase the copy. Try again.',
   },
   verify: {
     pending: 'Signing you in…',
@@ -69,6 +76,14 @@ export const auth = {
     switchMessage: 'This signs out {{name}}. Its hunts and finds stay on this phone.',
     switchEndsHunt: 'Your hunt will be ended and saved.',
     switch: 'Switch accounts',
+    replaceTitle: 'Start a new account?',
+    replaceMessage:
+      'Your earlier account was deleted for good. Starting again erases its copy from this phone.',
+    replace: 'Erase and start again',
+    existingTitle: 'You already have an account',
+    existingMessage:
+      'Google doesn’t run this mailbox, so it can’t confirm it’s still yours. An email link gets you in.',
+    existingAccount: 'Your account',
     nextAccount: 'Sign in as',
   },
   failures: {

@@ -30,6 +30,8 @@ export const account = {
     endsHunt: 'Your hunt will be ended. Anything not backed up will be lost, even if you restore.',
     unsynced: 'Some changes aren’t backed up. They will be lost, even if you restore.',
     subscription: 'This doesn’t cancel Furrow Pro. Cancel it in your app store.',
-    failed: 'Couldn’t delete your account. Check your signal and try again.',
+    backUp: 'Back up first',
+    backUpFailed: 'Couldn’t finish backing up. Check your signal, or see More › Sync.',
+    failed: 'Couldn’t confirm the deletion. Check your signal and try again.',
   },
 } as const;

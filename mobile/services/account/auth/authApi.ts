@@ -1,25 +1,28 @@
 import {
+  ApiError,
   deleteAccountResponseSchema,
+  hasApiErrorCode,
   sessionSchema,
   type DeleteAccountResponse,
   type Session,
+  type SignInIntent,
   type SignInProof,
 } from '@furrow/core';
 import { z } from 'zod';
 
 import type { ApiClient } from '../../../adapters/api/apiClient';
 
-/** `signIn` creates a missing account and refuses a deleted one. `restore` does the opposite. */
-export const signInIntentSchema = z.enum(['signIn', 'restore']);
-export type SignInIntent = z.infer<typeof signInIntentSchema>;
-
 const SIGN_IN_PATHS = { email: '/auth/verify', google: '/auth/google', apple: '/auth/apple' };
 
-export async function requestMagicLink(apiClient: ApiClient, email: string): Promise<void> {
+export async function requestMagicLink(
+  apiClient: ApiClient,
+  email: string,
+  intent: SignInIntent,
+): Promise<void> {
   await apiClient.sendRequest({
     method: 'POST',
     path: '/auth/magic',
-    body: { email },
+    body: { email, intent },
     responseSchema: z.unknown(),
   });
 }
@@ -37,12 +40,27 @@ export function requestSession(
   });
 }
 
+async function sendDeletion(accountApiClient: ApiClient): Promise<DeleteAccountResponse> {
+  try {
+    return await accountApiClient.sendRequest({
+      method: 'DELETE',
+      path: '/account',
+      responseSchema: deleteAccountResponseSchema,
+    });
+  } catch (error) {
+    // A 401 with `restorableUntil` means that the account is already deleted.
+    const restorableUntil = error instanceof ApiError && error.details.restorableUntil;
+    if (restorableUntil) return { restorableUntil };
+    throw error;
+  }
+}
+
+/** Repeats the request once when its response is lost, since the server may have acted on it. */
 export function requestAccountDeletion(
   accountApiClient: ApiClient,
 ): Promise<DeleteAccountResponse> {
-  return accountApiClient.sendRequest({
-    method: 'DELETE',
-    path: '/account',
-    responseSchema: deleteAccountResponseSchema,
+  return sendDeletion(accountApiClient).catch((error: unknown) => {
+    if (!hasApiErrorCode(error, 'offline', 'invalid_response')) throw error;
+    return sendDeletion(accountApiClient);
   });
 }

@@ -1,4 +1,10 @@
-import { ApiError, type Session, type SignInProof } from '@furrow/core';
+import {
+  ApiError,
+  type Session,
+  type SignInIntent,
+  type SignInProof,
+  type User,
+} from '@furrow/core';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -8,12 +14,7 @@ import type { Account } from '../../openAccount';
 import { createDeviceState } from '../../storage/storedState';
 import type { OnboardingService } from '../onboardingService';
 import type { SessionService } from '../session/sessionService';
-import {
-  requestAccountDeletion,
-  requestMagicLink,
-  requestSession,
-  type SignInIntent,
-} from './authApi';
+import { requestAccountDeletion, requestMagicLink, requestSession } from './authApi';
 import { getSignInProblem, type SignInProblem } from './signInFailure';
 
 export interface LinkRequest {
@@ -26,6 +27,7 @@ export type SignInAttempt =
   | { status: 'pending' | 'signedIn' }
   | { status: 'unconfirmed'; session: Session }
   | { status: 'accountDeleted'; proof: SignInProof; restorableUntil: string }
+  | { status: 'emailInUse'; linkRequest: LinkRequest }
   | { status: 'failed'; proof: SignInProof; intent: SignInIntent; problem: SignInProblem };
 
 interface AuthState {
@@ -44,7 +46,7 @@ export interface AuthService {
   /** Submits a mailed link's `token` with the intent that the last link was requested with. */
   openLink(token: string): Promise<void>;
   submitProof(proof: SignInProof, intent: SignInIntent): Promise<void>;
-  /** Starts the session of an `unconfirmed` attempt. */
+  /** Starts the session of an `unconfirmed` attempt. Erases a purged account that it replaces. */
   confirmAttempt(): Promise<void>;
   /** Clears the attempt, and revokes its session if it is `unconfirmed`. */
   discardAttempt(): Promise<void>;
@@ -56,6 +58,11 @@ interface AuthDependencies {
   errorLog: ErrorLog;
   onboardingService: OnboardingService;
   sessionService: SessionService;
+}
+
+/** An address passes to a new account only after its earlier account is purged. */
+export function isPurgedAccountReplaced(user: User, nextUser: User): boolean {
+  return user.email !== null && user.email === nextUser.email && user.id !== nextUser.id;
 }
 
 /** A restored account would resume a hunt that the server holds as unfinished. */
@@ -103,7 +110,8 @@ export function createAuthService(
   }
 
   function buildRefusal(error: unknown, proof: SignInProof, intent: SignInIntent): SignInAttempt {
-    const restorableUntil = error instanceof ApiError && error.details.restorableUntil;
+    const { restorableUntil, email } = error instanceof ApiError ? error.details : {};
+    if (email) return { status: 'emailInUse', linkRequest: { email, intent } };
     if (restorableUntil) return { status: 'accountDeleted', proof, restorableUntil };
     const problem = getSignInProblem(error);
     if (problem.failure === 'unknown') errorLog.logError('submitProof', error);
@@ -141,11 +149,16 @@ export function createAuthService(
     confirmAttempt: () =>
       mutex.runExclusive(async () => {
         const { attempt } = store.getState();
-        if (attempt?.status === 'unconfirmed') await startSession(attempt.session);
+        if (attempt?.status !== 'unconfirmed') return;
+        const { user } = sessionService.store.getState();
+        await startSession(attempt.session);
+        if (user && isPurgedAccountReplaced(user, attempt.session.user)) {
+          await sessionService.eraseAccount(user.id);
+        }
       }),
 
     async sendLink(email, intent) {
-      await requestMagicLink(apiClient, email);
+      await requestMagicLink(apiClient, email, intent);
       const linkRequest = { email, intent };
       await storedLinkRequest.writeState(linkRequest);
       store.setState({ linkRequest });
@@ -157,7 +170,7 @@ export function createAuthService(
       await finishHuntOnServer(account);
       const { restorableUntil } = await requestAccountDeletion(account.apiClient);
       store.setState({ restorableUntil });
-      // Runs before `eraseAccount`, which removes the stored ids of the contributions.
+      // Runs before `eraseAccount`, which removes the secrets of the contributions' ids.
       await account.contributionService.deleteContributions();
       await sessionService.eraseAccount(account.userId);
     },

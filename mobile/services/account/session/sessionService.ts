@@ -13,7 +13,14 @@ import { createTokenRevoker } from './tokenRevoker';
 /** `expired`: the user has no valid token. The account stays open, so a hunt keeps recording. */
 export type SessionState =
   | { status: 'loading' | 'signedOut'; user: null; account: null }
-  | { status: 'signedIn' | 'expired'; user: User; account: Account };
+  | { status: 'signedIn'; user: User; account: Account }
+  | {
+      status: 'expired';
+      user: User;
+      account: Account;
+      /** Null unless the account is deleted. It is in the past once the account is purged. */
+      restorableUntil: string | null;
+    };
 
 export interface SessionService {
   store: StoreApi<SessionState>;
@@ -27,7 +34,7 @@ export interface SessionService {
   /** Revokes a session that was never started. */
   discardSession(session: Session): Promise<void>;
   /** Reports that the server refused the current token. Never rejects. */
-  expireSession(): Promise<void>;
+  expireSession(restorableUntil?: string): Promise<void>;
   /** Stores the server's copy of the current user, and ignores any other user. Never rejects. */
   updateUser(user: User): Promise<void>;
   /** Finishes the hunt and revokes the session. The user's data stays on the phone. */
@@ -44,6 +51,7 @@ export function createSessionService(
   const { keyValueStore, tokenStore } = adapters;
   const store = createStore<SessionState>(() => ({ status: 'loading', user: null, account: null }));
   const storedUser = createDeviceState(keyValueStore, 'currentUser');
+  const storedDeadline = createDeviceState(keyValueStore, 'restorableUntil');
   const eraser = createAccountEraser(adapters);
   const revoker = createTokenRevoker(adapters, errorLog);
   const mutex = new Mutex();
@@ -94,8 +102,13 @@ export function createSessionService(
     });
     void revoker.revokeQueuedTokens();
     if (!user) return enterSignedOutState();
+    const restorableUntil = await storedDeadline.loadState();
     const account = await openObservedAccount(user.id);
-    store.setState({ status: currentToken ? 'signedIn' : 'expired', user, account });
+    if (currentToken && !restorableUntil)
+      return store.setState({ status: 'signedIn', user, account });
+    store.setState({ status: 'expired', user, account, restorableUntil });
+    // The 401 of this request reports whether another phone has restored the account.
+    if (restorableUntil) void account.syncService.syncRecords();
   }
 
   /** The steps that can fail come first, so a failure leaves the account open. */
@@ -113,12 +126,27 @@ export function createSessionService(
     await eraser.runScheduledErasure();
     // A crash between these writes must not pair one user's token with another's records.
     if (currentToken !== sessionToken) await revokeCurrentToken();
+    await storedDeadline.updateState(() => null);
     await storedUser.writeState(user);
     await tokenStore.writeToken(sessionToken);
     currentToken = sessionToken;
     const account = store.getState().account ?? (await openObservedAccount(user.id));
     store.setState({ status: 'signedIn', user, account });
     return account;
+  }
+
+  async function expireSession(restorableUntil: string | null): Promise<void> {
+    const { user, account } = store.getState();
+    if (!account) return;
+    store.setState({ status: 'expired', user, account, restorableUntil });
+    // The token of a deleted account is kept for the request in `restoreSession`.
+    if (!restorableUntil) {
+      currentToken = null;
+      await tokenStore.deleteToken();
+    } else if (restorableUntil !== (await storedDeadline.loadState())) {
+      await account.contributionService.deleteContributions();
+    }
+    await storedDeadline.updateState(() => restorableUntil);
   }
 
   return {
@@ -134,14 +162,11 @@ export function createSessionService(
         return store.getState().account;
       }),
 
-    expireSession() {
+    expireSession(restorableUntil) {
       const refusedToken = currentToken;
       return runLoggedTask('expireSession', async () => {
-        const state = store.getState();
-        if (state.status !== 'signedIn' || currentToken !== refusedToken) return;
-        currentToken = null;
-        store.setState({ ...state, status: 'expired' });
-        await tokenStore.deleteToken();
+        if (currentToken && currentToken === refusedToken)
+          await expireSession(restorableUntil ?? null);
       });
     },
 

@@ -89,10 +89,26 @@ test('links a Gmail address, which has no hosted domain', async () => {
   expect((await signInWithGoogle('furrow.test@gmail.com')).user.id).toBe(user.id);
 });
 
-test('does not link an address whose mailbox Google does not host', async () => {
+test('refuses an account’s address whose mailbox Google does not host', async () => {
   const { user } = await server.createSession();
 
-  expect((await signInWithGoogle(user.email, { hd: undefined })).user.id).not.toBe(user.id);
+  const { error } = await signInWithGoogle(user.email, { hd: undefined });
+
+  expect(error).toMatchObject({ code: 'email_in_use', email: user.email });
+});
+
+test('creates an account without an address for a mailbox that Google does not host', async () => {
+  const { user } = await signInWithGoogle(generateTestEmail(), { hd: undefined });
+
+  expect(user.email).toBeNull();
+});
+
+test('keeps a Google account whose unhosted address later gets its own account', async () => {
+  const email = generateTestEmail();
+  const { user } = await signInWithGoogle(email, { hd: undefined });
+  await server.createSession(email);
+
+  expect((await signInWithGoogle(email, { hd: undefined })).user.id).toBe(user.id);
 });
 
 test('refuses an Apple token that was issued for another nonce', async () => {

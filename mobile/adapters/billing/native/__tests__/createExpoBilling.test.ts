@@ -1,157 +1,103 @@
-import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
 
-import { createEmitter } from '../../../../utils/createEmitter';
+import { FakeIapModule, SKU } from '../../../../test-utils/FakeIapModule';
 import { createExpoBilling } from '../createExpoBilling';
 
-jest.mock('expo-iap', () => ({
-  ErrorCode: jest.requireActual('expo-iap').ErrorCode,
-  isUserCancelledError: jest.requireActual('expo-iap').isUserCancelledError,
-  fetchProducts: jest.fn(),
-  finishTransaction: jest.fn(),
-  getAvailablePurchases: jest.fn(),
-  getPendingTransactionsIOS: jest.fn(),
-  initConnection: jest.fn(),
-  purchaseErrorListener: jest.fn(),
-  purchaseUpdatedListener: jest.fn(),
-  requestPurchase: jest.fn(),
-  restorePurchases: jest.fn(),
-}));
+const nativeModule = new FakeIapModule();
+// The real expo-iap finds it through `requireNativeModule`.
+globalThis.expo.modules.ExpoIap = nativeModule;
 
-const SKU = 'furrow_pro_yearly';
-const PURCHASE = { id: '1', productId: SKU, purchaseState: 'purchased', purchaseToken: 'token' };
-const IOS_PRODUCT = { id: SKU, type: 'subs', platform: 'ios', price: 30, displayPrice: '£30.00' };
-const TRIAL_PHASE = { formattedPrice: 'Free', priceAmountMicros: '0' };
-const RECURRING_PHASE = { formattedPrice: '34,50 €', priceAmountMicros: '34500000' };
-const ANDROID_PRODUCT = {
-  id: SKU,
-  type: 'subs',
-  platform: 'android',
-  displayPrice: 'Free',
-  subscriptionOffers: [
-    {
-      offerTokenAndroid: 'trial',
-      pricingPhasesAndroid: { pricingPhaseList: [TRIAL_PHASE, RECURRING_PHASE] },
-    },
-    { offerTokenAndroid: 'base', pricingPhasesAndroid: { pricingPhaseList: [RECURRING_PHASE] } },
-  ],
-};
-
-function setUpStore(platform) {
-  jest.resetAllMocks();
+function createBilling(platform, storeState = {}) {
   jest.replaceProperty(Platform, 'OS', platform);
-  const updates = createEmitter();
-  const errors = createEmitter();
-  Iap.purchaseUpdatedListener.mockImplementation((listener) => ({
-    remove: updates.addListener(listener),
-  }));
-  Iap.purchaseErrorListener.mockImplementation((listener) => ({
-    remove: errors.addListener(listener),
-  }));
-  Iap.fetchProducts.mockResolvedValue([platform === 'ios' ? IOS_PRODUCT : ANDROID_PRODUCT]);
-  Iap.requestPurchase.mockImplementation(async () => updates.emitEvent(PURCHASE));
-  return { billing: createExpoBilling(), updates, errors };
+  nativeModule.resetState();
+  Object.assign(nativeModule, storeState);
+  return createExpoBilling();
 }
 
 test('reads the App Store’s price', async () => {
-  const { billing } = setUpStore('ios');
+  const plans = await createBilling('ios').getPlans();
 
-  expect(await billing.getPlans()).toEqual([{ period: 'year', price: 30, displayPrice: '£30.00' }]);
+  expect(plans).toEqual([{ period: 'year', price: 30, displayPrice: '£30.00' }]);
 });
 
 test('reads the recurring price of Google Play’s base plan', async () => {
-  const { billing } = setUpStore('android');
+  const plans = await createBilling('android').getPlans();
 
-  expect(await billing.getPlans()).toEqual([
-    { period: 'year', price: 34.5, displayPrice: '34,50 €' },
-  ]);
-});
-
-test('requests the base plan in the name of the user', async () => {
-  await setUpStore('android').billing.purchase('year', 'user-id');
-
-  expect(Iap.requestPurchase).toHaveBeenCalledWith({
-    type: 'subs',
-    request: {
-      apple: { sku: SKU, appAccountToken: 'user-id' },
-      google: {
-        skus: [SKU],
-        subscriptionOffers: [{ sku: SKU, offerToken: 'base' }],
-        obfuscatedAccountId: 'user-id',
-      },
-    },
-  });
-});
-
-test('resolves to the purchase without finishing it', async () => {
-  const purchase = await setUpStore('ios').billing.purchase('year', 'user-id');
-
-  expect(purchase).toMatchObject({ purchaseToken: 'token', isFinished: false });
-  expect(Iap.finishTransaction).not.toHaveBeenCalled();
-});
-
-test('finishes a transaction without consuming it', async () => {
-  const purchase = await setUpStore('android').billing.purchase('year', 'user-id');
-
-  await purchase.finishTransaction();
-
-  expect(Iap.finishTransaction).toHaveBeenCalledWith({ purchase: PURCHASE, isConsumable: false });
+  expect(plans).toEqual([{ period: 'year', price: 34.5, displayPrice: '34,50 €' }]);
 });
 
 test.each([
-  ['user-cancelled', 'cancelled'],
-  ['deferred-payment', 'pending'],
-  ['already-owned', 'alreadyOwned'],
-])('converts the error %s to %s', async (code, expectedResult) => {
-  const { billing, errors } = setUpStore('ios');
-  Iap.requestPurchase.mockImplementation(async () => errors.emitEvent({ code }));
+  ['ios', { request: { apple: { sku: SKU, appAccountToken: 'user-id' } } }],
+  [
+    'android',
+    {
+      skus: [SKU],
+      subscriptionOffers: [{ sku: SKU, offerToken: 'base' }],
+      obfuscatedAccountId: 'user-id',
+    },
+  ],
+])('requests the base plan with the user’s id on %s', async (platform, expectedRequest) => {
+  await createBilling(platform).purchase('year', 'user-id');
 
-  expect(await billing.purchase('year', 'user-id')).toBe(expectedResult);
+  expect(nativeModule.requests).toMatchObject([{ type: 'subs', ...expectedRequest }]);
 });
 
-test('rejects when the request fails', async () => {
-  const { billing } = setUpStore('ios');
-  Iap.requestPurchase.mockRejectedValue({ code: 'network-error' });
+describe.each(['ios', 'android'])('%s', (platform) => {
+  test('lists a new purchase once, as unfinished', async () => {
+    const billing = createBilling(platform);
 
-  await expect(billing.purchase('year', 'user-id')).rejects.toThrow('network-error');
+    await billing.purchase('year', 'user-id');
+
+    const { purchases } = await billing.getStatus();
+    expect(purchases).toMatchObject([{ purchaseToken: 'token', isFinished: false }]);
+  });
+
+  test('restores a finished purchase', async () => {
+    const billing = createBilling(platform);
+    const purchase = await billing.purchase('year', 'user-id');
+
+    await purchase.finishTransaction();
+
+    expect(await billing.restore()).toMatchObject([{ purchaseToken: 'token', isFinished: true }]);
+  });
+
+  test.each([
+    ['user-cancelled', 'cancelled'],
+    ['deferred-payment', 'pending'],
+    ['already-owned', 'alreadyOwned'],
+  ])('converts the error %s to %s', async (errorCode, expectedResult) => {
+    const billing = createBilling(platform, { errorCode });
+
+    expect(await billing.purchase('year', 'user-id')).toBe(expectedResult);
+  });
+
+  test('rejects when the request fails', async () => {
+    const billing = createBilling(platform, { errorCode: 'network-error' });
+
+    await expect(billing.purchase('year', 'user-id')).rejects.toThrow('network-error');
+  });
+
+  test('emits only the purchases that complete outside a request', async () => {
+    const billing = createBilling(platform);
+    const tokens = [];
+    billing.onPurchase(({ purchaseToken }) => tokens.push(purchaseToken));
+
+    await billing.purchase('year', 'user-id');
+    nativeModule.deliverPurchase('renewal');
+
+    expect(tokens).toEqual(['renewal']);
+  });
 });
 
-test('reports an unpaid purchase as pending', async () => {
-  const { billing } = setUpStore('android');
-  Iap.getAvailablePurchases.mockResolvedValue([{ ...PURCHASE, purchaseState: 'pending' }]);
+test('reports an unpaid Google Play purchase as pending', async () => {
+  const billing = createBilling('android', { purchaseState: 'pending' });
 
+  expect(await billing.purchase('year', 'user-id')).toBe('pending');
   expect(await billing.getStatus()).toEqual({ purchases: [], hasPendingPurchase: true });
 });
 
-test.each([true, false])('reads isAcknowledgedAndroid %s as isFinished', async (isFinished) => {
-  const { billing } = setUpStore('android');
-  Iap.getAvailablePurchases.mockResolvedValue([{ ...PURCHASE, isAcknowledgedAndroid: isFinished }]);
-
-  expect((await billing.getStatus()).purchases).toMatchObject([{ isFinished }]);
-});
-
-test('lists an active and unfinished iOS transaction once', async () => {
-  const { billing } = setUpStore('ios');
-  Iap.getAvailablePurchases.mockResolvedValue([PURCHASE]);
-  Iap.getPendingTransactionsIOS.mockResolvedValue([PURCHASE]);
-
-  expect((await billing.getStatus()).purchases).toMatchObject([{ isFinished: false }]);
-});
-
-test('emits only the purchases that complete outside a request', async () => {
-  const { billing, updates } = setUpStore('ios');
-  const tokens = [];
-  billing.onPurchase(({ purchaseToken }) => tokens.push(purchaseToken));
-
-  await billing.purchase('year', 'user-id');
-  updates.emitEvent({ ...PURCHASE, purchaseToken: 'renewal' });
-
-  expect(tokens).toEqual(['renewal']);
-});
-
 test('reports a restore whose sign-in prompt was dismissed as cancelled', async () => {
-  const { billing } = setUpStore('ios');
-  Iap.restorePurchases.mockRejectedValue({ code: 'user-cancelled' });
+  const billing = createBilling('ios', { errorCode: 'user-cancelled' });
 
   expect(await billing.restore()).toBe('cancelled');
 });

@@ -2,9 +2,14 @@ import { expect, test, vi } from 'vitest';
 
 import { generateTestEmail } from '../../../../../dev/server/testLogin';
 import { getFinds } from '../../../../test-utils/findDrafts';
-import { relaunchPhone, setUpSignInServer } from '../../../../test-utils/signInApps';
+import {
+  listStoredNames,
+  relaunchPhone,
+  setUpSignInServer,
+} from '../../../../test-utils/signInApps';
 import {
   disconnectPhone,
+  dropConnections,
   JPEG_CONTENTS,
   logFind,
   logFindWithPhoto,
@@ -14,12 +19,6 @@ import {
 
 const { server, serverClock, createSignedOutPhone, createSignedInPhone, requestLink } =
   await setUpSignInServer();
-
-function listStoredNames({ adapters }, userId) {
-  const { fileStore, keyValueStore } = adapters;
-  const names = [...fileStore.contentsByPath.keys(), ...keyValueStore.valuesByKey.keys()];
-  return names.filter((name) => name.includes(userId));
-}
 
 async function createDeletedAccount() {
   const phone = await createSignedInPhone();
@@ -124,4 +123,34 @@ test('keeps recording when a deletion fails offline', async () => {
   await expect(phone.authService.deleteAccount()).rejects.toThrow('no network');
 
   expect(phone.account.recordingService.store.getState().status).toBe('recording');
+});
+
+test('completes a deletion whose response was lost', async () => {
+  const phone = await createSignedInPhone();
+  phone.adapters.apiClient.afterResponse = vi
+    .fn()
+    .mockImplementationOnce(dropConnections('/account'));
+
+  await phone.authService.deleteAccount();
+
+  const { restorableUntil } = phone.authService.store.getState();
+  expect(Date.parse(restorableUntil) - serverClock.getNowMs()).toBe(30 * 86_400_000);
+  expect(phone.session.status).toBe('signedOut');
+});
+
+test('mails a restore link under a subject about restoring', async () => {
+  const { phone, user } = await createDeletedAccount();
+
+  await phone.authService.sendLink(user.email, 'restore');
+
+  expect(server.inbox.listMail(user.email)[0].subject).toBe('Restore your Furrow account');
+});
+
+test('opens a page about restoring from a restore link', async () => {
+  const { phone, user } = await createDeletedAccount();
+  await phone.authService.sendLink(user.email, 'restore');
+
+  const response = await fetch(server.inbox.listMail(user.email)[0].linkUrl);
+
+  expect(await response.text()).toContain('finish restoring your account');
 });

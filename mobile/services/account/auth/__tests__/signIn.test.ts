@@ -6,8 +6,14 @@ import { RATE_LIMITS } from '../../../../../server/http/rateLimits';
 import { relaunchPhone, setUpSignInServer } from '../../../../test-utils/signInApps';
 import { getSignInProblem } from '../signInFailure';
 
-const { serverClock, createSignedOutPhone, createSignedInPhone, isTokenValid, requestLink } =
-  await setUpSignInServer({ rateLimits: { ...RATE_LIMITS, pendingLinksPerEmail: 1 } });
+const {
+  server,
+  serverClock,
+  createSignedOutPhone,
+  createSignedInPhone,
+  isTokenValid,
+  requestLink,
+} = await setUpSignInServer({ rateLimits: { ...RATE_LIMITS, pendingLinksPerEmail: 1 } });
 
 async function requestLinkRemotely(email = generateTestEmail()) {
   return requestLink(await createSignedOutPhone(), email);
@@ -141,4 +147,17 @@ test('reports how long to wait after too many links', async () => {
   const problem = await requestLink(phone, email).catch(getSignInProblem);
 
   expect(problem).toEqual({ failure: 'rateLimited', retryAfterMinutes: 15 });
+});
+
+test('offers a link to the account whose mailbox Google does not host', async () => {
+  const { user } = await server.createSession();
+  const phone = await createSignedOutPhone();
+  const credential = await server.google.issueCredential(user.email, { hd: undefined });
+
+  await phone.authService.submitProof({ provider: 'google', ...credential }, 'signIn');
+
+  expect(phone.attempt).toEqual({
+    status: 'emailInUse',
+    linkRequest: { email: user.email, intent: 'signIn' },
+  });
 });
