@@ -103,7 +103,6 @@ export class BrowserFileStore implements FileStore {
       appendChunks: async (chunks) => {
         this.beforeWrite(fileName);
         parts.push(new Blob(chunks.map((chunk) => chunk.slice())));
-        await new Promise((resolve) => setTimeout(resolve, 0));
       },
       getUri: () => {
         const objectUrl = URL.createObjectURL(new Blob(parts));

@@ -1,6 +1,5 @@
 /** A file for another app. It is in the cache directory, so no backup includes it. */
 export interface TemporaryFile {
-  /** Resolves in a later task, so the screen stays responsive during a loop of writes. */
   appendChunks(chunks: readonly Uint8Array[]): Promise<void>;
   getUri(): string;
 }

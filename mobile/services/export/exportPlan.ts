@@ -2,6 +2,7 @@ import {
   formatFindNumber,
   formatTimestamp,
   getMediaKeys,
+  mapChunks,
   type Entity,
   type EntityRecord,
   type Find,
@@ -9,6 +10,7 @@ import {
   type Hunt,
   type Site,
   type SyncRecord,
+  type YieldToUi,
 } from '@furrow/core';
 
 import { getHuntTitle } from '../../utils/hunts/huntTitle';
@@ -16,6 +18,7 @@ import type { AccountContext } from '../accountContext';
 import type { ComplianceService } from '../compliance/complianceService';
 import { formatFieldTime } from './fieldTime';
 
+const CHUNK_RECORD_COUNT = 500;
 const MAX_TITLE_LENGTH = 50;
 /** Windows refuses these in a file name, and a slash would start a directory. */
 const RESERVED_CHARACTER_PATTERN = /[\p{Cc}\s<>:"/\\|?*.]+/gu;
@@ -84,36 +87,49 @@ function planRecordMedia(record: SyncRecord, reservePath: ReservePath): PlannedM
   }));
 }
 
-export function planExport(
+export async function planExport(
   { adapters, storage, stores }: AccountContext,
   { checkFind, getReport }: ComplianceService,
-): ExportPlan {
+  yieldToUi: YieldToUi,
+): Promise<ExportPlan> {
+  // Every store is read before the first yield.
   const reservePath = createPathReserver();
-  const hunts = stores.hunt.getState().getAll();
-  // The stored `complianceStatus` predates any later change of rules or of Pro access.
-  const finds = stores.find
+  const storedRecords = storage.getStoredRecords();
+  const storedRecordsByEntity = Object.fromEntries(
+    Object.entries(stores).map(([entity, store]) => [entity, store.getState().getAll()]),
+  );
+  const storedFinds = stores.find.getState().getAll();
+  const sites = stores.site.getState().getAll();
+  const hunts = stores.hunt
     .getState()
     .getAll()
-    .map((find) => ({
+    .map((hunt) => ({
+      hunt,
+      finds: stores.find.getState().getByHuntId(hunt.id),
+      flags: stores.flag.getState().getByHuntId(hunt.id),
+      path: reservePath(`hunts/${getHuntStem(hunt)}`, 'gpx'),
+    }));
+  await yieldToUi();
+
+  // The stored `complianceStatus` predates any later change of rules or of Pro access.
+  const findChunks = await mapChunks(storedFinds, CHUNK_RECORD_COUNT, yieldToUi, (chunk) =>
+    chunk.map((find) => ({
       ...find,
       complianceStatus: checkFind(find).status,
       reportStatus: getReport(find)?.status ?? find.reportStatus,
-    }));
-  const storedRecordsByEntity = Object.fromEntries(
-    Object.entries(stores).map(([entity, store]) => [entity, store.getState().getAll()]),
+    })),
+  );
+  const finds = findChunks.flat();
+  const mediaChunks = await mapChunks(storedRecords, CHUNK_RECORD_COUNT, yieldToUi, (chunk) =>
+    chunk.flatMap(({ record }) => planRecordMedia(record, reservePath)),
   );
 
   return {
     exportedAt: formatTimestamp(adapters.clock.getNowMs()),
     recordsByEntity: { ...storedRecordsByEntity, find: finds },
     finds,
-    sites: stores.site.getState().getAll(),
-    hunts: hunts.map((hunt) => ({
-      hunt,
-      finds: stores.find.getState().getByHuntId(hunt.id),
-      flags: stores.flag.getState().getByHuntId(hunt.id),
-      path: reservePath(`hunts/${getHuntStem(hunt)}`, 'gpx'),
-    })),
-    media: storage.getStoredRecords().flatMap(({ record }) => planRecordMedia(record, reservePath)),
+    sites,
+    hunts,
+    media: mediaChunks.flat(),
   };
 }

@@ -58,7 +58,7 @@ export function createExportService(
   complianceService: ComplianceService,
 ): ExportService {
   const { closeSignal, errorLog, userId } = context;
-  const { clock, fileStore } = context.adapters;
+  const { clock, device, fileStore } = context.adapters;
   const mutex = new Mutex();
 
   function deleteArchive(): Promise<void> {
@@ -78,7 +78,17 @@ export function createExportService(
   }
 
   async function buildArchive(options: ExportOptions): Promise<ExportedArchive> {
-    const plan = planExport(context, complianceService);
+    function throwIfCancelled(): void {
+      if (options.signal?.aborted || closeSignal.aborted) throw new ExportCancelledError();
+    }
+
+    function onProgress(fraction: number): void {
+      throwIfCancelled();
+      options.onProgress?.(fraction);
+    }
+
+    const yieldToUi = (): Promise<void> => device.yieldToUi().then(throwIfCancelled);
+    const plan = await planExport(context, complianceService, yieldToUi);
     const media = selectMedia(plan.media, options);
     await checkImageSize(media);
 
@@ -87,12 +97,10 @@ export function createExportService(
     const batchSuffix = options.imageBatch ? `-photos-${options.imageBatch.id}` : '';
     const fileName = `furrow-${date}${batchSuffix}.zip`;
     const file = await fileStore.createTemporaryFile(fileName);
-    const writer = createZipWriter(file, plan.exportedAt);
+    const writer = createZipWriter(file, plan.exportedAt, yieldToUi);
     const readMedia = createMediaReader(context, options.signal);
-    const missingMedia = await writeArchive({ ...plan, media }, readMedia, writer, (fraction) => {
-      if (options.signal?.aborted || closeSignal.aborted) throw new ExportCancelledError();
-      options.onProgress?.(fraction);
-    });
+    const archiveContext = { readMedia, writer, yieldToUi, onProgress };
+    const missingMedia = await writeArchive({ ...plan, media }, archiveContext);
     const sizeBytes = await writer.finishArchive();
 
     const missingImageCount = missingMedia.filter(({ kind }) => kind === 'image').length;

@@ -8,6 +8,8 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Unlike Papa Parse's default, this also matches multi-line text and leading whitespace. */
 const FORMULA_PATTERN = /^(\s*[=+\-@]|[\t\r])/;
 
+export const CSV_LINE_BREAK = '\r\n';
+
 export interface FindRow {
   find: Find;
   siteName: string | null;
@@ -64,11 +66,14 @@ const COLUMNS_BY_FIELD: Record<keyof Find, Columns> = {
 };
 const COLUMNS = Object.values(COLUMNS_BY_FIELD).flatMap((columns) => Object.entries(columns));
 
-export function formatFindsCsv(rows: readonly FindRow[]): string {
-  const data = rows.map((row) => COLUMNS.map(([, getValue]) => getValue(row)));
-  const csv = Papa.unparse(
-    { fields: COLUMNS.map(([name]) => name), data },
-    { escapeFormulae: FORMULA_PATTERN, quotes: (value) => typeof value === 'string' },
-  );
-  return `${BYTE_ORDER_MARK}${csv}`;
+function formatLine(values: (string | number | null)[]): string {
+  return Papa.unparse([values], {
+    escapeFormulae: FORMULA_PATTERN,
+    quotes: (value) => typeof value === 'string',
+  });
+}
+
+export function* generateFindsCsvLines(rows: Iterable<FindRow>): Generator<string> {
+  yield `${BYTE_ORDER_MARK}${formatLine(COLUMNS.map(([name]) => name))}`;
+  for (const row of rows) yield formatLine(COLUMNS.map(([, getValue]) => getValue(row)));
 }

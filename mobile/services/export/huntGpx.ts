@@ -58,24 +58,28 @@ function formatFlag(flag: Flag & Position): string {
   return formatPoint('wpt', flag, { time: flag.createdAt, name, desc: flag.note, type: 'flag' });
 }
 
-function formatSegment(points: readonly TrackPoint[]): string {
-  const lines = points.map((point) =>
-    formatPoint('trkpt', point, { time: formatTimestamp(point.recordedAtMs) }),
-  );
-  return ['<trkseg>', ...lines, '</trkseg>'].join('\n');
+function formatTrackPoint(point: TrackPoint): string {
+  return formatPoint('trkpt', point, { time: formatTimestamp(point.recordedAtMs) });
 }
 
-export function formatHuntGpx({ hunt, finds, flags, segments }: HuntContents): string {
+export function* generateGpxLines({
+  hunt,
+  finds,
+  flags,
+  segments,
+}: HuntContents): Generator<string> {
   const name = getHuntTitle(hunt);
-  return [
-    '<?xml version="1.0" encoding="UTF-8"?>',
-    '<gpx version="1.1" creator="Furrow" xmlns="http://www.topografix.com/GPX/1/1">',
-    `<metadata>${formatElements({ name, time: hunt.startedAt })}</metadata>`,
-    ...finds.filter(hasPosition).map(formatFind),
-    ...flags.filter(hasPosition).map(formatFlag),
-    `<trk>${formatElements({ name, desc: hunt.notes })}`,
-    ...segments.map(formatSegment),
-    '</trk>',
-    '</gpx>',
-  ].join('\n');
+  yield '<?xml version="1.0" encoding="UTF-8"?>';
+  yield '<gpx version="1.1" creator="Furrow" xmlns="http://www.topografix.com/GPX/1/1">';
+  yield `<metadata>${formatElements({ name, time: hunt.startedAt })}</metadata>`;
+  for (const find of finds.filter(hasPosition)) yield formatFind(find);
+  for (const flag of flags.filter(hasPosition)) yield formatFlag(flag);
+  yield `<trk>${formatElements({ name, desc: hunt.notes })}`;
+  for (const points of segments) {
+    yield '<trkseg>';
+    for (const point of points) yield formatTrackPoint(point);
+    yield '</trkseg>';
+  }
+  yield '</trk>';
+  yield '</gpx>';
 }

@@ -1,62 +1,71 @@
-import { analyzeTrack, parseTrackFile } from '@furrow/core';
+import { analyzeTrackInChunks, parseTrackFileInChunks, type YieldToUi } from '@furrow/core';
 import { strFromU8 } from 'fflate';
 
 import { i18n } from '../../i18n/i18n';
 import type { ExportPlan, PlannedHunt, PlannedMedia } from './exportPlan';
-import { formatFindsCsv, type FindRow } from './findsCsv';
-import { formatHuntGpx } from './huntGpx';
+import { CSV_LINE_BREAK, generateFindsCsvLines, type FindRow } from './findsCsv';
+import { generateGpxLines } from './huntGpx';
 import type { ReadMedia } from './mediaReader';
+import { generateRecordsJsonLines } from './recordsJson';
 import type { ZipWriter } from './zipWriter';
 
-const EXPORT_FORMAT_VERSION = 2;
+/** `yieldToUi` and `onProgress` stop the export by throwing. */
+interface ArchiveContext {
+  readMedia: ReadMedia;
+  writer: ZipWriter;
+  yieldToUi: YieldToUi;
+  /** Receives a fraction from 0 to 1. */
+  onProgress: (fraction: number) => void;
+}
 
 /** Without `trackText`, the GPX file holds only the finds and flags. */
 async function writeHunt(
-  writer: ZipWriter,
+  { writer, yieldToUi }: ArchiveContext,
   plannedHunt: PlannedHunt,
   trackPath: string,
   trackText: string | null,
 ): Promise<void> {
-  const { segments } = analyzeTrack(parseTrackFile(trackText ?? ''));
-  await writer.writeEntry(plannedHunt.path, formatHuntGpx({ ...plannedHunt, segments }));
-  if (trackText !== null) await writer.writeEntry(trackPath, trackText);
+  const entries = await parseTrackFileInChunks(trackText ?? '', yieldToUi);
+  await yieldToUi();
+  const { segments } = await analyzeTrackInChunks(entries, yieldToUi);
+  await yieldToUi();
+  await writer.writeLines(plannedHunt.path, generateGpxLines({ ...plannedHunt, segments }));
+  if (trackText !== null) await writer.writeLines(trackPath, trackText.split('\n'));
 }
 
-function buildFindRows(
+function* generateFindRows(
   { finds, hunts, sites }: ExportPlan,
   mediaPaths: Record<string, string>,
-): FindRow[] {
+): Generator<FindRow> {
   const siteNamesByHuntId = new Map<string | null, string | null>(
     hunts.map(({ hunt }) => [hunt.id, hunt.siteName]),
   );
   const siteNamesById = new Map<string | null, string>(sites.map(({ id, name }) => [id, name]));
-  return finds
-    .map((find) => ({
+  const sortedFinds = [...finds].sort(
+    (first, second) => (first.findNumber ?? 0) - (second.findNumber ?? 0),
+  );
+  for (const find of sortedFinds) {
+    yield {
       find,
       siteName: siteNamesByHuntId.get(find.huntId) ?? siteNamesById.get(find.siteId) ?? null,
       photoPaths: find.photoKeys.flatMap((photoKey) => mediaPaths[photoKey] ?? []),
-    }))
-    .sort((first, second) => (first.find.findNumber ?? 0) - (second.find.findNumber ?? 0));
+    };
+  }
 }
 
-function formatReadme(missingMedia: readonly PlannedMedia[]): string {
+function listReadmeLines(missingMedia: readonly PlannedMedia[]): string[] {
   const contents = i18n.t('export.readme.contents');
-  if (missingMedia.length === 0) return contents;
-  const missingPaths = missingMedia.map(({ path }) => path);
-  return [contents, i18n.t('export.readme.missing'), ...missingPaths].join('\n');
+  if (missingMedia.length === 0) return [contents];
+  return [contents, i18n.t('export.readme.missing'), ...missingMedia.map(({ path }) => path)];
 }
 
-/**
- * Writes every entry of `plan`, and resolves to the media that `readMedia` could not provide.
- * `onProgress` receives a fraction from 0 to 1, and stops the export by throwing.
- */
+/** Writes every entry of `plan`, and resolves to the media that `readMedia` could not provide. */
 export async function writeArchive(
   plan: ExportPlan,
-  readMedia: ReadMedia,
-  writer: ZipWriter,
-  onProgress: (fraction: number) => void,
+  context: ArchiveContext,
 ): Promise<PlannedMedia[]> {
-  const { exportedAt, recordsByEntity: records, hunts, media } = plan;
+  const { readMedia, writer, onProgress } = context;
+  const { hunts, media } = plan;
   const huntsByTrackKey = new Map(hunts.map((planned) => [planned.hunt.trackKey, planned]));
   const mediaPaths: Record<string, string> = {};
 
@@ -64,16 +73,16 @@ export async function writeArchive(
     onProgress(index / media.length);
     const bytes = await readMedia(mediaKey);
     const plannedHunt = huntsByTrackKey.get(mediaKey);
-    if (plannedHunt) await writeHunt(writer, plannedHunt, path, bytes && strFromU8(bytes));
-    else if (bytes) await writer.writeEntry(path, bytes);
+    if (plannedHunt) await writeHunt(context, plannedHunt, path, bytes && strFromU8(bytes));
+    else if (bytes) await writer.writeImage(path, bytes);
     if (bytes) mediaPaths[mediaKey] = path;
   }
 
   const missingMedia = media.filter(({ mediaKey }) => !mediaPaths[mediaKey]);
-  const json = { formatVersion: EXPORT_FORMAT_VERSION, exportedAt, records, mediaPaths };
-  await writer.writeEntry('records.json', JSON.stringify(json, null, 2));
-  await writer.writeEntry('finds.csv', formatFindsCsv(buildFindRows(plan, mediaPaths)));
-  await writer.writeEntry('README.txt', formatReadme(missingMedia));
+  const csvLines = generateFindsCsvLines(generateFindRows(plan, mediaPaths));
+  await writer.writeLines('records.json', generateRecordsJsonLines(plan, mediaPaths));
+  await writer.writeLines('finds.csv', csvLines, CSV_LINE_BREAK);
+  await writer.writeLines('README.txt', listReadmeLines(missingMedia));
   onProgress(1);
   return missingMedia;
 }

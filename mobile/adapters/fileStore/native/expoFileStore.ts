@@ -70,10 +70,7 @@ export const expoFileStore: FileStore = {
     const file = new File(getTemporaryDirectory(), fileName);
     file.create({ intermediates: true, overwrite: true });
     return {
-      async appendChunks(chunks) {
-        appendChunks(file, chunks);
-        await new Promise((resolve) => setTimeout(resolve, 0));
-      },
+      appendChunks: async (chunks) => appendChunks(file, chunks),
       getUri: () => file.uri,
     };
   },

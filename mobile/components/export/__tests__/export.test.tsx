@@ -8,6 +8,7 @@ import { setProState } from '../../../test-utils/setProState';
 
 async function renderExport() {
   const app = await createTestApp();
+  app.adapters.device.yieldToUi = async () => undefined;
   await setProState(app, 'active');
   await insertHunt(app);
   await renderApp(app, '/export');
