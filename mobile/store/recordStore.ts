@@ -6,6 +6,11 @@ interface IndexedRecord {
   huntId?: string | null;
 }
 
+interface HuntIndexEntry<T> {
+  records: Set<T>;
+  cachedRecords: readonly T[] | null;
+}
+
 /** Each query returns the same reference until its result changes, so it can be a selector. */
 export interface RecordQueries<T> {
   getById(id: string): T | undefined;
@@ -25,42 +30,50 @@ export interface RecordStore<T> extends StoreApi<RecordQueries<T>> {
 /** The indexes are updated in place, so the cost of a change does not grow with the store. */
 export function createRecordStore<T extends IndexedRecord>(): RecordStore<T> {
   const recordsById = new Map<string, T>();
-  const recordsByHuntId = new Map<string, Set<T>>();
-  const cachedRecordsByHuntId = new Map<string, readonly T[]>();
+  const entriesByHuntId = new Map<string, HuntIndexEntry<T>>();
   let cachedRecords: readonly T[] | null = null;
+
+  function getHuntEntry(huntId: string): HuntIndexEntry<T> {
+    let entry = entriesByHuntId.get(huntId);
+    if (!entry) {
+      entry = { records: new Set(), cachedRecords: null };
+      entriesByHuntId.set(huntId, entry);
+    }
+    return entry;
+  }
 
   const queries: RecordQueries<T> = {
     getById: (id) => recordsById.get(id),
     getAll: () => (cachedRecords ??= [...recordsById.values()]),
     getByHuntId(huntId) {
-      const records = cachedRecordsByHuntId.get(huntId) ?? [...(recordsByHuntId.get(huntId) ?? [])];
-      cachedRecordsByHuntId.set(huntId, records);
-      return records;
+      const entry = getHuntEntry(huntId);
+      return (entry.cachedRecords ??= [...entry.records]);
     },
   };
   const store = createStore(() => queries);
 
-  function removeRecord(id: string): void {
-    const record = recordsById.get(id);
-    recordsById.delete(id);
-    if (!record?.huntId) return;
-    recordsByHuntId.get(record.huntId)?.delete(record);
-    cachedRecordsByHuntId.delete(record.huntId);
+  function removeRecord(record: T): void {
+    recordsById.delete(record.id);
+    if (!record.huntId) return;
+    const entry = getHuntEntry(record.huntId);
+    entry.records.delete(record);
+    entry.cachedRecords = null;
   }
 
   function addRecord(record: T): void {
     recordsById.set(record.id, record);
     if (!record.huntId) return;
-    const huntRecords = recordsByHuntId.get(record.huntId) ?? new Set();
-    recordsByHuntId.set(record.huntId, huntRecords.add(record));
-    cachedRecordsByHuntId.delete(record.huntId);
+    const entry = getHuntEntry(record.huntId);
+    entry.records.add(record);
+    entry.cachedRecords = null;
   }
 
   return {
     ...store,
     applyChanges(changes) {
       for (const { id, record } of changes) {
-        removeRecord(id);
+        const previous = recordsById.get(id);
+        if (previous) removeRecord(previous);
         if (record) addRecord(record);
       }
       cachedRecords = null;

@@ -42,14 +42,14 @@ export async function openAchievementService(
   context: AccountContext,
   syncStore: SyncStore,
 ): Promise<AchievementService> {
-  const { errorLog, storage, stores } = context;
+  const { errorLog, storage } = context;
   const storedAnnouncements = await openAccountState(context, 'achievementAnnouncements');
   const store: AchievementService['store'] = createStore(() => ({
     unannouncedCodes: storedAnnouncements.store.getState().unannouncedCodes,
   }));
   /** The codes displayed since launch, so that a failed write does not repeat a toast. */
   const displayedCodes = new Set<AchievementCode>();
-  const totals = createMetricTotals(stores);
+  const totals = createMetricTotals(storage);
 
   function publishCodes(): void {
     const { unannouncedCodes: codes } = storedAnnouncements.store.getState();

@@ -1,7 +1,6 @@
 import {
   ACHIEVEMENT_DEFINITIONS,
   isTargetReached,
-  listAllIncrements,
   listHuntIncrements,
   listHuntWeeks,
   listRecordIncrements,
@@ -11,7 +10,7 @@ import {
   type SyncRecord,
 } from '@furrow/core';
 
-import type { RecordStores, RecordWrite } from '../storage/recordStorage';
+import type { RecordStorage, RecordWrite } from '../storage/recordStorage';
 import { isCountedHunt } from './countedHunt';
 
 interface MetricTotals {
@@ -26,7 +25,8 @@ function getHuntId(record: SyncRecord | undefined): string | null {
 }
 
 /** The totals follow writes by differences, so the cost of a write does not grow with the finds. */
-export function createMetricTotals(stores: RecordStores): MetricTotals {
+export function createMetricTotals(storage: RecordStorage): MetricTotals {
+  const { stores } = storage;
   const totalsByMetric = new Map<AchievementMetric, number>();
   /** Has a key for each counted hunt. */
   const incrementsByHuntId = new Map<string, MetricIncrement[]>();
@@ -56,12 +56,8 @@ export function createMetricTotals(stores: RecordStores): MetricTotals {
     totalsByMetric.set('streakWeeks', Math.max(0, ...weeks.map((week) => week.streakWeeks)));
   }
 
-  const initialIncrements = listAllIncrements({
-    hunts: [],
-    finds: stores.find.getState().getAll(),
-    permissions: stores.permission.getState().getAll(),
-  });
-  addIncrements(initialIncrements, 1);
+  for (const { record } of storage.getStoredRecords())
+    addIncrements(listRecordIncrements(record), 1);
   for (const { id } of stores.hunt.getState().getAll()) updateHunt(id);
   updateLongestStreak();
 

@@ -43,6 +43,10 @@ export interface RecordStorage {
   writeRecords(buildWrites: () => StoredRecord[]): Promise<void>;
 }
 
+function isPending({ isDirty, mediaTasks }: StoredRecord): boolean {
+  return isDirty || (mediaTasks?.some(({ action }) => action !== 'download') ?? false);
+}
+
 export async function openRecordStorage(
   keyValueStore: KeyValueStore,
   userId: string,
@@ -73,9 +77,16 @@ export async function openRecordStorage(
       .filter((record): record is SyncRecordOf<E> => record.entity === entity)
       .map(({ id, updatedAt, payload }) => ({
         id,
-        record: payload && { ...payload, id, updatedAt },
+        // Adding members after a spread would give each record its own hidden class.
+        record: payload && { id, updatedAt, ...payload },
       }));
     stores[entity].applyChanges(changes);
+  }
+
+  function updateStores(records: SyncRecord[]): void {
+    for (const entity of new Set(records.map((record) => record.entity))) {
+      updateStore(entity, records);
+    }
   }
 
   function indexRecord(next: StoredRecord): RecordWrite {
@@ -83,8 +94,7 @@ export async function openRecordStorage(
     const previous = storedRecordsByKey.get(key);
     storedRecordsByKey.set(key, next);
     unreadableKeys.delete(key);
-    const hasLocalTask = next.mediaTasks?.some(({ action }) => action !== 'download');
-    if (next.isDirty || hasLocalTask) pendingRecordsByKey.set(key, next);
+    if (isPending(next)) pendingRecordsByKey.set(key, next);
     else pendingRecordsByKey.delete(key);
     cachedPendingRecords = null;
     return { previous, next };
@@ -92,12 +102,11 @@ export async function openRecordStorage(
 
   function publishRecords(storedRecords: StoredRecord[]): void {
     const writes = storedRecords.map(indexRecord);
-    const records = writes
-      .filter(({ previous, next }) => !previous || !areValuesEqual(previous.record, next.record))
-      .map(({ next }) => next.record);
-    for (const entity of new Set(records.map((record) => record.entity))) {
-      updateStore(entity, records);
-    }
+    updateStores(
+      writes
+        .filter(({ previous, next }) => !previous || !areValuesEqual(previous.record, next.record))
+        .map(({ next }) => next.record),
+    );
     writeEmitter.emitEvent(writes);
   }
 
@@ -107,18 +116,27 @@ export async function openRecordStorage(
     );
   }
 
-  const readableRecords: StoredRecord[] = [];
-  const revalidatedRecords: StoredRecord[] = [];
-  for (const { key, json } of await readPrefixedEntries(keyValueStore, keyPrefix)) {
-    const validatedRecord = parseValidatedRecord(json);
-    const stored = validatedRecord ?? parseStoredRecord(json);
-    if (stored) readableRecords.push(stored);
-    else unreadableKeys.add(key);
-    if (stored && !validatedRecord && !stored.unknownFields) revalidatedRecords.push(stored);
+  async function loadRecords(): Promise<void> {
+    const records: SyncRecord[] = [];
+    const revalidatedRecords: StoredRecord[] = [];
+    for (const { key, json } of await readPrefixedEntries(keyValueStore, keyPrefix)) {
+      const validatedRecord = parseValidatedRecord(json);
+      const stored = validatedRecord ?? parseStoredRecord(json);
+      if (!stored) {
+        unreadableKeys.add(key);
+        continue;
+      }
+      records.push(stored.record);
+      storedRecordsByKey.set(key, stored);
+      if (isPending(stored)) pendingRecordsByKey.set(key, stored);
+      if (!validatedRecord && !stored.unknownFields) revalidatedRecords.push(stored);
+    }
+    // This write only speeds up the next launch, so its failure is ignored.
+    await Promise.allSettled([writeValues(revalidatedRecords)]);
+    updateStores(records);
   }
-  // This write only speeds up the next launch, so its failure is ignored.
-  await Promise.allSettled([writeValues(revalidatedRecords)]);
-  publishRecords(readableRecords);
+
+  await loadRecords();
 
   return {
     stores,

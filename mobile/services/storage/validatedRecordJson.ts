@@ -31,7 +31,8 @@ export function parseValidatedRecord(json: string): StoredRecord | null {
   try {
     const stored: StoredRecord & { schemaSignature?: number } = JSON.parse(json);
     const signedLength = json.lastIndexOf(',');
-    return stored.schemaSignature === SCHEMA_SIGNATURE + signedLength ? stored : null;
+    const isSigned = stored.schemaSignature === SCHEMA_SIGNATURE + signedLength;
+    return isSigned && FIELDS_BY_ENTITY.has(stored.record.entity) ? stored : null;
   } catch {
     return null;
   }

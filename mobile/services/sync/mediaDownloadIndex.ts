@@ -65,7 +65,8 @@ export function createDownloadIndex(
     });
   }
 
-  applyWrites(storage.getStoredRecords().map((next) => ({ previous: undefined, next })));
+  const recordsWithTasks = storage.getStoredRecords().filter(({ mediaTasks }) => mediaTasks);
+  applyWrites(recordsWithTasks.map((next) => ({ previous: undefined, next })));
   storage.onWrite(applyWrites);
   return { recentEntries, deferredEntries };
 }

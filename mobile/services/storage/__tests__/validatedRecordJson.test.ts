@@ -17,6 +17,7 @@ test.each([
   ['another signature', JSON.stringify({ ...STORED_FIND, schemaSignature: 1 })],
   ['unknown fields', serializeValidatedRecord({ ...STORED_FIND, unknownFields: { mint: 'York' } })],
   ['a missing field', serializeValidatedRecord(STORED_FIND).replace('"quantity":1,', '')],
+  ['a damaged entity', serializeValidatedRecord(STORED_FIND).replace('"find"', '"fxnd"')],
   ['truncated text', serializeValidatedRecord(STORED_FIND).slice(0, -1)],
 ])('does not trust a value with %s', (_name, json) => {
   expect(parseValidatedRecord(json)).toBeNull();
