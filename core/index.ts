@@ -5,6 +5,7 @@ export * from './contributions';
 export * from './finds';
 export * from './flags';
 export * from './geo';
+export * from './html';
 export * from './hunts';
 export * from './map';
 export * from './offline';

@@ -1,6 +1,6 @@
+import { html, type Html } from '@furrow/core';
 import { COLORS } from '@furrow/theme';
 
-import { html, type Html } from './html';
 import { renderLogo } from './logo';
 import { STYLESHEET_PATH, type PageTone } from './stylesheet';
 

@@ -1,6 +1,5 @@
+import { html, type Html } from '@furrow/core';
 import { COLORS, LOGO } from '@furrow/theme';
-
-import { html, type Html } from './html';
 
 export function renderLogo(sizePx: number): Html {
   return html`<svg

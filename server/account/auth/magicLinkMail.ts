@@ -1,9 +1,8 @@
-import { MAGIC_LINK_LIFETIME_MINUTES, type SignInIntent } from '@furrow/core';
+import { html, MAGIC_LINK_LIFETIME_MINUTES, type Html, type SignInIntent } from '@furrow/core';
 import { COLORS, RADII } from '@furrow/theme';
 import sharp from 'sharp';
 
 import type { MailContent } from '../../mail/mailer';
-import { html, type Html } from '../../pages/html';
 import { renderLogo } from '../../pages/logo';
 import { formatFont } from '../../pages/stylesheet';
 

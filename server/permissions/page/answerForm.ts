@@ -1,6 +1,5 @@
-import type { PermissionAnswer } from '@furrow/core';
+import { html, type Html, type PermissionAnswer } from '@furrow/core';
 
-import { html, type Html } from '../../pages/html';
 import type { AnswerForm } from '../answerInput';
 
 const OPTIONS: { answer: PermissionAnswer; label: string; description: string }[] = [
