@@ -20,6 +20,12 @@ export function buildBoundary(vertices: readonly Position[]): BoundaryPolygon | 
   return { type: 'Polygon', coordinates: [[...ring, ...ring.slice(0, 1)]] };
 }
 
+/** Null when `polygons` is empty. */
+export function combinePolygons(polygons: readonly BoundaryPolygon[]): Boundary | null {
+  if (polygons.length <= 1) return polygons[0] ?? null;
+  return { type: 'MultiPolygon', coordinates: polygons.map(({ coordinates }) => coordinates) };
+}
+
 export function getBoundaryPolygons(boundary: Boundary): BoundaryPolygon[] {
   if (boundary.type === 'Polygon') return [boundary];
   return boundary.coordinates.map((coordinates) => ({ type: 'Polygon', coordinates }));

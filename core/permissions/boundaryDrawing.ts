@@ -2,7 +2,7 @@ import { createLocalProjection } from '../geo/localProjection';
 import type { Boundary } from '../records/boundary';
 import type { Position } from '../records/fields';
 import { roundToDigits } from '../units/measures';
-import { getBoundaryVertices } from './boundary';
+import { getBoundaryPolygons, getBoundaryVertices } from './boundary';
 
 /** Keeps the scale finite when all vertices coincide. */
 const MIN_METERS_PER_UNIT = 0.001;
@@ -13,10 +13,10 @@ interface DrawingFrame {
   padding: number;
 }
 
-export interface BoundaryDrawing {
-  /** One point per vertex, with north up. */
-  points: { x: number; y: number }[];
-  /** The closed outline as SVG path data. */
+interface BoundaryDrawing {
+  /** Converts to the frame's coordinates, with north up. */
+  toPoint: (position: Position) => { x: number; y: number };
+  /** SVG path data, with one closed outline per polygon. */
   path: string;
   metersPerUnit: number;
   /** The position at the middle of the frame. */
@@ -41,13 +41,20 @@ export function drawBoundary(
     north.spanM / (height - 2 * padding),
     MIN_METERS_PER_UNIT,
   );
-  const points = localPoints.map(({ eastM, northM }) => ({
-    x: roundToDigits(width / 2 + (eastM - east.middleM) / metersPerUnit, 1),
-    y: roundToDigits(height / 2 - (northM - north.middleM) / metersPerUnit, 1),
-  }));
+  const toPoint: BoundaryDrawing['toPoint'] = (position) => {
+    const { eastM, northM } = projection.toLocalPoint(position);
+    return {
+      x: roundToDigits(width / 2 + (eastM - east.middleM) / metersPerUnit, 1),
+      y: roundToDigits(height / 2 - (northM - north.middleM) / metersPerUnit, 1),
+    };
+  };
+  const outlines = getBoundaryPolygons(boundary).map((polygon) => {
+    const points = getBoundaryVertices(polygon).map(toPoint);
+    return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}Z`;
+  });
   return {
-    points,
-    path: `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}Z`,
+    toPoint,
+    path: outlines.join(''),
     metersPerUnit,
     center: projection.toPosition({ eastM: east.middleM, northM: north.middleM }),
   };

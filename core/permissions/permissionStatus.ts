@@ -23,3 +23,21 @@ export function isPermissionValid(permission: Payload<'permission'>, nowMs: numb
   const hasStarted = validFrom !== null && validFrom <= getLocalDate(nowMs, timeZone);
   return hasStarted && getPermissionStatus(permission, nowMs) === 'granted';
 }
+
+/** A request that the landowner has not answered, including one that has lapsed or was withdrawn. */
+export function isUnansweredRequest({
+  status,
+  shareToken,
+  answer,
+}: Payload<'permission'>): boolean {
+  return status === 'requested' || (shareToken !== null && answer === null);
+}
+
+export type UnsignedAgreementType = 'verbal' | 'paper';
+
+/** Null unless the permission is the user's own record of an agreement. */
+export function getUnsignedAgreementType({
+  agreementType,
+}: Payload<'permission'>): UnsignedAgreementType | null {
+  return agreementType === 'signed' ? null : agreementType;
+}

@@ -2,12 +2,12 @@ import type { Permission } from '../records/entities';
 import type { Position } from '../records/fields';
 import { sortByTime } from '../time';
 import { isInsideBoundary } from './boundary';
-import { getPermissionStatus, isPermissionValid } from './permissionStatus';
+import { getPermissionStatus, isPermissionValid, isUnansweredRequest } from './permissionStatus';
 
 export interface PermissionWarning {
   permission: Permission;
   /** `notStarted`: granted, with a `validFrom` in the future. */
-  reason: 'expired' | 'revoked' | 'declined' | 'notStarted';
+  reason: 'expired' | 'revoked' | 'declined' | 'notStarted' | 'unanswered';
 }
 
 /** At most one of the two is set. */
@@ -17,10 +17,17 @@ export interface PositionCheck {
   warning: PermissionWarning | null;
 }
 
-function buildWarning(invalidPermission: Permission, nowMs: number): PermissionWarning | null {
-  const status = getPermissionStatus(invalidPermission, nowMs);
-  if (status === 'draft' || status === 'requested') return null;
-  return { permission: invalidPermission, reason: status === 'granted' ? 'notStarted' : status };
+/** Null for a valid permission and for a draft. */
+export function getPermissionWarning(
+  permission: Permission,
+  nowMs: number,
+): PermissionWarning | null {
+  const status = getPermissionStatus(permission, nowMs);
+  if (status === 'draft' || isPermissionValid(permission, nowMs)) return null;
+  if (status === 'requested' || isUnansweredRequest(permission)) {
+    return { permission, reason: 'unanswered' };
+  }
+  return { permission, reason: status === 'granted' ? 'notStarted' : status };
 }
 
 /**
@@ -41,7 +48,7 @@ export function checkPermissionsAt(
   if (suggestion) return { suggestion, warning: null };
 
   const warnings = coveringPermissions.flatMap(
-    (permission) => buildWarning(permission, nowMs) ?? [],
+    (permission) => getPermissionWarning(permission, nowMs) ?? [],
   );
   return { suggestion: null, warning: warnings[0] ?? null };
 }

@@ -1,25 +1,26 @@
 import { computeBoundingBox } from '../geo/boundingBox';
 import { getDistanceM } from '../geo/distance';
-import { BOUNDARY_LIMITS, type Boundary } from '../records/boundary';
+import { BOUNDARY_LIMITS, type Boundary, type BoundaryPolygon } from '../records/boundary';
 import type { PermissionTerms } from '../records/permission';
-import { findSelfCrossings, getBoundaryAreaM2, getBoundaryVertices } from './boundary';
+import {
+  findSelfCrossings,
+  getBoundaryAreaM2,
+  getBoundaryPolygons,
+  getBoundaryVertices,
+  isInsideBoundary,
+} from './boundary';
+import { getInteriorPosition } from './interiorPosition';
 import { hasPeriodEnded } from './permissionStatus';
 
-/** `ownerContact` is optional, because the share sheet needs none. */
-const REQUIRED_TEXT_FIELDS = [
-  'requesterName',
-  'ownerName',
-  'siteName',
-  'validFrom',
-  'validTo',
-] as const;
+/** The share sheet needs no `ownerContact`, and a null `validTo` means until further notice. */
+const REQUIRED_TEXT_FIELDS = ['requesterName', 'ownerName', 'siteName', 'validFrom'] as const;
 
 export type BoundaryProblem = 'tooManyVertices' | 'selfCrossing' | 'tooSmall' | 'tooLarge';
 
-export interface RequestProblem {
-  field: (typeof REQUIRED_TEXT_FIELDS)[number] | 'boundary';
-  code: 'missing' | 'beforeStart' | 'inPast' | BoundaryProblem;
-}
+export type RequestProblem =
+  | { field: (typeof REQUIRED_TEXT_FIELDS)[number] | 'boundary'; code: 'missing' }
+  | { field: 'validTo'; code: 'beforeStart' | 'inPast' }
+  | { field: 'boundary'; code: BoundaryProblem | 'overlapping' };
 
 function getExtentM(boundary: Boundary): number {
   const bbox = computeBoundingBox(getBoundaryVertices(boundary));
@@ -28,12 +29,31 @@ function getExtentM(boundary: Boundary): number {
   return getDistanceM({ lat: south, lon: west }, { lat: north, lon: east });
 }
 
+/** Neighboring fields that are drawn by hand overlap a little along their hedge, which is allowed. */
+function hasOverlap(polygons: readonly BoundaryPolygon[]): boolean {
+  return polygons.some((polygon) => {
+    const position = getInteriorPosition(polygon);
+    return polygons.some((other) => other !== polygon && isInsideBoundary(position, other));
+  });
+}
+
 export function getBoundaryProblem(boundary: Boundary): BoundaryProblem | null {
   const { maxVertexCount, maxExtentM, minAreaM2 } = BOUNDARY_LIMITS;
-  if (getBoundaryVertices(boundary).length > maxVertexCount) return 'tooManyVertices';
+  const polygons = getBoundaryPolygons(boundary);
+  if (polygons.some((polygon) => getBoundaryVertices(polygon).length > maxVertexCount)) {
+    return 'tooManyVertices';
+  }
   if (findSelfCrossings(boundary).length > 0) return 'selfCrossing';
   if (getExtentM(boundary) > maxExtentM) return 'tooLarge';
-  return getBoundaryAreaM2(boundary) < minAreaM2 ? 'tooSmall' : null;
+  return polygons.some((polygon) => getBoundaryAreaM2(polygon) < minAreaM2) ? 'tooSmall' : null;
+}
+
+/** For a boundary that the user can correct. An import accepts fields that overlap. */
+export function getDrawnBoundaryProblem(
+  boundary: Boundary,
+): BoundaryProblem | 'overlapping' | null {
+  const problem = getBoundaryProblem(boundary);
+  return problem ?? (hasOverlap(getBoundaryPolygons(boundary)) ? 'overlapping' : null);
 }
 
 /** Validates `terms` for a request. Returns at most one problem per field. */
@@ -42,7 +62,8 @@ export function getRequestProblems(terms: PermissionTerms, nowMs: number): Reque
   const missingFields = REQUIRED_TEXT_FIELDS.filter((field) => !terms[field]?.trim());
   const problems = missingFields.map((field): RequestProblem => ({ field, code: 'missing' }));
 
-  const boundaryProblem = boundary ? getBoundaryProblem(boundary) : 'missing';
+  const boundaryProblem = boundary && getDrawnBoundaryProblem(boundary);
+  if (!boundary) problems.push({ field: 'boundary', code: 'missing' });
   if (boundaryProblem) problems.push({ field: 'boundary', code: boundaryProblem });
 
   if (validFrom && validTo && validTo < validFrom) {

@@ -38,6 +38,8 @@ export const permissionPayloadSchema = z.object({
   /** Display `getPermissionStatus` instead, which derives `expired`. */
   status: z.enum(['draft', 'requested', 'granted', 'declined', 'revoked']),
   shareToken: nameSchema.nullable(),
+  /** True from the confirmation of a request until a composer reports its link as shared. */
+  isLinkUnsent: z.boolean(),
   /** What the landowner signed. Unlike `status`, it outlasts a revocation. */
   answer: permissionAnswerSchema.nullable(),
   respondedAt: timestampSchema.nullable(),
@@ -60,6 +62,7 @@ export const PERMISSION_DEFAULTS = {
   photoKeys: [],
   removedPhotoKeys: [],
   agreementType: null,
+  isLinkUnsent: false,
   status: 'draft',
 } satisfies Partial<z.infer<typeof permissionPayloadSchema>>;
 

@@ -1,4 +1,5 @@
 import {
+  combinePolygons,
   getBoundaryAreaM2,
   getBoundaryCenter,
   getBoundaryPolygons,
@@ -25,6 +26,5 @@ export function mergeBoundaries(first: Boundary | null, second: Boundary | null)
         !sorted.slice(0, index).some((largerPolygon) => isSameField(polygon, largerPolygon)),
     )
     .slice(0, BOUNDARY_LIMITS.maxPolygonCount);
-  if (polygons.length === 1) return polygons[0] ?? null;
-  return { type: 'MultiPolygon', coordinates: polygons.map(({ coordinates }) => coordinates) };
+  return combinePolygons(polygons);
 }

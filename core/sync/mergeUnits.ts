@@ -86,6 +86,7 @@ const MERGE_UNITS: { [E in Entity]: Record<keyof Payload<E>, SharedUnit | null> 
     signatureName: 'agreement',
     validFrom: 'validity',
     validTo: 'validity',
+    isLinkUnsent: null,
     requesterName: null,
     ownerName: null,
     ownerContact: null,

@@ -79,6 +79,7 @@ export const phoneReminderSchema = z.object({
     'permissionRevoked',
     'permissionDeclined',
     'permissionNotStarted',
+    'permissionUnanswered',
   ]),
   /** The end time that `leftField` and `longStop` offer. */
   suggestedEndAtMs: epochMsSchema.nullable(),

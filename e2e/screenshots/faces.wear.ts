@@ -29,6 +29,7 @@ const REMINDER_TITLES = {
   longStop: 'moved',
   permissionExpired: 'expired',
   permissionNotStarted: 'not started',
+  permissionUnanswered: 'not answered',
 };
 
 const test = baseTest.extend<{

@@ -111,6 +111,7 @@ test('linked hunt and its summary', async ({ preview, phone, captureScreen }) =>
   await phone.getByText('Send this summary?').waitFor();
   await captureScreen('share-summary-confirm');
   await pressButton(phone, 'Cancel');
+  await phone.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await pressButton(phone, 'View hunt');
   await captureScreen('permission-hunt-detail');
 });

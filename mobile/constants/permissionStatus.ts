@@ -1,5 +1,7 @@
 export const PERMISSION_STATUS_STYLES = {
   granted: { tone: 'success', icon: 'checkmark' },
+  paper: { tone: 'token', icon: 'document-outline' },
+  verbal: { tone: 'token', icon: 'chatbubble-outline' },
   requested: { tone: 'accent', icon: 'time-outline' },
   draft: { tone: 'info', icon: 'create-outline' },
   expired: { tone: 'neutral', icon: 'hourglass-outline' },

@@ -33,8 +33,9 @@ import { openMapSettingsService, type MapSettingsService } from './map/mapSettin
 import { createPhotoService, type PhotoService } from './media/photoService';
 import { openOfflineAreaService, type OfflineAreaService } from './offline/offlineAreaService';
 import { openOverlayService, type OverlayService } from './overlays/overlayService';
+import { createPermissionMonitor, type PermissionMonitor } from './permissions/permissionMonitor';
 import { openPermissionService, type PermissionService } from './permissions/permissionService';
-import { openSharingService, type SharingService } from './permissions/sharing/sharingService';
+import { createSharingService, type SharingService } from './permissions/sharing/sharingService';
 import { openAchievementService, type AchievementService } from './progress/achievementService';
 import { createSiteService, type SiteService } from './sites/siteService';
 import { loadDeviceId } from './storage/deviceId';
@@ -67,6 +68,7 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
   mapSettingsService: MapSettingsService;
   offlineAreaService: OfflineAreaService;
   overlayService: OverlayService;
+  permissionMonitor: PermissionMonitor;
   permissionService: PermissionService;
   photoService: PhotoService;
   preferencesService: PreferencesService;
@@ -161,13 +163,14 @@ async function openAccountServices(
     mapSettingsService: await openMapSettingsService(context),
     offlineAreaService: await openOfflineAreaService(context),
     overlayService: await openOverlayService(context, syncService),
+    permissionMonitor: createPermissionMonitor(context, recordingService.store),
     permissionService,
     photoService,
     preferencesService,
     proActionStore: createProActionStore(),
     recordingService,
     storeRatingService: await openStoreRatingService(context, syncService.store),
-    sharingService: await openSharingService(context, permissionService),
+    sharingService: createSharingService(context, permissionService),
     siteService,
     syncService,
     watchItemService: await openWatchItemService({

@@ -19,7 +19,10 @@ const { boundary, validFrom, validTo } = permissionPayloadSchema.shape;
 
 const fieldsSchema = z.object({
   /** The button that submits the form. A draft may be incomplete. */
-  intent: z.enum(['send', 'saveDraft']),
+  intent: z.enum(['send', 'save']),
+  /** Null for a request. */
+  agreementType: z.enum(['verbal', 'paper']).nullable(),
+  photoKeys: z.array(z.string()),
   siteName: createTextSchema(RECORD_LIMITS.nameLength),
   ownerName: createTextSchema(RECORD_LIMITS.nameLength),
   ownerContact: createTextSchema(RECORD_LIMITS.contactLength),
@@ -41,20 +44,32 @@ function toFieldError({ field, code }: RequestProblem): FieldError {
   return { field, message: i18n.t(`permissions.problems.${code}`) };
 }
 
+function getContactErrors({ ownerContact }: PermissionInput): FieldError[] {
+  if (parseShareTarget(ownerContact)) return [];
+  return [{ field: 'ownerContact', message: i18n.t('permissions.sharing.contact.invalid') }];
+}
+
 /** Validates `input` for the `send` intent. */
 export function getSendErrors(input: PermissionInput, nowMs: number): FieldError[] {
-  const errors = getRequestProblems(buildPermissionTerms(input), nowMs).map(toFieldError);
-  if (parseShareTarget(input.ownerContact)) return errors;
-  return [
-    ...errors,
-    { field: 'ownerContact', message: i18n.t('permissions.sharing.contact.invalid') },
-  ];
+  const problems = getRequestProblems(buildPermissionTerms(input), nowMs);
+  return [...problems.map(toFieldError), ...getContactErrors(input)];
+}
+
+/** An agreement needs no boundary or `requesterName`, and may have ended. */
+function appliesToAgreement({ field, code }: RequestProblem): boolean {
+  if (code === 'missing') return field !== 'boundary' && field !== 'requesterName';
+  return code !== 'inPast';
+}
+
+function getFormErrors(values: PermissionFormValues, nowMs: number): FieldError[] {
+  if (!values.agreementType) return values.intent === 'send' ? getSendErrors(values, nowMs) : [];
+  const problems = getRequestProblems(buildPermissionTerms(values), nowMs);
+  return [...problems.filter(appliesToAgreement).map(toFieldError), ...getContactErrors(values)];
 }
 
 export function createPermissionFormSchema(clock: Clock): typeof fieldsSchema {
   return fieldsSchema.superRefine((values, context) => {
-    if (values.intent === 'saveDraft') return;
-    for (const { field, message } of getSendErrors(values, clock.getNowMs())) {
+    for (const { field, message } of getFormErrors(values, clock.getNowMs())) {
       context.addIssue({ code: 'custom', path: [field], message });
     }
   });

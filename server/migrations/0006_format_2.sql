@@ -63,6 +63,7 @@ ALTER TABLE flags
 
 ALTER TABLE permissions
   ADD agreement_type text CHECK (agreement_type IN ('signed', 'verbal', 'paper')),
+  ADD is_link_unsent boolean NOT NULL DEFAULT false,
   ADD photo_keys text[] NOT NULL DEFAULT '{}',
   ADD removed_photo_keys text[] NOT NULL DEFAULT '{}',
   ADD import_id uuid,

@@ -8,10 +8,13 @@ import { findPermission, updatePermission, type PermissionRecord } from './permi
 
 const SHARE_TOKEN_PATTERN = /^[\w-]+$/;
 
-interface OpenLink {
-  state: 'open';
+interface LinkedPermission {
   userId: string;
   record: PermissionRecord;
+}
+
+interface OpenLink extends LinkedPermission {
+  state: 'open';
 }
 
 /** It has no record, so that no page can reveal one. */
@@ -19,13 +22,11 @@ export interface ClosedLink {
   state: 'answered' | 'unavailable';
 }
 
-/** An unknown token is indistinguishable from one that was revoked, deleted or has expired. */
-export async function readShareLink(
+async function findLinkedPermission(
   database: Queryable,
   shareToken: string,
-  nowMs: number,
-): Promise<OpenLink | ClosedLink> {
-  if (!SHARE_TOKEN_PATTERN.test(shareToken)) return { state: 'unavailable' };
+): Promise<LinkedPermission | null> {
+  if (!SHARE_TOKEN_PATTERN.test(shareToken)) return null;
   const {
     rows: [row],
   } = await database.query<{ userId: string; id: string }>(
@@ -34,11 +35,32 @@ export async function readShareLink(
     [shareToken],
   );
   const record = row && (await findPermission(database, row.userId, row.id));
-  if (!record) return { state: 'unavailable' };
+  return record ? { userId: row.userId, record } : null;
+}
 
-  const status = getPermissionStatus(record.payload, nowMs);
-  if (status === 'requested') return { state: 'open', userId: row.userId, record };
+/** An unknown token is indistinguishable from one that was revoked, deleted or has expired. */
+export async function readShareLink(
+  database: Queryable,
+  shareToken: string,
+  nowMs: number,
+): Promise<OpenLink | ClosedLink> {
+  const linked = await findLinkedPermission(database, shareToken);
+  if (!linked) return { state: 'unavailable' };
+
+  const status = getPermissionStatus(linked.record.payload, nowMs);
+  if (status === 'requested') return { state: 'open', ...linked };
   return { state: status === 'granted' || status === 'declined' ? 'answered' : 'unavailable' };
+}
+
+/** Null unless the permission has this very answer and signature, and is not revoked or expired. */
+export async function findSignedPermission(
+  { pool, clock }: Dependencies,
+  shareToken: string,
+  { answer, signatureName }: SignedAnswer,
+): Promise<Payload<'permission'> | null> {
+  const permission = (await findLinkedPermission(pool, shareToken))?.record.payload;
+  if (permission?.signatureName !== signatureName) return null;
+  return getPermissionStatus(permission, clock.getNowMs()) === answer ? permission : null;
 }
 
 /** Reads the link again under the user's lock, so of simultaneous answers only one is recorded. */
@@ -47,19 +69,18 @@ export function recordAnswer(
   userId: string,
   shareToken: string,
   { answer, signatureName }: SignedAnswer,
-): Promise<{ state: 'recorded'; permission: Payload<'permission'> } | ClosedLink> {
+): Promise<void> {
   return runRecordTransaction(dependencies, userId, async (transaction) => {
     const { client, nowMs } = transaction;
     const link = await readShareLink(client, shareToken, nowMs);
-    if (link.state !== 'open') return link;
+    if (link.state !== 'open') return;
 
-    const { payload } = await updatePermission(transaction, link.record, {
+    await updatePermission(transaction, link.record, {
       status: answer,
       answer,
       agreementType: answer === 'granted' ? 'signed' : null,
       signatureName,
       respondedAt: formatTimestamp(nowMs),
     });
-    return { state: 'recorded', permission: payload };
   });
 }

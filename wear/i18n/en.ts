@@ -77,6 +77,7 @@ export const en = {
     permissionRevoked: { title: 'Permission revoked', hint: 'Ask the landowner' },
     permissionDeclined: { title: 'Permission declined', hint: 'Ask the landowner' },
     permissionNotStarted: { title: 'Permission not started', hint: 'Check its dates' },
+    permissionUnanswered: { title: 'Permission not answered', hint: 'Ask the landowner' },
     lowBattery: { title: 'Battery low', hint: 'Carry your phone\nto keep the trail' },
     keepGoing: 'Keep going',
   },

@@ -1,6 +1,6 @@
 import { offsetPosition } from '../../geo';
 import { PERMISSION_DEFAULTS, type Payload } from '../../records';
-import { buildBoundary } from '../boundary';
+import { buildBoundary, combinePolygons } from '../boundary';
 
 export const FIELD_CORNER = { lat: 52.63, lon: 1.297 };
 
@@ -20,6 +20,15 @@ export function buildRectangle(widthM: number, heightM: number, origin = FIELD_C
       [0, heightM],
     ],
     origin,
+  );
+}
+
+/** Squares of 100 m, whose south-west corners are `eastOffsetsM` east of `FIELD_CORNER`. */
+export function buildFields(eastOffsetsM: number[]) {
+  return combinePolygons(
+    eastOffsetsM.flatMap(
+      (eastM) => buildRectangle(100, 100, offsetPosition(FIELD_CORNER, { eastM, northM: 0 })) ?? [],
+    ),
   );
 }
 

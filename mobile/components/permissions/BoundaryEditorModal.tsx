@@ -1,17 +1,13 @@
-import {
-  getBoundaryProblem,
-  getBoundaryVertices,
-  type Boundary,
-  type BoundingBox,
-} from '@furrow/core';
+import type { Boundary, BoundingBox } from '@furrow/core';
 import { SPACING } from '@furrow/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapSource } from '../../adapters/map/mapSource';
 import type { InitialCamera } from '../../adapters/map/mapView';
-import { useDrawing } from '../../hooks/map/useDrawing';
+import { useBoundaryFields } from '../../hooks/permissions/useBoundaryFields';
 import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useAccount, useAdapters } from '../../hooks/useServices';
@@ -21,12 +17,14 @@ import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
 import { FullScreenModal } from '../layout/FullScreenModal';
 import { DrawingEditor, FIELD_ZOOM } from '../map/drawing/DrawingEditor';
 import { Button } from '../ui/Button';
+import { FilterChips } from '../ui/FilterChips';
 
 /** The space that the editor's title bar and panel cover inside the safe area. */
 const TITLE_BAR_CLEARANCE = 90;
 const PANEL_CLEARANCE = 290;
+const FIELD_CHIPS_CLEARANCE = 60;
 
-function useEditorCamera(bounds: BoundingBox | null): InitialCamera {
+function useEditorCamera(bounds: BoundingBox | null, hasSeveralFields: boolean): InitialCamera {
   const { clock } = useAdapters();
   const account = useAccount();
   const insets = useSafeAreaInsets();
@@ -37,7 +35,7 @@ function useEditorCamera(bounds: BoundingBox | null): InitialCamera {
   const padding = {
     top: insets.top + TITLE_BAR_CLEARANCE,
     right: SPACING.xxl,
-    bottom: insets.bottom + PANEL_CLEARANCE,
+    bottom: insets.bottom + PANEL_CLEARANCE + (hasSeveralFields ? FIELD_CHIPS_CLEARANCE : 0),
     left: SPACING.xxl,
   };
   return { bounds, padding };
@@ -62,17 +60,14 @@ export function BoundaryEditorModal({
   onClose,
 }: BoundaryEditorModalProps): ReactElement {
   const { t } = useTranslation();
-  const drawing = useDrawing(
-    'polygon',
-    initialBoundary ? getBoundaryVertices(initialBoundary) : [],
-  );
-  const initialCamera = useEditorCamera(initialBounds);
+  const { drawing, boundary, error, ...fields } = useBoundaryFields(initialBoundary);
+  const initialCamera = useEditorCamera(initialBounds, initialBoundary?.type === 'MultiPolygon');
   const boundarySources = useBoundarySources();
-  const discardGuard = useDiscardGuard(drawing.canUndo, { isModal: true });
-  const { polygon } = drawing.measurement;
-  const problem = polygon && getBoundaryProblem(polygon);
-  // `DrawingPanel` has its own message for `selfCrossing`.
-  const hasSizeProblem = problem !== null && problem !== 'selfCrossing';
+  const discardGuard = useDiscardGuard(fields.hasChanges, { isModal: true });
+  const fieldOptions = Array.from({ length: fields.fieldCount }, (_, index) => ({
+    value: index,
+    label: t('permissions.boundary.field', { fieldNumber: index + 1 }),
+  }));
 
   function requestClose(): void {
     discardGuard.leaveForm(onClose);
@@ -84,15 +79,33 @@ export function BoundaryEditorModal({
         drawing={drawing}
         title={t('permissions.boundary.draw')}
         initialCamera={initialCamera}
-        sources={[...boundarySources, ...sources]}
-        error={hasSizeProblem ? t(`permissions.problems.${problem}`) : undefined}
+        sources={[...boundarySources, ...sources, fields.otherFieldsSource]}
+        error={error}
         onClose={requestClose}
       >
-        <Button
-          label={t('permissions.boundary.confirm')}
-          isDisabled={!polygon || problem !== null}
-          onPress={() => polygon && onConfirm(polygon)}
-        />
+        {fields.fieldCount > 1 && (
+          <FilterChips
+            accessibilityLabel={t('permissions.boundary.fields')}
+            options={fieldOptions}
+            value={fields.selectedIndex}
+            onChange={fields.selectField}
+          />
+        )}
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            label={t('permissions.boundary.addField')}
+            variant="secondary"
+            className="grow px-2"
+            isDisabled={!fields.canAddField}
+            onPress={fields.addField}
+          />
+          <Button
+            label={t('permissions.boundary.confirm')}
+            className="grow px-2"
+            isDisabled={!boundary}
+            onPress={() => boundary && onConfirm(boundary)}
+          />
+        </View>
       </DrawingEditor>
       <DiscardChangesDialog
         {...discardGuard.dialogProps}

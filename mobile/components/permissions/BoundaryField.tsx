@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { joinCaption } from '../../utils/measureFormatters';
+import { formatFieldCount } from '../../utils/permissions/permissionTexts';
 import type { PermissionFormValues } from '../../validation/permissionSchemas';
 import { FieldFrame } from '../form/FieldFrame';
 import { Button } from '../ui/Button';
@@ -41,7 +43,11 @@ export function BoundaryField({
   return (
     <FieldFrame
       label={t('permissions.boundary.label')}
-      detail={boundary ? formatArea(getBoundaryAreaM2(boundary)).text : undefined}
+      detail={
+        boundary
+          ? joinCaption([formatFieldCount(boundary), formatArea(getBoundaryAreaM2(boundary)).text])
+          : undefined
+      }
       error={error?.message}
     >
       {boundary ? (

@@ -18,7 +18,7 @@ interface DateFieldProps {
 
 export function DateField({ label, date, error, isOpen, onPress }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
-  const text = date ? formatCalendarDate(date) : t('permissions.form.chooseDate');
+  const text = date ? formatCalendarDate(date) : t('permissions.form.noDate');
   return (
     <FieldFrame label={label} error={error} className="flex-1">
       <Pressable

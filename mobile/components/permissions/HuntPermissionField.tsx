@@ -15,10 +15,14 @@ export function HuntPermissionField({
   const { t } = useTranslation();
   if (validPermissions.length === 0) return null;
 
-  const options = validPermissions.map(({ id, siteName, ownerName }) => ({
+  const options = validPermissions.map(({ id, siteName, ownerName, agreementType }) => ({
     value: id,
     label: siteName,
-    hint: joinCaption([id === suggestion?.id && t('permissions.hunt.here'), ownerName]),
+    hint: joinCaption([
+      id === suggestion?.id && t('permissions.hunt.here'),
+      ownerName,
+      agreementType && t(`sites.permission.agreementTypes.${agreementType}`),
+    ]),
   }));
 
   return (

@@ -40,7 +40,7 @@ export function NextStepButton({ entry, actions }: NextStepButtonProps): ReactEl
     );
   }
   if (getSendErrors(permission, nowMs).length > 0) {
-    return <Button label={t('permissions.detail.finish')} onPress={actions.editDraft} />;
+    return <Button label={t('permissions.detail.finish')} onPress={actions.openForm} />;
   }
   return (
     <Button

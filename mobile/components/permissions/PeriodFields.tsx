@@ -69,7 +69,7 @@ export function PeriodFields({
       )}
       <FilterChips
         accessibilityLabel={t('permissions.form.duration')}
-        options={presets}
+        options={[{ value: null, label: t('permissions.form.openEnded') }, ...presets]}
         value={controllers.validTo.field.value}
         onChange={(lastDay) => {
           controllers.validTo.field.onChange(lastDay);

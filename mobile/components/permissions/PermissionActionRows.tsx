@@ -1,25 +1,26 @@
-import type { PermissionStatus } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PermissionActions } from '../../hooks/permissions/usePermissionActions';
+import type { DisplayStatus } from '../../utils/permissions/permissionList';
 import { SettingsRow } from '../ui/SettingsRow';
 
 interface PermissionActionRowsProps {
-  status: PermissionStatus;
+  status: DisplayStatus;
   actions: PermissionActions;
 }
 
 export function PermissionActionRows({ status, actions }: PermissionActionRowsProps): ReactElement {
   const { t } = useTranslation();
+  const isUnsigned = status === 'verbal' || status === 'paper';
   return (
     <View className="gap-2 pt-3">
-      {(status === 'granted' || status === 'requested') && (
+      {(isUnsigned || status === 'granted' || status === 'requested') && (
         <>
           <SettingsRow
             icon="copy-outline"
-            label={t('permissions.detail.copy')}
+            label={t(isUnsigned ? 'permissions.detail.askToSign' : 'permissions.detail.copy')}
             onPress={actions.copyPermission}
           />
           <SettingsRow

@@ -10,6 +10,7 @@ import { joinCaption } from '../../utils/measureFormatters';
 import type { PermissionEntry } from '../../utils/permissions/permissionList';
 import {
   describePermissionState,
+  formatFieldCount,
   getPermissionTitle,
 } from '../../utils/permissions/permissionTexts';
 import { GlowCard } from '../ui/GlowCard';
@@ -28,7 +29,11 @@ export function PermissionCard({ entry }: { entry: PermissionEntry }): ReactElem
   const { tone } = PERMISSION_STATUS_STYLES[status];
   const title = getPermissionTitle(permission);
   const area = boundary && formatArea(getBoundaryAreaM2(boundary)).text;
-  const caption = joinCaption([describePermissionState(entry), area?.replace(' ', NO_BREAK_SPACE)]);
+  const fieldCount = boundary && formatFieldCount(boundary);
+  const caption = joinCaption([
+    describePermissionState(entry),
+    ...[fieldCount, area].map((text) => text?.replace(' ', NO_BREAK_SPACE)),
+  ]);
   const labelParts = [title, t(`permissions.status.${status}`), ownerName, caption];
 
   return (

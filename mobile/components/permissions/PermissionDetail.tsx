@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { usePermissionActions } from '../../hooks/permissions/usePermissionActions';
 import { useSyncRefresh } from '../../hooks/sync/useSyncRefresh';
-import type { PermissionEntry } from '../../utils/permissions/permissionList';
+import type { DisplayStatus, PermissionEntry } from '../../utils/permissions/permissionList';
 import {
   describePermissionState,
   getPermissionTitle,
@@ -15,14 +15,18 @@ import { ScrollScreen } from '../layout/ScrollScreen';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { AgreementRecord } from './AgreementRecord';
 import { BoundaryMap } from './BoundaryMap';
 import { NextStepButton } from './NextStepButton';
 import { PermissionActionRows } from './PermissionActionRows';
 import { PermissionStatusPill } from './PermissionStatusPill';
 import { RemovalDialog } from './RemovalDialog';
+import { ReplaceRequestDialog } from './ReplaceRequestDialog';
 import { SendLinkDialog } from './sharing/SendLinkDialog';
 import { SignedResponse } from './SignedResponse';
 import { TermsList } from './TermsList';
+
+const EDITABLE_STATUSES: readonly DisplayStatus[] = ['draft', 'requested', 'verbal', 'paper'];
 
 export function PermissionDetail({ entry }: { entry: PermissionEntry }): ReactElement {
   const { t } = useTranslation();
@@ -32,8 +36,15 @@ export function PermissionDetail({ entry }: { entry: PermissionEntry }): ReactEl
   const actions = usePermissionActions(permission.id);
   const { dialog } = actions;
   const closeDialog = (): void => actions.setDialog(null);
-  const editButton = status === 'draft' && (
-    <IconButton icon="create-outline" label={t('common.edit')} onPress={actions.editDraft} />
+  const isGranted = state === 'granted' || state === 'notStarted';
+  const editButton = EDITABLE_STATUSES.includes(status) && (
+    <IconButton
+      icon="create-outline"
+      label={t('common.edit')}
+      onPress={
+        status === 'requested' ? () => actions.setDialog({ type: 'replace' }) : actions.openForm
+      }
+    />
   );
 
   return (
@@ -42,7 +53,7 @@ export function PermissionDetail({ entry }: { entry: PermissionEntry }): ReactEl
         {...refreshProps}
         glowTone={tone}
         header={<ScreenHeader title={t('permissions.detail.title')} trailing={editButton} />}
-        footer={status !== 'granted' && <NextStepButton entry={entry} actions={actions} />}
+        footer={!isGranted && <NextStepButton entry={entry} actions={actions} />}
         contentClassName="gap-3"
       >
         {permission.boundary && <BoundaryMap boundary={permission.boundary} color={tone} />}
@@ -57,11 +68,15 @@ export function PermissionDetail({ entry }: { entry: PermissionEntry }): ReactEl
         </View>
         {state === 'unsent' && <Notice tone="accent" message={t('permissions.detail.unsent')} />}
         <SignedResponse entry={entry} />
+        <AgreementRecord entry={entry} />
         <TermsList permission={permission} />
         <PermissionActionRows status={status} actions={actions} />
       </ScrollScreen>
       {dialog?.type === 'send' && (
         <SendLinkDialog permission={permission} shareUrl={dialog.shareUrl} onClose={closeDialog} />
+      )}
+      {dialog?.type === 'replace' && (
+        <ReplaceRequestDialog onConfirm={actions.replaceRequest} onClose={closeDialog} />
       )}
       {dialog?.type === 'removal' && (
         <RemovalDialog

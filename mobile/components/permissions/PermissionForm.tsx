@@ -1,14 +1,16 @@
-import type { Permission } from '@furrow/core';
+import type { Permission, UnsignedAgreementType } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { usePermissionForm } from '../../hooks/permissions/usePermissionForm';
 import { ControlledTextField } from '../form/ControlledTextField';
 import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollScreen } from '../layout/ScrollScreen';
 import { Button } from '../ui/Button';
+import { AgreementFields } from './AgreementFields';
 import { BoundaryField } from './BoundaryField';
 import { ConditionsField } from './ConditionsField';
 import { PeriodFields } from './PeriodFields';
@@ -17,34 +19,53 @@ import { SendLinkDialog } from './sharing/SendLinkDialog';
 
 const NAME_INPUT_PROPS = { autoCapitalize: 'words', autoCorrect: false } as const;
 
-/** Edits `initialDraft`, or starts a new request without one. */
-export function PermissionForm({ initialDraft }: { initialDraft?: Permission }): ReactElement {
+interface PermissionFormProps {
+  /** The draft or agreement to edit. Without one, the form creates a permission. */
+  initialPermission?: Permission;
+  /** Null for a request. */
+  initialAgreementType: UnsignedAgreementType | null;
+}
+
+export function PermissionForm({
+  initialPermission,
+  initialAgreementType,
+}: PermissionFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, reviewedDraft, discardDialogProps, submitForm, endReview } =
-    usePermissionForm(initialDraft);
-  const title = initialDraft ? t('permissions.form.editTitle') : t('permissions.newRequest');
+  const { control, reviewedDraft, discardDialogProps, submitForm, endReview } = usePermissionForm(
+    initialPermission,
+    initialAgreementType,
+  );
+  const isAgreement = initialAgreementType !== null;
+  const title = isAgreement
+    ? t(initialPermission ? 'permissions.agreement.editTitle' : 'permissions.agreement.newTitle')
+    : t(initialPermission ? 'permissions.form.editTitle' : 'permissions.newRequest');
 
   return (
     <>
       <ScrollScreen
-        glowTone="success"
+        glowTone={PERMISSION_STATUS_STYLES[initialAgreementType ?? 'granted'].tone}
         header={<ScreenHeader leading="close" title={title} />}
         footer={
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              label={t('permissions.form.saveDraft')}
-              variant="secondary"
-              className="grow px-4"
-              onPress={() => submitForm('saveDraft')}
-            />
-            <Button
-              label={t('permissions.form.review')}
-              className="grow-[2] px-4"
-              onPress={() => submitForm('send')}
-            />
-          </View>
+          isAgreement ? (
+            <Button label={t('permissions.agreement.save')} onPress={() => submitForm('save')} />
+          ) : (
+            <View className="flex-row flex-wrap gap-2">
+              <Button
+                label={t('permissions.form.saveDraft')}
+                variant="secondary"
+                className="grow px-4"
+                onPress={() => submitForm('save')}
+              />
+              <Button
+                label={t('permissions.form.review')}
+                className="grow-[2] px-4"
+                onPress={() => submitForm('send')}
+              />
+            </View>
+          )
         }
       >
+        <AgreementFields control={control} />
         <ControlledTextField
           {...NAME_INPUT_PROPS}
           control={control}
@@ -67,7 +88,7 @@ export function PermissionForm({ initialDraft }: { initialDraft?: Permission }):
           name="ownerContact"
           label={t('permissions.form.ownerContact')}
           detail={t('common.optional')}
-          hint={t('permissions.sharing.contact.hint')}
+          hint={isAgreement ? undefined : t('permissions.sharing.contact.hint')}
         />
         <ControlledTextField
           {...NAME_INPUT_PROPS}
@@ -75,7 +96,8 @@ export function PermissionForm({ initialDraft }: { initialDraft?: Permission }):
           name="requesterName"
           autoComplete="name"
           label={t('permissions.form.requesterName')}
-          placeholder={t('permissions.form.requesterNamePlaceholder')}
+          detail={isAgreement ? t('common.optional') : undefined}
+          placeholder={isAgreement ? undefined : t('permissions.form.requesterNamePlaceholder')}
         />
         <ConditionsField control={control} />
       </ScrollScreen>

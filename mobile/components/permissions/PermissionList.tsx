@@ -1,4 +1,3 @@
-import type { PermissionStatus } from '@furrow/core';
 import { SPACING } from '@furrow/theme';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { FlatList, View } from 'react-native';
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { usePermissionEntries } from '../../hooks/permissions/usePermissionEntries';
 import { useDockedScrollProps } from '../../hooks/useToastDock';
-import { STATUS_ORDER } from '../../utils/permissions/permissionList';
+import { STATUS_ORDER, type DisplayStatus } from '../../utils/permissions/permissionList';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,7 +18,7 @@ export function PermissionList(): ReactElement {
   const { t } = useTranslation();
   const entries = usePermissionEntries();
   const scrollProps = useDockedScrollProps({ gap: SPACING.md, paddingHorizontal: SPACING.lg });
-  const [selectedStatus, setSelectedStatus] = useState<PermissionStatus | null>(null);
+  const [selectedStatus, setSelectedStatus] = useState<DisplayStatus | null>(null);
   const statuses = STATUS_ORDER.filter((status) =>
     entries.some((entry) => entry.status === status),
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatPosition, joinCaption } from '../../utils/measureFormatters';
-import { formatPeriod } from '../../utils/permissions/permissionTexts';
+import { describePeriod, formatFieldCount } from '../../utils/permissions/permissionTexts';
 import { DetailRow } from '../ui/DetailRow';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
@@ -33,11 +33,11 @@ export function TermsList({ permission }: { permission: Permission }): ReactElem
           value={requesterName}
         />
       ) : null}
-      {permission.validFrom && permission.validTo ? (
+      {permission.validFrom ? (
         <DetailRow
           icon="calendar-outline"
           label={t('permissions.detail.dates')}
-          value={t('permissions.detail.dateRange', formatPeriod(permission))}
+          value={describePeriod(permission)}
         />
       ) : null}
       {boundary && (
@@ -45,6 +45,7 @@ export function TermsList({ permission }: { permission: Permission }): ReactElem
           icon="location-outline"
           label={t('permissions.detail.area')}
           value={joinCaption([
+            formatFieldCount(boundary),
             formatArea(getBoundaryAreaM2(boundary)).text,
             formatPosition(getBoundaryCenter(boundary)),
           ])}

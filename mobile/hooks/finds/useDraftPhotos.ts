@@ -7,7 +7,7 @@ import { getFreePhotoCount, type DraftEditor } from '../../services/finds/draftE
 import { useAsyncAction } from '../useAsyncAction';
 import { useToast } from '../useToast';
 
-interface DraftPhotos {
+export interface DraftPhotos {
   photoKeys: readonly string[];
   pendingPhotoCount: number;
   canAddPhoto: boolean;

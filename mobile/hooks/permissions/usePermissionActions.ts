@@ -8,7 +8,9 @@ import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 
 type PermissionDialog =
-  { type: 'send'; shareUrl: string | null } | { type: 'removal'; removal: 'revoke' | 'delete' };
+  | { type: 'send'; shareUrl: string | null }
+  | { type: 'replace' }
+  | { type: 'removal'; removal: 'revoke' | 'delete' };
 
 export interface PermissionActions {
   dialog: PermissionDialog | null;
@@ -16,7 +18,8 @@ export interface PermissionActions {
   setDialog: (dialog: PermissionDialog | null) => void;
   /** Loads the existing link, so that the confirm dialog can show it. */
   reviewLink: () => void;
-  editDraft: () => void;
+  openForm: () => void;
+  replaceRequest: () => void;
   copyPermission: () => void;
 }
 
@@ -37,6 +40,10 @@ export function usePermissionActions(permissionId: string): PermissionActions {
     showToast({ message: t('permissions.detail.copied') });
     router.replace(`/permissions/${draft.id}/edit`);
   });
+  const [replaceRequest] = useAsyncAction('replaceRequest', async () => {
+    const draft = await permissionService.replaceRequest(permissionId);
+    router.replace(`/permissions/${draft.id}/edit`);
+  });
 
   return {
     dialog,
@@ -44,6 +51,7 @@ export function usePermissionActions(permissionId: string): PermissionActions {
     setDialog,
     reviewLink,
     copyPermission,
-    editDraft: () => router.navigate(`/permissions/${permissionId}/edit`),
+    replaceRequest,
+    openForm: () => router.navigate(`/permissions/${permissionId}/edit`),
   };
 }

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import {
   listPermissionEntries,
@@ -7,7 +6,7 @@ import {
 } from '../../utils/permissions/permissionList';
 import { useLiveValue } from '../hunts/live/useLiveState';
 import { useRecords } from '../useRecords';
-import { useAccount, useAdapters } from '../useServices';
+import { useAdapters } from '../useServices';
 
 /** Midnight falls on a quarter hour of UTC in every time zone. */
 const QUARTER_HOUR_MS = 900_000;
@@ -21,9 +20,5 @@ export function useStatusTimeMs(): number {
 export function usePermissionEntries(): PermissionEntry[] {
   const permissions = useRecords('permission');
   const nowMs = useStatusTimeMs();
-  const unsentLinkIds = useStore(useAccount().sharingService.store);
-  return useMemo(
-    () => listPermissionEntries(permissions, nowMs, unsentLinkIds),
-    [nowMs, permissions, unsentLinkIds],
-  );
+  return useMemo(() => listPermissionEntries(permissions, nowMs), [nowMs, permissions]);
 }

@@ -1,4 +1,4 @@
-import type { Permission, Site } from '@furrow/core';
+import type { Permission, Site, UnsignedAgreementType } from '@furrow/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import dayjs from 'dayjs';
 import { useLocalSearchParams, useRouter } from 'expo-router';
@@ -35,26 +35,31 @@ interface PermissionFormState {
 function buildDefaultValues(
   stores: ReadonlyRecordStores,
   clock: Clock,
-  draft: Permission | undefined,
+  permission: Permission | undefined,
   site?: Site | null,
-): PermissionFormValues {
+): Omit<PermissionFormValues, 'agreementType'> {
   const permissions = sortNewestFirst(stores.permission.getState().getAll());
   const lastRequesterName = permissions.find(({ requesterName }) => requesterName)?.requesterName;
   const today = dayjs(clock.getNowMs()).format(ISO_DATE_FORMAT);
   return {
     intent: 'send',
-    siteName: draft?.siteName ?? site?.name ?? '',
-    ownerName: draft?.ownerName ?? '',
-    ownerContact: draft?.ownerContact ?? '',
-    requesterName: draft?.requesterName ?? lastRequesterName ?? '',
-    conditions: draft?.conditions ?? '',
-    boundary: draft?.boundary ?? site?.boundary ?? null,
-    validFrom: draft?.validFrom ?? today,
-    validTo: draft?.validTo ?? null,
+    photoKeys: permission?.photoKeys ?? [],
+    siteName: permission?.siteName ?? site?.name ?? '',
+    ownerName: permission?.ownerName ?? '',
+    ownerContact: permission?.ownerContact ?? '',
+    requesterName: permission?.requesterName ?? lastRequesterName ?? '',
+    conditions: permission?.conditions ?? '',
+    boundary: permission?.boundary ?? site?.boundary ?? null,
+    validFrom: permission?.validFrom ?? today,
+    validTo: permission?.validTo ?? null,
   };
 }
 
-export function usePermissionForm(initialDraft: Permission | undefined): PermissionFormState {
+/** `initialAgreementType` is null for a request. */
+export function usePermissionForm(
+  initialPermission: Permission | undefined,
+  initialAgreementType: UnsignedAgreementType | null,
+): PermissionFormState {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
@@ -62,29 +67,45 @@ export function usePermissionForm(initialDraft: Permission | undefined): Permiss
   const { clock } = useAdapters();
   const { permissionService, siteService, stores } = useAccount();
   const site = useSite(useLocalSearchParams<{ siteId?: string }>().siteId ?? null);
-  const [draftId, setDraftId] = useState(initialDraft?.id);
+  const [savedPermission, setSavedPermission] = useState(initialPermission);
+  const savedId = savedPermission?.id;
   const [reviewedDraft, setReviewedDraft] = useState<Permission | null>(null);
   const { control, formState, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(createPermissionFormSchema(clock)),
-    defaultValues: buildDefaultValues(stores, clock, initialDraft, site),
+    defaultValues: {
+      ...buildDefaultValues(stores, clock, initialPermission, site),
+      agreementType: initialAgreementType,
+    },
   });
   const { isDirty, dirtyFields } = formState;
   const { dialogProps, disableGuard } = useDiscardGuard(isDirty);
 
+  function writePermission({ agreementType, ...input }: PermissionFormValues): Promise<Permission> {
+    if (!agreementType) {
+      return savedId
+        ? permissionService.updateDraft(savedId, pickDirtyValues(input, dirtyFields))
+        : permissionService.createDraft(input);
+    }
+    const agreement = { ...input, agreementType };
+    if (!savedId) return permissionService.createAgreement(agreement);
+    const changes = pickDirtyValues(agreement, dirtyFields);
+    return permissionService.updateAgreement(savedId, changes, savedPermission.photoKeys);
+  }
+
   async function saveValues(values: PermissionFormValues): Promise<void> {
-    const { intent, ...input } = values;
-    const draft = draftId
-      ? await permissionService.updateDraft(draftId, pickDirtyValues(input, dirtyFields))
-      : await permissionService.createDraft(input);
-    setDraftId(draft.id);
-    if (site) await siteService.linkPermission(site.id, draft, null);
-    reset(buildDefaultValues(stores, clock, draft));
+    const { intent, agreementType } = values;
+    const permission = await writePermission(values);
+    setSavedPermission(permission);
+    if (site) await siteService.linkPermission(site.id, permission, null);
+    reset({ ...buildDefaultValues(stores, clock, permission), agreementType });
     Keyboard.dismiss();
     if (intent === 'send') {
-      setReviewedDraft(draft);
+      setReviewedDraft(permission);
       return;
     }
-    showToast({ message: t('permissions.form.draftSaved') });
+    showToast({
+      message: t(agreementType ? 'permissions.agreement.saved' : 'permissions.form.draftSaved'),
+    });
     disableGuard();
     goBack();
   }
@@ -97,13 +118,13 @@ export function usePermissionForm(initialDraft: Permission | undefined): Permiss
         showToast({ kind: 'error', message: t('permissions.form.invalid') }),
       )();
     },
-    t('permissions.form.saveFailed'),
+    t(`permissions.${initialAgreementType ? 'agreement' : 'form'}.saveFailed`),
   );
 
   function endReview(): void {
     setReviewedDraft(null);
-    const isFrozen = draftId && stores.permission.getState().getById(draftId)?.status !== 'draft';
-    if (isFrozen) router.dismissTo(`/permissions/${draftId}`);
+    const isFrozen = savedId && stores.permission.getState().getById(savedId)?.status !== 'draft';
+    if (isFrozen) router.dismissTo(`/permissions/${savedId}`);
   }
 
   return { control, reviewedDraft, discardDialogProps: dialogProps, submitForm, endReview };

@@ -8,6 +8,7 @@ import {
   listLandownerPermissions,
   parseShareTarget,
 } from '../../services/permissions/sharing/recipients';
+import type { RecipientChoice } from '../../services/permissions/sharing/sharingService';
 import { buildSummaryMessage } from '../../utils/permissions/shareMessages';
 import { useAsyncAction } from '../useAsyncAction';
 import { useFormatters } from '../useFormatters';
@@ -43,8 +44,11 @@ export function useSummarySharing(hunt: Hunt, onClose: () => void): SummaryShari
     hunt.permissionId,
   );
   const flow = useModalFlow<'recipient' | 'confirm'>('recipient', onClose);
-  const [selectedId, selectLandowner] = useState(hunt.permissionId);
-  const [contact, setContact] = useState('');
+  const { recipientChoicesByHuntId } = sharingService;
+  const [choice, setChoice] = useState(
+    recipientChoicesByHuntId.get(hunt.id) ?? { selectedId: hunt.permissionId, contact: '' },
+  );
+  const { selectedId, contact } = choice;
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   const permission = landownerPermissions.find(({ id }) => id === selectedId);
@@ -66,6 +70,12 @@ export function useSummarySharing(hunt: Hunt, onClose: () => void): SummaryShari
     t('permissions.sharing.summary.failed'),
   );
 
+  function changeChoice(changes: Partial<RecipientChoice>): void {
+    const nextChoice = { ...choice, ...changes };
+    recipientChoicesByHuntId.set(hunt.id, nextChoice);
+    setChoice(nextChoice);
+  }
+
   return {
     flow,
     landownerPermissions,
@@ -75,8 +85,8 @@ export function useSummarySharing(hunt: Hunt, onClose: () => void): SummaryShari
       isSubmitted && !typedTarget ? t('permissions.sharing.contact.invalid') : undefined,
     preview,
     isSending,
-    selectLandowner,
-    setContact,
+    selectLandowner: (permissionId) => changeChoice({ selectedId: permissionId }),
+    setContact: (text) => changeChoice({ contact: text }),
     sendSummary,
     reviewMessage() {
       setIsSubmitted(true);

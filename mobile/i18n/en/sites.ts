@@ -66,7 +66,6 @@ export const sites = {
     edit: 'Rename or add notes',
     drawBoundary: 'Draw the boundary',
     editBoundary: 'Edit the boundary',
-    redrawBoundary: 'Redraw as one boundary',
     permission: 'Choose its permission',
     merge: 'Merge into another site',
     delete: 'Delete site',

@@ -30,7 +30,7 @@ export async function openAnswerTracker(
 
   function listAnswers(): Permission[] {
     const permissions = stores.permission.getState().getAll();
-    return permissions.filter(({ status }) => status === 'granted' || status === 'declined');
+    return permissions.filter(({ status, answer }) => status === answer);
   }
 
   function publishAnswers(): void {

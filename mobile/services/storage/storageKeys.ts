@@ -130,7 +130,6 @@ export const ACCOUNT_STATES = {
   trackJournal: defineNullableState(z.object({ huntId: z.string(), trackKeys: idsSchema })),
   /** The files whose upload may be later than the revision of the stored cursor. */
   unconfirmedUploadKeys: defineState(idsSchema, []),
-  unsentLinkIds: defineState(idsSchema, []),
   watchFlagOutcomes: defineState(z.array(receivedFlagOutcomeSchema), []),
   watchHunts: defineState(z.array(huntMergeStateSchema), []),
 };

@@ -18,8 +18,6 @@ export const huntMergeStateSchema = z.object({
   isStartedOnWatch: z.boolean().default(false),
   /** True once a position from the watch has been checked against sites and permissions. */
   isLocated: z.boolean().default(false),
-  /** The invalid permission at that position. */
-  warningPermissionId: z.string().nullable().default(null),
   /** The hunt that has replaced this one. */
   joinedHuntId: z.string().nullable().default(null),
   /** Of the hunts that were joined into this one. */

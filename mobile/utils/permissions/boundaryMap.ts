@@ -14,14 +14,15 @@ export function getBoundaryBounds(boundary: Boundary): BoundingBox {
   return bounds;
 }
 
-/** A later outline draws on top of an earlier one. */
+/** A later outline draws on top of an earlier one. Each source on one map needs its own `idPrefix`. */
 export function buildBoundarySource(
   outlines: readonly { boundary: Boundary; color: ColorName }[],
   fillOpacity: number,
+  idPrefix = '',
 ): GeoJsonMapSource {
   return {
     type: 'geojson',
-    id: 'boundaries',
+    id: `${idPrefix}boundaries`,
     data: {
       type: 'FeatureCollection',
       features: outlines.map(({ boundary, color }) => ({
@@ -32,19 +33,19 @@ export function buildBoundarySource(
     },
     layers: [
       {
-        id: 'boundary-fill',
+        id: `${idPrefix}boundary-fill`,
         slot: 'boundary',
         type: 'fill',
         paint: { 'fill-color': ['get', 'color'], 'fill-opacity': fillOpacity },
       },
       {
-        id: 'boundary-casing',
+        id: `${idPrefix}boundary-casing`,
         slot: 'boundary',
         type: 'line',
         paint: { 'line-color': COLORS.background, 'line-width': 4, 'line-opacity': 0.4 },
       },
       {
-        id: 'boundary-outline',
+        id: `${idPrefix}boundary-outline`,
         slot: 'boundary',
         type: 'line',
         paint: { 'line-color': ['get', 'color'], 'line-width': 2, 'line-dasharray': [3.5, 2] },

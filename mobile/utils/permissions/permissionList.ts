@@ -1,14 +1,22 @@
 import {
   getPermissionStatus,
+  getUnsignedAgreementType,
   isPermissionValid,
+  isUnansweredRequest,
   sortByTime,
   type Permission,
   type PermissionStatus,
+  type UnsignedAgreementType,
 } from '@furrow/core';
 
+/** Only a signed permission is displayed as `granted`. */
+export type DisplayStatus = PermissionStatus | UnsignedAgreementType;
+
 /** The order of the list and of its filter chips. */
-export const STATUS_ORDER: readonly PermissionStatus[] = [
+export const STATUS_ORDER: readonly DisplayStatus[] = [
   'granted',
+  'paper',
+  'verbal',
   'requested',
   'draft',
   'expired',
@@ -16,22 +24,25 @@ export const STATUS_ORDER: readonly PermissionStatus[] = [
   'revoked',
 ];
 
-/** Refines `granted`, `requested` and `expired` where the status alone would mislead. */
-export type PermissionState = PermissionStatus | 'notStarted' | 'unsent' | 'unanswered';
+/** Refines `granted`, `requested`, `expired` and `revoked` where the status alone would mislead. */
+export type PermissionState =
+  PermissionStatus | 'notStarted' | 'unsent' | 'unanswered' | 'withdrawn';
 
 export interface PermissionEntry {
   permission: Permission;
-  status: PermissionStatus;
+  status: DisplayStatus;
   state: PermissionState;
 }
 
-function buildEntry(permission: Permission, nowMs: number, isUnsent: boolean): PermissionEntry {
+function buildEntry(permission: Permission, nowMs: number): PermissionEntry {
   const status = getPermissionStatus(permission, nowMs);
   let state: PermissionState = status;
   if (status === 'granted' && !isPermissionValid(permission, nowMs)) state = 'notStarted';
-  if (status === 'requested' && isUnsent) state = 'unsent';
-  if (status === 'expired' && permission.answer === null) state = 'unanswered';
-  return { permission, status, state };
+  if (status === 'requested' && permission.isLinkUnsent) state = 'unsent';
+  if (status === 'expired' && isUnansweredRequest(permission)) state = 'unanswered';
+  if (status === 'revoked' && isUnansweredRequest(permission)) state = 'withdrawn';
+  const unsignedType = status === 'granted' ? getUnsignedAgreementType(permission) : null;
+  return { permission, status: unsignedType ?? status, state };
 }
 
 export function sortNewestFirst(permissions: readonly Permission[]): Permission[] {
@@ -42,10 +53,7 @@ export function sortNewestFirst(permissions: readonly Permission[]): Permission[
 export function listPermissionEntries(
   permissions: readonly Permission[],
   nowMs: number,
-  unsentLinkIds: readonly string[],
 ): PermissionEntry[] {
-  const entries = sortNewestFirst(permissions).map((permission) =>
-    buildEntry(permission, nowMs, unsentLinkIds.includes(permission.id)),
-  );
+  const entries = sortNewestFirst(permissions).map((permission) => buildEntry(permission, nowMs));
   return STATUS_ORDER.flatMap((status) => entries.filter((entry) => entry.status === status));
 }

@@ -1,4 +1,4 @@
-import type { PermissionTerms } from '@furrow/core';
+import { getBoundaryPolygons, type Boundary, type PermissionTerms } from '@furrow/core';
 
 import { i18n } from '../../i18n/i18n';
 import { formatLocalTime } from '../timeFormatters';
@@ -24,8 +24,21 @@ export function formatPeriod({
   };
 }
 
+/** "1 Jan 2027 – 30 Sep 2027", or "From 1 Jan 2027, until further notice" */
+export function describePeriod(terms: PermissionTerms): string {
+  const key = terms.validTo ? 'dateRange' : 'openRange';
+  return i18n.t(`permissions.detail.${key}`, formatPeriod(terms));
+}
+
+/** "3 fields". Null for a single one. */
+export function formatFieldCount(boundary: Boundary): string | null {
+  const count = getBoundaryPolygons(boundary).length;
+  return count > 1 ? i18n.t('permissions.boundary.fieldCount', { count }) : null;
+}
+
 /** "Until 30 Sep 2027" */
 export function describePermissionState({ permission, state }: PermissionEntry): string {
+  if (state === 'granted' && !permission.validTo) return i18n.t('permissions.form.openEnded');
   return i18n.t(`permissions.state.${state}`, formatPeriod(permission));
 }
 

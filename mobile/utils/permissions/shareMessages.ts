@@ -1,11 +1,4 @@
-import {
-  computeTrashTotals,
-  countFindsByCategory,
-  type Find,
-  type Hunt,
-  type Permission,
-  getDurationSeconds,
-} from '@furrow/core';
+import { getDurationSeconds, type Find, type Hunt, type Permission } from '@furrow/core';
 
 import type { ShareMessage } from '../../adapters/shareSheet/shareSheet';
 import { i18n } from '../../i18n/i18n';
@@ -16,6 +9,7 @@ import {
 import type { MeasureFormatters } from '../measureFormatters';
 import { formatDuration, formatLocalTime } from '../timeFormatters';
 import { formatPeriod } from './permissionTexts';
+import { describeFinds, describeTrash } from './totalTexts';
 
 function formatGreeting(name: string): string {
   return name
@@ -26,42 +20,21 @@ function formatGreeting(name: string): string {
 /** `shareUrl` is null for a draft, which gets its link only once the user has confirmed. */
 export function buildRequestMessage(permission: Permission, shareUrl: string | null): ShareMessage {
   const { name, target } = getLandownerRecipient(permission);
-  const { siteName, requesterName } = permission;
+  const { siteName, requesterName, validTo } = permission;
+  const period = i18n.t(
+    `permissions.sharing.request.${validTo ? 'period' : 'openPeriod'}`,
+    formatPeriod(permission),
+  );
   return {
     target,
     subject: i18n.t('permissions.sharing.request.subject', { siteName }),
     body: [
       formatGreeting(name),
-      i18n.t('permissions.sharing.request.question', { siteName, ...formatPeriod(permission) }),
+      i18n.t('permissions.sharing.request.question', { siteName, period }),
       shareUrl ?? i18n.t('permissions.sharing.request.pendingLink'),
       i18n.t('permissions.sharing.request.closing', { requesterName }),
     ].join('\n\n'),
   };
-}
-
-function describeFinds(finds: readonly Find[]): string {
-  const counts = countFindsByCategory(finds)
-    .filter(({ category }) => category !== 'trash')
-    .map(({ category, findCount }) =>
-      i18n.t('permissions.sharing.summary.categoryCount', {
-        category: i18n
-          .t(`finds.categories.${findCount === 1 ? 'singular' : 'plural'}.${category}`)
-          .toLowerCase(),
-        findCount,
-      }),
-    );
-  return i18n.t('permissions.sharing.summary.finds', {
-    finds: counts.join(', ') || i18n.t('permissions.sharing.summary.noFinds'),
-  });
-}
-
-function describeTrash(finds: readonly Find[], formatters: MeasureFormatters): string | null {
-  const { itemCount, weightKg } = computeTrashTotals(finds);
-  if (itemCount === 0) return null;
-  const trash = i18n.t('permissions.sharing.summary.trash', { count: itemCount });
-  if (weightKg === 0) return trash;
-  const weight = formatters.formatWeight(weightKg).text;
-  return i18n.t('permissions.sharing.summary.weighedTrash', { trash, weight });
 }
 
 /** Holds totals only. Titles and notes are left out, because they can name a findspot. */
@@ -76,6 +49,7 @@ export function buildSummaryMessage(
   const opening = siteName
     ? i18n.t('permissions.sharing.summary.opening', { siteName, date })
     : i18n.t('permissions.sharing.summary.unnamedOpening', { date });
+  const trash = describeTrash(finds, [hunt], formatters);
   const figures = [
     i18n.t('permissions.sharing.summary.duration', {
       duration: formatDuration(getDurationSeconds(hunt)),
@@ -84,8 +58,8 @@ export function buildSummaryMessage(
       distance: formatters.formatDistance(hunt.distanceM).text,
     }),
     i18n.t('permissions.sharing.summary.area', { area: formatters.formatArea(hunt.areaM2).text }),
-    describeFinds(finds),
-    describeTrash(finds, formatters),
+    i18n.t('permissions.sharing.summary.finds', { finds: describeFinds(finds) }),
+    trash && i18n.t('permissions.sharing.summary.trash', { trash }),
   ];
   return {
     target,

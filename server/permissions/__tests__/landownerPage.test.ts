@@ -1,6 +1,7 @@
 import supertest from 'supertest';
 import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
+import { buildFields } from '../../../core/permissions/__tests__/permissionFixtures';
 import { createRequest } from '../../test-utils/permissions';
 import { buildEdit, buildTombstone } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
@@ -29,6 +30,30 @@ describe('an open link', () => {
     expect((await getPage()).text).toContain(expectedText);
   });
 
+  test.each([
+    'https://www.google.com/maps/search/?api=1&amp;query=52.63045,1.29848',
+    'https://maps.apple.com/?ll=52.63045,1.29848',
+  ])('links to the field at %s', async (expectedUrl) => {
+    const { getPage } = await createRequest(server);
+
+    expect((await getPage()).text).toContain(`href="${expectedUrl}`);
+  });
+
+  test('links to each of several fields', async () => {
+    const { getPage } = await createRequest(server, { boundary: buildFields([0, 200]) });
+
+    expect((await getPage()).text.match(/query=[^"]+/g)).toEqual([
+      'query=52.63045,1.29774',
+      'query=52.63045,1.30069',
+    ]);
+  });
+
+  test('says that a request without a last day runs until further notice', async () => {
+    const { getPage } = await createRequest(server, { validTo: null });
+
+    expect((await getPage()).text).toContain('Until further notice');
+  });
+
   test('changes nothing on a GET', async () => {
     const { client, getPage } = await createRequest(server);
     const expectedPull = await client.pullRecords();
@@ -48,10 +73,10 @@ describe('an open link', () => {
     });
   });
 
-  test('has no script and no URL of another origin', async () => {
+  test('has no script and loads nothing from another origin', async () => {
     const { getPage } = await createRequest(server);
 
-    expect((await getPage()).text).not.toMatch(/<script|(href|src|action)="[^"]*\/\//);
+    expect((await getPage()).text).not.toMatch(/<script|(<link[^>]*href|src|action)="[^"]*\/\//);
   });
 
   test('keeps its token out of the logs', async () => {

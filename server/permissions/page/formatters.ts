@@ -1,12 +1,4 @@
-import {
-  getDisplayMeasure,
-  UNIT_SYMBOLS,
-  UNIT_SYSTEMS,
-  type Quantity,
-  type UnitSystem,
-} from '@furrow/core';
-
-import { html, type Html } from '../../pages/html';
+import { getDisplayMeasure, html, UNIT_SYMBOLS, UNIT_SYSTEMS, type Html } from '@furrow/core';
 
 const dateFormatter = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
@@ -15,18 +7,12 @@ export function formatDate(date: string): string {
   return dateFormatter.format(new Date(date));
 }
 
-export function formatMeasure(
-  quantity: Quantity,
-  storedValue: number,
-  unitSystem: UnitSystem,
-): string {
-  const { value, unit } = getDisplayMeasure(quantity, storedValue, unitSystem);
-  return `${value.toLocaleString('en')} ${UNIT_SYMBOLS[unit]}`;
-}
-
 /** The landowner's preferred units are unknown, so it has both. */
 export function formatArea(areaM2: number): string {
-  return UNIT_SYSTEMS.map((unitSystem) => formatMeasure('area', areaM2, unitSystem)).join(' · ');
+  return UNIT_SYSTEMS.map((unitSystem) => {
+    const { value, unit } = getDisplayMeasure('area', areaM2, unitSystem);
+    return `${value.toLocaleString('en')} ${UNIT_SYMBOLS[unit]}`;
+  }).join(' · ');
 }
 
 /** A row of a `facts` list, or nothing when `value` is null. */

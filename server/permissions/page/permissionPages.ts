@@ -1,6 +1,5 @@
-import { getLocalDate, type Payload } from '@furrow/core';
+import { getLocalDate, html, type Html, type Payload } from '@furrow/core';
 
-import { html, type Html } from '../../pages/html';
 import { renderNoticePage, renderPage, type Notice } from '../../pages/layout';
 import type { PageTone } from '../../pages/stylesheet';
 import type { AnswerForm } from '../answerInput';
@@ -46,7 +45,7 @@ function renderTerms({ validFrom, validTo, conditions }: Payload<'permission'>):
     <h2>The terms</h2>
     <dl class="facts">
       ${renderFact('First day', validFrom && formatDate(validFrom))}
-      ${renderFact('Last day', validTo && formatDate(validTo))}
+      ${renderFact('Last day', validTo ? formatDate(validTo) : 'Until further notice')}
       <div class="conditions">
         <dt>Conditions</dt>
         <dd>${conditionLines.map((line) => html`<p dir="auto">${line}</p>`)}</dd>
@@ -106,7 +105,7 @@ export function renderReceiptPage(permission: Payload<'permission'>): string {
       </p>
       <p class="callout screen-only" role="status">
         <strong>Thank you. Your answer is sent.</strong> Print or save this page now if you’d like a
-        copy. For privacy, the link won’t show it again.
+        copy. For privacy, opening the link again won’t show it.
       </p>`,
     answerSection: html`<section class="card">
       <h2>${isGranted ? 'Approved by' : 'Declined by'}</h2>

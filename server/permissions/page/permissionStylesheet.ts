@@ -49,7 +49,20 @@ const PLAN_RULES = `
 .site summary { padding: ${SPACING.md}px 0; cursor: pointer; }
 .site details .facts { margin: 0 0 ${SPACING.md}px; font: ${formatFont('regular', 'sm')}; }
 .site details div { padding: ${SPACING.xs}px 0; border: 0; }
-.site .hint { margin-top: 0; }
+.site h3 { margin-top: ${SPACING.lg}px; font: ${formatFont('display', 'lg')}; }
+.map-links { display: flex; justify-content: space-between; margin-top: ${SPACING.md}px; }
+.map-links a {
+  width: 48.5%;
+  padding: ${SPACING.sm}px ${SPACING.xs}px;
+  border-radius: ${RADII.row}px;
+  background: ${COLORS.selection};
+  color: ${COLORS.secondary};
+  font: ${formatFont('regular', 'xs')};
+  text-align: center;
+  text-decoration: none;
+}
+.map-links a:active { opacity: 0.8; }
+.map-links b { display: block; color: ${COLORS.foreground}; font: ${formatFont('bold', 'base')}; }
 .plan { display: block; width: 100%; margin-top: ${SPACING.lg}px; font: ${formatFont('bold', 'xs')}; }
 .plan-hatch { stroke: currentColor; stroke-opacity: 0.3; }
 .plan-outline { fill: currentColor; fill-opacity: 0.12; stroke: currentColor; stroke-width: 2.5; stroke-linejoin: round; }

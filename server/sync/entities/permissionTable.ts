@@ -16,6 +16,7 @@ export const permissionTable: EntityTable<'permission'> = {
     timeZone: 'text',
     status: 'text',
     shareToken: 'text',
+    isLinkUnsent: 'boolean',
     answer: 'text',
     respondedAt: 'timestamptz',
     signatureName: 'text',

@@ -18,6 +18,7 @@ const REMINDER_STYLES: Record<WatchReminder['type'], { icon: WearIconName; tone:
   permissionRevoked: { icon: 'document-text', tone: 'error' },
   permissionDeclined: { icon: 'document-text', tone: 'error' },
   permissionNotStarted: { icon: 'document-text', tone: 'warning' },
+  permissionUnanswered: { icon: 'document-text', tone: 'warning' },
   lowBattery: { icon: 'battery-dead', tone: 'error' },
 };
 

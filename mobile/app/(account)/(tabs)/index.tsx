@@ -15,6 +15,7 @@ import { UnsavedTrackBanner } from '../../../components/hunts/live/UnsavedTrackB
 import { LiveMap } from '../../../components/map/live/LiveMap';
 import { MarkerSheet } from '../../../components/map/markers/MarkerSheet';
 import { StatusBarScrim } from '../../../components/map/StatusBarScrim';
+import { PermissionWarningBanner } from '../../../components/permissions/PermissionWarningBanner';
 import { useEndHuntDialog } from '../../../hooks/hunts/live/useEndHuntDialog';
 import { useRecordingState } from '../../../hooks/hunts/live/useLiveState';
 import { usePositionWatch } from '../../../hooks/location/usePositionWatch';
@@ -45,6 +46,7 @@ export default function MapScreen(): ReactElement {
         {huntId ? <LiveCard huntId={huntId} onEndPress={openEndDialog} /> : <IdleCard />}
         <UnsavedTrackBanner />
         <LocationBanner />
+        <PermissionWarningBanner />
         <ReminderBanner onEndPress={openEndDialog} />
         <GpsBanner />
         <HuntStatusBanner />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
+import { NewPermissionButtons } from '../../../components/permissions/NewPermissionButtons';
 import { PermissionList } from '../../../components/permissions/PermissionList';
-import { Button } from '../../../components/ui/Button';
 
 export default function PermissionsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -13,13 +13,7 @@ export default function PermissionsScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={t('permissions.title')} />}
-      footer={
-        <Button
-          icon="add"
-          label={t('permissions.newRequest')}
-          onPress={() => router.navigate('/permissions/new')}
-        />
-      }
+      footer={<NewPermissionButtons onOpenForm={router.navigate} />}
     >
       <PermissionList />
     </Screen>

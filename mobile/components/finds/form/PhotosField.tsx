@@ -2,15 +2,24 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDraftPhotos } from '../../../hooks/finds/useDraftPhotos';
+import { useDraftPhotos, type DraftPhotos } from '../../../hooks/finds/useDraftPhotos';
 import type { DraftEditor } from '../../../services/finds/draftEditor';
 import { CameraModal } from '../../media/CameraModal';
 import { PhotoViewerModal } from '../PhotoViewerModal';
 import { AddPhotoTile, PendingPhotoTile, PhotoTile } from './PhotoTiles';
 
 export function PhotosField({ editor }: { editor: DraftEditor }): ReactElement {
+  return <PhotoGrid photos={useDraftPhotos(editor)} onCapture={(uri) => editor.addPhotos([uri])} />;
+}
+
+interface PhotoGridProps {
+  photos: DraftPhotos;
+  onCapture: (uri: string) => Promise<void>;
+}
+
+export function PhotoGrid({ photos, onCapture }: PhotoGridProps): ReactElement {
   const { t } = useTranslation();
-  const { photoKeys, pendingPhotoCount, canAddPhoto, ...photos } = useDraftPhotos(editor);
+  const { photoKeys, pendingPhotoCount, canAddPhoto } = photos;
   const [viewer, setViewer] = useState({ isVisible: false, initialIndex: 0 });
   const photoCount = photoKeys.length;
   const closeViewer = (): void => setViewer({ isVisible: false, initialIndex: 0 });
@@ -57,7 +66,7 @@ export function PhotosField({ editor }: { editor: DraftEditor }): ReactElement {
         isVisible={photos.isCameraOpen}
         photoKeys={photoKeys}
         canTakePhoto={canAddPhoto}
-        onCapture={(uri) => editor.addPhotos([uri])}
+        onCapture={onCapture}
         onClose={photos.closeCamera}
       />
       <PhotoViewerModal

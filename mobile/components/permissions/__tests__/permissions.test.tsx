@@ -144,6 +144,19 @@ describe('the detail', () => {
     expect(getRecords(app, 'permission')).toEqual([]);
   });
 
+  test('edits a request as a new draft', async () => {
+    const app = await renderDetail({ status: 'requested', isLinkUnsent: true });
+
+    await pressButton('Edit');
+    await pressButton('Close link and edit');
+
+    expect(screen.getByDisplayValue('Long Meadow')).toBeOnTheScreen();
+    expect(getRecords(app, 'permission')).toMatchObject([
+      { status: 'revoked' },
+      { status: 'draft' },
+    ]);
+  });
+
   test('copies an expired permission into the form', async () => {
     await renderDetail({ ...GRANTED, validTo: '2027-01-01' });
 
@@ -189,6 +202,22 @@ describe('the map', () => {
     await openStartSheet({ ...GRANTED, validTo: '2027-01-01' });
 
     expect(screen.getByText('Permission has expired')).toBeOnTheScreen();
+  });
+
+  test('warns inside an unanswered request', async () => {
+    await openStartSheet({ status: 'requested' });
+
+    expect(screen.getByText('Not answered yet')).toBeOnTheScreen();
+  });
+
+  test('warns when the first good fix arrives after the start', async () => {
+    const app = await createAppWithPermission({ ...GRANTED, status: 'revoked' });
+    await app.account.recordingService.startHunt();
+    await renderApp(app);
+
+    await act(() => deliverFix(app));
+
+    expect(screen.getByText('Permission was revoked')).toBeOnTheScreen();
   });
 
   test('still starts inside a revoked boundary', async () => {

@@ -82,7 +82,7 @@ export function ShareSummaryFlow({ hunt, onClose }: ShareSummaryFlowProps): Reac
           isPending={sharing.isSending}
           canCancel
           onConfirm={sharing.sendSummary}
-          onClose={() => flow.endFlow()}
+          onClose={() => (sharing.isSending ? flow.endFlow() : flow.switchModal('recipient'))}
         />
       )}
     </>

@@ -14,7 +14,7 @@ interface SiteBoundaryEditorProps {
   onClose: () => void;
 }
 
-/** It opens when it mounts. The editor draws one polygon, so a MultiPolygon is drawn anew. */
+/** It opens when it mounts. */
 export function SiteBoundaryEditor({
   summary: { site, visits },
   bounds,
@@ -25,7 +25,7 @@ export function SiteBoundaryEditor({
   const sources = useSearchedGroundSources(area, visits);
   return (
     <BoundaryEditorModal
-      initialBoundary={site.boundary?.type === 'Polygon' ? site.boundary : null}
+      initialBoundary={site.boundary}
       initialBounds={site.boundary ? bounds : area?.bbox}
       sources={sources}
       onConfirm={(boundary) => saveBoundary(boundary, onClose)}

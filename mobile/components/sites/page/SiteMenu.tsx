@@ -12,12 +12,6 @@ import { SettingsRow } from '../../ui/SettingsRow';
 import { Sheet } from '../../ui/Sheet';
 import { SiteFormSheet } from '../SiteFormSheet';
 
-const BOUNDARY_ACTIONS = {
-  none: 'drawBoundary',
-  Polygon: 'editBoundary',
-  MultiPolygon: 'redrawBoundary',
-} as const;
-
 type SiteModal = 'menu' | 'edit' | 'mergeTarget' | 'merge' | 'delete';
 
 interface SiteMenuProps {
@@ -64,7 +58,7 @@ export function SiteMenu({
           />
           <SettingsRow
             icon="shapes-outline"
-            label={t(`sites.menu.${BOUNDARY_ACTIONS[site.boundary?.type ?? 'none']}`)}
+            label={t(site.boundary ? 'sites.menu.editBoundary' : 'sites.menu.drawBoundary')}
             onPress={() => flow.endFlow(onDraw)}
           />
           <SettingsRow

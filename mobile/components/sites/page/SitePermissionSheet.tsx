@@ -9,7 +9,7 @@ import { useSitePermission } from '../../../hooks/sites/useSitePermission';
 import { useModalFlow } from '../../../hooks/useModalFlow';
 import { getPermissionTitle } from '../../../utils/permissions/permissionTexts';
 import { describeSitePermission } from '../../../utils/sites/siteTexts';
-import { Button } from '../../ui/Button';
+import { NewPermissionButtons } from '../../permissions/NewPermissionButtons';
 import { OptionList } from '../../ui/OptionList';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
@@ -39,21 +39,15 @@ export function SitePermissionSheet({
     flow.endFlow();
   }
 
-  function openPermissionForm(): void {
-    router.push({ pathname: '/permissions/new', params: { siteId: site.id } });
-  }
-
   return (
     <Sheet
       {...flow.getModalProps('list')}
       title={t('sites.permission.title')}
       subtitle={site.name}
       footer={
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('sites.permission.create')}
-          onPress={() => flow.endFlow(openPermissionForm)}
+        <NewPermissionButtons
+          siteId={site.id}
+          onOpenForm={(route) => flow.endFlow(() => router.push(route))}
         />
       }
       onClose={() => flow.endFlow()}

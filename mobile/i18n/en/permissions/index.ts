@@ -7,6 +7,8 @@ export const permissions = {
   newRequest: 'New request',
   status: {
     granted: 'Granted',
+    paper: 'On paper',
+    verbal: 'Verbal',
     requested: 'Requested',
     draft: 'Draft',
     expired: 'Expired',
@@ -23,6 +25,7 @@ export const permissions = {
     unanswered: 'No reply by {{validTo}}',
     declined: 'Permission not given',
     revoked: 'No longer valid',
+    withdrawn: 'Request withdrawn',
   },
   tile: {
     empty: 'Ask a landowner',
@@ -36,7 +39,7 @@ export const permissions = {
     all: 'All',
     emptyTitle: 'No permissions yet',
     emptyMessage:
-      'Draw the field and send the landowner a link to sign. Their answer stays on your phone, ready to show at the gate.',
+      'Send the landowner a link to sign, or record a permission you already have. It stays on your phone, ready to show at the gate.',
   },
   notFound: {
     title: 'This permission is gone',
@@ -54,7 +57,8 @@ export const permissions = {
     requesterNamePlaceholder: 'So they know who’s asking',
     validFrom: 'First day',
     validTo: 'Last day',
-    chooseDate: 'Choose',
+    noDate: 'None',
+    openEnded: 'Until further notice',
     duration: 'Duration',
     months_one: '{{count}} month',
     months_other: '{{count}} months',
@@ -75,7 +79,6 @@ export const permissions = {
     requesterName: 'Enter your name.',
     boundary: 'Draw the boundary.',
     validFrom: 'Choose the first day.',
-    validTo: 'Choose the last day.',
   },
   problems: {
     beforeStart: 'This is before the first day.',
@@ -84,13 +87,20 @@ export const permissions = {
     tooManyVertices: 'The outline has too many points. Draw a simpler one.',
     tooSmall: 'That’s too small to search. Zoom out and draw the whole site.',
     tooLarge: 'That’s too large for one permission. Zoom in and draw one site.',
+    overlapping: 'Two fields cover the same ground. Move or clear one.',
+    unfinished: 'It needs three corners. Finish it, or clear its points.',
+    inOtherField: 'Field {{fieldNumber}}: {{problem}}',
   },
   boundary: {
     label: 'Boundary',
     draw: 'Draw the boundary',
-    drawHint: 'Tap its corners on the map',
+    drawHint: 'Tap the corners of one field or several',
     edit: 'Edit boundary',
     confirm: 'Use this boundary',
+    addField: 'Add field',
+    fields: 'Fields',
+    field: 'Field {{fieldNumber}}',
+    fieldCount: '{{count}} fields',
     map: 'Map of the boundary',
     discardMessage: 'What you drew hasn’t been saved.',
   },
@@ -99,14 +109,37 @@ export const permissions = {
     requester: 'Detectorist',
     dates: 'Dates',
     dateRange: '{{validFrom}} – {{validTo}}',
+    openRange: 'From {{validFrom}}, until further notice',
     area: 'Area and location',
     send: 'Send request',
     sendLink: 'Send the link',
     sendAgain: 'Send the link again',
     finish: 'Finish request',
     copy: 'Copy into a new request',
+    askToSign: 'Ask for a signed permission',
     copied: 'Copied into a new draft',
     unsent: 'The landowner can’t answer until you send them the link.',
+  },
+  agreement: {
+    add: 'I already have permission',
+    newTitle: 'Record a permission',
+    editTitle: 'Edit permission',
+    type: 'How it was given',
+    typeHint: 'Your own record. Nothing is sent to the landowner.',
+    photos: 'Photos of the paper',
+    save: 'Save permission',
+    saved: 'Permission saved',
+    saveFailed: 'Couldn’t save this permission. What you entered is still here.',
+    ownRecord: 'Your own record',
+    verbal: 'Agreed in person',
+    paper: 'Agreed on paper',
+    unsigned: 'The landowner hasn’t signed this in Furrow.',
+  },
+  replace: {
+    title: 'Edit this request?',
+    message:
+      'Its link closes once you’re online, so the landowner can’t sign the old terms. You get a new draft to change and send.',
+    confirm: 'Close link and edit',
   },
   response: {
     granted: 'Approved and signed by',
@@ -118,7 +151,7 @@ export const permissions = {
     confirm: 'Revoke',
     title: 'Revoke this permission?',
     message:
-      'It stays in your list but is no longer valid, and its link closes once you’re online. This can’t be undone.',
+      'It stays in your list but is no longer valid, and any link to it closes once you’re online. This can’t be undone.',
     done: 'Permission revoked',
   },
   delete: {
@@ -126,7 +159,7 @@ export const permissions = {
     confirm: 'Delete',
     title: 'Delete this permission?',
     message:
-      'Its boundary, its link and any signed answer are deleted for good. Your hunts there stay.',
+      'Its boundary and any photos, link or signed answer are deleted for good. Your hunts there stay.',
     done: 'Permission deleted',
   },
   answers: {
@@ -145,7 +178,11 @@ export const permissions = {
       revoked: 'Permission was revoked',
       declined: 'Permission was declined',
       notStarted: 'Permission hasn’t started',
+      unanswered: 'Not answered yet',
     },
+    liveWarning:
+      'This hunt has reached {{siteName}}. Check with {{ownerName}} before you search there.',
+    dismiss: 'Got it',
     warning: 'You’re inside {{siteName}}. Check with {{ownerName}} before you search.',
   },
 } as const;

@@ -76,6 +76,40 @@ describe('a request', () => {
     );
   });
 
+  test('is replaced by a draft on both phones, and its link closes', async () => {
+    const { phone, service, id, shareUrl } = await createRequest();
+
+    const draft = await service.replaceRequest(id);
+    await syncPhones(phone);
+
+    const otherPhone = await signInPhone(phone.email);
+    expect((await fetch(shareUrl)).status).toBe(410);
+    expect(getPermission(otherPhone, id).status).toBe('revoked');
+    expect(getPermission(otherPhone, draft.id)).toMatchObject({
+      status: 'draft',
+      siteName: 'Long Meadow',
+    });
+  });
+
+  test('passes its site to the draft that replaces it', async () => {
+    const { phone, service, id } = await createRequest();
+    const { siteService } = phone.account;
+    const site = await siteService.findOrCreateSite('Long Meadow');
+    await siteService.linkPermission(site.id, getPermission(phone, id), null);
+
+    const draft = await service.replaceRequest(id);
+
+    expect(siteService.getSite(site.id).permissionId).toBe(draft.id);
+  });
+
+  test('is not replaced once it is approved', async () => {
+    const { phone, service, id, approveRequest } = await createRequest();
+    await approveRequest();
+    await syncPhones(phone);
+
+    await expect(service.replaceRequest(id)).rejects.toThrow('status is granted');
+  });
+
   test('can be repeated after its response was lost', async () => {
     const { phone, service, id } = await createDraft(await signInPhone());
     phone.adapters.apiClient.afterResponse = dropConnections('/permissions');

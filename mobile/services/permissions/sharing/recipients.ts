@@ -28,14 +28,14 @@ export function getLandownerRecipient({ ownerName, ownerContact }: Permission): 
   return { name: ownerName, target: parseShareTarget(ownerContact) ?? { channel: 'other' } };
 }
 
-/** Returns one permission for each landowner who has approved one, `linkedPermissionId` first. */
+/** Returns one permission for each landowner who has given one, `linkedPermissionId` first. */
 export function listLandownerPermissions(
   permissions: readonly Permission[],
   linkedPermissionId: string | null,
 ): Permission[] {
   const candidates = [
     ...permissions.filter(({ id }) => id === linkedPermissionId),
-    ...sortNewestFirst(permissions).filter(({ answer }) => answer === 'granted'),
+    ...sortNewestFirst(permissions).filter(({ agreementType }) => agreementType !== null),
   ];
   const permissionsByLandowner = new Map<string, Permission>();
   for (const permission of candidates) {

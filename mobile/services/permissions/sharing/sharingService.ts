@@ -1,39 +1,41 @@
 import { formatTimestamp, type Permission } from '@furrow/core';
-import type { StoreApi } from 'zustand/vanilla';
 
 import type { ShareMessage, ShareResult } from '../../../adapters/shareSheet/shareSheet';
 import { buildRequestMessage } from '../../../utils/permissions/shareMessages';
 import type { AccountContext } from '../../accountContext';
-import { openAccountState } from '../../storage/storedState';
 import type { PermissionService } from '../permissionService';
+
+export interface RecipientChoice {
+  /** A permission's id. Null selects the typed `contact`. */
+  selectedId: string | null;
+  contact: string;
+}
 
 /** Call its methods only after the user has confirmed the recipient and the message. */
 export interface SharingService {
-  /** The ids of the permissions whose link this phone requested but has not shared. */
-  store: StoreApi<string[]>;
+  /** Keeps a summary's recipient after its sheet has closed, until the app exits. */
+  recipientChoicesByHuntId: Map<string, RecipientChoice>;
   /** Requests the link, which freezes a draft, and opens the composer. Needs a connection. */
   sendPermissionLink(permission: Permission, onComposerOpen?: () => void): Promise<ShareResult>;
   /** Sets `summarySharedAt` unless the composer reports a dismissal. */
   sendHuntSummary(huntId: string, message: ShareMessage): Promise<ShareResult>;
 }
 
-export async function openSharingService(
+export function createSharingService(
   context: AccountContext,
   permissionService: PermissionService,
-): Promise<SharingService> {
+): SharingService {
   const { adapters, errorLog, repository } = context;
   const { clock, shareSheet } = adapters;
-  const { store, updateState } = await openAccountState(context, 'unsentLinkIds');
 
-  async function setIsLinkUnsent(permissionId: string, isUnsent: boolean): Promise<void> {
-    await updateState((unsentIds) => {
-      const otherIds = unsentIds.filter((id) => id !== permissionId);
-      return isUnsent ? [...otherIds, permissionId] : otherIds;
-    }).catch((error: unknown) => errorLog.logError('storeUnsentLinkIds', error));
+  async function setIsLinkUnsent(permissionId: string, isLinkUnsent: boolean): Promise<void> {
+    await repository
+      .updateRecord('permission', permissionId, { isLinkUnsent })
+      .catch((error: unknown) => errorLog.logError('setIsLinkUnsent', error));
   }
 
   return {
-    store,
+    recipientChoicesByHuntId: new Map(),
 
     async sendPermissionLink(permission, onComposerOpen) {
       // Stored first, because the response can be lost or the app killed before the composer opens.

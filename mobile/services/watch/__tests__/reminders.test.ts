@@ -50,6 +50,7 @@ describe('a hunt from the watch', () => {
   test.each([
     ['permissionExpired', { validFrom: '2026-01-01', validTo: '2026-12-31' }],
     ['permissionNotStarted', { validFrom: '2027-02-01', validTo: null }],
+    ['permissionUnanswered', { status: 'requested', answer: null, agreementType: null }],
     ['permissionRevoked', { status: 'revoked' }],
     ['permissionDeclined', { status: 'declined', answer: 'declined', agreementType: null }],
   ])('warns of %s on the wrist', async (type, overrides) => {
@@ -58,6 +59,16 @@ describe('a hunt from the watch', () => {
     await startInField(devices);
 
     expect(await getWatchReminder(devices)).toMatchObject({ type });
+  });
+
+  test('warns when it starts at the gate and enters a revoked boundary', async () => {
+    const { devices } = await createDevicesWithPermission({ status: 'revoked' });
+    devices.watch.locationProvider.emitFix(buildFix(devices, { northM: -58 }));
+    await runOnWatch(devices, 'startHunt');
+
+    await walkWithWatch(devices, { northM: -58, distanceM: 70 });
+
+    expect(await getWatchReminder(devices)).toMatchObject({ type: 'permissionRevoked' });
   });
 
   test('warns when its permission is revoked during the hunt', async () => {

@@ -33,8 +33,15 @@ async function locateHunt(account: Account, hunt: Hunt, { position }: HuntReport
       { type: 'update', entity: 'hunt', id: hunt.id, changes },
     ]);
   }
-  const warningPermissionId = check.warning?.permission.id ?? null;
-  await huntMergeLog.updateState(hunt.id, { isLocated: true, warningPermissionId });
+  await huntMergeLog.updateState(hunt.id, { isLocated: true });
+}
+
+async function checkPermissions(account: Account, hunt: Hunt, report: HuntReport): Promise<void> {
+  const positions = [report.position, ...report.entries.filter(isFixEntry)];
+  account.permissionMonitor.checkPositions(
+    hunt.id,
+    positions.filter((position) => position !== null),
+  );
 }
 
 function isWithinHunt(hunt: Hunt, { recordedAtMs }: TrackEntry): boolean {
@@ -80,6 +87,7 @@ const MERGE_STEPS = [
   addEntries,
   addLaterFixes,
   applyEnds,
+  checkPermissions,
 ];
 
 /** Durable when it resolves, and idempotent. A report about a deleted hunt changes nothing. */

@@ -1,21 +1,15 @@
-import {
-  getPermissionStatus,
-  isPermissionValid,
-  type Hunt,
-  type PermissionStatus,
-  type PhoneReminder,
-} from '@furrow/core';
+import type { Hunt, PermissionWarning, PhoneReminder } from '@furrow/core';
 
 import type { RecordingState } from '../../../store/recordingStore';
 import type { Account } from '../../openAccount';
 import { getLiveHunt, getStatusChangedAtMs } from '../hunts/localHunts';
 
-/** For a permission that is not valid. One that is `granted` has a later `validFrom`. */
-const PERMISSION_REMINDER_TYPES: Partial<Record<PermissionStatus, PhoneReminder['type']>> = {
+const PERMISSION_REMINDER_TYPES: Record<PermissionWarning['reason'], PhoneReminder['type']> = {
   expired: 'permissionExpired',
   revoked: 'permissionRevoked',
   declined: 'permissionDeclined',
-  granted: 'permissionNotStarted',
+  notStarted: 'permissionNotStarted',
+  unanswered: 'permissionUnanswered',
 };
 
 /** `occasion` must stay the same while the cause lasts, because the watch vibrates per `id`. */
@@ -48,21 +42,20 @@ function getRecordingReminder(recording: RecordingState): PhoneReminder | null {
   }
 }
 
-function getPermissionReminder(account: Account, hunt: Hunt, nowMs: number): PhoneReminder | null {
-  const permissionId =
-    hunt.permissionId ?? account.huntMergeLog.getState(hunt.id).warningPermissionId;
-  const permission = permissionId && account.stores.permission.getState().getById(permissionId);
-  if (!permission || isPermissionValid(permission, nowMs)) return null;
-
-  const type = PERMISSION_REMINDER_TYPES[getPermissionStatus(permission, nowMs)];
-  return type ? buildReminder(type, hunt.id) : null;
+function getPermissionReminder({ permissionMonitor }: Account, hunt: Hunt): PhoneReminder | null {
+  const { warning } = permissionMonitor.store.getState();
+  if (!warning) return null;
+  return buildReminder(
+    PERMISSION_REMINDER_TYPES[warning.reason],
+    `${hunt.id}/${warning.permission.id}`,
+  );
 }
 
-export function buildReminders(account: Account, nowMs: number): PhoneReminder[] {
+export function buildReminders(account: Account): PhoneReminder[] {
   const hunt = getLiveHunt(account);
   if (!hunt) return [];
   return [
-    getPermissionReminder(account, hunt, nowMs),
+    getPermissionReminder(account, hunt),
     getRecordingReminder(account.recordingService.store.getState()),
   ].filter((reminder) => reminder !== null);
 }

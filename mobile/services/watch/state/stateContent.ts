@@ -60,19 +60,20 @@ export function buildStateContent(
     nextFindNumber: account?.findNumberCounter.store.getState().nextFindNumber ?? null,
     recentItems: account ? buildRecentItems(account, nowMs) : [],
     openFlags: account ? buildOpenFlags(account) : [],
-    reminders: account ? buildReminders(account, nowMs) : [],
+    reminders: account ? buildReminders(account) : [],
   };
 }
 
 /** Calls `listener` when the result of `buildStateContent` may have changed, other than by a fix. */
 export function subscribeToStateChanges(
-  { closeSignal, findNumberCounter, recordingService, stores }: Account,
+  { closeSignal, findNumberCounter, permissionMonitor, recordingService, stores }: Account,
   listener: () => void,
 ): void {
   const { find, flag, hunt, permission, preferences } = stores;
   const unsubscribeFunctions = [
     ...[find, flag, hunt, permission, preferences].map((store) => store.subscribe(listener)),
     findNumberCounter.store.subscribe(listener),
+    permissionMonitor.store.subscribe(listener),
     recordingService.store.subscribe(({ reminder, status }, previous) => {
       if (status !== previous.status || reminder !== previous.reminder) listener();
     }),

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { insertHunt } from '../../../../test-utils/buildFinishedHunt';
 import { createTestApp } from '../../../../test-utils/createTestApp';
@@ -59,6 +59,34 @@ test('closes the summary dialog although the share sheet never reports a result'
   await pressButton('Cancel');
 
   expect(screen.queryByText('Send this summary?')).toBeNull();
+});
+
+describe('a typed address', () => {
+  async function previewSummary() {
+    const app = await createTestApp();
+    app.adapters.shareSheet.result = 'dismissed';
+    await renderApp(app, `/hunt/${(await insertHunt(app)).id}/summary`);
+    await pressButton('Share with landowner');
+    fireEvent.changeText(screen.getByLabelText('Email or mobile'), 'hill-farm@example.com');
+    await pressButton('Preview message');
+  }
+
+  test('is kept when the confirm dialog is canceled', async () => {
+    await previewSummary();
+
+    await pressButton('Cancel');
+
+    expect(screen.getByDisplayValue('hill-farm@example.com')).toBeOnTheScreen();
+  });
+
+  test('is kept when the composer is canceled', async () => {
+    await previewSummary();
+    await pressButton('Send by email');
+
+    await pressButton('Share with landowner');
+
+    expect(screen.getByDisplayValue('hill-farm@example.com')).toBeOnTheScreen();
+  });
 });
 
 test('keeps a dialog that opened while the link was loading', async () => {

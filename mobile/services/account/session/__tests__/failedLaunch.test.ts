@@ -21,7 +21,7 @@ async function launchAtSecondAttempt(phone) {
   const getItem = vi
     .spyOn(keyValueStore, 'getItem')
     .mockImplementation(async (key) =>
-      key.endsWith('unsentLinkIds')
+      key.endsWith('announcedAnswerIds')
         ? throwStorageError()
         : (keyValueStore.valuesByKey.get(key) ?? null),
     );

@@ -24,9 +24,9 @@ describe('parseShareTarget', () => {
 
 describe('listLandownerPermissions', () => {
   const permissions = [
-    { ...buildPermissionPayload({ answer: 'granted' }), id: 'manor' },
-    { ...buildPermissionPayload({ answer: 'granted' }), id: 'manor-renewal' },
-    { ...buildPermissionPayload({ answer: 'granted', ownerName: 'Mill Farm' }), id: 'mill' },
+    { ...buildPermissionPayload({ agreementType: 'signed' }), id: 'manor' },
+    { ...buildPermissionPayload({ agreementType: 'signed' }), id: 'manor-renewal' },
+    { ...buildPermissionPayload({ agreementType: 'signed', ownerName: 'Mill Farm' }), id: 'mill' },
     { ...buildPermissionPayload({ answer: 'declined', ownerName: 'Hill Farm' }), id: 'hill' },
   ];
 

@@ -4,7 +4,12 @@ import { buildFindInput } from '../../../../test-utils/buildFindInput';
 import { buildFinishedHunt, insertHunt } from '../../../../test-utils/buildFinishedHunt';
 import { createTestApp, TEST_START_MS } from '../../../../test-utils/createTestApp';
 import { insertPermission } from '../../../../test-utils/insertPermission';
-import { disconnectPhone, restartPhone, setUpSyncServer } from '../../../../test-utils/syncedApps';
+import {
+  disconnectPhone,
+  restartPhone,
+  setUpSyncServer,
+  syncPhones,
+} from '../../../../test-utils/syncedApps';
 import { createMeasureFormatters } from '../../../../utils/measureFormatters';
 import { listPermissionEntries } from '../../../../utils/permissions/permissionList';
 import { buildSummaryMessage } from '../../../../utils/permissions/shareMessages';
@@ -12,12 +17,7 @@ import { buildSummaryMessage } from '../../../../utils/permissions/shareMessages
 const { signInPhone } = await setUpSyncServer();
 
 function getEntry({ account }) {
-  const unsentLinkIds = account.sharingService.store.getState();
-  return listPermissionEntries(
-    account.stores.permission.getState().getAll(),
-    TEST_START_MS,
-    unsentLinkIds,
-  )[0];
+  return listPermissionEntries(account.stores.permission.getState().getAll(), TEST_START_MS)[0];
 }
 
 async function createPhoneWithDraft() {
@@ -65,6 +65,22 @@ describe('a permission link', () => {
     expect(getEntry(phone).state).toBe('requested');
   });
 
+  test.each([
+    ['dismissed', 'unsent'],
+    ['shared', 'requested'],
+  ])('that is %s is %s on both phones', async (composerResult, expectedState) => {
+    const phone = await createPhoneWithDraft();
+    const otherPhone = await signInPhone(phone.email);
+
+    await sendLink(phone, composerResult);
+    await syncPhones(phone, otherPhone);
+
+    expect([getEntry(phone).state, getEntry(otherPhone).state]).toEqual([
+      expectedState,
+      expectedState,
+    ]);
+  });
+
   test('leaves a draft when the phone is offline', async () => {
     const phone = await createPhoneWithDraft();
     await disconnectPhone(phone);
@@ -95,6 +111,37 @@ describe('a hunt summary', () => {
     expect(account.repository.getRecord('hunt', hunt.id).summarySharedAt).toBe(expectedTime);
   });
 
+  test.each([
+    ['Finds: none', [], null],
+    [
+      'Finds: 1 piece of jewelry and 1 other find',
+      [{ category: 'jewelry' }, { category: 'other' }],
+      null,
+    ],
+    [
+      'Finds: 6 coins, 1 button and 1 token',
+      [{ quantity: 6 }, { category: 'button' }, { category: 'token' }],
+      null,
+    ],
+    [
+      'Trash removed: 2 pieces, weighing at least 1.5 kg',
+      [{ category: 'trash', weightKg: 1.5 }, { category: 'trash' }],
+      null,
+    ],
+    ['Trash removed: 2.5 kg', [], 2.5],
+  ])('says "%s"', (expectedLine, findOverrides, trashKg) => {
+    const finds = findOverrides.map((overrides) => buildFindInput(overrides));
+
+    const { body } = buildSummaryMessage(
+      buildFinishedHunt({ trashKg }),
+      finds,
+      recipient,
+      formatters,
+    );
+
+    expect(body.split('\n')).toContain(expectedLine);
+  });
+
   test('holds the totals, and no title, note or position', () => {
     const finds = [
       buildFindInput({ category: 'coin', title: 'Stater', notes: 'By the oak' }),
@@ -111,8 +158,8 @@ describe('a hunt summary', () => {
       'Time on site: 1h 00m',
       'Distance walked: 900 m',
       'Area searched: 1,500 m²',
-      'Finds: 2 coins, 1 relic',
-      'Trash removed: 1 item (1.5 kg weighed)',
+      'Finds: 2 coins and 1 relic',
+      'Trash removed: 1 piece, weighing 1.5 kg',
       'Thank you for having me.',
     ]);
   });

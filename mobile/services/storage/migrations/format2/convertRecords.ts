@@ -71,6 +71,7 @@ function getAddedFields(stored: Format1StoredRecord): object {
     case 'permission':
       return {
         agreementType: payload.answer === 'granted' ? 'signed' : null,
+        isLinkUnsent: false,
         photoKeys: [],
         removedPhotoKeys: [],
       };

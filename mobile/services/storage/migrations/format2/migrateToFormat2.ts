@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { ServiceAdapters } from '../../../../adapters/adapters';
 import type { Clock } from '../../../../adapters/clock/clock';
 import { convertRecords } from './convertRecords';
+import { convertUnsentLinks } from './convertUnsentLinks';
 import { convertWatchItems } from './convertWatchItems';
 import type { AccountValues } from './format1Storage';
 
@@ -19,6 +20,7 @@ function convertDrafts(values: AccountValues): void {
 function convertAccount(userId: string, values: AccountValues, clock: Clock): void {
   const unplacedIds = convertWatchItems(values, clock);
   convertRecords(userId, values, unplacedIds);
+  convertUnsentLinks(values);
   convertDrafts(values);
   const ratingPrompt = values.get('reviewPrompt');
   if (ratingPrompt) values.set('ratingPrompt', ratingPrompt);
