@@ -2,6 +2,7 @@ import { pressButton } from './support/findSteps';
 import { expect, test } from './support/fixtures';
 import { recordFinishedHunt } from './support/huntRecords';
 import {
+  drawTwoFields,
   fillRequest,
   openCompleteDraft,
   sendAndAnswer,
@@ -134,4 +135,14 @@ test('dragging a corner across the opposite edge explains the crossing', async (
   await page.mouse.up();
 
   await expect(phone.getByText('The outline crosses itself')).toBeVisible();
+});
+
+test('a second field is added to the boundary', async ({ page, preview, phone }) => {
+  await preview.startAs('new', { route: '/permissions/new' });
+  await pressButton(phone, 'Draw the boundary');
+
+  await drawTwoFields(page, phone);
+  await pressButton(phone, 'Use this boundary');
+
+  await expect(phone.getByText(/^2 fields · /)).toBeVisible();
 });

@@ -1,7 +1,6 @@
 import { readPort } from '@furrow/dev/scripts/readPort';
+import { findChromiumPath } from '@furrow/dev/server/findChromiumPath';
 import { defineConfig } from '@playwright/test';
-
-import { findChromiumPath } from './support/findChromiumPath';
 
 /** The address of a running `npm run dev`. Without it, the preview is built and served. */
 const runningPreviewUrl = process.env.PREVIEW_URL;

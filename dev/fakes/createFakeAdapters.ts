@@ -16,6 +16,7 @@ import { FakeLegacyStore } from './FakeLegacyStore';
 import { FakeLocationProvider } from './FakeLocationProvider';
 import { FakeNotifier } from './FakeNotifier';
 import { FakeOfflinePacks } from './FakeOfflinePacks';
+import { FakePdfPrinter } from './FakePdfPrinter';
 import { FakePhotoEncoder } from './FakePhotoEncoder';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePush } from './FakePush';
@@ -87,6 +88,7 @@ export function createFakeAdapters(
     locationProvider: new FakeLocationProvider(),
     notifier: new FakeNotifier(clock),
     offlinePacks: new FakeOfflinePacks({ clock, connectivity, keyValueStore }),
+    pdfPrinter: new FakePdfPrinter(fileStore),
     photoEncoder: new FakePhotoEncoder(fileStore),
     photoPicker: new FakePhotoPicker(),
     push: new FakePush(),

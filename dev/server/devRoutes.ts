@@ -3,7 +3,7 @@ import { ApiError } from '@furrow/server/http/apiError';
 import { handleError } from '@furrow/server/http/errorHandlers';
 import { parseInput, readJsonBody } from '@furrow/server/http/parseInput';
 import { createRequestLogger } from '@furrow/server/logging/logger';
-import { Router } from 'express';
+import { Router, text } from 'express';
 
 import { drawSampleOldMap } from '../sampleData/sampleOldMap';
 import {
@@ -15,6 +15,7 @@ import {
 import type { FakeAppleIssuer } from './FakeAppleIssuer';
 import type { FakeGoogleIssuer } from './FakeGoogleIssuer';
 import type { MailInbox } from './mailInbox';
+import { printPdf } from './printPdf';
 import { createSampleSeeder } from './sampleSeeder';
 import { setProState } from './setProState';
 import type { FakeAppStore } from './stores/FakeAppStore';
@@ -53,6 +54,10 @@ export function createDevRoutes(
 
   router.get(SAMPLE_OLD_MAP_PATH, async (_request, response) => {
     response.attachment('Tithe map 1841.jpg').send(await drawSampleOldMap());
+  });
+
+  router.post('/pdf', text({ limit: '100mb' }), async (request, response) => {
+    response.type('pdf').send(await printPdf(String(request.body)));
   });
 
   router.get('/mail', (request, response) => {

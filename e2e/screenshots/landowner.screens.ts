@@ -3,6 +3,7 @@ import { buildSamplePermissions } from '@furrow/dev/sampleData/samplePermissions
 import { SERVER_ADDRESS_PATH } from '@furrow/dev/server/devApi';
 import type { Page } from '@playwright/test';
 
+import { buildFields } from '../../core/permissions/__tests__/permissionFixtures';
 import { test } from '../support/fixtures';
 
 const LONG_NAME =
@@ -81,4 +82,9 @@ documentTest('landowner page on paper', { tag: '@desktop' }, async ({ page, capt
   await page.setViewportSize({ width: 720, height: 1020 });
   await page.emulateMedia({ media: 'print' });
   await captureScreen('printed');
+});
+
+documentTest('landowner page with several fields', async ({ page, captureScreen }) => {
+  await openRequest(page, { boundary: buildFields([0, 130]), validTo: null });
+  await captureScreen('several-fields');
 });

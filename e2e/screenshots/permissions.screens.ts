@@ -29,6 +29,9 @@ test('permission list and detail', async ({ preview, phone, captureScreen }) => 
   await preview.openRoute('/');
   await pressButton(phone, 'Start hunt');
   await captureScreen('permission-start-warning');
+  await pressButton(phone, 'Start recording');
+  await phone.getByRole('button', { name: 'Got it' }).waitFor();
+  await captureScreen('permission-live-warning');
 });
 
 test('new request', async ({ page, preview, phone, captureScreen }) => {

@@ -24,6 +24,17 @@ export async function tapCorners(
   }
 }
 
+export async function drawTwoFields(page: Page, phone: FrameLocator): Promise<void> {
+  const westCorners = FIELD_CORNERS.map(({ x, y }) => ({ x: x / 2, y: y * 0.7 }));
+  await tapCorners(page, phone, westCorners);
+  await pressButton(phone, 'Add field');
+  await tapCorners(
+    page,
+    phone,
+    westCorners.map(({ x, y }) => ({ x: x + 0.45, y })),
+  );
+}
+
 /** Completes New request for Home Close, which belongs to Hill Farm. */
 export async function fillRequest(page: Page, phone: FrameLocator): Promise<void> {
   await phone.getByRole('textbox', { name: 'Site name' }).fill('Home Close');

@@ -15,6 +15,8 @@ import type { LocationProvider } from './location/locationProvider';
 import type { MapView } from './map/mapView';
 import type { Notifier } from './notifier/notifier';
 import type { OfflinePacks } from './offlinePacks/offlinePacks';
+import type { DocumentView } from './pdf/documentView';
+import type { PdfPrinter } from './pdf/pdfPrinter';
 import type { PhotoEncoder } from './photos/photoEncoder';
 import type { PhotoPicker } from './photos/photoPicker';
 import type { Push } from './push/push';
@@ -39,6 +41,7 @@ export interface ServiceAdapters {
   locationProvider: LocationProvider;
   notifier: Notifier;
   offlinePacks: OfflinePacks;
+  pdfPrinter: PdfPrinter;
   photoEncoder: PhotoEncoder;
   photoPicker: PhotoPicker;
   push: Push;
@@ -53,6 +56,7 @@ export interface Adapters extends ServiceAdapters {
   AppleButton: AppleButton;
   CameraView: CameraView;
   DatePicker: DatePicker;
+  DocumentView: DocumentView;
   MapView: MapView;
   portalUrl: string;
   /** Times what the user must be able to read, such as a toast. */

@@ -21,6 +21,8 @@ import { expoLocationProvider } from './location/native/expoLocationProvider';
 import { createMapboxMapView } from './map/native/createMapboxMapView';
 import { expoNotifier } from './notifier/native/expoNotifier';
 import { createMapboxOfflinePacks } from './offlinePacks/native/createMapboxOfflinePacks';
+import { expoPdfPrinter } from './pdf/native/expoPdfPrinter';
+import { WebDocumentView } from './pdf/native/WebDocumentView';
 import { expoPhotoEncoder } from './photos/native/expoPhotoEncoder';
 import { expoPhotoPicker } from './photos/native/expoPhotoPicker';
 import { createWebSocketPush } from './push/createWebSocketPush';
@@ -54,6 +56,7 @@ export function createNativeAdapters(): Adapters {
     locationProvider: expoLocationProvider,
     notifier: expoNotifier,
     offlinePacks: createMapboxOfflinePacks(mapboxAccessToken),
+    pdfPrinter: expoPdfPrinter,
     photoEncoder: expoPhotoEncoder,
     photoPicker: expoPhotoPicker,
     push: createWebSocketPush({
@@ -68,6 +71,7 @@ export function createNativeAdapters(): Adapters {
     AppleButton: ExpoAppleButton,
     CameraView: ExpoCameraView,
     DatePicker: NativeDatePicker,
+    DocumentView: WebDocumentView,
     MapView: createMapboxMapView(mapboxAccessToken, expoConnectivity),
     portalUrl: `${apiUrl}${PORTAL_PATH}`,
     uiClock: systemClock,

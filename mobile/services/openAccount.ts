@@ -33,6 +33,7 @@ import { openMapSettingsService, type MapSettingsService } from './map/mapSettin
 import { createPhotoService, type PhotoService } from './media/photoService';
 import { openOfflineAreaService, type OfflineAreaService } from './offline/offlineAreaService';
 import { openOverlayService, type OverlayService } from './overlays/overlayService';
+import { createPdfService, type PdfService } from './pdf/pdfService';
 import { createPermissionMonitor, type PermissionMonitor } from './permissions/permissionMonitor';
 import { openPermissionService, type PermissionService } from './permissions/permissionService';
 import { createSharingService, type SharingService } from './permissions/sharing/sharingService';
@@ -68,6 +69,7 @@ export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'loca
   mapSettingsService: MapSettingsService;
   offlineAreaService: OfflineAreaService;
   overlayService: OverlayService;
+  pdfService: PdfService;
   permissionMonitor: PermissionMonitor;
   permissionService: PermissionService;
   photoService: PhotoService;
@@ -163,6 +165,7 @@ async function openAccountServices(
     mapSettingsService: await openMapSettingsService(context),
     offlineAreaService: await openOfflineAreaService(context),
     overlayService: await openOverlayService(context, syncService),
+    pdfService: createPdfService(context, syncService),
     permissionMonitor: createPermissionMonitor(context, recordingService.store),
     permissionService,
     photoService,

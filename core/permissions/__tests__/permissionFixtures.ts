@@ -46,7 +46,6 @@ export function buildPermissionPayload(
     validTo: '2099-09-30',
     conditions: 'Fill every hole.',
     timeZone: 'Europe/London',
-    status: 'draft',
     ...PERMISSION_DEFAULTS,
     createdAt: '2027-01-01T10:00:00.000Z',
     ...overrides,

@@ -14,9 +14,11 @@ import { browserFilePicker } from './browserFilePicker';
 import { canvasPhotoEncoder, fileInputPhotoPicker } from './browserPhotos';
 import { createNetworkAdapters } from './createNetworkAdapters';
 import { DrawnCameraView } from './DrawnCameraView';
+import { FrameDocumentView } from './FrameDocumentView';
 import { createPreviewCameraPermission } from './previewCameraPermission';
 import { PreviewDevice } from './PreviewDevice';
 import { PreviewLocationProvider } from './PreviewLocationProvider';
+import { createPreviewPdfPrinter } from './previewPdfPrinter';
 
 interface PreviewAdapters extends Adapters {
   device: PreviewDevice;
@@ -84,6 +86,7 @@ export function createPreviewAdapters(host: PreviewHost, exitSignal: AbortSignal
     filePicker: browserFilePicker,
     locationProvider: new PreviewLocationProvider(host, exitSignal),
     notifier: host.notifier,
+    pdfPrinter: createPreviewPdfPrinter(host.devServer.url),
     photoEncoder: canvasPhotoEncoder,
     photoPicker: fileInputPhotoPicker,
     shareSheet: host.shareSheet,
@@ -92,6 +95,7 @@ export function createPreviewAdapters(host: PreviewHost, exitSignal: AbortSignal
     AppleButton: FakeAppleButton,
     CameraView: DrawnCameraView,
     DatePicker: FakeDatePicker,
+    DocumentView: FrameDocumentView,
     MapView: MapLibreMapView,
     portalUrl: `${host.devServer.url}${PORTAL_PATH}`,
     uiClock: createPreviewUiClock(host, exitSignal),

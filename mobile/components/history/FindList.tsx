@@ -7,6 +7,7 @@ import { useFindRows } from '../../hooks/history/useHistoryLists';
 import type { FindLayout } from '../../services/history/historySettingsService';
 import type { FindFilter, FindListRow } from '../../utils/history/findRows';
 import { FindTile } from '../finds/FindTile';
+import { FindRecordsRow } from '../pdf/FindRecordsRow';
 import { FirstPullGate } from '../sync/FirstPullGate';
 import { SyncRefreshControl } from '../sync/SyncRefreshControl';
 import { WatchTaskCards } from '../watch/triage/WatchTaskCards';
@@ -77,6 +78,13 @@ export const FindList = memo(function FindList({
         initialNumToRender={VISIBLE_ROW_COUNTS[layout]}
         renderItem={renderRow}
         ListHeaderComponent={query || filter ? null : <WatchTaskCards className="pt-2" />}
+        ListFooterComponent={
+          filter === 'toReport' && !query && rows.length > 0 ? (
+            <View className="pt-3">
+              <FindRecordsRow />
+            </View>
+          ) : null
+        }
         refreshControl={<SyncRefreshControl />}
         ListEmptyComponent={
           hasFinds ? (

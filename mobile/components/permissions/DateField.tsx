@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 interface DateFieldProps {
   label: string;
   date: string | null;
-  error: string | undefined;
+  error?: string;
   isOpen: boolean;
   onPress: () => void;
 }

@@ -3,19 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PermissionActions } from '../../hooks/permissions/usePermissionActions';
-import type { DisplayStatus } from '../../utils/permissions/permissionList';
+import type { PermissionEntry } from '../../utils/permissions/permissionList';
 import { SettingsRow } from '../ui/SettingsRow';
 
 interface PermissionActionRowsProps {
-  status: DisplayStatus;
+  entry: PermissionEntry;
   actions: PermissionActions;
 }
 
-export function PermissionActionRows({ status, actions }: PermissionActionRowsProps): ReactElement {
+export function PermissionActionRows({
+  entry: { permission, status },
+  actions,
+}: PermissionActionRowsProps): ReactElement {
   const { t } = useTranslation();
   const isUnsigned = status === 'verbal' || status === 'paper';
   return (
     <View className="gap-2 pt-3">
+      {permission.agreementType && (
+        <SettingsRow
+          icon="share-outline"
+          label={t('pdf.permission.action')}
+          onPress={actions.openPdf}
+        />
+      )}
       {(isUnsigned || status === 'granted' || status === 'requested') && (
         <>
           <SettingsRow

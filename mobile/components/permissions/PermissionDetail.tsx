@@ -70,7 +70,7 @@ export function PermissionDetail({ entry }: { entry: PermissionEntry }): ReactEl
         <SignedResponse entry={entry} />
         <AgreementRecord entry={entry} />
         <TermsList permission={permission} />
-        <PermissionActionRows status={status} actions={actions} />
+        <PermissionActionRows entry={entry} actions={actions} />
       </ScrollScreen>
       {dialog?.type === 'send' && (
         <SendLinkDialog permission={permission} shareUrl={dialog.shareUrl} onClose={closeDialog} />

@@ -19,6 +19,7 @@ export interface PermissionActions {
   /** Loads the existing link, so that the confirm dialog can show it. */
   reviewLink: () => void;
   openForm: () => void;
+  openPdf: () => void;
   replaceRequest: () => void;
   copyPermission: () => void;
 }
@@ -52,6 +53,7 @@ export function usePermissionActions(permissionId: string): PermissionActions {
     reviewLink,
     copyPermission,
     replaceRequest,
+    openPdf: () => router.navigate(`/pdf/permission?permissionId=${permissionId}`),
     openForm: () => router.navigate(`/permissions/${permissionId}/edit`),
   };
 }

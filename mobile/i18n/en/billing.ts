@@ -32,7 +32,7 @@ export const billing = {
     grid: { title: 'Grid and measuring', hint: 'Work a field square by square' },
     offline: { title: 'Offline maps', hint: 'Up to five areas, kept on your phone' },
     overlays: { title: 'Old map overlays', hint: 'Lay the past over the live map' },
-    compliance: { title: 'Reporting checks', hint: 'A note when a find may need reporting' },
+    compliance: { title: 'Reporting checks', hint: 'Treasure checks, and find records as PDFs' },
     export: { title: 'Export everything', hint: 'Spreadsheet, GPX trails and photos' },
   },
   alwaysFree:

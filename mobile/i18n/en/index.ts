@@ -16,6 +16,7 @@ import { more } from './more';
 import { navigation } from './navigation';
 import { offline } from './offline';
 import { overlays } from './overlays';
+import { pdf } from './pdf';
 import { permissions } from './permissions';
 import { progress } from './progress';
 import { sites } from './sites';
@@ -43,6 +44,7 @@ export const en = {
   navigation,
   offline,
   overlays,
+  pdf,
   permissions,
   progress,
   sites,

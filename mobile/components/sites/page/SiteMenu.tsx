@@ -1,4 +1,5 @@
 import type { Site } from '@furrow/core';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +8,7 @@ import { useSiteActions } from '../../../hooks/sites/useSiteActions';
 import { useRecentSites } from '../../../hooks/sites/useSites';
 import { useGoBack } from '../../../hooks/useGoBack';
 import { useModalFlow } from '../../../hooks/useModalFlow';
+import { FindRecordsRow } from '../../pdf/FindRecordsRow';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { SettingsRow } from '../../ui/SettingsRow';
 import { Sheet } from '../../ui/Sheet';
@@ -66,6 +68,12 @@ export function SiteMenu({
             label={t('sites.menu.permission')}
             onPress={() => flow.endFlow(onChoosePermission)}
           />
+          <SettingsRow
+            icon="share-outline"
+            label={t('pdf.report.title')}
+            onPress={() => flow.endFlow(() => router.push(`/pdf/report?siteId=${site.id}`))}
+          />
+          <FindRecordsRow siteId={site.id} closeSheet={flow.endFlow} />
           {otherSites.length > 0 && (
             <SettingsRow
               icon="git-merge-outline"

@@ -13,9 +13,11 @@ import { CareGuidance } from '../../../../components/guidance/CareGuidance';
 import { NotFoundScreen } from '../../../../components/layout/NotFoundScreen';
 import { ScreenHeader } from '../../../../components/layout/ScreenHeader';
 import { ScrollScreen } from '../../../../components/layout/ScrollScreen';
+import { ShareFindButton } from '../../../../components/pdf/ShareFindButton';
 import { ConfirmDialog } from '../../../../components/ui/ConfirmDialog';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Notice } from '../../../../components/ui/Notice';
+import { SettingsRow } from '../../../../components/ui/SettingsRow';
 import { useFindDetail } from '../../../../hooks/finds/useFindDetail';
 import { useSyncRefresh } from '../../../../hooks/sync/useSyncRefresh';
 import { formatFindLabel } from '../../../../utils/finds/findTitle';
@@ -36,11 +38,7 @@ export default function FindDetailScreen(): ReactElement {
       trailing={
         <>
           <IconButton icon="create-outline" label={t('finds.detail.edit')} onPress={editFind} />
-          <IconButton
-            icon="trash-outline"
-            label={t('finds.detail.delete')}
-            onPress={openDeleteDialog}
-          />
+          <ShareFindButton findId={find.id} />
         </>
       }
     />
@@ -65,6 +63,12 @@ export default function FindDetailScreen(): ReactElement {
         {hasPosition(find) && <FindspotMap position={find} glyph={category} huntId={find.huntId} />}
         {category !== 'trash' && <SameHoleFinds find={find} />}
         <CareGuidance category={category} />
+        <SettingsRow
+          isDestructive
+          icon="trash-outline"
+          label={t('finds.detail.delete')}
+          onPress={openDeleteDialog}
+        />
       </ScrollScreen>
       <ConfirmDialog
         {...deleteDialogProps}
