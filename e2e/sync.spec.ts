@@ -17,6 +17,7 @@ test('acceptance 3: a find logged in airplane mode appears at once and syncs wit
   await preview.startAs('new');
   await startHunt(phone);
   await preview.walkMeters(10);
+  await getSyncButton(phone, 'Synced').waitFor();
   await preview.setIsAirplaneMode(true);
 
   await logCoinWithPhoto(phone);
@@ -30,7 +31,7 @@ test('acceptance 3: a find logged in airplane mode appears at once and syncs wit
   await preview.setIsAirplaneMode(false);
 
   const findIds = (await getFinds(preview)).map(({ id }) => id);
-  expect(await (await push).json()).toMatchObject({ acceptedIds: expect.arrayContaining(findIds) });
+  expect(await (await push).json()).toMatchObject({ acceptedIds: findIds });
   expect((await upload).status()).toBe(200);
   await expect(getSyncButton(phone, 'Synced')).toBeVisible();
 });
