@@ -31,7 +31,7 @@ module.exports = {
         'benchmarks/{*.bench,runBenchmarkFile}.ts',
         'checks/*.check.ts',
         'scripts/{renderAppIcons,renderMapSprites,servePreviewBuild}.ts',
-        'server/{main.ts,redirectHttps.cjs}',
+        'server/{main.ts,redirectHttps.cjs,load/floodProcess.ts}',
       ],
     },
     e2e: { entry: ['screenshots/*.*.ts'] },

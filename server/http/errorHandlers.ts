@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { renderErrorPage } from '../pages/errorPage';
 import { ApiError } from './apiError';
+import { discardBody } from './discardBody';
 
 /** What Express, its body parsers and `sendFile` throw for a request that they refuse. */
 const clientErrorSchema = z.object({
@@ -48,8 +49,7 @@ export function handleError(
     return;
   }
 
-  // Discards the unread part of the body, so that a client that is still sending gets the answer.
-  request.resume();
+  void discardBody(request);
   response.status(status);
   if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
   if (request.accepts('json', 'html') === 'html') {

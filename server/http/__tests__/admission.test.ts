@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { request } from 'node:http';
 import { setImmediate } from 'node:timers/promises';
 
@@ -83,6 +84,16 @@ test('frees the slot of a push whose client has disconnected', async () => {
   for (const { heldRequest } of requests) heldRequest.destroy();
 
   expect(await vi.waitFor(() => client.getStoredRecords(), 15_000)).toEqual([]);
+});
+
+test('lets a refused client finish sending a body that exceeds the socket buffers', async () => {
+  const client = await createUserClient(server);
+  await exceedLimit(client, PUSH, 1);
+  const { heldRequest, status } = holdRequest(client, PUSH);
+
+  await once(heldRequest.end(Buffer.alloc(16 * 1024 * 1024)), 'finish');
+
+  expect(await status).toBe(429);
 });
 
 test('closes a request whose body has stalled', async () => {
