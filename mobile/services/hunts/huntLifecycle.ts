@@ -8,6 +8,7 @@ import {
   stopBackgroundUpdates,
 } from './backgroundUpdates';
 import { reopenTrack } from './corrections/reopenTrack';
+import { splitReopenedHunt } from './corrections/splitReopenedHunt';
 import type { FinishedTracks } from './finishedTracks';
 import { createFixSampler } from './fixSampler';
 import { insertHuntRecord, type NewHuntInput, type WatchHuntInput } from './huntRecords';
@@ -27,7 +28,8 @@ interface HuntLifecycle {
   recordFixes(fixes: readonly LocationFix[]): Promise<void>;
   endHunt(options?: { atMs?: number }): Promise<Hunt>;
   discardHunt(): Promise<void>;
-  closeDeletedHunt(): Promise<void>;
+  /** Handles the deletion of the active hunt's record, and the replacement of its `trackKey`. */
+  applyRecordChanges(): Promise<void>;
 }
 
 export function createHuntLifecycle(
@@ -79,10 +81,27 @@ export function createHuntLifecycle(
     await deleteTrackFile(context, trackKey);
   }
 
+  async function splitSupersededHunt(): Promise<void> {
+    const storedHunt = activeHunt && stores.hunt.getState().getById(activeHunt.huntId);
+    if (!activeHunt || !storedHunt || storedHunt.trackKey === activeHunt.trackKey) return;
+
+    const { recorder, trackKey } = activeHunt;
+    const wasRecording = store.getState().status === 'recording';
+    const { hunt, entries } = await splitReopenedHunt(context, storedHunt, recorder);
+    await activeHunt.closeRecording();
+    activeHunt = await openActiveHunt(context, hunt, entries);
+    await (wasRecording ? activeHunt.continueRecording() : activeHunt.restoreRecording());
+    await deleteTrackFile(context, trackKey);
+  }
+
   return {
     getActiveHunt: () => activeHunt,
     requireHunt,
-    closeDeletedHunt,
+
+    async applyRecordChanges() {
+      await closeDeletedHunt();
+      await splitSupersededHunt();
+    },
 
     async startHunt(input = {}) {
       assertCanStart();

@@ -101,7 +101,7 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
   recomputeOutdatedFigures(context);
 
   const removeHuntListener = stores.hunt.subscribe(() =>
-    enqueueTask('closeDeletedHunt', lifecycle.closeDeletedHunt),
+    enqueueTask('applyRecordChanges', lifecycle.applyRecordChanges),
   );
   const removeForegroundListener = adapters.device.onForegroundChange(() =>
     enqueueTask('restartSilentUpdates', () => getActiveHunt()?.restartSilentUpdates()),

@@ -1,6 +1,7 @@
 import type { TrackEntry } from '@furrow/core';
 
 import type { AccountContext } from '../../accountContext';
+import { openAccountState } from '../../storage/storedState';
 import { readTrack, replaceTrack } from '../trackVersions';
 
 /**
@@ -26,6 +27,8 @@ export async function reopenTrack(context: AccountContext, huntId: string): Prom
     bbox: null,
     simplifiedTrack: [],
   };
+  const lastReopenedAt = await openAccountState(context, 'lastReopenedAtMs');
+  await lastReopenedAt.writeState(Math.max(context.adapters.clock.getNowMs(), track.endedAtMs));
   await replaceTrack(context, hunt, { ...track, entries }, { overrides });
   return entries;
 }
