@@ -13,7 +13,7 @@ export interface FindNumberCounter {
   releaseFindNumber(findNumber: number): Promise<void>;
   /** Skips the numbers up to `usedFindNumber`, which another device issued. Never lowers the counter. */
   raiseCounter(usedFindNumber: number): Promise<void>;
-  /** The lowest value that `setNextFindNumber` accepts. */
+  /** The lowest value that `setNextFindNumber` accepts. Only the user can reuse a deleted number. */
   getMinNextFindNumber(): number;
   setNextFindNumber(nextFindNumber: number): Promise<void>;
 }
@@ -29,9 +29,7 @@ export async function openFindNumberCounter(context: AccountContext): Promise<Fi
 
   function getMinNextFindNumber(): number {
     const finds = context.stores.find.getState().getAll();
-    return (
-      finds.reduce((max, find) => Math.max(max, find.findNumber ?? 0), highestRemoteNumber) + 1
-    );
+    return finds.reduce((max, find) => Math.max(max, find.findNumber ?? 0), 0) + 1;
   }
 
   async function writeNextFindNumber(nextFindNumber: number): Promise<void> {
@@ -71,6 +69,7 @@ export async function openFindNumberCounter(context: AccountContext): Promise<Fi
           );
         }
         await writeNextFindNumber(nextFindNumber);
+        highestRemoteNumber = Math.min(highestRemoteNumber, nextFindNumber - 1);
       }),
   };
 }

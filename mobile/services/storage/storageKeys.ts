@@ -121,8 +121,9 @@ export const ACCOUNT_STATES = {
       cursor: z.string(),
       lastPulledAt: timestampSchema.nullable(),
       isRestoring: z.boolean().default(false),
+      highestFindNumber: z.int().default(0),
     }),
-    { cursor: '', lastPulledAt: null, isRestoring: false },
+    { cursor: '', lastPulledAt: null, isRestoring: false, highestFindNumber: 0 },
   ),
   ratingPrompt: defineState(z.object({ status: z.enum(['waiting', 'due', 'requested']) }), {
     status: 'waiting',

@@ -40,13 +40,19 @@ export function createRecordPuller(context: ExchangeContext): RecordPuller {
     });
   }
 
+  /** `highestFindNumber` includes deleted finds, so each value applies once and a lower one can be set. */
+  function getHighestNewFindNumber({ highestFindNumber, records }: PullResponse): number {
+    if (highestFindNumber > checkpoint.store.getState().highestFindNumber) return highestFindNumber;
+    return Math.max(0, ...records.map(({ payload }) => Number(payload?.findNumber) || 0));
+  }
+
   async function pullRecords(): Promise<User> {
     const sentAtMs = clock.getNowMs();
     const page = await batchSize.measureRequest(requestPage, ({ hasMore }) => hasMore);
     assertAccountOpen(context);
     await serverClock.calibrateClock(page.serverTimeMs, sentAtMs);
     assertAccountOpen(context);
-    await findNumberCounter.raiseCounter(page.highestFindNumber);
+    await findNumberCounter.raiseCounter(getHighestNewFindNumber(page));
     await storeRemoteRecords(page.records);
 
     // The cursor is saved after the records, so a crash repeats this page instead of skipping it.
@@ -54,6 +60,7 @@ export function createRecordPuller(context: ExchangeContext): RecordPuller {
     await checkpoint.updateState((state) => ({
       ...state,
       cursor: page.cursor,
+      highestFindNumber: page.highestFindNumber,
       lastPulledAt: page.hasMore ? state.lastPulledAt : formatTimestamp(clock.getNowMs()),
     }));
     return page.hasMore ? pullRecords() : page.user;
