@@ -1,6 +1,7 @@
 import type { Flag, FlagOutcome } from '@furrow/core';
 import { useTranslation } from 'react-i18next';
 
+import { isLaterVisit } from '../../services/flags/isLaterVisit';
 import type { ToastOptions } from '../../store/toastStore';
 import { playHaptic } from '../../utils/haptics';
 import { useAsyncAction } from '../useAsyncAction';
@@ -13,7 +14,7 @@ export type QuickOutcome = Exclude<FlagOutcome, 'find'>;
 export function useCloseFlag(): (flag: Flag, outcome: QuickOutcome) => Promise<ToastOptions> {
   const { t } = useTranslation();
   const { clock } = useAdapters();
-  const { findService, flagService, recordingService } = useAccount();
+  const { findService, flagService, locationService, recordingService } = useAccount();
   const [undoOutcome] = useAsyncAction(
     'undoFlagOutcome',
     async (flagId: string, trashId: string | undefined, wasGuided: boolean) => {
@@ -23,11 +24,12 @@ export function useCloseFlag(): (flag: Flag, outcome: QuickOutcome) => Promise<T
     },
   );
 
-  /** The trash joins the hunt in progress. Without one, it takes the hunt and time of `flag`. */
+  /** Trash that is written up later takes the hunt and time of `flag`. */
   async function logTrash(flag: Flag): Promise<string> {
     const { huntId, createdAt, siteId, lat, lon, accuracyM } = flag;
     const currentHunt = recordingService.findHuntAt(clock.getNowMs());
-    const origin = currentHunt ? { huntId: currentHunt.id } : { huntId, createdAt };
+    const isDugNow = currentHunt !== null || isLaterVisit(flag, locationService.getCurrentFix());
+    const origin = isDugNow ? { huntId: currentHunt?.id ?? null } : { huntId, createdAt };
     const trash = await findService.logTrash({ ...origin, siteId, lat, lon, accuracyM }, flag.id);
     return trash.id;
   }

@@ -2,6 +2,7 @@ import { formatTimestamp, hasPosition, type Find, type Flag, type Hunt } from '@
 
 import type { ParsedFindFields } from '../../validation/findFields';
 import type { AccountContext } from '../accountContext';
+import { isLaterVisit } from '../flags/isLaterVisit';
 import type { RecordingService } from '../hunts/recordingService';
 import type { FindOrigin } from './findDraft';
 import { extractFindspot, type Findspot } from './findspot';
@@ -69,6 +70,17 @@ function buildHuntSeed(context: SeedContext, hunt: Hunt): DraftSeed {
   };
 }
 
+function buildFlagSeed(context: SeedContext, flag: Flag): DraftSeed {
+  const seed = {
+    ...buildRevisitSeed(context, flag),
+    fields: { notes: flag.note ?? '' },
+    flagId: flag.id,
+  };
+  if (!isLaterVisit(flag, context.locationService.getCurrentFix())) return seed;
+  const { origin } = buildCurrentSeed(context);
+  return { ...seed, origin: { ...origin, siteId: origin.siteId ?? flag.siteId } };
+}
+
 function buildSameHoleSeed(context: SeedContext, find: Find): DraftSeed {
   const { category, title, material, estAge, depthCm, detectorReading } = find;
   return {
@@ -89,13 +101,7 @@ export function buildDraftSeed(context: SeedContext, source: DraftSource): Draft
     case 'hunt':
       return hunt && buildHuntSeed(context, hunt);
     case 'flag':
-      return (
-        flag && {
-          ...buildRevisitSeed(context, flag),
-          fields: { notes: flag.note ?? '' },
-          flagId: flag.id,
-        }
-      );
+      return flag && buildFlagSeed(context, flag);
     case 'sameHole':
       return find && buildSameHoleSeed(context, find);
     case 'find':

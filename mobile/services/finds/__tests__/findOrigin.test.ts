@@ -73,6 +73,20 @@ test('dates the find of an earlier flag to the hunt that digs it', async () => {
   });
 });
 
+test.each([
+  ['today, when the user stands at it', FINDSPOT, '2027-02-01T09:00:00.000Z'],
+  ['the flag, when the user is elsewhere', DISTANT_FINDSPOT, '2027-01-02T09:00:00.000Z'],
+])('without a hunt, dates the find of an old flag to %s', async (_name, position, createdAt) => {
+  const app = await createTestApp();
+  const flag = await insertFlag(app);
+  app.adapters.clock.advanceBy(30 * MS_PER_DAY);
+  reportFix(app, position);
+
+  const find = await saveCoinFrom(app, { type: 'flag', id: flag.id });
+
+  expect(find.createdAt).toBe(createdAt);
+});
+
 test('copies the position and details to another find from the same hole', async () => {
   const app = await createTestApp();
   const details = { title: 'Nummus', material: 'copper_alloy', estAge: 'Roman' };
