@@ -85,7 +85,7 @@ export function startReportReminders(
   }
 
   const writeReminders = coalesceCalls(async () => {
-    if (!hasProAccess() && scheduledReminders === null) return;
+    if (!hasProAccess() && scheduledReminders === null && !closeSignal.aborted) return;
     const reminders = closeSignal.aborted ? [] : buildReminders(listDueFinds(), clock.getNowMs());
     if (areValuesEqual(reminders, scheduledReminders)) return;
 

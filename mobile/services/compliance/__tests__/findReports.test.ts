@@ -5,8 +5,10 @@ import { describe, expect, test } from 'vitest';
 
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { createAppWithRules, SILVER_HOOK } from '../../../test-utils/complianceRules';
+import { restartTestApp } from '../../../test-utils/createTestApp';
 import { exportAndOpen } from '../../../test-utils/exportedArchive';
 import { getFinds } from '../../../test-utils/findDrafts';
+import { setProState } from '../../../test-utils/setProState';
 
 function createFind({ account }, fields) {
   return account.findService.createFind(buildFindInput(fields));
@@ -137,6 +139,18 @@ describe('reminders', () => {
     await flushPromises();
 
     await change(app.account, find.id);
+
+    expect(await collectNotifications(app)).toEqual([]);
+  });
+
+  test('of an earlier launch stop at sign-out, also after Pro has expired', async () => {
+    const firstLaunch = await createAppWithRules();
+    await createFind(firstLaunch, SILVER_HOOK);
+    await flushPromises();
+    await setProState(firstLaunch, 'free');
+    const app = await restartTestApp(firstLaunch);
+
+    await app.services.sessionService.endSession();
 
     expect(await collectNotifications(app)).toEqual([]);
   });
