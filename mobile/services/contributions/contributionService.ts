@@ -85,6 +85,7 @@ export async function openContributionService(
     const source = {
       huntId: hunt.id,
       trackKey: hunt.trackKey,
+      findRecordCount: huntFinds.length,
       contributionId: contribution?.id ?? null,
     };
     await updateState(({ queuedContributions, sentIds, sources }) => ({
@@ -98,11 +99,13 @@ export async function openContributionService(
   /** A trim, a resume or late fixes from the watch give a hunt a new `trackKey`, on any phone. */
   async function replaceOutdatedContributions(): Promise<void> {
     await applyConsent();
-    for (const { huntId, trackKey } of store.getState().sources) {
+    for (const { huntId, trackKey, findRecordCount } of store.getState().sources) {
       const hunt = stores.hunt.getState().getById(huntId);
       const isDeleted = !hunt && storage.getStoredRecord('hunt', huntId) !== undefined;
+      // The watch's finds can arrive after the hunt's end.
+      const hasOtherFinds = stores.find.getState().getByHuntId(huntId).length !== findRecordCount;
       if (isDeleted) await withdrawHunt(huntId);
-      else if (hunt && hunt.trackKey !== trackKey) await enqueueHunt(hunt);
+      else if (hunt && (hunt.trackKey !== trackKey || hasOtherFinds)) await enqueueHunt(hunt);
     }
   }
 

@@ -93,6 +93,7 @@ export const ACCOUNT_STATES = {
           z.object({
             huntId: z.string(),
             trackKey: z.string(),
+            findRecordCount: z.int(),
             contributionId: z.string().nullable(),
           }),
         )

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { listUserFiles } from '../../../../../server/test-utils/mediaFiles';
 import { finishHunts } from '../../../../test-utils/finishHunts';
 import { FIELD_RANGE, recordForgottenHunt } from '../../../../test-utils/forgottenHunt';
-import { setUpSyncServer, syncPhones } from '../../../../test-utils/syncedApps';
+import { logFind, setUpSyncServer, syncPhones } from '../../../../test-utils/syncedApps';
 import { buildWalkFixes, walkNorth } from '../../../../test-utils/walking';
 import { getMediaDirectory } from '../../../media/mediaPaths';
 
@@ -109,6 +109,18 @@ describe('contributions', () => {
     );
 
     await expect.poll(listLatitudes, POLL_OPTIONS).toEqual([51.97]);
+  });
+
+  test('counts a find that arrives after the end', async () => {
+    const phone = await signInContributor();
+    await finishHunts(phone);
+    await expect.poll(listLatitudes, POLL_OPTIONS).toHaveLength(1);
+
+    await logFind(phone, { huntId: phone.account.stores.hunt.getState().getAll()[0].id });
+
+    await expect
+      .poll(() => pool.query('SELECT find_count FROM contributions'), POLL_OPTIONS)
+      .toMatchObject({ rows: [{ find_count: 1 }] });
   });
 
   test('makes none for an empty hunt', async () => {
