@@ -12,9 +12,14 @@ import {
 
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
-import type { RecordEdit } from '../storage/recordEdits';
 import { readTrackEntries } from './trackFiles';
-import { analyzeTrackVersion, readTrack, replaceTrack, type TrackVersion } from './trackVersions';
+import {
+  analyzeTrackVersion,
+  readTrack,
+  replaceTrack,
+  type RevisionOptions,
+  type TrackVersion,
+} from './trackVersions';
 
 /** Times in the track. Without `atMs`, a hunt ends at its pause, or else at its last entry. */
 export interface HuntEnd {
@@ -31,7 +36,7 @@ export interface FinishedTracks {
   reviseTrack(
     huntId: string,
     getRevisedTrack: (track: Track) => Track,
-    edits?: readonly RecordEdit[],
+    options?: RevisionOptions,
   ): Promise<Hunt>;
   /** Adds those of `entries` that are new and within the hunt's times. */
   addLateEntries(huntId: string, entries: readonly TrackEntry[]): Promise<void>;
@@ -55,7 +60,7 @@ export function createFinishedTracks(context: AccountContext): FinishedTracks {
   async function reviseTrack(
     huntId: string,
     getRevisedTrack: (track: Track) => Track,
-    edits?: readonly RecordEdit[],
+    options?: RevisionOptions,
   ): Promise<Hunt> {
     const hunt = repository.getRecord('hunt', huntId);
     if (hunt.status !== 'finished') {
@@ -65,7 +70,7 @@ export function createFinishedTracks(context: AccountContext): FinishedTracks {
     if (!track) throw new Error(`Cannot revise hunt ${huntId}: ${hunt.trackKey} is missing`);
     const revisedTrack = getRevisedTrack(track);
     if (revisedTrack !== track)
-      lastVersion = await replaceTrack(context, hunt, revisedTrack, { edits });
+      lastVersion = await replaceTrack(context, hunt, revisedTrack, options);
     return repository.getRecord('hunt', huntId);
   }
 
@@ -88,14 +93,15 @@ export function createFinishedTracks(context: AccountContext): FinishedTracks {
     },
 
     async addLateEntries(huntId, entries) {
-      await reviseTrack(huntId, (track) => {
+      function addNewEntries(track: Track): Track {
         const newEntries = selectNewEntries(track.entries, entries).filter(
           ({ recordedAtMs }) =>
             recordedAtMs >= track.startedAtMs && recordedAtMs <= track.endedAtMs,
         );
         if (newEntries.length === 0) return track;
         return { ...track, entries: [...track.entries, ...newEntries] };
-      });
+      }
+      await reviseTrack(huntId, addNewEntries, { isAutomatic: true });
     },
 
     async loadAnalysis({ status, trackKey }) {

@@ -10,7 +10,6 @@ import { Mutex } from 'async-mutex';
 
 import { createRecordingStore, type RecordingStore } from '../../store/recordingStore';
 import type { AccountContext } from '../accountContext';
-import type { RecordEdit } from '../storage/recordEdits';
 import { openAccountState } from '../storage/storedState';
 import { restartBackgroundUpdates } from './backgroundUpdates';
 import { deleteOrphanedTracks } from './corrections/trackJournal';
@@ -19,6 +18,7 @@ import { findHuntAt } from './huntAtTime';
 import { createHuntLifecycle, UNFINISHED_STATUSES } from './huntLifecycle';
 import type { NewHuntInput, WatchHuntInput } from './huntRecords';
 import { recomputeOutdatedFigures } from './outdatedFigures';
+import type { RevisionOptions } from './trackVersions';
 
 const NO_HEATMAP_CHUNKS: readonly HeatmapChunk[] = [];
 
@@ -66,7 +66,7 @@ export interface RecordingService {
   reviseTrack(
     huntId: string,
     getRevisedTrack: (track: Track) => Track,
-    edits?: readonly RecordEdit[],
+    options?: RevisionOptions,
   ): Promise<Hunt>;
   /** Resolves to null when the track file is not on this phone. */
   loadAnalysis(hunt: Hunt): Promise<TrackAnalysis | null>;

@@ -95,11 +95,16 @@ export async function writeTrackVersion(
   return version;
 }
 
-interface ReplacementOptions {
-  /** Overrides the fields of the finished hunt. */
-  overrides?: RecordChanges<'hunt'>;
+export interface RevisionOptions {
   /** Written atomically with the hunt. */
   edits?: readonly RecordEdit[];
+  /** A trim or a resume on another phone outranks an automatic revision. */
+  isAutomatic?: boolean;
+}
+
+interface ReplacementOptions extends RevisionOptions {
+  /** Overrides the fields of the finished hunt. */
+  overrides?: RecordChanges<'hunt'>;
 }
 
 /** Stores `hunt` as finished with a new version of its track, and erases the previous version. */
@@ -107,7 +112,7 @@ export async function replaceTrack(
   context: AccountContext,
   hunt: Hunt,
   track: Track,
-  { overrides, edits = [] }: ReplacementOptions = {},
+  { overrides, edits = [], isAutomatic }: ReplacementOptions = {},
 ): Promise<TrackVersion> {
   const trackKey = getTrackKey(context.adapters.device.createUuid());
   await journalTrackKeys(context, hunt.id, [hunt.trackKey, trackKey]);
@@ -116,7 +121,7 @@ export async function replaceTrack(
     const changes = { ...version.fields, status: 'finished' as const, ...overrides };
     await context.repository.writeEdits([
       ...edits,
-      { type: 'update', entity: 'hunt', id: hunt.id, changes },
+      { type: 'update', entity: 'hunt', id: hunt.id, changes, isAutomatic },
     ]);
   } catch (error) {
     await deleteTrackFile(context, version.fields.trackKey);

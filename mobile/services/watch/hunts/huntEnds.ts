@@ -23,6 +23,16 @@ export function buildMoveEdit({ entity, id }: HuntItem, hunt: Hunt | null): Reco
   return { type: 'update', entity, id, changes };
 }
 
+async function moveEnd(
+  { recordingService }: Account,
+  hunt: Hunt,
+  endedAtMs: number,
+): Promise<void> {
+  await recordingService.reviseTrack(hunt.id, (track) => ({ ...track, endedAtMs }), {
+    isAutomatic: true,
+  });
+}
+
 async function isResumedAfter(account: Account, hunt: Hunt, atMs: number): Promise<boolean> {
   const entries = (await readTrackEntries(account, hunt)) ?? [];
   return entries.some(({ type, recordedAtMs }) => type === 'resume' && recordedAtMs > atMs);
@@ -50,7 +60,7 @@ export async function applyWatchEnd(account: Account, hunt: Hunt, atMs: number):
 
   if (hunt.endedAt === null) await recordingService.endHunt({ atMs: endedAtMs });
   else if (endedAtMs < getEndMs(hunt)) {
-    await recordingService.reviseTrack(hunt.id, (track) => ({ ...track, endedAtMs }));
+    await moveEnd(account, hunt, endedAtMs);
   }
   // These items overtook the `end`.
   await repository.writeEdits(
@@ -80,15 +90,16 @@ export async function recordInferredEnd(
 
 /** Moves an inferred end to the latest activity in `report`, unless the user has trimmed it. */
 export async function extendInferredEnd(
-  { huntMergeLog, recordingService }: Account,
+  account: Account,
   hunt: Hunt,
   { activityTimesMs }: HuntReport,
 ): Promise<void> {
+  const { huntMergeLog } = account;
   const { inferredEnd } = huntMergeLog.getState(hunt.id);
   if (!inferredEnd || getEndMs(hunt) < inferredEnd.endedAtMs) return;
 
   const endedAtMs = activityTimesMs.findLast((atMs) => atMs <= inferredEnd.maxEndMs) ?? 0;
   if (endedAtMs <= getEndMs(hunt)) return;
-  await recordingService.reviseTrack(hunt.id, (track) => ({ ...track, endedAtMs }));
+  await moveEnd(account, hunt, endedAtMs);
   await huntMergeLog.updateState(hunt.id, { inferredEnd: { ...inferredEnd, endedAtMs } });
 }
