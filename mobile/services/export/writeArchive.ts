@@ -1,4 +1,9 @@
-import { analyzeTrackInChunks, parseTrackFileInChunks, type YieldToUi } from '@furrow/core';
+import {
+  analyzeTrackInChunks,
+  getSiteIndex,
+  parseTrackFileInChunks,
+  type YieldToUi,
+} from '@furrow/core';
 import { strFromU8 } from 'fflate';
 
 import { i18n } from '../../i18n/i18n';
@@ -40,14 +45,14 @@ function* generateFindRows(
   const siteNamesByHuntId = new Map<string | null, string | null>(
     hunts.map(({ hunt }) => [hunt.id, hunt.siteName]),
   );
-  const siteNamesById = new Map<string | null, string>(sites.map(({ id, name }) => [id, name]));
+  const { resolveSite } = getSiteIndex(sites);
   const sortedFinds = [...finds].sort(
     (first, second) => (first.findNumber ?? 0) - (second.findNumber ?? 0),
   );
   for (const find of sortedFinds) {
     yield {
       find,
-      siteName: siteNamesByHuntId.get(find.huntId) ?? siteNamesById.get(find.siteId) ?? null,
+      siteName: resolveSite(find.siteId)?.name ?? siteNamesByHuntId.get(find.huntId) ?? null,
       photoPaths: find.photoKeys.flatMap((photoKey) => mediaPaths[photoKey] ?? []),
     };
   }

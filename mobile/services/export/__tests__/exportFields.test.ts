@@ -2,6 +2,7 @@ import { SITE_DEFAULTS } from '@furrow/core';
 import JSZip from 'jszip';
 import { expect, test } from 'vitest';
 
+import { insertHunt } from '../../../test-utils/buildFinishedHunt';
 import { createTestApp } from '../../../test-utils/createTestApp';
 import { createFindWithPhoto, exportAndOpen } from '../../../test-utils/exportedArchive';
 
@@ -55,6 +56,27 @@ test('writes the site of a find without a hunt', async () => {
 
   expect(await readCsv()).toMatchObject([{ site: 'Long Meadow' }]);
   expect((await readJson()).records.site).toEqual([site]);
+});
+
+test("writes a find's corrected site in place of its hunt's", async () => {
+  const app = await createTestApp();
+  const hunt = await insertHunt(app);
+  const site = await app.account.siteService.findOrCreateSite('Top Field');
+
+  const { readCsv } = await exportFind({ huntId: hunt.id, siteId: site.id }, app);
+
+  expect(await readCsv()).toMatchObject([{ site: 'Top Field' }]);
+});
+
+test('writes the site that replaced a merged one', async () => {
+  const app = await createTestApp();
+  const { siteService } = app.account;
+  const source = await siteService.findOrCreateSite('Top Field');
+  await siteService.mergeSites(source.id, (await siteService.findOrCreateSite('Home Farm')).id);
+
+  const { readCsv } = await exportFind({ siteId: source.id }, app);
+
+  expect(await readCsv()).toMatchObject([{ site: 'Home Farm' }]);
 });
 
 test('writes the current reporting status to both finds.csv and records.json', async () => {
