@@ -180,3 +180,18 @@ describe('fixes that arrive after the phone has ended the hunt', () => {
     ]);
   });
 });
+
+test("fills the gap of a killed phone app with the watch's fixes", async () => {
+  const devices = await createHuntingDevices();
+  await walkWithWatch(devices, { distanceM: 58, phone: 'carried' });
+  devices.phoneProcess.kill();
+  await walkWithWatch(devices, { distanceM: 170, northM: 58 });
+
+  await devices.launchPhone();
+  await walkWithWatch(devices, { distanceM: 4, northM: 228 });
+
+  expect(devices.account.recordingService.store.getState()).toMatchObject({
+    status: 'recording',
+    figures: { distanceM: expect.closeTo(230, -1) },
+  });
+});
