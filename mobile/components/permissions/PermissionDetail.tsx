@@ -26,12 +26,14 @@ import { SendLinkDialog } from './sharing/SendLinkDialog';
 import { SignedResponse } from './SignedResponse';
 import { TermsList } from './TermsList';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
 const EDITABLE_STATUSES: readonly DisplayStatus[] = ['draft', 'requested', 'verbal', 'paper'];
 
 export function PermissionDetail({ entry }: { entry: PermissionEntry }): ReactElement {
   const { t } = useTranslation();
   const { permission, state, status } = entry;
   const { tone } = PERMISSION_STATUS_STYLES[status];
+  const title = getPermissionTitle(permission);
   const refreshProps = useSyncRefresh();
   const actions = usePermissionActions(permission.id);
   const { dialog } = actions;
@@ -62,8 +64,11 @@ export function PermissionDetail({ entry }: { entry: PermissionEntry }): ReactEl
             <PermissionStatusPill status={status} />
             <Text variant="label">{describePermissionState(entry)}</Text>
           </View>
-          <Text role="heading" variant="largeTitle">
-            {getPermissionTitle(permission)}
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'largeTitle'}
+          >
+            {title}
           </Text>
         </View>
         {state === 'unsent' && <Notice tone="accent" message={t('permissions.detail.unsent')} />}

@@ -57,10 +57,10 @@ function renderStats({ visits, finds }: ReportRecords, formatters: MeasureFormat
       ? formatters.formatWeight(weightKg).text
       : i18n.t('permissions.sharing.counts.trash', { count: itemCount });
   const stats: Fact[] = [
-    [i18n.t('pdf.report.visits'), formatNumber(visits.length)],
+    [i18n.t('pdf.report.visits'), visits.length > 0 ? formatNumber(visits.length) : null],
     [i18n.t('pdf.report.time'), totalSeconds > 0 ? formatDuration(totalSeconds) : null],
     [i18n.t('pdf.report.finds'), formatNumber(countFinds(finds))],
-    [i18n.t('pdf.report.trash'), trash],
+    [i18n.t('pdf.report.trash'), weightKg > 0 || itemCount > 0 ? trash : null],
   ];
   const tiles = stats.map(
     ([label, value]) =>

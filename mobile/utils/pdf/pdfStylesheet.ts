@@ -41,13 +41,14 @@ footer { margin-top: 24px; color: ${LABEL_COLOR}; font-size: 12px; break-before:
 .stats b { display: block; font-size: 24px; line-height: 1.2; }
 .gallery { margin: 0 -5px; font-size: 0; }
 figure { display: inline-block; width: 25%; padding: 0 5px 12px; font-size: 12px; vertical-align: top; break-inside: avoid; }
-img { display: block; width: 100%; margin-bottom: 4px; border: ${BORDER}; border-radius: 8px; aspect-ratio: 4 / 3; object-fit: contain; }
+img { display: block; width: 100%; margin-bottom: 4px; border-radius: 8px; aspect-ratio: 1; object-fit: cover; }
+article img, .scans img { width: auto; max-width: 100%; max-height: 300px; aspect-ratio: auto; }
 article { break-inside: avoid; }
 header + article { break-inside: auto; }
 article figure { width: 50%; }
 article h3 { margin-top: 10px; font-size: 14px; break-after: avoid; }
 .scans figure { width: 100%; }
-.scans img { width: auto; max-width: 100%; max-height: 820px; aspect-ratio: auto; }
+.scans img { max-height: 820px; }
 .plan { display: block; width: 100%; max-width: 300px; margin: 0 auto 10px; color: ${ACCENT_COLOR}; font-size: 12px; font-weight: 700; }
 .plan-hatch { stroke: ${COLORS.accent}; }
 .plan-outline { fill: none; stroke: currentColor; stroke-width: 2; stroke-linejoin: round; }
