@@ -1,3 +1,5 @@
+import { summary } from '../hunts/summary';
+
 export const sharing = {
   contact: {
     label: 'Email or mobile',
@@ -28,16 +30,7 @@ export const sharing = {
     failed: 'Couldn’t send the link. Try again in a moment.',
   },
   counts: {
-    coin_one: '{{count}} coin',
-    coin_other: '{{count}} coins',
-    relic_one: '{{count}} relic',
-    relic_other: '{{count}} relics',
-    jewelry_one: '{{count}} piece of jewelry',
-    jewelry_other: '{{count}} pieces of jewelry',
-    button_one: '{{count}} button',
-    button_other: '{{count}} buttons',
-    token_one: '{{count}} token',
-    token_other: '{{count}} tokens',
+    ...summary.categories,
     other_one: '{{count}} other find',
     other_other: '{{count}} other finds',
     trash_one: '{{count}} piece',
