@@ -5,6 +5,7 @@ export * from './fields';
 export * from './find';
 export * from './flag';
 export * from './hunt';
+export * from './joinNotes';
 export * from './limits';
 export * from './mediaKeys';
 export * from './overlay';

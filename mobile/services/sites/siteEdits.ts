@@ -3,8 +3,8 @@ import {
   getNameKey,
   getSiteIndex,
   isInsideBoundary,
+  joinNotes,
   mergeBoundaries,
-  RECORD_LIMITS,
   type Hunt,
   type Permission,
   type Position,
@@ -64,13 +64,12 @@ export function buildMergeEdits(
 ): { edits: RecordEdit[]; undoEdits: RecordEdit[] } {
   if (source.id === target.id) return { edits: [], undoEdits: [] };
   const { boundary, permissionId, notes } = target;
-  const mergedNotes = [...new Set([notes, source.notes])].filter(Boolean).join('\n\n');
   return {
     edits: [
       buildSiteUpdate(target, {
         boundary: mergeBoundaries(boundary, source.boundary),
         permissionId: permissionId ?? source.permissionId,
-        notes: mergedNotes.slice(0, RECORD_LIMITS.notesLength),
+        notes: joinNotes(notes, source.notes),
       }),
       buildSiteUpdate(source, { mergedIntoId: target.id }),
       ...buildHuntRenames(stores, source, target.name),

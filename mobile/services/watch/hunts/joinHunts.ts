@@ -1,4 +1,10 @@
-import { selectNewEntries, type Hunt, type RecordChanges, type TrackEntry } from '@furrow/core';
+import {
+  joinNotes,
+  selectNewEntries,
+  type Hunt,
+  type RecordChanges,
+  type TrackEntry,
+} from '@furrow/core';
 
 import { readTrackEntries } from '../../hunts/trackFiles';
 import type { Account } from '../../openAccount';
@@ -41,7 +47,7 @@ function mergeDetails(phoneHunt: Hunt, watchHunt: Hunt): RecordChanges<'hunt'> {
     permissionId: phoneHunt.permissionId ?? watchHunt.permissionId,
     detectorDescription: phoneHunt.detectorDescription ?? watchHunt.detectorDescription,
     trashKg: phoneHunt.trashKg ?? watchHunt.trashKg,
-    notes: phoneHunt.notes || watchHunt.notes,
+    notes: joinNotes(phoneHunt.notes, watchHunt.notes),
   };
 }
 
