@@ -61,7 +61,7 @@ test('pdf: the landowner’s report holds no position, in its photos either', as
   const pdf = await readFile(await (await sharePdf(page, phone)).path(), 'latin1');
 
   await expect(getPdfPreview(phone).locator('body')).not.toContainText(/41829|51\.97/);
-  expect(pdf).toMatch(/\/Subtype \/Image\s+\/Width 500/);
+  expect(pdf).toMatch(/\/Subtype \/Image\s+\/Width \d+\s+\/Height 375/);
   expect(pdf).not.toMatch(/Exif|SP 41829/);
 });
 

@@ -86,6 +86,6 @@ test('says why a GPX file cannot be replayed', async ({ preview, panel }) => {
     .setInputFiles({ name: 'empty.gpx', mimeType: 'text/xml', buffer: Buffer.from('<gpx/>') });
 
   await expect(panel.getByRole('alert')).toContainText(
-    'empty.gpx. The GPX file has no track points',
+    'empty.gpx. The file has no track points or waypoints',
   );
 });

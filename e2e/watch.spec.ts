@@ -43,7 +43,7 @@ test('watch: the queue drains after a watch restart', async ({ watch, phone, pan
 
   await panel.getByRole('radio', { name: 'In range' }).check();
 
-  await expect(getButton(phone, 'Find marker 1: Other, and 1 more here')).toBeVisible();
+  await expect(getButton(phone, 'Flag marker 1, and 1 more here')).toBeVisible();
   await expect(watch.display.getByText('waiting')).toBeHidden();
 });
 
