@@ -1,5 +1,6 @@
 import {
   doBoundingBoxesIntersect,
+  sortByTime,
   type BoundingBox,
   type Hunt,
   type Payload,
@@ -38,9 +39,7 @@ export function createHuntService(
   }
 
   function getHuntsNewestFirst(): Hunt[] {
-    return [...stores.hunt.getState().getAll()].sort(
-      (first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt),
-    );
+    return sortByTime(stores.hunt.getState().getAll(), ({ startedAt }) => startedAt, 'newestFirst');
   }
 
   return {
