@@ -22,7 +22,7 @@ module.exports = {
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
   ),
-  setupFiles: ['./mobile/jest.setup.js'],
+  setupFiles: ['./mobile/jest.setup.js', './dev/raiseListenerLimit.ts'],
   // With an empty cache, the first render transforms the whole app.
   testTimeout: 300_000,
   // Each screen suite loads the whole app, which adds up when one worker runs them all.
