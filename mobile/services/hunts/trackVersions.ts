@@ -18,22 +18,11 @@ import {
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
 import type { RecordEdit } from '../storage/recordEdits';
+import type { HuntFigures } from '../storage/recordRepository';
 import { journalTrackKeys } from './corrections/trackJournal';
 import { deleteTrackFile, readTrackEntries } from './trackFiles';
 
 const CHUNK_ENTRY_COUNT = 1000;
-
-type HuntFigures = Pick<
-  Hunt,
-  | 'activeSeconds'
-  | 'idleSeconds'
-  | 'pausedSeconds'
-  | 'distanceM'
-  | 'areaM2'
-  | 'bbox'
-  | 'simplifiedTrack'
-  | 'figuresVersion'
->;
 
 export interface TrackVersion {
   fields: HuntFigures & { trackKey: string; startedAt: string; endedAt: string };

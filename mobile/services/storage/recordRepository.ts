@@ -14,20 +14,21 @@ import { applyRecordEdit, type RecordEdit } from './recordEdits';
 import type { RecordStorage } from './recordStorage';
 import { buildStoredRecord, type StoredRecord } from './storedRecord';
 
+/** The fields that an analysis of the track computes. */
+export type HuntFigures = Pick<
+  Hunt,
+  | 'activeSeconds'
+  | 'idleSeconds'
+  | 'pausedSeconds'
+  | 'distanceM'
+  | 'areaM2'
+  | 'bbox'
+  | 'simplifiedTrack'
+  | 'figuresVersion'
+>;
+
 /** `trackKey` is that of the track that was analyzed. */
-type RecomputedFigures = Pick<Hunt, 'trackKey' | 'figuresVersion'> &
-  Partial<
-    Pick<
-      Hunt,
-      | 'activeSeconds'
-      | 'idleSeconds'
-      | 'pausedSeconds'
-      | 'distanceM'
-      | 'areaM2'
-      | 'bbox'
-      | 'simplifiedTrack'
-    >
-  >;
+type RecomputedFigures = Pick<Hunt, 'trackKey' | 'figuresVersion'> & Partial<HuntFigures>;
 
 /** Local edits. Each one is validated, marked dirty and durable before its promise resolves. */
 export interface RecordRepository {
