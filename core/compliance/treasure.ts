@@ -1,3 +1,4 @@
+import { isTrash } from '../finds';
 import type { Find, FindMaterial } from '../records';
 import { estimateMaxAgeYears } from './readAgeText';
 
@@ -99,11 +100,11 @@ export function getTreasureReason(
 ): TreasureReason | null {
   const isAlone = find.quantity === 1 && companions.length === 0;
   // Most finds return here, before the costly reading of `estAge`.
-  if (find.category === 'trash' || (isAlone && !isPreciousMetal(find))) return null;
+  if (isTrash(find) || (isAlone && !isPreciousMetal(find))) return null;
 
   const traits = getTraits(find, currentYear);
   const groupTraits = companions
-    .filter(({ category }) => category !== 'trash')
+    .filter((companion) => !isTrash(companion))
     .map((companion) => getTraits(companion, currentYear))
     .concat(traits);
   const passedTests = STATUTORY_TESTS.filter(

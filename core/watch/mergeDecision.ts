@@ -1,3 +1,4 @@
+import { isTrash } from '../finds';
 import type { AccurateFix } from '../hunts/track/locationFix';
 import type { Entity, Payload, SyncRecord } from '../records/entities';
 import { parseJson } from '../storage/parseJson';
@@ -80,7 +81,7 @@ export function decideTrackPlacement(
 
 /** Trash never has `needsCompletion`, so only its fields show an edit. */
 function hasDetails(find: Payload<'find'>): boolean {
-  if (find.category !== 'trash') return !find.needsCompletion;
+  if (!isTrash(find)) return !find.needsCompletion;
   const { title, notes, material, estAge, depthCm, weightKg, detectorReading } = find;
   const values = [title, notes, material, estAge, depthCm, weightKg, detectorReading];
   return values.some(Boolean) || find.quantity > 1 || find.photoKeys.length > 0;

@@ -1,3 +1,4 @@
+import { isTrash } from '../../finds';
 import { getNextFlagNumber } from '../../flags';
 import {
   FIND_DEFAULTS,
@@ -102,7 +103,7 @@ export async function planFinds(
       id: context.createUuid(),
       payload: { ...find, title: fitName(find.title), notes },
       label,
-      needsNumber: find.findNumber === null && find.category !== 'trash',
+      needsNumber: find.findNumber === null && !isTrash(find),
       isDated: time !== null,
     });
   });

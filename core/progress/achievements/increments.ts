@@ -1,4 +1,4 @@
-import { computeTrashTotals } from '../../finds';
+import { computeTrashTotals, isTrash } from '../../finds';
 import { getDurationSeconds } from '../../hunts';
 import type { Find, Hunt, Payload, Permission, SyncRecord } from '../../records';
 import { isFinishedHunt } from '../countedHunts';
@@ -40,7 +40,7 @@ export function listHuntIncrements(hunt: Hunt, huntFinds: readonly Find[]): Metr
 
 function listFindIncrements(find: Payload<'find'>): MetricIncrement[] {
   const occurredAt = find.createdAt;
-  if (find.category === 'trash') {
+  if (isTrash(find)) {
     return [
       { metric: 'trashItemCount', amount: find.quantity, occurredAt },
       { metric: 'trashWeightKg', amount: find.weightKg ?? 0, occurredAt },

@@ -1,4 +1,4 @@
-import { hasPosition, type Find } from '@furrow/core';
+import { hasPosition, isTrash, type Find } from '@furrow/core';
 import { COLORS } from '@furrow/theme';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function TrailThumbnail({ simplifiedTrack, finds = [] }: TrailThumbnailPr
   }
 
   const dots = finds
-    .filter((find) => find.category !== 'trash')
+    .filter((find) => !isTrash(find))
     .slice(0, MAX_DOT_COUNT)
     .filter(hasPosition)
     .map((find) => ({

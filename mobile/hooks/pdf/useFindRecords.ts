@@ -1,4 +1,4 @@
-import type { Find } from '@furrow/core';
+import { isTrash, type Find } from '@furrow/core';
 import { useMemo } from 'react';
 
 import { listCompanions } from '../../services/finds/findGroups';
@@ -38,7 +38,7 @@ function selectFinds(
   if (siteId) {
     const site = siteService.getSite(siteId);
     return finds.filter(
-      (find) => site && find.category !== 'trash' && siteService.getSite(find.siteId) === site,
+      (find) => site && !isTrash(find) && siteService.getSite(find.siteId) === site,
     );
   }
   return finds.filter((find) => complianceService.getReport(find)?.status === 'to_report');

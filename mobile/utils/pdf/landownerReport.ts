@@ -1,8 +1,9 @@
 import {
-  countFinds,
   computeTrashTotals,
+  countFinds,
   getDurationSeconds,
   html,
+  isTrash,
   sortByTime,
   type Find,
   type Html,
@@ -113,8 +114,8 @@ export function buildLandownerReport(
 ): PdfDocument {
   const records = selectReportRecords(summary, period);
   const sortedFinds = sortByTime(records.finds, ({ createdAt }) => createdAt);
-  const finds = sortedFinds.filter(({ category }) => category !== 'trash');
-  const trash = sortedFinds.filter(({ category }) => category === 'trash');
+  const finds = sortedFinds.filter((find) => !isTrash(find));
+  const trash = sortedFinds.filter(isTrash);
   const trashText = describeTrash(trash, records.visits, formatters);
   const dates = new Set([period.firstDate, period.lastDate]);
 
