@@ -44,7 +44,7 @@ async function waitForFirstRender(page: Page): Promise<void> {
   ]);
 }
 
-function createPageCommands(page: Page): PageCommands {
+function createPageCommands(page: Page, fontScale: number): PageCommands {
   return {
     async startAs(user, { route = '/', ...overrides } = {}) {
       const initialState: Partial<HostState> = {
@@ -52,6 +52,7 @@ function createPageCommands(page: Page): PageCommands {
         nowMs: new Date().setUTCHours(9, 41, 0, 0),
         clockSpeed: 0,
         isSamplePreloaded: true,
+        fontScale,
         ...overrides,
       };
       await page.addInitScript(
@@ -82,7 +83,7 @@ function createPageCommands(page: Page): PageCommands {
   };
 }
 
-export function createPreviewDriver(page: Page): PreviewDriver {
+export function createPreviewDriver(page: Page, fontScale = 1): PreviewDriver {
   function bindCommand(name: keyof Control) {
     return (...args: unknown[]) =>
       page.evaluate(
@@ -92,7 +93,7 @@ export function createPreviewDriver(page: Page): PreviewDriver {
   }
 
   return {
-    ...createPageCommands(page),
+    ...createPageCommands(page, fontScale),
     switchUser: bindCommand('switchUser'),
     getTestEmail: bindCommand('getTestEmail'),
     expireSession: bindCommand('expireSession'),

@@ -51,6 +51,8 @@ export const hostStateSchema = z.object({
     .object({ purchaseToken: z.string(), isFinished: z.boolean() })
     .nullable()
     .default(null),
+  /** The system's text size, applied when the app launches. */
+  fontScale: z.number().positive().default(1),
   isAirplaneMode: z.boolean().default(false),
   isStorageFull: z.boolean().default(false),
   ...watchStateSchema.shape,

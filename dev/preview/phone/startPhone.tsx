@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { signInTestUser } from './signInTestUser';
+import { simulateFontScale } from './simulateFontScale';
 
 /** On the web, the router follows the frame's history. */
 function openRoute(route: string): void {
@@ -20,6 +21,9 @@ export async function startPhone(): Promise<void> {
     host.appProcess.store.setState({ app: null });
     host.systemPrompts.store.setState({ prompts: [] });
   });
+
+  const { fontScale } = host.store.getState();
+  if (fontScale !== 1) simulateFontScale(fontScale);
 
   const adapters = createPreviewAdapters(host, exitController.signal);
   const services = createServices(adapters);
