@@ -28,7 +28,7 @@ export function FieldFrame({
 
   return (
     <View className={mergeClasses('gap-1.5', className)}>
-      <View className="flex-row justify-between gap-2">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="overline" className="shrink">
           {label}
         </Text>

@@ -2,6 +2,7 @@ import { COLORS, type Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { playHaptic } from '../../utils/haptics';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
@@ -29,6 +30,7 @@ export function Chip({
   icon,
   onLayout,
 }: ChipProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const fillColor = isSelected ? (tone ?? 'primary') : 'surface';
   const contentColor = isSelected ? 'background' : 'foreground';
   const dotFill = tone ? COLORS[isSelected ? 'background' : tone] : dotColor;
@@ -48,11 +50,16 @@ export function Chip({
       className="max-w-full py-1 active:opacity-70"
     >
       <View
-        className="min-h-10 min-w-12 flex-row items-center justify-center gap-2 rounded-full px-4 py-1"
+        className="min-h-10 min-w-12 flex-row items-center justify-center gap-2 rounded-card px-4 py-1"
         style={{ backgroundColor: COLORS[fillColor] }}
       >
         {icon && <Icon name={icon} size={16} color={contentColor} />}
-        <Text variant="labelBold" color={contentColor} numberOfLines={1} className="shrink">
+        <Text
+          variant="labelBold"
+          color={contentColor}
+          numberOfLines={isLargeText ? 2 : 1}
+          className="shrink"
+        >
           {label}
         </Text>
         {dotFill && <View className="h-2 w-2 rounded-full" style={{ backgroundColor: dotFill }} />}

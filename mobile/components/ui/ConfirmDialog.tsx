@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Button } from './Button';
 import { Glow } from './Glow';
 import { Icon, type IconName } from './Icon';
@@ -41,6 +42,8 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const marginBottom = useSafeBottomInset();
+  // With large text, fixed buttons would leave no height for the message, so they scroll with it.
+  const isLargeText = useIsLargeText();
   const tone = isDestructive ? 'error' : 'accent';
 
   function handleClose(): void {
@@ -51,6 +54,31 @@ export function ConfirmDialog({
     // The button stays on screen while the dialog fades out.
     if (modalProps.isVisible) action();
   }
+
+  const buttons = (
+    <View className="gap-2">
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        isLoading={isPending}
+        onPress={() => handleAction(onConfirm)}
+      />
+      {alternative && (
+        <Button
+          label={alternative.label}
+          variant="secondary"
+          isDisabled={isPending}
+          onPress={() => handleAction(alternative.onPress)}
+        />
+      )}
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant={alternative ? 'text' : 'secondary'}
+        isDisabled={!canCancel}
+        onPress={handleClose}
+      />
+    </View>
+  );
 
   return (
     <ModalFrame {...modalProps} onClose={handleClose} placement="center">
@@ -68,7 +96,7 @@ export function ConfirmDialog({
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             className="grow-0"
-            contentContainerClassName="gap-4 px-6 pt-8"
+            contentContainerClassName={isLargeText ? 'gap-4 px-4 py-5' : 'gap-4 px-6 pt-8'}
           >
             <View className="items-center gap-2">
               {icon && <Icon name={icon} size={32} color={tone} />}
@@ -82,30 +110,10 @@ export function ConfirmDialog({
               ) : null}
             </View>
             {children}
+            {isLargeText && buttons}
           </ScrollView>
         </ModalBody>
-        <View className="gap-2 p-6">
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            isLoading={isPending}
-            onPress={() => handleAction(onConfirm)}
-          />
-          {alternative && (
-            <Button
-              label={alternative.label}
-              variant="secondary"
-              isDisabled={isPending}
-              onPress={() => handleAction(alternative.onPress)}
-            />
-          )}
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant={alternative ? 'text' : 'secondary'}
-            isDisabled={!canCancel}
-            onPress={handleClose}
-          />
-        </View>
+        {!isLargeText && <View className="p-6">{buttons}</View>}
       </View>
     </ModalFrame>
   );

@@ -24,10 +24,10 @@ export function EmptyState({
   return (
     <View className={mergeClasses('grow items-center justify-center px-4 py-6', className)}>
       <StateIllustration name={illustration} />
-      <Text role="heading" variant="heading" className="mt-2 text-center">
+      <Text role="heading" variant="heading" className="mt-2 max-w-full text-center">
         {title}
       </Text>
-      <Text className="mt-2 max-w-80 text-center text-secondary">{message}</Text>
+      <Text className="mt-2 w-full max-w-80 text-center text-secondary">{message}</Text>
       {children ? <View className="mt-6 min-w-44 max-w-full gap-2">{children}</View> : null}
     </View>
   );

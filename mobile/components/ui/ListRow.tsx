@@ -2,6 +2,7 @@ import type { ColorName } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type PressableProps } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { mergeClasses } from './mergeClasses';
 import { Pressable } from './Pressable';
@@ -17,11 +18,17 @@ interface ListRowProps extends RowContent, Pick<PressableProps, 'role' | 'aria-c
   onPress: () => void;
   color?: ColorName;
   isDisabled?: boolean;
-  /** Displayed after the label. */
+  value?: string;
+  /** Displayed after `value`, such as a `StatusPill`. */
+  trailing?: ReactNode;
+  /** The chevron, switch or check mark at the end of the row. */
   children: ReactNode;
 }
 
-/** The frame shared by `SettingsRow`, `SwitchRow` and `OptionList`. */
+/**
+ * The frame shared by `SettingsRow`, `SwitchRow` and `OptionList`. With large text, `label` takes
+ * the width of `icon`, and `value` and `trailing` move below it.
+ */
 export function ListRow({
   label,
   hint,
@@ -29,9 +36,13 @@ export function ListRow({
   onPress,
   color,
   isDisabled,
+  value,
+  trailing,
   children,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <Pressable
       {...accessibilityProps}
@@ -42,11 +53,19 @@ export function ListRow({
         isDisabled && 'opacity-50',
       )}
     >
-      {icon && <Icon name={icon} color={color} />}
+      {icon && !isLargeText && <Icon name={icon} color={color} />}
       <View className="shrink grow">
         <Text color={color}>{label}</Text>
         {hint ? <Text variant="caption">{hint}</Text> : null}
+        {isLargeText && value ? <Text variant="footnote">{value}</Text> : null}
+        {isLargeText && trailing}
       </View>
+      {!isLargeText && value ? (
+        <Text variant="footnote" numberOfLines={2} className="max-w-[45%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {!isLargeText && trailing}
       {children}
     </Pressable>
   );

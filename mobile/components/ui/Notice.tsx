@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Button } from './Button';
 import { getOutlineStyle } from './getOutlineStyle';
 import { Icon, type IconName } from './Icon';
@@ -30,6 +31,7 @@ export function Notice({
   className,
   children,
 }: NoticeProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const isProblem = tone === 'warning' || tone === 'error';
   useAnnouncement(isProblem ? (title ?? message) : undefined);
 
@@ -41,7 +43,7 @@ export function Notice({
       )}
       style={getOutlineStyle(tone)}
     >
-      <Icon name={icon} size={22} color={tone} />
+      {!isLargeText && <Icon name={icon} size={22} color={tone} />}
       <View className="flex-1 justify-center gap-2">
         <View accessible role={tone === 'error' ? 'alert' : 'status'}>
           {title ? <Text variant="bodyBold">{title}</Text> : null}
@@ -50,7 +52,14 @@ export function Notice({
           </Text>
         </View>
         {children}
-        {action && <Button {...action} variant="secondary" size="compact" className="self-start" />}
+        {action && (
+          <Button
+            {...action}
+            variant="secondary"
+            size="compact"
+            className="max-w-full self-start"
+          />
+        )}
       </View>
     </View>
   );

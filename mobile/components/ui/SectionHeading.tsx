@@ -19,7 +19,9 @@ export function SectionHeading({
   className,
 }: SectionHeadingProps): ReactElement {
   return (
-    <View className={mergeClasses('flex-row items-center justify-between gap-3', className)}>
+    <View
+      className={mergeClasses('flex-row flex-wrap items-center justify-between gap-x-3', className)}
+    >
       <Text role="heading" variant={variant} className="shrink">
         {title}
       </Text>

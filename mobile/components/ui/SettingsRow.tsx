@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Icon } from './Icon';
 import { ListRow, type RowContent } from './ListRow';
-import { Text } from './Text';
 
 interface SettingsRowProps extends RowContent {
   onPress: () => void;
@@ -16,20 +15,12 @@ interface SettingsRowProps extends RowContent {
 }
 
 export function SettingsRow({
-  value,
-  trailing,
   isDestructive = false,
   hasChevron = !isDestructive,
   ...rowProps
 }: SettingsRowProps): ReactElement {
   return (
     <ListRow {...rowProps} role="button" color={isDestructive ? 'error' : 'foreground'}>
-      {value ? (
-        <Text variant="footnote" numberOfLines={2} className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
     </ListRow>
   );

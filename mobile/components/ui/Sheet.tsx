@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useSafeBottomInset } from '../../hooks/useBottomInset';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { IconButton } from './IconButton';
 import { ModalFrame, type ModalProps } from './ModalFrame';
 import { ModalBody } from './ModalToastArea';
@@ -25,36 +26,42 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const paddingBottom = useSafeBottomInset();
+  // With large text, a fixed header and footer would leave no height for the content.
+  const isHeaderInScroll = useIsLargeText() && isScrollable;
+
+  const header = (
+    <View className="flex-row items-start gap-2 pb-1 pl-4 pr-2 pt-3">
+      <View className="flex-1 py-[9px]">
+        <Text role="heading" variant="title" numberOfLines={isHeaderInScroll ? undefined : 2}>
+          {modalProps.title}
+        </Text>
+        {subtitle ? <Text variant="footnote">{subtitle}</Text> : null}
+      </View>
+      <IconButton
+        icon="close"
+        iconSize={24}
+        label={t('common.close')}
+        onPress={modalProps.onClose}
+      />
+    </View>
+  );
 
   return (
     <ModalFrame {...modalProps} placement="bottom">
       <View
-        className="-mx-px shrink rounded-t-card border border-b-0 border-hairline bg-sheet"
+        className="-mx-px shrink overflow-hidden rounded-t-card border border-b-0 border-hairline bg-sheet"
         style={{ paddingBottom }}
       >
-        <View className="flex-row items-start gap-2 pb-1 pl-4 pr-2 pt-3">
-          <View className="flex-1 py-[9px]">
-            <Text role="heading" variant="title" numberOfLines={2}>
-              {modalProps.title}
-            </Text>
-            {subtitle ? <Text variant="footnote">{subtitle}</Text> : null}
-          </View>
-          <IconButton
-            icon="close"
-            iconSize={24}
-            label={t('common.close')}
-            onPress={modalProps.onClose}
-          />
-        </View>
+        {!isHeaderInScroll && header}
         <ModalBody>
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               className="grow-0"
-              contentContainerClassName="gap-4 px-4 py-1"
             >
-              {children}
+              {isHeaderInScroll && header}
+              <View className="gap-4 px-4 py-1">{children}</View>
             </ScrollView>
           ) : (
             <View className="shrink gap-4 px-4 py-1">{children}</View>

@@ -18,11 +18,11 @@ export function StatusPill({ label, tone, icon, className }: StatusPillProps): R
     // The outer row keeps the pill at its content's width in a column and centered in a row.
     <View className={mergeClasses('flex-row', className)}>
       <View
-        className="min-h-6 shrink flex-row items-center gap-1 rounded-full px-2.5 py-0.5"
+        className="min-h-6 shrink flex-row items-center gap-1 rounded-tile px-2.5 py-0.5"
         style={{ backgroundColor: COLORS[tone] }}
       >
         {icon && <Icon name={icon} size={14} color="background" />}
-        <Text variant="overline" numberOfLines={1} className="shrink text-background">
+        <Text variant="overline" numberOfLines={2} className="shrink text-background">
           {label}
         </Text>
       </View>

@@ -18,7 +18,7 @@ interface SwitchRowProps extends RowContent {
 }
 
 /** The whole row is the switch, because the thumb alone is too small a target. */
-export function SwitchRow({ isOn, onChange, trailing, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRINGS.slide) }],
   }));
@@ -30,7 +30,6 @@ export function SwitchRow({ isOn, onChange, trailing, ...rowProps }: SwitchRowPr
 
   return (
     <ListRow {...rowProps} role="switch" aria-checked={isOn} onPress={toggleSwitch}>
-      {trailing}
       <View
         className={mergeClasses(
           'w-[50px] items-start rounded-full bg-selection p-[3px]',

@@ -3,6 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { SPRINGS } from '../../constants/motion';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useToast, useVisibleToast } from '../../hooks/useToast';
 import type { Toast } from '../../store/toastStore';
 import { Button } from './Button';
@@ -40,6 +41,7 @@ export function ToastSlot(
 function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { id, message, kind = 'success', action, detail, suggestion } = toast;
   const { dismissToast } = useToast();
+  const isLargeText = useIsLargeText();
   const scale = useSharedValue(ENTRY_SCALE);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -53,13 +55,14 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   return (
     <Animated.View testID="toast" style={entryStyle}>
       <GlassSurface className="bg-surface">
-        <View className="flex-row items-center pr-1.5">
+        {/* An action that would leave the message under half of the row moves below it. */}
+        <View className="flex-row flex-wrap items-center justify-end pr-1.5">
           <Pressable
             role="alert"
             onPress={() => dismissToast(id)}
-            className="min-h-[60px] flex-1 flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-70"
+            className="min-h-[60px] grow basis-1/2 flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-70"
           >
-            <Icon {...KIND_ICONS[kind]} size={22} />
+            {!isLargeText && <Icon {...KIND_ICONS[kind]} size={22} />}
             <Text variant="label" className="flex-1">
               {message}
             </Text>
@@ -70,6 +73,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
               variant="secondary"
               size="compact"
               onPress={() => dismissAndRun(action.onPress)}
+              className="my-1.5"
             />
           )}
         </View>
@@ -79,13 +83,21 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
             onPress={() => dismissAndRun(detail.onPress)}
             className="flex-row gap-3 border-t border-divider pb-4 pl-4 pr-3 pt-3 active:opacity-70"
           >
-            <Icon name="information-circle-outline" size={22} color="warning" />
-            <View className="flex-1">
-              <Text variant="bodyBold">{detail.title}</Text>
-              <Text variant="footnote" numberOfLines={5}>
-                {detail.message}
+            {isLargeText ? (
+              <Text variant="labelBold" color="warning" className="flex-1">
+                {detail.title}
               </Text>
-            </View>
+            ) : (
+              <>
+                <Icon name="information-circle-outline" size={22} color="warning" />
+                <View className="flex-1">
+                  <Text variant="bodyBold">{detail.title}</Text>
+                  <Text variant="footnote" numberOfLines={5}>
+                    {detail.message}
+                  </Text>
+                </View>
+              </>
+            )}
             <View className="justify-center">
               <Icon name="chevron-forward" size={18} color="secondary" />
             </View>
