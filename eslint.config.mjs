@@ -37,6 +37,7 @@ export default defineConfig(
     '**/dist/',
     '**/.expo/',
     '**/.build/',
+    '.prebuild-*/',
     '{mobile,wear}/{android,ios}/',
     'dev/.data/',
   ]),
