@@ -12,6 +12,8 @@ export const API_LIMITS = {
   syncBatchBytes: 640 * 1024,
   photoBytes: 10 * BYTES_PER_MB,
   trackBytes: 20 * BYTES_PER_MB,
+  /** A stored overlay image, which at worst is an incompressible PNG of 4,096 × 4,096 pixels. */
+  overlayImageBytes: 65 * BYTES_PER_MB,
   emailLength: 254,
 } as const;
 

@@ -22,17 +22,22 @@ export interface MediaFormat {
   signature: readonly number[];
 }
 
-const FORMAT_BY_EXTENSION: Record<string, MediaFormat> = {
-  '.jpg': {
-    contentType: 'image/jpeg',
-    maxBytes: API_LIMITS.photoBytes,
-    signature: [0xff, 0xd8, 0xff],
-  },
-  '.csv': { contentType: 'text/csv', maxBytes: API_LIMITS.trackBytes, signature: [] },
+const JPEG_TYPE = { contentType: 'image/jpeg', signature: [0xff, 0xd8, 0xff] };
+const PNG_TYPE = {
+  contentType: 'image/png',
+  signature: [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a],
+};
+
+/** By a media key without its UUID. */
+const FORMAT_BY_KIND: Record<string, MediaFormat> = {
+  'photo.jpg': { ...JPEG_TYPE, maxBytes: API_LIMITS.photoBytes },
+  'track.csv': { contentType: 'text/csv', signature: [], maxBytes: API_LIMITS.trackBytes },
+  'overlay.jpg': { ...JPEG_TYPE, maxBytes: API_LIMITS.overlayImageBytes },
+  'overlay.png': { ...PNG_TYPE, maxBytes: API_LIMITS.overlayImageBytes },
 };
 
 export function getMediaFormat(mediaKey: string): MediaFormat {
-  const format = FORMAT_BY_EXTENSION[mediaKey.slice(mediaKey.lastIndexOf('.'))];
-  if (!format) throw new Error(`Cannot get the format of ${mediaKey}: unknown extension`);
+  const format = FORMAT_BY_KIND[mediaKey.replace(/-[^.]+/, '')];
+  if (!format) throw new Error(`Cannot get the format of ${mediaKey}: unknown prefix or extension`);
   return format;
 }

@@ -36,7 +36,12 @@ export const pushRequestSchema = z.object({
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 
 export type RejectionCode =
-  'invalid_record' | 'limit_exceeded' | 'invalid_text' | 'invalid_date' | 'not_allowed';
+  | 'invalid_record'
+  | 'limit_exceeded'
+  | 'invalid_text'
+  | 'invalid_date'
+  | 'not_allowed'
+  | 'pro_required';
 
 const rejectedRecordSchema = z.object({
   /** `entity` and `id` are as sent, or null when they were not strings. */

@@ -10,11 +10,10 @@ function createKeySchema(prefix: string, extension: string): z.ZodString {
 
 export const photoKeySchema = createKeySchema('photo', 'jpg');
 export const trackKeySchema = createKeySchema('track', 'csv');
-/** Only the server creates these, so `mediaKeySchema` keeps them out of `PUT /media/:key`. */
 export const overlayImageKeySchema = createKeySchema('overlay', '(jpg|png)');
 
 /** A media key is both the file's name on the phone and its name in `/media/:key`. */
-export const mediaKeySchema = z.union([photoKeySchema, trackKeySchema]);
+export const mediaKeySchema = z.union([photoKeySchema, trackKeySchema, overlayImageKeySchema]);
 
 export function getPhotoKey(photoId: string): string {
   return `photo-${photoId}.jpg`;

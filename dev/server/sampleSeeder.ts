@@ -71,6 +71,6 @@ export function createSampleSeeder(dependencies: Dependencies): (user: User) => 
       mediaKeys.map((key) => link(join(templateDirectory, key), join(userDirectory, key))),
     );
     await seedPermissions(dependencies, user.id, records);
-    await pushRecords(dependencies, user.id, [buildPreferencesRecord(user.id), ...records]);
+    await pushRecords(dependencies, user, [buildPreferencesRecord(user.id), ...records]);
   };
 }

@@ -13,13 +13,13 @@ import { createAdmissionControl } from '../http/admission';
 import { ApiError } from '../http/apiError';
 import type { Guards } from '../http/guards';
 import { parseInput, readJsonBody } from '../http/parseInput';
+import { validateRestoredImage } from '../overlays/overlayImages';
 import { startRevision } from '../sync/recordTransaction';
 import { addMediaUsage, requireMediaCapacity } from './mediaQuota';
 import { getContentLength, readUpload } from './readUpload';
 import { eraseLateUpload, isMediaReleased } from './releasedMedia';
 
-const uploadParamsSchema = z.object({ key: mediaKeySchema });
-const downloadParamsSchema = z.object({ key: mediaKeySchema.or(overlayImageKeySchema) });
+const mediaParamsSchema = z.object({ key: mediaKeySchema });
 
 export function createMediaRoutes(dependencies: Dependencies, guards: Guards): Router {
   const { pool, mediaStore, resourceLimits } = dependencies;
@@ -31,10 +31,13 @@ export function createMediaRoutes(dependencies: Dependencies, guards: Guards): R
     guards.media,
     admitUpload(async (request, response) => {
       const { user } = getSession(request);
-      const { key } = parseInput(uploadParamsSchema, request.params);
+      const { key } = parseInput(mediaParamsSchema, request.params);
       const chunks = readUpload(request, getMediaFormat(key));
       await requireMediaCapacity(dependencies, user.id, key, getContentLength(request));
-      const sha256 = await mediaStore.writeFile(user.id, key, chunks);
+      const sha256 = await mediaStore.writeFile(user.id, key, chunks, async (path) => {
+        const isOverlayImage = overlayImageKeySchema.safeParse(key).success;
+        if (isOverlayImage) await validateRestoredImage(pool, user.id, key, path);
+      });
       await addMediaUsage(dependencies, user.id, key);
       await eraseLateUpload(dependencies, user.id, key);
       await startRevision(dependencies, user.id);
@@ -50,7 +53,7 @@ export function createMediaRoutes(dependencies: Dependencies, guards: Guards): R
 
   router.get('/media/:key/checksum', guards.media, async (request, response) => {
     const { user } = getSession(request);
-    const { key } = parseInput(downloadParamsSchema, request.params);
+    const { key } = parseInput(mediaParamsSchema, request.params);
     const isReleased = await isMediaReleased(pool, user.id, key);
     const sha256 = isReleased ? null : await mediaStore.computeSha256(user.id, key);
     if (sha256 === null) throw new ApiError('not_found', `${key} is not uploaded, or was removed`);
@@ -59,7 +62,7 @@ export function createMediaRoutes(dependencies: Dependencies, guards: Guards): R
 
   router.get('/media/:key', guards.media, async (request, response) => {
     const { user } = getSession(request);
-    const { key } = parseInput(downloadParamsSchema, request.params);
+    const { key } = parseInput(mediaParamsSchema, request.params);
     if (await isMediaReleased(pool, user.id, key)) {
       throw new ApiError('not_found', `${key} was removed from its record`);
     }

@@ -8,9 +8,14 @@ export interface MediaStore {
   getUserDirectory(userId: string): string;
   /**
    * Resolves to the SHA-256 of the stored bytes, in hex. Atomic: readers see the previous file or
-   * the complete new one, also when `chunks` throws.
+   * the complete new one, also when `chunks` throws or `validateFile` rejects.
    */
-  writeFile(userId: string, mediaKey: string, chunks: AsyncIterable<Buffer>): Promise<string>;
+  writeFile(
+    userId: string,
+    mediaKey: string,
+    chunks: AsyncIterable<Buffer>,
+    validateFile?: (temporaryPath: string) => Promise<void>,
+  ): Promise<string>;
   /** Resolves to null when the file does not exist. */
   computeSha256(userId: string, mediaKey: string): Promise<string | null>;
   /** Resolves to null when the file does not exist. */
@@ -45,10 +50,11 @@ export async function openMediaStore(mediaDirectory: string): Promise<MediaStore
   return {
     getUserDirectory,
 
-    async writeFile(userId, mediaKey, chunks) {
+    async writeFile(userId, mediaKey, chunks, validateFile) {
       const temporaryPath = join(temporaryDirectory, randomUUID());
       try {
         await writeFile(temporaryPath, chunks, { flush: true });
+        await validateFile?.(temporaryPath);
         const sha256 = await computeFileSha256(temporaryPath);
         await mkdir(getUserDirectory(userId), { recursive: true });
         await rename(temporaryPath, join(getUserDirectory(userId), mediaKey));

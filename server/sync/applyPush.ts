@@ -16,7 +16,8 @@ import { resolveFindNumberCollisions } from './findNumberCollisions';
 import { resolveOrphanedFlags } from './orphanedFlags';
 import { readRecords } from './recordRows';
 import { writeRecords, type RecordTransaction } from './recordTransaction';
-import { describeSchemaError, type PushedRecord } from './validateRecords';
+import type { PushedRecord } from './validateRecords';
+import { describeSchemaError } from './violations';
 
 export type PushResult = Omit<PushResponse, 'cursor'>;
 

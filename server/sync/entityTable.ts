@@ -1,5 +1,7 @@
-import type { Entity, Payload, RawRecord } from '@furrow/core';
+import type { Entity, Payload, RawRecord, User } from '@furrow/core';
 import type { PoolClient } from 'pg';
+
+import type { Violation } from './violations';
 
 type ColumnType =
   | 'boolean'
@@ -19,8 +21,8 @@ export interface EntityTable<E extends Entity> {
   tableName: string;
   /** A field's column has the field's name in snake case. */
   columnTypes: Record<keyof Payload<E>, ColumnType>;
-  /** Returns why a client may not push `record`, or null when it may. */
-  getRefusalReason?(record: RawRecord, userId: string): string | null;
+  /** Returns the rule that `user` breaks by pushing `record`, or null. */
+  findViolation?(record: RawRecord, user: User): Violation | null;
   /** Returns a pushed payload without the values that only the server may write. */
   resetServerFields?: (payload: Record<string, unknown>) => Record<string, unknown>;
   /** Runs inside the transaction that has written `payloads`. */

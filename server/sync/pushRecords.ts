@@ -1,4 +1,4 @@
-import { API_LIMITS } from '@furrow/core';
+import { API_LIMITS, type User } from '@furrow/core';
 import pg, { type DatabaseError } from 'pg';
 
 import type { Dependencies } from '../dependencies';
@@ -57,7 +57,7 @@ async function storeRecords(
 
 export async function pushRecords(
   dependencies: Dependencies,
-  userId: string,
+  user: User,
   inputs: readonly unknown[],
   sessionToken?: string,
 ): Promise<PushResult> {
@@ -65,7 +65,7 @@ export async function pushRecords(
     const message = `The limit is ${API_LIMITS.pushRecordCount} records, got ${inputs.length}`;
     throw new ApiError('too_many_records', message);
   }
-  const { validRecords, rejectedRecords } = validateRecords(inputs, userId);
-  const response = await storeRecords(dependencies, userId, validRecords, sessionToken);
+  const { validRecords, rejectedRecords } = validateRecords(inputs, user);
+  const response = await storeRecords(dependencies, user.id, validRecords, sessionToken);
   return { ...response, rejectedRecords: [...rejectedRecords, ...response.rejectedRecords] };
 }

@@ -80,7 +80,7 @@ export function createSyncRoutes(dependencies: Dependencies, guards: Guards): Ro
         const { cursorNumber } = await readSyncPosition(dependencies, user.id, cursor);
         requireAccurateClock(sentAtMs, response.locals.receivedAtMs);
 
-        const result = await pushRecords(dependencies, user.id, records, sessionToken);
+        const result = await pushRecords(dependencies, user, records, sessionToken);
         const { revisionId } = await readSyncPosition(dependencies, user.id, cursor);
         response.json({
           ...result,

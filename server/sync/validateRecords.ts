@@ -4,11 +4,12 @@ import {
   type Entity,
   type RawRecord,
   type RejectedRecord,
-  type RejectionCode,
+  type User,
 } from '@furrow/core';
 import { z } from 'zod';
 
 import { ENTITIES, ENTITY_TABLES } from './entityTables';
+import { describeSchemaError, type Violation } from './violations';
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;
@@ -19,8 +20,6 @@ const NUL_OR_LONE_SURROGATE = /[\0\p{Surrogate}]/u;
 export interface PushedRecord extends RawRecord {
   entity: Entity;
 }
-
-type Violation = Pick<RejectedRecord, 'field' | 'message'> & { code: RejectionCode };
 
 function createPushedRecordSchema(entity: Entity): z.ZodType<PushedRecord> {
   return rawRecordSchema.extend({
@@ -61,10 +60,10 @@ function checkValue(field: string, value: unknown, columnType?: string): Violati
   return { code: 'invalid_text', field, message: 'Expected no NUL character or lone surrogate' };
 }
 
-function checkRecord(record: PushedRecord, userId: string): Violation | null {
+function checkRecord(record: PushedRecord, user: User): Violation | null {
   const table = ENTITY_TABLES[record.entity];
-  const refusalReason = table.getRefusalReason?.(record, userId);
-  if (refusalReason) return { code: 'not_allowed', field: null, message: refusalReason };
+  const entityViolation = table.findViolation?.(record, user);
+  if (entityViolation) return entityViolation;
 
   const columnTypes: Record<string, string> = table.columnTypes;
   for (const field in record.payload) {
@@ -78,17 +77,9 @@ function checkRecord(record: PushedRecord, userId: string): Violation | null {
   );
 }
 
-export function describeSchemaError({ issues: [issue] }: z.ZodError): Violation {
-  return {
-    code: issue?.code === 'too_big' ? 'limit_exceeded' : 'invalid_record',
-    field: issue?.path.join('.') || null,
-    message: issue?.message ?? 'Invalid record',
-  };
-}
-
 export function validateRecords(
   inputs: readonly unknown[],
-  userId: string,
+  user: User,
 ): { validRecords: PushedRecord[]; rejectedRecords: RejectedRecord[] } {
   const validRecords: PushedRecord[] = [];
   const rejectedRecords: RejectedRecord[] = [];
@@ -96,7 +87,7 @@ export function validateRecords(
     const labels = recordLabelsSchema.parse(input);
     const schema = SCHEMAS_BY_ENTITY.get(labels.entity) ?? unknownEntitySchema;
     const { data: record, error } = schema.safeParse(input);
-    const violation = error ? describeSchemaError(error) : checkRecord(record, userId);
+    const violation = error ? describeSchemaError(error) : checkRecord(record, user);
     if (violation) rejectedRecords.push({ ...labels, ...violation });
     else if (record) validRecords.push(record);
   }

@@ -131,6 +131,7 @@ export const sync = {
     invalid_text: '{{field}}: a character can’t be stored. Retype it to sync.',
     invalid_date: 'Its date is out of range. Check your phone’s date and time.',
     not_allowed: 'The server doesn’t allow this change. It stays on this phone.',
+    pro_required: 'Kept on this phone. Restore your Pro purchase to back it up again.',
     invalid_record: 'The server couldn’t read it. Update Furrow, then sync again.',
   },
   fields: {

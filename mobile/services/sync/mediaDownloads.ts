@@ -7,7 +7,7 @@ import { getMediaPath } from '../media/mediaPaths';
 import type { MediaTask } from '../storage/storedRecord';
 import { createDownloadIndex } from './mediaDownloadIndex';
 import { createMediaQueue, replaceMediaTask, type MediaQueue } from './mediaQueue';
-import { isUploadable, type RecordMediaTask } from './mediaTasks';
+import type { RecordMediaTask } from './mediaTasks';
 import { reportFailure } from './syncFailure';
 import type { SyncStore } from './syncState';
 
@@ -78,7 +78,7 @@ export function createMediaDownloads(context: AccountContext, store: SyncStore):
     } catch (error) {
       // A corrupt record loses its upload task, and gets a download task when it is pulled again.
       const isOnlyCopy = hasApiErrorCode(error, 'not_found') && (await hasFile(mediaKey));
-      if (isOnlyCopy && isUploadable(mediaKey)) return [{ mediaKey, action: 'upload' }];
+      if (isOnlyCopy) return [{ mediaKey, action: 'upload' }];
       throw error;
     }
   }

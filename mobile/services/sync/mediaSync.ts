@@ -6,7 +6,7 @@ import { getFinalMediaKeys } from '../storage/recordMedia';
 import type { MediaTask, StoredRecord } from '../storage/storedRecord';
 import { createMediaDownloads, type MediaDownloads } from './mediaDownloads';
 import { createMediaQueue, type MediaQueue } from './mediaQueue';
-import { isUploadable, listMediaTasks, type RecordMediaTask } from './mediaTasks';
+import { listMediaTasks, type RecordMediaTask } from './mediaTasks';
 import { assertAccountOpen, reportFailure } from './syncFailure';
 import type { SyncStore } from './syncState';
 
@@ -30,7 +30,7 @@ export interface MediaSync extends Pick<MediaDownloads, 'fetchMedia' | 'onMediaD
 /** The keys of the files that this phone has finished uploading or downloading. */
 function listTransferredKeys({ record, mediaTasks = [] }: StoredRecord): string[] {
   return getFinalMediaKeys(record).filter(
-    (key) => isUploadable(key) && !mediaTasks.some(({ mediaKey }) => mediaKey === key),
+    (key) => !mediaTasks.some(({ mediaKey }) => mediaKey === key),
   );
 }
 

@@ -1,4 +1,4 @@
-import { mediaKeySchema, type SyncRecord } from '@furrow/core';
+import type { SyncRecord } from '@furrow/core';
 
 import { getRetryDelayMs } from '../../utils/backoff';
 import type { MediaTask, StoredRecord } from '../storage/storedRecord';
@@ -33,11 +33,6 @@ export function getRemainingDelayMs({ failure }: MediaTask, nowMs: number): numb
   if (!failure || nowMs < failure.failedAtMs) return 0;
   const retryAtMs = failure.failedAtMs + getRetryDelayMs(failure.attemptCount, MAX_RETRY_DELAY_MS);
   return Math.max(retryAtMs - nowMs, 0);
-}
-
-/** False for an overlay image, which only the server creates. */
-export function isUploadable(mediaKey: string): boolean {
-  return mediaKeySchema.safeParse(mediaKey).success;
 }
 
 export function listMediaTasks(

@@ -37,8 +37,6 @@ export function mergeRemoteRecord(
   if (!stored) return buildStoredRecord(undefined, remote, 'server');
   const rawRemote = buildRawRecord(remote);
   if (!stored.isDirty && areValuesEqual(buildRawRecord(stored), rawRemote)) return null;
-  // A phone cannot push an overlay, so it follows the server even to an older version.
-  if (remote.record.entity === 'overlay') return adoptVersion(stored, remote);
 
   const local = correctEditTimes(stored, clock, rawRemote);
   const rawMerged = mergeRecords(buildRawRecord(local), rawRemote);

@@ -42,7 +42,7 @@ export async function openRecordExchange(
       assertAccountOpen(context);
       return storage
         .getStoredRecords()
-        .filter(({ record, isDirty }) => !isDirty && record.entity !== 'overlay')
+        .filter(({ isDirty }) => !isDirty)
         .map((stored) => ({ ...stored, isDirty: true }));
     });
     assertAccountOpen(context);

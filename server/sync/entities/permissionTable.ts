@@ -28,9 +28,9 @@ export const permissionTable: EntityTable<'permission'> = {
     importKey: 'text',
   },
 
-  getRefusalReason({ payload }) {
+  findViolation({ payload }) {
     if (typeof payload?.timeZone !== 'string' || isKnownTimeZone(payload.timeZone)) return null;
-    return 'Expected an IANA time zone as timeZone';
+    return { code: 'not_allowed', field: null, message: 'Expected an IANA time zone as timeZone' };
   },
 
   /** A push can write a draft, a verbal or paper agreement, or a revocation. */

@@ -10,9 +10,17 @@ export const preferencesTable: EntityTable<'preferences'> = {
     contributionSecrets: 'text[]',
   },
 
-  getRefusalReason({ id, deletedAt }, userId) {
-    if (id !== userId) return "Expected the user's id as the id of preferences";
+  findViolation({ id, deletedAt }, user) {
+    if (id !== user.id) {
+      return {
+        code: 'not_allowed',
+        field: null,
+        message: "Expected the user's id as the id of preferences",
+      };
+    }
     // A tombstone is final, so it would block every later change.
-    return deletedAt ? 'Preferences cannot be deleted' : null;
+    return deletedAt
+      ? { code: 'not_allowed', field: null, message: 'Preferences cannot be deleted' }
+      : null;
   },
 };
