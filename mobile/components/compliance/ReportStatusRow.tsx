@@ -6,16 +6,13 @@ import { useTranslation } from 'react-i18next';
 
 import { pickDirtyValues } from '../../hooks/pickDirtyValues';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useModalFlow } from '../../hooks/useModalFlow';
 import { useAccount } from '../../hooks/useServices';
 import { findReportSchema } from '../../validation/findReport';
 import { ControlledTextField } from '../form/ControlledTextField';
-import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../form/FormSheet';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SettingsRow } from '../ui/SettingsRow';
-import { Sheet } from '../ui/Sheet';
 
 /** Shows and edits the status and reference of a find that has been reported. */
 export function ReportStatusRow({ find }: { find: Find }): ReactElement {
@@ -51,7 +48,6 @@ function ReportSheet({ find, onClose }: { find: Find; onClose: () => void }): Re
   });
   const { dirtyFields, isDirty } = formState;
   const { field: statusField } = useController({ control, name: 'reportStatus' });
-  const guard = useDiscardGuard(isDirty, { isModal: true });
   const [saveReport, isSaving] = useAsyncAction('saveReport', () =>
     handleSubmit(async (values) => {
       await findService.updateFind(find.id, pickDirtyValues(values, dirtyFields));
@@ -60,11 +56,13 @@ function ReportSheet({ find, onClose }: { find: Find; onClose: () => void }): Re
   );
 
   return (
-    <Sheet
+    <FormSheet
       {...getModalProps('report')}
       title={t('compliance.report.sheetTitle')}
-      onClose={() => guard.leaveForm(endFlow)}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveReport} />}
+      isDirty={isDirty}
+      isSaving={isSaving}
+      onSave={saveReport}
+      onClose={() => endFlow()}
     >
       <SegmentedControl
         accessibilityLabel={t('compliance.report.status')}
@@ -84,7 +82,6 @@ function ReportSheet({ find, onClose }: { find: Find; onClose: () => void }): Re
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <DiscardChangesDialog {...guard.dialogProps} />
-    </Sheet>
+    </FormSheet>
   );
 }

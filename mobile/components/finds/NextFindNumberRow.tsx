@@ -9,9 +9,8 @@ import { useModalFlow } from '../../hooks/useModalFlow';
 import { useAccount } from '../../hooks/useServices';
 import { createNextNumberSchema } from '../../validation/findNumber';
 import { ControlledTextField } from '../form/ControlledTextField';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../form/FormSheet';
 import { SettingsRow } from '../ui/SettingsRow';
-import { Sheet } from '../ui/Sheet';
 
 export function NextFindNumberRow(): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ function NextFindNumberSheet({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation();
   const { findNumberCounter } = useAccount();
   const { getModalProps, endFlow } = useModalFlow('number', onClose);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createNextNumberSchema(findNumberCounter.getMinNextFindNumber())),
     defaultValues: { findNumber: String(findNumberCounter.store.getState().nextFindNumber) },
   });
@@ -47,12 +46,14 @@ function NextFindNumberSheet({ onClose }: { onClose: () => void }): ReactElement
   );
 
   return (
-    <Sheet
+    <FormSheet
       {...getModalProps('number')}
       title={t('finds.nextNumber.title')}
       subtitle={t('finds.nextNumber.subtitle')}
+      isDirty={formState.isDirty}
+      isSaving={isSaving}
+      onSave={saveNumber}
       onClose={() => endFlow()}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveNumber} />}
     >
       <ControlledTextField
         control={control}
@@ -61,6 +62,6 @@ function NextFindNumberSheet({ onClose }: { onClose: () => void }): ReactElement
         inputMode="numeric"
         selectTextOnFocus
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,7 +8,6 @@ import { huntFormSchema, type HuntFormValues } from '../../validation/huntSchema
 import { pickDirtyValues } from '../pickDirtyValues';
 import { useSite } from '../sites/useSites';
 import { useAsyncAction } from '../useAsyncAction';
-import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useGoBack } from '../useGoBack';
 import { useModalFlow, type ModalFlow } from '../useModalFlow';
 import { useHuntRecords } from '../useRecords';
@@ -23,14 +22,13 @@ interface HuntMenuState {
   site: Site | null;
   findCount: number;
   canEdit: boolean;
+  isDirty: boolean;
   isSaving: boolean;
-  discardDialogProps: DiscardGuard['dialogProps'];
   openSummary: () => void;
   openTrim: () => void;
   openSite: (siteId: string) => void;
   changeSite: (site: Site | null) => void;
   saveHunt: () => void;
-  requestEditorClose: () => void;
   confirmDeletion: () => void;
 }
 
@@ -55,7 +53,6 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
   });
   const { dirtyFields } = formState;
   const isDirty = Object.values(dirtyFields).some(Boolean);
-  const discardGuard = useDiscardGuard(isDirty, { isModal: true });
 
   const [saveHunt, isSaving] = useAsyncAction('updateHunt', () =>
     handleSubmit(async (values) => {
@@ -83,17 +80,16 @@ export function useHuntMenu(hunt: Hunt, onClose: () => void): HuntMenuState {
   return {
     flow,
     control,
-    discardDialogProps: discardGuard.dialogProps,
     site,
     findCount,
     canEdit: huntService.canEditHunt(hunt),
+    isDirty,
     isSaving,
     saveHunt,
     changeSite,
     openSite: (siteId) => flow.endFlow(() => router.push(`/site/${siteId}`)),
     openSummary: () => flow.endFlow(() => router.push(`/hunt/${hunt.id}/summary`)),
     openTrim: () => flow.endFlow(() => router.push(`/hunt/${hunt.id}/trim`)),
-    requestEditorClose: () => discardGuard.leaveForm(flow.endFlow),
     // The dialog closes first: the deletion unmounts the screen that presents it.
     confirmDeletion: () =>
       flow.endFlow(() => {

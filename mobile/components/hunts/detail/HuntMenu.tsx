@@ -7,9 +7,8 @@ import { useHuntMenu } from '../../../hooks/hunts/useHuntMenu';
 import { useReopenHunt } from '../../../hooks/hunts/useReopenHunt';
 import { getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { ControlledTextField } from '../../form/ControlledTextField';
-import { DiscardChangesDialog } from '../../form/DiscardChangesDialog';
+import { FormSheet } from '../../form/FormSheet';
 import { SitePickerSheet } from '../../sites/SitePickerSheet';
-import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { SettingsRow } from '../../ui/SettingsRow';
 import { Sheet } from '../../ui/Sheet';
@@ -91,13 +90,13 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
           />
         </View>
       </Sheet>
-      <Sheet
+      <FormSheet
         {...flow.getModalProps('edit')}
         title={t('hunts.form.title')}
-        footer={
-          <Button label={t('common.save')} isLoading={menu.isSaving} onPress={menu.saveHunt} />
-        }
-        onClose={menu.requestEditorClose}
+        isDirty={menu.isDirty}
+        isSaving={menu.isSaving}
+        onSave={menu.saveHunt}
+        onClose={() => flow.endFlow()}
       >
         <ControlledTextField
           control={control}
@@ -123,8 +122,7 @@ export function HuntMenu({ hunt, onShare, onClose }: HuntMenuProps): ReactElemen
           placeholder={t('hunts.form.notesPlaceholder')}
           multiline
         />
-        <DiscardChangesDialog {...menu.discardDialogProps} />
-      </Sheet>
+      </FormSheet>
       <SitePickerSheet
         {...flow.getModalProps('site')}
         siteId={hunt.siteId}

@@ -5,16 +5,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useModalFlow } from '../../../hooks/useModalFlow';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { useAccount, useAdapters } from '../../../hooks/useServices';
 import { hasUnitSuffix } from '../../../validation/findMeasures';
 import { BAG_UNITS, createTrashWeightSchema } from '../../../validation/trashWeight';
 import { ControlledTextField } from '../../form/ControlledTextField';
-import { DiscardChangesDialog } from '../../form/DiscardChangesDialog';
-import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
+import { FormSheet } from '../../form/FormSheet';
 
 /** It opens when it mounts. */
 export function TrashWeightSheet({
@@ -37,7 +34,6 @@ export function TrashWeightSheet({
   });
   const weightText = useWatch({ control, name: 'weight' });
   const { isDirty } = formState;
-  const discardGuard = useDiscardGuard(isDirty, { isModal: true });
   const [saveWeight, isSaving] = useAsyncAction('setTrashWeight', () =>
     handleSubmit(async ({ weight }) => {
       if (isDirty) await huntCorrectionService.setTrashWeight(hunt.id, weight);
@@ -46,11 +42,13 @@ export function TrashWeightSheet({
   );
 
   return (
-    <Sheet
+    <FormSheet
       {...flow.getModalProps('weight')}
       title={t('hunts.summary.trash.title')}
-      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={saveWeight} />}
-      onClose={() => discardGuard.leaveForm(flow.endFlow)}
+      isDirty={isDirty}
+      isSaving={isSaving}
+      onSave={saveWeight}
+      onClose={() => flow.endFlow()}
     >
       <ControlledTextField
         control={control}
@@ -65,7 +63,6 @@ export function TrashWeightSheet({
         inputMode="decimal"
         onSubmitEditing={saveWeight}
       />
-      <DiscardChangesDialog {...discardGuard.dialogProps} />
-    </Sheet>
+    </FormSheet>
   );
 }

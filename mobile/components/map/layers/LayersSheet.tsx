@@ -5,14 +5,13 @@ import { View } from 'react-native';
 import { useMapSettings } from '../../../hooks/map/useMapSettings';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAccount } from '../../../hooks/useServices';
-import { BASE_STYLES } from '../../../services/map/mapSettings';
 import { OverlayLayersSection } from '../../overlays/OverlayLayersSection';
 import type { ModalProps } from '../../ui/ModalFrame';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Sheet } from '../../ui/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { ProToolsSection } from '../tools/ProToolsSection';
-import { BaseStyleTile } from './BaseStyleTile';
+import { BaseStylePicker } from './BaseStylePicker';
 
 export function LayersSheet(sheetProps: Pick<ModalProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
@@ -22,20 +21,7 @@ export function LayersSheet(sheetProps: Pick<ModalProps, 'isVisible' | 'onClose'
 
   return (
     <Sheet {...sheetProps} title={t('hunts.live.layers.title')}>
-      <View
-        role="radiogroup"
-        aria-label={t('hunts.live.layers.baseStyle')}
-        className="flex-row gap-3"
-      >
-        {BASE_STYLES.map((baseStyle) => (
-          <BaseStyleTile
-            key={baseStyle}
-            baseStyle={baseStyle}
-            isSelected={baseStyle === settings.baseStyle}
-            onPress={() => void updateSettings({ baseStyle })}
-          />
-        ))}
-      </View>
+      <BaseStylePicker />
       <View className="gap-2">
         <SectionHeading title={t('hunts.live.layers.overlays')} />
         <SwitchRow
