@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatQuantity, getFindTitle } from '../../utils/finds/findTitle';
+import { Button } from '../ui/Button';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
 import { AddPhotoTile } from './form/PhotoTiles';
@@ -15,6 +17,8 @@ interface FindHeadingProps {
 
 export function FindHeading({ find, onAddPhoto }: FindHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const hasPhoto = find.photoKeys.length > 0;
   const categoryName = t(`finds.categories.singular.${find.category}`);
 
   return (
@@ -29,7 +33,7 @@ export function FindHeading({ find, onAddPhoto }: FindHeadingProps): ReactElemen
             {getFindTitle(find)}
           </Text>
         </View>
-        {find.photoKeys.length === 0 && (
+        {!hasPhoto && !isLargeText && (
           <AddPhotoTile
             icon="camera-outline"
             label={t('finds.detail.addPhoto')}
@@ -43,6 +47,14 @@ export function FindHeading({ find, onAddPhoto }: FindHeadingProps): ReactElemen
           {find.notes}
         </Text>
       ) : null}
+      {!hasPhoto && isLargeText && (
+        <Button
+          icon="camera-outline"
+          variant="secondary"
+          label={t('finds.detail.addPhoto')}
+          onPress={onAddPhoto}
+        />
+      )}
     </View>
   );
 }

@@ -36,7 +36,7 @@ export const FindRow = memo(function FindRow({ find, onPress }: FindRowProps): R
     >
       <FindThumbnail find={find} />
       <View className="flex-1">
-        <Text variant="bodyBold" numberOfLines={1}>
+        <Text variant="bodyBold" numberOfLines={2}>
           {getFindTitle(find)}
         </Text>
         <Text variant="caption">{caption}</Text>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapPin } from '../../adapters/map/mapView';
+import { MAP_CONTROL_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { usePinPlacement } from '../../hooks/finds/usePinPlacement';
 import { useHuntTrailSources } from '../../hooks/hunts/useHuntTrailSources';
 import { useMapSettings } from '../../hooks/map/useMapSettings';
@@ -21,7 +22,7 @@ import { MarkerDisc } from '../map/MarkerDisc';
 import { Button } from '../ui/Button';
 import { GlassSurface } from '../ui/GlassSurface';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
+import { MaxFontScaleContext, Text } from '../ui/Text';
 import { ToastSlot } from '../ui/ToastSlot';
 import { PositionInput } from './PositionInput';
 
@@ -113,43 +114,45 @@ function PinPlacement({
         className="absolute left-3 right-3"
         style={{ top: top + TOOLBAR_HEIGHT + SPACING.sm }}
       />
-      <GlassSurface
-        className="absolute left-3 right-3 gap-4 p-4"
-        style={{ bottom }}
-        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
-      >
-        <View accessible aria-live="polite" className="px-1">
-          <Text variant="heading">
-            {findspot ? formatFindspot(findspot) : t('finds.pin.place')}
-          </Text>
-          <Text variant="footnote">
-            {findspot ? t('finds.pin.moveHint') : t('finds.pin.placeHint')}
-          </Text>
-        </View>
-        {findspot ? (
-          <View className="flex-row items-center gap-2">
-            {onClear && (
-              <IconButton
-                icon="trash-outline"
-                variant="secondary"
-                label={t('finds.pin.clear')}
-                onPress={onClear}
-              />
-            )}
-            <Button
-              label={t('finds.pin.confirm')}
-              onPress={() => onConfirm(findspot)}
-              className="flex-1"
-            />
+      <MaxFontScaleContext value={MAP_CONTROL_MAX_FONT_SCALE}>
+        <GlassSurface
+          className="absolute left-3 right-3 gap-4 p-4"
+          style={{ bottom }}
+          onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+        >
+          <View accessible aria-live="polite" className="px-1">
+            <Text variant="heading">
+              {findspot ? formatFindspot(findspot) : t('finds.pin.place')}
+            </Text>
+            <Text variant="footnote">
+              {findspot ? t('finds.pin.moveHint') : t('finds.pin.placeHint')}
+            </Text>
           </View>
-        ) : (
-          <Button
-            label={t('finds.pin.placeAtCenter')}
-            variant="secondary"
-            onPress={placement.placePinAtCenter}
-          />
-        )}
-      </GlassSurface>
+          {findspot ? (
+            <View className="flex-row items-center gap-2">
+              {onClear && (
+                <IconButton
+                  icon="trash-outline"
+                  variant="secondary"
+                  label={t('finds.pin.clear')}
+                  onPress={onClear}
+                />
+              )}
+              <Button
+                label={t('finds.pin.confirm')}
+                onPress={() => onConfirm(findspot)}
+                className="flex-1"
+              />
+            </View>
+          ) : (
+            <Button
+              label={t('finds.pin.placeAtCenter')}
+              variant="secondary"
+              onPress={placement.placePinAtCenter}
+            />
+          )}
+        </GlassSurface>
+      </MaxFontScaleContext>
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAP_CONTROL_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { useToast } from '../../hooks/useToast';
 import { TextInput } from '../ui/TextInput';
 
@@ -29,6 +30,7 @@ export function PositionInput({ onPlace }: PositionInputProps): ReactElement {
         aria-label={t('finds.pin.typedLabel')}
         placeholder={t('finds.pin.typedPlaceholder')}
         maxLength={MAX_TEXT_LENGTH}
+        maxFontSizeMultiplier={MAP_CONTROL_MAX_FONT_SCALE}
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="go"

@@ -1,11 +1,9 @@
 import type { FlagOutcome } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useMapLayout } from '../../hooks/map/live/useMapLayout';
 import { Button } from '../ui/Button';
-
-const MIN_WIDTH_FOR_ICONS = 360;
 
 interface FlagOutcomeButtonsProps {
   /** On the map the buttons are larger and opaque. */
@@ -19,8 +17,7 @@ export function FlagOutcomeButtons({
   onSelect,
 }: FlagOutcomeButtonsProps): ReactElement[] {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const { isNarrow } = useMapLayout();
   const variant = placement === 'map' ? 'glass' : 'secondary';
   const buttons = [
     { outcome: 'nothing', icon: 'ban', variant },
@@ -33,7 +30,7 @@ export function FlagOutcomeButtons({
       key={outcome}
       {...buttonProps}
       size={placement === 'map' ? 'field' : 'regular'}
-      icon={hasIcons ? icon : undefined}
+      icon={isNarrow ? undefined : icon}
       label={t(`flags.outcomes.${outcome}.action`)}
       accessibilityLabel={t(`flags.outcomes.${outcome}.actionLabel`)}
       onPress={() => onSelect(outcome)}

@@ -90,7 +90,7 @@ export function FlagSheet({ flag: initialFlag, onClose }: FlagSheetProps): React
         ) : (
           <View className="gap-2">
             <SectionHeading title={t('flags.outcomeQuestion')} />
-            <View className="flex-row gap-2">
+            <View className="flex-row flex-wrap gap-2">
               <FlagOutcomeButtons placement="sheet" onSelect={sheet.selectOutcome} />
             </View>
           </View>

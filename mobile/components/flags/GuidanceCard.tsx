@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
+import { MAP_CONTROL_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAccount } from '../../hooks/useServices';
 import { describeGuidance } from '../../utils/flags/guidanceText';
@@ -10,9 +11,6 @@ import { GlassSurface } from '../ui/GlassSurface';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-
-/** At a larger font scale, the card would cover the user's position. */
-const MAX_FONT_SCALE = 1.4;
 
 interface GuidanceCardProps extends Pick<ViewProps, 'style' | 'onLayout'> {
   flag: PlacedFlag;
@@ -50,10 +48,18 @@ export function GuidanceCard({ style, onLayout, ...guidance }: GuidanceCardProps
           <Icon name={arrowDeg === null ? 'flag' : 'arrow-up'} size={28} color="flag" />
         </View>
         <View className="flex-1">
-          <Text variant="bodyBold" maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-lg">
+          <Text
+            variant="bodyBold"
+            maxFontSizeMultiplier={MAP_CONTROL_MAX_FONT_SCALE}
+            className="text-lg"
+          >
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAP_CONTROL_MAX_FONT_SCALE}
+          >
             {caption}
           </Text>
         </View>

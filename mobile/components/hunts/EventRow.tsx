@@ -36,7 +36,7 @@ function FlagRow({ flag, onPress }: { flag: Flag; onPress: () => void }): ReactE
       </View>
       <View className="flex-1">
         <Text variant="bodyBold">{t('flags.title', { flagNumber: flag.flagNumber })}</Text>
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2}>
           {joinCaption([
             caption,
             flag.outcome && t(`flags.outcomes.${flag.outcome}.status`),

@@ -66,7 +66,7 @@ export function AreaPickerMap({ picker, refusal }: AreaPickerMapProps): ReactEle
           />
         ) : (
           <GlassSurface className="px-3 py-1.5">
-            <Text variant="caption" color="foreground" maxFontSizeMultiplier={1.3}>
+            <Text variant="caption" color="foreground">
               {t('offline.picker.hint')}
             </Text>
           </GlassSurface>

@@ -23,9 +23,6 @@ const SIZES = {
   field: { classes: 'min-h-16 px-4', labelClasses: 'text-lg', iconSize: 24 },
 };
 
-/** The `field` buttons share one row of a fixed height over the map. */
-const FIELD_MAX_FONT_SCALE = 1.4;
-
 interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -78,7 +75,6 @@ export function Button({
         <Text
           variant="bodyBold"
           color={contentColor}
-          maxFontSizeMultiplier={size === 'field' ? FIELD_MAX_FONT_SCALE : undefined}
           className={`shrink text-center ${labelClasses}`}
         >
           {label}

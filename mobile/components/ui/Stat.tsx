@@ -15,8 +15,6 @@ interface StatProps {
   isCentered?: boolean;
   /** For a figure that changes while it is displayed. */
   isLive?: boolean;
-  /** Overrides the text variants' own limits. */
-  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -27,7 +25,6 @@ export function Stat({
   size = 'small',
   isCentered,
   isLive,
-  maxFontSizeMultiplier,
   className,
 }: StatProps): ReactElement {
   const alignmentClass = isCentered ? 'text-center' : undefined;
@@ -38,26 +35,17 @@ export function Stat({
       aria-label={unit ? `${label}: ${value} ${unit}` : `${label}: ${value}`}
       className={mergeClasses('shrink', className)}
     >
-      <Text
-        variant={VALUE_VARIANTS[size]}
-        isTabular={isLive}
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-        className={alignmentClass}
-      >
+      <Text variant={VALUE_VARIANTS[size]} isTabular={isLive} className={alignmentClass}>
         {value}
         {unit ? (
           <Text
             variant="footnote"
-            maxFontSizeMultiplier={maxFontSizeMultiplier ?? 1.5}
+            maxFontSizeMultiplier={1.5}
             className="tracking-[0px]"
           >{` ${unit}`}</Text>
         ) : null}
       </Text>
-      <Text
-        variant="caption"
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-        className={alignmentClass}
-      >
+      <Text variant="caption" className={alignmentClass}>
         {label}
       </Text>
     </View>

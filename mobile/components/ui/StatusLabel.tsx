@@ -2,7 +2,6 @@ import type { ColorName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -17,12 +16,7 @@ export function StatusLabel({ icon, label, color }: StatusLabelProps): ReactElem
   return (
     <View className="max-w-full flex-row items-center gap-1">
       <Icon name={icon} size={14} color={color} />
-      <Text
-        variant="caption"
-        color={color}
-        maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
-        className="shrink"
-      >
+      <Text variant="caption" color={color} className="shrink">
         {label}
       </Text>
     </View>

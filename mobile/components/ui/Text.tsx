@@ -1,5 +1,5 @@
 import { COLORS, type ColorName } from '@furrow/theme';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import { mergeClasses } from './mergeClasses';
@@ -20,6 +20,9 @@ const VARIANTS = {
 
 const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
 
+/** Limits the scale of every `Text` inside it. Only for controls that would otherwise hide a map. */
+export const MaxFontScaleContext = createContext(Infinity);
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   /** For a color chosen at run time. It takes precedence over a `text-*` class. */
@@ -38,9 +41,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { classes, maxScale } = VARIANTS[variant];
+  const inheritedMaxScale = useContext(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxScale}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier ?? maxScale, inheritedMaxScale)}
       className={mergeClasses('text-foreground', classes, className)}
       style={[color && { color: COLORS[color] }, isTabular && styles.tabular, style]}
       {...textProps}

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { WATCH_ITEM_STYLES } from '../../constants/watchItems';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { GlowCard } from '../ui/GlowCard';
+import { mergeClasses } from '../ui/mergeClasses';
 import { SectionHeading } from '../ui/SectionHeading';
 import { Text } from '../ui/Text';
 import { DialAnimation } from './DialAnimation';
@@ -13,19 +15,21 @@ const ITEM_TYPES = ['flag', 'find'] as const;
 
 export function GestureGuide(): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const dialTextClass = isLargeText ? 'text-center' : undefined;
 
   return (
     <View className="gap-3">
       <SectionHeading title={t('watch.guide.title')} />
-      <View className="flex-row gap-3">
+      <View className={mergeClasses('gap-3', !isLargeText && 'flex-row')}>
         {ITEM_TYPES.map((type) => (
           <GlowCard
             key={type}
             tone={WATCH_ITEM_STYLES[type].tone}
-            className="flex-1 items-center px-3 pb-4 pt-2"
+            className={mergeClasses('items-center px-3 pb-4 pt-2', !isLargeText && 'flex-1')}
           >
             <GestureAnimation type={type} />
-            <Text variant="heading" maxFontSizeMultiplier={1.4} className="mt-1 text-center">
+            <Text variant="heading" className="mt-1 text-center">
               {t(`watch.guide.${type}.gesture`)}
             </Text>
             <Text variant="footnote" color="foreground" className="text-center">
@@ -34,13 +38,16 @@ export function GestureGuide(): ReactElement {
           </GlowCard>
         ))}
       </View>
-      <GlowCard tone="trash" className="flex-row items-center gap-3 py-3 pl-3 pr-4">
+      <GlowCard
+        tone="trash"
+        className={mergeClasses('items-center gap-x-3 py-3 pl-3 pr-4', !isLargeText && 'flex-row')}
+      >
         <DialAnimation />
-        <View className="flex-1">
-          <Text variant="heading" maxFontSizeMultiplier={1.4}>
+        <View className="shrink">
+          <Text variant="heading" className={dialTextClass}>
             {t('watch.guide.dial.gesture')}
           </Text>
-          <Text variant="footnote" color="foreground">
+          <Text variant="footnote" color="foreground" className={dialTextClass}>
             {t('watch.guide.dial.result')}
           </Text>
         </View>

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
-import { Icon } from '../ui/Icon';
-import { SectionHeading } from '../ui/SectionHeading';
-import { Text } from '../ui/Text';
+import { ParagraphSection } from '../ui/ParagraphSection';
 
 const TIPS = [
   { name: 'start', icon: 'car-outline' },
@@ -21,21 +19,14 @@ export function HuntGuide(): ReactElement {
   const tips = Platform.OS === 'ios' ? [...TIPS, APPLE_WATCH_TIP] : TIPS;
 
   return (
-    <View className="gap-3">
-      <SectionHeading title={t('watch.tips.title')} />
-      <View className="gap-4 rounded-card bg-surface p-4">
-        {tips.map(({ name, icon }) => (
-          <View key={name} accessible className="flex-row gap-3">
-            <View className="h-10 w-10 items-center justify-center rounded-full bg-background">
-              <Icon name={icon} size={20} color="flag" />
-            </View>
-            <View className="flex-1">
-              <Text variant="bodyBold">{t(`watch.tips.${name}.title`)}</Text>
-              <Text variant="footnote">{t(`watch.tips.${name}.text`)}</Text>
-            </View>
-          </View>
-        ))}
-      </View>
-    </View>
+    <ParagraphSection
+      title={t('watch.tips.title')}
+      tone="flag"
+      paragraphs={tips.map(({ name, icon }) => ({
+        icon,
+        title: t(`watch.tips.${name}.title`),
+        message: t(`watch.tips.${name}.text`),
+      }))}
+    />
   );
 }

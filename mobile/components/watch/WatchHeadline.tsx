@@ -22,10 +22,10 @@ export function WatchHeadline({ icon, tone, title, message }: WatchHeadlineProps
         <Glow tone={tone} peakOpacity={0.6} />
         <Icon name={icon} size={40} color={tone} />
       </WatchIllustration>
-      <Text role="heading" variant="title" className="mt-1 text-center">
+      <Text role="heading" variant="title" className="mt-1 max-w-full text-center">
         {title}
       </Text>
-      <Text className="max-w-80 text-center text-secondary">{message}</Text>
+      <Text className="w-full max-w-80 text-center text-secondary">{message}</Text>
     </View>
   );
 }

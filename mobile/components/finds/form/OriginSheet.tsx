@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { useOriginForm } from '../../../hooks/finds/useOriginForm';
 import { useSite } from '../../../hooks/sites/useSites';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useModalFlow } from '../../../hooks/useModalFlow';
 import { useRecord } from '../../../hooks/useRecords';
 import { useAdapters } from '../../../hooks/useServices';
@@ -15,6 +16,7 @@ import { TextField } from '../../form/TextField';
 import { DateField } from '../../permissions/DateField';
 import { SitePickerSheet } from '../../sites/SitePickerSheet';
 import { Button } from '../../ui/Button';
+import { mergeClasses } from '../../ui/mergeClasses';
 import { SettingsRow } from '../../ui/SettingsRow';
 import { Sheet } from '../../ui/Sheet';
 import { HuntPickerSheet } from './HuntPickerSheet';
@@ -29,6 +31,7 @@ interface OriginSheetProps {
 export function OriginSheet({ draft, onConfirm, onClose }: OriginSheetProps): ReactElement {
   const { t } = useTranslation();
   const { DatePicker } = useAdapters();
+  const isLargeText = useIsLargeText();
   const flow = useModalFlow<'origin' | 'hunt' | 'site'>('origin', onClose);
   const { date, timeText, timeError, origin, isDirty, updateInput } = useOriginForm(draft);
   const guard = useDiscardGuard(isDirty, { isModal: true });
@@ -65,14 +68,16 @@ export function OriginSheet({ draft, onConfirm, onClose }: OriginSheetProps): Re
           />
         }
       >
-        <View className="flex-row gap-2">
-          <DateField
-            label={t('finds.form.origin.date')}
-            date={date}
-            error={timeError === 'future' ? t('finds.form.errors.futureTime') : undefined}
-            isOpen={isCalendarOpen}
-            onPress={toggleCalendar}
-          />
+        <View className="flex-row flex-wrap gap-2">
+          <View className={mergeClasses('flex-row', isLargeText ? 'w-full' : 'flex-1')}>
+            <DateField
+              label={t('finds.form.origin.date')}
+              date={date}
+              error={timeError === 'future' ? t('finds.form.errors.futureTime') : undefined}
+              isOpen={isCalendarOpen}
+              onPress={toggleCalendar}
+            />
+          </View>
           <TextField
             label={t('finds.form.origin.time')}
             value={timeText}
@@ -80,7 +85,7 @@ export function OriginSheet({ draft, onConfirm, onClose }: OriginSheetProps): Re
             inputMode="decimal"
             selectTextOnFocus
             onChangeText={(text) => updateInput({ timeText: text })}
-            className="w-2/5"
+            className={isLargeText ? 'w-full' : 'w-2/5'}
           />
         </View>
         {isCalendarOpen && (

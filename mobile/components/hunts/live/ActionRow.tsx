@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { MAP_CONTROL_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { useFlagGuidance } from '../../../hooks/flags/useFlagGuidance';
 import { useRecordingState } from '../../../hooks/hunts/live/useLiveState';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { ArrivalActions } from '../../flags/ArrivalActions';
+import { MaxFontScaleContext } from '../../ui/Text';
 import { HuntActions } from './HuntActions';
 import { RecoveryActions } from './RecoveryActions';
 import { StartHuntButton } from './StartHuntButton';
@@ -30,7 +32,9 @@ export function ActionRow({ huntId, onStartPress, onEndPress }: ActionRowProps):
 
   return (
     <View className="absolute left-3 right-3 flex-row gap-2" style={{ bottom }}>
-      {renderActions()}
+      <MaxFontScaleContext value={MAP_CONTROL_MAX_FONT_SCALE}>
+        {renderActions()}
+      </MaxFontScaleContext>
     </View>
   );
 }

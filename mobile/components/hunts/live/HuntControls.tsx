@@ -13,7 +13,7 @@ import { IconButton } from '../../ui/IconButton';
 export function HuntControls({ onEndPress }: { onEndPress: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const { recordingService } = useAccount();
-  const { isNarrow } = useMapLayout();
+  const { isNarrow, isWide } = useMapLayout();
   const status = useRecordingState((state) => state.status);
   const [resumeHunt] = useResumeHunt();
   const [pauseHunt] = useAsyncAction('pauseHunt', async () => {
@@ -53,7 +53,8 @@ export function HuntControls({ onEndPress }: { onEndPress: () => void }): ReactE
         <Button
           variant="secondary"
           size="compact"
-          label={t('hunts.live.end.action')}
+          label={t(isWide ? 'hunts.live.end.action' : 'hunts.live.end.shortAction')}
+          accessibilityLabel={t('hunts.live.end.action')}
           onPress={onEndPress}
         />
       )}

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAP_CARD_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { useRecords } from '../../../hooks/useRecords';
 import { findLatestFinishedHunt } from '../../../services/hunts/latestHunt';
 import { Logo } from '../../illustrations/Logo';
@@ -26,11 +25,7 @@ export function IdleCard(): ReactElement {
       {lastHunt ? (
         <LastHuntRow hunt={lastHunt} />
       ) : (
-        <Text
-          variant="footnote"
-          maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
-          className="px-[18px] pb-3.5 pt-0.5"
-        >
+        <Text variant="footnote" className="px-[18px] pb-3.5 pt-0.5">
           {t('hunts.live.idle.firstHuntHint')}
         </Text>
       )}

@@ -4,7 +4,6 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 
-import { MAP_CARD_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { joinCaption } from '../../../utils/measureFormatters';
 import { formatLocalTime } from '../../../utils/timeFormatters';
 import { Icon } from '../../ui/Icon';
@@ -36,15 +35,8 @@ export function LastHuntRow({ hunt }: { hunt: Hunt }): ReactElement {
       onPress={handlePress}
       className="mt-1.5 min-h-12 flex-row items-center gap-2 border-t border-divider pl-[18px] pr-4 active:bg-selection"
     >
-      <Text variant="footnote" maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}>
-        {t('hunts.live.idle.lastHunt')}
-      </Text>
-      <Text
-        variant="label"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
-        className="flex-1 text-right"
-      >
+      <Text variant="footnote">{t('hunts.live.idle.lastHunt')}</Text>
+      <Text variant="label" numberOfLines={1} className="flex-1 text-right">
         {joinCaption([day, hunt.siteName])}
       </Text>
       <Icon name="chevron-forward" size={18} color="secondary" />

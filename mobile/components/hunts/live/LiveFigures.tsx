@@ -3,7 +3,6 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MAP_CARD_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { useLiveValue, useRecordingState } from '../../../hooks/hunts/live/useLiveState';
 import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -15,13 +14,7 @@ function LiveStat(
 ): ReactElement {
   const { isNarrow } = useMapLayout();
   return (
-    <Stat
-      {...statProps}
-      isLive
-      size={isNarrow ? 'small' : 'medium'}
-      maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
-      className="min-w-[26%]"
-    />
+    <Stat {...statProps} isLive size={isNarrow ? 'small' : 'medium'} className="min-w-[26%]" />
   );
 }
 

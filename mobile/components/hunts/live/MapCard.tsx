@@ -6,7 +6,7 @@ import { useIsHuntInProgress } from '../../../hooks/hunts/live/useIsHuntInProgre
 import { PullToSync } from '../../sync/PullToSync';
 import { SyncStatusButton } from '../../sync/SyncStatusButton';
 import { GlassSurface } from '../../ui/GlassSurface';
-import { Text } from '../../ui/Text';
+import { MaxFontScaleContext, Text } from '../../ui/Text';
 import { WatchStatusLabel } from '../../watch/WatchStatusLabel';
 import { GpsStatus } from './GpsStatus';
 
@@ -22,32 +22,34 @@ export function MapCard({ title, trailing, children }: MapCardProps): ReactEleme
   const isHuntInProgress = useIsHuntInProgress();
 
   return (
-    <GlassSurface className="overflow-hidden">
-      <PullToSync>
-        <View className="flex-row items-start gap-2 pb-1.5 pl-[18px] pr-2.5 pt-2.5">
-          <View className="min-h-12 flex-1 justify-end gap-0.5">
-            <View className="flex-row items-center gap-1.5">
-              <Text
-                role="heading"
-                variant="heading"
-                numberOfLines={1}
-                maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}
-                className="shrink"
-              >
-                {title}
-              </Text>
-              {isHuntInProgress && <SyncStatusButton variant="icon" />}
+    <MaxFontScaleContext value={MAP_CARD_MAX_FONT_SCALE}>
+      <GlassSurface className="overflow-hidden">
+        <PullToSync>
+          <View className="flex-row items-start gap-2 pb-1.5 pl-[18px] pr-2.5 pt-2.5">
+            <View className="min-h-12 flex-1 justify-end gap-0.5">
+              <View className="flex-row items-center gap-1.5">
+                <Text
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={1}
+
+                  className="shrink"
+                >
+                  {title}
+                </Text>
+                {isHuntInProgress && <SyncStatusButton variant="icon" />}
+              </View>
+              <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+                <GpsStatus />
+                <WatchStatusLabel />
+                {!isHuntInProgress && <SyncStatusButton variant="card" />}
+              </View>
             </View>
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-              <GpsStatus />
-              <WatchStatusLabel />
-              {!isHuntInProgress && <SyncStatusButton variant="card" />}
-            </View>
+            {trailing}
           </View>
-          {trailing}
-        </View>
-        {children}
-      </PullToSync>
-    </GlassSurface>
+          {children}
+        </PullToSync>
+      </GlassSurface>
+    </MaxFontScaleContext>
   );
 }

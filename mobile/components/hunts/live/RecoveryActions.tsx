@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button';
 
 export function RecoveryActions({ onEndPress }: { onEndPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow, hasActionIcons } = useMapLayout();
+  const { isNarrow } = useMapLayout();
   const [resumeHunt, isResuming] = useResumeHunt();
 
   return (
@@ -22,7 +22,7 @@ export function RecoveryActions({ onEndPress }: { onEndPress: () => void }): Rea
       />
       <Button
         size="field"
-        icon={hasActionIcons ? 'play' : undefined}
+        icon="play"
         label={t(isNarrow ? 'hunts.live.card.shortResume' : 'hunts.live.card.resume')}
         accessibilityLabel={t('hunts.live.card.resume')}
         isLoading={isResuming}

@@ -3,9 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAP_CONTROL_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
 import { mergeClasses } from '../../ui/mergeClasses';
 import { passThroughStyle } from '../../ui/passThroughStyle';
+import { MaxFontScaleContext } from '../../ui/Text';
 import { ToastSlot } from '../../ui/ToastSlot';
 
 const MAX_HEIGHT_FRACTION = 0.54;
@@ -23,25 +25,27 @@ export function TopPanel({ onBottomChange, children }: TopPanelProps): ReactElem
   const { toastBottom, isShort } = useMapLayout();
 
   return (
-    <View
-      // On a short screen, a toast at `toastBottom` would cover the user's position.
-      className={mergeClasses('absolute left-3 right-3 gap-2', !isShort && 'justify-between')}
-      style={[passThroughStyle, { top, bottom: toastBottom }]}
-    >
+    <MaxFontScaleContext value={MAP_CONTROL_MAX_FONT_SCALE}>
       <View
-        className="shrink overflow-hidden rounded-row"
-        style={{ maxHeight }}
-        onLayout={({ nativeEvent }) => onBottomChange(top + nativeEvent.layout.height)}
+        // On a short screen, a toast at `toastBottom` would cover the user's position.
+        className={mergeClasses('absolute left-3 right-3 gap-2', !isShort && 'justify-between')}
+        style={[passThroughStyle, { top, bottom: toastBottom }]}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          indicatorStyle="white"
-          contentContainerClassName="gap-2"
+        <View
+          className="shrink overflow-hidden rounded-row"
+          style={{ maxHeight }}
+          onLayout={({ nativeEvent }) => onBottomChange(top + nativeEvent.layout.height)}
         >
-          {children}
-        </ScrollView>
+          <ScrollView
+            alwaysBounceVertical={false}
+            indicatorStyle="white"
+            contentContainerClassName="gap-2"
+          >
+            {children}
+          </ScrollView>
+        </View>
+        <ToastSlot />
       </View>
-      <ToastSlot />
-    </View>
+    </MaxFontScaleContext>
   );
 }

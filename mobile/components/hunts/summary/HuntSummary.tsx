@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useHuntTrack } from '../../../hooks/hunts/useHuntTrack';
 import { useIsEmptyHunt } from '../../../hooks/hunts/useIsEmptyHunt';
 import type { ReopenAction } from '../../../hooks/hunts/useReopenHunt';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { getRoughReason } from '../../../utils/hunts/huntFigures';
 import { getHuntTitle } from '../../../utils/hunts/huntTitle';
 import { ScrollScreen } from '../../layout/ScrollScreen';
@@ -77,9 +78,13 @@ export function HuntSummary({ hunt, reopenAction }: HuntSummaryProps): ReactElem
 
 function SummaryTitle({ hunt, reopenAction }: HuntSummaryProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+
   return (
-    <View className="flex-row items-center gap-2">
-      <Text role="heading" variant="largeTitle" numberOfLines={3} className="flex-1">
+    <View
+      className={isLargeText ? 'items-start gap-2' : 'flex-row items-center justify-between gap-2'}
+    >
+      <Text role="heading" variant="largeTitle" numberOfLines={3} className="shrink">
         {getHuntTitle(hunt)}
       </Text>
       {reopenAction.canReopen && (

@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useHuntRecords } from '../../../hooks/useRecords';
 import { formatHuntTotals } from '../../../utils/hunts/huntTotalsText';
 import { FindTile } from '../../finds/FindTile';
@@ -15,6 +16,7 @@ import { CategoryTotals } from './CategoryTotals';
 const COLUMN_COUNT = 3;
 /** A partly visible tile shows that the row scrolls. */
 const SCROLLING_COLUMN_COUNT = 2.6;
+const LARGE_TEXT_COLUMN_COUNT = 1.3;
 const LIST_STYLE = { gap: SPACING.sm, paddingHorizontal: SPACING.lg };
 
 /** The finds with a photo, then the others, each oldest first. */
@@ -36,7 +38,10 @@ export function SummaryFinds({ hunt }: { hunt: Hunt }): ReactElement {
   const finds = useHuntRecords('find', hunt.id);
   const openFlagCount = useHuntRecords('flag', hunt.id).filter(isOpenFlag).length;
   const tileFinds = useMemo(() => selectTileFinds(finds), [finds]);
-  const columnCount = tileFinds.length > COLUMN_COUNT ? SCROLLING_COLUMN_COUNT : COLUMN_COUNT;
+  const isLargeText = useIsLargeText();
+  const regularColumnCount =
+    tileFinds.length > COLUMN_COUNT ? SCROLLING_COLUMN_COUNT : COLUMN_COUNT;
+  const columnCount = isLargeText ? LARGE_TEXT_COLUMN_COUNT : regularColumnCount;
   const tileWidth = (width - 2 * SPACING.lg - 2 * SPACING.sm) / columnCount;
 
   return (

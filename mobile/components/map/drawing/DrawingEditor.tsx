@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import type { MapSource } from '../../../adapters/map/mapSource';
 import type { InitialCamera, MapHandle, MapPin } from '../../../adapters/map/mapView';
+import { MAP_CONTROL_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { usePositionSources } from '../../../hooks/map/live/usePositionSources';
 import type { Drawing } from '../../../hooks/map/useDrawing';
 import { useMapSettings } from '../../../hooks/map/useMapSettings';
@@ -17,7 +18,7 @@ import { useAccount } from '../../../hooks/useServices';
 import { buildDrawingSources } from '../../../utils/map/drawing/drawingSources';
 import { GlassSurface } from '../../ui/GlassSurface';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
+import { MaxFontScaleContext, Text } from '../../ui/Text';
 import { ToastSlot } from '../../ui/ToastSlot';
 import { FieldMap } from '../FieldMap';
 import { StatusBarScrim } from '../StatusBarScrim';
@@ -99,30 +100,32 @@ export function DrawingEditor({
         onPress={(position) => editDrawing({ type: 'add', position })}
       />
       <StatusBarScrim />
-      <GlassSurface className="absolute left-3 right-3 flex-row items-center p-1" style={{ top }}>
-        <IconButton icon="close" iconSize={24} label={t('common.close')} onPress={onClose} />
-        <Text role="heading" variant="bodyBold" numberOfLines={1} className="flex-1 text-center">
-          {title}
-        </Text>
-        <IconButton
-          icon="navigate"
-          label={t('map.drawing.showPosition')}
-          isDisabled={!currentFix}
-          onPress={showPosition}
+      <MaxFontScaleContext value={MAP_CONTROL_MAX_FONT_SCALE}>
+        <GlassSurface className="absolute left-3 right-3 flex-row items-center p-1" style={{ top }}>
+          <IconButton icon="close" iconSize={24} label={t('common.close')} onPress={onClose} />
+          <Text role="heading" variant="bodyBold" numberOfLines={1} className="flex-1 text-center">
+            {title}
+          </Text>
+          <IconButton
+            icon="navigate"
+            label={t('map.drawing.showPosition')}
+            isDisabled={!currentFix}
+            onPress={showPosition}
+          />
+        </GlassSurface>
+        <ToastSlot
+          className="absolute left-3 right-3"
+          style={{ top: top + TITLE_BAR_HEIGHT + SPACING.sm }}
         />
-      </GlassSurface>
-      <ToastSlot
-        className="absolute left-3 right-3"
-        style={{ top: top + TITLE_BAR_HEIGHT + SPACING.sm }}
-      />
-      <GlassSurface
-        className="absolute left-3 right-3 gap-3 p-4"
-        style={{ bottom }}
-        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
-      >
-        <DrawingPanel drawing={drawing} currentPosition={currentFix} error={error} />
-        {children}
-      </GlassSurface>
+        <GlassSurface
+          className="absolute left-3 right-3 gap-3 p-4"
+          style={{ bottom }}
+          onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+        >
+          <DrawingPanel drawing={drawing} currentPosition={currentFix} error={error} />
+          {children}
+        </GlassSurface>
+      </MaxFontScaleContext>
     </View>
   );
 }

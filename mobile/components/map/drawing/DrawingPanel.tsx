@@ -13,9 +13,6 @@ import { IconButton } from '../../ui/IconButton';
 import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
 
-/** At a larger font scale, the panel would cover the whole map. */
-const MAX_FONT_SCALE = 1.4;
-
 function getHintKey({ shape, vertices, measurement }: Drawing): keyof typeof drawingTexts.hints {
   if (measurement.crossings.length > 0) return 'selfCrossing';
   if (hasMaxVertexCount(vertices)) return 'full';
@@ -64,7 +61,6 @@ export function DrawingPanel({ drawing, currentPosition, error }: DrawingPanelPr
           role={hasError ? 'alert' : undefined}
           variant="footnote"
           color={hasError ? 'error' : 'secondary'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {error ?? t(`map.drawing.hints.${hintKey}`)}
         </Text>

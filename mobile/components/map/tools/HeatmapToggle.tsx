@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useProLayer } from '../../../hooks/billing/useProLayer';
-import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { playHaptic } from '../../../utils/haptics';
 import { ProBadge } from '../../billing/ProBadge';
 import { Icon } from '../../ui/Icon';
@@ -14,7 +14,7 @@ export function HeatmapToggle(): ReactElement {
   const { t } = useTranslation();
   const { isVisible, toggleLayer } = useProLayer('isHuntDetailHeatmapVisible');
   // With large text, the label would push the toggle over the back button.
-  const hasLabel = useMapLayout().hasActionIcons;
+  const hasLabel = !useIsLargeText();
   const contentColor = isVisible ? 'background' : 'foreground';
 
   function handlePress(): void {

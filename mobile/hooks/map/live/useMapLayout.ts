@@ -7,8 +7,8 @@ import { useBottomInset } from '../../useBottomInset';
 const ACTION_ROW_HEIGHT = 64;
 export const MAP_BUTTON_SIZE = 48;
 const MIN_REGULAR_WIDTH = 360;
+const MIN_WIDE_WIDTH = 390;
 const MIN_REGULAR_HEIGHT = 700;
-const MIN_WIDTH_FOR_ACTION_ICONS = 280;
 
 interface MapLayout {
   /** The distance from the screen's bottom edge to the top of the large buttons. */
@@ -17,9 +17,9 @@ interface MapLayout {
   /** The distance from the screen's bottom edge to the toast, which is above the map buttons. */
   toastBottom: number;
   isNarrow: boolean;
+  isWide: boolean;
   isShort: boolean;
   areMapButtonsInRow: boolean;
-  hasActionIcons: boolean;
 }
 
 /** Widths are relative to the text size, because large text crowds the map as a small phone does. */
@@ -36,8 +36,8 @@ export function useMapLayout(): MapLayout {
     mapButtonsBottom,
     toastBottom: mapButtonsBottom + mapButtonRowCount * (MAP_BUTTON_SIZE + SPACING.sm),
     isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
+    isWide: width / fontScale >= MIN_WIDE_WIDTH,
     isShort,
     areMapButtonsInRow,
-    hasActionIcons: width / fontScale >= MIN_WIDTH_FOR_ACTION_ICONS,
   };
 }
