@@ -2,12 +2,14 @@ import { readPort } from '@furrow/dev/scripts/readPort';
 import { findChromiumPath } from '@furrow/dev/server/findChromiumPath';
 import { defineConfig } from '@playwright/test';
 
+import type { TestOptions } from './support/fixtures';
+
 /** The address of a running `npm run dev`. Without it, the preview is built and served. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
 const buildPort = readPort('E2E_PORT', 8090);
 const baseURL = runningPreviewUrl ?? `http://localhost:${buildPort}`;
 
-export default defineConfig({
+export default defineConfig<TestOptions>({
   testMatch: '*.spec.ts',
   fullyParallel: true,
   workers: '75%',
@@ -17,6 +19,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL,
+    hostDefaults: { hasMapScenery: false },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',

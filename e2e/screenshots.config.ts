@@ -13,6 +13,7 @@ const VIEWPORTS = [
 export default defineConfig<TestOptions>({
   ...testConfig,
   testMatch: 'screenshots/*.screens.ts',
+  use: { ...testConfig.use, hostDefaults: {} },
   projects: [
     ...VIEWPORTS.map((viewport) => ({
       name: String(viewport.width),
@@ -23,7 +24,11 @@ export default defineConfig<TestOptions>({
       name: 'large-text',
       grepInvert: /@desktop/,
       testIgnore: 'screenshots/{landowner,portal,preview}.screens.ts',
-      use: { viewport: { width: 360, height: 740 }, isMobile: true, fontScale: 2 },
+      use: {
+        viewport: { width: 360, height: 740 },
+        isMobile: true,
+        hostDefaults: { fontScale: 2 },
+      },
     },
     {
       name: '1280',

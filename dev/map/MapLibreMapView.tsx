@@ -30,7 +30,8 @@ export function MapLibreMapView({
   onCameraChange,
   onTouchChange,
   onPress,
-}: MapViewProps): ReactElement {
+  hasScenery,
+}: MapViewProps & { hasScenery: boolean }): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const mapRef = useRef<MapLibreMap>(null);
   const drawnStyleRef = useRef(baseStyle);
@@ -47,7 +48,7 @@ export function MapLibreMapView({
   useEffect(() => {
     const container = containerRef.current;
     if (!container) return;
-    const map = createMapLibreMap(container, drawnStyleRef.current, mountCamera);
+    const map = createMapLibreMap(container, drawnStyleRef.current, mountCamera, hasScenery);
     mapRef.current = map;
     drawnSourcesRef.current = [];
     void Promise.all([loadSprites(), map.once('style.load')]).then(([sprites]) => {
@@ -68,7 +69,7 @@ export function MapLibreMapView({
       mapRef.current = null;
       map.remove();
     };
-  }, [mountCamera]);
+  }, [mountCamera, hasScenery]);
 
   useEffect(() => {
     if (!loadedMap || loadedMap !== mapRef.current) return;

@@ -28,12 +28,13 @@ export function createMapLibreMap(
   container: HTMLElement,
   baseStyle: BaseStyle,
   initialCamera: InitialCamera,
+  hasScenery: boolean,
 ): MapLibreMap {
   const isBelowMinZoom = 'zoom' in initialCamera && initialCamera.zoom < MIN_INITIAL_ZOOM;
   const camera = isBelowMinZoom ? FARM_OVERVIEW : initialCamera;
   const map = new MapLibreMap({
     container,
-    style: buildFarmlandStyle(baseStyle),
+    style: buildFarmlandStyle(baseStyle, hasScenery),
     ...('center' in camera
       ? camera
       : { bounds: camera.bounds, fitBoundsOptions: { padding: camera.padding } }),

@@ -11,26 +11,31 @@ import { buildVegetation, getHedges } from './farmVegetation';
 
 const FARMLAND_SEED = 418_305;
 
-let farmland: FeatureCollection | undefined;
+const farmlandByHasScenery = new Map<boolean, FeatureCollection>();
 
-function buildFarmland(): FeatureCollection {
+function buildFarmland(hasScenery: boolean): FeatureCollection {
   const random = createRandomSource(FARMLAND_SEED);
   const parcels = buildParcels(random);
+  const sceneryParcels = hasScenery ? parcels : [];
   return {
     type: 'FeatureCollection',
     features: [
       ...parcels.flatMap((parcel) => buildGround(parcel, random)),
-      ...mergeCircles(parcels.flatMap((parcel) => buildGroundTexture(parcel, random))),
-      ...mergeCircles(parcels.flatMap((parcel) => buildVegetation(parcel, random))),
+      ...mergeCircles(sceneryParcels.flatMap((parcel) => buildGroundTexture(parcel, random))),
+      ...mergeCircles(sceneryParcels.flatMap((parcel) => buildVegetation(parcel, random))),
       buildLines('hedge', parcels.flatMap(getHedges)),
       ...buildLandmarks(),
     ],
   };
 }
 
-/** The sample farm as self-contained style JSON: it requests no tiles, sprites or fonts. */
-export function buildFarmlandStyle(baseStyle: BaseStyle): StyleSpecification {
-  farmland ??= buildFarmland();
+/**
+ * The sample farm as self-contained style JSON: it requests no tiles, sprites or fonts.
+ * `hasScenery` adds the ground's texture and the vegetation.
+ */
+export function buildFarmlandStyle(baseStyle: BaseStyle, hasScenery = true): StyleSpecification {
+  const farmland = farmlandByHasScenery.get(hasScenery) ?? buildFarmland(hasScenery);
+  farmlandByHasScenery.set(hasScenery, farmland);
   return {
     version: 8,
     sources: { [FARMLAND_SOURCE_ID]: { type: 'geojson', data: farmland, maxzoom: 16 } },

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { HostState } from '@furrow/dev/preview/host/hostState';
 import { test as baseTest, expect, type FrameLocator, type Locator } from '@playwright/test';
 
 import { captureSettledPage } from './captureSettledPage';
@@ -9,8 +10,8 @@ import { createPreviewDriver, getPhoneLocator, type PreviewDriver } from './prev
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 
 export interface TestOptions {
-  /** The phone's text size. A value other than 1 needs `isMobile`. */
-  fontScale: number;
+  /** Applied by `preview.startAs`. A `fontScale` other than 1 needs `isMobile`. */
+  hostDefaults: Partial<HostState>;
 }
 
 interface Fixtures extends TestOptions {
@@ -26,9 +27,9 @@ interface Fixtures extends TestOptions {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  fontScale: [1, { option: true }],
+  hostDefaults: [{}, { option: true }],
 
-  preview: ({ page, fontScale }, provide) => provide(createPreviewDriver(page, fontScale)),
+  preview: ({ page, hostDefaults }, provide) => provide(createPreviewDriver(page, hostDefaults)),
 
   phone: ({ page }, provide) => provide(getPhoneLocator(page)),
 

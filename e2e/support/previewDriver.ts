@@ -44,7 +44,7 @@ async function waitForFirstRender(page: Page): Promise<void> {
   ]);
 }
 
-function createPageCommands(page: Page, fontScale: number): PageCommands {
+function createPageCommands(page: Page, hostDefaults: Partial<HostState>): PageCommands {
   return {
     async startAs(user, { route = '/', ...overrides } = {}) {
       const initialState: Partial<HostState> = {
@@ -52,7 +52,7 @@ function createPageCommands(page: Page, fontScale: number): PageCommands {
         nowMs: new Date().setUTCHours(9, 41, 0, 0),
         clockSpeed: 0,
         isSamplePreloaded: true,
-        fontScale,
+        ...hostDefaults,
         ...overrides,
       };
       await page.addInitScript(
@@ -83,7 +83,10 @@ function createPageCommands(page: Page, fontScale: number): PageCommands {
   };
 }
 
-export function createPreviewDriver(page: Page, fontScale = 1): PreviewDriver {
+export function createPreviewDriver(
+  page: Page,
+  hostDefaults: Partial<HostState> = {},
+): PreviewDriver {
   function bindCommand(name: keyof Control) {
     return (...args: unknown[]) =>
       page.evaluate(
@@ -93,7 +96,7 @@ export function createPreviewDriver(page: Page, fontScale = 1): PreviewDriver {
   }
 
   return {
-    ...createPageCommands(page, fontScale),
+    ...createPageCommands(page, hostDefaults),
     switchUser: bindCommand('switchUser'),
     getTestEmail: bindCommand('getTestEmail'),
     expireSession: bindCommand('expireSession'),

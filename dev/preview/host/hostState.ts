@@ -29,6 +29,8 @@ export const hostStateSchema = z.object({
   emailTag: z.string().default(() => crypto.randomUUID().slice(0, 8)),
   /** Puts the sample season on the phone before launch, so that a test need not wait for sync. */
   isSamplePreloaded: z.boolean().default(false),
+  /** False in the end-to-end tests, which draw the map without a GPU. */
+  hasMapScenery: z.boolean().default(true),
   nowMs: z.int().default(() => Date.now()),
   /** Simulated seconds per real second. Zero stops the clock. */
   clockSpeed: z.number().nonnegative().default(1),

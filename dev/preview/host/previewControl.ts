@@ -25,7 +25,7 @@ export interface PreviewControl {
   expireSession(): Promise<void>;
   /** Changes the signed-in user on the server, and waits for the app to sync. */
   setProState(proState: ProState): Promise<void>;
-  /** Erases the phone and restores every setting except the clock. The accounts remain. */
+  /** Erases the phone and restores all but the clock and the display. The accounts remain. */
   erasePhone(): Promise<void>;
   /** As `erasePhone`, and gives the test users new accounts. */
   resetToFirstLaunch(): Promise<void>;
@@ -82,8 +82,9 @@ export function createPreviewControl(host: PreviewHost, simulation: Simulation):
     appProcess.killApp();
     await erasePhoneStorage(storage);
     notifier.cancelAllNotifications();
-    const { nowMs, clockSpeed } = store.getState();
-    store.setState(hostStateSchema.parse({ ...FIRST_LAUNCH_STATE, nowMs, clockSpeed, emailTag }));
+    const { nowMs, clockSpeed, fontScale, hasMapScenery } = store.getState();
+    const keptState = { nowMs, clockSpeed, fontScale, hasMapScenery, emailTag };
+    store.setState(hostStateSchema.parse({ ...FIRST_LAUNCH_STATE, ...keptState }));
     await appProcess.launchApp();
   }
 

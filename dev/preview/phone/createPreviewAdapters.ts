@@ -2,7 +2,9 @@ import { PORTAL_PATH } from '@furrow/core';
 import type { Adapters } from '@furrow/mobile/adapters/adapters';
 import type { Clock } from '@furrow/mobile/adapters/clock/clock';
 import { systemClock } from '@furrow/mobile/adapters/clock/native/systemClock';
+import type { MapViewProps } from '@furrow/mobile/adapters/map/mapView';
 import type { StoreRating } from '@furrow/mobile/adapters/storeRating/storeRating';
+import { createElement } from 'react';
 
 import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { FakeAppleButton } from '../../fakes/FakeAppleButton';
@@ -96,7 +98,8 @@ export function createPreviewAdapters(host: PreviewHost, exitSignal: AbortSignal
     CameraView: DrawnCameraView,
     DatePicker: FakeDatePicker,
     DocumentView: FrameDocumentView,
-    MapView: MapLibreMapView,
+    MapView: (props: MapViewProps) =>
+      createElement(MapLibreMapView, { ...props, hasScenery: host.store.getState().hasMapScenery }),
     portalUrl: `${host.devServer.url}${PORTAL_PATH}`,
     uiClock: createPreviewUiClock(host, exitSignal),
   };
