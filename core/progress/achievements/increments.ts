@@ -1,5 +1,6 @@
 import { computeTrashTotals, isTrash } from '../../finds';
 import { getDurationSeconds } from '../../hunts';
+import { getUnsignedAgreementType } from '../../permissions';
 import type { Find, Hunt, Payload, Permission, SyncRecord } from '../../records';
 import { isFinishedHunt } from '../countedHunts';
 import { groupBy } from '../groupBy';
@@ -50,11 +51,12 @@ function listFindIncrements(find: Payload<'find'>): MetricIncrement[] {
   return isDocumented ? [{ metric: 'documentedFindCount', amount: 1, occurredAt }] : [];
 }
 
-/** Reads `answer`, so a permission still counts after it expires or is revoked. */
+/** Ignores `status`, so a permission still counts after it expires or is revoked. */
 function listPermissionIncrements(permission: Payload<'permission'>): MetricIncrement[] {
-  const { answer, respondedAt } = permission;
-  if (answer !== 'granted' || !respondedAt) return [];
-  return [{ metric: 'grantedPermissionCount', amount: 1, occurredAt: respondedAt }];
+  const { answer, respondedAt, createdAt } = permission;
+  const isAgreed = answer ? answer === 'granted' : Boolean(getUnsignedAgreementType(permission));
+  if (!isAgreed) return [];
+  return [{ metric: 'grantedPermissionCount', amount: 1, occurredAt: respondedAt ?? createdAt }];
 }
 
 /** Excludes hunts, whose increments also depend on other records. */

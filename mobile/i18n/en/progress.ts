@@ -135,8 +135,9 @@ export const progress = {
     },
     goodNeighbor: {
       name: 'Good Neighbor',
-      requirement: 'Have a landowner approve your request.',
-      reason: 'Permission in writing protects you both. Ask for it under More, in Permissions.',
+      requirement: 'Get a landowner’s permission.',
+      reason:
+        'A handshake counts, and writing protects you both. Record either under More, in Permissions.',
     },
     openBook: {
       name: 'Open Book',

@@ -84,3 +84,16 @@ test.each([
 
   expect(computeAchievement('goodNeighbor', { permissions }).unlockedAt).toBe(expectedUnlockedAt);
 });
+
+test.each([
+  ['verbal', TIMESTAMP],
+  ['paper', TIMESTAMP],
+  [null, null],
+])(
+  'reads the agreement type %s of an unanswered permission',
+  (agreementType, expectedUnlockedAt) => {
+    const permissions = [{ agreementType, answer: null, respondedAt: null, createdAt: TIMESTAMP }];
+
+    expect(computeAchievement('goodNeighbor', { permissions }).unlockedAt).toBe(expectedUnlockedAt);
+  },
+);
