@@ -1,18 +1,17 @@
 import {
   combinePolygons,
   getBoundaryAreaM2,
-  getBoundaryCenter,
   getBoundaryPolygons,
+  getInteriorPosition,
   isInsideBoundary,
 } from '../permissions';
 import { BOUNDARY_LIMITS, type Boundary, type BoundaryPolygon } from '../records';
-import { areValuesEqual } from '../sync';
 
-function isSameField(polygon: BoundaryPolygon, largerPolygon: BoundaryPolygon): boolean {
-  // The center of a concave polygon can be outside it.
+/** Whether either covers the middle of the other, which the boundary editor refuses as overlap. */
+export function isSameField(first: BoundaryPolygon, second: BoundaryPolygon): boolean {
   return (
-    areValuesEqual(polygon, largerPolygon) ||
-    isInsideBoundary(getBoundaryCenter(polygon), largerPolygon)
+    isInsideBoundary(getInteriorPosition(first), second) ||
+    isInsideBoundary(getInteriorPosition(second), first)
   );
 }
 

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
+import { buildOutline, buildRectangle } from '../../permissions/__tests__/permissionFixtures';
 import { mergeBoundaries } from '../mergeBoundaries';
 import { getSiteIndex } from '../siteIndex';
 import { buildSite, buildSquare } from './siteFixtures';
@@ -38,4 +39,24 @@ test('merges the boundaries of two fields into a MultiPolygon', () => {
 
 test('keeps the larger of two boundaries of one field', () => {
   expect(mergeBoundaries(buildSquare(90), buildSquare(100))).toEqual(buildSquare(100));
+});
+
+describe('an L-shaped field', () => {
+  const buildCorner = (widthM) =>
+    buildOutline([
+      [-widthM, -widthM],
+      [100, -widthM],
+      [100, 0],
+      [0, 0],
+      [0, 100],
+      [-widthM, 100],
+    ]);
+
+  test('stays beside the larger field that it surrounds', () => {
+    expect(mergeBoundaries(buildCorner(20), buildRectangle(100, 100)).coordinates).toHaveLength(2);
+  });
+
+  test('has one outline after a merge of two', () => {
+    expect(mergeBoundaries(buildCorner(20), buildCorner(22))).toEqual(buildCorner(22));
+  });
 });
