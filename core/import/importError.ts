@@ -1,5 +1,5 @@
 export const IMPORT_LIMITS = {
-  /** A GPX, KML or CSV file, or one unzipped entry of a zip. */
+  /** A GPX, KML or CSV file, one unzipped entry of a zip, or all its GPX and KML entries. */
   textSizeBytes: 64_000_000,
   /** A zip, and the sum of its unzipped entries. An export stays below it. */
   archiveSizeBytes: 8_000_000_000,

@@ -10,6 +10,8 @@ export type SkipReason =
   | 'headingRow'
   | 'totalRow'
   | 'invalidRecord'
+  | 'unreadableFile'
+  | 'separateFile'
   | BoundaryProblem;
 
 export type WarningReason =

@@ -4,23 +4,21 @@ import { openZip } from './archive/openZip';
 import { readExport, type FurrowExport } from './archive/readExport';
 import type { ByteSource } from './byteSource';
 import { decodeText } from './decodeText';
-import { convertGeoDocument } from './geo/convertGeoDocument';
-import { readGeoDocument } from './geo/readGeoDocument';
+import { readGeoEntries, readGeoText, type GeoSource } from './geo/readGeoFiles';
 import { assertWithinLimit, ImportError } from './importError';
-import { scaleProgress, type ReportProgress } from './progress';
-import type { SourceItems } from './sourceItems';
+import type { ReportProgress } from './progress';
 import { readTable, type Table } from './table/readTable';
 
 /** What a file holds, whatever the user then chooses. */
 export type ImportSource =
-  | { type: 'geo'; items: SourceItems; trackPointCounts: number[] }
-  | { type: 'table'; table: Table }
-  | { type: 'export'; furrowExport: FurrowExport };
+  GeoSource | { type: 'table'; table: Table } | { type: 'export'; furrowExport: FurrowExport };
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 const XLS_SIGNATURE = '\xd0\xcf\x11\xe0';
 /** Entries of Excel, OpenDocument and Numbers files. */
 const WORKBOOK_PATH_PATTERN = /^(xl\/|content\.xml$|Index\/)/;
+/** Entries that can hold records, and that are not read from a zip. */
+const SEPARATE_PATH_PATTERN = /\.(csv|kmz|zip|gz)$/i;
 /** JSON, RTF, PDF, or the control characters of a binary file. */
 const UNSUPPORTED_TEXT_PATTERN = /^(\{|\[\s*[{[]|%PDF)|[\0-\x08]/;
 
@@ -38,16 +36,8 @@ async function readText(
       'Unknown format: expected GPX, KML, KMZ, CSV or an export',
     );
   }
-  if (!start.startsWith('<'))
-    return { type: 'table', table: await readTable(text, reportProgress) };
-
-  const document = await readGeoDocument(text, scaleProgress(reportProgress, 0, 0.8));
-  const items = await convertGeoDocument(document, nowMs, scaleProgress(reportProgress, 0.8, 1));
-  return {
-    type: 'geo',
-    items,
-    trackPointCounts: document.tracks.map(({ points }) => points.length),
-  };
+  if (start.startsWith('<')) return readGeoText(text, nowMs, reportProgress);
+  return { type: 'table', table: await readTable(text, reportProgress) };
 }
 
 async function readArchive(
@@ -62,16 +52,19 @@ async function readArchive(
     return { type: 'export', furrowExport: await readExport(archive, recordsPath, reportProgress) };
   }
 
-  const kmlPath = paths.includes('doc.kml')
-    ? 'doc.kml'
-    : paths.find((path) => /\.kml$/i.test(path));
-  if (!kmlPath) {
+  const geoPaths = paths.includes('doc.kml')
+    ? ['doc.kml']
+    : paths.filter((path) => /\.(gpx|kml)$/i.test(path));
+  if (geoPaths.length === 0) {
     const isWorkbook = paths.some((path) => WORKBOOK_PATH_PATTERN.test(path));
     const code = isWorkbook ? 'workbook' : 'unsupportedArchive';
-    throw new ImportError(code, 'The zip has neither records.json nor a KML entry');
+    throw new ImportError(code, 'The zip has no records.json, GPX or KML entry');
   }
-  const bytes = await archive.readEntry(kmlPath, scaleProgress(reportProgress, 0, 0.1));
-  return readText(bytes, nowMs, scaleProgress(reportProgress, 0.1, 1));
+  const source = await readGeoEntries(archive, geoPaths, nowMs, reportProgress);
+  for (const name of paths.filter((path) => SEPARATE_PATH_PATTERN.test(path))) {
+    source.items.skippedItems.push({ name, reason: 'separateFile' });
+  }
+  return source;
 }
 
 /** Tells the format by the contents, since pickers report unreliable names and types. */

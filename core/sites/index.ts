@@ -6,4 +6,5 @@ export * from './searchedGround/searchedArea';
 export * from './searchedGround/searchedHunts';
 export * from './searchedGround/tilePyramid';
 export * from './siteIndex';
+export * from './siteLocator';
 export * from './siteSummary';

@@ -1,5 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { analyzeTrack } from '../../hunts';
 import { getBoundaryVertices } from '../../permissions';
@@ -200,4 +200,38 @@ test.each([
   ['trackTooLong', '<LineString><coordinates>-1,52 -1,54</coordinates></LineString>'],
 ])('skips a placemark for the reason %s', async (reason, placemark) => {
   expect((await planContents(buildKml(placemark))).skippedItems).toMatchObject([{ reason }]);
+});
+
+describe('a zip of several files', () => {
+  const buildDayGpx = (day, endTime = '11:00') =>
+    `<gpx><wpt lat="52" lon="-1"/>${buildTrack([`2021-05-${day}T10:00:00Z`, `2021-05-${day}T${endTime}:00Z`])}</gpx>`;
+
+  function planZip(textsByPath) {
+    const entries = Object.entries(textsByPath).map(([path, text]) => [path, strToU8(text)]);
+    return planContents(zipSync(Object.fromEntries(entries)));
+  }
+
+  test('gives the track of each file, and a waypoint that they share once', async () => {
+    const { records } = await planZip({ 'a.gpx': buildDayGpx(14), 'May/b.GPX': buildDayGpx(15) });
+
+    expect([records.hunt.length, records.find.length]).toEqual([2, 1]);
+  });
+
+  test('gives one hunt for two logs of one outing', async () => {
+    const plan = await planZip({
+      'a.gpx': buildDayGpx(14),
+      'b.gpx': buildDayGpx(14, '10:58').replace('10:00', '10:01'),
+    });
+
+    expect(plan.records.hunt).toHaveLength(1);
+  });
+
+  test.each([
+    ['b.gpx', '<gpx><trk', 'unreadableFile'],
+    ['finds.csv', 'Item\nGroat', 'separateFile'],
+  ])('names %s as skipped', async (name, text, reason) => {
+    const plan = await planZip({ 'a.gpx': buildDayGpx(14), [name]: text });
+
+    expect(plan.skippedItems).toEqual([{ name, reason }]);
+  });
 });

@@ -78,3 +78,26 @@ test('gives a number that is in use a suffix that no other find has', async () =
 
   expect(finds.map(formatFindNumber)).toEqual(['12c', '12b', '13', '13b']);
 });
+
+test('numbers the names of outlines that would share one', async () => {
+  const earlierPlan = await planContents(SITE_KML);
+  const outlines = [53, 54].map(
+    (lat) => `<name>Top Field</name>${buildPolygon(`-1,${lat} -0.99,${lat} -1,${lat}.01`)}`,
+  );
+
+  const plan = await planContents(buildKml(...outlines), { earlierPlan });
+
+  expect(listRecords(plan, 'site')).toMatchObject([
+    { name: 'Top Field (2)' },
+    { name: 'Top Field (3)' },
+  ]);
+});
+
+test('names a hunt after its site when its track is named after its time', async () => {
+  const earlierPlan = await planContents(SITE_KML);
+  const gpx = `<gpx>${TRACK.replace('Top Field', '2021-05-14 10:00:00')}</gpx>`;
+
+  const plan = await planContents(gpx, { earlierPlan });
+
+  expect(listRecords(plan, 'hunt')).toMatchObject([{ siteName: 'Top Field' }]);
+});

@@ -1,17 +1,17 @@
-import { findSpanAt } from '../../hunts';
-import { formatTimestamp, type Find, type Position } from '../../records';
-import { MS_PER_HOUR } from '../../time';
+import { formatTimestamp, type Find } from '../../records';
+import type { SiteIndex } from '../../sites';
 import { toEpochMs } from '../dateText';
 import type { SourceTime } from '../sourceItems';
-import { createHuntIndex, holdsPosition, indexHunt, type IndexedHunt } from './huntIndex';
+import {
+  createHuntIndex,
+  DEFAULT_TIME_OF_DAY_MS,
+  holdsFind,
+  type FindLocation,
+  type IndexedHunt,
+} from './huntIndex';
 import type { ImportPlan, PlanContext } from './importPlan';
 
 export type Placement = Pick<Find, 'huntId' | 'siteId' | 'createdAt' | 'utcOffsetMinutes'>;
-
-interface FindLocation {
-  position: Position | null;
-  siteId: string | null;
-}
 
 export interface FindPlacer {
   placeAtTime(time: SourceTime, location: FindLocation): Placement;
@@ -38,32 +38,27 @@ function placeAtStart({ hunt, startMs }: IndexedHunt, location: FindLocation): P
   return buildPlacement(startMs, hunt.utcOffsetMinutes, location, hunt);
 }
 
-function holdsFind(indexed: IndexedHunt, { position, siteId }: FindLocation): boolean {
-  return position
-    ? holdsPosition(indexed, position)
-    : siteId !== null && indexed.hunt.siteId === siteId;
-}
-
-export function createFindPlacer(plan: ImportPlan, context: PlanContext): FindPlacer {
-  const plannedHunts = plan.records.hunt.map(({ id, payload }) => indexHunt({ ...payload, id }));
-  const huntIndex = createHuntIndex([...context.records.hunt.map(indexHunt), ...plannedHunts]);
+export function createFindPlacer(
+  plan: ImportPlan,
+  context: PlanContext,
+  siteIndex: SiteIndex,
+): FindPlacer {
+  const huntIndex = createHuntIndex(context.records.hunt, siteIndex);
+  const plannedHunts = plan.records.hunt.map(({ id, payload }) =>
+    huntIndex.addHunt({ ...payload, id }),
+  );
 
   return {
     placeAtTime({ localMs, hasTimeOfDay, utcOffsetMinutes }, location) {
-      const noonMs = localMs + 12 * MS_PER_HOUR;
+      const noonMs = localMs + DEFAULT_TIME_OF_DAY_MS;
       const phoneOffsetMinutes = context.getUtcOffsetMinutes(hasTimeOfDay ? localMs : noonMs);
       if (!hasTimeOfDay) {
-        const dayHunt = huntIndex
-          .listHuntsOn(localMs)
-          .find((indexed) => holdsFind(indexed, location));
+        const dayHunt = huntIndex.findHuntOnDate(localMs, location);
         if (dayHunt) return placeAtStart(dayHunt, location);
         return buildPlacement(toEpochMs(noonMs, phoneOffsetMinutes), phoneOffsetMinutes, location);
       }
       const timeMs = toEpochMs(localMs, utcOffsetMinutes ?? phoneOffsetMinutes);
-      const candidates = huntIndex
-        .listHuntsNear(timeMs)
-        .filter((indexed) => !location.position || !indexed.area || holdsFind(indexed, location));
-      const match = findSpanAt(candidates, timeMs);
+      const match = huntIndex.findHuntAtTime(timeMs, location);
       // A time in UTC says nothing of the time zone in which it was recorded.
       return buildPlacement(timeMs, utcOffsetMinutes || phoneOffsetMinutes, location, match?.hunt);
     },

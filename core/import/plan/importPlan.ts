@@ -1,4 +1,5 @@
-import type { EntityRecord, Payload, UnitSystem } from '../../records';
+import { formatTimestamp, type EntityRecord, type Payload, type UnitSystem } from '../../records';
+import type { RecordChanges } from '../../sync';
 import type { ImportProblems, ItemLabel } from '../importProblem';
 import type { TimedPoint } from '../sourceItems';
 import type { TableChoices, TableFormat } from '../table/tableFormat';
@@ -6,6 +7,10 @@ import type { TableChoices, TableFormat } from '../table/tableFormat';
 /** In the order of writing: a record names only records of earlier entities, or of its own. */
 export const IMPORTED_ENTITIES = ['permission', 'site', 'hunt', 'find', 'flag'] as const;
 export type ImportedEntity = (typeof IMPORTED_ENTITIES)[number];
+
+/** In the order in which their links depend on each other. */
+export const LINKED_ENTITIES = ['site', 'hunt', 'find', 'flag'] as const;
+export type LinkedEntity = (typeof LINKED_ENTITIES)[number];
 
 /** Each choice has a default. Dates are `YYYY-MM-DD`. */
 export interface ImportChoices extends TableChoices {
@@ -62,6 +67,11 @@ export interface PhotoAddition {
   files: PlannedFile[];
 }
 
+/** Fills a record's empty reference to a hunt or a site. */
+export type PlannedLink = {
+  [E in LinkedEntity]: { entity: E; id: string; changes: RecordChanges<E> };
+}[LinkedEntity];
+
 /** Everything that an import would write. Building it changes nothing. */
 export interface ImportPlan extends ImportProblems {
   importId: string;
@@ -72,6 +82,8 @@ export interface ImportPlan extends ImportProblems {
     find: PlannedFind[];
     flag: PlannedRecord<'flag'>[];
   };
+  /** Written after `records`, in order. */
+  links: PlannedLink[];
   photoAdditions: PhotoAddition[];
   /** The items that the account already has. */
   repeatCount: number;
@@ -86,6 +98,7 @@ export function createEmptyPlan(importId: string): ImportPlan {
   return {
     importId,
     records: { permission: [], site: [], hunt: [], find: [], flag: [] },
+    links: [],
     photoAdditions: [],
     repeatCount: 0,
     skippedItems: [],
@@ -95,6 +108,30 @@ export function createEmptyPlan(importId: string): ImportPlan {
     undatedFinds: null,
     tableFormat: null,
   };
+}
+
+/** The account's records and those of `plan`, with its `links` so far. */
+export function listRecordsAfterImport<E extends LinkedEntity>(
+  entity: E,
+  plan: ImportPlan,
+  { nowMs, records }: PlanContext,
+): EntityRecord<E>[] {
+  const updatedAt = formatTimestamp(nowMs);
+  const plannedRecords: { [K in LinkedEntity]: PlannedRecord<K>[] } = plan.records;
+  const changesById = new Map(plan.links.map(({ id, changes }) => [id, changes]));
+  return [
+    ...records[entity].map((record) =>
+      changesById.has(record.id) ? { ...record, ...changesById.get(record.id) } : record,
+    ),
+    ...plannedRecords[entity].map(({ id, payload }) => ({ ...payload, id, updatedAt })),
+  ];
+}
+
+/** The number of the account's records of `entity` that `links` changes. */
+export function countLinkedRecords({ links, records }: ImportPlan, entity: LinkedEntity): number {
+  const ids = new Set(links.filter((link) => link.entity === entity).map(({ id }) => id));
+  for (const { id } of records[entity]) ids.delete(id);
+  return ids.size;
 }
 
 export function countPlannedItems({

@@ -37,7 +37,7 @@ export async function planFinds(
   reportProgress: ReportProgress,
 ): Promise<void> {
   const { choices, importId, records, siteMatcher } = context;
-  const placer = createFindPlacer(plan, context);
+  const placer = createFindPlacer(plan, context, siteMatcher.siteIndex);
   const date = choices.findDate ?? getDefaultDate(sourceFinds, context.nowMs);
   const defaultTime = { localMs: Date.parse(date), hasTimeOfDay: false, utcOffsetMinutes: null };
   const loggedEvents = [...records.find, ...records.flag].filter((event) => !event.importId);

@@ -5,12 +5,14 @@ import { MS_PER_HOUR } from '../../time';
 import { toEpochMs } from '../dateText';
 import { visitInChunks, type ReportProgress } from '../progress';
 import type { SourceHunt } from '../sourceItems';
-import { createHuntIndex, indexHunt } from './huntIndex';
-import type { ImportChoices, ImportPlan, PlanContext } from './importPlan';
+import { createHuntIndex } from './huntIndex';
+import type { ImportChoices, ImportPlan, PlanContext, PlannedHunt } from './importPlan';
 import { fitName, fitNotes } from './recordTexts';
 import type { SiteMatcher } from './siteMatcher';
 
 const UNDATED_START_HOUR = 9;
+/** The name that loggers give a track by default, such as `2019-09-21 10:02:11`. */
+const TIMESTAMP_NAME_PATTERN = /^[\d :./T+Z_-]{8,}$/;
 
 /** Adds the hunts to `plan`, without figures. */
 export async function planHunts(
@@ -19,11 +21,11 @@ export async function planHunts(
   context: PlanContext & { choices: ImportChoices; siteMatcher: SiteMatcher },
   reportProgress: ReportProgress,
 ): Promise<void> {
-  const existingHunts = createHuntIndex(context.records.hunt.map(indexHunt));
+  const huntIndex = createHuntIndex(context.records.hunt, context.siteMatcher.siteIndex);
 
   /** Such as a hunt's own GPX file, or one track in two formats. */
   function isAlreadyRecorded({ startMs, endMs, bbox }: SourceHunt): boolean {
-    return existingHunts
+    return huntIndex
       .listHuntsNear(startMs)
       .filter((existing) => existing.startMs < endMs && startMs < existing.endMs)
       .filter((existing) => findSpanAt([existing], startMs) && findSpanAt([existing], endMs))
@@ -51,7 +53,8 @@ export async function planHunts(
     const middlePoint = points[points.length >> 1];
     const site = middlePoint && context.siteMatcher.findHuntSite(name, middlePoint);
     const hasEstimatedSpan = points[0]?.isTimeEstimated || points.at(-1)?.isTimeEstimated;
-    plan.records.hunt.push({
+    const ownName = source.isDated && TIMESTAMP_NAME_PATTERN.test(name) ? '' : fitName(name);
+    const hunt: PlannedHunt = {
       entity: 'hunt',
       id,
       track: { points, shiftMs },
@@ -60,7 +63,7 @@ export async function planHunts(
         importId: context.importId,
         importKey,
         siteId: site?.id ?? null,
-        siteName: fitName(name) || (site?.name ?? null),
+        siteName: ownName || (site?.name ?? null),
         notes: fitNotes(plan, { name }, [
           notes,
           hasEstimatedSpan === true && context.texts.estimatedTimes,
@@ -73,6 +76,8 @@ export async function planHunts(
         trackKey: getTrackKey(id),
         recordingDeviceId: context.deviceId,
       },
-    });
+    };
+    plan.records.hunt.push(hunt);
+    if (source.isDated) huntIndex.addHunt({ ...hunt.payload, id });
   });
 }

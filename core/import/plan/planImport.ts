@@ -1,5 +1,4 @@
 import { findFreeSuffix, formatFindNumber } from '../../finds';
-import { SITE_DEFAULTS } from '../../records';
 import { scaleProgress, type ReportProgress } from '../progress';
 import type { ImportSource } from '../readImportFile';
 import type { SourceItems } from '../sourceItems';
@@ -8,6 +7,7 @@ import { resolveTableFormat } from '../table/tableFormat';
 import {
   createEmptyPlan,
   IMPORTED_ENTITIES,
+  listRecordsAfterImport,
   type ImportChoices,
   type ImportPlan,
   type PlanContext,
@@ -15,7 +15,8 @@ import {
 import { planExport } from './planExport';
 import { planFinds } from './planFinds';
 import { planHunts } from './planHunts';
-import { fitName, fitNotes } from './recordTexts';
+import { planLinks } from './planLinks';
+import { planSites } from './planSites';
 import { createSiteMatcher } from './siteMatcher';
 
 async function planItems(
@@ -39,14 +40,7 @@ async function planItems(
     return newItems;
   }
 
-  for (const { name, notes, boundary, importKey } of selectNewItems(items.sites)) {
-    const texts = {
-      name: fitName(name) || context.texts.unnamedSite,
-      notes: fitNotes(plan, { name }, [notes]),
-    };
-    const payload = { ...SITE_DEFAULTS, ...texts, boundary, importId, importKey };
-    plan.records.site.push({ entity: 'site', id: context.createUuid(), payload });
-  }
+  await planSites(plan, selectNewItems(items.sites), context, () => reportProgress(0));
   const indexedContext = { ...context, siteMatcher: createSiteMatcher(plan, context) };
   await planHunts(
     plan,
@@ -60,7 +54,18 @@ async function planItems(
     indexedContext,
     scaleProgress(reportProgress, 0.1, 1),
   );
-  return plan;
+  const links = await planLinks({
+    records: {
+      site: listRecordsAfterImport('site', plan, context),
+      hunt: listRecordsAfterImport('hunt', plan, context),
+      find: listRecordsAfterImport('find', plan, context),
+      flag: listRecordsAfterImport('flag', plan, context),
+    },
+    isNew: (record) => record.importId === importId,
+    undatedNote: context.texts.undatedFind,
+    yieldToUi: () => reportProgress(1),
+  });
+  return { ...plan, links: [...plan.links, ...links] };
 }
 
 async function planSource(

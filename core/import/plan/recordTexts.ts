@@ -8,8 +8,8 @@ function truncateText(text: string, maxLength: number): string {
   return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
-export function fitName(name: string): string {
-  return truncateText(name.replace(/\s+/g, ' '), RECORD_LIMITS.nameLength);
+export function fitName(name: string, suffix = ''): string {
+  return truncateText(name.replace(/\s+/g, ' '), RECORD_LIMITS.nameLength - suffix.length) + suffix;
 }
 
 /** Joins `lines`, after all of a `label.name` that `fitName` truncates. */

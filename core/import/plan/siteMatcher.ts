@@ -1,17 +1,12 @@
-import { computeBoundingBox, doBoundingBoxesIntersect, expandBoundingBox } from '../../geo';
-import { getBoundaryVertices } from '../../permissions';
-import { formatTimestamp, SITE_DEFAULTS, type Position, type Site } from '../../records';
-import { findSiteAt, getSiteIndex } from '../../sites';
+import { SITE_DEFAULTS, type Position, type Site } from '../../records';
+import { createSiteLocator, findSiteAt, getSiteIndex, type SiteIndex } from '../../sites';
 import { getNameKey } from '../../storage';
-import type { ImportPlan, PlanContext } from './importPlan';
-
-/** More than the distance from a boundary that `findSiteAt` accepts. */
-const NEARBY_MARGIN_M = 50;
+import { listRecordsAfterImport, type ImportPlan, type PlanContext } from './importPlan';
 
 /** Searches the sites of the account and those that the plan adds. */
 export interface SiteMatcher {
+  siteIndex: SiteIndex;
   findHuntSite(name: string, position: Position): Site | null;
-  /** By boundaries alone, because decoding nearby tracks for each of many finds takes minutes. */
   findBoundedSite(position: Position): Site | null;
   /** Adds a site to the plan when none has `name`. */
   resolveNamedSiteId(name: string): string;
@@ -19,35 +14,18 @@ export interface SiteMatcher {
 
 export function createSiteMatcher(plan: ImportPlan, context: PlanContext): SiteMatcher {
   const { importId, records } = context;
-  const updatedAt = formatTimestamp(context.nowMs);
-  const sites = [
-    ...records.site,
-    ...plan.records.site.map(({ id, payload }) => ({ ...payload, id, updatedAt })),
-  ];
-  const index = getSiteIndex(sites);
+  const sites = listRecordsAfterImport('site', plan, context);
+  const siteIndex = getSiteIndex(sites);
   const newIdsByNameKey = new Map<string, string>();
-  const areas = index.sites.flatMap((site) => {
-    const bbox = site.boundary && computeBoundingBox(getBoundaryVertices(site.boundary));
-    return bbox ? { site, bbox: expandBoundingBox(bbox, NEARBY_MARGIN_M) } : [];
-  });
 
   return {
+    siteIndex,
     findHuntSite: (name, position) =>
-      findSiteAt(sites, records.hunt, position) ?? index.findSiteByName(name),
-
-    findBoundedSite({ lat, lon }) {
-      const nearbyAreas = areas.filter(({ bbox }) =>
-        doBoundingBoxesIntersect(bbox, [lon, lat, lon, lat]),
-      );
-      return findSiteAt(
-        nearbyAreas.map(({ site }) => site),
-        [],
-        { lat, lon },
-      );
-    },
+      findSiteAt(sites, records.hunt, position) ?? siteIndex.findSiteByName(name),
+    findBoundedSite: createSiteLocator(siteIndex.sites).findPositionSite,
 
     resolveNamedSiteId(name) {
-      const knownId = newIdsByNameKey.get(getNameKey(name)) ?? index.findSiteByName(name)?.id;
+      const knownId = newIdsByNameKey.get(getNameKey(name)) ?? siteIndex.findSiteByName(name)?.id;
       if (knownId) return knownId;
       const id = context.createUuid();
       plan.records.site.push({ entity: 'site', id, payload: { ...SITE_DEFAULTS, name, importId } });

@@ -9,7 +9,7 @@ export const importTexts = {
   formats: {
     title: 'What you can import',
     sheet: { label: 'A spreadsheet', hint: 'Each row becomes a find' },
-    tracks: { label: 'Tracks and waypoints', hint: 'From a handheld or another app' },
+    tracks: { label: 'Tracks and waypoints', hint: 'One file, or a zip of many' },
     pins: { label: 'Google Earth', hint: 'Pins, paths and field outlines' },
     export: { label: 'A Furrow export', hint: 'Hunts, finds, sites and photos' },
   },
@@ -60,6 +60,7 @@ export const importTexts = {
   notices: {
     repeats_one: '1 item is already in Furrow, and isn’t added again.',
     repeats_other: '{{amount}} items are already in Furrow, and aren’t added again.',
+    links: 'Joins up with what you already have: {{counts}}.',
     skipped: {
       title_one: '1 item is skipped.',
       title_other: '{{amount}} items are skipped.',
@@ -94,6 +95,8 @@ export const importTexts = {
     headingRow: 'It looks like a heading, not a find.',
     totalRow: 'It looks like a total, not a find.',
     invalidRecord: 'Its record in the export is damaged.',
+    unreadableFile: 'It can’t be read. Unzip it and choose it by itself to see why.',
+    separateFile: 'Only GPX and KML files are read from a zip. Unzip it and import it by itself.',
     tooManyVertices: 'Its outline has too many parts or corners.',
     selfCrossing: 'Its outline crosses itself.',
     tooSmall: 'Its outline is too small for a site.',
@@ -182,7 +185,7 @@ export const importTexts = {
     unsupported:
       'Furrow reads CSV, GPX, KML, KMZ and its own export. Save or export it as one of those.',
     unsupportedArchive:
-      'It isn’t a KMZ or a Furrow export. If it’s a zip, unzip it and choose the CSV, GPX or KML file inside.',
+      'This zip has no GPX or KML file, and isn’t a Furrow export. Unzip it and choose a file from inside.',
     tooLarge:
       'It’s too large. The limit is {{maxMb}} MB unzipped, or {{maxGb}} GB for a Furrow export. Split it into smaller files.',
     tooManyItems: 'It has over {{maxItemCount}} rows or pins. Split it into smaller files.',

@@ -1,21 +1,49 @@
-import { BASE_TIME_NAME, getMediaKeys, type SiteIndex, type SyncRecord } from '@furrow/core';
-import { IMPORTED_ENTITIES, isImportedPhotoKey, type ImportedEntity } from '@furrow/core/import';
+import {
+  BASE_TIME_NAME,
+  getMediaKeys,
+  mapChunks,
+  type SiteIndex,
+  type SyncRecord,
+} from '@furrow/core';
+import {
+  IMPORTED_ENTITIES,
+  isImportedPhotoKey,
+  LINKED_ENTITIES,
+  type ImportedEntity,
+} from '@furrow/core/import';
 
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
 import { readSiteIndex } from '../sites/siteEdits';
 import type { RecordEdit } from '../storage/recordEdits';
+import {
+  buildUnlinkEdits,
+  LINK_FIELDS,
+  listDerivedLinks,
+  TARGET_ENTITIES,
+  type DerivedLink,
+} from './derivedLinks';
 import type { ImportEntry } from './importEntry';
 
 const BATCH_RECORD_COUNT = 200;
-/** The app or the server writes these merge units without an edit by the user. */
-const AUTOMATIC_UNITS = [BASE_TIME_NAME, 'complianceStatus', 'flagNumber', 'label', 'region'];
-const LINK_FIELDS = ['huntId', 'siteId', 'permissionId', 'mergedIntoId'];
+/** Checking a hunt's link decodes its track. */
+const LINK_CHUNK_LENGTHS = { site: 50, hunt: 2, find: 50, flag: 50 };
+/** The app or the server can write these merge units without an edit by the user. */
+const AUTOMATIC_UNITS = [
+  BASE_TIME_NAME,
+  'complianceStatus',
+  'flagNumber',
+  'label',
+  'region',
+  ...LINK_FIELDS,
+];
 
 /** Renaming or merging a site also writes the `siteName` of each hunt that is named after it. */
 function listAutomaticUnits({ entity, payload }: SyncRecord, siteIndex: SiteIndex): string[] {
   if (entity !== 'hunt' || !payload) return AUTOMATIC_UNITS;
-  const isNamedAfterSite = payload.siteName === siteIndex.resolveSite(payload.siteId)?.name;
+  const isNamedAfterSite = [null, siteIndex.resolveSite(payload.siteId)?.name].includes(
+    payload.siteName,
+  );
   return isNamedAfterSite ? [...AUTOMATIC_UNITS, 'siteName'] : AUTOMATIC_UNITS;
 }
 
@@ -49,9 +77,25 @@ async function deleteUnnamedFiles(
   }
 }
 
+async function collectDerivedLinks(
+  context: AccountContext,
+  importId: string,
+): Promise<DerivedLink[][]> {
+  const { yieldToUi } = context.adapters.device;
+  const batches: DerivedLink[][] = [];
+  for (const entity of LINKED_ENTITIES) {
+    const ids = listIds(context.stores[entity].getState().getAll());
+    await mapChunks(ids, LINK_CHUNK_LENGTHS[entity], yieldToUi, (chunk) =>
+      batches.push(chunk.flatMap((id) => listDerivedLinks(context, { entity, id }, importId))),
+    );
+  }
+  return batches.filter((links) => links.length > 0);
+}
+
 /**
  * Deletes the import's records, except those that were edited and those that a remaining record
- * names. Resolves to the number that remain. Running it again finishes an interrupted run.
+ * names. A derived link is neither, and is cleared with what it depended on. Resolves to the number
+ * of records that remain. Running it again finishes an interrupted deletion.
  */
 export async function removeImport(
   context: AccountContext,
@@ -59,18 +103,28 @@ export async function removeImport(
 ): Promise<number> {
   const { adapters, repository, storage, stores } = context;
   const siteIndex = readSiteIndex(stores);
-  const linkedIds = new Set<unknown>();
+  const linkBatches = await collectDerivedLinks(context, importId);
+  const derivedKeys = new Set(linkBatches.flat().map(({ id, field }) => `${id}/${field}`));
+  const usedIds = new Set<unknown>();
   let keptCount = 0;
 
   function listDeletions(entity: ImportedEntity, ids: readonly string[]): RecordEdit[] {
     return ids.flatMap((id) => {
       const record = storage.getStoredRecord(entity, id)?.record;
-      const fields: Record<string, unknown> = record?.payload ?? {};
-      const isImported = record !== undefined && fields.importId === importId;
-      if (isImported && !isEdited(record, siteIndex) && !linkedIds.has(id))
-        return { type: 'delete', entity, id };
-      if (isImported) keptCount += 1;
-      for (const field of LINK_FIELDS) linkedIds.add(fields[field]);
+      if (!record) return [];
+      const fields: Record<string, unknown> = record.payload ?? {};
+      const ownLinkFields = LINK_FIELDS.filter(
+        (field) =>
+          stores[TARGET_ENTITIES[field]].getState().getById(String(fields[field])) &&
+          !derivedKeys.has(`${id}/${field}`),
+      );
+      if (fields.importId === importId) {
+        const isMoved = ownLinkFields.some((field) => record.fieldTimes?.[field] !== undefined);
+        if (!isMoved && !isEdited(record, siteIndex) && !usedIds.has(id))
+          return { type: 'delete', entity, id };
+        keptCount += 1;
+      }
+      for (const field of [...ownLinkFields, 'permissionId']) usedIds.add(fields[field]);
       return [];
     });
   }
@@ -84,6 +138,10 @@ export async function removeImport(
       );
       await adapters.device.yieldToUi();
     }
+  }
+  for (const links of linkBatches) {
+    await repository.writeEdits(links.flatMap((link) => buildUnlinkEdits(context, link)));
+    await adapters.device.yieldToUi();
   }
   return keptCount;
 }

@@ -39,7 +39,7 @@ interface Batch {
 
 type PlannedItem = ImportPlan['records'][keyof ImportPlan['records']][number];
 
-function splitIntoBatches<T extends { files?: PlannedFile[] }>(
+function splitIntoBatches<T extends { id: string; files?: PlannedFile[] }>(
   items: readonly T[],
   buildEdits: (batchItems: T[], context: WriteContext) => Promise<RecordEdit[]> | RecordEdit[],
 ): Batch[] {
@@ -142,6 +142,7 @@ export async function writeImport(context: WriteContext, plan: ImportPlan): Prom
       buildFindInsertions,
     ),
     ...splitIntoBatches(flag, buildInsertions),
+    ...splitIntoBatches(plan.links, (links) => links.map((link) => ({ ...link, type: 'update' }))),
     ...splitIntoBatches(plan.photoAdditions, buildPhotoUpdates),
   ];
   const highestNumber = find.reduce(

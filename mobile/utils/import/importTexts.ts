@@ -1,5 +1,6 @@
 import { sortByTime } from '@furrow/core';
 import {
+  countLinkedRecords,
   IMPORT_LIMITS,
   type ImportError,
   type ImportPlan,
@@ -18,6 +19,21 @@ export function listCountTexts(counts: Record<(typeof COUNT_NAMES)[number], numb
   return COUNT_NAMES.filter((name) => counts[name] > 0).map((name) =>
     i18n.t(`import.counts.${name}`, { count: counts[name], amount: formatNumber(counts[name]) }),
   );
+}
+
+/** Null when `plan` changes none of the account's records. */
+export function describeLinks(plan: ImportPlan): string | null {
+  const countTexts = listCountTexts({
+    hunt: countLinkedRecords(plan, 'hunt'),
+    find: countLinkedRecords(plan, 'find'),
+    flag: countLinkedRecords(plan, 'flag'),
+    site: countLinkedRecords(plan, 'site'),
+    permission: 0,
+    photo: 0,
+  });
+  return countTexts.length > 0
+    ? i18n.t('import.notices.links', { counts: countTexts.join(', ') })
+    : null;
 }
 
 export function formatItemLabel({ rowNumber, name }: ItemLabel): string {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { describeProblem, formatItemLabel } from '../../../utils/import/importTexts';
+import { describeLinks, describeProblem, formatItemLabel } from '../../../utils/import/importTexts';
 import { formatNumber } from '../../../utils/measureFormatters';
 import { getOutlineStyle } from '../../ui/getOutlineStyle';
 import { Icon } from '../../ui/Icon';
@@ -26,8 +26,10 @@ interface ItemsNoticeProps {
 export function PlanNotices({ plan }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation();
   const count = plan.repeatCount;
+  const linksMessage = describeLinks(plan);
   return (
     <>
+      {linksMessage ? <Notice tone="success" icon="link-outline" message={linksMessage} /> : null}
       {count > 0 && (
         <Notice
           tone="info"
