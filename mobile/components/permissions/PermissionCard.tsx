@@ -13,7 +13,7 @@ import {
   formatFieldCount,
   getPermissionTitle,
 } from '../../utils/permissions/permissionTexts';
-import { GlowCard } from '../ui/GlowCard';
+import { ThumbnailCard } from '../layout/ThumbnailCard';
 import { Text } from '../ui/Text';
 import { BoundaryThumbnail } from './BoundaryThumbnail';
 import { PermissionStatusPill } from './PermissionStatusPill';
@@ -37,31 +37,26 @@ export function PermissionCard({ entry }: { entry: PermissionEntry }): ReactElem
   const labelParts = [title, t(`permissions.status.${status}`), ownerName, caption];
 
   return (
-    <GlowCard
+    <ThumbnailCard
       tone={tone}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={() => router.navigate(`/permissions/${permission.id}`)}
-      className="min-h-[158px] flex-row gap-2 p-3 pl-5"
+      thumbnail={<BoundaryThumbnail boundary={boundary} tone={tone} />}
     >
-      <View className="flex-1 justify-between gap-3 py-2">
-        <View className="gap-1.5">
-          <PermissionStatusPill status={status} />
-          <Text variant="heading" numberOfLines={2}>
-            {title}
-          </Text>
-        </View>
-        <View>
-          <Text variant="labelBold" numberOfLines={1}>
-            {ownerName}
-          </Text>
-          <Text variant="footnote" color="foreground">
-            {caption}
-          </Text>
-        </View>
+      <View className="gap-1.5">
+        <PermissionStatusPill status={status} />
+        <Text variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
       </View>
-      <View className="w-[28%] overflow-hidden rounded-tile bg-background/60 min-[360px]:w-[34%]">
-        <BoundaryThumbnail boundary={boundary} tone={tone} />
+      <View>
+        <Text variant="labelBold" numberOfLines={2}>
+          {ownerName}
+        </Text>
+        <Text variant="footnote" color="foreground">
+          {caption}
+        </Text>
       </View>
-    </GlowCard>
+    </ThumbnailCard>
   );
 }

@@ -1,4 +1,4 @@
-import { getLocalDayIndex, isTrash, type Find, type FindCategory } from '@furrow/core';
+import { getLocalDayIndex, isTrash, sortByTime, type Find, type FindCategory } from '@furrow/core';
 
 import type { FindLayout } from '../../services/history/historySettingsService';
 
@@ -26,10 +26,10 @@ interface RowOptions {
 
 /** Finds from one hole share a time, so the higher number is the newer. */
 export function sortFindsNewestFirst(finds: readonly Find[]): Find[] {
-  return finds
-    .map((find) => ({ find, timeMs: Date.parse(find.createdAt), rank: find.findNumber ?? 0 }))
-    .sort((first, second) => second.timeMs - first.timeMs || second.rank - first.rank)
-    .map(({ find }) => find);
+  const findsByNumber = [...finds].sort(
+    (first, second) => (second.findNumber ?? 0) - (first.findNumber ?? 0),
+  );
+  return sortByTime(findsByNumber, ({ createdAt }) => createdAt, 'newestFirst');
 }
 
 function getGroupKey({ huntId, siteId, createdAt, utcOffsetMinutes }: Find): string {

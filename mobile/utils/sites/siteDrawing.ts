@@ -25,6 +25,7 @@ interface SiteDrawing {
   boundaryPath: string;
   trackPath: string;
   trackWidth: number;
+  projectPosition(position: Position): { x: number; y: number };
 }
 
 /** `hunts` are newest first, since the last ones are left out beyond `MAX_TRACK_CHARACTER_COUNT`. */
@@ -40,9 +41,14 @@ export function buildSiteDrawing(
     (SITE_DRAWING_SIZE - 2 * PADDING) / Math.max(2 * corner.eastM, 2 * corner.northM, MIN_SPAN_M);
   const toUnits = (offsetM: number): number => Math.round(SITE_DRAWING_SIZE / 2 + offsetM * scale);
 
+  const projectPosition: SiteDrawing['projectPosition'] = (position) => {
+    const { eastM, northM } = toLocalPoint(position);
+    return { x: toUnits(eastM), y: toUnits(-northM) };
+  };
+
   function buildPath(positions: readonly Position[]): string {
-    const points = positions.map(toLocalPoint);
-    return `M${points.map(({ eastM, northM }) => `${toUnits(eastM)} ${toUnits(-northM)}`).join('L')}`;
+    const points = positions.map(projectPosition);
+    return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
   }
 
   let characterCount = 0;
@@ -54,5 +60,6 @@ export function buildSiteDrawing(
     boundaryPath: polygons.map((polygon) => `${buildPath(getBoundaryVertices(polygon))}Z`).join(''),
     trackPath: decodeSimplifiedTrack(polylines).map(buildPath).join(''),
     trackWidth: Math.max(2 * SWEEP_RADIUS_M * scale, MIN_STROKE_WIDTH),
+    projectPosition,
   };
 }

@@ -1,4 +1,4 @@
-import { countFinds, isTrash, sortByTime, type Find } from '@furrow/core';
+import { countFinds, isTrash, type Find } from '@furrow/core';
 import { SPACING } from '@furrow/theme';
 import { useRouter } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { FlatList, View } from 'react-native';
 import { useComplianceInputs } from '../../../hooks/compliance/useComplianceInputs';
 import { useDockedScrollProps } from '../../../hooks/useToastDock';
 import { getFindReport } from '../../../services/compliance/complianceResult';
+import { sortFindsNewestFirst } from '../../../utils/history/findRows';
 import { CompactFindRow } from '../../history/FindListRows';
 import { SectionHeading } from '../../ui/SectionHeading';
 
@@ -24,12 +25,7 @@ export function SiteFindList({ finds, children }: SiteFindListProps): ReactEleme
   const complianceInputs = useComplianceInputs();
   const scrollProps = useDockedScrollProps({ paddingHorizontal: SPACING.lg });
   const listedFinds = useMemo(
-    () =>
-      sortByTime(
-        finds.filter((find) => !isTrash(find)),
-        ({ createdAt }) => createdAt,
-        'newestFirst',
-      ),
+    () => sortFindsNewestFirst(finds.filter((find) => !isTrash(find))),
     [finds],
   );
 
