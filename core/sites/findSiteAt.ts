@@ -5,7 +5,13 @@ import {
   getBoundingBoxAround,
   type LocalPoint,
 } from '../geo';
-import { getBoundaryAreaM2, getBoundaryPolygons, isInsideBoundary } from '../permissions';
+import {
+  getBoundaryAreaM2,
+  getBoundaryPolygons,
+  getBoundaryVertices,
+  getInteriorPosition,
+  isInsideBoundary,
+} from '../permissions';
 import type { Boundary, Hunt, Position, Site } from '../records';
 import { sortByTime } from '../time';
 import { getSiteIndex } from './siteIndex';
@@ -43,6 +49,17 @@ function getBoundaryDistanceM(position: Position, boundary: Boundary): number {
     ring.map(([lon, lat]) => ({ lat, lon })),
   );
   return getPathDistanceM(position, rings);
+}
+
+/** Two drawings of one hedge differ, so a vertex of `inner` may be just outside `outer`. */
+export function coversBoundary(outer: Boundary, inner: Boundary): boolean {
+  return getBoundaryPolygons(inner).every(
+    (polygon) =>
+      isInsideBoundary(getInteriorPosition(polygon), outer) &&
+      getBoundaryVertices(polygon).every(
+        (vertex) => getBoundaryDistanceM(vertex, outer) <= MAX_BOUNDARY_DISTANCE_M,
+      ),
+  );
 }
 
 /**

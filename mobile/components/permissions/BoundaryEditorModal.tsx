@@ -46,8 +46,8 @@ interface BoundaryEditorModalProps {
   /** Defaults to the bounds of `initialBoundary`. */
   initialBounds?: BoundingBox | null;
   sources?: readonly MapSource[];
-  /** Does not close the modal. */
-  onConfirm: (boundary: Boundary) => void;
+  /** Does not close the modal. `boundary` is null when the user removed every field. */
+  onConfirm: (boundary: Boundary | null) => void;
   onClose: () => void;
 }
 
@@ -68,6 +68,8 @@ export function BoundaryEditorModal({
     value: index,
     label: t('permissions.boundary.field', { fieldNumber: index + 1 }),
   }));
+
+  const isRemoval = initialBoundary !== null && fields.isEmpty;
 
   function requestClose(): void {
     discardGuard.leaveForm(onClose);
@@ -100,10 +102,10 @@ export function BoundaryEditorModal({
             onPress={fields.addField}
           />
           <Button
-            label={t('permissions.boundary.confirm')}
+            label={t(isRemoval ? 'permissions.boundary.remove' : 'permissions.boundary.confirm')}
             className="grow px-2"
-            isDisabled={!boundary}
-            onPress={() => boundary && onConfirm(boundary)}
+            isDisabled={!boundary && !isRemoval}
+            onPress={() => onConfirm(boundary)}
           />
         </View>
       </DrawingEditor>

@@ -16,6 +16,7 @@ import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { BoundaryEditorModal } from './BoundaryEditorModal';
 import { BoundaryMap } from './BoundaryMap';
+import { SiteOutlinesChip } from './SiteOutlinesChip';
 
 export function BoundaryField({
   control,
@@ -35,7 +36,7 @@ export function BoundaryField({
     setIsEditing(true);
   }
 
-  function handleConfirm(drawnBoundary: Boundary): void {
+  function handleConfirm(drawnBoundary: Boundary | null): void {
     onChange(drawnBoundary);
     setIsEditing(false);
   }
@@ -81,6 +82,7 @@ export function BoundaryField({
           </Text>
         </Pressable>
       )}
+      <SiteOutlinesChip boundary={boundary} onChange={onChange} />
       {isEditing && (
         <BoundaryEditorModal
           initialBoundary={boundary}

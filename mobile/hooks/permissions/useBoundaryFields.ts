@@ -1,26 +1,15 @@
-import {
-  BOUNDARY_LIMITS,
-  buildBoundary,
-  getBoundaryPolygons,
-  getBoundaryVertices,
-  type Boundary,
-} from '@furrow/core';
-import { useMemo, useState } from 'react';
+import { BOUNDARY_LIMITS, buildBoundary, type Boundary } from '@furrow/core';
+import { useMemo, useReducer } from 'react';
 
 import type { MapSource } from '../../adapters/map/mapSource';
 import { playHaptic } from '../../utils/haptics';
-import {
-  createDrawingState,
-  reduceDrawing,
-  type DrawingAction,
-  type DrawingState,
-} from '../../utils/map/drawing/drawingState';
+import type { DrawingAction, DrawingState } from '../../utils/map/drawing/drawingState';
 import { measureDrawing } from '../../utils/map/drawing/measureDrawing';
 import { buildBoundarySource } from '../../utils/permissions/boundaryMap';
 import { checkFields, type FieldsCheck } from '../../utils/permissions/checkFields';
+import { createFieldsState, EMPTY_FIELD, reduceFields } from '../../utils/permissions/fieldsState';
 import type { Drawing } from '../map/useDrawing';
 
-const EMPTY_FIELD = createDrawingState([]);
 const FILL_OPACITY = 0.25;
 
 interface BoundaryFields extends FieldsCheck {
@@ -31,13 +20,9 @@ interface BoundaryFields extends FieldsCheck {
   selectedIndex: number;
   canAddField: boolean;
   hasChanges: boolean;
+  isEmpty: boolean;
   addField: () => void;
   selectField: (index: number) => void;
-}
-
-function createFields(boundary: Boundary | null): DrawingState[] {
-  if (!boundary) return [EMPTY_FIELD];
-  return getBoundaryPolygons(boundary).map(getBoundaryVertices).map(createDrawingState);
 }
 
 function buildFieldsSource(fields: readonly DrawingState[]): MapSource {
@@ -48,8 +33,11 @@ function buildFieldsSource(fields: readonly DrawingState[]): MapSource {
 
 /** The state of the boundary editor, which edits one field at a time. */
 export function useBoundaryFields(initialBoundary: Boundary | null): BoundaryFields {
-  const [fields, setFields] = useState(() => createFields(initialBoundary));
-  const [selectedIndex, selectField] = useState(0);
+  const [{ fields, selectedIndex }, dispatch] = useReducer(
+    reduceFields,
+    initialBoundary,
+    createFieldsState,
+  );
   const { vertices, undoStack } = fields[selectedIndex] ?? EMPTY_FIELD;
   const measurement = useMemo(() => measureDrawing('polygon', vertices), [vertices]);
   const check = useMemo(
@@ -67,11 +55,7 @@ export function useBoundaryFields(initialBoundary: Boundary | null): BoundaryFie
 
   function editDrawing(action: DrawingAction): void {
     playHaptic('selection');
-    setFields((previous) =>
-      previous.map((field, index) =>
-        index === selectedIndex ? reduceDrawing(field, action) : field,
-      ),
-    );
+    dispatch(action);
   }
 
   return {
@@ -91,10 +75,8 @@ export function useBoundaryFields(initialBoundary: Boundary | null): BoundaryFie
       vertices.length > 0 &&
       fields.length < BOUNDARY_LIMITS.maxPolygonCount,
     hasChanges: fields.some((field) => field.undoStack.length > 0),
-    selectField,
-    addField() {
-      setFields([...fields, EMPTY_FIELD]);
-      selectField(fields.length);
-    },
+    isEmpty: fields.every((field) => field.vertices.length === 0),
+    selectField: (index) => dispatch({ type: 'selectField', index }),
+    addField: () => dispatch({ type: 'addField' }),
   };
 }

@@ -8,7 +8,7 @@ import { useSite, useSiteSummaries } from './useSites';
 interface RouteSite {
   /** An unfocused screen gets `lastSummary`, even after the site's deletion. */
   summary: SiteSummary | undefined;
-  /** The site of the route's `id`, when it is merged into that of `summary`. */
+  /** The site of the route's `id`, when it is merged into a site of another name. */
   mergedSite: Site | undefined;
 }
 
@@ -22,6 +22,6 @@ export function useRouteSite(): RouteSite {
   if (summary && summary !== lastSummary) setLastSummary(summary);
   return {
     summary: isFocused ? summary : lastSummary,
-    mergedSite: record === site ? undefined : record,
+    mergedSite: record?.name === site?.name ? undefined : record,
   };
 }

@@ -6,7 +6,7 @@ import { useAccount } from '../useServices';
 import { useToast } from '../useToast';
 
 interface SiteActions {
-  saveBoundary: (boundary: Boundary, onSaved: () => void) => void;
+  saveBoundary: (boundary: Boundary | null, onSaved: () => void) => void;
   linkPermission: (permission: Permission | undefined) => void;
   mergeSite: (target: Site) => void;
   deleteSite: () => void;
@@ -17,24 +17,29 @@ export function useSiteActions(site: Site): SiteActions {
   const { siteService } = useAccount();
   const { showToast } = useToast();
 
+  const [runUndo] = useAsyncAction('undoSiteEdit', (undoEdit: () => Promise<void>) => undoEdit());
+
+  function showUndoToast(message: string, undoEdit: () => Promise<void>): void {
+    showToast({
+      message,
+      action: { label: t('common.undo'), onPress: () => void runUndo(undoEdit) },
+    });
+  }
+
   const [saveBoundary] = useAsyncAction(
     'saveSiteBoundary',
-    async (boundary: Boundary, onSaved: () => void) => {
-      await siteService.updateSite(site.id, { boundary });
+    async (boundary: Boundary | null, onSaved: () => void) => {
+      const { recordCount, undoLinks } = await siteService.saveBoundary(site.id, boundary);
       onSaved();
+      if (recordCount > 0) showUndoToast(t('sites.page.linked', { count: recordCount }), undoLinks);
     },
   );
   const [linkPermission] = useAsyncAction('linkPermission', (permission: Permission | undefined) =>
     siteService.linkPermission(site.id, permission ?? null, null),
   );
-  const [runUndo] = useAsyncAction('undoSiteMerge', (undoMerge: () => Promise<void>) =>
-    undoMerge(),
+  const [mergeSite] = useAsyncAction('mergeSites', async (target: Site) =>
+    showUndoToast(t('sites.merge.done'), await siteService.mergeSites(site.id, target.id)),
   );
-  const [mergeSite] = useAsyncAction('mergeSites', async (target: Site) => {
-    const undoMerge = await siteService.mergeSites(site.id, target.id);
-    const action = { label: t('common.undo'), onPress: () => void runUndo(undoMerge) };
-    showToast({ message: t('sites.merge.done'), action });
-  });
   const [deleteSite] = useAsyncAction(
     'deleteSite',
     async () => {

@@ -2,6 +2,7 @@ import {
   deriveSiteId,
   findSiteAt,
   SITE_DEFAULTS,
+  type Boundary,
   type Payload,
   type Permission,
   type Position,
@@ -12,6 +13,7 @@ import { Mutex } from 'async-mutex';
 import type { AccountContext } from '../accountContext';
 import { normalizeSiteName } from '../hunts/huntRecords';
 import { getHuntDefaults, type HuntDefaults } from './huntDefaults';
+import { linkSiteRecords, type SiteLinks } from './linkSiteRecords';
 import { createAreaMeasurer, type AreaMeasurer } from './searchedGround';
 import {
   buildHuntMoveEdits,
@@ -43,6 +45,8 @@ export interface SiteService extends AreaMeasurer {
   ): Promise<Site | null>;
   /** A new `name` also renames the hunts that are named after the site. */
   updateSite(siteId: string, changes: SiteChanges): Promise<void>;
+  /** The records inside `boundary` that have no site join this one. */
+  saveBoundary(siteId: string, boundary: Boundary | null): Promise<SiteLinks>;
   /** A site without a boundary takes the permission's: of several polygons, the one at `position`. */
   linkPermission(
     siteId: string,
@@ -64,7 +68,7 @@ function parseSiteName(text: string): string {
 }
 
 export function createSiteService(context: AccountContext): SiteService {
-  const { adapters, repository, storage, stores, userId } = context;
+  const { adapters, errorLog, repository, storage, stores, userId } = context;
   const creationMutex = new Mutex();
 
   const getSite: SiteService['getSite'] = (siteId) => readSiteIndex(stores).resolveSite(siteId);
@@ -101,8 +105,15 @@ export function createSiteService(context: AccountContext): SiteService {
       () => readSiteIndex(stores).findSiteByName(name) ?? createSite(name, fields),
     );
 
-  const linkPermission: SiteService['linkPermission'] = async (siteId, permission, position) =>
-    repository.writeEdits(buildPermissionEdits(requireSite(siteId), permission, position));
+  const linkPermission: SiteService['linkPermission'] = async (siteId, permission, position) => {
+    const site = requireSite(siteId);
+    await repository.writeEdits(buildPermissionEdits(site, permission, position));
+    if (site.boundary || !getSite(site.id)?.boundary) return;
+    // Not awaited, because a hunt is waiting to start.
+    linkSiteRecords(context, site.id).catch((error: unknown) =>
+      errorLog.logError('linkSiteRecords', error),
+    );
+  };
 
   return {
     ...createAreaMeasurer(adapters.device.yieldToUi),
@@ -132,6 +143,12 @@ export function createSiteService(context: AccountContext): SiteService {
         { type: 'update', entity: 'site', id: site.id, changes: { ...changes, name } },
         ...(name === site.name ? [] : buildHuntRenames(stores, site, name)),
       ]);
+    },
+
+    async saveBoundary(siteId, boundary) {
+      const { id } = requireSite(siteId);
+      await repository.updateRecord('site', id, { boundary });
+      return linkSiteRecords(context, id);
     },
 
     async mergeSites(sourceId, targetId) {

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildFields } from '../../../../core/permissions/__tests__/permissionFixtures';
 import { createTestApp } from '../../../test-utils/createTestApp';
 import { insertPermission } from '../../../test-utils/insertPermission';
-import { pressButton } from '../../../test-utils/pressButton';
+import { pressButton, pressControl } from '../../../test-utils/pressButton';
 import { renderApp } from '../../../test-utils/renderApp';
 
 async function fillPaperAgreement() {
@@ -29,6 +30,22 @@ test('records a paper agreement with its photo, and without a boundary or last d
 
   expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
   expect(listPhotoPaths(app)).toHaveLength(1);
+});
+
+test('takes its fields from the outlines of the chosen sites', async () => {
+  const { account } = await fillPaperAgreement();
+  for (const eastM of [0, 200, 400]) {
+    await act(() =>
+      account.siteService.createSite(`Field ${eastM}`, { boundary: buildFields([eastM]) }),
+    );
+  }
+
+  await pressButton('Use your sites’ outlines');
+  for (const name of ['Field 0', 'Field 200', 'Field 400', 'Field 200'])
+    await pressControl(name, 'switch');
+  await pressButton('Done');
+
+  expect(screen.getByText('2 fields · 2 ha')).toBeOnTheScreen();
 });
 
 test('deletes the photo of a discarded form', async () => {

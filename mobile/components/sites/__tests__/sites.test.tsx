@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { buildRectangle } from '../../../../core/permissions/__tests__/permissionFixtures';
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { insertHunt } from '../../../test-utils/buildFinishedHunt';
 import { createTestApp } from '../../../test-utils/createTestApp';
@@ -76,6 +77,30 @@ test('shows a chosen verbal permission as agreed in person', async () => {
   await pressControl(/Manor Farm/, 'radio');
 
   expect(screen.getByText('Manor Farm · agreed in person')).toBeOnTheScreen();
+});
+
+test('shows the renewal of an expired permission that covers the site', async () => {
+  const app = await createSiteApp();
+  const agreement = { status: 'granted', agreementType: 'verbal' };
+  const expired = await insertPermission(app, { ...agreement, validTo: '2027-01-01' });
+  await app.siteService.linkPermission(app.site.id, expired, null);
+  await insertPermission(app, agreement);
+
+  await renderApp(app, `/site/${app.site.id}`);
+
+  expect(screen.getByText('Manor Farm · agreed in person')).toBeOnTheScreen();
+});
+
+test('removes a boundary whose points are cleared', async () => {
+  const { siteService, site } = await renderSitePage();
+  await act(() => siteService.saveBoundary(site.id, buildRectangle(100, 100)));
+
+  await pressButton('Site options');
+  await pressButton(/Edit the boundary/);
+  await pressButton('Clear all points');
+  await pressButton('Remove boundary');
+
+  expect(siteService.getSite(site.id).boundary).toBeNull();
 });
 
 test('follows a merge while the page is open', async () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePermissionEntries } from '../../../hooks/permissions/usePermissionEntries';
 import { useSiteActions } from '../../../hooks/sites/useSiteActions';
-import { useSitePermission } from '../../../hooks/sites/useSitePermission';
+import { useCoveringPermission, useSitePermission } from '../../../hooks/sites/useSitePermission';
 import { useModalFlow } from '../../../hooks/useModalFlow';
 import { getPermissionTitle } from '../../../utils/permissions/permissionTexts';
 import { describeSitePermission } from '../../../utils/sites/siteTexts';
@@ -27,6 +27,7 @@ export function SitePermissionSheet({
   const flow = useModalFlow('list', onClose);
   const entries = usePermissionEntries();
   const linkedEntry = useSitePermission(site);
+  const isCovered = useCoveringPermission(site) !== undefined;
   const { linkPermission } = useSiteActions(site);
   const options = entries.map((entry) => ({
     value: entry.permission.id,
@@ -55,7 +56,9 @@ export function SitePermissionSheet({
       {options.length > 0 ? (
         <OptionList
           accessibilityLabel={t('sites.permission.title')}
-          options={[...options, { value: null, label: t('sites.permission.unlink') }]}
+          options={
+            isCovered ? options : [...options, { value: null, label: t('sites.permission.unlink') }]
+          }
           value={linkedEntry?.permission.id ?? null}
           onChange={selectPermission}
         />

@@ -23,6 +23,14 @@ describe('reduceDrawing', () => {
     expect(vertices).toEqual([SOUTH_WEST, SOUTH_EAST, NORTH_EAST]);
   });
 
+  test('inserts a vertex into the nearest edge, and makes it the last', () => {
+    const position = buildVertex(110, 50);
+
+    const { vertices } = reduceDrawing(createDrawingState(SQUARE), { type: 'insert', position });
+
+    expect(vertices).toEqual([NORTH_EAST, NORTH_WEST, SOUTH_WEST, SOUTH_EAST, position]);
+  });
+
   test('moves only the dragged vertex', () => {
     const { vertices } = reduceDrawing(line, { type: 'move', index: 0, position: NORTH_WEST });
 
