@@ -14,6 +14,9 @@ test('history', async ({ preview, phone, captureScreen }) => {
   await captureScreen('history-finds-grid');
 
   await phone.getByRole('button', { name: 'Show as list' }).click();
+  await phone.getByRole('radio', { name: 'To report' }).click();
+  await captureScreen('history-finds-to-report');
+
   await phone.getByRole('radio', { name: 'Coin' }).click();
   await phone.getByRole('button', { name: 'Search' }).click();
   await phone.getByRole('searchbox').fill('penny');
@@ -24,6 +27,9 @@ test('history', async ({ preview, phone, captureScreen }) => {
 
   await phone.getByRole('tab', { name: 'Hunts' }).click();
   await captureScreen('history-hunts-no-results');
+
+  await phone.getByRole('tab', { name: 'Sites' }).click();
+  await captureScreen('history-sites-no-results');
 });
 
 test('history of a new user', async ({ preview, phone, captureScreen }) => {

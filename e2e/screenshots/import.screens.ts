@@ -21,6 +21,14 @@ test('import of a spreadsheet', async ({ page, preview, phone, captureScreen }) 
   await chooseFile(page, phone, 'finds 2016–2025.csv', FINDS_CSV);
   await phone.getByText('Nothing new').waitFor();
   await captureScreen('import-repeated');
+
+  await chooseFile(page, phone, 'empty.gpx', '<gpx><trk><name>Rally</name></trk></gpx>');
+  await phone.getByText('Nothing to import').waitFor();
+  await captureScreen('import-unusable');
+
+  await chooseFile(page, phone, 'Top Field.kml', FIELD_KML);
+  await phone.getByText('Joins up with').scrollIntoViewIfNeeded();
+  await captureScreen('import-links');
   await phone.getByRole('button', { name: 'Close' }).click();
   await captureScreen('import-history');
   await phone.getByRole('button', { name: /Undo the import/ }).click();

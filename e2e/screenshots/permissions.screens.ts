@@ -89,6 +89,10 @@ test('request without a reply', async ({ preview, phone, captureScreen }) => {
   await sendLink(preview, phone);
   await phone.getByText('Request shared').click();
   await captureScreen('permission-waiting');
+
+  await pressButton(phone, 'Edit');
+  await captureScreen('permission-replace');
+  await pressButton(phone, 'Cancel');
   await pressButton(phone, 'Delete permission');
   await captureScreen('permission-delete');
 });

@@ -47,6 +47,9 @@ test('site merge', async ({ preview, phone, captureScreen }) => {
   await captureScreen('site-menu');
 
   await phone.getByRole('button', { name: 'Merge into another site' }).click();
+  await phone.getByRole('button', { name: 'Brook Furlong' }).waitFor();
+  await captureScreen('site-merge-target');
+
   await phone.getByRole('button', { name: 'Brook Furlong' }).click();
   await phone.getByRole('button', { name: 'Merge', exact: true }).waitFor();
   await captureScreen('site-merge');
@@ -54,6 +57,15 @@ test('site merge', async ({ preview, phone, captureScreen }) => {
   await phone.getByRole('button', { name: 'Merge', exact: true }).click();
   await phone.getByText('Sites merged').click();
   await captureScreen('site-merged');
+
+  await chooseSiteOption(phone, 'Edit the boundary');
+  await phone.getByRole('button', { name: 'Use this boundary' }).waitFor();
+  await captureScreen('site-merged-boundary');
+
+  await phone.getByRole('button', { name: 'Use this boundary' }).click();
+  await chooseSiteOption(phone, 'Delete site');
+  await phone.getByText('Delete this site?').waitFor();
+  await captureScreen('site-delete');
 });
 
 test('sites of a new account', async ({ page, preview, phone, captureScreen }) => {
@@ -78,6 +90,14 @@ test('sites of a new account', async ({ page, preview, phone, captureScreen }) =
   await phone.getByRole('button', { name: 'Use this boundary' }).click();
   await phone.getByText('Not searched yet').last().waitFor();
   await captureScreen('site-no-visits');
+
+  await preview.openRoute('/permissions/new?type=agreement');
+  await phone.getByRole('button', { name: 'Use your sites’ outlines' }).click();
+  await phone.getByRole('switch').click();
+  await captureScreen('site-outlines');
+
+  await phone.getByRole('button', { name: 'Done' }).click();
+  await captureScreen('site-outlines-form');
 
   await preview.openRoute(`/site/${crypto.randomUUID()}`);
   await captureScreen('site-deleted');

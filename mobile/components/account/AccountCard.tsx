@@ -38,7 +38,7 @@ export function AccountCard(): ReactElement | null {
           {t('account.caption', { month })}
         </Text>
       </View>
-      <View className="flex-row border-t border-hairline pt-4">
+      <View className="flex-row flex-wrap gap-2 border-t border-hairline pt-4">
         {STAT_NAMES.map((name) => (
           <Stat
             key={name}
@@ -46,7 +46,7 @@ export function AccountCard(): ReactElement | null {
             value={formatNumber(counts[name])}
             size="medium"
             isCentered
-            className="flex-1"
+            className="min-w-[30%] grow"
           />
         ))}
       </View>

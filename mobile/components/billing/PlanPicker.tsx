@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ProPlan } from '../../adapters/billing/billing';
 import type { Paywall } from '../../hooks/billing/usePaywall';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getYearlySavingPercent } from '../../utils/billing/yearlySaving';
 import { playHaptic } from '../../utils/haptics';
 import { Glow } from '../ui/Glow';
@@ -29,6 +30,7 @@ function PlanTile({
   onSelect,
 }: PlanTileProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   function handlePress(): void {
     playHaptic('selection');
@@ -42,7 +44,8 @@ function PlanTile({
       disabled={isDisabled}
       onPress={handlePress}
       className={mergeClasses(
-        'flex-1 overflow-hidden rounded-tile border-2 p-3 active:opacity-70',
+        'overflow-hidden rounded-tile border-2 p-3 active:opacity-70',
+        isLargeText ? 'w-full' : 'flex-1',
         isSelected ? 'border-accent bg-background' : 'border-surface bg-surface',
       )}
     >
@@ -92,7 +95,11 @@ export function PlanPicker({ paywall }: { paywall: Paywall }): ReactElement | nu
   }
 
   return (
-    <View role="radiogroup" aria-label={t('billing.plans.label')} className="flex-row gap-3">
+    <View
+      role="radiogroup"
+      aria-label={t('billing.plans.label')}
+      className="flex-row flex-wrap gap-3"
+    >
       {plans.map((plan) => (
         <PlanTile
           key={plan.period}

@@ -19,7 +19,7 @@ export function SubscriptionCard({ paywall }: { paywall: Paywall }): ReactElemen
 
   return (
     <GlowCard tone="accent" className="gap-3">
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
         <StatusPill tone="accent" icon="checkmark" label={t('billing.states.active')} />
         {subscription && (
           <Text variant="label">{t(`billing.plans.${subscription.period}.name`)}</Text>

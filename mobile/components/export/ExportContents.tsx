@@ -7,7 +7,6 @@ import { useRecordCounts } from '../../hooks/useRecordCounts';
 import { formatNumber } from '../../utils/measureFormatters';
 import { FeatureRow } from '../billing/FeatureRow';
 import { SectionHeading } from '../ui/SectionHeading';
-import { Text } from '../ui/Text';
 
 const PARTS = [
   { name: 'finds', format: 'CSV', icon: 'coin', tone: 'coin' },
@@ -43,7 +42,7 @@ export function ExportContents({ dataExport }: { dataExport: DataExport }): Reac
           tone={tone}
           title={getLabel(name)}
           hint={t(`export.contents.${name}.hint`)}
-          trailing={<Text variant="overline">{format}</Text>}
+          fileFormats={[format]}
         />
       ))}
     </View>

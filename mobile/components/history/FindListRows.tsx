@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useSite } from '../../hooks/sites/useSites';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRecord } from '../../hooks/useRecords';
 import { useAdapters } from '../../hooks/useServices';
 import type { FindReport } from '../../services/compliance/complianceResult';
@@ -27,7 +28,7 @@ export function GroupHeading({ find }: { find: Find }): ReactElement {
   const isThisYear = new Date(time).getFullYear() === new Date(clock.getNowMs()).getFullYear();
 
   return (
-    <Text role="heading" variant="overline" numberOfLines={1} className="pb-1 pt-3">
+    <Text role="heading" variant="overline" numberOfLines={2} className="pb-1 pt-3">
       {joinCaption([
         formatLocalTime(time, (hunt ?? find).utcOffsetMinutes, isThisYear ? 'day' : 'date'),
         hunt ? getHuntTitle(hunt) : site?.name,
@@ -41,11 +42,13 @@ interface RowFrameProps {
   title: string;
   caption: string;
   onPress: () => void;
-  /** Displayed after the text. */
+  /** Displayed after the text, or below it with large text. */
   children?: ReactNode;
 }
 
 function RowFrame({ thumbnail, title, caption, onPress, children }: RowFrameProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 3 : 1;
   return (
     <Pressable
       role="button"
@@ -54,14 +57,15 @@ function RowFrame({ thumbnail, title, caption, onPress, children }: RowFrameProp
     >
       <FindThumbnail find={thumbnail} glyphSize={24} className="h-14 w-14 rounded-2xl" />
       <View className="flex-1">
-        <Text variant="bodyBold" numberOfLines={1}>
+        <Text variant="bodyBold" numberOfLines={lineCount}>
           {title}
         </Text>
-        <Text variant="footnote" numberOfLines={1}>
+        <Text variant="footnote" numberOfLines={lineCount}>
           {caption}
         </Text>
+        {isLargeText && <View className="flex-row flex-wrap items-center gap-x-3">{children}</View>}
       </View>
-      {children}
+      {!isLargeText && children}
     </Pressable>
   );
 }
@@ -106,7 +110,7 @@ export const CompactFindRow = memo(function CompactFindRow({
           {quantity}
         </Text>
       ) : null}
-      {badge && <StatusPill {...badge} className="max-w-[40%]" />}
+      {badge && <StatusPill {...badge} className="max-w-full" />}
     </RowFrame>
   );
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { HistoryTab, HistoryView } from '../../hooks/history/useHistoryScreen';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { FindLayout } from '../../services/history/historySettingsService';
 import { TabHeader } from '../layout/TabHeader';
 import { SyncStatusButton } from '../sync/SyncStatusButton';
@@ -28,7 +29,9 @@ export function HistoryHeader({
   onLayoutChange,
 }: HistoryHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const setSearchText = (text: string | null): void => onViewChange({ searchText: text });
+  const cancelProps = { label: t('common.cancel'), onPress: () => setSearchText(null) };
   const otherLayout = layout === 'list' ? 'grid' : 'list';
   const layoutButton = (
     <IconButton
@@ -69,12 +72,11 @@ export function HistoryHeader({
             onChangeText={setSearchText}
             className="flex-1"
           />
-          <Button
-            label={t('common.cancel')}
-            variant="text"
-            size="compact"
-            onPress={() => setSearchText(null)}
-          />
+          {isLargeText ? (
+            <IconButton {...cancelProps} icon="close" iconSize={24} className="mx-1" />
+          ) : (
+            <Button {...cancelProps} variant="text" size="compact" />
+          )}
         </View>
       )}
       <View className="px-4 pb-2">

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useUndoImport } from '../../hooks/import/useUndoImport';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAccount, useAdapters } from '../../hooks/useServices';
 import type { ImportEntry } from '../../services/import/importEntry';
 import { listCountTexts } from '../../utils/import/importTexts';
@@ -20,10 +21,10 @@ import { ImportCard } from './ImportCard';
 import { UndoImportDialog } from './UndoImportDialog';
 
 const FORMATS = [
-  { name: 'sheet', extension: 'CSV', icon: 'grid-outline', tone: 'coin' },
-  { name: 'tracks', extension: 'GPX', icon: 'map-outline', tone: 'flag' },
-  { name: 'pins', extension: 'KML\nKMZ', icon: 'earth-outline', tone: 'info' },
-  { name: 'export', extension: 'ZIP', icon: 'archive-outline', tone: 'jewelry' },
+  { name: 'sheet', fileFormats: ['CSV'], icon: 'grid-outline', tone: 'coin' },
+  { name: 'tracks', fileFormats: ['GPX'], icon: 'map-outline', tone: 'flag' },
+  { name: 'pins', fileFormats: ['KML', 'KMZ'], icon: 'earth-outline', tone: 'info' },
+  { name: 'export', fileFormats: ['ZIP'], icon: 'archive-outline', tone: 'jewelry' },
 ] as const;
 
 export function ImportStartPage({ onChooseFile }: { onChooseFile: () => void }): ReactElement {
@@ -52,18 +53,14 @@ export function ImportStartPage({ onChooseFile }: { onChooseFile: () => void }):
       )}
       <View className="gap-3">
         <SectionHeading title={t('import.formats.title')} />
-        {FORMATS.map(({ name, extension, icon, tone }) => (
+        {FORMATS.map(({ name, fileFormats, icon, tone }) => (
           <FeatureRow
             key={name}
             icon={icon}
             tone={tone}
             title={t(`import.formats.${name}.label`)}
             hint={t(`import.formats.${name}.hint`)}
-            trailing={
-              <Text variant="overline" className="text-right">
-                {extension}
-              </Text>
-            }
+            fileFormats={fileFormats}
           />
         ))}
       </View>
@@ -75,6 +72,7 @@ export function ImportStartPage({ onChooseFile }: { onChooseFile: () => void }):
 function EntryRow({ entry, onUndo }: { entry: ImportEntry; onUndo: () => void }): ReactElement {
   const { t } = useTranslation();
   const { clock } = useAdapters();
+  const isLargeText = useIsLargeText();
   const { fileName, importedAt, counts } = entry;
   const date = formatLocalTime(
     importedAt,
@@ -82,9 +80,9 @@ function EntryRow({ entry, onUndo }: { entry: ImportEntry; onUndo: () => void })
     'date',
   );
   return (
-    <View className="flex-row items-center gap-3 rounded-row bg-surface py-2.5 pl-3.5 pr-2.5">
-      <View accessible className="flex-1">
-        <Text numberOfLines={1}>{fileName}</Text>
+    <View className="flex-row flex-wrap items-center gap-3 rounded-row bg-surface py-2.5 pl-3.5 pr-2.5">
+      <View accessible className={isLargeText ? 'w-full' : 'flex-1'}>
+        <Text numberOfLines={2}>{fileName}</Text>
         <Text variant="caption">{joinCaption([...listCountTexts(counts), date])}</Text>
       </View>
       <Button

@@ -43,7 +43,7 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant="bodyBold"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.5}
             className="text-center"
           >

@@ -2,8 +2,10 @@ import type { Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { GlowCard } from '../ui/GlowCard';
 import { Icon, type IconName } from '../ui/Icon';
+import { mergeClasses } from '../ui/mergeClasses';
 import { Text } from '../ui/Text';
 
 interface FeatureTileProps {
@@ -15,7 +17,7 @@ interface FeatureTileProps {
   onPress: () => void;
 }
 
-/** Inside a `flex-row flex-wrap gap-3` parent, tiles form two columns and an odd one fills its row. */
+/** Inside a `flex-row flex-wrap gap-3` parent, tiles form two columns, or one with large text. */
 export function FeatureTile({
   title,
   status,
@@ -23,17 +25,19 @@ export function FeatureTile({
   tone,
   onPress,
 }: FeatureTileProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <GlowCard
       tone={tone}
       onPress={onPress}
-      className="min-h-[122px] grow basis-[40%] gap-4 px-[18px] py-4"
+      className={mergeClasses(
+        'min-h-[122px] grow basis-[40%] gap-4 px-[18px] py-4',
+        isLargeText && 'basis-full gap-1',
+      )}
     >
       <Icon name={icon} size={26} color={tone} />
       <View>
-        <Text variant="bodyBold" maxFontSizeMultiplier={1.4}>
-          {title}
-        </Text>
+        <Text variant="bodyBold">{title}</Text>
         <Text variant="footnote" color="foreground">
           {status}
         </Text>

@@ -39,7 +39,7 @@ export function PeriodSheet({ initialPeriod, onConfirm, onClose }: PeriodSheetPr
       }
       onClose={() => flow.endFlow()}
     >
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {FIELD_NAMES.map((name) => (
           <DateField
             key={name}

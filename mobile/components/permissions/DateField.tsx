@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatCalendarDate } from '../../utils/permissions/permissionTexts';
 import { FieldFrame } from '../form/FieldFrame';
 import { Icon } from '../ui/Icon';
@@ -18,9 +19,10 @@ interface DateFieldProps {
 
 export function DateField({ label, date, error, isOpen, onPress }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
+  const widthClass = useIsLargeText() ? 'w-full' : 'flex-1';
   const text = date ? formatCalendarDate(date) : t('permissions.form.noDate');
   return (
-    <FieldFrame label={label} error={error} className="flex-1">
+    <FieldFrame label={label} error={error} className={widthClass}>
       <Pressable
         role="button"
         aria-label={`${label}: ${text}`}

@@ -46,7 +46,7 @@ export function PeriodFields({
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {FIELD_NAMES.map((name) => (
           <DateField
             key={name}

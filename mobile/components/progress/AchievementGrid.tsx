@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeAchievement } from '../../utils/progress/achievementTexts';
 import { Pressable } from '../ui/Pressable';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -58,6 +59,7 @@ function AchievementTile({
 }): ReactElement {
   const { t } = useTranslation();
   const { name, progress } = describeAchievement(achievement, useFormatters());
+  const widthClass = useIsLargeText() ? 'w-1/2' : 'w-1/3';
   const label = achievement.unlockedAt
     ? t('progress.badges.unlockedLabel', { name })
     : t('progress.badges.lockedLabel', { name, progress });
@@ -67,14 +69,13 @@ function AchievementTile({
       role="button"
       aria-label={label}
       onPress={() => onPress()}
-      className="w-1/3 items-center gap-1.5 active:opacity-70"
+      className={`items-center gap-1.5 active:opacity-70 ${widthClass}`}
     >
       <Badge achievement={achievement} size={BADGE_SIZE} />
       <Text
         variant="label"
         color={achievement.unlockedAt ? 'foreground' : 'secondary'}
-        maxFontSizeMultiplier={1.5}
-        className="text-center"
+        className="max-w-full text-center"
       >
         {name}
       </Text>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Chip } from '../ui/Chip';
 import { Pressable } from '../ui/Pressable';
 import { SectionHeading } from '../ui/SectionHeading';
@@ -38,7 +39,7 @@ export function BarCard({ title, charts }: BarCardProps): ReactElement {
     <View className="rounded-card bg-surface px-5 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <SectionHeading title={title} className="py-1" />
-        <View role="radiogroup" aria-label={title} className="-mr-1 flex-row flex-wrap">
+        <View role="radiogroup" aria-label={title} className="-mr-1 shrink flex-row flex-wrap">
           {charts.map(({ label }, index) => (
             <Chip
               key={label}
@@ -63,11 +64,12 @@ export function BarCard({ title, charts }: BarCardProps): ReactElement {
 
 function BarRow({ bar, fraction }: { bar: Bar; fraction: number }): ReactElement {
   const { label, detail, amountText, color, onPress } = bar;
+  const labelClass = useIsLargeText() && detail ? 'w-full' : 'flex-1';
   const accessibilityLabel = [`${label}: ${amountText}`, detail].filter(Boolean).join(', ');
   const content = (
     <View className="min-h-12 justify-center gap-1.5 py-1">
-      <View className="flex-row items-baseline gap-2">
-        <Text variant="label" numberOfLines={2} className="flex-1">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+        <Text variant="label" numberOfLines={2} className={labelClass}>
           {label}
         </Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}

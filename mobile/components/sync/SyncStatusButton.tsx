@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { SYNC_STATUS_STYLES } from '../../constants/syncStatus';
 import { useSyncState } from '../../hooks/sync/useSyncState';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getSyncStatus } from '../../services/sync/syncState';
 import { Icon } from '../ui/Icon';
 import { Pressable } from '../ui/Pressable';
@@ -12,7 +13,7 @@ import { Text } from '../ui/Text';
 
 // Negative margins keep a 48-point target in the map card's row of small labels.
 const VARIANTS = {
-  header: { classes: 'gap-1.5 px-1', iconSize: 18, textVariant: 'footnote' },
+  header: { classes: 'justify-center gap-1.5 px-1', iconSize: 18, textVariant: 'footnote' },
   card: { classes: '-my-4 gap-1', iconSize: 14, textVariant: 'caption' },
   icon: { classes: '-m-4 justify-center', iconSize: 16, textVariant: null },
 } as const;
@@ -23,6 +24,7 @@ export function SyncStatusButton({ variant }: { variant: keyof typeof VARIANTS }
   const status = useSyncState(getSyncStatus);
   const { icon, tone } = SYNC_STATUS_STYLES[status];
   const { classes, iconSize, textVariant } = VARIANTS[variant];
+  const isTextHidden = useIsLargeText() && variant === 'header';
   const label = t(`sync.statuses.${status}`);
 
   return (
@@ -33,7 +35,7 @@ export function SyncStatusButton({ variant }: { variant: keyof typeof VARIANTS }
       className={`min-h-12 min-w-12 shrink flex-row items-center active:opacity-60 ${classes}`}
     >
       <Icon name={icon} size={iconSize} color={tone} />
-      {textVariant && (
+      {textVariant && !isTextHidden && (
         <Text
           variant={textVariant}
           color={status === 'failed' ? 'error' : 'secondary'}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SYNC_STATUS_STYLES } from '../../constants/syncStatus';
 import { useSyncState } from '../../hooks/sync/useSyncState';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAdapters } from '../../hooks/useServices';
 import type { sync } from '../../i18n/en/sync';
 import { getSyncStatus, type SyncState } from '../../services/sync/syncState';
@@ -35,17 +36,23 @@ export function SyncSummary(): ReactElement {
   const { icon, tone } = SYNC_STATUS_STYLES[useSyncState(getSyncStatus)];
   const summaryKey = useSyncState(getSummaryKey);
   const lastPulledAt = useSyncState((state) => state.lastPulledAt);
+  const titleClass = useIsLargeText() ? 'w-full' : 'flex-1';
   const time =
     lastPulledAt &&
     formatLocalTime(lastPulledAt, clock.getUtcOffsetMinutes(Date.parse(lastPulledAt)), 'dateTime');
 
   return (
     <GlowCard tone={tone} className="gap-3">
-      <View accessible role="status" aria-live="polite" className="flex-row items-center gap-3">
+      <View
+        accessible
+        role="status"
+        aria-live="polite"
+        className="flex-row flex-wrap items-center gap-3"
+      >
         <View className="h-12 w-12 items-center justify-center rounded-full bg-surface">
           <Icon name={icon} size={26} color={tone} />
         </View>
-        <Text variant="heading" className="flex-1">
+        <Text variant="heading" className={titleClass}>
           {t(`sync.summaries.${summaryKey}.title`)}
         </Text>
       </View>
