@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSiteForm } from '../../hooks/sites/useSiteForm';
 import { ControlledTextField } from '../form/ControlledTextField';
-import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
-import { Button } from '../ui/Button';
+import { FormSheet } from '../form/FormSheet';
 import type { ModalProps } from '../ui/ModalFrame';
-import { Sheet } from '../ui/Sheet';
 
 interface SiteFormSheetProps extends Pick<ModalProps, 'isVisible' | 'onClose' | 'onClosed'> {
   /** Null for a new site. */
@@ -16,27 +14,18 @@ interface SiteFormSheetProps extends Pick<ModalProps, 'isVisible' | 'onClose' | 
   onSaved: (siteId: string) => void;
 }
 
-export function SiteFormSheet({
-  site,
-  onSaved,
-  onClose,
-  ...sheetProps
-}: SiteFormSheetProps): ReactElement {
+export function SiteFormSheet({ site, onSaved, ...sheetProps }: SiteFormSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, discardGuard, isSaving, saveSite } = useSiteForm(site, onSaved);
+  const { control, isDirty, isSaving, saveSite } = useSiteForm(site, onSaved);
 
   return (
-    <Sheet
+    <FormSheet
       {...sheetProps}
       title={site ? t('sites.form.editTitle') : t('sites.list.create')}
-      footer={
-        <Button
-          label={site ? t('common.save') : t('sites.form.create')}
-          isLoading={isSaving}
-          onPress={saveSite}
-        />
-      }
-      onClose={() => discardGuard.leaveForm(onClose)}
+      saveLabel={site ? undefined : t('sites.form.create')}
+      isDirty={isDirty}
+      isSaving={isSaving}
+      onSave={saveSite}
     >
       <ControlledTextField
         control={control}
@@ -55,7 +44,6 @@ export function SiteFormSheet({
         placeholder={t('sites.form.notesPlaceholder')}
         multiline
       />
-      <DiscardChangesDialog {...discardGuard.dialogProps} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,7 +5,6 @@ import { ActivityIndicator, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { MAP_CARD_MAX_FONT_SCALE } from '../../constants/mapCard';
 import { usePullToSync } from '../../hooks/sync/usePullToSync';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -36,7 +35,7 @@ export function PullToSync({ children }: PropsWithChildren): ReactElement {
                   color={color}
                 />
               )}
-              <Text variant="label" color={color} maxFontSizeMultiplier={MAP_CARD_MAX_FONT_SCALE}>
+              <Text variant="label" color={color}>
                 {t(`sync.pull.${phase}`)}
               </Text>
             </View>

@@ -5,13 +5,12 @@ import { useForm, type Control } from 'react-hook-form';
 import { createSiteFormSchema, type SiteFormValues } from '../../validation/siteSchemas';
 import { pickDirtyValues } from '../pickDirtyValues';
 import { useAsyncAction } from '../useAsyncAction';
-import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useAccount } from '../useServices';
 import { useSiteIndex } from './useSites';
 
 interface SiteForm {
   control: Control<SiteFormValues>;
-  discardGuard: DiscardGuard;
+  isDirty: boolean;
   isSaving: boolean;
   saveSite: () => void;
 }
@@ -33,7 +32,7 @@ export function useSiteForm(site: Site | null, onSaved: (siteId: string) => void
     resetOptions: { keepDirtyValues: true },
   });
   const { dirtyFields } = formState;
-  const discardGuard = useDiscardGuard(Object.values(dirtyFields).some(Boolean), { isModal: true });
+  const isDirty = Object.values(dirtyFields).some(Boolean);
   const [saveSite, isSaving] = useAsyncAction('saveSite', () =>
     handleSubmit(async (values) => {
       if (site) await siteService.updateSite(site.id, pickDirtyValues(values, dirtyFields));
@@ -42,5 +41,5 @@ export function useSiteForm(site: Site | null, onSaved: (siteId: string) => void
     })(),
   );
 
-  return { control, discardGuard, isSaving, saveSite };
+  return { control, isDirty, isSaving, saveSite };
 }

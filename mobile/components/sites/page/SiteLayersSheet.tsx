@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ISO_DATE_FORMAT } from '../../../adapters/datePicker/datePicker';
-import { useMapSettings } from '../../../hooks/map/useMapSettings';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useAccount, useAdapters } from '../../../hooks/useServices';
-import { BASE_STYLES } from '../../../services/map/mapSettings';
-import { BaseStyleTile } from '../../map/layers/BaseStyleTile';
+import { BaseStylePicker } from '../../map/layers/BaseStylePicker';
 import { DateField } from '../../permissions/DateField';
 import type { ModalProps } from '../../ui/ModalFrame';
 import { OptionList } from '../../ui/OptionList';
@@ -21,27 +19,11 @@ export function SiteLayersSheet({
   ...sheetProps
 }: { site: Site } & Pick<ModalProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation();
-  const { mapSettingsService } = useAccount();
-  const settings = useMapSettings();
-  const [updateSettings] = useAsyncAction('updateMapSettings', mapSettingsService.updateSettings);
 
   return (
     <Sheet {...sheetProps} title={t('sites.page.layers')}>
       <CoverageStartField site={site} />
-      <View
-        role="radiogroup"
-        aria-label={t('hunts.live.layers.baseStyle')}
-        className="flex-row gap-3"
-      >
-        {BASE_STYLES.map((baseStyle) => (
-          <BaseStyleTile
-            key={baseStyle}
-            baseStyle={baseStyle}
-            isSelected={baseStyle === settings.baseStyle}
-            onPress={() => void updateSettings({ baseStyle })}
-          />
-        ))}
-      </View>
+      <BaseStylePicker />
     </Sheet>
   );
 }
