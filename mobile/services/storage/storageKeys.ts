@@ -138,7 +138,8 @@ export const ACCOUNT_STATES = {
 };
 
 /** The groups of one account's values that have a key per item. */
-type AccountCollection = 'deferredWatchMessages' | 'findDrafts' | 'records' | 'unknownRecords';
+export type AccountCollection =
+  'deferredWatchMessages' | 'findDrafts' | 'records' | 'unknownRecords';
 
 /** The prefix of every key and file path that belongs to one account. */
 export function getAccountPrefix(userId: string): string {

@@ -65,7 +65,7 @@ export function createDownloadIndex(
     });
   }
 
-  const recordsWithTasks = storage.getStoredRecords().filter(({ mediaTasks }) => mediaTasks);
+  const recordsWithTasks = storage.getUnsettledRecords().filter(({ mediaTasks }) => mediaTasks);
   applyWrites(recordsWithTasks.map((next) => ({ previous: undefined, next })));
   storage.onWrite(applyWrites);
   return { recentEntries, deferredEntries };

@@ -50,6 +50,7 @@ async function queueMissingUploads(
     });
     for (const mediaKey of response.mediaKeys) missingKeys.add(mediaKey);
   }
+  if (missingKeys.size === 0) return;
 
   await storage.writeRecords(() => {
     assertAccountOpen(context);

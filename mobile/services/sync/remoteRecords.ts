@@ -1,7 +1,6 @@
 import { getRecordKey, parseJson, rawRecordSchema, type RawRecord } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
-import { readPrefixedEntries } from '../storage/readPrefixedEntries';
 import { getCollectionPrefix } from '../storage/storageKeys';
 import { parseRecordVersion, type RecordVersion } from '../storage/storedRecord';
 import { mergeRemoteRecord } from './mergeRules';
@@ -35,7 +34,7 @@ export async function openRemoteRecordWriter(
 ): Promise<RemoteRecordWriter> {
   const { keyValueStore } = context.adapters;
   const keyPrefix = getCollectionPrefix(context.userId, 'unknownRecords');
-  const keptEntries = await readPrefixedEntries(keyValueStore, keyPrefix);
+  const keptEntries = await context.storage.readCollection('unknownRecords');
   const keptKeys = new Set(keptEntries.map(({ key }) => key));
 
   async function storeRemoteRecords(rawRecords: readonly RawRecord[]): Promise<void> {
