@@ -1,9 +1,10 @@
 import type { ServiceAdapters } from '../adapters/adapters';
 import type { ApiClient } from '../adapters/api/apiClient';
+import type { RecordStores } from '../store/recordStore';
 import type { ErrorLog } from './diagnostics/errorLog';
 import type { LocationService } from './location/locationService';
 import type { RecordRepository } from './storage/recordRepository';
-import type { RecordStorage, RecordStores } from './storage/recordStorage';
+import type { RecordStorage } from './storage/recordStorage';
 import type { ServerClock } from './sync/serverClock';
 
 /** What every service of one account is built from. */

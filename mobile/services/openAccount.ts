@@ -50,7 +50,7 @@ import { openWatchItemService, type WatchItemService } from './watch/watchItemSe
 /** All that screens can reach of an account. They read `stores` and write through a service. */
 export interface AccountServices extends Pick<AccountContext, 'deviceId' | 'locationService'> {
   stores: ReadonlyRecordStores;
-  storageStatus: Pick<RecordStorage, 'onWrite' | 'getUnreadableIds'>;
+  storageStatus: Pick<RecordStorage, 'onWrite' | 'getUnreadableIds' | 'quarantineInvalidRecords'>;
   achievementService: AchievementService;
   billingService: BillingService;
   complianceService: ComplianceService;

@@ -13,6 +13,7 @@ import {
   type YieldToUi,
 } from '@furrow/core';
 
+import { listSyncRecords } from '../../store/recordStore';
 import { getHuntTitle } from '../../utils/hunts/huntTitle';
 import type { AccountContext } from '../accountContext';
 import type { ComplianceService } from '../compliance/complianceService';
@@ -88,13 +89,13 @@ function planRecordMedia(record: SyncRecord, reservePath: ReservePath): PlannedM
 }
 
 export async function planExport(
-  { adapters, storage, stores }: AccountContext,
+  { adapters, stores }: AccountContext,
   { checkFind, getReport }: ComplianceService,
   yieldToUi: YieldToUi,
 ): Promise<ExportPlan> {
   // Every store is read before the first yield.
   const reservePath = createPathReserver();
-  const storedRecords = storage.getStoredRecords();
+  const syncRecords = listSyncRecords(stores);
   const storedRecordsByEntity = Object.fromEntries(
     Object.entries(stores).map(([entity, store]) => [entity, store.getState().getAll()]),
   );
@@ -120,8 +121,8 @@ export async function planExport(
     })),
   );
   const finds = findChunks.flat();
-  const mediaChunks = await mapChunks(storedRecords, CHUNK_RECORD_COUNT, yieldToUi, (chunk) =>
-    chunk.flatMap(({ record }) => planRecordMedia(record, reservePath)),
+  const mediaChunks = await mapChunks(syncRecords, CHUNK_RECORD_COUNT, yieldToUi, (chunk) =>
+    chunk.flatMap((record) => planRecordMedia(record, reservePath)),
   );
 
   return {

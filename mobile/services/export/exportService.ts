@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { listSyncRecords } from '../../store/recordStore';
 import type { AccountContext } from '../accountContext';
 import type { ComplianceService } from '../compliance/complianceService';
 import { getMediaPath } from '../media/mediaPaths';
@@ -132,7 +133,6 @@ export function createExportService(
   return {
     deleteArchive: () => mutex.runExclusive(deleteArchive),
     exportData: (options) => mutex.runExclusive(() => exportData(options)),
-    listImageBatches: () =>
-      listImageBatches(context.storage.getStoredRecords().map(({ record }) => record)),
+    listImageBatches: () => listImageBatches(listSyncRecords(context.stores)),
   };
 }

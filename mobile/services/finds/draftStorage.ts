@@ -3,18 +3,18 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import type { AccountContext } from '../accountContext';
-import { readPrefixedEntries } from '../storage/readPrefixedEntries';
 import { getCollectionPrefix } from '../storage/storageKeys';
 import { findDraftSchema, type FindDraft } from './findDraft';
 
 /** One key per draft. Writes reach storage in the order of their calls. */
 export interface DraftStorage {
+  /** The drafts that an earlier launch left. */
   readDrafts(): Promise<FindDraft[]>;
   writeDraft(draft: FindDraft): Promise<void>;
   removeDraft(findId: string): Promise<void>;
 }
 
-export function createDraftStorage({ adapters, userId }: AccountContext): DraftStorage {
+export function createDraftStorage({ adapters, storage, userId }: AccountContext): DraftStorage {
   const { keyValueStore } = adapters;
   const keyPrefix = getCollectionPrefix(userId, 'findDrafts');
   const mutex = new Mutex();
@@ -25,7 +25,7 @@ export function createDraftStorage({ adapters, userId }: AccountContext): DraftS
 
   return {
     async readDrafts() {
-      const entries = await readPrefixedEntries(keyValueStore, keyPrefix);
+      const entries = await storage.readCollection('findDrafts');
       return entries.flatMap(({ json }) => parseJson(json, schema) ?? []);
     },
     writeDraft: (draft) =>

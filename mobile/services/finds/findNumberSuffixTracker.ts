@@ -22,7 +22,7 @@ function listUnannouncedIds(storedRecords: readonly StoredRecord[]): string[] {
 
 export function createSuffixTracker({ errorLog, storage }: AccountContext): SuffixTracker {
   const suffixStore = createStore<SuffixState>(() => ({
-    unannouncedFindIds: listUnannouncedIds(storage.getStoredRecords()),
+    unannouncedFindIds: listUnannouncedIds(storage.getUnsettledRecords()),
   }));
 
   storage.onWrite((writes) => {

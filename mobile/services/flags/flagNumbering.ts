@@ -8,8 +8,8 @@ import {
   type Flag,
 } from '@furrow/core';
 
+import type { RecordStores } from '../../store/recordStore';
 import type { RecordEdit } from '../storage/recordEdits';
-import type { RecordStores } from '../storage/recordStorage';
 
 /** Open flags this close share a map, whether or not they have a site. */
 const NEIGHBOR_RADIUS_M = 500;

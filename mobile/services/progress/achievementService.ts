@@ -6,7 +6,7 @@ import type { AccountContext } from '../accountContext';
 import type { RecordWrite } from '../storage/recordStorage';
 import { openAccountState, type AccountStates } from '../storage/storedState';
 import { hasCompletedFirstPull, type SyncStore } from '../sync/syncState';
-import { createMetricTotals } from './metricTotals';
+import { createMetricTotals, type MetricTotals } from './metricTotals';
 
 type Announcements = AccountStates['achievementAnnouncements'];
 type AnnouncementFilter = (definition: AchievementDefinition) => boolean;
@@ -42,14 +42,13 @@ export async function openAchievementService(
   context: AccountContext,
   syncStore: SyncStore,
 ): Promise<AchievementService> {
-  const { errorLog, storage } = context;
+  const { adapters, errorLog, storage } = context;
   const storedAnnouncements = await openAccountState(context, 'achievementAnnouncements');
   const store: AchievementService['store'] = createStore(() => ({
     unannouncedCodes: storedAnnouncements.store.getState().unannouncedCodes,
   }));
   /** The codes displayed since launch, so that a failed write does not repeat a toast. */
   const displayedCodes = new Set<AchievementCode>();
-  const totals = createMetricTotals(storage);
 
   function publishCodes(): void {
     const { unannouncedCodes: codes } = storedAnnouncements.store.getState();
@@ -64,26 +63,47 @@ export async function openAchievementService(
       .catch((error: unknown) => errorLog.logError('storeAnnouncements', error));
   }
 
-  function updateCodes(shouldAnnounce: AnnouncementFilter): Promise<void> {
+  function updateCodes(totals: MetricTotals, shouldAnnounce: AnnouncementFilter): void {
     const definitions = totals.listReachedDefinitions();
-    return updateAnnouncements((state) =>
+    void updateAnnouncements((state) =>
       applyReachedDefinitions(state, definitions, shouldAnnounce),
     );
   }
 
   /** A pulled record was announced by the phone that wrote it, except for a landowner's answer. */
-  function handleWrites(writes: readonly RecordWrite[]): void {
+  function handleWrites(totals: MetricTotals, writes: readonly RecordWrite[]): void {
     const isPulled = hasCompletedFirstPull(syncStore.getState());
     const isLocalEdit = writes.some(({ next }) => next.isDirty);
+    const hasApproval = writes.some(
+      ({ next: { record } }) =>
+        record.entity === 'permission' && record.payload?.answer === 'granted',
+    );
     totals.applyWrites(writes.filter(({ previous, next }) => previous?.record !== next.record));
-    void updateCodes(
-      ({ metric }) => isPulled && (isLocalEdit || metric === 'grantedPermissionCount'),
+    updateCodes(
+      totals,
+      ({ metric }) =>
+        isPulled && (isLocalEdit || (hasApproval && metric === 'grantedPermissionCount')),
     );
   }
 
+  /** Sums the totals synchronously, so that they exclude the write that is being published. */
+  async function startTracking(): Promise<void> {
+    try {
+      const totals = createMetricTotals(storage);
+      updateCodes(totals, () => false);
+      storage.onWrite((writes) => handleWrites(totals, writes));
+    } catch (error) {
+      await storage.quarantineInvalidRecords(adapters.device.yieldToUi);
+      throw error;
+    }
+  }
+
   storedAnnouncements.store.subscribe(publishCodes);
-  storage.onWrite(handleWrites);
-  await updateCodes(() => false);
+  // Only a write can unlock an achievement, so the totals are not summed before the first one.
+  const removeListener = storage.onBeforePublish(() => {
+    removeListener();
+    startTracking().catch((error: unknown) => errorLog.logError('trackAchievements', error));
+  });
 
   return {
     store,

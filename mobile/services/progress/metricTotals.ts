@@ -10,10 +10,11 @@ import {
   type SyncRecord,
 } from '@furrow/core';
 
+import { listSyncRecords } from '../../store/recordStore';
 import type { RecordStorage, RecordWrite } from '../storage/recordStorage';
 import { isCountedHunt } from './countedHunt';
 
-interface MetricTotals {
+export interface MetricTotals {
   applyWrites(writes: readonly RecordWrite[]): void;
   listReachedDefinitions(): AchievementDefinition[];
 }
@@ -56,8 +57,7 @@ export function createMetricTotals(storage: RecordStorage): MetricTotals {
     totalsByMetric.set('streakWeeks', Math.max(0, ...weeks.map((week) => week.streakWeeks)));
   }
 
-  for (const { record } of storage.getStoredRecords())
-    addIncrements(listRecordIncrements(record), 1);
+  for (const record of listSyncRecords(stores)) addIncrements(listRecordIncrements(record), 1);
   for (const { id } of stores.hunt.getState().getAll()) updateHunt(id);
   updateLongestStreak();
 

@@ -1,4 +1,4 @@
-import type { EntityRecord } from '@furrow/core';
+import { formatTimestamp, type EntityRecord } from '@furrow/core';
 
 import type { AccountContext } from '../accountContext';
 
@@ -25,7 +25,11 @@ export function createRecentRecordIndex<E extends 'find' | 'flag'>(
       minCreatedAtMs < previousMinMs
         ? getAll()
         : [...candidateIds].flatMap((id) => getById(id) ?? []);
-    const records = candidates.filter(({ createdAt }) => Date.parse(createdAt) > minCreatedAtMs);
+    // Comparing the UTC date as text spares parsing the `createdAt` of every older record.
+    const minDate = formatTimestamp(minCreatedAtMs).slice(0, 'YYYY-MM-DD'.length);
+    const records = candidates.filter(
+      ({ createdAt }) => createdAt > minDate && Date.parse(createdAt) > minCreatedAtMs,
+    );
     candidateIds = new Set(records.map(({ id }) => id));
     previousMinMs = minCreatedAtMs;
     return records;

@@ -1,27 +1,28 @@
 import {
   areValuesEqual,
   getRecordKey,
+  mapChunks,
   type Entity,
-  type EntityRecord,
   type KeyValueStore,
   type SyncRecord,
   type SyncRecordOf,
+  type YieldToUi,
 } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 
-import { createRecordStore, type RecordStore } from '../../store/recordStore';
+import type { RecordStores } from '../../store/recordStore';
 import { createEmitter, type AddListener } from '../../utils/createEmitter';
-import { readPrefixedEntries } from './readPrefixedEntries';
-import { getAccountPrefix } from './storageKeys';
-import { parseStoredRecord, type StoredRecord } from './storedRecord';
-import { parseValidatedRecord, serializeValidatedRecord } from './validatedRecordJson';
+import { loadRecords } from './recordLoader';
+import { getCollectionPrefix, type AccountCollection } from './storageKeys';
+import { storedRecordSchema, type StoredRecord } from './storedRecord';
+import { serializeUnsignedRecord, serializeValidatedRecord } from './validatedRecordJson';
+
+const VALIDATION_CHUNK_SIZE = 200;
 
 export interface RecordWrite {
   previous: StoredRecord | undefined;
   next: StoredRecord;
 }
-
-export type RecordStores = { [E in Entity]: RecordStore<EntityRecord<E>> };
 
 /** One account's records: durable in the key-value store, and mirrored in `stores`. */
 export interface RecordStorage {
@@ -30,43 +31,49 @@ export interface RecordStorage {
   getUnreadableIds(): string[];
   /** Includes tombstones. */
   getStoredRecord(entity: Entity, id: string): StoredRecord | undefined;
-  /** Includes tombstones. */
+  /** Includes tombstones. The first call parses most records, so it takes as long as a launch. */
   getStoredRecords(): StoredRecord[];
+  /** The records that are dirty or have `mediaTasks` or `hasUnannouncedSuffix`. */
+  getUnsettledRecords(): StoredRecord[];
   /** The records that are dirty or have a file to upload or delete. */
   getPendingRecords(): readonly StoredRecord[];
-  /** Reports writes once they are durable. */
+  /** Reports a durable write while `stores` still lack it. */
+  onBeforePublish: AddListener<readonly StoredRecord[]>;
+  /** Reports writes once they are durable and in `stores`. */
   onWrite: AddListener<readonly RecordWrite[]>;
   /**
    * Calls `buildWrites` once all earlier writes have finished, so that it reads current values.
    * Its result is written to storage first and reaches `stores` afterwards.
    */
   writeRecords(buildWrites: () => StoredRecord[]): Promise<void>;
-}
-
-function isPending({ isDirty, mediaTasks }: StoredRecord): boolean {
-  return isDirty || (mediaTasks?.some(({ action }) => action !== 'download') ?? false);
+  /**
+   * Validates every record, including those that were loaded on their signature. An invalid one
+   * loses its signature and becomes unreadable. Resolves to whether there was one.
+   */
+  quarantineInvalidRecords(yieldToUi: YieldToUi): Promise<boolean>;
+  /**
+   * The values of the keys that `collection` had when this storage was opened. It saves a launch
+   * further calls of `getAllKeys`, whose result has a key for every record.
+   */
+  readCollection(
+    collection: Exclude<AccountCollection, 'records'>,
+  ): Promise<{ key: string; json: string }[]>;
 }
 
 export async function openRecordStorage(
   keyValueStore: KeyValueStore,
   userId: string,
 ): Promise<RecordStorage> {
-  const keyPrefix = `${getAccountPrefix(userId)}records/`;
+  const keyPrefix = getCollectionPrefix(userId, 'records');
+  const recordKeys: string[] = [];
+  const otherKeys: string[] = [];
+  (await keyValueStore.getAllKeys()).forEach((key) =>
+    (key.startsWith(keyPrefix) ? recordKeys : otherKeys).push(key),
+  );
+  const { stores, index, unreadableKeys } = await loadRecords(keyValueStore, recordKeys);
   const writeMutex = new Mutex();
-  const storedRecordsByKey = new Map<string, StoredRecord>();
-  const pendingRecordsByKey = new Map<string, StoredRecord>();
-  const unreadableKeys = new Set<string>();
-  let cachedPendingRecords: readonly StoredRecord[] | null = null;
+  const beforePublishEmitter = createEmitter<readonly StoredRecord[]>();
   const writeEmitter = createEmitter<readonly RecordWrite[]>();
-  const stores: RecordStores = {
-    hunt: createRecordStore(),
-    find: createRecordStore(),
-    flag: createRecordStore(),
-    overlay: createRecordStore(),
-    permission: createRecordStore(),
-    preferences: createRecordStore(),
-    site: createRecordStore(),
-  };
 
   function getKey(record: Pick<SyncRecord, 'entity' | 'id'>): string {
     return `${keyPrefix}${getRecordKey(record)}`;
@@ -91,16 +98,14 @@ export async function openRecordStorage(
 
   function indexRecord(next: StoredRecord): RecordWrite {
     const key = getKey(next.record);
-    const previous = storedRecordsByKey.get(key);
-    storedRecordsByKey.set(key, next);
+    const previous = index.getRecord(key);
+    index.setRecord(key, next);
     unreadableKeys.delete(key);
-    if (isPending(next)) pendingRecordsByKey.set(key, next);
-    else pendingRecordsByKey.delete(key);
-    cachedPendingRecords = null;
     return { previous, next };
   }
 
   function publishRecords(storedRecords: StoredRecord[]): void {
+    beforePublishEmitter.emitEvent(storedRecords);
     const writes = storedRecords.map(indexRecord);
     updateStores(
       writes
@@ -110,47 +115,51 @@ export async function openRecordStorage(
     writeEmitter.emitEvent(writes);
   }
 
-  function writeValues(storedRecords: StoredRecord[]): Promise<void> {
-    return keyValueStore.multiSet(
+  async function writeRecords(storedRecords: StoredRecord[]): Promise<void> {
+    if (storedRecords.length === 0) return;
+    await keyValueStore.multiSet(
       storedRecords.map((stored) => [getKey(stored.record), serializeValidatedRecord(stored)]),
     );
+    publishRecords(storedRecords);
   }
 
-  async function loadRecords(): Promise<void> {
-    const records: SyncRecord[] = [];
-    const revalidatedRecords: StoredRecord[] = [];
-    for (const { key, json } of await readPrefixedEntries(keyValueStore, keyPrefix)) {
-      const validatedRecord = parseValidatedRecord(json);
-      const stored = validatedRecord ?? parseStoredRecord(json);
-      if (!stored) {
-        unreadableKeys.add(key);
-        continue;
-      }
-      records.push(stored.record);
-      storedRecordsByKey.set(key, stored);
-      if (isPending(stored)) pendingRecordsByKey.set(key, stored);
-      if (!validatedRecord && !stored.unknownFields) revalidatedRecords.push(stored);
-    }
-    // This write only speeds up the next launch, so its failure is ignored.
-    await Promise.allSettled([writeValues(revalidatedRecords)]);
-    updateStores(records);
+  async function quarantineRecord(key: string): Promise<void> {
+    const stored = index.getRecord(key);
+    if (!stored) return;
+    await keyValueStore.setItem(key, serializeUnsignedRecord(stored));
+    index.setRecord(key, null);
+    unreadableKeys.add(key);
+    updateStores([{ ...stored.record, payload: null }]);
   }
 
-  await loadRecords();
+  async function quarantineInvalidRecords(yieldToUi: YieldToUi): Promise<boolean> {
+    const keyChunks = await mapChunks(index.getKeys(), VALIDATION_CHUNK_SIZE, yieldToUi, (keys) =>
+      keys.filter((key) => !storedRecordSchema.safeParse(index.getRecord(key)).success),
+    );
+    const invalidKeys = keyChunks.flat();
+    for (const key of invalidKeys) await quarantineRecord(key);
+    return invalidKeys.length > 0;
+  }
 
   return {
     stores,
     getUnreadableIds: () => [...unreadableKeys].map((key) => key.slice(key.lastIndexOf('/') + 1)),
-    getStoredRecord: (entity, id) => storedRecordsByKey.get(getKey({ entity, id })),
-    getStoredRecords: () => [...storedRecordsByKey.values()],
-    getPendingRecords: () => (cachedPendingRecords ??= [...pendingRecordsByKey.values()]),
+    getStoredRecord: (entity, id) => index.getRecord(getKey({ entity, id })),
+    getStoredRecords: () => index.getKeys().flatMap((key) => index.getRecord(key) ?? []),
+    getUnsettledRecords: index.getUnsettledRecords,
+    getPendingRecords: index.getPendingRecords,
+    onBeforePublish: beforePublishEmitter.addListener,
     onWrite: writeEmitter.addListener,
-    writeRecords: (buildWrites) =>
-      writeMutex.runExclusive(async () => {
-        const writes = buildWrites();
-        if (writes.length === 0) return;
-        await writeValues(writes);
-        publishRecords(writes);
-      }),
+    writeRecords: (buildWrites) => writeMutex.runExclusive(() => writeRecords(buildWrites())),
+    quarantineInvalidRecords: (yieldToUi) =>
+      writeMutex.runExclusive(() => quarantineInvalidRecords(yieldToUi)),
+
+    async readCollection(collection) {
+      const prefix = getCollectionPrefix(userId, collection);
+      const entries = await keyValueStore.multiGet(
+        otherKeys.filter((key) => key.startsWith(prefix)),
+      );
+      return entries.flatMap(([key, json]) => (json === null ? [] : { key, json }));
+    },
   };
 }

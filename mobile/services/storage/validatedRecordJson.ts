@@ -15,12 +15,16 @@ const SCHEMA_SIGNATURE = [...JSON.stringify([...FIELDS_BY_ENTITY])].reduce(
   0,
 );
 
+export function serializeUnsignedRecord(stored: StoredRecord): string {
+  return JSON.stringify({ ...stored, schemaSignature: undefined });
+}
+
 /**
  * Appends `schemaSignature`: `SCHEMA_SIGNATURE` plus the length of the text before that member. A
  * record with `unknownFields` gets none, because a later release may be able to read those.
  */
 export function serializeValidatedRecord(stored: StoredRecord): string {
-  const json = JSON.stringify({ ...stored, schemaSignature: undefined });
+  const json = serializeUnsignedRecord(stored);
   if (stored.unknownFields) return json;
   const signedText = json.slice(0, -1);
   return `${signedText},"schemaSignature":${SCHEMA_SIGNATURE + signedText.length}}`;
@@ -32,7 +36,10 @@ export function parseValidatedRecord(json: string): StoredRecord | null {
     const stored: StoredRecord & { schemaSignature?: number } = JSON.parse(json);
     const signedLength = json.lastIndexOf(',');
     const isSigned = stored.schemaSignature === SCHEMA_SIGNATURE + signedLength;
-    return isSigned && FIELDS_BY_ENTITY.has(stored.record.entity) ? stored : null;
+    const { entity, deletedAt, payload } = stored.record;
+    // A value with a damaged `payload` name would otherwise load as a tombstone.
+    const hasContent = Boolean(payload ?? deletedAt);
+    return isSigned && hasContent && FIELDS_BY_ENTITY.has(entity) ? stored : null;
   } catch {
     return null;
   }

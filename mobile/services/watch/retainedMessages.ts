@@ -1,15 +1,10 @@
 import type { KeyValueStore, WatchMessage } from '@furrow/core';
 
-import { readPrefixedEntries, type StoredEntry } from '../storage/readPrefixedEntries';
 import { getCollectionPrefix } from '../storage/storageKeys';
 import { createDeviceState } from '../storage/storedState';
 
 const MAX_QUARANTINED_COUNT = 100;
 const MAX_QUARANTINED_LENGTH = 2000;
-
-function getDeferredPrefix(userId: string): string {
-  return getCollectionPrefix(userId, 'deferredWatchMessages');
-}
 
 /** Keeps `message` until `userId` signs in. */
 export function deferMessage(
@@ -17,14 +12,8 @@ export function deferMessage(
   userId: string,
   message: WatchMessage,
 ): Promise<void> {
-  return keyValueStore.setItem(getDeferredPrefix(userId) + message.id, JSON.stringify(message));
-}
-
-export function readDeferredMessages(
-  keyValueStore: KeyValueStore,
-  userId: string,
-): Promise<StoredEntry[]> {
-  return readPrefixedEntries(keyValueStore, getDeferredPrefix(userId));
+  const key = getCollectionPrefix(userId, 'deferredWatchMessages') + message.id;
+  return keyValueStore.setItem(key, JSON.stringify(message));
 }
 
 /** Keeps the text of the latest malformed messages, except fixes, which no trim could erase here. */

@@ -12,7 +12,6 @@ import { createAwayMonitor } from './hunts/awayMonitor';
 import { recordInferredEnd } from './hunts/huntEnds';
 import { createLinkMonitor, type WatchLinkState } from './linkMonitor';
 import { mergeEntries, routeEntries } from './mergeEntries';
-import { readDeferredMessages } from './retainedMessages';
 import { buildStateContent, subscribeToStateChanges } from './state/stateContent';
 import { createStatePublisher } from './state/statePublisher';
 import { createWatchSettingsService, type WatchSettingsService } from './watchSettingsService';
@@ -75,8 +74,8 @@ export function createWatchService(
 
   async function mergeDeferredMessages(account: Account): Promise<void> {
     if (accountsWithoutDeferredMessages.has(account)) return;
-    const { userId } = account;
-    const entries = routeEntries(await readDeferredMessages(keyValueStore, userId), userId);
+    const { storage, userId } = account;
+    const entries = routeEntries(await storage.readCollection('deferredWatchMessages'), userId);
     const { mergedKeys, arrivals } = await mergeEntries(account, settingsService, entries);
     reportArrivals(account, arrivals);
     await keyValueStore.multiRemove(mergedKeys);

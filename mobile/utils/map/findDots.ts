@@ -14,6 +14,8 @@ import { getPointsPerDegree } from './mercator';
 const DOT_RADIUS_POINTS = 5;
 /** iOS parses a source on its main thread. */
 const MAX_DOT_COUNT = 800;
+/** Squares share a key only when they are this many apart, which is hundreds of screens. */
+const CELL_KEY_STRIDE = 2 ** 15;
 
 export type PlacedFind = Find & Position;
 
@@ -27,11 +29,12 @@ function thinFinds(
   if (!firstFind || finds.length <= MAX_DOT_COUNT) return finds;
 
   const scale = getPointsPerDegree(firstFind.lat, zoom);
-  const findsByCell = new Map<string, PlacedFind>();
-  for (const find of finds) {
-    const column = Math.floor((find.lon * scale.x) / cellPoints);
-    findsByCell.set(`${column},${Math.floor((find.lat * scale.y) / cellPoints)}`, find);
-  }
+  const findsByCell = new Map<number, PlacedFind>();
+  finds.forEach((find) => {
+    const column = Math.floor((find.lon * scale.x) / cellPoints) % CELL_KEY_STRIDE;
+    const row = Math.floor((find.lat * scale.y) / cellPoints) % CELL_KEY_STRIDE;
+    findsByCell.set(row * CELL_KEY_STRIDE + column, find);
+  });
   return thinFinds([...findsByCell.values()], zoom, cellPoints * 2);
 }
 
@@ -78,9 +81,12 @@ export function findDotsNear(
   radiusPoints: number,
 ): PlacedFind[] {
   const scale = getPointsPerDegree(position.lat, zoom);
+  const minLat = position.lat - radiusPoints / scale.y;
+  const maxLat = position.lat + radiusPoints / scale.y;
   const getDistance = ({ lat, lon }: Position): number =>
     Math.hypot(wrapLongitude(lon - position.lon) * scale.x, (lat - position.lat) * scale.y);
   return finds
+    .filter(({ lat }) => lat > minLat && lat < maxLat)
     .map((find) => ({ find, distance: getDistance(find) }))
     .filter(({ distance }) => distance < radiusPoints)
     .sort((first, second) => first.distance - second.distance)

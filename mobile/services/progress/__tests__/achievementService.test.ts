@@ -76,6 +76,27 @@ test('announces an approval that arrives from the server', async () => {
   expect(await getAnnouncements(phone)).toEqual(['goodNeighbor']);
 });
 
+test('does not announce a verbal agreement that arrives from the server', async () => {
+  const phone = await signInPhone();
+  const createdAt = '2027-01-02T09:00:00.000Z';
+  const payload = { status: 'granted', agreementType: 'verbal', answer: null, createdAt };
+  const record = { entity: 'permission', id: crypto.randomUUID(), updatedAt: createdAt, payload };
+
+  await phone.account.storage.writeRecords(() => [{ record, isDirty: false }]);
+
+  expect(await getAnnouncements(phone)).toEqual([]);
+});
+
+test('adds the first write after a launch to the totals of the stored records', async () => {
+  const phone = await signInPhone();
+  await logFind(phone, { category: 'trash', weightKg: 0.6 });
+  const restartedPhone = await restartPhone(phone);
+
+  await logFind(restartedPhone, { category: 'trash', weightKg: 0.6 });
+
+  expect(await getAnnouncements(restartedPhone)).toHaveLength(1);
+});
+
 test('counts an edited find once', async () => {
   const phone = await signInPhone();
   const find = await logFind(phone, { category: 'trash', weightKg: 0.6 });

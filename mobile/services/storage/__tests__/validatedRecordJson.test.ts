@@ -18,6 +18,7 @@ test.each([
   ['unknown fields', serializeValidatedRecord({ ...STORED_FIND, unknownFields: { mint: 'York' } })],
   ['a missing field', serializeValidatedRecord(STORED_FIND).replace('"quantity":1,', '')],
   ['a damaged entity', serializeValidatedRecord(STORED_FIND).replace('"find"', '"fxnd"')],
+  ['no payload', serializeValidatedRecord(STORED_FIND).replace('"payload"', '"pxyload"')],
   ['truncated text', serializeValidatedRecord(STORED_FIND).slice(0, -1)],
 ])('does not trust a value with %s', (_name, json) => {
   expect(parseValidatedRecord(json)).toBeNull();
