@@ -1,4 +1,6 @@
 export * from './coverage';
+export * from './erasedRanges';
 export * from './huntDuration';
 export * from './huntSpan';
+export * from './mergeTracks';
 export * from './track';

@@ -24,6 +24,10 @@ const simplifiedTrackSchema = createBoundedArraySchema(z.string().min(1), {
   }
 });
 
+/** Both ends are inclusive. */
+const erasedRangeSchema = z.object({ startMs: z.number(), endMs: z.number() });
+export type ErasedRange = z.infer<typeof erasedRangeSchema>;
+
 export const huntPayloadSchema = z.object({
   ...importSourceSchema.shape,
   siteId: z.uuid().nullable(),
@@ -45,6 +49,14 @@ export const huntPayloadSchema = z.object({
   simplifiedTrack: simplifiedTrackSchema,
   /** Each new version of a finished track has a new key. */
   trackKey: trackKeySchema,
+  /** The keys of all versions that this one was made from, oldest first. */
+  supersededTrackKeys: createBoundedArraySchema(trackKeySchema, {
+    maxLength: RECORD_LIMITS.trackVersionCount,
+  }),
+  /** The times that were trimmed on any phone. No later version has a fix from them. */
+  erasedRanges: createBoundedArraySchema(erasedRangeSchema, {
+    maxLength: RECORD_LIMITS.trackVersionCount,
+  }),
   /** The version of the track analysis that computed the figures. */
   figuresVersion: z.int32().positive(),
   /** The day's bag of trash, weighed once. */
@@ -69,6 +81,8 @@ export const HUNT_DEFAULTS = {
   areaM2: 0,
   bbox: null,
   simplifiedTrack: [],
+  supersededTrackKeys: [],
+  erasedRanges: [],
   figuresVersion: 1,
   trashKg: null,
   summarySharedAt: null,

@@ -12,4 +12,6 @@ export const RECORD_LIMITS = {
   weightKg: 1000,
   /** Total characters of a hunt's encoded `simplifiedTrack`. */
   simplifiedTrackLength: 20_000,
+  /** Bounds both `supersededTrackKeys` and `erasedRanges` of a hunt. */
+  trackVersionCount: 1000,
 } as const;

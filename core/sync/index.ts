@@ -7,6 +7,7 @@ export {
   OLDEST_TIMESTAMP,
   setUnitTimes,
 } from './fieldTimes';
+export * from './mergeIncomingRecord';
 export * from './mergeRecords';
 export { getMergeUnit } from './mergeUnits';
 export * from './recordEdits';

@@ -1,3 +1,4 @@
+import { coalesceRanges } from '../hunts/erasedRanges';
 import { FROZEN_PERMISSION_FIELDS, type RawRecord } from '../records';
 import { compareValues, selectGreater } from './compareValues';
 import { applyFieldTimes, expandFieldTimes, getPhotoKeys, getUnitTimeMs } from './fieldTimes';
@@ -44,6 +45,13 @@ function mergeContributionSecrets(records: RawRecord[]): Fields {
   return secrets.length > 0 ? { contributionSecrets: [...new Set(secrets)].sort() } : {};
 }
 
+function mergeErasedRanges(records: RawRecord[]): Fields {
+  const ranges = records.flatMap(({ payload }) =>
+    Array.isArray(payload?.erasedRanges) ? payload.erasedRanges : [],
+  );
+  return ranges.length > 0 ? { erasedRanges: coalesceRanges(ranges) } : {};
+}
+
 /** An answer outranks a request, and a request outranks any edit. Revoking changes only `status`. */
 function mergePermissionRequests(first: RawRecord, second: RawRecord): Fields {
   const winner = selectGreater(first, second, ({ payload }) =>
@@ -82,6 +90,7 @@ export function mergeRecords<R extends RawRecord>(first: R, second: R): R {
       unit === 'photos' ? mergePhotoSets([first, second], times) : pickFields(winner, fields),
     );
   }
+  if (first.entity === 'hunt') Object.assign(payload, mergeErasedRanges([first, second]));
   if (first.entity === 'permission') Object.assign(payload, mergePermissionRequests(first, second));
   if (first.entity === 'preferences') {
     Object.assign(payload, mergeContributionSecrets([first, second]));

@@ -53,6 +53,7 @@ const MERGE_UNITS: { [E in Entity]: Record<keyof Payload<E>, SharedUnit | null> 
   hunt: {
     ...IMPORT_UNITS,
     trackKey: 'track',
+    supersededTrackKeys: 'track',
     status: 'track',
     recordingDeviceId: 'track',
     startedAt: 'track',
@@ -66,6 +67,7 @@ const MERGE_UNITS: { [E in Entity]: Record<keyof Payload<E>, SharedUnit | null> 
     bbox: 'track',
     simplifiedTrack: 'track',
     figuresVersion: 'track',
+    erasedRanges: null,
     siteId: null,
     siteName: null,
     detectorDescription: null,

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   addMissingFields,
   getRecordKey,
+  mergeIncomingRecord,
   mergeRecords,
   syncRecordSchema,
   type PushResponse,
@@ -41,7 +42,7 @@ function mergePushedRecord(pushed: PushedRecord, stored: SyncRecord | undefined)
     resetServerFields && pushed.payload
       ? { ...pushed, payload: resetServerFields(pushed.payload) }
       : pushed;
-  if (stored) return mergeRecords<RawRecord>(stored, permitted);
+  if (stored) return mergeIncomingRecord(stored, permitted);
   // Merging a record with itself drops the entries of `fieldTimes` that name nothing in it.
   return addMissingFields(permitted.fieldTimes ? mergeRecords(permitted, permitted) : permitted);
 }

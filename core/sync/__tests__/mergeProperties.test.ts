@@ -29,6 +29,9 @@ const CASES = [
       { trackKey: 'trimmed', distanceM: 400 },
       { trackKey: 'resumed', distanceM: 1200 },
       { figuresVersion: 2, distanceM: 850 },
+      { erasedRanges: [{ startMs: 0, endMs: 9 }] },
+      { erasedRanges: [{ startMs: 10, endMs: 30 }] },
+      { erasedRanges: [{ startMs: 20, endMs: 40 }] },
     ),
   },
   {

@@ -118,6 +118,8 @@ export const sync = {
   },
   pending: {
     changes: 'Changes to send',
+    concurrentTrack:
+      'Also changed on another phone. The trails are combined once the hunt has ended and both phones have synced.',
     upload: '{{files}} to upload',
     download: '{{files}} to download',
     notUploaded: '{{files}} still on another phone',

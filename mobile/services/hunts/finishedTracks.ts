@@ -2,6 +2,8 @@ import {
   analyzeTrackInChunks,
   buildRecordingPeriods,
   clipTrack,
+  eraseRanges,
+  listRemovedRanges,
   parseTrackFileInChunks,
   selectNewEntries,
   type Hunt,
@@ -12,14 +14,9 @@ import {
 
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
+import type { RecordEdit } from '../storage/recordEdits';
 import { readTrackEntries } from './trackFiles';
-import {
-  analyzeTrackVersion,
-  readTrack,
-  replaceTrack,
-  type RevisionOptions,
-  type TrackVersion,
-} from './trackVersions';
+import { analyzeTrackVersion, readTrack, replaceTrack, type TrackVersion } from './trackVersions';
 
 /** Times in the track. Without `atMs`, a hunt ends at its pause, or else at its last entry. */
 export interface HuntEnd {
@@ -36,7 +33,7 @@ export interface FinishedTracks {
   reviseTrack(
     huntId: string,
     getRevisedTrack: (track: Track) => Track,
-    options?: RevisionOptions,
+    edits?: readonly RecordEdit[],
   ): Promise<Hunt>;
   /** Adds those of `entries` that are new and within the hunt's times. */
   addLateEntries(huntId: string, entries: readonly TrackEntry[]): Promise<void>;
@@ -60,7 +57,7 @@ export function createFinishedTracks(context: AccountContext): FinishedTracks {
   async function reviseTrack(
     huntId: string,
     getRevisedTrack: (track: Track) => Track,
-    options?: RevisionOptions,
+    edits?: readonly RecordEdit[],
   ): Promise<Hunt> {
     const hunt = repository.getRecord('hunt', huntId);
     if (hunt.status !== 'finished') {
@@ -69,8 +66,10 @@ export function createFinishedTracks(context: AccountContext): FinishedTracks {
     const track = await readTrack(context, hunt);
     if (!track) throw new Error(`Cannot revise hunt ${huntId}: ${hunt.trackKey} is missing`);
     const revisedTrack = getRevisedTrack(track);
-    if (revisedTrack !== track)
-      lastVersion = await replaceTrack(context, hunt, revisedTrack, options);
+    if (revisedTrack !== track) {
+      const removedRanges = listRemovedRanges(track, revisedTrack);
+      lastVersion = await replaceTrack(context, hunt, revisedTrack, { removedRanges, edits });
+    }
     return repository.getRecord('hunt', huntId);
   }
 
@@ -82,12 +81,14 @@ export function createFinishedTracks(context: AccountContext): FinishedTracks {
       const entries = (await readTrackEntries(context, hunt)) ?? [];
       const startedAtMs = Date.parse(hunt.startedAt);
       const track = { entries, startedAtMs, endedAtMs: getEndMs(entries, startedAtMs, end) };
-      if (clipTrack(track) === track) {
+      if (eraseRanges(clipTrack(track), hunt.erasedRanges) === track) {
         const version = await analyzeTrackVersion(context, hunt.trackKey, track);
         await repository.updateRecord('hunt', huntId, { ...version.fields, status: 'finished' });
         lastVersion = version;
       } else {
-        lastVersion = await replaceTrack(context, hunt, track);
+        const recordedEndMs = getEndMs(entries, startedAtMs, { ...end, atMs: undefined });
+        const removedRanges = listRemovedRanges({ ...track, endedAtMs: recordedEndMs }, track);
+        lastVersion = await replaceTrack(context, hunt, track, { removedRanges });
       }
       return repository.getRecord('hunt', huntId);
     },
@@ -101,7 +102,7 @@ export function createFinishedTracks(context: AccountContext): FinishedTracks {
         if (newEntries.length === 0) return track;
         return { ...track, entries: [...track.entries, ...newEntries] };
       }
-      await reviseTrack(huntId, addNewEntries, { isAutomatic: true });
+      await reviseTrack(huntId, addNewEntries);
     },
 
     async loadAnalysis({ status, trackKey }) {

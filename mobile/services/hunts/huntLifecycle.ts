@@ -8,7 +8,6 @@ import {
   stopBackgroundUpdates,
 } from './backgroundUpdates';
 import { reopenTrack } from './corrections/reopenTrack';
-import { splitReopenedHunt } from './corrections/splitReopenedHunt';
 import type { FinishedTracks } from './finishedTracks';
 import { createFixSampler } from './fixSampler';
 import { insertHuntRecord, type NewHuntInput, type WatchHuntInput } from './huntRecords';
@@ -28,8 +27,8 @@ interface HuntLifecycle {
   recordFixes(fixes: readonly LocationFix[]): Promise<void>;
   endHunt(options?: { atMs?: number }): Promise<Hunt>;
   discardHunt(): Promise<void>;
-  /** Handles the deletion of the active hunt's record, and the replacement of its `trackKey`. */
-  applyRecordChanges(): Promise<void>;
+  /** Closes the active hunt when its record is deleted, or no longer has its `trackKey`. */
+  closeRemovedHunt(): Promise<void>;
 }
 
 export function createHuntLifecycle(
@@ -73,35 +72,19 @@ export function createHuntLifecycle(
       .catch((error: unknown) => errorLog.logError('recordLastBatch', error));
   }
 
-  async function closeDeletedHunt(): Promise<void> {
-    if (!activeHunt || stores.hunt.getState().getById(activeHunt.huntId)) return;
-    const { trackKey } = activeHunt;
+  async function closeRemovedHunt(): Promise<void> {
+    if (!activeHunt) return;
+    const { huntId, trackKey } = activeHunt;
+    if (stores.hunt.getState().getById(huntId)?.trackKey === trackKey) return;
     await closeHunt({ isBatchPending: false });
     // An append that was in progress during the deletion can have created the file again.
-    await deleteTrackFile(context, trackKey);
-  }
-
-  async function splitSupersededHunt(): Promise<void> {
-    const storedHunt = activeHunt && stores.hunt.getState().getById(activeHunt.huntId);
-    if (!activeHunt || !storedHunt || storedHunt.trackKey === activeHunt.trackKey) return;
-
-    const { recorder, trackKey } = activeHunt;
-    const wasRecording = store.getState().status === 'recording';
-    const { hunt, entries } = await splitReopenedHunt(context, storedHunt, recorder);
-    await activeHunt.closeRecording();
-    activeHunt = await openActiveHunt(context, hunt, entries);
-    await (wasRecording ? activeHunt.continueRecording() : activeHunt.restoreRecording());
     await deleteTrackFile(context, trackKey);
   }
 
   return {
     getActiveHunt: () => activeHunt,
     requireHunt,
-
-    async applyRecordChanges() {
-      await closeDeletedHunt();
-      await splitSupersededHunt();
-    },
+    closeRemovedHunt,
 
     async startHunt(input = {}) {
       assertCanStart();
@@ -166,7 +149,7 @@ export function createHuntLifecycle(
 
     async discardHunt() {
       await repository.deleteRecord('hunt', requireHunt('discard', UNFINISHED_STATUSES).huntId);
-      await closeDeletedHunt();
+      await closeRemovedHunt();
     },
   };
 }

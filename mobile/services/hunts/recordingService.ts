@@ -1,24 +1,26 @@
-import type {
-  HeatmapChunk,
-  Hunt,
-  LocationFix,
-  Track,
-  TrackAnalysis,
-  TrackEntry,
+import {
+  selectEntriesOutside,
+  type HeatmapChunk,
+  type Hunt,
+  type LocationFix,
+  type Track,
+  type TrackAnalysis,
+  type TrackEntry,
 } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 
 import { createRecordingStore, type RecordingStore } from '../../store/recordingStore';
 import type { AccountContext } from '../accountContext';
+import type { RecordEdit } from '../storage/recordEdits';
 import { openAccountState } from '../storage/storedState';
 import { restartBackgroundUpdates } from './backgroundUpdates';
+import { mergeConcurrentTrack } from './corrections/mergeConcurrentTrack';
 import { deleteOrphanedTracks } from './corrections/trackJournal';
 import { createFinishedTracks } from './finishedTracks';
 import { findHuntAt } from './huntAtTime';
 import { createHuntLifecycle, UNFINISHED_STATUSES } from './huntLifecycle';
 import type { NewHuntInput, WatchHuntInput } from './huntRecords';
 import { recomputeOutdatedFigures } from './outdatedFigures';
-import type { RevisionOptions } from './trackVersions';
 
 const NO_HEATMAP_CHUNKS: readonly HeatmapChunk[] = [];
 
@@ -55,7 +57,7 @@ export interface RecordingService {
   recordFixes(fixes: readonly LocationFix[]): Promise<void>;
   /**
    * Stores the watch's fixes, pauses and resumes, which can repeat and arrive in any order. A
-   * finished hunt drops those outside its times.
+   * hunt drops those in its `erasedRanges`, and a finished one those outside its times.
    */
   addWatchEntries(huntId: string, entries: readonly TrackEntry[]): Promise<void>;
   /**
@@ -66,8 +68,10 @@ export interface RecordingService {
   reviseTrack(
     huntId: string,
     getRevisedTrack: (track: Track) => Track,
-    options?: RevisionOptions,
+    edits?: readonly RecordEdit[],
   ): Promise<Hunt>;
+  /** Merges the hunt's `concurrentTrack` into its own, once both have ended and its file is here. */
+  mergeConcurrentTrack(huntId: string): Promise<void>;
   /** Resolves to null when the track file is not on this phone. */
   loadAnalysis(hunt: Hunt): Promise<TrackAnalysis | null>;
   /** The hunt that a find or flag logged at `atMs` joins. */
@@ -78,7 +82,7 @@ export interface RecordingService {
 
 /** Restores the hunt that this device left unfinished, if there is one. */
 export async function openRecordingService(context: AccountContext): Promise<RecordingService> {
-  const { adapters, closeSignal, errorLog, stores } = context;
+  const { adapters, closeSignal, errorLog, repository, stores } = context;
   const store = createRecordingStore();
   const mutex = new Mutex();
   const finishedTracks = createFinishedTracks(context);
@@ -101,7 +105,7 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
   recomputeOutdatedFigures(context);
 
   const removeHuntListener = stores.hunt.subscribe(() =>
-    enqueueTask('applyRecordChanges', lifecycle.applyRecordChanges),
+    enqueueTask('closeRemovedHunt', lifecycle.closeRemovedHunt),
   );
   const removeForegroundListener = adapters.device.onForegroundChange(() =>
     enqueueTask('restartSilentUpdates', () => getActiveHunt()?.restartSilentUpdates()),
@@ -135,13 +139,16 @@ export async function openRecordingService(context: AccountContext): Promise<Rec
     }),
     setIsWatchAway: (isWatchAway) => getActiveHunt()?.setIsWatchAway(isWatchAway),
     recordFixes: serializeCalls(lifecycle.recordFixes),
-    addWatchEntries: serializeCalls((huntId, entries) => {
+    addWatchEntries: serializeCalls((huntId, watchEntries) => {
+      const { erasedRanges } = repository.getRecord('hunt', huntId);
+      const entries = selectEntriesOutside(watchEntries, erasedRanges);
       const activeHunt = getActiveHunt();
       return activeHunt?.huntId === huntId
         ? activeHunt.recordWatchEntries(entries)
         : finishedTracks.addLateEntries(huntId, entries);
     }),
     reviseTrack: serializeCalls(finishedTracks.reviseTrack),
+    mergeConcurrentTrack: serializeCalls((huntId) => mergeConcurrentTrack(context, huntId)),
     loadAnalysis: finishedTracks.loadAnalysis,
     findHuntAt: (atMs) => findHuntAt(stores.hunt.getState().getAll(), store.getState(), atMs),
     getHeatmapChunks: () =>

@@ -1,14 +1,18 @@
 import {
   analyzeTrackInChunks,
   clipTrack,
+  coalesceRanges,
+  eraseRanges,
   FIGURES_VERSION,
   formatTimestamp,
   formatTrackEntries,
   getPausedSeconds,
   getTrackKey,
   mapChunks,
+  RECORD_LIMITS,
   simplifyTrackInChunks,
   TRACK_FILE_HEADER,
+  type ErasedRange,
   type Hunt,
   type RecordChanges,
   type Track,
@@ -30,7 +34,10 @@ export interface TrackVersion {
 }
 
 /** The track of a finished hunt. Resolves to null when its file is not on this phone. */
-export async function readTrack(context: AccountContext, hunt: Hunt): Promise<Track | null> {
+export async function readTrack(
+  context: AccountContext,
+  hunt: Pick<Hunt, 'trackKey' | 'startedAt' | 'endedAt'>,
+): Promise<Track | null> {
   const entries = await readTrackEntries(context, hunt);
   const endedAtMs = Date.parse(hunt.endedAt ?? hunt.startedAt);
   return entries && { entries, startedAtMs: Date.parse(hunt.startedAt), endedAtMs };
@@ -84,33 +91,49 @@ export async function writeTrackVersion(
   return version;
 }
 
-export interface RevisionOptions {
-  /** Written atomically with the hunt. */
-  edits?: readonly RecordEdit[];
-  /** A trim or a resume on another phone outranks an automatic revision. */
-  isAutomatic?: boolean;
-}
+type TrackLineage = Pick<Hunt, 'trackKey' | 'supersededTrackKeys'>;
 
-interface ReplacementOptions extends RevisionOptions {
+interface ReplacementOptions {
+  /** The versions that the new one is made from. By default, the hunt's own. */
+  sources?: readonly TrackLineage[];
+  /** Added to the hunt's `erasedRanges`. */
+  removedRanges?: readonly ErasedRange[];
   /** Overrides the fields of the finished hunt. */
   overrides?: RecordChanges<'hunt'>;
+  /** Written atomically with the hunt. */
+  edits?: readonly RecordEdit[];
 }
 
-/** Stores `hunt` as finished with a new version of its track, and erases the previous version. */
+function listSupersededKeys(sources: readonly TrackLineage[]): string[] {
+  const trackKeys = sources.flatMap((source) => [...source.supersededTrackKeys, source.trackKey]);
+  return [...new Set(trackKeys)].slice(-RECORD_LIMITS.trackVersionCount);
+}
+
+/**
+ * Stores `hunt` as finished with a new version of its track, which omits its `erasedRanges`, and
+ * erases the previous version.
+ */
 export async function replaceTrack(
   context: AccountContext,
   hunt: Hunt,
   track: Track,
-  { overrides, edits = [], isAutomatic }: ReplacementOptions = {},
+  { sources = [hunt], removedRanges = [], overrides, edits = [] }: ReplacementOptions = {},
 ): Promise<TrackVersion> {
   const trackKey = getTrackKey(context.adapters.device.createUuid());
+  const erasedRanges = coalesceRanges([...hunt.erasedRanges, ...removedRanges]);
   await journalTrackKeys(context, hunt.id, [hunt.trackKey, trackKey]);
-  const version = await writeTrackVersion(context, track, trackKey);
+  const version = await writeTrackVersion(context, eraseRanges(track, erasedRanges), trackKey);
+  const changes: RecordChanges<'hunt'> = {
+    ...version.fields,
+    supersededTrackKeys: listSupersededKeys(sources),
+    erasedRanges,
+    status: 'finished',
+    ...overrides,
+  };
   try {
-    const changes = { ...version.fields, status: 'finished' as const, ...overrides };
     await context.repository.writeEdits([
       ...edits,
-      { type: 'update', entity: 'hunt', id: hunt.id, changes, isAutomatic },
+      { type: 'update', entity: 'hunt', id: hunt.id, changes },
     ]);
   } catch (error) {
     await deleteTrackFile(context, version.fields.trackKey);

@@ -34,8 +34,6 @@ interface Update<E extends Entity> {
   entity: E;
   id: string;
   changes: RecordChanges<E>;
-  /** Stamped 1 ms after the synced value, so that it outranks no edit on another phone. */
-  isAutomatic?: boolean;
 }
 
 export type RecordEdit<E extends Entity = Entity> = {
@@ -78,15 +76,9 @@ function applyInsertion<E extends Entity>(
   return { ...buildStoredRecord(undefined, { record }, 'local'), editClocks };
 }
 
-/** `correctEditTimes` can still move such an edit, and its successor must move with it. */
-function hasUnsentEdit({ record, editClocks = {} }: StoredRecord, fields: string[]): boolean {
-  const units = fields.map((field) => getMergeUnit(record.entity, field));
-  return [BASE_TIME_NAME, ...units].some((unit) => unit in editClocks);
-}
-
 function applyUpdate<E extends Entity>(
   previous: StoredRecord | undefined,
-  { entity, id, changes, isAutomatic }: Update<E>,
+  { entity, id, changes }: Update<E>,
   clock: ClockReading,
 ): StoredRecord | null {
   if (!previous?.record.payload) {
@@ -96,9 +88,7 @@ function applyUpdate<E extends Entity>(
       `Cannot edit ${entity} ${id}: it is missing or deleted`,
     );
   }
-  const isBackdated = isAutomatic && !hasUnsentEdit(previous, Object.keys(changes));
-  const editTimeMs = isBackdated ? 0 : clock.nowMs;
-  const record = syncRecordSchema.parse(editRecord(previous.record, changes, editTimeMs));
+  const record = syncRecordSchema.parse(editRecord(previous.record, changes, clock.nowMs));
   const changedFields = listChangedFields(previous.record, record);
   if (changedFields.length === 0) return null;
   assertNotFrozen(previous.record, record);
@@ -109,7 +99,7 @@ function applyUpdate<E extends Entity>(
       Object.entries(previous.unknownFields).filter(([field]) => !changedFields.includes(field)),
     );
   const units = changedFields.map((field) => getMergeUnit(entity, field));
-  const editClocks = isBackdated ? previous.editClocks : addEditClocks(previous, units, clock);
+  const editClocks = addEditClocks(previous, units, clock);
   return { ...buildStoredRecord(previous, { record, unknownFields }, 'local'), editClocks };
 }
 

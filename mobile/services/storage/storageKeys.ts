@@ -114,7 +114,6 @@ export const ACCOUNT_STATES = {
   }),
   imports: defineState(z.array(importEntrySchema), []),
   lastFindNumber: defineState(z.int(), 0),
-  lastReopenedAtMs: defineState(z.number(), 0),
   mapSettings: defineState(mapSettingsSchema, mapSettingsSchema.parse({})),
   offlineAreas: defineState(z.array(offlineAreaSchema), []),
   pullCheckpoint: defineState(

@@ -1,6 +1,7 @@
 import {
   addMissingFields,
   getMediaKeys,
+  huntPayloadSchema,
   isEntity,
   parseJson,
   PAYLOAD_SCHEMAS,
@@ -29,6 +30,14 @@ const editClockSchema = z.object({
   minTimeMs: z.number(),
 });
 
+const concurrentTrackSchema = huntPayloadSchema.pick({
+  trackKey: true,
+  supersededTrackKeys: true,
+  startedAt: true,
+  endedAt: true,
+});
+export type ConcurrentTrack = z.infer<typeof concurrentTrackSchema>;
+
 /**
  * A record shares one value with its sync state, so that they are written atomically.
  * Codes are plain strings, so that retiring one cannot make a record unreadable.
@@ -44,6 +53,8 @@ export const storedRecordSchema = z.object({
   /** Why the server refused this version. */
   rejection: z.object({ code: z.string(), field: z.string().nullable() }).optional(),
   mediaTasks: z.array(mediaTaskSchema).optional(),
+  /** The server's track of a hunt, while it is concurrent with this one. The hunt stays dirty. */
+  concurrentTrack: concurrentTrackSchema.optional(),
   /** True from the arrival of a find's `findNumberSuffix` until the user has been told. */
   hasUnannouncedSuffix: z.boolean().optional(),
 });
@@ -137,6 +148,7 @@ export function buildStoredRecord(
     unknownFields,
     isDirty: origin === 'local',
     mediaTasks: tasksByKey.size > 0 ? [...tasksByKey.values()] : undefined,
+    concurrentTrack: previous?.concurrentTrack,
     hasUnannouncedSuffix: previous?.hasUnannouncedSuffix,
   };
 }

@@ -1,10 +1,11 @@
-import { getMediaKeys, hasApiErrorCode, type SyncRecord } from '@furrow/core';
+import { hasApiErrorCode, type SyncRecord } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 
 import { createEmitter, type AddListener } from '../../utils/createEmitter';
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
 import type { MediaTask } from '../storage/storedRecord';
+import { needsMediaFile } from './concurrentTracks';
 import { createDownloadIndex } from './mediaDownloadIndex';
 import { createMediaQueue, replaceMediaTask, type MediaQueue } from './mediaQueue';
 import type { RecordMediaTask } from './mediaTasks';
@@ -56,8 +57,8 @@ export function createMediaDownloads(context: AccountContext, store: SyncStore):
   async function downloadFile(record: SyncRecord, mediaKey: string): Promise<void> {
     const filePath = getMediaPath(userId, mediaKey);
     await apiClient.downloadFile({ path: `/media/${mediaKey}`, filePath });
-    const currentRecord = storage.getStoredRecord(record.entity, record.id)?.record;
-    if (!getMediaKeys(currentRecord).includes(mediaKey)) return fileStore.deleteFile(filePath);
+    const stored = storage.getStoredRecord(record.entity, record.id);
+    if (!stored || !needsMediaFile(stored, mediaKey)) return fileStore.deleteFile(filePath);
     await replaceMediaTask(context, { record, task: { mediaKey, action: 'download' } }, []);
     downloadEmitter.emitEvent(mediaKey);
   }
@@ -87,7 +88,7 @@ export function createMediaDownloads(context: AccountContext, store: SyncStore):
   function findRecord(mediaKey: string): SyncRecord | undefined {
     const match =
       getEntry(mediaKey) ??
-      storage.getStoredRecords().find(({ record }) => getMediaKeys(record).includes(mediaKey));
+      storage.getStoredRecords().find((stored) => needsMediaFile(stored, mediaKey));
     return match?.record;
   }
 

@@ -1,12 +1,14 @@
-import { areValuesEqual, mergeRecords, type RawRecord, type SyncRecord } from '@furrow/core';
+import { areValuesEqual, mergeIncomingRecord, type RawRecord, type SyncRecord } from '@furrow/core';
 
 import {
   buildRawRecord,
   buildStoredRecord,
   parseRecordVersion,
+  type ConcurrentTrack,
   type RecordVersion,
   type StoredRecord,
 } from '../storage/storedRecord';
+import { findConcurrentTrack, setConcurrentTrack } from './concurrentTracks';
 import { correctEditTimes } from './editClocks';
 import type { ClockReading } from './serverClock';
 
@@ -21,8 +23,12 @@ function getFindNumberSuffix({ entity, payload }: SyncRecord): string | null {
   return entity === 'find' ? (payload?.findNumberSuffix ?? null) : null;
 }
 
-function adoptVersion(stored: StoredRecord, version: RecordVersion): StoredRecord {
-  const adopted = buildStoredRecord(stored, version, 'server');
+function adoptVersion(
+  stored: StoredRecord,
+  version: RecordVersion,
+  concurrentTrack?: ConcurrentTrack,
+): StoredRecord {
+  const adopted = setConcurrentTrack(buildStoredRecord(stored, version, 'server'), concurrentTrack);
   const suffix = getFindNumberSuffix(version.record);
   const hasNewSuffix = suffix !== null && suffix !== getFindNumberSuffix(stored.record);
   return hasNewSuffix ? { ...adopted, hasUnannouncedSuffix: true } : adopted;
@@ -39,12 +45,13 @@ export function mergeRemoteRecord(
   if (!stored.isDirty && areValuesEqual(buildRawRecord(stored), rawRemote)) return null;
 
   const local = correctEditTimes(stored, clock, rawRemote);
-  const rawMerged = mergeRecords(buildRawRecord(local), rawRemote);
+  const rawMerged = mergeIncomingRecord(buildRawRecord(local), rawRemote);
   if (areValuesEqual(rawMerged, rawRemote)) return adoptVersion(local, remote);
 
   // Only merged photos that exceed their limit fail to parse. The server then rejects the push.
   const merged = parseRecordVersion(rawMerged) ?? local;
-  return { ...local, ...adoptVersion(local, merged), isDirty: true };
+  const concurrentTrack = findConcurrentTrack(local.record, remote.record);
+  return { ...local, ...adoptVersion(local, merged, concurrentTrack), isDirty: true };
 }
 
 /** Returns the value to store for one record of a push, or null to keep `stored`. */
@@ -62,5 +69,6 @@ export function mergePushOutcome(
   // so the phone drops it. An answer stays, as the user's own copy.
   const { entity, payload } = stored.record;
   if (entity === 'permission' && !payload?.answer) return adoptVersion(stored, merged);
-  return adoptVersion(stored, mergeRemoteRecord(stored, merged, clock) ?? stored);
+  const next = mergeRemoteRecord(stored, merged, clock) ?? stored;
+  return next.concurrentTrack ? next : adoptVersion(stored, next);
 }

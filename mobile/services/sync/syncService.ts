@@ -6,7 +6,9 @@ import { coalesceCalls } from '../../utils/coalesceCalls';
 import { createEmitter, type AddListener } from '../../utils/createEmitter';
 import type { AccountContext } from '../accountContext';
 import type { FindNumberCounter } from '../finds/findNumberCounter';
+import type { RecordingService } from '../hunts/recordingService';
 import type { RecordWrite } from '../storage/recordStorage';
+import { getFinishedTrackKey } from './concurrentTracks';
 import { createMediaSync, type MediaSync } from './mediaSync';
 import { openRecordExchange } from './recordExchange';
 import { reportFailure, type SyncFailureCode } from './syncFailure';
@@ -43,6 +45,7 @@ function needsPush({ previous, next }: RecordWrite): boolean {
 export async function openSyncService(
   context: AccountContext,
   findNumberCounter: FindNumberCounter,
+  recordingService: Pick<RecordingService, 'mergeConcurrentTrack'>,
 ): Promise<SyncService> {
   const { closeSignal, storage } = context;
   const { clock, connectivity, device } = context.adapters;
@@ -105,12 +108,21 @@ export async function openSyncService(
     if (delayMs < Infinity) cancelRetry = clock.startTimeout(() => void runSync(), delayMs);
   }
 
+  /** Each merge is a write, which starts the run that pushes it. */
+  async function mergeConcurrentTracks(): Promise<void> {
+    for (const { record, concurrentTrack } of storage.getPendingRecords()) {
+      const trackKey = getFinishedTrackKey(concurrentTrack);
+      if (!trackKey || (await mediaSync.fetchMedia(trackKey)) !== 'available') continue;
+      await recordingService.mergeConcurrentTrack(record.id);
+    }
+  }
+
   /** Counts as an active run until `recordExchange` and the file transfers after it have ended. */
   async function completeRun(recordExchange: Promise<SyncFailureCode | null>): Promise<void> {
     store.setState(({ activeRunCount }) => ({ activeRunCount: activeRunCount + 1 }));
     const failureCode = await recordExchange;
     if (!failureCode) {
-      await mediaSync.runTransfers().catch(recordFailure);
+      await mediaSync.runTransfers().then(mergeConcurrentTracks).catch(recordFailure);
     }
     scheduleRetry();
     store.setState(({ activeRunCount }) => ({ activeRunCount: activeRunCount - 1 }));

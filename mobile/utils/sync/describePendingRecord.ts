@@ -7,7 +7,7 @@ import { getMediaTaskStatus } from '../../services/sync/mediaTasks';
 
 const FILE_REFUSAL_CODES = ['payload_too_large', 'unsupported_media_type'];
 
-type TaskMessageKey = Exclude<keyof typeof sync.pending, 'changes'>;
+type TaskMessageKey = Exclude<keyof typeof sync.pending, 'changes' | 'concurrentTrack'>;
 
 function isKeyOf<T extends object>(messages: T, key: PropertyKey): key is keyof T {
   return key in messages;
@@ -50,6 +50,7 @@ export function getTransferTasks({ mediaTasks = [] }: StoredRecord): MediaTask[]
 /** Why the record was refused, or else what it waits for: "Changes to send · 2 photos to upload". */
 export function describePendingRecord(stored: StoredRecord): string {
   if (stored.rejection) return describeRejection(stored.rejection);
+  if (stored.concurrentTrack) return i18n.t('sync.pending.concurrentTrack');
 
   const tasks = getTransferTasks(stored);
   const parts: string[] = stored.isDirty ? [i18n.t('sync.pending.changes')] : [];

@@ -20,6 +20,8 @@ export const huntTable: EntityTable<'hunt'> = {
     bbox: 'float8[]',
     simplifiedTrack: 'text[]',
     trackKey: 'text',
+    supersededTrackKeys: 'text[]',
+    erasedRanges: 'jsonb',
     figuresVersion: 'integer',
     trashKg: 'float8',
     summarySharedAt: 'timestamptz',

@@ -71,7 +71,7 @@ export function createHuntCorrectionService(
       const hunt = await recordingService.reviseTrack(
         huntId,
         (track) => narrowTrack(track, range),
-        { edits: unpinnedEvents.map(buildUnpinEdit) },
+        unpinnedEvents.map(buildUnpinEdit),
       );
       await exportService.deleteArchive();
       return hunt;

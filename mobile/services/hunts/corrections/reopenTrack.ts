@@ -1,7 +1,6 @@
-import type { TrackEntry } from '@furrow/core';
+import { eraseRanges, type TrackEntry } from '@furrow/core';
 
 import type { AccountContext } from '../../accountContext';
-import { openAccountState } from '../../storage/storedState';
 import { readTrack, replaceTrack } from '../trackVersions';
 
 /**
@@ -13,13 +12,16 @@ export async function reopenTrack(context: AccountContext, huntId: string): Prom
   if (hunt.status !== 'finished') {
     throw new Error(`Cannot reopen hunt ${huntId}: status is ${hunt.status}, expected finished`);
   }
-  const track = await readTrack(context, hunt);
-  if (!track) throw new Error(`Cannot reopen hunt ${huntId}: ${hunt.trackKey} is missing`);
+  const storedTrack = await readTrack(context, hunt);
+  if (!storedTrack) throw new Error(`Cannot reopen hunt ${huntId}: ${hunt.trackKey} is missing`);
 
-  const entries: TrackEntry[] = [
-    ...track.entries,
-    { type: 'pause', recordedAtMs: track.endedAtMs },
-  ];
+  const track = eraseRanges(storedTrack, hunt.erasedRanges);
+  // A clock that was set back continues from the last entry, which must follow the erased times.
+  const endedAtMs = Math.max(track.endedAtMs, ...hunt.erasedRanges.map(({ endMs }) => endMs + 1));
+  const entries: TrackEntry[] = [...track.entries];
+  for (const recordedAtMs of new Set([track.endedAtMs, endedAtMs])) {
+    entries.push({ type: 'pause', recordedAtMs });
+  }
   const overrides = {
     status: 'recording' as const,
     recordingDeviceId: context.deviceId,
@@ -27,8 +29,6 @@ export async function reopenTrack(context: AccountContext, huntId: string): Prom
     bbox: null,
     simplifiedTrack: [],
   };
-  const lastReopenedAt = await openAccountState(context, 'lastReopenedAtMs');
-  await lastReopenedAt.writeState(Math.max(context.adapters.clock.getNowMs(), track.endedAtMs));
-  await replaceTrack(context, hunt, { ...track, entries }, { overrides });
+  await replaceTrack(context, hunt, { ...track, entries, endedAtMs }, { overrides });
   return entries;
 }

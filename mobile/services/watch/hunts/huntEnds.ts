@@ -28,9 +28,7 @@ async function moveEnd(
   hunt: Hunt,
   endedAtMs: number,
 ): Promise<void> {
-  await recordingService.reviseTrack(hunt.id, (track) => ({ ...track, endedAtMs }), {
-    isAutomatic: true,
-  });
+  await recordingService.reviseTrack(hunt.id, (track) => ({ ...track, endedAtMs }));
 }
 
 async function isResumedAfter(account: Account, hunt: Hunt, atMs: number): Promise<boolean> {

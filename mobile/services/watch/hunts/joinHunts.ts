@@ -61,7 +61,10 @@ async function readEntries(account: Account, hunt: Hunt): Promise<TrackEntry[]> 
 /** Each step can be repeated, and `source` is deleted last, so an interrupted join loses nothing. */
 async function joinHunts(account: Account, watchHunt: Hunt, phoneHunt: Hunt): Promise<Hunt> {
   const { huntMergeLog, huntService, recordingService, repository } = account;
-  const [target, source] = watchHunt.endedAt ? [phoneHunt, watchHunt] : [watchHunt, phoneHunt];
+  // A trim of the phone's hunt must not erase what the watch recorded in its own.
+  const isPhoneHuntTrimmed = phoneHunt.endedAt !== null && phoneHunt.erasedRanges.length > 0;
+  const [target, source] =
+    watchHunt.endedAt && !isPhoneHuntTrimmed ? [phoneHunt, watchHunt] : [watchHunt, phoneHunt];
   const startTimesMs = [target, source].map(({ startedAt }) => Date.parse(startedAt));
   const startedAtMs = Math.min(...startTimesMs);
   const latestStartMs = Math.max(...startTimesMs);
