@@ -131,7 +131,7 @@ async function openAccountServices(
     preferencesService,
     recordingService,
   });
-  const syncService = await openSyncService(context, findNumberCounter);
+  const syncService = await openSyncService(context, findNumberCounter, recordingService);
   syncService.onSyncSuccess(() => complianceService.refreshExpiredRules());
   const permissionService = await openPermissionService(context, syncService);
   const flagService = createFlagService(context);
