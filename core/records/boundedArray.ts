@@ -9,15 +9,21 @@ export function createBoundedArraySchema<T>(
   elementSchema: z.ZodType<T>,
   { minLength = 0, maxLength }: { minLength?: number; maxLength: number },
 ): z.ZodType<T[], T[]> {
-  const elementsSchema = z.custom<unknown[]>().superRefine((elements, context) => {
-    for (const [index, element] of elements.entries()) {
-      const issue = elementSchema.safeParse(element).error?.issues[0];
-      if (issue) return context.addIssue({ ...issue, path: [index, ...issue.path] });
-    }
-  });
   return z
     .array(z.any())
     .min(minLength)
     .max(maxLength)
-    .pipe(elementsSchema.pipe(z.array(elementSchema)));
+    .transform((inputs, context) => {
+      const elements: T[] = [];
+      for (const [index, input] of inputs.entries()) {
+        const result = elementSchema.safeParse(input);
+        if (!result.success) {
+          const [issue] = result.error.issues;
+          if (issue) context.addIssue({ ...issue, path: [index, ...issue.path] });
+          return z.NEVER;
+        }
+        elements.push(result.data);
+      }
+      return elements;
+    });
 }

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
 import * as api from '..';
@@ -57,4 +57,12 @@ test.each([
   const schema = createBoundedArraySchema(z.string(), { maxLength: 3 });
 
   expect(schema.safeParse(Array(length).fill(0)).error.issues).toMatchObject([expectedIssue]);
+});
+
+test('a bounded array parses each element once', () => {
+  const trimText = vi.fn((text) => text.trim());
+  const schema = createBoundedArraySchema(z.string().overwrite(trimText), { maxLength: 3 });
+
+  expect(schema.parse([' a', 'b '])).toEqual(['a', 'b']);
+  expect(trimText).toHaveBeenCalledTimes(2);
 });
