@@ -85,7 +85,7 @@ export const pullResponseSchema = z.object({
   cursor: z.string(),
   hasMore: z.boolean(),
   user: userSchema,
-  /** The highest `findNumber` ever stored, including deleted finds. 0 before the first find. */
+  /** Includes the finds that were deleted since the latest `findNumberReset`. 0 at first. */
   highestFindNumber: z.int().nonnegative(),
   serverTimeMs: z.number(),
 });

@@ -20,6 +20,8 @@ export const preferencesPayloadSchema = z.object({
   contributionSecrets: createBoundedArraySchema(z.uuid(), {
     maxLength: MAX_CONTRIBUTION_SECRET_COUNT,
   }),
+  /** The user's latest choice of the next find number. Each phone applies an `id` once. */
+  findNumberReset: z.object({ id: z.uuid(), nextFindNumber: z.int32().positive() }).nullable(),
 });
 
 export const PREFERENCES_DEFAULTS = {
@@ -27,4 +29,5 @@ export const PREFERENCES_DEFAULTS = {
   contributeAnonData: false,
   withdrawalCount: 0,
   contributionSecrets: [],
+  findNumberReset: null,
 } satisfies Omit<z.infer<typeof preferencesPayloadSchema>, 'unitSystem'>;

@@ -102,6 +102,7 @@ const MERGE_UNITS: { [E in Entity]: Record<keyof Payload<E>, SharedUnit | null> 
     contributeAnonData: 'consent',
     withdrawalCount: 'consent',
     contributionSecrets: null,
+    findNumberReset: null,
     unitSystem: null,
     region: null,
   },

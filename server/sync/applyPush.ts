@@ -14,6 +14,7 @@ import {
 
 import { ENTITIES, ENTITY_TABLES } from './entityTables';
 import { resolveFindNumberCollisions } from './findNumberCollisions';
+import { applyFindNumberReset } from './findNumberReset';
 import { resolveOrphanedFlags } from './orphanedFlags';
 import { readRecords } from './recordRows';
 import { writeRecords, type RecordTransaction } from './recordTransaction';
@@ -83,6 +84,7 @@ export async function applyPush(
     .map(([key, next]) => ({ previous: storedByKey.get(key), next }))
     .filter(({ previous, next }) => !isDeepStrictEqual(previous, next));
   await writeRecords(transaction, changes);
+  await applyFindNumberReset(transaction, changes);
 
   const serverChanges = [
     ...(await resolveOrphanedFlags(transaction, changes)),

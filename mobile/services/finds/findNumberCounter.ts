@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createPreferencesService } from '../account/preferencesService';
 import type { AccountContext } from '../accountContext';
 import { openAccountState } from '../storage/storedState';
 
@@ -15,11 +16,16 @@ export interface FindNumberCounter {
   raiseCounter(usedFindNumber: number): Promise<void>;
   /** The lowest value that `setNextFindNumber` accepts. Only the user can reuse a deleted number. */
   getMinNextFindNumber(): number;
+  /** Reaches the user's other phones as the `findNumberReset` of the preferences. */
   setNextFindNumber(nextFindNumber: number): Promise<void>;
+  /** Call after a complete pull, with its `highestFindNumber`. Applies a new `findNumberReset`. */
+  applyRemoteReset(highestFindNumber: number): Promise<void>;
 }
 
 export async function openFindNumberCounter(context: AccountContext): Promise<FindNumberCounter> {
   const storedCounter = await openAccountState(context, 'lastFindNumber');
+  const appliedResetId = await openAccountState(context, 'appliedFindNumberResetId');
+  const { getPreferences, updatePreferences } = createPreferencesService(context);
   const mutex = new Mutex();
   let highestRemoteNumber = 0;
   const store = createStore(() => ({
@@ -35,6 +41,12 @@ export async function openFindNumberCounter(context: AccountContext): Promise<Fi
   async function writeNextFindNumber(nextFindNumber: number): Promise<void> {
     await storedCounter.writeState(nextFindNumber - 1);
     store.setState({ nextFindNumber });
+  }
+
+  async function resetCounter(resetId: string, nextFindNumber: number): Promise<void> {
+    await writeNextFindNumber(nextFindNumber);
+    highestRemoteNumber = Math.min(highestRemoteNumber, nextFindNumber - 1);
+    await appliedResetId.writeState(resetId);
   }
 
   return {
@@ -68,8 +80,16 @@ export async function openFindNumberCounter(context: AccountContext): Promise<Fi
             `Cannot set nextFindNumber to ${nextFindNumber}: expected at least ${minNumber}`,
           );
         }
-        await writeNextFindNumber(nextFindNumber);
-        highestRemoteNumber = Math.min(highestRemoteNumber, nextFindNumber - 1);
+        const id = context.adapters.device.createUuid();
+        await updatePreferences({ findNumberReset: { id, nextFindNumber } });
+        await resetCounter(id, nextFindNumber);
+      }),
+
+    applyRemoteReset: (highestFindNumber) =>
+      mutex.runExclusive(async () => {
+        const resetId = getPreferences().findNumberReset?.id;
+        if (!resetId || resetId === appliedResetId.store.getState()) return;
+        await resetCounter(resetId, Math.max(highestFindNumber + 1, getMinNextFindNumber()));
       }),
   };
 }

@@ -71,6 +71,8 @@ export const ACCOUNT_STATES = {
   ),
   /** Null until the first pull has completed. */
   announcedAnswerIds: defineNullableState(idsSchema),
+  /** The `id` of the latest `findNumberReset` that this phone has made or applied. */
+  appliedFindNumberResetId: defineNullableState(z.string()),
   /** When the App Store last deferred a purchase for a parent's approval. */
   approvalRequestedAtMs: defineNullableState(z.number()),
   clockOffset: defineState(z.object({ offsetMs: z.number(), verifiedAtMs: z.number() }), {

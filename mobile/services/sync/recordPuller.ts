@@ -54,6 +54,7 @@ export function createRecordPuller(context: ExchangeContext): RecordPuller {
     assertAccountOpen(context);
     await findNumberCounter.raiseCounter(getHighestNewFindNumber(page));
     await storeRemoteRecords(page.records);
+    if (!page.hasMore) await findNumberCounter.applyRemoteReset(page.highestFindNumber);
 
     // The cursor is saved after the records, so a crash repeats this page instead of skipping it.
     assertAccountOpen(context);

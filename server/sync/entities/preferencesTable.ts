@@ -8,6 +8,7 @@ export const preferencesTable: EntityTable<'preferences'> = {
     contributeAnonData: 'boolean',
     withdrawalCount: 'integer',
     contributionSecrets: 'text[]',
+    findNumberReset: 'jsonb',
   },
 
   findViolation({ id, deletedAt }, user) {

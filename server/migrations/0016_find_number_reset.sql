@@ -1,0 +1,1 @@
+ALTER TABLE preferences ADD find_number_reset jsonb;
