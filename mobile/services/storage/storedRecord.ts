@@ -28,6 +28,8 @@ const editClockSchema = z.object({
   offsetMs: z.number(),
   /** The earliest time, on the server's clock, at which the edit can have been made. */
   minTimeMs: z.number(),
+  /** The times of the unconfirmed edits that this one replaced, which the server may still have. */
+  predecessorTimesMs: z.array(z.number()).optional(),
 });
 
 const concurrentTrackSchema = huntPayloadSchema.pick({

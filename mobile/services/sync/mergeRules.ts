@@ -9,7 +9,7 @@ import {
   type StoredRecord,
 } from '../storage/storedRecord';
 import { findConcurrentTrack, setConcurrentTrack } from './concurrentTracks';
-import { correctEditTimes } from './editClocks';
+import { confirmSentEdits, correctEditTimes } from './editClocks';
 import type { ClockReading } from './serverClock';
 
 /** The server's answer for one record of a push. It accepted a record that has neither value. */
@@ -44,7 +44,7 @@ export function mergeRemoteRecord(
   const rawRemote = buildRawRecord(remote);
   if (!stored.isDirty && areValuesEqual(buildRawRecord(stored), rawRemote)) return null;
 
-  const local = correctEditTimes(stored, clock, rawRemote);
+  const local = correctEditTimes(confirmSentEdits(stored, rawRemote), clock);
   const rawMerged = mergeIncomingRecord(buildRawRecord(local), rawRemote);
   if (areValuesEqual(rawMerged, rawRemote)) return adoptVersion(local, remote);
 

@@ -3,6 +3,7 @@ import { hasApiErrorCode, type User } from '@furrow/core';
 import type { AccountContext } from '../accountContext';
 import type { FindNumberCounter } from '../finds/findNumberCounter';
 import { openAccountState } from '../storage/storedState';
+import { hasOutdatedEditTimes } from './editClocks';
 import type { MediaSync } from './mediaSync';
 import { createRecordPuller } from './recordPuller';
 import { createRecordPusher } from './recordPusher';
@@ -22,7 +23,7 @@ export async function openRecordExchange(
   findNumberCounter: FindNumberCounter,
   mediaSync: MediaSync,
 ): Promise<RecordExchange> {
-  const { storage } = context;
+  const { serverClock, storage } = context;
   const checkpoint = await openAccountState(context, 'pullCheckpoint');
   const remoteRecordWriter = await openRemoteRecordWriter(context, syncStore);
   const exchangeContext = { ...context, ...remoteRecordWriter, checkpoint, findNumberCounter };
@@ -49,9 +50,27 @@ export async function openRecordExchange(
     await checkpoint.updateState((state) => ({ ...state, cursor: '', isRestoring: true }));
   }
 
-  async function finishRestore(): Promise<void> {
+  /** The pull measures the clock's offset, and shows which unconfirmed edits the server has. */
+  async function pullAndPush(): Promise<void> {
     await pullRecords();
     await pushDirtyRecords({ isClockVerified: true });
+  }
+
+  async function pushWithCorrectTimes(): Promise<void> {
+    const clock = serverClock.readClock();
+    if (storage.getPendingRecords().some((stored) => hasOutdatedEditTimes(stored, clock))) {
+      return pullAndPush();
+    }
+    try {
+      await pushDirtyRecords({ isClockVerified: false });
+    } catch (error) {
+      if (!hasApiErrorCode(error, 'clock_skew')) throw error;
+      await pullAndPush();
+    }
+  }
+
+  async function finishRestore(): Promise<void> {
+    await pullAndPush();
     await mediaSync.queueMissingUploads();
     assertAccountOpen(context);
     await checkpoint.updateState((state) => ({ ...state, isRestoring: false }));
@@ -59,14 +78,7 @@ export async function openRecordExchange(
 
   async function pushAndPull(): Promise<User> {
     if (checkpoint.store.getState().isRestoring) await finishRestore();
-    try {
-      await pushDirtyRecords({ isClockVerified: false });
-    } catch (error) {
-      if (!hasApiErrorCode(error, 'clock_skew')) throw error;
-      // A pull measures the clock's offset.
-      await pullRecords();
-      await pushDirtyRecords({ isClockVerified: true });
-    }
+    await pushWithCorrectTimes();
     await downloadUnreadableRecords();
     return pullRecords();
   }

@@ -7,6 +7,7 @@ import { insertPermission } from '../../../test-utils/insertPermission';
 import {
   createPhotoFile,
   disconnectPhone,
+  dropConnections,
   JPEG_CONTENTS,
   logFind,
   readMedia,
@@ -15,6 +16,7 @@ import {
   setUpTimedSyncServer,
   syncPhones,
 } from '../../../test-utils/syncedApps';
+import { failEachWrite, WRITE_FAULTS } from '../../__tests__/writeFaults';
 
 const THREE_DAYS_MS = 3 * MS_PER_DAY;
 
@@ -131,6 +133,48 @@ describe.each([
     await reconnectPhones(second, first);
 
     expect(getFinds(first)).toMatchObject([{ title: 'Later' }]);
+  });
+});
+
+describe('an unsent edit outranks its sent predecessor after a clock jump', () => {
+  /** Corrects the time of an edit to 30 s before that of its predecessor. */
+  const CLOCK_JUMP_MS = 90_000;
+
+  async function createEditedPhone() {
+    const { first: phone, id } = await createOfflinePhones();
+    const editTitle = (title) => phone.account.findService.updateFind(id, { title });
+    await editTitle('Earlier');
+    advanceClocks([phone]);
+    return { phone, editTitle };
+  }
+
+  test.each(WRITE_FAULTS)('when the response was lost, despite $name at each write', (faultType) =>
+    failEachWrite(faultType, async (fault) => {
+      const { phone, editTitle } = await createEditedPhone();
+      phone.adapters.apiClient.afterResponse = dropConnections('/sync/push');
+      await reconnectPhone(phone);
+      await disconnectPhone(phone);
+      await editTitle('Later');
+      phone.adapters.clock.advanceBy(CLOCK_JUMP_MS);
+
+      await fault.injectInto(phone.adapters, () => reconnectPhone(phone));
+
+      expect(getFinds(await restartPhone(phone))).toMatchObject([{ title: 'Later' }]);
+    }),
+  );
+
+  test('when it was made during the push', async () => {
+    const { phone, editTitle } = await createEditedPhone();
+    const { apiClient, clock } = phone.adapters;
+    apiClient.afterResponse = async () => {
+      apiClient.beforeRequest = dropConnections('/sync/push');
+      await editTitle('Later');
+    };
+    await reconnectPhone(phone);
+
+    clock.advanceBy(CLOCK_JUMP_MS);
+
+    expect(getFinds(await restartPhone(phone))).toMatchObject([{ title: 'Later' }]);
   });
 });
 
