@@ -52,6 +52,19 @@ test.each([
   expect((await readWatchFixTimes(devices, hunts[0])).length).toBeGreaterThan(66);
 });
 
+test("keeps the watch's trail from the time that was trimmed from the phone's hunt", async () => {
+  const devices = await startBothApart();
+  await endOnPhone(devices);
+  await endOnWatch(devices);
+  const [{ id, startedAt }] = devices.getRecords('hunt');
+  const startMs = Date.parse(startedAt);
+  await devices.account.huntCorrectionService.trimHunt(id, { startMs, endMs: startMs + 20_000 });
+
+  await reconnect(devices);
+
+  expect(devices.getRecords('hunt')).toMatchObject([{ distanceM: expect.closeTo(200, -1) }]);
+});
+
 test('leaves one track file after a join', async () => {
   const devices = await startBothApart();
 
