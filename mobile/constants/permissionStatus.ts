@@ -1,5 +1,6 @@
 export const PERMISSION_STATUS_STYLES = {
   granted: { tone: 'success', icon: 'checkmark' },
+  copy: { tone: 'token', icon: 'copy-outline' },
   paper: { tone: 'token', icon: 'document-outline' },
   verbal: { tone: 'token', icon: 'chatbubble-outline' },
   requested: { tone: 'accent', icon: 'time-outline' },
