@@ -39,5 +39,14 @@ export type UnsignedAgreementType = 'verbal' | 'paper';
 export function getUnsignedAgreementType({
   agreementType,
 }: Payload<'permission'>): UnsignedAgreementType | null {
-  return agreementType === 'signed' ? null : agreementType;
+  return agreementType === 'verbal' || agreementType === 'paper' ? agreementType : null;
+}
+
+/** Whether the server has the answer only from a phone, because a restored backup lacked it. */
+export function isAnswerCopy({
+  answer,
+  agreementType,
+  shareToken,
+}: Payload<'permission'>): boolean {
+  return answer !== null && agreementType !== 'signed' && shareToken === null;
 }

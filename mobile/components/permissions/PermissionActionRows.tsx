@@ -16,7 +16,7 @@ export function PermissionActionRows({
   actions,
 }: PermissionActionRowsProps): ReactElement {
   const { t } = useTranslation();
-  const isUnsigned = status === 'verbal' || status === 'paper';
+  const isUnsigned = status === 'verbal' || status === 'paper' || status === 'copy';
   return (
     <View className="gap-2 pt-3">
       {permission.agreementType && (

@@ -1,3 +1,4 @@
+import { isAnswerCopy } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,21 +19,25 @@ export function SignedResponse({ entry }: { entry: PermissionEntry }): ReactElem
   const { answer, respondedAt, signatureName } = entry.permission;
   if (!answer || !respondedAt) return null;
 
-  const hasLapsed = answer === 'granted' && entry.status !== 'granted';
-  const tone = hasLapsed ? 'neutral' : PERMISSION_STATUS_STYLES[answer].tone;
+  const isCopy = isAnswerCopy(entry.permission);
+  const hasLapsed = answer === 'granted' && ['expired', 'revoked'].includes(entry.status);
+  const tone = hasLapsed || isCopy ? 'neutral' : PERMISSION_STATUS_STYLES[answer].tone;
   const utcOffsetMinutes = clock.getUtcOffsetMinutes(Date.parse(respondedAt));
 
   return (
     <GlowCard tone={tone} className="flex-row items-center gap-3 py-4">
       <View accessible className="flex-1 gap-0.5">
-        <Text variant="overline">{t(`permissions.response.${answer}`)}</Text>
+        <Text variant="overline">
+          {t(isCopy ? `permissions.response.copy.${answer}` : `permissions.response.${answer}`)}
+        </Text>
         <Text variant="heading">{signatureName}</Text>
         <Text variant="footnote" color="foreground">
           {formatLocalTime(respondedAt, utcOffsetMinutes, 'dateTime')}
         </Text>
+        {isCopy && <Text variant="footnote">{t('permissions.response.copy.hint')}</Text>}
         {hasLapsed && <Text variant="labelBold">{t('permissions.response.lapsed')}</Text>}
       </View>
-      <Icon name={ANSWER_ICONS[answer]} size={32} color={tone} />
+      {!isCopy && <Icon name={ANSWER_ICONS[answer]} size={32} color={tone} />}
     </GlowCard>
   );
 }

@@ -61,7 +61,12 @@ export const sites = {
     unlink: 'None',
     create: 'Add a permission',
     empty: 'You haven’t recorded any permissions yet.',
-    agreementTypes: { signed: 'signed', verbal: 'agreed in person', paper: 'agreed on paper' },
+    agreementTypes: {
+      signed: 'signed',
+      copy: 'your own copy',
+      verbal: 'agreed in person',
+      paper: 'agreed on paper',
+    },
   },
   menu: {
     open: 'Site options',

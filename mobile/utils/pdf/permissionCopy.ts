@@ -5,6 +5,7 @@ import {
   getLocalDate,
   getUnsignedAgreementType,
   html,
+  isAnswerCopy,
   renderBoundaryPlan,
   type Boundary,
   type Html,
@@ -31,11 +32,15 @@ import {
 const PHOTO_SIDE_PX = 1600;
 
 function renderAgreement(permission: Permission): Html {
-  const { agreementType, respondedAt, signatureName, timeZone } = permission;
-  if (agreementType !== 'signed' || !respondedAt) {
+  const { respondedAt, signatureName, timeZone } = permission;
+  if (!respondedAt || !signatureName) {
     return html`<p class="box unsigned">${i18n.t('pdf.permission.unsigned')}</p>`;
   }
   const date = formatCalendarDate(getLocalDate(Date.parse(respondedAt), timeZone));
+  if (isAnswerCopy(permission)) {
+    const text = i18n.t('pdf.permission.answerCopy', { signatureName, date });
+    return html`<p class="box unsigned">${text}</p>`;
+  }
   return html`<div class="box">
     <p class="overline">${i18n.t('permissions.response.granted')}</p>
     <p class="signature" dir="auto">${signatureName}</p>
@@ -71,6 +76,7 @@ export function buildPermissionCopy(
 ): PdfDocument {
   const { boundary, conditions, ownerName, ownerContact, requesterName } = permission;
   const hasEnded = state === 'expired' || state === 'revoked';
+  const unsignedType = isAnswerCopy(permission) ? 'copy' : getUnsignedAgreementType(permission);
   const sections = [
     hasEnded && html`<p class="box"><b>${i18n.t(`pdf.permission.${state}`)}</b></p>`,
     renderAgreement(permission),
@@ -85,7 +91,7 @@ export function buildPermissionCopy(
     boundary && renderLand(boundary, formatters),
   ];
   return {
-    kind: i18n.t(`pdf.permission.kinds.${getUnsignedAgreementType(permission) ?? 'signed'}`),
+    kind: i18n.t(`pdf.permission.kinds.${unsignedType ?? 'signed'}`),
     heading: getPermissionTitle(permission),
     subheading: describePeriod(permission),
     photoKeys: permission.photoKeys,

@@ -1,6 +1,7 @@
 import {
   getPermissionStatus,
   getUnsignedAgreementType,
+  isAnswerCopy,
   isPermissionValid,
   isUnansweredRequest,
   sortByTime,
@@ -10,11 +11,12 @@ import {
 } from '@furrow/core';
 
 /** Only a signed permission is displayed as `granted`. */
-export type DisplayStatus = PermissionStatus | UnsignedAgreementType;
+export type DisplayStatus = PermissionStatus | UnsignedAgreementType | 'copy';
 
 /** The order of the list and of its filter chips. */
 export const STATUS_ORDER: readonly DisplayStatus[] = [
   'granted',
+  'copy',
   'paper',
   'verbal',
   'requested',
@@ -41,7 +43,8 @@ function buildEntry(permission: Permission, nowMs: number): PermissionEntry {
   if (status === 'requested' && permission.isLinkUnsent) state = 'unsent';
   if (status === 'expired' && isUnansweredRequest(permission)) state = 'unanswered';
   if (status === 'revoked' && isUnansweredRequest(permission)) state = 'withdrawn';
-  const unsignedType = status === 'granted' ? getUnsignedAgreementType(permission) : null;
+  if (status !== 'granted') return { permission, status, state };
+  const unsignedType = isAnswerCopy(permission) ? 'copy' : getUnsignedAgreementType(permission);
   return { permission, status: unsignedType ?? status, state };
 }
 

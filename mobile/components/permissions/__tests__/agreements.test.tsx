@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFields } from '../../../../core/permissions/__tests__/permissionFixtures';
 import { createTestApp } from '../../../test-utils/createTestApp';
-import { insertPermission } from '../../../test-utils/insertPermission';
+import { GRANTED, insertPermission } from '../../../test-utils/insertPermission';
 import { pressButton, pressControl } from '../../../test-utils/pressButton';
 import { renderApp } from '../../../test-utils/renderApp';
 
@@ -55,6 +55,16 @@ test('deletes the photo of a discarded form', async () => {
   await pressButton('Discard');
 
   expect(listPhotoPaths(app)).toEqual([]);
+});
+
+test("displays an answer that the server lost as the user's own copy", async () => {
+  const app = await createTestApp();
+  const { id } = await insertPermission(app, { ...GRANTED, agreementType: 'copy' });
+
+  await renderApp(app, `/permissions/${id}`);
+
+  expect(screen.getByText('Your own copy · Approved by')).toBeOnTheScreen();
+  expect(screen.queryByText(/Granted|signed by/)).toBeNull();
 });
 
 describe('a verbal agreement', () => {

@@ -18,11 +18,14 @@ export const pdf = {
     action: 'Share a copy as a PDF',
     kinds: {
       signed: 'Permission to metal detect',
+      copy: 'Detectorist’s copy of a permission',
       verbal: 'Note of a verbal agreement',
       paper: 'Note of an agreement on paper',
     },
     unsigned:
       'This is the detectorist’s own record of a permission to metal detect. The landowner has not signed or confirmed this note.',
+    answerCopy:
+      'This is the detectorist’s own copy of an approval in the name of {{signatureName}}, dated {{date}}. Furrow does not hold the signed original and cannot confirm it.',
     signedOn:
       'Typed on the request’s web page on {{date}}. Furrow doesn’t check anyone’s identity.',
     expired: 'This permission has expired.',

@@ -7,6 +7,7 @@ export const permissions = {
   newRequest: 'New request',
   status: {
     granted: 'Granted',
+    copy: 'Own copy',
     paper: 'On paper',
     verbal: 'Verbal',
     requested: 'Requested',
@@ -148,6 +149,11 @@ export const permissions = {
     granted: 'Approved and signed by',
     declined: 'Declined and signed by',
     lapsed: 'It no longer applies.',
+    copy: {
+      granted: 'Your own copy · Approved by',
+      declined: 'Your own copy · Declined by',
+      hint: 'Furrow’s server lost the signed original, so it can’t confirm this. Your phone kept the copy.',
+    },
   },
   revoke: {
     action: 'Revoke permission',

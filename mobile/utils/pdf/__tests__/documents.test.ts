@@ -113,6 +113,13 @@ describe('a permission copy', () => {
     expect(copy).not.toContain('signed by');
   });
 
+  test("says that an answer which the server lost is the user's own copy", () => {
+    const copy = renderCopy({ ...GRANTED, agreementType: 'copy' });
+
+    expect(copy).toMatch(/own copy of an approval in the name of Farm Office.* cannot confirm/);
+    expect(copy).not.toContain('signed by');
+  });
+
   test.each(['expired', 'revoked'])('says that the permission is %s', (state) => {
     expect(renderCopy(GRANTED, state)).toContain(state);
   });
