@@ -33,8 +33,11 @@ export const permissionPayloadSchema = z.object({
   ...permissionTermsSchema.shape,
   ...photoSetSchema.shape,
   ...importSourceSchema.shape,
-  /** Null until there is an agreement. Only the landowner's page can produce `signed`. */
-  agreementType: z.enum(['signed', 'verbal', 'paper']).nullable(),
+  /**
+   * Null until there is an agreement. Only the landowner's page can produce `signed`. A `copy` is a
+   * granted answer that the server has only from a phone.
+   */
+  agreementType: z.enum(['signed', 'copy', 'verbal', 'paper']).nullable(),
   /** Display `getPermissionStatus` instead, which derives `expired`. */
   status: z.enum(['draft', 'requested', 'granted', 'declined', 'revoked']),
   shareToken: nameSchema.nullable(),
@@ -47,7 +50,7 @@ export const permissionPayloadSchema = z.object({
   createdAt: timestampSchema,
 });
 
-/** The fields that only the server writes, as they are before a request. */
+/** The fields of a request and its answer, as they are before the request. */
 export const UNREQUESTED_FIELDS = {
   shareToken: null,
   answer: null,

@@ -52,13 +52,17 @@ function mergeErasedRanges(records: RawRecord[]): Fields {
   return ranges.length > 0 ? { erasedRanges: coalesceRanges(ranges) } : {};
 }
 
-/** An answer outranks a request, and a request outranks any edit. Revoking changes only `status`. */
+/**
+ * An answer with its `shareToken` outranks a copy of one, which outranks a request, which outranks
+ * any edit. Revoking changes only `status`.
+ */
 function mergePermissionRequests(first: RawRecord, second: RawRecord): Fields {
-  const winner = selectGreater(first, second, ({ payload }) =>
-    ['respondedAt', 'shareToken', ...FROZEN_PERMISSION_FIELDS, 'status'].map(
+  const winner = selectGreater(first, second, ({ payload }) => [
+    Boolean(payload?.respondedAt && payload.shareToken),
+    ...['respondedAt', 'shareToken', ...FROZEN_PERMISSION_FIELDS, 'status'].map(
       (field) => payload?.[field],
     ),
-  );
+  ]);
   const isRequested = Boolean(winner.payload?.respondedAt ?? winner.payload?.shareToken);
   const isRevoked = [first, second].some(({ payload }) => payload?.status === 'revoked');
   return {

@@ -55,6 +55,7 @@ const CASES = [
         REQUEST,
         { ...REQUEST, shareToken: 'other' },
         ANSWER,
+        { ...ANSWER, agreementType: 'copy', shareToken: null, respondedAt: '2028' },
         { ...ANSWER, status: 'declined', answer: 'declined', agreementType: null },
       ),
     ),

@@ -65,10 +65,8 @@ export function mergePushOutcome(
   if (rejection) return { ...stored, rejection };
   if (!merged) return adoptVersion(stored, stored);
 
-  // A restored server takes no request or answer from a push. The request's link is then invalid,
-  // so the phone drops it. An answer stays, as the user's own copy.
-  const { entity, payload } = stored.record;
-  if (entity === 'permission' && !payload?.answer) return adoptVersion(stored, merged);
+  // A restored server turns a request into a draft and an answer into a copy. A merge would undo that.
+  if (stored.record.entity === 'permission') return adoptVersion(stored, merged);
   const next = mergeRemoteRecord(stored, merged, clock) ?? stored;
   return next.concurrentTrack ? next : adoptVersion(stored, next);
 }

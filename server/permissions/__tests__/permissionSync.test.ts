@@ -12,8 +12,9 @@ const FAR_FUTURE_OFFSET_MS = 20_000 * MS_PER_DAY;
 const FORGED_ANSWER = {
   status: 'granted',
   answer: 'granted',
+  agreementType: 'signed',
   signatureName: 'Forged',
-  respondedAt: '2027-01-02T10:00:00.000Z',
+  respondedAt: '2100-01-02T10:00:00.000Z',
   shareToken: 'forged',
 };
 
@@ -84,17 +85,36 @@ describe('a request', () => {
 });
 
 describe('a push', () => {
-  test('cannot create a granted permission', async () => {
-    const client = await createUserClient(server);
-    const draft = buildPermissionRecord();
+  test("stores an answer only as the user's own copy", async () => {
+    const { client, record, getStoredPayload } = await createRequest(server);
 
-    await client.pushRecords([buildEdit(draft, FORGED_ANSWER, 0)]);
+    await client.pushRecords([buildEdit(record, FORGED_ANSWER)]);
 
-    expect(await client.getStoredRecords()).toEqual([draft]);
+    expect(await getStoredPayload()).toMatchObject({ agreementType: 'copy', shareToken: null });
+  });
+
+  test("of an answer is not displayed on the landowner's page", async () => {
+    const { client, record, submitAnswer } = await createRequest(server);
+    const { shareToken } = record.payload;
+    await client.pushRecords([buildEdit(record, { ...FORGED_ANSWER, shareToken })]);
+
+    expect((await submitAnswer({ signatureName: 'Forged' })).status).toBe(410);
+  });
+
+  test("of a later answer cannot replace the landowner's", async () => {
+    const { client, record, submitAnswer, getStoredPayload } = await createRequest(server);
+    await submitAnswer({ answer: 'declined' });
+
+    await client.pushRecords([buildEdit(record, FORGED_ANSWER, FAR_FUTURE_OFFSET_MS)]);
+
+    expect(await getStoredPayload()).toMatchObject({
+      status: 'declined',
+      signatureName: 'Farm Office',
+    });
   });
 
   test.each([
-    ['grant a request', FORGED_ANSWER],
+    ['grant a request without an answer', { status: 'granted', agreementType: 'signed' }],
     ['change the terms of a request', { validTo: '2100-01-01' }],
     ['return a request to a draft', { status: 'draft', shareToken: null }],
   ])('cannot %s', async (_name, changes) => {

@@ -33,7 +33,7 @@ export const permissionTable: EntityTable<'permission'> = {
     return { code: 'not_allowed', field: null, message: 'Expected an IANA time zone as timeZone' };
   },
 
-  /** A push can write a draft, a verbal or paper agreement, or a revocation. */
+  /** A push can write a draft, a verbal or paper agreement, a copy of an answer, or a revocation. */
   resetServerFields({
     status,
     agreementType,
@@ -44,6 +44,17 @@ export const permissionTable: EntityTable<'permission'> = {
     ...otherFields
   }) {
     if (status === undefined) return otherFields;
+    if (answer && respondedAt && signatureName) {
+      return {
+        ...otherFields,
+        answer,
+        respondedAt,
+        signatureName,
+        shareToken: null,
+        status: status === 'revoked' ? status : answer,
+        agreementType: answer === 'granted' ? 'copy' : null,
+      };
+    }
     const isUnsigned = agreementType === 'verbal' || agreementType === 'paper';
     const isStatusAllowed = status === 'revoked' || (status === 'granted' && isUnsigned);
     return {

@@ -102,25 +102,40 @@ describe('after a restore of the server', () => {
     expect(getTitles(await signInPhone(phone.email))).toEqual(['Buckle']);
   });
 
-  test("a landowner's answer stays on the phone", async () => {
-    const { phone, restoreBackup } = await signInAndBackUp();
+  async function loseAnswer(answer, isRequestBackedUp) {
+    const phone = await signInPhone();
+    let restoreBackup = await backUpUser(server, phone.account.userId);
     const { id } = await insertPermission(phone);
-    const body = new URLSearchParams({ answer: 'granted', signatureName: 'Farm Office' });
-    await fetch(await phone.account.permissionService.requestPermission(id), {
-      method: 'POST',
-      body,
-    });
+    const shareUrl = await phone.account.permissionService.requestPermission(id);
+    if (isRequestBackedUp) restoreBackup = await backUpUser(server, phone.account.userId);
+    const body = new URLSearchParams({ answer, signatureName: 'Farm Office' });
+    await fetch(shareUrl, { method: 'POST', body });
     await syncPhones(phone);
     await restoreBackup();
-
     await syncPhones(phone);
+    return { phone, id };
+  }
 
-    expect(phone.account.repository.getRecord('permission', id)).toMatchObject({
-      status: 'granted',
-      signatureName: 'Farm Office',
-    });
-    expect(getStatus(phone)).toBe('synced');
-  });
+  test.each([
+    { answer: 'granted', agreementType: 'copy', isRequestBackedUp: false },
+    { answer: 'granted', agreementType: 'copy', isRequestBackedUp: true },
+    { answer: 'declined', agreementType: null, isRequestBackedUp: true },
+  ])(
+    "the answer $answer is the user's own copy on every phone (isRequestBackedUp $isRequestBackedUp)",
+    async ({ answer, agreementType, isRequestBackedUp }) => {
+      const { phone, id } = await loseAnswer(answer, isRequestBackedUp);
+
+      for (const { account } of [phone, await signInPhone(phone.email)]) {
+        expect(account.repository.getRecord('permission', id)).toMatchObject({
+          status: answer,
+          signatureName: 'Farm Office',
+          agreementType,
+          shareToken: null,
+        });
+      }
+      expect(getStatus(phone)).toBe('synced');
+    },
+  );
 
   test('a request whose link is lost is a draft again', async () => {
     const { phone, restoreBackup } = await signInAndBackUp();
