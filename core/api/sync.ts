@@ -41,7 +41,8 @@ export type RejectionCode =
   | 'invalid_text'
   | 'invalid_date'
   | 'not_allowed'
-  | 'pro_required';
+  | 'pro_required'
+  | 'quota_exceeded';
 
 const rejectedRecordSchema = z.object({
   /** `entity` and `id` are as sent, or null when they were not strings. */

@@ -17,6 +17,18 @@ export const RESOURCE_LIMITS = {
   unregisteredPushSockets: 1000,
   mediaBytesPerUser: 100 * BYTES_PER_GB,
   mediaFilesPerUser: 200_000,
+  recordsPerUser: {
+    find: 250_000,
+    flag: 250_000,
+    hunt: 20_000,
+    overlay: 5000,
+    permission: 5000,
+    preferences: 1,
+    site: 5000,
+  },
+  tombstonesPerUser: 2_000_000,
+  /** In each of `past_revisions` and `released_media`. Maintenance deletes the oldest. */
+  historyRowsPerUser: 250_000,
   /** Below this, uploads are refused and `/health` fails. */
   minFreeDiskBytes: BYTES_PER_GB,
   healthTimeoutMs: 3000,

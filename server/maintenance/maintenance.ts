@@ -7,6 +7,7 @@ import { checkDueSubscriptions } from '../billing/subscriptionChecks';
 import type { Dependencies } from '../dependencies';
 import { eraseReleasedMedia, restartMediaRetention } from '../media/releasedMedia';
 import { releaseUnreferencedMedia } from '../media/unreferencedMedia';
+import { deleteExcessHistory } from '../sync/recordQuota';
 
 /** An upload's temporary file remains only when its process was killed. */
 function deleteAbandonedUploads({ mediaStore, clock }: Dependencies): Promise<void> {
@@ -27,6 +28,7 @@ const TASKS: ((dependencies: Dependencies) => Promise<void>)[] = [
   releaseUnreferencedMedia,
   eraseReleasedMedia,
   deleteAbandonedUploads,
+  deleteExcessHistory,
   checkDueSubscriptions,
 ];
 

@@ -12,10 +12,12 @@ import {
   type SyncRecord,
 } from '@furrow/core';
 
+import type { ResourceLimits } from '../http/resourceLimits';
 import { ENTITIES, ENTITY_TABLES } from './entityTables';
 import { resolveFindNumberCollisions } from './findNumberCollisions';
 import { applyFindNumberReset } from './findNumberReset';
 import { resolveOrphanedFlags } from './orphanedFlags';
+import { findRecordsPastQuota } from './recordQuota';
 import { readRecords } from './recordRows';
 import { writeRecords, type RecordTransaction } from './recordTransaction';
 import type { PushedRecord } from './validateRecords';
@@ -61,6 +63,7 @@ function hasAllFields(record: PushedRecord): record is SyncRecord {
 /** Merges `pushedRecords` into the stored records, and reports the outcome of each. */
 export async function applyPush(
   transaction: RecordTransaction,
+  resourceLimits: ResourceLimits,
   pushedRecords: readonly PushedRecord[],
 ): Promise<PushResult> {
   const storedByKey = await readStoredRecords(transaction, pushedRecords);
@@ -80,9 +83,14 @@ export async function applyPush(
       rejectedRecords.push({ entity: pushed.entity, id: pushed.id, ...describeSchemaError(error) });
   }
 
-  const changes = [...mergedByKey]
+  const mergedChanges = [...mergedByKey]
     .map(([key, next]) => ({ previous: storedByKey.get(key), next }))
     .filter(({ previous, next }) => !isDeepStrictEqual(previous, next));
+  for (const rejected of await findRecordsPastQuota(transaction, resourceLimits, mergedChanges)) {
+    rejectedRecords.push(rejected);
+    mergedByKey.delete(getRecordKey(rejected));
+  }
+  const changes = mergedChanges.filter(({ next }) => mergedByKey.has(getRecordKey(next)));
   await writeRecords(transaction, changes);
   await applyFindNumberReset(transaction, changes);
 

@@ -23,7 +23,7 @@ async function storeRecords(
 ): Promise<PushResult> {
   try {
     return await runRecordTransaction(dependencies, userId, (transaction) =>
-      applyPush({ ...transaction, sessionToken }, records),
+      applyPush({ ...transaction, sessionToken }, dependencies.resourceLimits, records),
     );
   } catch (error) {
     if (!isInvalidDataError(error)) throw error;

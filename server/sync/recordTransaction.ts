@@ -14,6 +14,8 @@ export interface RecordTransaction {
   client: PoolClient;
   userId: string;
   nowMs: number;
+  /** The user's latest change number when the transaction began. */
+  lastChangeNumber: number;
   /** The session of a push, which is not notified of its own writes. */
   sessionToken?: string;
 }
@@ -34,12 +36,13 @@ export async function runRecordTransaction<T>(
 ): Promise<T> {
   const { pool, clock, logger } = dependencies;
   const result = await runTransaction(pool, async (client) => {
-    const { rowCount } = await client.query(
-      'SELECT FROM users WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE',
+    const { rows } = await client.query<{ lastChangeNumber: number }>(
+      `SELECT last_change_number AS "lastChangeNumber" FROM users
+       WHERE id = $1 AND deleted_at IS NULL FOR NO KEY UPDATE`,
       [userId],
     );
-    if (rowCount === 0) throw new ApiError('unauthorized', 'The account is deleted');
-    return action({ client, userId, nowMs: clock.getNowMs() });
+    if (!rows[0]) throw new ApiError('unauthorized', 'The account is deleted');
+    return action({ client, userId, nowMs: clock.getNowMs(), ...rows[0] });
   });
   // The records are committed, and maintenance retries a failed erasure.
   await eraseReleasedMedia(dependencies, userId).catch((error: unknown) =>

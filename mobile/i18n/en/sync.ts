@@ -134,6 +134,8 @@ export const sync = {
     invalid_date: 'Its date is out of range. Check your phone’s date and time.',
     not_allowed: 'The server doesn’t allow this change. It stays on this phone.',
     pro_required: 'Kept on this phone. Restore your Pro purchase to back it up again.',
+    quota_exceeded:
+      'Kept on this phone: your online backup is full. Delete some you don’t need to make room.',
     invalid_record: 'The server couldn’t read it. Update Furrow, then sync again.',
   },
   fields: {

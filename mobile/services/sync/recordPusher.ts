@@ -20,6 +20,10 @@ interface RecordPusher {
   pushDirtyRecords(options: { isClockVerified: boolean }): Promise<void>;
 }
 
+function isPastQuota(stored: StoredRecord | undefined): boolean {
+  return stored?.rejection?.code === 'quota_exceeded';
+}
+
 export function createRecordPusher(context: ExchangeContext): RecordPusher {
   const { adapters, apiClient, checkpoint, serverClock, storage, storeRemoteRecords } = context;
   const batchSize = createBatchSize(adapters.clock);
@@ -68,34 +72,60 @@ export function createRecordPusher(context: ExchangeContext): RecordPusher {
     });
   }
 
+  async function pushInBatches(
+    storedRecords: readonly StoredRecord[],
+    isClockVerified: boolean,
+  ): Promise<void> {
+    const unsentRecords = [...storedRecords];
+    while (unsentRecords.length > 0) {
+      const records = takeSyncBatch(unsentRecords.map(buildRawRecord), {
+        maxCount: API_LIMITS.pushRecordCount,
+        maxBytes: batchSize.getMaxBytes(),
+      });
+      const batch = unsentRecords.splice(0, records.length);
+      const body: PushRequest = {
+        formatVersion: SYNC_FORMAT_VERSION,
+        cursor: checkpoint.store.getState().cursor,
+        sentAtMs: isClockVerified ? undefined : serverClock.readClock().nowMs,
+        records,
+      };
+      const response = await batchSize.measureRequest(
+        () =>
+          apiClient.sendRequest({
+            method: 'POST',
+            path: '/sync/push',
+            body,
+            responseSchema: pushResponseSchema,
+          }),
+        () => unsentRecords.length > 0,
+      );
+      await storeResponse(batch, response);
+    }
+  }
+
+  /** Sends one record of each entity first, and the others only if it fits, to save mobile data. */
+  async function retryPastQuota(
+    refusedRecords: readonly StoredRecord[],
+    isClockVerified: boolean,
+  ): Promise<void> {
+    for (const entity of new Set(refusedRecords.map(({ record }) => record.entity))) {
+      const [probe, ...others] = refusedRecords.filter(({ record }) => record.entity === entity);
+      if (!probe) continue;
+      await pushInBatches([probe], isClockVerified);
+      const isStillRefused = isPastQuota(storage.getStoredRecord(entity, probe.record.id));
+      if (!isStillRefused) await pushInBatches(others, isClockVerified);
+    }
+  }
+
   return {
     async pushDirtyRecords({ isClockVerified }) {
       await correctPendingEdits();
-      const unsentRecords = storage.getPendingRecords().filter(({ isDirty }) => isDirty);
-      while (unsentRecords.length > 0) {
-        const records = takeSyncBatch(unsentRecords.map(buildRawRecord), {
-          maxCount: API_LIMITS.pushRecordCount,
-          maxBytes: batchSize.getMaxBytes(),
-        });
-        const batch = unsentRecords.splice(0, records.length);
-        const body: PushRequest = {
-          formatVersion: SYNC_FORMAT_VERSION,
-          cursor: checkpoint.store.getState().cursor,
-          sentAtMs: isClockVerified ? undefined : serverClock.readClock().nowMs,
-          records,
-        };
-        const response = await batchSize.measureRequest(
-          () =>
-            apiClient.sendRequest({
-              method: 'POST',
-              path: '/sync/push',
-              body,
-              responseSchema: pushResponseSchema,
-            }),
-          () => unsentRecords.length > 0,
-        );
-        await storeResponse(batch, response);
-      }
+      const dirtyRecords = storage.getPendingRecords().filter(({ isDirty }) => isDirty);
+      await pushInBatches(
+        dirtyRecords.filter((stored) => !isPastQuota(stored)),
+        isClockVerified,
+      );
+      await retryPastQuota(dirtyRecords.filter(isPastQuota), isClockVerified);
     },
   };
 }
