@@ -1,3 +1,4 @@
+export * from './awaitWithTimeout';
 export * from './durations';
 export * from './mapChunks';
 export * from './sortByTime';

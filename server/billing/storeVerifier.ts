@@ -1,12 +1,13 @@
 import {
+  awaitWithTimeout,
   getBillingPeriod,
   type BillingPeriod,
   type StoreName,
   type Subscription,
 } from '@furrow/core';
 
-import { awaitWithTimeout } from '../awaitWithTimeout';
 import { ApiError } from '../http/apiError';
+import { systemTimer } from '../time';
 
 export const STORE_TIMEOUT_MS = 10_000;
 
@@ -52,7 +53,7 @@ export async function awaitStoreQuery<T>(
   isInvalidPurchaseError: (error: unknown) => boolean,
 ): Promise<T> {
   try {
-    return await awaitWithTimeout(query, STORE_TIMEOUT_MS);
+    return await awaitWithTimeout(query, STORE_TIMEOUT_MS, systemTimer);
   } catch (cause) {
     if (cause instanceof ApiError) throw cause;
     throw isInvalidPurchaseError(cause)

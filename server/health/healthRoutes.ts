@@ -1,17 +1,20 @@
+import { awaitWithTimeout } from '@furrow/core';
 import { Router } from 'express';
 
-import { awaitWithTimeout } from '../awaitWithTimeout';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/apiError';
 import { requireFreeDiskSpace } from '../media/mediaQuota';
+import { systemTimer } from '../time';
 
 export function createHealthRoutes(dependencies: Dependencies): Router {
   const { pool, resourceLimits } = dependencies;
 
   async function awaitCheck(check: Promise<unknown>, failureMessage: string): Promise<void> {
-    await awaitWithTimeout(check, resourceLimits.healthTimeoutMs).catch((cause: unknown) => {
-      throw new ApiError('unavailable', failureMessage, { cause });
-    });
+    await awaitWithTimeout(check, resourceLimits.healthTimeoutMs, systemTimer).catch(
+      (cause: unknown) => {
+        throw new ApiError('unavailable', failureMessage, { cause });
+      },
+    );
   }
 
   return Router().get('/health', async (_request, response) => {

@@ -1,3 +1,5 @@
+import { awaitWithTimeout } from '@furrow/core';
+
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
 import type { SyncService } from '../sync/syncService';
@@ -40,19 +42,9 @@ export function createPdfService(
 ): PdfService {
   const { clock, fileStore, pdfPrinter, photoEncoder, shareSheet } = adapters;
 
-  function applyTimeout<T>(promise: Promise<T>, timeoutMs: number): Promise<T> {
-    return new Promise((resolve, reject) => {
-      const cancelTimeout = clock.startTimeout(
-        () => reject(new Error(`Timed out after ${timeoutMs} ms`)),
-        timeoutMs,
-      );
-      void promise.then(resolve, reject).finally(cancelTimeout);
-    });
-  }
-
   async function downloadPhotos(photoKeys: readonly string[], signal?: AbortSignal): Promise<void> {
     const downloads = Promise.all(photoKeys.map((key) => syncService.fetchMedia(key, signal)));
-    await applyTimeout(downloads, DOWNLOAD_TIMEOUT_MS).catch((error: unknown) =>
+    await awaitWithTimeout(downloads, DOWNLOAD_TIMEOUT_MS, clock).catch((error: unknown) =>
       errorLog.logError('downloadPdfPhotos', error),
     );
   }
@@ -72,9 +64,10 @@ export function createPdfService(
       const dataUrisByKey = new Map<string, string>();
       for (const photoKey of includedKeys) {
         if (signal?.aborted) break;
-        const dataUri = await applyTimeout(
+        const dataUri = await awaitWithTimeout(
           inlinePhoto(photoKey, maxSidePx),
           NATIVE_CALL_TIMEOUT_MS,
+          clock,
         ).catch((error: unknown) => errorLog.logError('inlinePdfPhoto', error));
         if (dataUri) dataUrisByKey.set(photoKey, dataUri);
       }
@@ -86,7 +79,11 @@ export function createPdfService(
     },
 
     async sharePdf(html, title, signal) {
-      const bytes = await applyTimeout(pdfPrinter.printPdf(html), NATIVE_CALL_TIMEOUT_MS);
+      const bytes = await awaitWithTimeout(
+        pdfPrinter.printPdf(html),
+        NATIVE_CALL_TIMEOUT_MS,
+        clock,
+      );
       if (signal?.aborted) return;
       const fileName = buildFileName(title);
       const file = await fileStore.createTemporaryFile(fileName);
