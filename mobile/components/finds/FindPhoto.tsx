@@ -11,12 +11,12 @@ import { Glow } from '../ui/Glow';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-const ICON_BY_RESULT = {
-  available: 'alert-circle-outline',
-  offline: 'cloud-offline-outline',
-  notUploaded: 'time-outline',
-  lowSpace: 'phone-portrait-outline',
-  failed: 'alert-circle-outline',
+const NOTICE_BY_RESULT = {
+  available: { icon: 'alert-circle-outline', titleKey: 'sync.photo.unreadable' },
+  offline: { icon: 'cloud-offline-outline', titleKey: 'sync.photo.missing' },
+  notUploaded: { icon: 'image-outline', titleKey: 'sync.photo.notUploaded' },
+  lowSpace: { icon: 'phone-portrait-outline', titleKey: 'sync.photo.missing' },
+  failed: { icon: 'alert-circle-outline', titleKey: 'sync.photo.missing' },
 } as const;
 
 interface FindPhotoProps {
@@ -73,9 +73,9 @@ function MissingPhoto({ photoKey, placeholder }: Omit<FindPhotoProps, 'contentFi
         </>
       ) : (
         <>
-          <Icon name={ICON_BY_RESULT[status]} size={32} color="secondary" />
+          <Icon name={NOTICE_BY_RESULT[status].icon} size={32} color="secondary" />
           <Text variant="labelBold" className="mt-1 text-center">
-            {t(status === 'available' ? 'sync.photo.unreadable' : 'sync.photo.missing')}
+            {t(NOTICE_BY_RESULT[status].titleKey)}
           </Text>
           <Text variant="caption" className="text-center">
             {t(`sync.fetchHints.${status}`)}

@@ -82,13 +82,21 @@ export const sync = {
   photo: {
     downloading: 'Downloading photo…',
     missing: 'Photo not on this phone yet',
+    notUploaded: 'Photo not on this phone',
     unreadable: 'Couldn’t open this photo',
+    remove: {
+      action: 'Remove this photo',
+      title: 'Remove this photo?',
+      message:
+        'If the phone that took it was signed out or lost before backing up, the photo is gone. If that phone still has it, this deletes it there too.',
+      confirm: 'Remove',
+    },
   },
   fetchHints: {
     downloading: 'It’s downloading now.',
     available: 'Its file may be damaged.',
     offline: 'It downloads when you have signal.',
-    notUploaded: 'It appears once your other phone has synced.',
+    notUploaded: 'It isn’t in your backup. If another phone has it, sync that phone.',
     lowSpace: 'Free up some space on your phone to download it.',
     failed: 'It didn’t download. Furrow tries again at the next sync.',
   },
@@ -122,7 +130,7 @@ export const sync = {
       'Also changed on another phone. The trails are combined once the hunt has ended and both phones have synced.',
     upload: '{{files}} to upload',
     download: '{{files}} to download',
-    notUploaded: '{{files}} still on another phone',
+    notUploaded: '{{files}} missing from your backup',
     transferFailed: '{{files}} didn’t transfer. Furrow keeps trying.',
     quotaExceeded:
       '{{files}} kept on this phone: your online backup is full. Delete finds you don’t need to make room.',
