@@ -13,7 +13,7 @@ const TABLE_NAMES = [
 export async function backUpUser(server, userId) {
   const { pool, mediaStore } = server.dependencies;
   const mediaDirectory = mediaStore.getUserDirectory(userId);
-  const backupDirectory = `${mediaDirectory}.backup`;
+  const backupDirectory = `${mediaDirectory}.${crypto.randomUUID()}`;
   await mkdir(mediaDirectory, { recursive: true });
   await cp(mediaDirectory, backupDirectory, { recursive: true });
 

@@ -19,7 +19,7 @@ export const PARTIAL_APPEND_FAULTS = WRITE_FAULTS.map(({ name, isFatal }) => ({
 
 class InjectedWriteError extends Error {}
 
-function createWriteFault({ isFatal, isPartial = false }, failingWriteIndex) {
+export function createWriteFault({ isFatal, isPartial = false }, failingWriteIndex) {
   let writeCount = 0;
   const hasOccurred = () => writeCount > failingWriteIndex;
   const isKilled = () => isFatal && hasOccurred();
