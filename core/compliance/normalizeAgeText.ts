@@ -34,6 +34,8 @@ const REWRITE_RULES: [pattern: RegExp, replacement: string][] = [
   [/(\d)[,.](\d{3})(?=.*(?:y(?:ea)?r|b\.?c))/g, '$1$2'],
   [/(?<![a-z])b\.?c(?:\.?e)?(?![a-z])\.?/g, ' bc '],
   [/(?<![a-z])(?:a\.?d|c\.?e)(?![a-z])\.?/g, ' ad '],
+  // A US mint mark, as in "1944-D". "1920s" stays a decade.
+  [/\b((?:1[89]|20)\d\d)(?:[ -]?(?:cc|[dopw])|[ -]s|(?<!0)s)\b/g, ' ad $1 '],
   ...NUMBER_WORDS.map((word, index): [RegExp, string] => [
     new RegExp(`\\b${word}\\b`, 'g'),
     String(index + 1),

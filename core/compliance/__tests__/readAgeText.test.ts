@@ -29,6 +29,10 @@ test.each([
   ['mid-to-late 16th century', 494],
   ['1st century BC', 2126],
   ['18??', 227],
+  ['1944-D', 83],
+  ['1909s', 118],
+  ['1878 CC', 149],
+  ['2000P', 27],
 ])('reads the date "%s" as %i years', (text, expectedAge) => {
   expect(estimateMaxAgeYears(text, CURRENT_YEAR)).toBe(expectedAge);
 });
