@@ -6,6 +6,7 @@ const startRealTimeout = setTimeout;
 export class FakeDevice implements Device {
   regionCode: string | null = 'GB';
   decimalSeparator = (0.5).toLocaleString().charAt(1);
+  is24HourClock = true;
   openSettingsCallCount = 0;
   private isAppInForeground = true;
   private readonly foregroundListeners = new Set<(isInForeground: boolean) => void>();
@@ -24,6 +25,10 @@ export class FakeDevice implements Device {
 
   getDecimalSeparator(): string {
     return this.decimalSeparator;
+  }
+
+  uses24HourClock(): boolean {
+    return this.is24HourClock;
   }
 
   isInForeground(): boolean {

@@ -1,6 +1,7 @@
 import { hasProAccess } from '@furrow/core';
 
 import type { ServiceAdapters } from '../adapters/adapters';
+import { setClockFormat } from '../utils/timeFormatters';
 import { createAuthService, type AuthService } from './account/auth/authService';
 import { createOnboardingService, type OnboardingService } from './account/onboardingService';
 import { createSessionService, type SessionService } from './account/session/sessionService';
@@ -53,6 +54,7 @@ export function createServices(platformAdapters: ServiceAdapters): Services {
     locationService,
     sessionService,
   });
+  setClockFormat(adapters.device.uses24HourClock() ? 'hour24' : 'hour12');
   syncOnSignIn(sessionService);
   syncOnPush(adapters, errorLog, sessionService);
   locationProvider.setBackgroundFixHandler(async (fixes) => {

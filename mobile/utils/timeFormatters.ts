@@ -2,12 +2,20 @@ import { padToTwoDigits, SECONDS_PER_HOUR } from '@furrow/core';
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-import type { units } from '../i18n/en/units';
+import { units } from '../i18n/en/units';
 import { i18n } from '../i18n/i18n';
 
 dayjs.extend(utc);
 
 type DateFormat = keyof typeof units.dateFormats;
+type ClockFormat = keyof typeof units.clockFormats;
+
+let clockFormat: ClockFormat = 'hour24';
+
+/** Applies to every later `formatLocalTime` call, as the language of `i18n` does. */
+export function setClockFormat(format: ClockFormat): void {
+  clockFormat = format;
+}
 
 /** Formats `time` as clocks showed it at `utcOffsetMinutes`, whatever the phone's zone is now. */
 export function formatLocalTime(
@@ -18,7 +26,7 @@ export function formatLocalTime(
   return dayjs
     .utc(time)
     .add(utcOffsetMinutes, 'minute')
-    .format(i18n.t(`units.dateFormats.${format}`));
+    .format(i18n.t(`units.dateFormats.${format}`, { clock: units.clockFormats[clockFormat] }));
 }
 
 function splitSeconds(totalSeconds: number): { hours: number; minutes: number; seconds: number } {

@@ -2,6 +2,10 @@ import { FakeDevice } from '../../fakes/FakeDevice';
 import type { SystemPrompts } from '../host/systemPrompts';
 
 export class PreviewDevice extends FakeDevice {
+  override is24HourClock = !new Intl.DateTimeFormat(undefined, {
+    hour: 'numeric',
+  }).resolvedOptions().hour12;
+
   constructor(private readonly systemPrompts: SystemPrompts) {
     super();
   }

@@ -13,7 +13,7 @@ export interface Device {
   /** The decimal separator of the phone's locale, which its number pad offers. */
   getDecimalSeparator(): string | null;
   /** False when the phone is set to show times with AM and PM. */
-  uses24HourClock?(): boolean;
+  uses24HourClock(): boolean;
   isInForeground(): boolean;
   /** Returns a function that removes `listener`. */
   onForegroundChange(listener: (isInForeground: boolean) => void): () => void;

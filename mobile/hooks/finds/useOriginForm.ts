@@ -2,7 +2,7 @@ import { formatTimestamp, MS_PER_MINUTE } from '@furrow/core';
 import { useState } from 'react';
 
 import { getDraftOrigin, type FindDraft, type FindOrigin } from '../../services/finds/findDraft';
-import { parseTimeOfDay } from '../../validation/findTime';
+import { formatTimeInput, type Meridiem, parseTimeOfDay } from '../../validation/findTime';
 import { useAccount, useAdapters } from '../useServices';
 import { useFindUtcOffset } from './useFindUtcOffset';
 
@@ -10,9 +10,11 @@ interface OriginInput extends Pick<FindOrigin, 'huntId' | 'siteId'> {
   /** `YYYY-MM-DD` */
   date: string;
   timeText: string;
+  /** Null on a 24-hour clock. */
+  meridiem: Meridiem | null;
 }
 
-interface OriginForm extends Pick<OriginInput, 'date' | 'timeText'> {
+interface OriginForm extends Pick<OriginInput, 'date' | 'timeText' | 'meridiem'> {
   origin: FindOrigin;
   timeError: 'invalid' | 'future' | null;
   isDirty: boolean;
@@ -21,20 +23,24 @@ interface OriginForm extends Pick<OriginInput, 'date' | 'timeText'> {
 
 /** Until the user chooses them, the hunt follows the time and the site follows the hunt. */
 export function useOriginForm(draft: FindDraft): OriginForm {
-  const { clock } = useAdapters();
+  const { clock, device } = useAdapters();
   const { recordingService, stores } = useAccount();
   const getUtcOffset = useFindUtcOffset(draft);
   const [input, setInput] = useState<Partial<OriginInput>>({});
 
   const initialOrigin = getDraftOrigin(draft);
   const initialMs = Date.parse(initialOrigin.createdAt);
-  const localTimestamp = formatTimestamp(initialMs + getUtcOffset(initialMs) * MS_PER_MINUTE);
-  const [initialDate = '', initialTime = ''] = localTimestamp.split('T');
-  const { date = initialDate, timeText = initialTime.slice(0, 'HH:mm'.length) } = input;
+  const localTime = new Date(initialMs + getUtcOffset(initialMs) * MS_PER_MINUTE);
+  const initialTime = formatTimeInput(localTime, device.uses24HourClock());
+  const {
+    date = localTime.toISOString().slice(0, 'YYYY-MM-DD'.length),
+    timeText = initialTime.timeText,
+    meridiem = initialTime.meridiem,
+  } = input;
 
   function parseTime(): number | null {
-    if (input.date === undefined && input.timeText === undefined) return initialMs;
-    const timeOfDayMs = parseTimeOfDay(timeText);
+    if ((input.date ?? input.timeText ?? input.meridiem) === undefined) return initialMs;
+    const timeOfDayMs = parseTimeOfDay(timeText, meridiem);
     if (timeOfDayMs === null) return null;
     const wallClockMs = Date.parse(date) + timeOfDayMs;
     // The second pass corrects the offset on the day of a clock change.
@@ -58,6 +64,7 @@ export function useOriginForm(draft: FindDraft): OriginForm {
   return {
     date,
     timeText,
+    meridiem,
     origin: buildOrigin(atMs ?? initialMs),
     timeError: atMs === null ? 'invalid' : rangeError,
     isDirty: Object.keys(input).length > 0,

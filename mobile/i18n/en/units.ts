@@ -8,11 +8,12 @@ export const units = {
   minutes: '{{minutes}} min',
   seconds: '{{seconds}} s',
   /** Day.js format strings. */
+  clockFormats: { hour12: 'h:mm\u00a0A', hour24: 'HH:mm' },
   dateFormats: {
-    time: 'HH:mm',
+    time: '{{clock}}',
     day: 'ddd D MMM',
     date: 'D MMM YYYY',
-    dateTime: 'ddd D MMM YYYY · HH:mm',
+    dateTime: 'ddd D MMM YYYY · {{clock}}',
     month: 'MMMM YYYY',
     weekdayAndMonth: 'dddd MMMM',
     shortMonth: 'MMM YYYY',

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { parseTimeOfDay } from '../findTime';
+import { formatTimeInput, parseTimeOfDay } from '../findTime';
 
 test.each([
   [' 14:05 ', '14:05'],
@@ -16,4 +16,21 @@ test.each([
 
 test.each(['', 'noon', '24:00', '9:5', '9:60', '13 pm'])('refuses "%s"', (text) => {
   expect(parseTimeOfDay(text)).toBeNull();
+});
+
+test.each([
+  ['205', 'pm', '14:05'],
+  ['1230', 'am', '00:30'],
+  ['1405', 'am', '14:05'],
+  ['9 am', 'pm', '09:00'],
+])('reads "%s" with the default %s as %s', (text, defaultMeridiem, expectedTime) => {
+  expect(parseTimeOfDay(text, defaultMeridiem)).toBe(Date.parse(`1970-01-01T${expectedTime}Z`));
+});
+
+test.each([
+  ['00:30', { timeText: '12:30', meridiem: 'am' }],
+  ['12:00', { timeText: '12:00', meridiem: 'pm' }],
+  ['14:05', { timeText: '2:05', meridiem: 'pm' }],
+])('formats %s for a 12-hour clock', (time, expectedInput) => {
+  expect(formatTimeInput(new Date(`2027-01-02T${time}Z`), false)).toEqual(expectedInput);
 });

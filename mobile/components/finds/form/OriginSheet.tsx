@@ -11,12 +11,13 @@ import { useRecord } from '../../../hooks/useRecords';
 import { useAdapters } from '../../../hooks/useServices';
 import type { FindDraft, FindOrigin } from '../../../services/finds/findDraft';
 import { getHuntTitle } from '../../../utils/hunts/huntTitle';
+import { MERIDIEMS } from '../../../validation/findTime';
 import { DiscardChangesDialog } from '../../form/DiscardChangesDialog';
 import { TextField } from '../../form/TextField';
 import { DateField } from '../../permissions/DateField';
 import { SitePickerSheet } from '../../sites/SitePickerSheet';
 import { Button } from '../../ui/Button';
-import { mergeClasses } from '../../ui/mergeClasses';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SettingsRow } from '../../ui/SettingsRow';
 import { Sheet } from '../../ui/Sheet';
 import { HuntPickerSheet } from './HuntPickerSheet';
@@ -33,7 +34,8 @@ export function OriginSheet({ draft, onConfirm, onClose }: OriginSheetProps): Re
   const { DatePicker } = useAdapters();
   const isLargeText = useIsLargeText();
   const flow = useModalFlow<'origin' | 'hunt' | 'site'>('origin', onClose);
-  const { date, timeText, timeError, origin, isDirty, updateInput } = useOriginForm(draft);
+  const { date, timeText, meridiem, timeError, origin, isDirty, updateInput } =
+    useOriginForm(draft);
   const guard = useDiscardGuard(isDirty, { isModal: true });
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const hunt = useRecord('hunt', origin.huntId);
@@ -69,15 +71,13 @@ export function OriginSheet({ draft, onConfirm, onClose }: OriginSheetProps): Re
         }
       >
         <View className="flex-row flex-wrap gap-2">
-          <View className={mergeClasses('flex-row', isLargeText ? 'w-full' : 'flex-1')}>
-            <DateField
-              label={t('finds.form.origin.date')}
-              date={date}
-              error={timeError === 'future' ? t('finds.form.errors.futureTime') : undefined}
-              isOpen={isCalendarOpen}
-              onPress={toggleCalendar}
-            />
-          </View>
+          <DateField
+            label={t('finds.form.origin.date')}
+            date={date}
+            error={timeError === 'future' ? t('finds.form.errors.futureTime') : undefined}
+            isOpen={isCalendarOpen}
+            onPress={toggleCalendar}
+          />
           <TextField
             label={t('finds.form.origin.time')}
             value={timeText}
@@ -88,6 +88,14 @@ export function OriginSheet({ draft, onConfirm, onClose }: OriginSheetProps): Re
             className={isLargeText ? 'w-full' : 'w-2/5'}
           />
         </View>
+        {meridiem && (
+          <SegmentedControl
+            accessibilityLabel={t('finds.form.origin.meridiem')}
+            options={MERIDIEMS.map((value) => ({ value, label: t(`finds.form.origin.${value}`) }))}
+            value={meridiem}
+            onChange={(value) => updateInput({ meridiem: value })}
+          />
+        )}
         {isCalendarOpen && (
           <DatePicker
             date={date}

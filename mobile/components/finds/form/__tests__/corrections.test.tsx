@@ -30,6 +30,19 @@ describe('the time and hunt', () => {
     expect((await saveFind(app)).createdAt).toBe('2027-01-01T14:05:00.000Z');
   });
 
+  test('stores an afternoon time on a 12-hour clock', async () => {
+    const app = await openCoinForm();
+    app.adapters.device.is24HourClock = false;
+    await pressControl(/Today/);
+    await pressControl(/^Date:/);
+    await pressControl('1 January 2027');
+    await typeText('Time', '205');
+    await pressControl('PM', 'tab');
+    await pressControl('Done');
+
+    expect((await saveFind(app)).createdAt).toBe('2027-01-01T14:05:00.000Z');
+  });
+
   test('refuses a time in the future', async () => {
     await openCoinForm();
     await pressControl(/Today, 09:00/);
