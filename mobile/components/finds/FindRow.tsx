@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { formatQuantity, getFindTitle } from '../../utils/finds/findTitle';
+import { formatFindLabel, formatQuantity, getFindTitle } from '../../utils/finds/findTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { Icon } from '../ui/Icon';
@@ -21,6 +21,8 @@ export const FindRow = memo(function FindRow({ find, onPress }: FindRowProps): R
   const { t } = useTranslation();
   const { formatDepth } = useFormatters();
   const caption = joinCaption([
+    // Without a `title`, `getFindTitle` already has the number.
+    find.title && find.findNumber !== null && formatFindLabel(find),
     formatLocalTime(find.createdAt, find.utcOffsetMinutes, 'time'),
     formatQuantity(find),
     find.depthCm !== null && t('finds.deep', { depth: formatDepth(find.depthCm).text }),

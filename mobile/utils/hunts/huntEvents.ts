@@ -1,4 +1,4 @@
-import { sortByTime, type Find, type FindCategory, type Flag } from '@furrow/core';
+import { isTrash, sortByTime, type Find, type FindCategory, type Flag } from '@furrow/core';
 
 /** Something logged at one position and time. */
 export type HuntEvent = Find | Flag;
@@ -14,4 +14,8 @@ export function getEventGlyph(event: HuntEvent): FindCategory | 'flag' {
 /** Oldest first. */
 export function sortEventsByTime(events: readonly HuntEvent[]): HuntEvent[] {
   return sortByTime(events, (event) => event.createdAt);
+}
+
+export function excludeTrash(events: readonly HuntEvent[]): HuntEvent[] {
+  return events.filter((event) => !(isFind(event) && isTrash(event)));
 }

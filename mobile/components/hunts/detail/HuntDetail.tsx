@@ -1,9 +1,11 @@
 import type { Hunt } from '@furrow/core';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useHuntDetail } from '../../../hooks/hunts/useHuntDetail';
+import { useMapSettings } from '../../../hooks/map/useMapSettings';
+import { excludeTrash } from '../../../utils/hunts/huntEvents';
 import { MarkerSheet } from '../../map/markers/MarkerSheet';
 import { HeatmapToggle } from '../../map/tools/HeatmapToggle';
 import { SectionHeading } from '../../ui/SectionHeading';
@@ -23,6 +25,9 @@ export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
   const { events, bounds, track, replayStore, pressedMarkerIds, setPressedMarkerIds, openEvent } =
     useHuntDetail(hunt);
   const [isExpanded, setIsExpanded] = useState(false);
+  const [isTrashVisible, setIsTrashVisible] = useState(useMapSettings().isTrashVisible);
+  const findsAndFlags = useMemo(() => excludeTrash(events), [events]);
+  const visibleEvents = isTrashVisible ? events : findsAndFlags;
   const hasReplay = track.status === 'loading' || track.status === 'loaded';
 
   return (
@@ -30,7 +35,7 @@ export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
       {bounds && (
         <HuntMap
           hunt={hunt}
-          events={events}
+          events={visibleEvents}
           bounds={bounds}
           analysis={track.analysis}
           replayStore={replayStore}
@@ -43,12 +48,18 @@ export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
         {hasReplay && (
           <ReplayBar
             hunt={hunt}
-            events={events}
+            events={visibleEvents}
             replayStore={replayStore}
             isLoading={track.status === 'loading'}
           />
         )}
-        <HuntEventList hunt={hunt} events={events} onEventPress={openEvent}>
+        <HuntEventList
+          hunt={hunt}
+          events={visibleEvents}
+          isTrashVisible={isTrashVisible}
+          onTrashVisibleChange={setIsTrashVisible}
+          onEventPress={openEvent}
+        >
           <HuntHeading hunt={hunt}>
             {bounds && <PanelToggle isExpanded={isExpanded} onChange={setIsExpanded} />}
           </HuntHeading>

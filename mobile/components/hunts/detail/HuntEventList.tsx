@@ -1,4 +1,4 @@
-import { isOpenFlag, type Hunt } from '@furrow/core';
+import { isTrash, isOpenFlag, type Hunt } from '@furrow/core';
 import { SPACING } from '@furrow/theme';
 import { useRouter } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -6,17 +6,21 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useHuntRecords } from '../../../hooks/useRecords';
 import { useDockedScrollProps } from '../../../hooks/useToastDock';
 import { isFind, type HuntEvent } from '../../../utils/hunts/huntEvents';
 import { formatHuntTotals } from '../../../utils/hunts/huntTotalsText';
 import { Button } from '../../ui/Button';
 import { SectionHeading } from '../../ui/SectionHeading';
+import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { EventRow } from '../EventRow';
 
 interface HuntEventListProps {
   hunt: Hunt;
   events: readonly HuntEvent[];
+  isTrashVisible: boolean;
+  onTrashVisibleChange: (isTrashVisible: boolean) => void;
   onEventPress: (event: HuntEvent) => void;
   /** Displayed above the rows, and scrolls with them. */
   children: ReactNode;
@@ -25,18 +29,22 @@ interface HuntEventListProps {
 export function HuntEventList({
   hunt,
   events,
+  isTrashVisible,
+  onTrashVisibleChange,
   onEventPress,
   children,
 }: HuntEventListProps): ReactElement {
   const { t } = useTranslation();
   const scrollProps = useDockedScrollProps({ paddingHorizontal: SPACING.lg });
   const router = useRouter();
+  const finds = useHuntRecords('find', hunt.id);
   const openFlagCount = events.filter((event) => !isFind(event) && isOpenFlag(event)).length;
-  const heading = formatHuntTotals(hunt, events.filter(isFind), openFlagCount, useFormatters());
+  const heading = formatHuntTotals(hunt, finds, openFlagCount, useFormatters());
 
   return (
     <FlatList
-      data={events}
+      // During a hunt, the latest item is the one most likely to need a correction.
+      data={hunt.status === 'finished' ? events : [...events].reverse()}
       renderItem={({ item }) => (
         <View className="pb-2">
           <EventRow event={item} onPress={() => onEventPress(item)} />
@@ -53,6 +61,14 @@ export function HuntEventList({
             label={t('hunts.detail.addFind')}
             onPress={() => router.push(`/log-find?huntId=${hunt.id}`)}
           />
+          {finds.some(isTrash) && (
+            <SwitchRow
+              icon="trash"
+              label={t('hunts.detail.showTrash')}
+              isOn={isTrashVisible}
+              onChange={onTrashVisibleChange}
+            />
+          )}
         </View>
       }
       ListEmptyComponent={

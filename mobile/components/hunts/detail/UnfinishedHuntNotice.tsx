@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../../hooks/useServices';
 import { Notice } from '../../ui/Notice';
+import { SettingsRow } from '../../ui/SettingsRow';
 
 export function UnfinishedHuntNotice({ hunt }: { hunt: Hunt }): ReactElement {
   const { t } = useTranslation();
@@ -22,12 +23,11 @@ export function UnfinishedHuntNotice({ hunt }: { hunt: Hunt }): ReactElement {
     );
   }
   return (
-    <Notice
-      tone="success"
+    <SettingsRow
       icon="navigate-outline"
-      title={t('hunts.unfinished.title')}
-      message={t('hunts.unfinished.message')}
-      action={{ label: t('hunts.unfinished.action'), onPress: () => router.dismissTo('/') }}
+      label={t('hunts.unfinished.title')}
+      hint={t('hunts.unfinished.hint')}
+      onPress={() => router.dismissTo('/')}
     />
   );
 }

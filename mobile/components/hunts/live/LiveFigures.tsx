@@ -48,7 +48,7 @@ function AreaStat(): ReactElement {
 /** Each figure has its own subscription, so that a tick or a fix renders only what it changes. */
 export function LiveFigures(): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-5 pb-3 pl-[18px] pr-1">
+    <View className="flex-row flex-wrap gap-x-4">
       <TimeStat />
       <DistanceStat />
       <AreaStat />

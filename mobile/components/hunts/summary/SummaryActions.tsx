@@ -56,7 +56,11 @@ export function SummaryActions({ hunt, departures }: SummaryActionsProps): React
         }
         onPress={() => router.push(`/hunt/${hunt.id}/trim`)}
       />
-      <MarkerSheet markerIds={markerIds} onClose={() => setMarkerIds([])} />
+      <MarkerSheet
+        markerIds={markerIds}
+        listTitle={t('hunts.summary.openFlags')}
+        onClose={() => setMarkerIds([])}
+      />
       {isWeighing && <TrashWeightSheet hunt={hunt} onClose={() => setIsWeighing(false)} />}
     </View>
   );

@@ -19,6 +19,7 @@ import { useGoBack } from '../../../hooks/useGoBack';
 import type { TrimPlan } from '../../../services/hunts/corrections/trimPlan';
 import { computeHuntBounds } from '../../../utils/hunts/huntBounds';
 import type { HuntEvent } from '../../../utils/hunts/huntEvents';
+import { excludeTrash } from '../../../utils/hunts/huntEvents';
 import type { TimeRange } from '../../../utils/hunts/huntFigures';
 import { selectKeptFixes } from '../../../utils/hunts/trimRange';
 import { buildTrimSources } from '../../../utils/hunts/trimSources';
@@ -70,6 +71,7 @@ export function TrimMap({ framedRange, children, ...mapProps }: TrimMapProps): R
       <View className="absolute left-3" style={{ top: toolbarTop }}>
         <IconButton icon="close" variant="glass" label={t('common.close')} onPress={goBack} />
       </View>
+
       <ToastSlot className="absolute left-[68px] right-3" style={{ top: toolbarTop }} />
       <View className="absolute right-3" style={{ bottom: PANEL_OVERLAP + SPACING.sm }}>
         {children}
@@ -84,7 +86,7 @@ function TrailMap({
   range,
   bounds,
 }: TrailMapProps & { bounds: BoundingBox }): ReactElement {
-  const { baseStyle } = useMapSettings();
+  const { baseStyle, isTrashVisible } = useMapSettings();
   const { toolbarTop } = useHuntDetailLayout();
   const mapRef = useRef<MapHandle>(null);
   const boundarySources = useBoundarySources();
@@ -93,7 +95,10 @@ function TrailMap({
     () => buildTrimSources(plan.segments, plan.fixes, drawnRange),
     [drawnRange, plan],
   );
-  const markers = useMemo(() => buildMapMarkers(events), [events]);
+  const markers = useMemo(
+    () => buildMapMarkers(isTrashVisible ? events : excludeTrash(events)),
+    [events, isTrashVisible],
+  );
   const camera = useMemo(
     () => ({ bounds, padding: { ...CAMERA_PADDING, top: toolbarTop + SPACING.xl } }),
     [bounds, toolbarTop],

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import type { HuntEvent } from '../../../utils/hunts/huntEvents';
@@ -7,7 +6,7 @@ import { EventRow } from '../../hunts/EventRow';
 import type { ModalProps } from '../../ui/ModalFrame';
 import { Sheet } from '../../ui/Sheet';
 
-interface MarkerListSheetProps extends Omit<ModalProps, 'title' | 'children'> {
+interface MarkerListSheetProps extends Omit<ModalProps, 'children'> {
   events: readonly HuntEvent[];
   onSelect: (event: HuntEvent) => void;
 }
@@ -17,11 +16,10 @@ export function MarkerListSheet({
   onSelect,
   ...sheetProps
 }: MarkerListSheetProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Sheet
       {...sheetProps}
-      title={t('hunts.markers.listTitle', { markerCount: events.length })}
+
       isScrollable={false}
     >
       <FlatList

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useTranslation } from 'react-i18next';
 import { useModalFlow } from '../../../hooks/useModalFlow';
 import { useAccount } from '../../../hooks/useServices';
 import { isFind, sortEventsByTime } from '../../../utils/hunts/huntEvents';
@@ -10,17 +11,20 @@ import { MarkerListSheet } from './MarkerListSheet';
 interface MarkerSheetProps {
   /** The ids of the pressed finds and flags. While it is empty, no sheet is shown. */
   markerIds: readonly string[];
+  /** For a list whose items are not at one spot. */
+  listTitle?: string;
   /** Called once the sheet has left the screen. The caller then empties `markerIds`. */
   onClose: () => void;
 }
 
 /** The details of one find or flag, or a list when several markers overlap. */
-export function MarkerSheet({ markerIds, onClose }: MarkerSheetProps): ReactElement | null {
+export function MarkerSheet({ markerIds, ...props }: MarkerSheetProps): ReactElement | null {
   if (markerIds.length === 0) return null;
-  return <OpenMarkerSheet key={markerIds.join()} markerIds={markerIds} onClose={onClose} />;
+  return <OpenMarkerSheet key={markerIds.join()} markerIds={markerIds} {...props} />;
 }
 
-function OpenMarkerSheet({ markerIds, onClose }: MarkerSheetProps): ReactElement {
+function OpenMarkerSheet({ markerIds, listTitle, onClose }: MarkerSheetProps): ReactElement {
+  const { t } = useTranslation();
   const { stores } = useAccount();
   // Read once, so that a sheet keeps its content while it closes after a deletion.
   const [events] = useState(() =>
@@ -40,6 +44,7 @@ function OpenMarkerSheet({ markerIds, onClose }: MarkerSheetProps): ReactElement
   return (
     <MarkerListSheet
       {...flow.getModalProps('list')}
+      title={listTitle ?? t('hunts.markers.listTitle', { markerCount: events.length })}
       events={events}
       onClose={() => flow.endFlow()}
       onSelect={(event) => {

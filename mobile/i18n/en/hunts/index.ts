@@ -70,6 +70,7 @@ export const hunts = {
     showMap: 'Show map',
     viewSummary: 'View summary',
     addFind: 'Add find',
+    showTrash: 'Show trash',
     noEvents: 'No finds or flags on this hunt.',
   },
   replay: { play: 'Play replay', pause: 'Pause replay', position: 'Replay time' },
@@ -81,8 +82,7 @@ export const hunts = {
   },
   unfinished: {
     title: 'This hunt isn’t over',
-    message: 'End it on the map to get its summary and replay.',
-    action: 'Go to the map',
+    hint: 'End it on the map to get its summary',
     otherDeviceTitle: 'Still open on another phone',
     otherDeviceMessage:
       'End it there to get its trail and figures. Until then you can view or delete it here, but not edit it.',

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildFindInput } from '../../../../test-utils/buildFindInput';
 import { insertHunt } from '../../../../test-utils/buildFinishedHunt';
 import { createTestApp, throwStorageError } from '../../../../test-utils/createTestApp';
-import { pressButton } from '../../../../test-utils/pressButton';
+import { tapButton, pressControl, pressButton } from '../../../../test-utils/pressButton';
 import { advanceTimers, renderApp } from '../../../../test-utils/renderApp';
 import { createRecordingApp, walkNorth } from '../../../../test-utils/walking';
 
@@ -143,6 +143,40 @@ describe('finds and flags', () => {
     await renderHuntWithFind({ lat: null, lon: null, accuracyM: null });
 
     expect(screen.getAllByRole('button', { name: /No position/ })).toHaveLength(2);
+  });
+
+  test('shows the number of a find that has a title', async () => {
+    await renderHuntWithFind({ title: 'Wheat penny', findNumber: 31 });
+
+    expect(screen.getByText(/^No\. 31 · /)).toBeOnTheScreen();
+  });
+
+  test('counts trash without listing it', async () => {
+    await renderHuntWithFind({ category: 'trash', title: 'Pull tab' });
+
+    expect(screen.getByText(/1 piece of trash/)).toBeOnTheScreen();
+    expect(screen.queryByText('Pull tab')).toBeNull();
+  });
+
+  test('lists trash once its switch is on', async () => {
+    await renderHuntWithFind({ category: 'trash', title: 'Pull tab' });
+
+    await pressControl('Show trash', 'switch');
+
+    expect(screen.getByText('Pull tab')).toBeOnTheScreen();
+  });
+
+  test('opens from the live figures, newest first', async () => {
+    const app = await createRecordingApp();
+    await app.account.flagService.createFlag(app.hunt.id, null);
+    await walkNorth(app, { distanceM: 5 });
+    await app.account.flagService.createFlag(app.hunt.id, null);
+    await renderApp(app);
+
+    await tapButton(/^Time/);
+
+    const [firstRow] = screen.getAllByText(/^Flag \d$/);
+    expect(firstRow).toHaveTextContent('Flag 2');
   });
 
   test('opens Log Find for this hunt', async () => {

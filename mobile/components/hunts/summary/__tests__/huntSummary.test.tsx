@@ -143,6 +143,17 @@ describe('9 of 12 minutes without GPS', () => {
   });
 });
 
+test('titles the list of several open flags', async () => {
+  const app = await createAppAfterWalk(120);
+  await app.account.flagService.createFlag(app.hunt.id, buildFix(app, { northM: 30 }));
+  await app.account.flagService.createFlag(app.hunt.id, buildFix(app, { northM: 90 }));
+  await renderSummary(app);
+
+  await pressButton(/^Flags to dig/);
+
+  expect(screen.getByRole('heading', { name: 'Flags to dig' })).toBeOnTheScreen();
+});
+
 describe('a hunt with two coins, trash, an open flag and a dug flag', () => {
   beforeEach(async () => {
     const app = await createAppAfterWalk(120);
