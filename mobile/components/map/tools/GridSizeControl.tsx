@@ -5,20 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { useMapSettings } from '../../../hooks/map/useMapSettings';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { usePreferences } from '../../../hooks/usePreferences';
 import { useAccount } from '../../../hooks/useServices';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
 export function GridSizeControl(): ReactElement {
   const { t } = useTranslation();
   const { mapSettingsService } = useAccount();
-  const { unitSystem } = usePreferences();
   const { formatDistance } = useFormatters();
   const settings = useMapSettings();
   const [updateSettings] = useAsyncAction('updateMapSettings', mapSettingsService.updateSettings);
   const options = GRID_SIZES_M.map((sizeM) => ({
     value: sizeM,
-    label: t(`map.tools.grid.size.${unitSystem}`, { sizeM, feet: formatDistance(sizeM).text }),
+    label: formatDistance(sizeM).text,
   }));
 
   return (

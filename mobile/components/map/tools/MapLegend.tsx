@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { MapInsets } from '../../../adapters/map/mapView';
 import type { GridStatus } from '../../../hooks/map/useGridLayer';
 import { useMapSettings } from '../../../hooks/map/useMapSettings';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { GlassSurface } from '../../ui/GlassSurface';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -44,6 +45,7 @@ function HeatmapScale(): ReactElement {
 function GridScale({ isDrawn }: { isDrawn: boolean }): ReactElement {
   const { t } = useTranslation();
   const { gridSizeM } = useMapSettings();
+  const size = useFormatters().formatDistance(gridSizeM).text;
   return (
     <View aria-live="polite" className="flex-row items-center gap-1.5">
       <Icon
@@ -52,7 +54,7 @@ function GridScale({ isDrawn }: { isDrawn: boolean }): ReactElement {
         color={isDrawn ? 'secondary' : 'accent'}
       />
       <Text {...TEXT_PROPS} className="shrink">
-        {t(isDrawn ? 'map.tools.grid.legend' : 'map.tools.grid.zoomHint', { sizeM: gridSizeM })}
+        {t(isDrawn ? 'map.tools.grid.legend' : 'map.tools.grid.zoomHint', { size })}
       </Text>
     </View>
   );

@@ -12,9 +12,8 @@ export const tools = {
     title: 'Grid',
     hint: 'The same on every visit',
     sizeLabel: 'Grid size',
-    size: { metric: '{{sizeM}} m', imperial: '{{sizeM}} m · {{feet}}' },
-    legend: '{{sizeM}} m grid',
-    zoomHint: 'Zoom in for the {{sizeM}} m grid',
+    legend: '{{size}} grid',
+    zoomHint: 'Zoom in for the {{size}} grid',
   },
   measure: {
     title: 'Measure',

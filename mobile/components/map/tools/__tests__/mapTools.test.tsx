@@ -48,6 +48,16 @@ describe.each(['heatmap', 'grid'])('the live %s', (slot) => {
   });
 });
 
+test('gives the grid size in feet to an imperial user', async () => {
+  const app = await createProApp();
+  await app.account.preferencesService.updatePreferences({ unitSystem: 'imperial' });
+  await renderApp(app);
+
+  reportViewport(18);
+
+  expect(screen.getByText('33 ft grid')).toBeOnTheScreen();
+});
+
 test('draws no grid when its cells are too small to see', async () => {
   await renderApp(await createProApp());
 
