@@ -19,6 +19,7 @@ import type { Findspot } from '../../services/finds/findspot';
 import { FullScreenModal } from '../layout/FullScreenModal';
 import { FieldMap } from '../map/FieldMap';
 import { MarkerDisc } from '../map/MarkerDisc';
+import { StatusBarScrim } from '../map/StatusBarScrim';
 import { Button } from '../ui/Button';
 import { GlassSurface } from '../ui/GlassSurface';
 import { IconButton } from '../ui/IconButton';
@@ -98,6 +99,7 @@ function PinPlacement({
         onCameraChange={placement.trackCamera}
         onPress={placement.placePin}
       />
+      <StatusBarScrim />
       <View className="absolute left-3 right-3 flex-row gap-2" style={{ top }}>
         <IconButton icon="close" variant="glass" label={t('common.cancel')} onPress={onClose} />
         <PositionInput onPlace={placement.placePinAtText} />
@@ -121,7 +123,7 @@ function PinPlacement({
           onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
         >
           <View accessible aria-live="polite" className="px-1">
-            <Text variant="heading">
+            <Text variant="heading" className="text-lg">
               {findspot ? formatFindspot(findspot) : t('finds.pin.place')}
             </Text>
             <Text variant="footnote">

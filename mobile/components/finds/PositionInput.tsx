@@ -37,7 +37,7 @@ export function PositionInput({ onPlace }: PositionInputProps): ReactElement {
         value={text}
         onChangeText={setText}
         onBlur={placePin}
-        className="px-4"
+        className="pl-4 pr-1"
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { mergeClasses } from '../ui/mergeClasses';
 import { Text } from '../ui/Text';
 import { TextInput, type TextInputProps } from '../ui/TextInput';
@@ -23,6 +24,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const multilineClasses = useIsLargeText() ? 'max-h-64 min-h-44 py-3' : 'max-h-56 min-h-28 py-3';
 
   return (
     <FieldFrame label={label} detail={detail} hint={hint} error={error} className={className}>
@@ -45,7 +47,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={mergeClasses('px-3', inputProps.multiline && 'max-h-56 min-h-28 py-3')}
+          className={mergeClasses('px-3', inputProps.multiline && multilineClasses)}
           {...inputProps}
         />
         {unit ? (

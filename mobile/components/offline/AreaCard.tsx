@@ -30,28 +30,30 @@ export function AreaCard({ area, onDeletePress }: AreaCardProps): ReactElement {
 
   return (
     <GlowCard tone={STATUS_STYLES[status].tone} className="gap-2 pt-3">
-      <View className="-mb-1 -mr-2 flex-row items-center gap-2">
+      <View className="-mb-1 -mr-2 flex-row flex-wrap items-center gap-2">
         <StatusPill
           {...STATUS_STYLES[status]}
           label={t(`offline.status.${status}`)}
-          className="flex-1"
+          className="grow"
         />
-        <IconButton
-          icon="map-outline"
-          iconSize={20}
-          variant="secondary"
-          label={t('offline.viewLabel', { name })}
-          onPress={() => router.navigate(`/offline-areas/${id}`)}
-        />
-        <IconButton
-          icon="trash-outline"
-          iconSize={20}
-          variant="secondary"
-          label={t('offline.delete.label', { name })}
-          onPress={onDeletePress}
-        />
+        <View className="flex-row gap-2">
+          <IconButton
+            icon="map-outline"
+            iconSize={20}
+            variant="secondary"
+            label={t('offline.viewLabel', { name })}
+            onPress={() => router.navigate(`/offline-areas/${id}`)}
+          />
+          <IconButton
+            icon="trash-outline"
+            iconSize={20}
+            variant="secondary"
+            label={t('offline.delete.label', { name })}
+            onPress={onDeletePress}
+          />
+        </View>
       </View>
-      <Text role="heading" variant="heading" numberOfLines={2}>
+      <Text role="heading" variant="heading" numberOfLines={3}>
         {name}
       </Text>
       <AreaFacts area={area} />

@@ -21,6 +21,7 @@ import { UsageMeters } from './UsageMeters';
 function UsageSummary({ areas }: { areas: readonly OfflineArea[] }): ReactElement {
   const { t } = useTranslation();
   const { areaCount: maxAreaCount, totalSizeBytes } = OFFLINE_LIMITS;
+  const { hasPro } = useProAccess();
   const usedBytes = getUsedOfflineBytes(areas);
   return (
     <View className="gap-2 px-1 pb-2">
@@ -34,6 +35,11 @@ function UsageSummary({ areas }: { areas: readonly OfflineArea[] }): ReactElemen
         </Text>
       </View>
       <UsageMeters areas={areas} />
+      {(areas.length >= maxAreaCount || !hasPro) && (
+        <Text variant="footnote" color="warning" className="pt-1">
+          {hasPro ? describeLimit('areaCount', areas) : t('offline.lapsed')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -42,31 +48,21 @@ function ListFooter({ areas }: { areas: readonly OfflineArea[] }): ReactElement 
   const { t } = useTranslation();
   const router = useRouter();
   const { hasPro, openPaywall } = useProAccess();
-  const isFull = areas.length >= OFFLINE_LIMITS.areaCount;
 
-  return (
-    <>
-      {(isFull || !hasPro) && (
-        <Text variant="footnote" className="text-center">
-          {hasPro ? describeLimit('areaCount', areas) : t('offline.lapsed')}
-        </Text>
-      )}
-      {hasPro ? (
-        <Button
-          icon="add"
-          label={t('offline.add')}
-          isDisabled={isFull}
-          onPress={() => router.navigate('/offline-areas/new')}
-        />
-      ) : (
-        <Button
-          variant="accent"
-          icon="sparkles"
-          label={t('billing.locked.lapsed.action')}
-          onPress={openPaywall}
-        />
-      )}
-    </>
+  return hasPro ? (
+    <Button
+      icon="add"
+      label={t('offline.add')}
+      isDisabled={areas.length >= OFFLINE_LIMITS.areaCount}
+      onPress={() => router.navigate('/offline-areas/new')}
+    />
+  ) : (
+    <Button
+      variant="accent"
+      icon="sparkles"
+      label={t('billing.locked.lapsed.action')}
+      onPress={openPaywall}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import { COLORS, type ColorName } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { mergeClasses } from './mergeClasses';
 import { Pressable } from './Pressable';
@@ -51,6 +52,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { classes: variantClasses, contentColor } = VARIANTS[variant];
   const { classes: sizeClasses, labelClasses, iconSize } = SIZES[size];
+  const isLargeText = useIsLargeText();
 
   return (
     <Pressable
@@ -63,6 +65,7 @@ export function Button({
         'items-center justify-center rounded-[32px] py-2 active:opacity-70',
         variantClasses,
         sizeClasses,
+        isLargeText && size === 'regular' && 'px-3',
         isDisabled && 'opacity-40',
         className,
       )}
@@ -71,7 +74,9 @@ export function Button({
       <View
         className={mergeClasses('max-w-full flex-row items-center gap-2', isLoading && 'opacity-0')}
       >
-        {icon && <Icon name={icon} size={iconSize} color={iconColor ?? contentColor} />}
+        {icon && !isLargeText && (
+          <Icon name={icon} size={iconSize} color={iconColor ?? contentColor} />
+        )}
         <Text
           variant="bodyBold"
           color={contentColor}

@@ -42,8 +42,9 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const marginBottom = useSafeBottomInset();
-  // With large text, fixed buttons would leave no height for the message, so they scroll with it.
   const isLargeText = useIsLargeText();
+  // With large text, fixed buttons would leave no height for `children` above the keyboard.
+  const areButtonsInScroll = isLargeText && Boolean(children);
   const tone = isDestructive ? 'error' : 'accent';
 
   function handleClose(): void {
@@ -96,7 +97,7 @@ export function ConfirmDialog({
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             className="grow-0"
-            contentContainerClassName={isLargeText ? 'gap-4 px-4 py-5' : 'gap-4 px-6 pt-8'}
+            contentContainerClassName={isLargeText ? 'gap-4 px-4 pt-5' : 'gap-4 px-6 pt-8'}
           >
             <View className="items-center gap-2">
               {icon && <Icon name={icon} size={32} color={tone} />}
@@ -110,10 +111,12 @@ export function ConfirmDialog({
               ) : null}
             </View>
             {children}
-            {isLargeText && buttons}
+            {areButtonsInScroll && <View className="pb-5">{buttons}</View>}
           </ScrollView>
         </ModalBody>
-        {!isLargeText && <View className="p-6">{buttons}</View>}
+        {!areButtonsInScroll && (
+          <View className={isLargeText ? 'px-4 pb-5 pt-4' : 'p-6'}>{buttons}</View>
+        )}
       </View>
     </ModalFrame>
   );

@@ -2,6 +2,7 @@ import type { ColorName } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -32,9 +33,10 @@ export function DetailRow({
   accessibilityLabel,
   trailing,
 }: DetailRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <Icon name={icon} size={22} color={iconColor} />
+      {!isLargeText && <Icon name={icon} size={22} color={iconColor} />}
       <View className="flex-1">
         <Text variant="caption">{label}</Text>
         <Text variant="bodyBold">{value}</Text>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { StateIllustration, type StateIllustrationName } from '../illustrations/StateIllustration';
 import { mergeClasses } from './mergeClasses';
 import { Text } from './Text';
@@ -21,8 +22,16 @@ export function EmptyState({
   children,
   className,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View className={mergeClasses('grow items-center justify-center px-4 py-6', className)}>
+    <View
+      className={mergeClasses(
+        'grow items-center justify-center py-6',
+        !isLargeText && 'px-4',
+        className,
+      )}
+    >
       <StateIllustration name={illustration} />
       <Text role="heading" variant="heading" className="mt-2 max-w-full text-center">
         {title}

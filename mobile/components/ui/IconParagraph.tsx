@@ -2,6 +2,7 @@ import type { Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -18,9 +19,11 @@ export function IconParagraph({
   message,
   tone = 'accent',
 }: IconParagraphProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
     <View accessible className="flex-row gap-3">
-      <Icon name={icon} size={22} color={tone} />
+      {!isLargeText && <Icon name={icon} size={22} color={tone} />}
       <View className="flex-1">
         <Text variant="bodyBold">{title}</Text>
         <Text variant="footnote">{message}</Text>

@@ -25,7 +25,7 @@ export function SegmentedControl<T extends string | number>({
         variant="labelBold"
         color={index === selectedIndex ? 'foreground' : 'secondary'}
         maxFontSizeMultiplier={1.5}
-        className="p-2 text-center"
+        className="px-1 py-2 text-center"
       >
         {label}
       </Text>

@@ -62,7 +62,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
             onPress={() => dismissToast(id)}
             className="min-h-[60px] grow basis-1/2 flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-70"
           >
-            {!isLargeText && <Icon {...KIND_ICONS[kind]} size={22} />}
+            {!(isLargeText && action) && <Icon {...KIND_ICONS[kind]} size={22} />}
             <Text variant="label" className="flex-1">
               {message}
             </Text>
@@ -109,7 +109,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
             onPress={() => dismissAndRun(suggestion.onPress)}
             className="min-h-12 flex-row items-center gap-3 border-t border-divider py-2 pl-4 pr-3 active:opacity-70"
           >
-            <Icon name="play-circle-outline" size={22} color="accent" />
+            {!isLargeText && <Icon name="play-circle-outline" size={22} color="accent" />}
             <Text variant="labelBold" className="flex-1">
               {suggestion.label}
             </Text>

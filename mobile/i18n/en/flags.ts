@@ -43,7 +43,7 @@ export const flags = {
     start: 'Go to',
     stop: 'Stop going to Flag {{flagNumber}}',
     target: 'to Flag {{flagNumber}}',
-    noFix: 'Waiting for GPS',
+    noFix: 'No GPS',
     distanceWithDirection: '{{distance}} {{direction}}',
     clockDirection: 'at {{hour}} o’clock',
     arrived: 'At Flag {{flagNumber}}',

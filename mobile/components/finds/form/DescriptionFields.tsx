@@ -20,7 +20,7 @@ interface DescriptionFieldsProps {
 
 export function DescriptionFields({ control, unitSystem }: DescriptionFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isStacked = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE;
   const { field: materialField } = useController({ control, name: 'material' });
   const estAge = useWatch({ control, name: 'estAge' });
 
@@ -37,15 +37,17 @@ export function DescriptionFields({ control, unitSystem }: DescriptionFieldsProp
         <MaterialChips value={materialField.value} onChange={materialField.onChange} />
       </FieldFrame>
       <View className="flex-row flex-wrap gap-2">
-        <ControlledTextField
-          control={control}
-          name="estAge"
-          label={t('finds.form.labels.age')}
-          aria-label={t('finds.form.labels.estAge')}
-          placeholder={t('finds.form.placeholders.estAge')}
-          returnKeyType="done"
-          className={fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 'w-full' : 'flex-[5]'}
-        />
+        <View className={isStacked ? 'w-full gap-3' : 'flex-[5]'}>
+          <ControlledTextField
+            control={control}
+            name="estAge"
+            label={t('finds.form.labels.age')}
+            aria-label={t('finds.form.labels.estAge')}
+            placeholder={t('finds.form.placeholders.estAge')}
+            returnKeyType="done"
+          />
+          {isStacked && <AgeHint text={estAge} />}
+        </View>
         <View className="flex-[4]">
           <MeasureField control={control} quantity="depth" unitSystem={unitSystem} />
         </View>
@@ -59,7 +61,7 @@ export function DescriptionFields({ control, unitSystem }: DescriptionFieldsProp
           className="flex-[4]"
         />
       </View>
-      <AgeHint text={estAge} />
+      {!isStacked && <AgeHint text={estAge} />}
     </>
   );
 }

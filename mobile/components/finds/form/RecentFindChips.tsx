@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, ScrollView, View } from 'react-native';
 
 import { useAccount } from '../../../hooks/useServices';
 import { listRecentFinds, type RecentFind } from '../../../utils/finds/recentFinds';
 import { Chip } from '../../ui/Chip';
+
+/** In points at a `fontScale` of 1. */
+const MAX_CHIP_WIDTH = 224;
 
 export function RecentFindChips({
   onSelect,
@@ -13,6 +16,7 @@ export function RecentFindChips({
 }): ReactElement | null {
   const { t } = useTranslation();
   const { stores } = useAccount();
+  const { fontScale } = useWindowDimensions();
   // Read once, so that a sync cannot move a chip under the user's finger.
   const [recentFinds] = useState(() => listRecentFinds(stores.find.getState().getAll()));
   if (recentFinds.length === 0) return null;
@@ -28,7 +32,7 @@ export function RecentFindChips({
       contentContainerClassName="gap-2 px-4"
     >
       {recentFinds.map((find, index) => (
-        <View key={find.title} className="max-w-56">
+        <View key={find.title} style={{ maxWidth: MAX_CHIP_WIDTH * fontScale }}>
           <Chip
             label={find.title}
             icon={index === 0 ? 'repeat' : undefined}

@@ -52,7 +52,7 @@ test('shows no distance from a stale fix', async () => {
 
   act(() => adapters.clock.advanceBy(60_000));
 
-  expect(screen.getByLabelText('Waiting for GPS, to Flag 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('No GPS, to Flag 1')).toBeOnTheScreen();
 });
 
 test('vibrates once on arrival', async () => {

@@ -5,6 +5,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { MAP_CONTROL_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { useMapLayout } from '../../../hooks/map/live/useMapLayout';
+import { useVisibleToast } from '../../../hooks/useToast';
 import { mergeClasses } from '../../ui/mergeClasses';
 import { passThroughStyle } from '../../ui/passThroughStyle';
 import { MaxFontScaleContext } from '../../ui/Text';
@@ -22,13 +23,18 @@ interface TopPanelProps {
 export function TopPanel({ onBottomChange, children }: TopPanelProps): ReactElement {
   const top = useSafeAreaInsets().top + SPACING.sm;
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
-  const { toastBottom, isShort } = useMapLayout();
+  const { toastBottom, isShort, isNarrow } = useMapLayout();
+  const toast = useVisibleToast();
+  // At `toastBottom`, these toasts would cover the user's position.
+  const isToastAtTop = isShort || isNarrow || Boolean(toast?.detail ?? toast?.suggestion);
 
   return (
     <MaxFontScaleContext value={MAP_CONTROL_MAX_FONT_SCALE}>
       <View
-        // On a short screen, a toast at `toastBottom` would cover the user's position.
-        className={mergeClasses('absolute left-3 right-3 gap-2', !isShort && 'justify-between')}
+        className={mergeClasses(
+          'absolute left-3 right-3 gap-2',
+          !isToastAtTop && 'justify-between',
+        )}
         style={[passThroughStyle, { top, bottom: toastBottom }]}
       >
         <View

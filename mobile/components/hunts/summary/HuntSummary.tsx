@@ -1,6 +1,6 @@
 import type { Hunt } from '@furrow/core';
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { type PropsWithChildren, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -38,13 +38,20 @@ export function HuntSummary({ hunt, reopenAction }: HuntSummaryProps): ReactElem
   const roughReason =
     track.status !== 'noTrail' && !isEmpty && getRoughReason(hunt, track.analysis);
   const [isGuideVisible, setIsGuideVisible] = useState(false);
+  // With large text, two buttons in the footer would take a third of the screen.
+  const isLargeText = useIsLargeText();
+  const secondaryButton = isEmpty ? (
+    <DiscardHuntButton hunt={hunt} />
+  ) : (
+    <ShareSummaryButton hunt={hunt} />
+  );
 
   return (
     <>
       <ScrollScreen
         glowTone="accent"
         header={<SummaryHeader hunt={hunt} onGuidePress={() => setIsGuideVisible(true)} />}
-        footer={<SummaryFooter hunt={hunt} isEmpty={isEmpty} />}
+        footer={<SummaryFooter hunt={hunt}>{!isLargeText && secondaryButton}</SummaryFooter>}
         contentClassName="gap-3 pt-0"
       >
         <SummaryTitle hunt={hunt} reopenAction={reopenAction} />
@@ -70,6 +77,7 @@ export function HuntSummary({ hunt, reopenAction }: HuntSummaryProps): ReactElem
         <SummaryFinds hunt={hunt} />
         <WatchTaskCards huntId={hunt.id} />
         <SummaryActions hunt={hunt} departures={track.analysis?.departures ?? []} />
+        {isLargeText && secondaryButton}
       </ScrollScreen>
       <FigureGuideSheet isVisible={isGuideVisible} onClose={() => setIsGuideVisible(false)} />
     </>
@@ -101,7 +109,7 @@ function SummaryTitle({ hunt, reopenAction }: HuntSummaryProps): ReactElement {
   );
 }
 
-function SummaryFooter({ hunt, isEmpty }: { hunt: Hunt; isEmpty: boolean }): ReactElement {
+function SummaryFooter({ hunt, children }: PropsWithChildren<{ hunt: Hunt }>): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
 
@@ -112,10 +120,8 @@ function SummaryFooter({ hunt, isEmpty }: { hunt: Hunt; isEmpty: boolean }): Rea
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <View className="max-w-full grow">
-        {isEmpty ? <DiscardHuntButton hunt={hunt} /> : <ShareSummaryButton hunt={hunt} />}
-      </View>
-      <Button label={t('hunts.summary.viewHunt')} onPress={openHuntDetail} className="grow" />
+      {children ? <View className="max-w-full grow">{children}</View> : null}
+      <Button label={t('hunts.summary.viewHunt')} onPress={openHuntDetail} className="grow px-3" />
     </View>
   );
 }

@@ -24,7 +24,7 @@ export function SummaryHeader({ hunt, onGuidePress }: SummaryHeaderProps): React
       <Text
         variant="overline"
         color="foreground"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         className="flex-1 text-center"
       >
         {t('hunts.summary.overline', { day })}

@@ -24,7 +24,7 @@ export function EdgeStepper({
       <Text
         aria-hidden
         variant="labelBold"
-        maxFontSizeMultiplier={1.4}
+
         className="min-w-9 text-center"
       >
         {t(`hunts.trim.edges.${selectedEdge}.name`)}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { MAP_CONTROL_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import type { TrimRequest } from '../../../hooks/hunts/trim/useTrimDialog';
 import { useTrimRange } from '../../../hooks/hunts/trim/useTrimRange';
 import { useHuntEvents } from '../../../hooks/hunts/useHuntEvents';
@@ -12,7 +13,7 @@ import { describeErasure } from '../../../utils/hunts/trimTexts';
 import { formatLocalTime } from '../../../utils/timeFormatters';
 import { ScreenFooter } from '../../layout/Screen';
 import { Button } from '../../ui/Button';
-import { Text } from '../../ui/Text';
+import { MaxFontScaleContext, Text } from '../../ui/Text';
 import { EdgeStepper } from './EdgeStepper';
 import { TrimFigures } from './TrimFigures';
 import { TrimMap } from './TrimMap';
@@ -45,29 +46,31 @@ export function TrimEditor({ hunt, plan, onTrim }: TrimEditorProps): ReactElemen
 
   return (
     <View className="flex-1 bg-background">
-      <TrimMap plan={plan} events={events} range={range} framedRange={trim.framedRange}>
-        <EdgeStepper trim={trim} />
-      </TrimMap>
-      <View className="-mx-px max-h-[52%] overflow-hidden rounded-t-card border border-b-0 border-hairline bg-background">
-        <ScrollView
-          alwaysBounceVertical={false}
-          indicatorStyle="white"
-          contentContainerClassName="gap-3 p-4"
-        >
-          <View className="gap-0.5">
-            <Text role="heading" variant="heading">
-              {departure?.atMs === range.endMs
-                ? t(`hunts.trim.departures.${departure.reason}`, { time: edgeTimes.endMs })
-                : t('hunts.trim.title')}
-            </Text>
-            <Text variant="footnote">
-              {erasure ? t('hunts.trim.outcome', { erasure }) : t('hunts.trim.instruction')}
-            </Text>
-          </View>
-          <TrimStrip trim={trim} activityLevels={plan.activityLevels} edgeTimes={edgeTimes} />
-          <TrimFigures hunt={hunt} track={plan.track} range={range} edgeTimes={edgeTimes} />
-        </ScrollView>
-      </View>
+      <MaxFontScaleContext value={MAP_CONTROL_MAX_FONT_SCALE}>
+        <TrimMap plan={plan} events={events} range={range} framedRange={trim.framedRange}>
+          <EdgeStepper trim={trim} />
+        </TrimMap>
+        <View className="-mx-px max-h-[52%] overflow-hidden rounded-t-card border border-b-0 border-hairline bg-background">
+          <ScrollView
+            alwaysBounceVertical={false}
+            indicatorStyle="white"
+            contentContainerClassName="gap-3 p-4"
+          >
+            <View className="gap-0.5">
+              <Text role="heading" variant="heading">
+                {departure?.atMs === range.endMs
+                  ? t(`hunts.trim.departures.${departure.reason}`, { time: edgeTimes.endMs })
+                  : t('hunts.trim.title')}
+              </Text>
+              <Text variant="footnote">
+                {erasure ? t('hunts.trim.outcome', { erasure }) : t('hunts.trim.instruction')}
+              </Text>
+            </View>
+            <TrimStrip trim={trim} activityLevels={plan.activityLevels} edgeTimes={edgeTimes} />
+            <TrimFigures hunt={hunt} track={plan.track} range={range} edgeTimes={edgeTimes} />
+          </ScrollView>
+        </View>
+      </MaxFontScaleContext>
       <ScreenFooter>
         <Button label={t('hunts.trim.action')} isDisabled={!erasure} onPress={requestTrim} />
       </ScreenFooter>

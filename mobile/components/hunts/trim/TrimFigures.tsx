@@ -24,30 +24,34 @@ export function TrimFigures({ hunt, track, range, edgeTimes }: TrimFiguresProps)
 
   return (
     <View aria-busy={isStale} className="flex-row flex-wrap gap-2">
-      <Stat
-        isLive
-        value={edgeTimes.startMs}
-        label={t('hunts.trim.edges.startMs.name')}
-        className="grow"
-      />
-      <Stat
-        isLive
-        value={edgeTimes.endMs}
-        label={t('hunts.trim.edges.endMs.name')}
-        className="grow"
-      />
-      <Stat
-        isLive
-        {...formatDistance(figures.distanceM)}
-        label={t('hunts.figures.distance')}
-        className={figureClasses}
-      />
-      <Stat
-        isLive
-        {...formatArea(figures.areaM2)}
-        label={t('hunts.figures.covered')}
-        className={figureClasses}
-      />
+      <View className="grow flex-row gap-2">
+        <Stat
+          isLive
+          value={edgeTimes.startMs}
+          label={t('hunts.trim.edges.startMs.name')}
+          className="grow"
+        />
+        <Stat
+          isLive
+          value={edgeTimes.endMs}
+          label={t('hunts.trim.edges.endMs.name')}
+          className="grow"
+        />
+      </View>
+      <View className="grow flex-row gap-2">
+        <Stat
+          isLive
+          {...formatDistance(figures.distanceM)}
+          label={t('hunts.figures.distance')}
+          className={figureClasses}
+        />
+        <Stat
+          isLive
+          {...formatArea(figures.areaM2)}
+          label={t('hunts.figures.covered')}
+          className={figureClasses}
+        />
+      </View>
     </View>
   );
 }

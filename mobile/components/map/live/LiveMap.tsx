@@ -66,11 +66,14 @@ export function LiveMap({ topPanelBottom, ...markerProps }: LiveMapProps): React
         />
       </View>
       <ScaleBar top={topPanelBottom + SPACING.sm} />
-      <MapLegend
-        hasHeatmap={coverage.isHeatmap}
-        gridStatus={grid.status}
-        insets={{ top: topPanelBottom + LEGEND_OFFSET, left: SPACING.md }}
-      />
+      {/* On a small screen, the legend would cover the flag that the user is going to. */}
+      {!flag && (
+        <MapLegend
+          hasHeatmap={coverage.isHeatmap}
+          gridStatus={grid.status}
+          insets={{ top: topPanelBottom + LEGEND_OFFSET, left: SPACING.md }}
+        />
+      )}
       {flag && (
         <GuidanceCard
           flag={flag}

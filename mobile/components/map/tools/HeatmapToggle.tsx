@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAP_CONTROL_MAX_FONT_SCALE } from '../../../constants/mapCard';
 import { useProLayer } from '../../../hooks/billing/useProLayer';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { playHaptic } from '../../../utils/haptics';
@@ -8,7 +9,7 @@ import { ProBadge } from '../../billing/ProBadge';
 import { Icon } from '../../ui/Icon';
 import { mergeClasses } from '../../ui/mergeClasses';
 import { Pressable } from '../../ui/Pressable';
-import { Text } from '../../ui/Text';
+import { MaxFontScaleContext, Text } from '../../ui/Text';
 
 export function HeatmapToggle(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +40,9 @@ export function HeatmapToggle(): ReactElement {
           {t('map.tools.heatmap.title')}
         </Text>
       )}
-      <ProBadge />
+      <MaxFontScaleContext value={MAP_CONTROL_MAX_FONT_SCALE}>
+        <ProBadge />
+      </MaxFontScaleContext>
     </Pressable>
   );
 }

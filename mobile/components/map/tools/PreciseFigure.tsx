@@ -23,7 +23,7 @@ export function PreciseFigure({ drawing }: { drawing: Drawing }): ReactElement |
   if (getDisplayMeasure(quantity, storedValue, unitSystem).unit === unit) return null;
 
   return (
-    <Text variant="footnote" isTabular maxFontSizeMultiplier={1.4} className="text-center">
+    <Text variant="footnote" isTabular className="text-center">
       {t('map.tools.measure.precise', {
         value: formatNumber(Math.round(convertToUnit(storedValue, unit))),
         unit: t(`units.symbols.${unit}`),

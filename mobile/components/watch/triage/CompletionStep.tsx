@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useComplianceToastDetail } from '../../../hooks/compliance/useComplianceToastDetail';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useToast } from '../../../hooks/useToast';
 import type { DraftCommit } from '../../../services/finds/draftCommit';
 import { formatFindLabel } from '../../../utils/finds/findTitle';
@@ -39,6 +40,8 @@ export function CompletionStep({
   const [previousCheck, setPreviousCheck] = useState<{ label: string; onPress: () => void }>();
   const title = t('watch.triage.completion.step', { stepNumber, stepCount });
   const saveAction = stepNumber === stepCount ? 'saveAndFinish' : 'saveAndContinue';
+  const saveLabel = t(`watch.triage.completion.${saveAction}`);
+  const isLargeText = useIsLargeText();
   const findLabel = formatFindLabel(find);
   const discardLabel = t('watch.triage.discard.label.find', { findLabel });
 
@@ -88,7 +91,8 @@ export function CompletionStep({
             className="min-w-24"
           />
           <Button
-            label={t(`watch.triage.completion.${saveAction}`)}
+            label={isLargeText ? t('common.save') : saveLabel}
+            accessibilityLabel={saveLabel}
             isLoading={isSaving}
             onPress={() => saveFind(handleSaved)}
             className="flex-1"
