@@ -64,6 +64,10 @@ test('likely treasure', async ({ preview, phone, captureScreen }) => {
 
   await preview.openRoute('/history?filter=toReport');
   await captureScreen('history-to-report');
+
+  const monthAgo = new Date(Date.parse(SILVER_HOOK.createdAt) - 30 * 86_400_000).toISOString();
+  await openNewFind(preview, { ...SILVER_HOOK, findNumber: 916, createdAt: monthAgo });
+  await captureScreen('treasure-overdue');
 });
 
 test('other results', async ({ preview, phone, captureScreen }) => {
@@ -86,6 +90,9 @@ test('other results', async ({ preview, phone, captureScreen }) => {
   await phone.getByRole('radio', { name: 'England and Wales' }).click();
   await expect(phone.getByText('No rule matched')).toBeVisible();
   await captureScreen('compliance-no-match');
+  await phone.getByText('No rule matched').click();
+  await captureScreen('compliance-no-match-rules');
+  await pressButton(phone, 'Close');
 
   await preview.setIsAirplaneMode(true);
   const account = await preview.getAccount();

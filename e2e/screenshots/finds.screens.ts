@@ -134,6 +134,8 @@ test('find detail with photos', async ({ preview, phone, captureScreen }) => {
 
   await phone.getByLabel('Pin', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen('find-detail-map');
+  await phone.getByRole('button', { name: 'Delete find' }).scrollIntoViewIfNeeded();
+  await captureScreen('find-detail-end');
 
   await phone.getByRole('button', { name: 'Photo 1 of' }).click();
   await phone.getByRole('radio', { name: 'Photo 2 of' }).click();

@@ -39,6 +39,10 @@ test('the way to a flag, on each base map', async ({ page, preview, phone, captu
   );
   await phone.locator('[data-sources*="overlay-"]').waitFor();
   await captureScreen('flag-guidance-overlay');
+
+  await preview.setGpsSignal('off');
+  await preview.advanceClock(70_000);
+  await captureScreen('flag-guidance-no-fix');
 });
 
 test('digging a flag', async ({ preview, phone, captureScreen }) => {
@@ -62,4 +66,6 @@ test('digging a flag', async ({ preview, phone, captureScreen }) => {
   await preview.advanceClock(7000);
   await openFlag(phone, 1);
   await captureScreen('flag-dug-sheet');
+  await phone.getByRole('button', { name: 'Move flag' }).click();
+  await captureScreen('flag-move');
 });

@@ -1,5 +1,12 @@
+import { pressButton } from '../support/findSteps';
 import { test } from '../support/fixtures';
-import { insertRemoteHunt, recordFinishedHunt, STACKED_MARKERS } from '../support/huntRecords';
+import {
+  startRecordedHunt,
+  insertRemoteHunt,
+  recordFinishedHunt,
+  STACKED_MARKERS,
+} from '../support/huntRecords';
+import { endHunt } from '../support/liveHunt';
 
 test('hunt detail and summary', async ({ preview, phone, captureScreen }) => {
   await preview.startAs('sample', { route: '/history' });
@@ -59,6 +66,7 @@ test('hunt summary states', async ({ preview, phone, captureScreen }) => {
 
   for (const [name, huntId] of Object.entries(huntIdsByName)) {
     await preview.openRoute(`/hunt/${huntId}/summary`);
+    if (name === 'rough') await phone.getByText('These figures are rough').scrollIntoViewIfNeeded();
     await captureScreen(`hunt-summary-${name}`);
   }
 
@@ -67,6 +75,18 @@ test('hunt summary states', async ({ preview, phone, captureScreen }) => {
 
   await preview.openRoute(`/hunt/${noFixHuntId}`);
   await captureScreen('hunt-detail-no-fix');
+  await pressButton(phone, 'View summary');
+  await pressButton(phone, 'Discard hunt');
+  await captureScreen('hunt-summary-discard');
+  await pressButton(phone, 'Cancel');
+  const openHuntId = await insertRemoteHunt(preview, noFixHuntId, {
+    status: 'recording',
+    endedAt: null,
+  });
+  await preview.openRoute(`/hunt/${openHuntId}`);
+  await captureScreen('hunt-detail-other-phone');
+  await preview.openRoute('/hunt/unknown');
+  await captureScreen('hunt-detail-not-found');
 
   const account = await preview.getAccount();
   await account.evaluate(({ adapters: { fileStore } }) => {
@@ -78,6 +98,47 @@ test('hunt summary states', async ({ preview, phone, captureScreen }) => {
 
   await phone.getByRole('button', { name: 'View hunt' }).click();
   await captureScreen('hunt-detail-unreadable-track');
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('a park hunt', async ({ preview, phone, captureScreen }) => {
+    await preview.startAs('new');
+    const account = await preview.getAccount();
+    await account.evaluate(({ preferencesService }) =>
+      preferencesService.updatePreferences({ unitSystem: 'imperial' }),
+    );
+    await startRecordedHunt(preview, [
+      { walkM: 30 },
+      { find: { category: 'trash', findNumber: null } },
+      { flagNote: 'Deep' },
+      { walkM: 10 },
+      { find: { title: 'Wheat penny', depthCm: 11.43 } },
+      { flagNote: 'Under a root' },
+    ]);
+    await pressButton(phone, /^Time/);
+    await captureScreen('hunt-detail-live');
+    await pressButton(phone, 'Show full list');
+    await phone.getByRole('switch', { name: 'Show trash' }).click();
+    await phone.getByText('Under a root').scrollIntoViewIfNeeded();
+    await captureScreen('hunt-detail-trash');
+
+    await pressButton(phone, 'Add find');
+    await pressButton(phone, /Today/);
+    await captureScreen('log-find-origin-12-hour');
+    await pressButton(phone, 'Done');
+    await phone.getByRole('dialog').waitFor({ state: 'detached' });
+    await pressButton(phone, 'Close');
+    await pressButton(phone, 'Back');
+    await endHunt(phone);
+    await pressButton(phone, /^Flags to dig/);
+    await captureScreen('hunt-summary-flags');
+    await pressButton(phone, 'Close');
+    await pressButton(phone, 'Trim hunt');
+    await phone.getByRole('slider', { name: 'End time' }).waitFor();
+    await captureScreen('trim-12-hour');
+  });
 });
 
 test.describe('hunt sheets', () => {
@@ -96,7 +157,7 @@ test.describe('hunt sheets', () => {
     await captureScreen('marker-find');
 
     await phone.getByRole('button', { name: 'Close' }).click();
-    await phone.getByRole('button', { name: 'More below' }).click();
+    await pressButton(phone, /^Flag 1/);
     await captureScreen('marker-flag');
 
     await phone.getByRole('button', { name: 'Delete flag' }).click();
