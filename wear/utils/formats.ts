@@ -2,7 +2,7 @@ import type { RecentItem } from '@furrow/core';
 import dayjs from 'dayjs';
 import type { TFunction } from 'i18next';
 
-/** Uses the phone's format, so that a time written on a bag matches the find there. */
+/** Always 24-hour, so that a time written on a bag needs no AM or PM. */
 export function formatTimeOfDay(epochMs: number): string {
   return dayjs(epochMs).format('HH:mm');
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { modelName, osVersion } from 'expo-device';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Linking, Platform } from 'react-native';
 
 import { readBuildSettings } from '../../readBuildSettings';
@@ -31,6 +31,7 @@ export const expoDevice: Device = {
   }),
   getRegionCode: () => getLocales()[0].regionCode,
   getDecimalSeparator: () => getLocales()[0].decimalSeparator,
+  uses24HourClock: () => getCalendars()[0].uses24hourClock !== false,
   isInForeground: () => AppState.currentState === 'active',
   onForegroundChange(listener) {
     const subscription = AppState.addEventListener('change', (state) =>
