@@ -5,19 +5,13 @@ import {
   getBoundingBoxAround,
   type LocalPoint,
 } from '../geo';
-import {
-  getBoundaryAreaM2,
-  getBoundaryPolygons,
-  getBoundaryVertices,
-  getInteriorPosition,
-  isInsideBoundary,
-} from '../permissions';
+import { getBoundaryAreaM2, getBoundaryPolygons, isInsideBoundary } from '../permissions';
 import type { Boundary, Hunt, Position, Site } from '../records';
 import { sortByTime } from '../time';
 import { getSiteIndex } from './siteIndex';
 
 /** A hunt usually starts at the gate, which GPS can put outside the boundary. */
-const MAX_BOUNDARY_DISTANCE_M = 15;
+export const MAX_BOUNDARY_DISTANCE_M = 15;
 const MAX_TRACK_DISTANCE_M = 50;
 /** Bounds the tracks that are decoded for one site. */
 const MAX_HUNT_COUNT = 3;
@@ -43,23 +37,12 @@ function getPathDistanceM(position: Position, paths: readonly Position[][]): num
   return distanceM;
 }
 
-function getBoundaryDistanceM(position: Position, boundary: Boundary): number {
+export function getBoundaryDistanceM(position: Position, boundary: Boundary): number {
   if (isInsideBoundary(position, boundary)) return 0;
   const rings = getBoundaryPolygons(boundary).map(({ coordinates: [ring] }) =>
     ring.map(([lon, lat]) => ({ lat, lon })),
   );
   return getPathDistanceM(position, rings);
-}
-
-/** Two drawings of one hedge differ, so a vertex of `inner` may be just outside `outer`. */
-export function coversBoundary(outer: Boundary, inner: Boundary): boolean {
-  return getBoundaryPolygons(inner).every(
-    (polygon) =>
-      isInsideBoundary(getInteriorPosition(polygon), outer) &&
-      getBoundaryVertices(polygon).every(
-        (vertex) => getBoundaryDistanceM(vertex, outer) <= MAX_BOUNDARY_DISTANCE_M,
-      ),
-  );
 }
 
 /**

@@ -1,4 +1,4 @@
-export * from './findSiteAt';
+export { findSiteAt } from './findSiteAt';
 export * from './mergeBoundaries';
 export type { TileMap } from './searchedGround/cellTiles';
 export { rasterizeTrack } from './searchedGround/mercatorGrid';
@@ -7,4 +7,5 @@ export * from './searchedGround/searchedHunts';
 export * from './searchedGround/tilePyramid';
 export * from './siteIndex';
 export * from './siteLocator';
+export * from './sitePermission';
 export * from './siteSummary';

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { buildPosition } from '../../hunts/track/__tests__/trackFixtures';
-import { coversBoundary, findSiteAt } from '../findSiteAt';
+import { findSiteAt } from '../findSiteAt';
 import { buildSite, buildSquare, buildTrackHunt } from './siteFixtures';
 
 const SITES = [
@@ -23,12 +23,4 @@ test.each([
   ['inside the bbox of a distant track', 1010, 390, undefined],
 ])('resolves a position %s', (_name, eastM, northM, expectedId) => {
   expect(findSiteAt(SITES, HUNTS, buildPosition(eastM, northM))?.id).toBe(expectedId);
-});
-
-test.each([
-  ['drawn 10 m over its hedge', buildSquare(100, 10), true],
-  ['that is half as large again', buildSquare(150), false],
-  ['that is a narrow strip beside it', buildSquare(10, 101), false],
-])('decides whether a boundary covers a field %s', (_, field, isCovered) => {
-  expect(coversBoundary(buildSquare(100), field)).toBe(isCovered);
 });

@@ -1,28 +1,19 @@
-import { coversBoundary, type Site } from '@furrow/core';
+import { findValidSitePermission, type Site } from '@furrow/core';
 import { useMemo } from 'react';
 
 import type { PermissionEntry } from '../../utils/permissions/permissionList';
-import { usePermissionEntries } from '../permissions/usePermissionEntries';
+import { usePermissionEntries, useStatusTimeMs } from '../permissions/usePermissionEntries';
+import { useRecords } from '../useRecords';
 
-/** The valid permission whose boundary covers that of `site`. */
-export function useCoveringPermission(site: Site | null): PermissionEntry | undefined {
-  const entries = usePermissionEntries();
-  const siteBoundary = site?.boundary;
-  return useMemo(
-    () =>
-      entries.find(
-        ({ state, permission: { boundary } }) =>
-          state === 'granted' && boundary && siteBoundary && coversBoundary(boundary, siteBoundary),
-      ),
-    [entries, siteBoundary],
-  );
-}
-
-/** The linked permission. A covering one, such as a renewal, replaces one that is not valid. */
+/** The valid permission of `site`, or else the linked one. */
 export function useSitePermission(site: Site | null): PermissionEntry | undefined {
-  const linkedEntry = usePermissionEntries().find(
-    ({ permission }) => permission.id === site?.permissionId,
+  const permissions = useRecords('permission');
+  const nowMs = useStatusTimeMs();
+  const { boundary = null, permissionId = null } = site ?? {};
+  const id = useMemo(
+    () =>
+      findValidSitePermission({ boundary, permissionId }, permissions, nowMs)?.id ?? permissionId,
+    [boundary, nowMs, permissionId, permissions],
   );
-  const coveringEntry = useCoveringPermission(site);
-  return linkedEntry?.state === 'granted' ? linkedEntry : (coveringEntry ?? linkedEntry);
+  return usePermissionEntries().find(({ permission }) => permission.id === id);
 }

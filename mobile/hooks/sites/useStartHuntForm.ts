@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import { useLocationState } from '../hunts/live/useLiveState';
 import { useHuntPermission, type HuntPermission } from '../permissions/useHuntPermission';
 import { useAccount } from '../useServices';
+import { useSitePermission } from './useSitePermission';
 import { useSiteIndex } from './useSites';
 
 interface StartHuntValues {
@@ -49,7 +50,7 @@ export function useStartHuntForm(isVisible: boolean): StartHuntForm {
     edits.siteName ?? resolveSite(routeSiteId ?? defaults?.siteId ?? null)?.name ?? '';
   const detectorDescription = edits.detectorDescription ?? defaults?.detectorDescription ?? '';
   const site = findSiteByName(siteName);
-  const huntPermission = useHuntPermission(site?.permissionId ?? null);
+  const huntPermission = useHuntPermission(useSitePermission(site)?.permission.id ?? null);
 
   async function startHunt(): Promise<void> {
     const permission = huntPermission.linkedPermission;

@@ -1,7 +1,7 @@
 import {
   checkPermissionsAt,
   findSiteAt,
-  isPermissionValid,
+  findValidSitePermission,
   sortByTime,
   type Hunt,
   type Position,
@@ -23,7 +23,7 @@ export function getHuntDefaults(
   const permissions = stores.permission.getState().getAll();
   const site = position && findSiteAt(stores.site.getState().getAll(), hunts, position);
   const permission =
-    permissions.find((item) => item.id === site?.permissionId && isPermissionValid(item, nowMs)) ??
+    (site && findValidSitePermission(site, permissions, nowMs)) ??
     (position && checkPermissionsAt(permissions, position, nowMs).suggestion);
   const recordedHunts = hunts.filter(({ importId }) => !importId);
   const latestHunt = sortByTime(recordedHunts, ({ startedAt }) => startedAt).at(-1);

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { usePermissionEntries } from '../../../hooks/permissions/usePermissionEntries';
 import { useSiteActions } from '../../../hooks/sites/useSiteActions';
-import { useCoveringPermission, useSitePermission } from '../../../hooks/sites/useSitePermission';
+import { useSitePermission } from '../../../hooks/sites/useSitePermission';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useModalFlow } from '../../../hooks/useModalFlow';
 import { getPermissionTitle } from '../../../utils/permissions/permissionTexts';
 import { describeSitePermission } from '../../../utils/sites/siteTexts';
@@ -27,7 +28,8 @@ export function SitePermissionSheet({
   const flow = useModalFlow('list', onClose);
   const entries = usePermissionEntries();
   const linkedEntry = useSitePermission(site);
-  const isCovered = useCoveringPermission(site) !== undefined;
+  const isCovered = useSitePermission({ ...site, permissionId: null }) !== undefined;
+  const isLargeText = useIsLargeText();
   const { linkPermission } = useSiteActions(site);
   const options = entries.map((entry) => ({
     value: entry.permission.id,
@@ -40,17 +42,19 @@ export function SitePermissionSheet({
     flow.endFlow();
   }
 
+  const buttons = (
+    <NewPermissionButtons
+      siteId={site.id}
+      onOpenForm={(route) => flow.endFlow(() => router.push(route))}
+    />
+  );
+
   return (
     <Sheet
       {...flow.getModalProps('list')}
       title={t('sites.permission.title')}
       subtitle={site.name}
-      footer={
-        <NewPermissionButtons
-          siteId={site.id}
-          onOpenForm={(route) => flow.endFlow(() => router.push(route))}
-        />
-      }
+      footer={!isLargeText && buttons}
       onClose={() => flow.endFlow()}
     >
       {options.length > 0 ? (
@@ -65,6 +69,7 @@ export function SitePermissionSheet({
       ) : (
         <Text color="secondary">{t('sites.permission.empty')}</Text>
       )}
+      {isLargeText && buttons}
     </Sheet>
   );
 }

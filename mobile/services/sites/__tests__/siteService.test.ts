@@ -1,4 +1,4 @@
-import { getSiteIndex } from '@furrow/core';
+import { getSiteIndex, offsetPosition } from '@furrow/core';
 import { describe, expect, test } from 'vitest';
 
 import { buildFindInput } from '../../../test-utils/buildFindInput';
@@ -171,4 +171,16 @@ describe('a new hunt', () => {
       detectorDescription: 'Deep program',
     });
   });
+});
+
+test("offers the farm's permission at the gate of a site that has none linked", async () => {
+  const { app, siteService, site } = await createSiteApp();
+  const { id: permissionId, boundary } = await insertPermission(app, GRANTED);
+  await siteService.saveBoundary(site.id, boundary);
+
+  const defaults = siteService.getHuntDefaults(
+    offsetPosition(FIELD_ORIGIN, { eastM: 0, northM: -55 }),
+  );
+
+  expect(defaults).toMatchObject({ siteId: site.id, permissionId });
 });
