@@ -15,6 +15,7 @@ import { Mutex } from 'async-mutex';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { i18n } from '../../i18n/i18n';
+import { createSlicedYield } from '../../utils/createSlicedYield';
 import type { PreferencesService } from '../account/preferencesService';
 import type { AccountContext } from '../accountContext';
 import type { FindNumberCounter } from '../finds/findNumberCounter';
@@ -22,9 +23,6 @@ import { openAccountState } from '../storage/storedState';
 import type { ImportEntry } from './importEntry';
 import { removeImport } from './removeImport';
 import { writeImport } from './writeImport';
-
-/** A yield costs up to a frame, so chunks that are shorter than this run together. */
-const TIME_SLICE_MS = 10;
 
 export class ImportCancelledError extends Error {}
 
@@ -70,13 +68,10 @@ export async function openImportService(
   const mutex = new Mutex();
 
   function createReporter({ signal, onProgress }: ImportOptions = {}): ReportProgress {
-    let sliceEndMs = 0;
+    const yieldToUi = createSlicedYield(device.yieldToUi);
     return async (fraction) => {
       onProgress?.(fraction);
-      if (performance.now() >= sliceEndMs) {
-        await device.yieldToUi();
-        sliceEndMs = performance.now() + TIME_SLICE_MS;
-      }
+      await yieldToUi();
       if (signal?.aborted || closeSignal.aborted) throw new ImportCancelledError();
     };
   }

@@ -12,6 +12,7 @@ import {
   type ImportedEntity,
 } from '@furrow/core/import';
 
+import { createSlicedYield } from '../../utils/createSlicedYield';
 import type { AccountContext } from '../accountContext';
 import { getMediaPath } from '../media/mediaPaths';
 import { readSiteIndex } from '../sites/siteEdits';
@@ -81,7 +82,7 @@ async function collectDerivedLinks(
   context: AccountContext,
   importId: string,
 ): Promise<DerivedLink[][]> {
-  const { yieldToUi } = context.adapters.device;
+  const yieldToUi = createSlicedYield(context.adapters.device.yieldToUi);
   const batches: DerivedLink[][] = [];
   for (const entity of LINKED_ENTITIES) {
     const ids = listIds(context.stores[entity].getState().getAll());
@@ -102,6 +103,7 @@ export async function removeImport(
   { importId, pendingMediaKeys }: ImportEntry,
 ): Promise<number> {
   const { adapters, repository, storage, stores } = context;
+  const yieldToUi = createSlicedYield(adapters.device.yieldToUi);
   const siteIndex = readSiteIndex(stores);
   const linkBatches = await collectDerivedLinks(context, importId);
   const derivedKeys = new Set(linkBatches.flat().map(({ id, field }) => `${id}/${field}`));
@@ -136,12 +138,12 @@ export async function removeImport(
       await repository.writeEdits(
         listDeletions(entity, ids.slice(index, index + BATCH_RECORD_COUNT)),
       );
-      await adapters.device.yieldToUi();
+      await yieldToUi();
     }
   }
   for (const links of linkBatches) {
     await repository.writeEdits(links.flatMap((link) => buildUnlinkEdits(context, link)));
-    await adapters.device.yieldToUi();
+    await yieldToUi();
   }
   return keptCount;
 }

@@ -15,6 +15,7 @@ import type { AccountContext } from '../accountContext';
 import type { FindNumberCounter } from '../finds/findNumberCounter';
 import { writeTrackVersion } from '../hunts/trackVersions';
 import { getMediaPath } from '../media/mediaPaths';
+import { buildLinkEdits } from '../sites/linkSiteRecords';
 import type { RecordEdit } from '../storage/recordEdits';
 
 const BATCH_RECORD_COUNT = 100;
@@ -142,7 +143,7 @@ export async function writeImport(context: WriteContext, plan: ImportPlan): Prom
       buildFindInsertions,
     ),
     ...splitIntoBatches(flag, buildInsertions),
-    ...splitIntoBatches(plan.links, (links) => links.map((link) => ({ ...link, type: 'update' }))),
+    ...splitIntoBatches(plan.links, buildLinkEdits),
     ...splitIntoBatches(plan.photoAdditions, buildPhotoUpdates),
   ];
   const highestNumber = find.reduce(

@@ -1,6 +1,7 @@
 import { planLinks, type PlannedLink } from '@furrow/core/import';
 
 import { i18n } from '../../i18n/i18n';
+import { createSlicedYield } from '../../utils/createSlicedYield';
 import type { AccountContext } from '../accountContext';
 import type { RecordEdit } from '../storage/recordEdits';
 
@@ -12,12 +13,20 @@ export interface SiteLinks {
   undoLinks(): Promise<void>;
 }
 
+/** Skips a record that was deleted after `links` were planned. */
+export function buildLinkEdits(
+  links: readonly PlannedLink[],
+  { stores }: AccountContext,
+): RecordEdit[] {
+  return links
+    .filter(({ entity, id }) => stores[entity].getState().getById(id))
+    .map((link) => ({ ...link, type: 'update' }));
+}
+
 async function writeLinks(context: AccountContext, links: readonly PlannedLink[]): Promise<void> {
   for (let index = 0; index < links.length; index += BATCH_RECORD_COUNT) {
     const batch = links.slice(index, index + BATCH_RECORD_COUNT);
-    await context.repository.writeEdits(
-      batch.map((link): RecordEdit => ({ ...link, type: 'update' })),
-    );
+    await context.repository.writeEdits(buildLinkEdits(batch, context));
     await context.adapters.device.yieldToUi();
   }
 }
@@ -40,7 +49,7 @@ export async function linkSiteRecords(context: AccountContext, siteId: string): 
     records,
     isNew: ({ id }) => id === siteId,
     undatedNote: i18n.t('import.recordTexts.undatedFind'),
-    yieldToUi: context.adapters.device.yieldToUi,
+    yieldToUi: createSlicedYield(context.adapters.device.yieldToUi),
   });
   await writeLinks(context, links);
   return {

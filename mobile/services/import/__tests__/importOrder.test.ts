@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { buildKml, buildPolygon } from '../../../../core/import/__tests__/importFixtures';
+import { buildPickedFile } from '../../../../dev/fakes/FakeFilePicker';
 import { createTestApp, restartTestApp } from '../../../test-utils/createTestApp';
 import { readSiteIndex } from '../../sites/siteEdits';
 import { buildGpx, countRecords, importContents, listRecords } from './importSteps';
@@ -27,7 +28,7 @@ async function importFiles(...fileNames) {
   const importIds = {};
   for (const name of fileNames) importIds[name] = await importContents(app, FILES[name]);
   const undoImport = (name) => app.account.importService.undoImport(importIds[name]);
-  return { ...app, importIds, undoImport };
+  return { ...app, undoImport };
 }
 
 function listPayloads(app) {
@@ -133,4 +134,16 @@ test('unlinks the earlier finds after a cancellation halfway through linking', a
 
   await expect(result).rejects.toThrow();
   expect(listPayloads(app)).toEqual(expectedPayloads);
+});
+
+test('imports a hunt whose find was deleted after the preview', async () => {
+  const app = await importFiles('sheet');
+  const { importService, repository } = app.account;
+  const source = await importService.readFile(buildPickedFile('tracks', FILES.tracks));
+  const plan = await importService.planImport(source, {});
+  await repository.deleteRecord('find', listRecords(app, 'find')[0].id);
+
+  await importService.saveImport({ fileName: 'tracks', source, plan });
+
+  expect(listRecords(app, 'hunt')).toHaveLength(1);
 });
