@@ -60,6 +60,8 @@ export const importTexts = {
   notices: {
     repeats_one: '1 item is already in Furrow, and isn’t added again.',
     repeats_other: '{{amount}} items are already in Furrow, and aren’t added again.',
+    notSynced:
+      'This phone hasn’t synced yet. Anything you imported on another phone would come in twice.',
     links: 'Joins up with what you already have: {{counts}}.',
     skipped: {
       title_one: '1 item is skipped.',

@@ -38,6 +38,12 @@ test('lists a skipped row with its reason', async () => {
   expect(screen.getByText('It looks like a total, not a find.')).toBeOnTheScreen();
 });
 
+test('warns of repeats on a phone that has not synced yet', async () => {
+  await renderPreview('Item\nGroat');
+
+  expect(screen.getByText(/would come in twice/)).toBeOnTheScreen();
+});
+
 test('returns to the preview when the phone is full', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
   const { adapters } = await renderPreview('Item\nGroat');

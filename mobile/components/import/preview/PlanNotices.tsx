@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { useSyncState } from '../../../hooks/sync/useSyncState';
+import { hasCompletedFirstPull } from '../../../services/sync/syncState';
 import { describeLinks, describeProblem, formatItemLabel } from '../../../utils/import/importTexts';
 import { formatNumber } from '../../../utils/measureFormatters';
 import { getOutlineStyle } from '../../ui/getOutlineStyle';
@@ -26,10 +28,12 @@ interface ItemsNoticeProps {
 export function PlanNotices({ plan }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation();
   const count = plan.repeatCount;
+  const isPulled = useSyncState(hasCompletedFirstPull);
   const linksMessage = describeLinks(plan);
   return (
     <>
       {linksMessage ? <Notice tone="success" icon="link-outline" message={linksMessage} /> : null}
+      {!isPulled && <Notice icon="cloud-offline-outline" message={t('import.notices.notSynced')} />}
       {count > 0 && (
         <Notice
           tone="info"
