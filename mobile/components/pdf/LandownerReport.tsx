@@ -11,12 +11,12 @@ import { FilterChips } from '../ui/FilterChips';
 import { PdfPreview } from './PdfPreview';
 import { PeriodSheet } from './PeriodSheet';
 
-const CHIP_VALUES = ['all', 'latest', 'custom'] as const;
+const CHIP_VALUES = ['all', 'year', 'latest', 'custom'] as const;
 
 export function LandownerReport({ summary }: { summary: SiteSummary }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const [selection, setSelection] = useState<'all' | 'latest' | ReportPeriod>('all');
+  const [selection, setSelection] = useState<'all' | 'year' | 'latest' | ReportPeriod>('all');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const presetPeriods = useMemo(() => getPresetPeriods(summary), [summary]);
   const isPreset = typeof selection === 'string';

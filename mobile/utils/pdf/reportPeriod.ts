@@ -5,6 +5,9 @@ import {
   type Hunt,
   type SiteSummary,
 } from '@furrow/core';
+import dayjs from 'dayjs';
+
+import { ISO_DATE_FORMAT } from '../../adapters/datePicker/datePicker';
 
 /** Inclusive `YYYY-MM-DD` dates. */
 export interface ReportPeriod {
@@ -20,16 +23,24 @@ export function getRecordDate(record: Hunt | Find): string {
   return formatTimestamp(atMs + record.utcOffsetMinutes * MS_PER_MINUTE).slice(0, 10);
 }
 
-/** `latest` starts on the day of the last visit. Null without any visit or find. */
+/**
+ * `year` is the 12 months up to the last record, and `latest` starts on the day of the last visit.
+ * Null without any visit or find.
+ */
 export function getPresetPeriods({
   visits,
   finds,
-}: ReportRecords): Record<'all' | 'latest', ReportPeriod> | null {
+}: ReportRecords): Record<'all' | 'year' | 'latest', ReportPeriod> | null {
   const dates = [...visits, ...finds].map(getRecordDate).sort();
   const [firstDate, lastDate] = [dates[0], dates.at(-1)];
   if (!firstDate || !lastDate) return null;
   const lastVisitDate = visits.map(getRecordDate).sort().at(-1) ?? lastDate;
-  return { all: { firstDate, lastDate }, latest: { firstDate: lastVisitDate, lastDate } };
+  const yearStartDate = dayjs(lastDate).subtract(1, 'year').add(1, 'day').format(ISO_DATE_FORMAT);
+  return {
+    all: { firstDate, lastDate },
+    year: { firstDate: yearStartDate, lastDate },
+    latest: { firstDate: lastVisitDate, lastDate },
+  };
 }
 
 export function selectReportRecords(

@@ -40,7 +40,7 @@ export const pdf = {
     title: 'Landowner’s report',
     privacy: 'No findspots, trails, find names or notes.',
     period: 'Dates',
-    presets: { all: 'All visits', latest: 'Last visit', custom: 'Choose dates' },
+    presets: { all: 'All visits', year: '12 months', latest: 'Last visit', custom: 'Choose dates' },
     firstDate: 'From',
     lastDate: 'To',
     visits: 'Visits',
