@@ -27,7 +27,7 @@ function describeFailure(error: unknown, errorMessage: string | undefined): stri
 
 /**
  * Wraps `action` for a control. A call made while another is pending is ignored. It never rejects:
- * a failure is logged under `operation` and shown as a toast, which the next success dismisses.
+ * a failure is logged under `operation` and shown as a toast, which the next call dismisses.
  */
 export function useAsyncAction<Args extends unknown[]>(
   operation: string,
@@ -45,9 +45,9 @@ export function useAsyncAction<Args extends unknown[]>(
     isRunningRef.current = true;
     setIsPending(true);
     const earlierToast = toastStore.getState().toast;
+    if (earlierToast?.kind === 'error') toastStore.dismissToast(earlierToast.id);
     try {
       await action(...args);
-      if (earlierToast?.kind === 'error') toastStore.dismissToast(earlierToast.id);
     } catch (error) {
       errorLog.logError(operation, error);
       playHaptic('error');
