@@ -1,3 +1,5 @@
+import { countFinds } from '@furrow/core';
+
 import { useRecords } from './useRecords';
 
 export function useRecordCounts(): Record<'hunts' | 'finds' | 'photos', number> {
@@ -5,5 +7,5 @@ export function useRecordCounts(): Record<'hunts' | 'finds' | 'photos', number> 
   const finds = useRecords('find');
   const permissions = useRecords('permission');
   const photoKeys = [...finds, ...permissions].flatMap((record) => record.photoKeys);
-  return { hunts: hunts.length, finds: finds.length, photos: photoKeys.length };
+  return { hunts: hunts.length, finds: countFinds(finds), photos: photoKeys.length };
 }
