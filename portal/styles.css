@@ -27,3 +27,8 @@
     @apply min-h-[52px] w-full rounded-row border border-hairline bg-surface px-4 placeholder:text-placeholder aria-[invalid=true]:border-error;
   }
 }
+
+/* Keeps the attribution on one line at 320 px, clear of the zoom buttons and the logo. */
+.maplibregl-ctrl-attrib {
+  @apply max-sm:text-[10px];
+}

@@ -3,6 +3,7 @@ import { Icon } from '@furrow/mobile/components/ui/Icon';
 import type { ReactElement } from 'react';
 import { Pressable, Text } from 'react-native';
 
+/** As in the system's button, `height` alone decides the size of the label. */
 export function FakeAppleButton({ height, onPress }: ProviderButtonProps): ReactElement {
   return (
     <Pressable
@@ -12,7 +13,9 @@ export function FakeAppleButton({ height, onPress }: ProviderButtonProps): React
       style={{ height }}
     >
       <Icon name="logo-apple" color="background" />
-      <Text style={{ fontSize: 17, fontWeight: '500' }}>Continue with Apple</Text>
+      <Text allowFontScaling={false} style={{ fontSize: height / 3, fontWeight: '500' }}>
+        Continue with Apple
+      </Text>
     </Pressable>
   );
 }

@@ -3,12 +3,14 @@ import {
   type DatePickerProps,
 } from '@furrow/mobile/adapters/datePicker/datePicker';
 import { IconButton } from '@furrow/mobile/components/ui/IconButton';
-import { Text } from '@furrow/mobile/components/ui/Text';
+import { MaxFontScaleContext, Text } from '@furrow/mobile/components/ui/Text';
 import dayjs, { type Dayjs } from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+/** Seven columns leave no room for larger labels. */
+const MAX_FONT_SCALE = 1.3;
 const COLUMN_STYLE = { width: '14.28%' } as const;
 
 function DayButton({
@@ -42,37 +44,39 @@ function DayButton({
 export function FakeDatePicker(props: DatePickerProps): ReactElement {
   const [month, setMonth] = useState(dayjs(props.date).startOf('month'));
   return (
-    <View className="rounded-row bg-surface p-2">
-      <View className="flex-row items-center pl-2">
-        <Text variant="bodyBold" className="flex-1">
-          {month.format('MMMM YYYY')}
-        </Text>
-        <IconButton
-          icon="chevron-back"
-          color="accent"
-          label="Previous month"
-          onPress={() => setMonth(month.subtract(1, 'month'))}
-        />
-        <IconButton
-          icon="chevron-forward"
-          color="accent"
-          label="Next month"
-          onPress={() => setMonth(month.add(1, 'month'))}
-        />
-      </View>
-      <View className="flex-row flex-wrap gap-y-1">
-        {WEEKDAY_NAMES.map((name) => (
-          <Text key={name} variant="overline" style={COLUMN_STYLE} className="text-center">
-            {name}
+    <MaxFontScaleContext value={MAX_FONT_SCALE}>
+      <View className="rounded-row bg-surface p-2">
+        <View className="flex-row items-center pl-2">
+          <Text variant="bodyBold" className="flex-1">
+            {month.format('MMMM YYYY')}
           </Text>
-        ))}
-        {WEEKDAY_NAMES.slice(0, month.day()).map((name) => (
-          <View key={name} style={COLUMN_STYLE} />
-        ))}
-        {Array.from({ length: month.daysInMonth() }, (_, index) => (
-          <DayButton key={index} {...props} day={month.add(index, 'day')} />
-        ))}
+          <IconButton
+            icon="chevron-back"
+            color="accent"
+            label="Previous month"
+            onPress={() => setMonth(month.subtract(1, 'month'))}
+          />
+          <IconButton
+            icon="chevron-forward"
+            color="accent"
+            label="Next month"
+            onPress={() => setMonth(month.add(1, 'month'))}
+          />
+        </View>
+        <View className="flex-row flex-wrap gap-y-1">
+          {WEEKDAY_NAMES.map((name) => (
+            <Text key={name} variant="overline" style={COLUMN_STYLE} className="text-center">
+              {name}
+            </Text>
+          ))}
+          {WEEKDAY_NAMES.slice(0, month.day()).map((name) => (
+            <View key={name} style={COLUMN_STYLE} />
+          ))}
+          {Array.from({ length: month.daysInMonth() }, (_, index) => (
+            <DayButton key={index} {...props} day={month.add(index, 'day')} />
+          ))}
+        </View>
       </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }

@@ -91,6 +91,9 @@ test('sites of a new account', async ({ page, preview, phone, captureScreen }) =
   await phone.getByText('Not searched yet').last().waitFor();
   await captureScreen('site-no-visits');
 
+  await preview.openRoute(`/site/${crypto.randomUUID()}`);
+  await captureScreen('site-deleted');
+
   await preview.openRoute('/permissions/new?type=agreement');
   await phone.getByRole('button', { name: 'Use your sites’ outlines' }).click();
   await phone.getByRole('switch').click();
@@ -98,7 +101,4 @@ test('sites of a new account', async ({ page, preview, phone, captureScreen }) =
 
   await phone.getByRole('button', { name: 'Done' }).click();
   await captureScreen('site-outlines-form');
-
-  await preview.openRoute(`/site/${crypto.randomUUID()}`);
-  await captureScreen('site-deleted');
 });

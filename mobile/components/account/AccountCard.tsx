@@ -12,6 +12,7 @@ import { Logo } from '../illustrations/Logo';
 import { GlowCard } from '../ui/GlowCard';
 import { Stat } from '../ui/Stat';
 import { Text } from '../ui/Text';
+import { AddressText } from './AddressText';
 
 const STAT_NAMES = ['hunts', 'finds', 'photos'] as const;
 
@@ -31,9 +32,7 @@ export function AccountCard(): ReactElement | null {
         <View className="mb-2 size-[72px] items-center justify-center self-center rounded-full border border-hairline bg-surface">
           <Logo size={42} />
         </View>
-        <Text selectable variant="bodyBold" className="text-center">
-          {getAccountName(user)}
-        </Text>
+        <AddressText address={getAccountName(user)} />
         <Text variant="footnote" className="text-center">
           {t('account.caption', { month })}
         </Text>

@@ -6,9 +6,8 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useAdapters } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { PaywallNotice } from './PaywallNotice';
 
-function MainAction({ paywall }: { paywall: Paywall }): ReactElement {
+export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { storeName } = useAdapters().billing;
@@ -63,15 +62,6 @@ function MainAction({ paywall }: { paywall: Paywall }): ReactElement {
       <Text variant="caption" maxFontSizeMultiplier={1.5} className="text-center">
         {t('billing.renewalSummary')}
       </Text>
-    </>
-  );
-}
-
-export function PaywallFooter({ paywall }: { paywall: Paywall }): ReactElement {
-  return (
-    <>
-      {paywall.notice && <PaywallNotice name={paywall.notice} />}
-      <MainAction paywall={paywall} />
     </>
   );
 }

@@ -1,15 +1,11 @@
 import type { Tone } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
 
 import type { PaywallNoticeName } from '../../hooks/billing/usePaywall';
 import { useAdapters } from '../../hooks/useServices';
 import type { IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-
-/** Limits the notice's height, so that large text cannot push the purchase button off screen. */
-const MAX_WINDOW_HEIGHT_FRACTION = 0.3;
 
 const APPEARANCES: Record<PaywallNoticeName, { tone: Tone; icon: IconName }> = {
   pending: { tone: 'accent', icon: 'time-outline' },
@@ -27,14 +23,11 @@ const APPEARANCES: Record<PaywallNoticeName, { tone: Tone; icon: IconName }> = {
 export function PaywallNotice({ name }: { name: PaywallNoticeName }): ReactElement {
   const { t } = useTranslation();
   const store = t(`billing.stores.${useAdapters().billing.storeName}`);
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   return (
-    <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
-      <Notice
-        {...APPEARANCES[name]}
-        title={t(`billing.notices.${name}.title`, { store })}
-        message={t(`billing.notices.${name}.message`, { store })}
-      />
-    </ScrollView>
+    <Notice
+      {...APPEARANCES[name]}
+      title={t(`billing.notices.${name}.title`, { store })}
+      message={t(`billing.notices.${name}.message`, { store })}
+    />
   );
 }

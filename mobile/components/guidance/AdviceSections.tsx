@@ -1,6 +1,7 @@
+import { FONT_SIZES } from '@furrow/theme';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getOutlineStyle } from '../ui/getOutlineStyle';
 import { Icon } from '../ui/Icon';
@@ -23,6 +24,7 @@ type Advice = Partial<Record<(typeof SECTIONS)[number]['id'], readonly string[]>
 
 export function AdviceSections({ articleId }: { articleId: ArticleId }): ReactElement[] {
   const { t } = useTranslation();
+  const lineHeight = FONT_SIZES.base.lineHeight * Math.min(useWindowDimensions().fontScale, 2);
   const advice: Advice = t(`guidance.articles.${articleId}`, { returnObjects: true }).advice;
 
   return SECTIONS.filter(({ id }) => id in advice).map(({ id, icon, bullet, isWarning }) => {
@@ -41,7 +43,7 @@ export function AdviceSections({ articleId }: { articleId: ArticleId }): ReactEl
         </View>
         {advice[id]?.map((sentence) => (
           <View key={sentence} className="flex-row gap-3">
-            <View className="h-6 w-[22px] items-center justify-center">
+            <View className="w-[22px] items-center justify-center" style={{ height: lineHeight }}>
               <Icon name={bullet} size={16} color={tone} />
             </View>
             <Text className="flex-1">{sentence}</Text>

@@ -4,6 +4,7 @@ import { FlatList, View } from 'react-native';
 
 import { useHistoryListProps } from '../../hooks/history/useHistoryListProps';
 import { useFindRows } from '../../hooks/history/useHistoryLists';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { FindLayout } from '../../services/history/historySettingsService';
 import type { FindFilter, FindListRow } from '../../utils/history/findRows';
 import { FindTile } from '../finds/FindTile';
@@ -34,7 +35,8 @@ export const FindList = memo(function FindList({
   layout,
   onViewChange,
 }: FindListProps): ReactElement {
-  const { rows, hasFinds, getReport } = useFindRows(query, filter, layout);
+  const rowLayout = useIsLargeText() && layout === 'grid' ? 'column' : layout;
+  const { rows, hasFinds, getReport } = useFindRows(query, filter, rowLayout);
   const listProps = useHistoryListProps();
   const listRef = useRef<FlatList<FindListRow>>(null);
   useScrollToTop(listRef);
@@ -58,9 +60,11 @@ export const FindList = memo(function FindList({
         return (
           <View className="flex-row gap-3 pb-3 pt-1">
             <FindTile find={row.find} onPress={openFind} className="flex-1" />
-            <View className="flex-1">
-              {row.secondFind && <FindTile find={row.secondFind} onPress={openFind} />}
-            </View>
+            {rowLayout === 'grid' && (
+              <View className="flex-1">
+                {row.secondFind && <FindTile find={row.secondFind} onPress={openFind} />}
+              </View>
+            )}
           </View>
         );
     }

@@ -15,6 +15,7 @@ import { getHuntTitle } from '../../utils/hunts/huntTitle';
 import { joinCaption } from '../../utils/measureFormatters';
 import { formatLocalTime } from '../../utils/timeFormatters';
 import { FindThumbnail } from '../finds/FindThumbnail';
+import { mergeClasses } from '../ui/mergeClasses';
 import { Pressable } from '../ui/Pressable';
 import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
@@ -48,19 +49,21 @@ interface RowFrameProps {
 
 function RowFrame({ thumbnail, title, caption, onPress, children }: RowFrameProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const lineCount = isLargeText ? 3 : 1;
   return (
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="flex-row items-center gap-3 py-1.5 active:opacity-70"
+      className={mergeClasses(
+        'flex-row gap-3 active:opacity-70',
+        isLargeText ? 'py-3' : 'items-center py-1.5',
+      )}
     >
       <FindThumbnail find={thumbnail} glyphSize={24} className="h-14 w-14 rounded-2xl" />
       <View className="flex-1">
-        <Text variant="bodyBold" numberOfLines={lineCount}>
+        <Text variant="bodyBold" numberOfLines={isLargeText ? 3 : 2}>
           {title}
         </Text>
-        <Text variant="footnote" numberOfLines={lineCount}>
+        <Text variant="footnote" numberOfLines={isLargeText ? 3 : 1}>
           {caption}
         </Text>
         {isLargeText && <View className="flex-row flex-wrap items-center gap-x-3">{children}</View>}

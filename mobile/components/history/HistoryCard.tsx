@@ -38,7 +38,7 @@ export function HistoryCard({
     >
       <View className="gap-0.5">
         <Text variant="overline">{overline}</Text>
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={3}>
           {title}
         </Text>
         {figures.length > 0 && (

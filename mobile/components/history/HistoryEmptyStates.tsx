@@ -20,6 +20,12 @@ export function NoHunts(): ReactElement {
       message={t('history.noHunts.message')}
     >
       <Button label={t('history.noHunts.action')} onPress={() => router.navigate('/')} />
+      <Button
+        variant="text"
+        size="compact"
+        label={t('history.noHunts.import')}
+        onPress={() => router.navigate('/import')}
+      />
     </EmptyState>
   );
 }

@@ -49,7 +49,7 @@ export function UnfinishedHuntCard({ hunt }: { hunt: Hunt }): ReactElement {
           tone={STATUS_TONES[status]}
           className="mb-1.5"
         />
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={3}>
           {getHuntTitle(hunt)}
         </Text>
         <Text variant="footnote" color="foreground">

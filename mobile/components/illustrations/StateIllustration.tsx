@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { GlowEllipse } from '../ui/GlowEllipse';
 import {
   ErrorScene,
@@ -29,9 +30,10 @@ export type StateIllustrationName = keyof typeof ILLUSTRATIONS;
 
 export function StateIllustration({ name }: { name: StateIllustrationName }): ReactElement {
   const { Scene, tone } = ILLUSTRATIONS[name];
+  const height = useIsLargeText() ? 96 : 160;
   return (
     <View aria-hidden>
-      <Svg width={200} height={160} viewBox="0 0 200 160">
+      <Svg width={200} height={height} viewBox="0 0 200 160">
         <GlowEllipse tone={tone} peakOpacity={0.26} cx={100} cy={80} rx={100} ry={80} />
         <Scene />
       </Svg>

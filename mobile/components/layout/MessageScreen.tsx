@@ -21,7 +21,7 @@ function MessageBody(emptyStateProps: EmptyStateProps): ReactElement {
   const scrollProps = useDockedScrollProps();
   return (
     <ScrollView {...scrollProps} alwaysBounceVertical={false}>
-      <EmptyState {...emptyStateProps} />
+      <EmptyState className="px-4" {...emptyStateProps} />
     </ScrollView>
   );
 }

@@ -31,7 +31,7 @@ export function FeatureTile({
       tone={tone}
       onPress={onPress}
       className={mergeClasses(
-        'min-h-[122px] grow basis-[40%] gap-4 px-[18px] py-4',
+        'min-h-[122px] grow basis-[40%] gap-4 py-4 pl-[18px] pr-2.5',
         isLargeText && 'basis-full gap-1',
       )}
     >

@@ -1,9 +1,10 @@
 import { COLORS } from '@furrow/theme';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import { usePdfPreview } from '../../hooks/pdf/usePdfPreview';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAdapters } from '../../hooks/useServices';
 import type { PdfDocument } from '../../utils/pdf/pdfDocument';
 import { Screen } from '../layout/Screen';
@@ -31,13 +32,15 @@ export function PdfPreview({
   const { DocumentView } = useAdapters();
   const { photos, html, isSharing, sharePdf, reloadPhotos } = usePdfPreview(document);
   const { missingCount = 0, excessCount = 0 } = photos ?? {};
+  const isLargeText = useIsLargeText();
+  const note = privacyNote ? (
+    <Text variant="footnote" className="text-center">
+      {privacyNote}
+    </Text>
+  ) : null;
   const footer = (
     <>
-      {privacyNote ? (
-        <Text variant="footnote" className="text-center">
-          {privacyNote}
-        </Text>
-      ) : null}
+      {!isLargeText && note}
       <Button
         icon="share-outline"
         label={t('pdf.preview.share')}
@@ -50,8 +53,13 @@ export function PdfPreview({
 
   return (
     <Screen header={<ScreenHeader title={title} />} footer={footer}>
-      <View className="flex-1 gap-2 px-4 pb-3">
+      <ScrollView
+        alwaysBounceVertical={false}
+        className="max-h-[50%] grow-0"
+        contentContainerClassName="gap-2 px-4"
+      >
         {children}
+        {isLargeText && note}
         {missingCount > 0 && (
           <Notice
             icon="cloud-offline-outline"
@@ -65,16 +73,16 @@ export function PdfPreview({
             message={t('pdf.preview.excessPhotos', { count: excessCount })}
           />
         )}
-        <View className="flex-1 overflow-hidden rounded-row bg-surface">
-          {html ? (
-            <DocumentView html={html} accessibilityLabel={t('pdf.preview.label')} />
-          ) : (
-            <View className="flex-1 items-center justify-center gap-3">
-              <ActivityIndicator color={COLORS.accent} />
-              <Text variant="label">{t('pdf.preview.loading')}</Text>
-            </View>
-          )}
-        </View>
+      </ScrollView>
+      <View className="mx-4 mb-3 mt-2 flex-1 overflow-hidden rounded-row bg-surface">
+        {html ? (
+          <DocumentView html={html} accessibilityLabel={t('pdf.preview.label')} />
+        ) : (
+          <View className="flex-1 items-center justify-center gap-3">
+            <ActivityIndicator color={COLORS.accent} />
+            <Text variant="label">{t('pdf.preview.loading')}</Text>
+          </View>
+        )}
       </View>
     </Screen>
   );

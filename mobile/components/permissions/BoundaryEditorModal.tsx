@@ -10,6 +10,7 @@ import type { InitialCamera } from '../../adapters/map/mapView';
 import { useBoundaryFields } from '../../hooks/permissions/useBoundaryFields';
 import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAccount, useAdapters } from '../../hooks/useServices';
 import { getInitialCamera } from '../../services/map/initialCamera';
 import { getBoundaryBounds } from '../../utils/permissions/boundaryMap';
@@ -18,16 +19,19 @@ import { FullScreenModal } from '../layout/FullScreenModal';
 import { DrawingEditor, FIELD_ZOOM } from '../map/drawing/DrawingEditor';
 import { Button } from '../ui/Button';
 import { FilterChips } from '../ui/FilterChips';
+import { IconButton } from '../ui/IconButton';
 
 /** The space that the editor's title bar and panel cover inside the safe area. */
 const TITLE_BAR_CLEARANCE = 90;
 const PANEL_CLEARANCE = 290;
 const FIELD_CHIPS_CLEARANCE = 60;
+const LARGE_TEXT_CLEARANCE = 40;
 
 function useEditorCamera(bounds: BoundingBox | null, hasSeveralFields: boolean): InitialCamera {
   const { clock } = useAdapters();
   const account = useAccount();
   const insets = useSafeAreaInsets();
+  const panelClearance = PANEL_CLEARANCE + (useIsLargeText() ? LARGE_TEXT_CLEARANCE : 0);
   const [camera] = useState(() => getInitialCamera(account, clock));
   if (!bounds) {
     return 'zoom' in camera ? { ...camera, zoom: Math.min(camera.zoom, FIELD_ZOOM) } : camera;
@@ -35,7 +39,7 @@ function useEditorCamera(bounds: BoundingBox | null, hasSeveralFields: boolean):
   const padding = {
     top: insets.top + TITLE_BAR_CLEARANCE,
     right: SPACING.xxl,
-    bottom: insets.bottom + PANEL_CLEARANCE + (hasSeveralFields ? FIELD_CHIPS_CLEARANCE : 0),
+    bottom: insets.bottom + panelClearance + (hasSeveralFields ? FIELD_CHIPS_CLEARANCE : 0),
     left: SPACING.xxl,
   };
   return { bounds, padding };
@@ -69,6 +73,13 @@ export function BoundaryEditorModal({
     label: t('permissions.boundary.field', { fieldNumber: index + 1 }),
   }));
 
+  const isLargeText = useIsLargeText();
+  const addFieldProps = {
+    label: t('permissions.boundary.addField'),
+    variant: 'secondary',
+    isDisabled: !fields.canAddField,
+    onPress: fields.addField,
+  } as const;
   const isRemoval = initialBoundary !== null && fields.isEmpty;
 
   function requestClose(): void {
@@ -94,13 +105,11 @@ export function BoundaryEditorModal({
           />
         )}
         <View className="flex-row flex-wrap gap-2">
-          <Button
-            label={t('permissions.boundary.addField')}
-            variant="secondary"
-            className="grow px-2"
-            isDisabled={!fields.canAddField}
-            onPress={fields.addField}
-          />
+          {isLargeText ? (
+            <IconButton {...addFieldProps} icon="add" />
+          ) : (
+            <Button {...addFieldProps} className="grow px-2" />
+          )}
           <Button
             label={t(isRemoval ? 'permissions.boundary.remove' : 'permissions.boundary.confirm')}
             className="grow px-2"

@@ -45,7 +45,7 @@ export function PermissionCard({ entry }: { entry: PermissionEntry }): ReactElem
     >
       <View className="gap-1.5">
         <PermissionStatusPill status={status} />
-        <Text variant="heading" numberOfLines={2}>
+        <Text variant="heading" numberOfLines={3}>
           {title}
         </Text>
       </View>

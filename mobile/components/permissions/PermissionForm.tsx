@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { PERMISSION_STATUS_STYLES } from '../../constants/permissionStatus';
 import { usePermissionForm } from '../../hooks/permissions/usePermissionForm';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ControlledTextField } from '../form/ControlledTextField';
 import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
 import { ScreenHeader } from '../layout/ScreenHeader';
@@ -39,6 +40,15 @@ export function PermissionForm({
   const title = isAgreement
     ? t(initialPermission ? 'permissions.agreement.editTitle' : 'permissions.agreement.newTitle')
     : t(initialPermission ? 'permissions.form.editTitle' : 'permissions.newRequest');
+  const isLargeText = useIsLargeText();
+  const draftButton = !isAgreement && (
+    <Button
+      label={t('permissions.form.saveDraft')}
+      variant="secondary"
+      className="grow px-4"
+      onPress={() => submitForm('save')}
+    />
+  );
 
   return (
     <>
@@ -50,12 +60,7 @@ export function PermissionForm({
             <Button label={t('permissions.agreement.save')} onPress={() => submitForm('save')} />
           ) : (
             <View className="flex-row flex-wrap gap-2">
-              <Button
-                label={t('permissions.form.saveDraft')}
-                variant="secondary"
-                className="grow px-4"
-                onPress={() => submitForm('save')}
-              />
+              {!isLargeText && draftButton}
               <Button
                 label={t('permissions.form.review')}
                 className="grow-[2] px-4"
@@ -100,6 +105,7 @@ export function PermissionForm({
           placeholder={isAgreement ? undefined : t('permissions.form.requesterNamePlaceholder')}
         />
         <ConditionsField control={control} />
+        {isLargeText && <View>{draftButton}</View>}
       </ScrollScreen>
       <DiscardChangesDialog {...discardDialogProps} />
       {reviewedDraft && (

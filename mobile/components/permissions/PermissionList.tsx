@@ -14,7 +14,7 @@ import { FilterChips } from '../ui/FilterChips';
 import { PermissionCard } from './PermissionCard';
 
 /** Only a status that occurs has a chip, so no filter gives an empty list. */
-export function PermissionList(): ReactElement {
+export function PermissionList({ footer }: { footer: ReactElement | null }): ReactElement {
   const { t } = useTranslation();
   const entries = usePermissionEntries();
   const scrollProps = useDockedScrollProps({ gap: SPACING.md, paddingHorizontal: SPACING.lg });
@@ -55,6 +55,7 @@ export function PermissionList(): ReactElement {
             />
           </FirstPullGate>
         }
+        ListFooterComponent={footer}
         indicatorStyle="white"
         {...scrollProps}
       />

@@ -59,7 +59,7 @@ function AchievementTile({
 }): ReactElement {
   const { t } = useTranslation();
   const { name, progress } = describeAchievement(achievement, useFormatters());
-  const widthClass = useIsLargeText() ? 'w-1/2' : 'w-1/3';
+  const widthClass = useIsLargeText() ? 'w-1/2 px-2' : 'w-1/3';
   const label = achievement.unlockedAt
     ? t('progress.badges.unlockedLabel', { name })
     : t('progress.badges.lockedLabel', { name, progress });

@@ -9,7 +9,7 @@ import { computeSiteBounds } from '../../utils/sites/siteBounds';
 import { buildSiteDrawing, SITE_DRAWING_SIZE } from '../../utils/sites/siteDrawing';
 import { Icon } from '../ui/Icon';
 
-const MAX_DOT_COUNT = 12;
+const MAX_DOT_COUNT = 20;
 
 /** The boundary, the latest visits' ground and some findspots. Fills its parent. */
 export function SiteThumbnail({ summary }: { summary: SiteSummary }): ReactElement {

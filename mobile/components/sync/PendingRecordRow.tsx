@@ -51,7 +51,12 @@ function getRecordLabel(record: SyncRecord): RecordLabel {
       return { title: i18n.t('sync.records.flag'), icon: 'flag', tone: 'flag', route };
     }
     case 'site':
-      return { title: record.payload.name, icon: 'map-outline', tone: 'accent' };
+      return {
+        title: record.payload.name,
+        icon: 'map-outline',
+        tone: 'accent',
+        route: `/site/${id}`,
+      };
     case 'overlay':
       return { title: record.payload.name, icon: 'map-outline', tone: 'accent', route: '/portal' };
     case 'permission': {

@@ -34,7 +34,7 @@ export function SyncStatusButton({ variant }: { variant: keyof typeof VARIANTS }
       onPress={() => router.navigate('/sync')}
       className={`min-h-12 min-w-12 shrink flex-row items-center active:opacity-60 ${classes}`}
     >
-      <Icon name={icon} size={iconSize} color={tone} />
+      <Icon name={icon} size={isTextHidden ? 24 : iconSize} color={tone} />
       {textVariant && !isTextHidden && (
         <Text
           variant={textVariant}

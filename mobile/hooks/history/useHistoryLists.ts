@@ -33,7 +33,11 @@ interface FindRows {
   getReport: (find: Find) => FindReport | null;
 }
 
-export function useFindRows(query: string, filter: FindFilter, layout: FindLayout): FindRows {
+export function useFindRows(
+  query: string,
+  filter: FindFilter,
+  layout: FindLayout | 'column',
+): FindRows {
   const hunts = useRecords('hunt');
   const sites = useRecords('site');
   const allFinds = useRecords('find');

@@ -46,6 +46,7 @@ export const history = {
     title: 'Your logbook starts here',
     message: 'No hunts yet — start one from the map.',
     action: 'Go to the map',
+    import: 'Import old hunts',
   },
   noFinds: {
     title: 'No finds yet',

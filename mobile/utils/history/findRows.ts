@@ -8,7 +8,7 @@ export type FindFilter = FindCategory | 'toReport' | null;
 /** A `heading` and a `trash` row take their hunt or day from `find`. */
 export type FindListRow = { key: string; find: Find } & (
   | { type: 'heading' | 'find' }
-  | { type: 'tiles'; secondFind: Find | undefined }
+  | { type: 'tiles'; secondFind?: Find }
   | { type: 'trash'; pieces: Find[] }
 );
 
@@ -19,7 +19,8 @@ interface FindGroup {
 }
 
 interface RowOptions {
-  layout: FindLayout;
+  /** `column` is the grid with one tile in each row. */
+  layout: FindLayout | 'column';
   /** Gives each group one row for all of its trash. */
   shouldCollapseTrash: boolean;
 }
@@ -36,8 +37,9 @@ function getGroupKey({ huntId, siteId, createdAt, utcOffsetMinutes }: Find): str
   return huntId ?? `${getLocalDayIndex(Date.parse(createdAt), utcOffsetMinutes)}:${siteId}`;
 }
 
-function buildListedRows(finds: Find[], layout: FindLayout): FindListRow[] {
+function buildListedRows(finds: Find[], layout: RowOptions['layout']): FindListRow[] {
   if (layout === 'list') return finds.map((find) => ({ type: 'find', key: find.id, find }));
+  if (layout === 'column') return finds.map((find) => ({ type: 'tiles', key: find.id, find }));
   return finds.flatMap((find, index): FindListRow[] =>
     index % 2 === 0 ? [{ type: 'tiles', key: find.id, find, secondFind: finds[index + 1] }] : [],
   );

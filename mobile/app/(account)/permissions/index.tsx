@@ -6,16 +6,19 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { NewPermissionButtons } from '../../../components/permissions/NewPermissionButtons';
 import { PermissionList } from '../../../components/permissions/PermissionList';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 
 export default function PermissionsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const isLargeText = useIsLargeText();
+  const buttons = <NewPermissionButtons onOpenForm={router.navigate} />;
   return (
     <Screen
       header={<ScreenHeader title={t('permissions.title')} />}
-      footer={<NewPermissionButtons onOpenForm={router.navigate} />}
+      footer={!isLargeText && buttons}
     >
-      <PermissionList />
+      <PermissionList footer={isLargeText ? buttons : null} />
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ const GOOGLE_LOGO_PATH_BY_COLOR = {
     'M24 48c6.48 0 11.93-2.13 15.89-5.81l-7.73-6c-2.15 1.45-4.92 2.3-8.16 2.3-6.26 0-11.57-4.22-13.47-9.91l-7.98 6.19C6.51 42.62 14.62 48 24 48z',
 };
 
-/** Google's light pill button. Its label uses the system font, as Apple's button does. */
+/** Google's light pill button. Its label matches that of Apple's button in font and size. */
 export function GoogleButton({ height, onPress }: ProviderButtonProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -39,7 +39,7 @@ export function GoogleButton({ height, onPress }: ProviderButtonProps): ReactEle
           ))}
         </Svg>
       </View>
-      <Text maxFontSizeMultiplier={2} className="shrink text-center" style={GOOGLE_LABEL_STYLE}>
+      <Text maxFontSizeMultiplier={1.35} className="shrink text-center" style={GOOGLE_LABEL_STYLE}>
         {t('account.auth.providers.continueWithGoogle')}
       </Text>
     </Pressable>

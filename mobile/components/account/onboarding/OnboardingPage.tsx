@@ -30,19 +30,21 @@ export function OnboardingPage({
 
   return (
     <Screen toastPlacement="top" header={header} glowTone={tone}>
-      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow justify-center pb-4">
-        <View aria-hidden className="max-h-[440px] min-h-40 grow">
-          <View className="absolute bottom-4 left-3 right-3 top-0">
-            <Svg width="100%" height="100%" viewBox="0 0 320 300">
-              {scene}
-            </Svg>
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="grow">
+        <View className="grow justify-center pb-4">
+          <View aria-hidden className="max-h-[440px] min-h-28 grow">
+            <View className="absolute bottom-4 left-3 right-3 top-0">
+              <Svg width="100%" height="100%" viewBox="0 0 320 300">
+                {scene}
+              </Svg>
+            </View>
           </View>
+          <PageHeading title={title} message={message} />
         </View>
-        <PageHeading title={title} message={message} />
+        <View className="gap-1 px-4 pt-1" style={{ paddingBottom }}>
+          {children}
+        </View>
       </ScrollView>
-      <View className="gap-1 px-4 pt-1" style={{ paddingBottom }}>
-        {children}
-      </View>
     </Screen>
   );
 }

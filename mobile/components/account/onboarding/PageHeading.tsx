@@ -13,7 +13,8 @@ interface PageHeadingProps {
 }
 
 export function PageHeading({ title, message, className }: PageHeadingProps): ReactElement {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
 
   return (
     <View className={mergeClasses('items-center gap-3 px-6', className)}>

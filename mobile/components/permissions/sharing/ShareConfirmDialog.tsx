@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ShareMessage } from '../../../adapters/shareSheet/shareSheet';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { Icon } from '../../ui/Icon';
 import type { ModalProps } from '../../ui/ModalFrame';
@@ -36,6 +37,7 @@ export function ShareConfirmDialog({
   ...dialogProps
 }: ShareConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const address =
     target.channel === 'other' ? t('permissions.sharing.dialog.chooseInApp') : target.address;
 
@@ -47,7 +49,7 @@ export function ShareConfirmDialog({
     >
       <View className="-mx-2 rounded-tile bg-surface">
         <View accessible className="flex-row items-center gap-3 border-b border-divider p-3.5">
-          <Icon name={CHANNEL_ICONS[target.channel]} size={22} color="accent" />
+          {!isLargeText && <Icon name={CHANNEL_ICONS[target.channel]} size={22} color="accent" />}
           <View className="flex-1">
             <Text variant="bodyBold">{t('permissions.sharing.dialog.to', { recipientName })}</Text>
             <Text variant="footnote">{address}</Text>

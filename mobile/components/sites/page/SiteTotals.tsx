@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { formatNumber } from '../../../utils/measureFormatters';
 import { formatHours } from '../../../utils/progress/achievementTexts';
 import { formatFindRate } from '../../../utils/sites/siteTexts';
@@ -10,6 +11,7 @@ import { Stat } from '../../ui/Stat';
 
 export function SiteTotals({ summary }: { summary: SiteSummary }): ReactElement {
   const { t } = useTranslation();
+  const widthClass = useIsLargeText() ? 'w-[47%]' : 'min-w-[19%]';
   const visitCount = summary.visits.length;
   const findCount = countFinds(summary.finds);
   const stats = [
@@ -22,7 +24,7 @@ export function SiteTotals({ summary }: { summary: SiteSummary }): ReactElement 
   return (
     <View className="flex-row flex-wrap gap-2">
       {stats.map((stat) => (
-        <Stat key={stat.label} {...stat} size="medium" className="min-w-[19%] grow" />
+        <Stat key={stat.label} {...stat} size="medium" className={`grow ${widthClass}`} />
       ))}
     </View>
   );
