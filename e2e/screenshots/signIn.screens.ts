@@ -74,17 +74,17 @@ test('sign-in outcomes', async ({ page, preview, phone, captureScreen }) => {
   await captureScreen('verify-expired');
 });
 
-test('existing account', async ({ page, preview, phone, captureScreen }) => {
-  const json = { error: { code: 'email_in_use', message: '', email: generateEmail() } };
+test('unconfirmed address', async ({ page, preview, phone, captureScreen }) => {
+  const json = { error: { code: 'email_unconfirmed', message: '', email: generateEmail() } };
   await page.route('**/auth/google', (route) => route.fulfill({ status: 409, json }));
   await preview.startAs('signedOut');
   await continueWithProvider(page, 'Google', 'new');
-  await phone.getByRole('heading', { name: 'You already have an account' }).waitFor();
-  await captureScreen('verify-existing-account');
+  await phone.getByRole('heading', { name: 'Confirm your email' }).waitFor();
+  await captureScreen('verify-confirm-email');
 
   await phone.getByRole('button', { name: 'Email me a link' }).click();
   await phone.getByRole('heading', { name: 'Check your email' }).waitFor();
-  await captureScreen('verify-existing-account-mailed');
+  await captureScreen('verify-confirm-email-mailed');
 });
 
 test('unrequested link', async ({ page, preview, phone, captureScreen }) => {

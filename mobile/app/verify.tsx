@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmAccountPage } from '../components/account/auth/ConfirmAccountPage';
+import { ConfirmEmailPage } from '../components/account/auth/ConfirmEmailPage';
 import { DeletedAccountPage } from '../components/account/auth/DeletedAccountPage';
-import { ExistingAccountPage } from '../components/account/auth/ExistingAccountPage';
 import { FailurePage } from '../components/account/auth/FailurePage';
 import { PendingPage } from '../components/account/auth/PendingPage';
 import { useSignInAttempt } from '../hooks/account/useSignInAttempt';
@@ -16,8 +16,8 @@ export default function VerifyScreen(): ReactElement {
       return <ConfirmAccountPage nextUser={attempt.session.user} onBack={leaveScreen} />;
     case 'accountDeleted':
       return <DeletedAccountPage attempt={attempt} onBack={leaveScreen} />;
-    case 'emailInUse':
-      return <ExistingAccountPage linkRequest={attempt.linkRequest} onBack={leaveScreen} />;
+    case 'linkRequired':
+      return <ConfirmEmailPage linkRequest={attempt.linkRequest} onBack={leaveScreen} />;
     case 'failed':
       return <FailurePage attempt={attempt} onBack={leaveScreen} />;
     default:

@@ -8,9 +8,9 @@ import {
 } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
-import { acquireAdvisoryLock } from '../database/pool';
+import { acquireAdvisoryLock, type Queryable } from '../database/pool';
 import { ApiError } from '../http/apiError';
-import { getEmailIdentity, type Identity } from './auth/identity';
+import type { Identity } from './auth/identity';
 
 export const RESTORE_PERIOD_MS = RESTORE_PERIOD_DAYS * MS_PER_DAY;
 
@@ -60,17 +60,17 @@ async function insertUser(client: PoolClient, identity: Identity, nowMs: number)
   return userSchema.parse(rows[0]);
 }
 
-/** `claimedEmail` must not open the account with that address, nor start a duplicate of it. */
-async function assertEmailIsUnused(
-  client: PoolClient,
-  claimedEmail: string,
-  nowMs: number,
+/** Does nothing when `identity` already belongs to an account. */
+export async function linkIdentity(
+  database: Queryable,
+  { provider, subject }: Identity,
+  userId: string,
 ): Promise<void> {
-  if (await findUnexpiredUser(client, getEmailIdentity(claimedEmail), nowMs)) {
-    throw new ApiError('email_in_use', 'email belongs to an account. Use POST /auth/magic', {
-      email: claimedEmail,
-    });
-  }
+  await database.query(
+    `INSERT INTO identities (provider, subject, user_id) VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [provider, subject, userId],
+  );
 }
 
 /** Finds, creates or restores the account of `identity`, and links the identity to it. */
@@ -84,8 +84,12 @@ export async function resolveUser(
   await acquireAdvisoryLock(client, `identity:${identity.verifiedEmail ?? identity.subject}`);
   const row = await findUnexpiredUser(client, identity, nowMs);
 
-  if (!row && identity.claimedEmail)
-    await assertEmailIsUnused(client, identity.claimedEmail, nowMs);
+  // `claimedEmail` must neither open that address's account nor start one that a link cannot reach.
+  if (!row && identity.claimedEmail) {
+    throw new ApiError('email_unconfirmed', 'email needs a mailed link. Use POST /auth/magic', {
+      email: identity.claimedEmail,
+    });
+  }
   if (!row && intent === 'restore') {
     throw new ApiError('account_not_found', 'This identity has no account to restore');
   }
@@ -100,10 +104,6 @@ export async function resolveUser(
   }
 
   const user = row ? userSchema.parse(row) : await insertUser(client, identity, nowMs);
-  await client.query(
-    `INSERT INTO identities (provider, subject, user_id) VALUES ($1, $2, $3)
-     ON CONFLICT DO NOTHING`,
-    [identity.provider, identity.subject, user.id],
-  );
+  await linkIdentity(client, identity, user.id);
   return user;
 }

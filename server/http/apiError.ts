@@ -11,7 +11,7 @@ const STATUS_BY_CODE: Record<ApiErrorCode, number> = {
   provider_disabled: 403,
   not_found: 404,
   account_not_found: 404,
-  email_in_use: 409,
+  email_unconfirmed: 409,
   purchase_in_use: 409,
   cursor_unknown: 409,
   clock_skew: 409,

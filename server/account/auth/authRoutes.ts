@@ -17,7 +17,7 @@ import { getSession } from './authenticator';
 import { getMagicLinkStatus, LINK_PAGE_PATHS, sendMagicLink } from './magicLinks';
 import { renderOpenAppPage } from './openAppPage';
 import { deleteSession } from './sessions';
-import { exchangeProofForSession } from './signIn';
+import { exchangeProofForSession, linkGoogleAccount } from './signIn';
 
 export function createAuthRoutes(dependencies: Dependencies, guards: Guards): Router {
   const { pool, clock, appLinkBase } = dependencies;
@@ -55,6 +55,12 @@ export function createAuthRoutes(dependencies: Dependencies, guards: Guards): Ro
   router.post('/auth/google', guards.anonymous, readJsonBody, async (request, response) => {
     const body = parseInput(googleSignInRequestSchema, request.body);
     response.json(await signInUser({ provider: 'google', ...body }));
+  });
+
+  router.post('/account/google', guards.user, readJsonBody, async (request, response) => {
+    const body = parseInput(googleSignInRequestSchema, request.body);
+    await linkGoogleAccount(dependencies, getSession(request).user, body);
+    response.sendStatus(204);
   });
 
   router.post('/auth/apple', guards.anonymous, readJsonBody, async (request, response) => {

@@ -1,10 +1,10 @@
-import type { Session, SignInIntent, SignInProof } from '@furrow/core';
+import type { GoogleSignInRequest, Session, SignInIntent, SignInProof, User } from '@furrow/core';
 import type { PoolClient } from 'pg';
 
 import { runTransaction } from '../../database/pool';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { resolveUser } from '../users';
+import { linkIdentity, resolveUser } from '../users';
 import { storeAppleRefreshToken } from './appleRefreshTokens';
 import { getEmailIdentity, type Identity } from './identity';
 import { consumeMagicLink } from './magicLinks';
@@ -50,4 +50,17 @@ export async function exchangeProofForSession(
       return session;
     }
   }
+}
+
+/** The session of `user` proves the address that Google can only claim. */
+export async function linkGoogleAccount(
+  { pool, googleClient }: Dependencies,
+  user: User,
+  request: GoogleSignInRequest,
+): Promise<void> {
+  const identity = await requireProvider(googleClient, 'Google').verifyIdentity(request);
+  if (user.email === null || identity.claimedEmail !== user.email) {
+    throw new ApiError('identity_invalid', "identityToken does not claim the account's email");
+  }
+  await linkIdentity(pool, identity, user.id);
 }

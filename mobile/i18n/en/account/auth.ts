@@ -80,10 +80,9 @@ export const auth = {
     replaceMessage:
       'Your earlier account was deleted for good. Starting again erases its copy from this phone.',
     replace: 'Erase and start again',
-    existingTitle: 'You already have an account',
-    existingMessage:
-      'Google doesn’t run this mailbox, so it can’t confirm it’s still yours. An email link gets you in.',
-    existingAccount: 'Your account',
+    emailTitle: 'Confirm your email',
+    emailMessage:
+      'Google doesn’t run this mailbox, so we check it once with a link. After that, either way gets you in.',
     nextAccount: 'Sign in as',
   },
   failures: {

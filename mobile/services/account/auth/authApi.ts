@@ -40,6 +40,20 @@ export function requestSession(
   });
 }
 
+export async function linkGoogleAccount(
+  apiClient: ApiClient,
+  { sessionToken }: Session,
+  proof: SignInProof,
+): Promise<void> {
+  await apiClient.sendRequest({
+    method: 'POST',
+    path: '/account/google',
+    sessionToken,
+    body: proof,
+    responseSchema: z.unknown(),
+  });
+}
+
 async function sendDeletion(accountApiClient: ApiClient): Promise<DeleteAccountResponse> {
   try {
     return await accountApiClient.sendRequest({

@@ -14,7 +14,12 @@ import type { Account } from '../../openAccount';
 import { createDeviceState } from '../../storage/storedState';
 import type { OnboardingService } from '../onboardingService';
 import type { SessionService } from '../session/sessionService';
-import { requestAccountDeletion, requestMagicLink, requestSession } from './authApi';
+import {
+  linkGoogleAccount,
+  requestAccountDeletion,
+  requestMagicLink,
+  requestSession,
+} from './authApi';
 import { getSignInProblem, type SignInProblem } from './signInFailure';
 
 export interface LinkRequest {
@@ -27,7 +32,7 @@ export type SignInAttempt =
   | { status: 'pending' | 'signedIn' }
   | { status: 'unconfirmed'; session: Session }
   | { status: 'accountDeleted'; proof: SignInProof; restorableUntil: string }
-  | { status: 'emailInUse'; linkRequest: LinkRequest }
+  | { status: 'linkRequired'; linkRequest: LinkRequest }
   | { status: 'failed'; proof: SignInProof; intent: SignInIntent; problem: SignInProblem };
 
 interface AuthState {
@@ -87,6 +92,8 @@ export function createAuthService(
   // Stored, because the system can kill the app while the user reads the mail.
   const storedLinkRequest = createDeviceState(keyValueStore, 'linkRequest');
   const mutex = new Mutex();
+  /** Google's proofs that were answered with `email_unconfirmed`. */
+  const refusedProofsByEmail = new Map<string | null, SignInProof>();
 
   /** A `token` that this phone did not request may sign in to the account of the link's sender. */
   async function needsConfirmation({ user }: Session, proof: SignInProof): Promise<boolean> {
@@ -96,11 +103,22 @@ export function createAuthService(
     return (await storedLinkRequest.loadState())?.email !== user.email;
   }
 
+  /** After a failure or a relaunch, the next sign-in with Google asks for a mailed link again. */
+  async function linkRefusedProof(session: Session): Promise<void> {
+    const proof = refusedProofsByEmail.get(session.user.email);
+    refusedProofsByEmail.clear();
+    if (!proof) return;
+    await linkGoogleAccount(apiClient, session, proof).catch((error: unknown) =>
+      errorLog.logError('linkGoogleAccount', error),
+    );
+  }
+
   async function startSession(session: Session): Promise<void> {
     await onboardingService.completeOnboarding();
     await storedLinkRequest.writeState(null);
     await sessionService.startSession(session);
     store.setState({ attempt: { status: 'signedIn' }, linkRequest: null, restorableUntil: null });
+    await linkRefusedProof(session);
   }
 
   async function replaceAttempt(nextAttempt: SignInAttempt | null): Promise<void> {
@@ -111,7 +129,7 @@ export function createAuthService(
 
   function buildRefusal(error: unknown, proof: SignInProof, intent: SignInIntent): SignInAttempt {
     const { restorableUntil, email } = error instanceof ApiError ? error.details : {};
-    if (email) return { status: 'emailInUse', linkRequest: { email, intent } };
+    if (email) return { status: 'linkRequired', linkRequest: { email, intent } };
     if (restorableUntil) return { status: 'accountDeleted', proof, restorableUntil };
     const problem = getSignInProblem(error);
     if (problem.failure === 'unknown') errorLog.logError('submitProof', error);
@@ -130,7 +148,11 @@ export function createAuthService(
         await startSession(session);
       }
     } catch (error) {
-      store.setState({ attempt: buildRefusal(error, proof, intent) });
+      const attempt = buildRefusal(error, proof, intent);
+      if (attempt.status === 'linkRequired') {
+        refusedProofsByEmail.set(attempt.linkRequest.email, proof);
+      }
+      store.setState({ attempt });
     }
   }
 

@@ -89,26 +89,61 @@ test('links a Gmail address, which has no hosted domain', async () => {
   expect((await signInWithGoogle('furrow.test@gmail.com')).user.id).toBe(user.id);
 });
 
-test('refuses an account’s address whose mailbox Google does not host', async () => {
-  const { user } = await server.createSession();
+describe('a mailbox that Google does not host', () => {
+  const UNHOSTED = { hd: undefined };
 
-  const { error } = await signInWithGoogle(user.email, { hd: undefined });
+  async function linkGoogleAccount(session, email: string, claims = {}) {
+    const proof = await server.google.issueCredential(email, { ...UNHOSTED, ...claims });
+    return createClient(server.url, session).http.post('/account/google').send(proof);
+  }
 
-  expect(error).toMatchObject({ code: 'email_in_use', email: user.email });
-});
+  test('does not open the account that has its address', async () => {
+    const { user } = await server.createSession();
 
-test('creates an account without an address for a mailbox that Google does not host', async () => {
-  const { user } = await signInWithGoogle(generateTestEmail(), { hd: undefined });
+    const { error } = await signInWithGoogle(user.email, UNHOSTED);
 
-  expect(user.email).toBeNull();
-});
+    expect(error).toMatchObject({ code: 'email_unconfirmed', email: user.email });
+  });
 
-test('keeps a Google account whose unhosted address later gets its own account', async () => {
-  const email = generateTestEmail();
-  const { user } = await signInWithGoogle(email, { hd: undefined });
-  await server.createSession(email);
+  test('does not start an account', async () => {
+    const email = generateTestEmail();
 
-  expect((await signInWithGoogle(email, { hd: undefined })).user.id).toBe(user.id);
+    const { error } = await signInWithGoogle(email, UNHOSTED);
+
+    expect(error).toMatchObject({ code: 'email_unconfirmed', email });
+  });
+
+  test('opens the account that has linked it', async () => {
+    const session = await server.createSession();
+
+    await linkGoogleAccount(session, session.user.email);
+
+    expect((await signInWithGoogle(session.user.email, UNHOSTED)).user.id).toBe(session.user.id);
+  });
+
+  test('does not open that account from another Google account', async () => {
+    const session = await server.createSession();
+    await linkGoogleAccount(session, session.user.email);
+
+    const { error } = await signInWithGoogle(session.user.email, { ...UNHOSTED, sub: 'another' });
+
+    expect(error.code).toBe('email_unconfirmed');
+  });
+
+  test('is not linked to an account with another address', async () => {
+    const { body } = await linkGoogleAccount(await server.createSession(), generateTestEmail());
+
+    expect(body.error.code).toBe('identity_invalid');
+  });
+
+  test('keeps opening an account of its own that has no address', async () => {
+    const email = generateTestEmail();
+    const { user } = await signInWithGoogle(email, { email_verified: false });
+
+    await linkGoogleAccount(await server.createSession(email), email);
+
+    expect((await signInWithGoogle(email, UNHOSTED)).user.id).toBe(user.id);
+  });
 });
 
 test('refuses an Apple token that was issued for another nonce', async () => {

@@ -149,15 +149,30 @@ test('reports how long to wait after too many links', async () => {
   expect(problem).toEqual({ failure: 'rateLimited', retryAfterMinutes: 1 });
 });
 
-test('offers a link to the account whose mailbox Google does not host', async () => {
-  const { user } = await server.createSession();
-  const phone = await createSignedOutPhone();
-  const credential = await server.google.issueCredential(user.email, { hd: undefined });
-
+async function submitUnhostedGoogleProof(phone, email) {
+  const credential = await server.google.issueCredential(email, { hd: undefined });
   await phone.authService.submitProof({ provider: 'google', ...credential }, 'signIn');
+}
+
+test('offers a link for a mailbox that Google does not host', async () => {
+  const email = generateTestEmail();
+  const phone = await createSignedOutPhone();
+
+  await submitUnhostedGoogleProof(phone, email);
 
   expect(phone.attempt).toEqual({
-    status: 'emailInUse',
-    linkRequest: { email: user.email, intent: 'signIn' },
+    status: 'linkRequired',
+    linkRequest: { email, intent: 'signIn' },
   });
+});
+
+test('opens the same account with Google once a link has confirmed its address', async () => {
+  const email = generateTestEmail();
+  const [phone, nextPhone] = [await createSignedOutPhone(), await createSignedOutPhone()];
+  await submitUnhostedGoogleProof(phone, email);
+  await phone.authService.openLink(await requestLink(phone, email));
+
+  await submitUnhostedGoogleProof(nextPhone, email);
+
+  expect(nextPhone.session).toMatchObject({ status: 'signedIn', user: phone.session.user });
 });

@@ -9,15 +9,12 @@ import { AddressCard } from './AddressCard';
 import { OutcomePage } from './OutcomePage';
 import { ProblemNotice } from './ProblemNotice';
 
-interface ExistingAccountPageProps {
+interface ConfirmEmailPageProps {
   linkRequest: LinkRequest;
   onBack: () => void;
 }
 
-export function ExistingAccountPage({
-  linkRequest,
-  onBack,
-}: ExistingAccountPageProps): ReactElement {
+export function ConfirmEmailPage({ linkRequest, onBack }: ConfirmEmailPageProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { sendLink, isSending, problem } = useLinkSender(() => {
@@ -28,15 +25,12 @@ export function ExistingAccountPage({
   return (
     <OutcomePage
       illustration="account"
-      title={t('account.auth.verify.existingTitle')}
-      message={t('account.auth.verify.existingMessage')}
+      title={t('account.auth.verify.emailTitle')}
+      message={t('account.auth.verify.emailMessage')}
       onBack={onBack}
       details={
         <>
-          <AddressCard
-            label={t('account.auth.verify.existingAccount')}
-            address={linkRequest.email}
-          />
+          <AddressCard label={t('account.auth.verify.nextAccount')} address={linkRequest.email} />
           {problem && <ProblemNotice problem={problem} />}
         </>
       }
