@@ -15,3 +15,14 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   globalThis.Buffer = Buffer;
   return encoding;
 });
+
+// jest-expo builds a new native module for each request. With one instance per name, as on a phone,
+// a test can give behavior to the module that a library holds.
+const modulesCore = require('expo-modules-core');
+
+const nativeModulesByName = {};
+for (const functionName of ['requireNativeModule', 'requireOptionalNativeModule']) {
+  const buildModule = modulesCore[functionName];
+  modulesCore[functionName] = (name) => (nativeModulesByName[name] ??= buildModule(name));
+}
+Object.assign(globalThis.expo.modules, { NetworkCost: {}, WatchLink: {}, WearSession: {} });

@@ -30,8 +30,16 @@ describe('the Android phone app', () => {
     expect(phone.valuesXml).toContain('<item name="colorAccent">#FFC24B</item>');
   });
 
-  test('links the watch transport', () => {
-    expect(phone.linkedClassNames).toContain('app.furrow.watchlink.WatchLinkModule');
+  test.each(['watchlink.WatchLinkModule', 'networkcost.NetworkCostModule'])('links %s', (name) => {
+    expect(phone.linkedClassNames).toContain(`app.furrow.${name}`);
+  });
+
+  // From Android 12, `allowBackup` does not cover a transfer. The rules name only shared preferences.
+  test('keeps its databases and files out of backups and device transfers', () => {
+    expect(AndroidConfig.Manifest.getMainApplicationOrThrow(phone.manifest).$).toMatchObject({
+      'android:allowBackup': 'false',
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
   });
 });
 

@@ -37,10 +37,24 @@ describe('the iPhone app', () => {
   });
 
   test('links the watch transport and activates it at launch', () => {
-    expect(project.watchLinkModule).toMatchObject({
+    expect(project.modulesByName['@furrow/watch-link']).toMatchObject({
       pods: [{ podName: 'WatchLink' }],
       modules: [{ class: 'WatchLinkModule' }],
       appDelegateSubscribers: ['WatchLinkAppDelegateSubscriber'],
+    });
+  });
+
+  test('excludes its storage from backups at launch', () => {
+    expect(project.modulesByName['backup-exclusion']).toMatchObject({
+      pods: [{ podName: 'BackupExclusion' }],
+      appDelegateSubscribers: ['BackupExclusionAppDelegateSubscriber'],
+    });
+  });
+
+  test('links the network cost module', () => {
+    expect(project.modulesByName['network-cost']).toMatchObject({
+      pods: [{ podName: 'NetworkCost' }],
+      modules: [{ class: 'NetworkCostModule' }],
     });
   });
 

@@ -20,7 +20,7 @@ interface AppleProject {
   watchInfo: Plist;
   xcodeProject: string;
   hasWatchIcon: boolean;
-  watchLinkModule: unknown;
+  modulesByName: Record<string, unknown>;
 }
 
 async function readPlist(filePath: string): Promise<Plist> {
@@ -40,6 +40,6 @@ export async function readAppleProject(projectDirectory: string): Promise<AppleP
     watchInfo: await readPlist(`${watchDirectory}/Info.plist`),
     xcodeProject: await readFile(`${iosDirectory}/Furrow.xcodeproj/project.pbxproj`, 'utf8'),
     hasWatchIcon: existsSync(`${watchDirectory}/Assets.xcassets/AppIcon.appiconset/Contents.json`),
-    watchLinkModule: modules.find(({ packageName }) => packageName === '@furrow/watch-link'),
+    modulesByName: Object.fromEntries(modules.map((module) => [module.packageName, module])),
   };
 }

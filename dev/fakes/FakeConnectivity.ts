@@ -1,7 +1,7 @@
 import type { Connectivity } from '@furrow/mobile/adapters/connectivity/connectivity';
 
 export class FakeConnectivity implements Connectivity {
-  /** False is mobile data. */
+  /** False is mobile data or a metered Wi-Fi. */
   hasWifi = true;
   private readonly listeners = new Set<(isOnline: boolean) => void>();
 
@@ -11,7 +11,7 @@ export class FakeConnectivity implements Connectivity {
     return this.hasNetwork;
   }
 
-  async isOnWifi(): Promise<boolean> {
+  async isOnUnmeteredWifi(): Promise<boolean> {
     return this.hasNetwork && this.hasWifi;
   }
 

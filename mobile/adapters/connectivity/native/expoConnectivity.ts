@@ -6,6 +6,7 @@ import {
 } from 'expo-network';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { NetworkCost } from '../../../modules/network-cost';
 import type { Connectivity } from '../connectivity';
 
 /** Android's `isInternetReachable` is false on any network that blocks its validation probe. */
@@ -15,7 +16,8 @@ function hasNetwork({ isConnected }: NetworkState): boolean {
 
 export const expoConnectivity: Connectivity = {
   isOnline: async () => hasNetwork(await getNetworkStateAsync()),
-  isOnWifi: async () => (await getNetworkStateAsync()).type === NetworkStateType.WIFI,
+  isOnUnmeteredWifi: async () =>
+    (await getNetworkStateAsync()).type === NetworkStateType.WIFI && NetworkCost.isUnmetered(),
   onConnectivityChange(listener) {
     let previousState: NetworkState | null = null;
     const subscription = addNetworkStateListener((state) => {

@@ -1,27 +1,39 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
-
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { expoConnectivity } from '../expoConnectivity';
 
-jest.mock('expo-network', () => ({
-  addNetworkStateListener: jest.fn(),
-  getNetworkStateAsync: jest.fn(),
-}));
-
 const CELLULAR = { type: 'CELLULAR', isConnected: true, isInternetReachable: true };
+const networkModule = installFakeModule('ExpoNetwork');
+
+function joinNetwork({ isUnmetered = false, ...state }) {
+  networkModule.getNetworkStateAsync = async () => ({ ...CELLULAR, ...state });
+  installFakeModule('NetworkCost', { isUnmetered: () => isUnmetered });
+}
 
 /** Returns the values that a listener receives when the phone emits `states`. */
 function collectReports(states) {
   const reports = [];
-  expoConnectivity.onConnectivityChange((isOnline) => reports.push(isOnline));
-  const [emitState] = addNetworkStateListener.mock.lastCall;
-  for (const state of states) emitState({ ...state });
+  const removeListener = expoConnectivity.onConnectivityChange((isOnline) =>
+    reports.push(isOnline),
+  );
+  for (const state of states) networkModule.emit('onNetworkStateChanged', { ...state });
+  removeListener();
   return reports;
 }
 
 test('counts a network that Android has not validated as online', async () => {
-  getNetworkStateAsync.mockResolvedValue({ isConnected: true, isInternetReachable: false });
+  joinNetwork({ isInternetReachable: false });
 
   expect(await expoConnectivity.isOnline()).toBe(true);
+});
+
+test.each([
+  ['Wi-Fi', true, { type: 'WIFI', isUnmetered: true }],
+  ['a hotspot', false, { type: 'WIFI', isUnmetered: false }],
+  ['5G that the system counts as unmetered', false, { type: 'CELLULAR', isUnmetered: true }],
+])('on %s, isOnUnmeteredWifi is %s', async (_network, expectedResult, network) => {
+  joinNetwork(network);
+
+  expect(await expoConnectivity.isOnUnmeteredWifi()).toBe(expectedResult);
 });
 
 test('reports the loss of the network', () => {
