@@ -3,23 +3,10 @@ import { AppState, BackHandler } from 'react-native';
 import { WearSession } from '../../modules/wear-session';
 import { createNativeAdapters } from '../createNativeAdapters';
 
-jest.mock('@furrow/watch-link', () => ({}));
-jest.mock('@react-native-async-storage/async-storage', () => ({ createAsyncStorage: () => ({}) }));
-jest.mock('../../modules/wear-session', () => {
-  const { EventEmitter } = jest.requireActual('node:events');
-  const emitter = new EventEmitter();
-  return {
-    WearSession: {
-      isAmbient: jest.fn(),
-      playVibration: jest.fn(),
-      startLocationService: jest.fn(),
-      emit: (eventName, event) => emitter.emit(eventName, event),
-      addListener(eventName, listener) {
-        emitter.on(eventName, listener);
-        return { remove: () => emitter.off(eventName, listener) };
-      },
-    },
-  };
+Object.assign(WearSession, {
+  isAmbient: jest.fn(),
+  playVibration: jest.fn(),
+  startLocationService: jest.fn(),
 });
 
 const { device, display, locationProvider, vibrator } = createNativeAdapters();

@@ -1,4 +1,8 @@
-import { watchHeadingAsync, type LocationHeadingObject } from 'expo-location';
+import {
+  watchHeadingAsync,
+  type LocationHeadingObject,
+  type LocationSubscription,
+} from 'expo-location';
 
 import type { Compass } from '../compass';
 
@@ -6,6 +10,7 @@ import type { Compass } from '../compass';
 const UNRELIABLE_ACCURACY = 0;
 /** The `trueHeading` of a phone that does not know the magnetic declination. */
 const UNKNOWN_HEADING = -1;
+const RESTART_DELAY_MS = 3000;
 
 /** Android adds the declination without wrapping, so other negative headings are valid. */
 function parseHeading({ accuracy, magHeading, trueHeading }: LocationHeadingObject): number | null {
@@ -15,11 +20,29 @@ function parseHeading({ accuracy, magHeading, trueHeading }: LocationHeadingObje
 
 export const expoCompass: Compass = {
   async watchHeading(listener) {
-    const subscription = await watchHeadingAsync(
-      (heading) => listener(parseHeading(heading)),
-      // iOS ends the stream after an error, such as strong magnetic interference.
-      () => listener(null),
-    );
-    return () => subscription.remove();
+    let subscription: Promise<LocationSubscription | null> = startUpdates();
+    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+    function startUpdates(): Promise<LocationSubscription> {
+      return watchHeadingAsync((heading) => listener(parseHeading(heading)), handleError);
+    }
+
+    function stopUpdates(): void {
+      clearTimeout(timeoutId);
+      void subscription.then((current) => current?.remove());
+    }
+
+    /** iOS ends the stream after an error, such as strong magnetic interference. */
+    function handleError(): void {
+      listener(null);
+      stopUpdates();
+      timeoutId = setTimeout(() => {
+        // It rejects only without the location permission, and then no heading can follow.
+        subscription = startUpdates().catch(() => null);
+      }, RESTART_DELAY_MS);
+    }
+
+    await subscription;
+    return stopUpdates;
   },
 };

@@ -20,6 +20,7 @@ function AndroidDateDialog(props: DatePickerProps): null {
       ...toLocalDates(props),
       mode: 'date',
       onDismiss: props.onClose,
+      onError: props.onClose,
       onValueChange(_event, selectedDate) {
         props.onChange(dayjs(selectedDate).format(ISO_DATE_FORMAT));
         props.onClose();

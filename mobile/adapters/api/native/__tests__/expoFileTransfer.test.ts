@@ -1,9 +1,10 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 
 import axios from 'axios';
 import { Paths } from 'expo-file-system';
 
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { expoFileStore } from '../../../fileStore/native/expoFileStore';
 import { createApiClient } from '../../createApiClient';
 import { expoFileTransfer } from '../expoFileTransfer';
@@ -11,13 +12,9 @@ import { expoFileTransfer } from '../expoFileTransfer';
 // jest-expo runs expo-file-system's JavaScript over the package's `mocks/FileSystem`, an in-memory
 // native module. Each test controls that module's network tasks.
 
-jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID } = jest.requireActual('node:crypto');
-  return {
-    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-    digest: async (algorithm, bytes) => createHash(algorithm).update(bytes).digest(),
-    randomUUID,
-  };
+installFakeModule('ExpoCrypto', {
+  digest: (algorithm, output, bytes) => output.set(createHash(algorithm).update(bytes).digest()),
+  randomUUID,
 });
 
 const { FileSystemDownloadTask, FileSystemUploadTask } = jest.requireActual(

@@ -1,11 +1,9 @@
 import { render } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
-import { ImageManipulator } from 'expo-image-manipulator';
 import { createRef } from 'react';
 
+import { imagesByUri } from '../../../../test-utils/fakeImageManipulatorModule';
 import { ExpoCameraView } from '../ExpoCameraView';
-
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() } }));
 
 function takePhoto(zoomFactor) {
   jest
@@ -29,17 +27,9 @@ test("resolves takePhoto to the picture's URI", async () => {
 });
 
 test('keeps the middle half of each side at 2×', async () => {
-  const image = {
-    width: 3024,
-    height: 4032,
-    saveAsync: async () => ({ uri: 'file:///cache/cropped.jpg' }),
-    release: jest.fn(),
-  };
-  const context = { renderAsync: async () => image, crop: jest.fn(), release: jest.fn() };
-  ImageManipulator.manipulate.mockReturnValue(context);
+  imagesByUri.set('file:///cache/1.jpg', { width: 3024, height: 4032 });
 
-  expect(await takePhoto(2)).toBe('file:///cache/cropped.jpg');
-  expect(context.crop).toHaveBeenCalledWith({
+  expect(imagesByUri.get(await takePhoto(2))).toMatchObject({
     originX: 756,
     originY: 1008,
     width: 1512,

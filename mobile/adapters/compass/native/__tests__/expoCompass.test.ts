@@ -1,17 +1,32 @@
-import { watchHeadingAsync } from 'expo-location';
-
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { expoCompass } from '../expoCompass';
 
-jest.mock('expo-location', () => ({ watchHeadingAsync: jest.fn() }));
+const watchIds = new Set();
+const nativeModule = installFakeModule('ExpoLocation', {
+  watchDeviceHeading: async (watchId) => watchIds.add(watchId),
+  removeWatchAsync: async (watchId) => watchIds.delete(watchId),
+});
+
+function emitHeading(heading) {
+  for (const watchId of watchIds) nativeModule.emit('Expo.headingChanged', { watchId, heading });
+}
+
+/** As in `DeviceHeadingStreamer.swift`, an error ends the stream. */
+function emitError(reason) {
+  for (const watchId of watchIds) nativeModule.emit('Expo.locationError', { watchId, reason });
+  watchIds.clear();
+}
 
 async function startWatching() {
-  const subscription = { remove: jest.fn() };
-  jest.mocked(watchHeadingAsync).mockResolvedValue(subscription);
   const listener = jest.fn();
-  const stopWatching = await expoCompass.watchHeading(listener);
-  const [emitHeading, emitError] = jest.mocked(watchHeadingAsync).mock.lastCall;
-  return { emitError, emitHeading, listener, stopWatching, subscription };
+  return { listener, stopWatching: await expoCompass.watchHeading(listener) };
 }
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllTimers();
+  watchIds.clear();
+});
 
 test.each([
   ['reports the true heading', { trueHeading: 92, magHeading: 90, accuracy: 3 }, 92],
@@ -27,7 +42,7 @@ test.each([
   ],
   ['reports an unreliable heading as null', { trueHeading: 92, magHeading: 90, accuracy: 0 }, null],
 ])('%s', async (_description, heading, expectedDeg) => {
-  const { emitHeading, listener } = await startWatching();
+  const { listener } = await startWatching();
 
   emitHeading(heading);
 
@@ -35,17 +50,38 @@ test.each([
 });
 
 test('reports null when the compass fails', async () => {
-  const { emitError, listener } = await startWatching();
+  const { listener } = await startWatching();
 
   emitError('Heading updates not available');
 
   expect(listener).toHaveBeenCalledWith(null);
 });
 
-test('removes its subscription when it is stopped', async () => {
-  const { stopWatching, subscription } = await startWatching();
+test('reports headings again after magnetic interference', async () => {
+  const { listener } = await startWatching();
+  emitError('kCLErrorHeadingFailure');
+
+  await jest.advanceTimersByTimeAsync(3000);
+  emitHeading({ trueHeading: 92, magHeading: 90, accuracy: 3 });
+
+  expect(listener).toHaveBeenLastCalledWith(92);
+});
+
+test('stops the sensor', async () => {
+  const { stopWatching } = await startWatching();
 
   stopWatching();
+  await jest.runAllTimersAsync();
 
-  expect(subscription.remove).toHaveBeenCalledTimes(1);
+  expect(watchIds.size).toBe(0);
+});
+
+test('does not restart a failed sensor once it is stopped', async () => {
+  const { stopWatching } = await startWatching();
+  emitError('kCLErrorHeadingFailure');
+
+  stopWatching();
+  await jest.runAllTimersAsync();
+
+  expect(watchIds.size).toBe(0);
 });

@@ -1,26 +1,24 @@
-import NativeDocumentPicker from 'expo-document-picker/build/ExpoDocumentPicker';
 import { File, Paths } from 'expo-file-system';
 
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { expoFilePicker } from '../expoFilePicker';
 
 // jest-expo backs expo-file-system with the package's own in-memory native module.
-jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({ getDocumentAsync: jest.fn() }));
+const nativeModule = installFakeModule('ExpoDocumentPicker', { getDocumentAsync: jest.fn() });
 
 /** As DocumentPickerModule.kt: the copy has a generated name, and a provider can omit the size. */
 function selectDocument(name, text) {
   const copy = new File(Paths.cache, 'DocumentPicker', 'c0ffee.csv');
-  NativeDocumentPicker.getDocumentAsync.mockImplementation(
-    async ({ type, copyToCacheDirectory }) => {
-      if (!type.includes('*/*')) return { canceled: true, assets: null };
-      copy.create({ intermediates: true, overwrite: true });
-      copy.write(text);
-      const uri = copyToCacheDirectory ? copy.uri : 'content://documents/msf%3A12';
-      return {
-        canceled: false,
-        assets: [{ uri, name, size: null, mimeType: 'application/octet-stream' }],
-      };
-    },
-  );
+  nativeModule.getDocumentAsync.mockImplementation(async ({ type, copyToCacheDirectory }) => {
+    if (!type.includes('*/*')) return { canceled: true, assets: null };
+    copy.create({ intermediates: true, overwrite: true });
+    copy.write(text);
+    const uri = copyToCacheDirectory ? copy.uri : 'content://documents/msf%3A12';
+    return {
+      canceled: false,
+      assets: [{ uri, name, size: null, mimeType: 'application/octet-stream' }],
+    };
+  });
   return copy;
 }
 
@@ -47,7 +45,7 @@ test('deletes the copy on release', async () => {
 });
 
 test('resolves to null when the user cancels', async () => {
-  NativeDocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  nativeModule.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await expoFilePicker.pickFile()).toBeNull();
 });

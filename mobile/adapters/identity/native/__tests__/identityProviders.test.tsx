@@ -1,31 +1,32 @@
-import { GoogleSignin } from '@react-native-google-signin/google-signin';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { signInAsync } from 'expo-apple-authentication';
-import { Platform } from 'react-native';
+import { createHash } from 'node:crypto';
 
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { NativeModules, Platform } from 'react-native';
+
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { appleIdentityProvider } from '../appleIdentityProvider';
 import { createIdentityProviders } from '../createIdentityProviders';
 import { ExpoAppleButton } from '../ExpoAppleButton';
 import { createGoogleIdentityProvider } from '../googleIdentityProvider';
 
-jest.mock('@react-native-google-signin/google-signin', () => ({
-  GoogleSignin: {
+// The library reads its native module while it loads. The code is that of `RNGoogleSignin.mm`.
+jest.mock('@react-native-google-signin/google-signin', () => {
+  jest.requireActual('react-native').NativeModules.RNGoogleSignin = {
+    getConstants: () => ({ SIGN_IN_CANCELLED: '-5' }),
     configure: jest.fn(),
-    hasPlayServices: jest.fn(),
     signIn: jest.fn(),
     signOut: jest.fn(),
-  },
-}));
-jest.mock('expo-apple-authentication', () => ({
-  ...jest.requireActual('expo-apple-authentication'),
-  signInAsync: jest.fn(),
-}));
-jest.mock('expo-crypto', () => ({
-  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  };
+  return jest.requireActual('@react-native-google-signin/google-signin');
+});
+
+const googleModule = NativeModules.RNGoogleSignin;
+const { requestAsync } = installFakeModule('ExpoAppleAuthentication', { requestAsync: jest.fn() });
+installFakeModule('ExpoCrypto', {
   randomUUID: () => 'abc',
-  digestStringAsync: async (algorithm, text) =>
-    jest.requireActual('node:crypto').createHash(algorithm).update(text).digest('hex'),
-}));
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    createHash(algorithm).update(text).digest(encoding),
+});
 
 afterEach(() => {
   jest.clearAllMocks();
@@ -34,13 +35,13 @@ afterEach(() => {
 
 describe('Apple', () => {
   beforeEach(() => {
-    signInAsync.mockResolvedValue({ identityToken: 'jwt', authorizationCode: 'code', user: '1' });
+    requestAsync.mockResolvedValue({ identityToken: 'jwt', authorizationCode: 'code', user: '1' });
   });
 
   test('gets the hexadecimal SHA-256 digest of the nonce', async () => {
     await appleIdentityProvider.requestProof();
 
-    expect(signInAsync.mock.calls[0][0].nonce).toBe(
+    expect(requestAsync.mock.calls[0][0].nonce).toBe(
       'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
     );
   });
@@ -55,13 +56,13 @@ describe('Apple', () => {
   });
 
   test('resolves to null on cancellation', async () => {
-    signInAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_REQUEST_CANCELED' }));
+    requestAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_REQUEST_CANCELED' }));
 
     expect(await appleIdentityProvider.requestProof()).toBeNull();
   });
 
   test('rejects on any other error', async () => {
-    signInAsync.mockRejectedValue(new Error('Request failed'));
+    requestAsync.mockRejectedValue(new Error('Request failed'));
 
     await expect(appleIdentityProvider.requestProof()).rejects.toThrow('Request failed');
   });
@@ -80,7 +81,7 @@ describe('Google', () => {
   const provider = createGoogleIdentityProvider('web-id', 'ios-id');
 
   beforeEach(() => {
-    GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: 'jwt' } });
+    googleModule.signIn.mockResolvedValue({ idToken: 'jwt' });
   });
 
   test('resolves to the identity token', async () => {
@@ -90,17 +91,17 @@ describe('Google', () => {
   test('leaves no Google session on the phone', async () => {
     await provider.requestProof();
 
-    expect(GoogleSignin.signOut).toHaveBeenCalledTimes(1);
+    expect(googleModule.signOut).toHaveBeenCalledTimes(1);
   });
 
   test('resolves to null on cancellation', async () => {
-    GoogleSignin.signIn.mockResolvedValue({ type: 'cancelled', data: null });
+    googleModule.signIn.mockRejectedValue(Object.assign(new Error(), { code: '-5' }));
 
     expect(await provider.requestProof()).toBeNull();
   });
 
   test('names the client id when no token is issued', async () => {
-    GoogleSignin.signIn.mockResolvedValue({ type: 'success', data: { idToken: null } });
+    googleModule.signIn.mockResolvedValue({ idToken: null });
 
     await expect(provider.requestProof()).rejects.toThrow('webClientId web-id');
   });

@@ -1,45 +1,55 @@
-import legacyStorage from '@react-native-async-storage/async-storage';
+import { createFormat1Adapters } from '@furrow/dev/fixtures/createFormat1Adapters';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { createMigratedStore } from '../../../../services/storage/migrations/createMigratedStore';
+import { legacyValuesByKey, namedValuesByKey } from '../../../../test-utils/fakeAsyncStorageModule';
+import { asyncKeyValueStore } from '../asyncKeyValueStore';
 import { asyncLegacyStore } from '../asyncLegacyStore';
 
-const mockPaths = new Set();
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest'),
-);
-jest.mock('expo-file-system', () => ({
-  Paths: { document: { parentDirectory: 'app' } },
-  File: jest.fn((...segments) => {
-    const path = segments.join('/');
-    return { exists: mockPaths.has(path), delete: () => mockPaths.delete(path) };
-  }),
-}));
+function migrateStorage(adapters) {
+  return createMigratedStore(adapters, { logError: jest.fn() }).getAllKeys();
+}
 
 afterEach(() => jest.restoreAllMocks());
 
-test('reads every entry of a large store', async () => {
-  const entries = Array.from({ length: 2000 }, (_, index) => [`find/${index}`, String(index)]);
-  await legacyStorage.setMany(Object.fromEntries(entries));
+test('reads more entries than one statement can bind', async () => {
+  for (let index = 0; index < 2000; index += 1) legacyValuesByKey.set(`find/${index}`, '{}');
 
-  expect(await asyncLegacyStore.readEntries()).toEqual(entries);
+  expect(await asyncLegacyStore.readEntries()).toEqual([...legacyValuesByKey]);
+});
+
+test('migrates a format 1 phone to the same values as the fake stores', async () => {
+  const adapters = await createFormat1Adapters();
+  for (const [key, value] of adapters.legacyStore.valuesByKey) legacyValuesByKey.set(key, value);
+  await migrateStorage(adapters);
+
+  await migrateStorage({
+    ...adapters,
+    keyValueStore: asyncKeyValueStore,
+    legacyStore: asyncLegacyStore,
+  });
+
+  expect(namedValuesByKey).toEqual(adapters.keyValueStore.valuesByKey);
 });
 
 test('clears the store on iOS', async () => {
-  await legacyStorage.setItem('deviceId', '1');
+  legacyValuesByKey.set('deviceId', '1');
 
   await asyncLegacyStore.eraseStore();
 
-  expect(await legacyStorage.getAllKeys()).toEqual([]);
+  expect(legacyValuesByKey.size).toBe(0);
 });
 
-test('deletes the files of both old databases on Android, and no other file', async () => {
+test('deletes the files of both old databases on Android, and not the named store', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  for (const name of ['RKStorage', 'RKStorage-journal', 'AsyncStorage-wal', 'async-storage']) {
-    mockPaths.add(`app/databases/${name}`);
+  const directory = new Directory(Paths.document, '..', 'databases');
+  const namedStorePath = 'async-storage/databases/furrow/furrow.sqlite';
+  for (const path of ['RKStorage', 'RKStorage-journal', 'AsyncStorage-wal', namedStorePath]) {
+    new File(directory, path).create({ intermediates: true });
   }
 
   await asyncLegacyStore.eraseStore();
 
-  expect([...mockPaths]).toEqual(['app/databases/async-storage']);
+  expect(directory.list().map(({ name }) => name)).toEqual(['async-storage']);
 });

@@ -1,34 +1,36 @@
-import * as Location from 'expo-location';
-import * as TaskManager from 'expo-task-manager';
+import { DeviceEventEmitter } from 'react-native';
 
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { expoLocationProvider } from '../expoLocationProvider';
 
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-location', () => ({
-  ...jest.requireActual('expo-location'),
-  getForegroundPermissionsAsync: jest.fn(),
-  getBackgroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
-  hasServicesEnabledAsync: jest.fn(async () => true),
-  hasStartedLocationUpdatesAsync: jest.fn(async () => false),
+const COORDS = { latitude: 51.97, longitude: -1.39, accuracy: 4 };
+
+const locationModule = installFakeModule('ExpoLocation', {
+  getBackgroundPermissionsAsync: async () => ({ granted: false }),
+  hasServicesEnabledAsync: async () => true,
+  hasStartedLocationUpdatesAsync: async () => false,
   startLocationUpdatesAsync: jest.fn(),
-  stopLocationUpdatesAsync: jest.fn(),
-}));
+  stopLocationUpdatesAsync: () => Promise.reject(new Error('Task not found')),
+  watchPositionImplAsync: jest.fn(),
+});
+const taskModule = installFakeModule('ExpoTaskManager');
 
-beforeEach(() => jest.clearAllMocks());
-
-async function runTask(taskBody) {
+/** Resolves once expo-task-manager has told its native module that the task has finished. */
+function runTask(taskBody) {
   const handler = jest.fn();
   expoLocationProvider.setBackgroundFixHandler(handler);
-  const [, executeTask] = TaskManager.defineTask.mock.lastCall;
-  await executeTask(taskBody);
-  return handler;
+  return new Promise((resolve) => {
+    taskModule.notifyTaskFinishedAsync = async () => resolve(handler);
+    const executionInfo = { eventId: '1', taskName: 'furrow-hunt-recording' };
+    DeviceEventEmitter.emit(taskModule.EVENT_NAME, { ...taskBody, executionInfo });
+  });
 }
 
 test.each([
   ['iOS', { ios: { accuracy: 'reduced' } }],
   ['Android', { android: { accuracy: 'coarse' } }],
 ])('reports approximate location on %s as granted but not precise', async (_platform, details) => {
-  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', ...details });
+  locationModule.getForegroundPermissionsAsync = async () => ({ status: 'granted', ...details });
 
   expect(await expoLocationProvider.getAccess()).toMatchObject({
     permission: 'whileInUse',
@@ -39,7 +41,7 @@ test.each([
 test('starts updates that neither pause nor wait for movement', async () => {
   await expoLocationProvider.startBackgroundUpdates({ title: 'Recording', body: 'Long Meadow' });
 
-  expect(Location.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
+  expect(locationModule.startLocationUpdatesAsync.mock.lastCall[1]).toMatchObject({
     pausesUpdatesAutomatically: false,
     distanceInterval: 0,
     foregroundService: { notificationTitle: 'Recording' },
@@ -47,15 +49,11 @@ test('starts updates that neither pause nor wait for movement', async () => {
 });
 
 test('does not stop a task that is not registered', async () => {
-  await expoLocationProvider.stopBackgroundUpdates();
-
-  expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+  await expect(expoLocationProvider.stopBackgroundUpdates()).resolves.toBeUndefined();
 });
 
 test("passes the task's locations on with their own timestamps", async () => {
-  const coords = { latitude: 51.97, longitude: -1.39, accuracy: 4 };
-
-  const handler = await runTask({ data: { locations: [{ coords, timestamp: 1000.4 }] } });
+  const handler = await runTask({ data: { locations: [{ coords: COORDS, timestamp: 1000.4 }] } });
 
   expect(handler).toHaveBeenCalledWith([
     { lat: 51.97, lon: -1.39, accuracyM: 4, recordedAtMs: 1000 },
@@ -66,4 +64,19 @@ test('passes no fixes on for an error event', async () => {
   const handler = await runTask({ data: null, error: { message: 'kCLErrorLocationUnknown' } });
 
   expect(handler).not.toHaveBeenCalled();
+});
+
+test('reports a foreground location until it is stopped', async () => {
+  const listener = jest.fn();
+  const stopWatching = await expoLocationProvider.watchPosition(listener);
+  const [watchId] = locationModule.watchPositionImplAsync.mock.lastCall;
+  const event = { watchId, location: { coords: COORDS, timestamp: 1000 } };
+
+  locationModule.emit('Expo.locationChanged', event);
+  stopWatching();
+  locationModule.emit('Expo.locationChanged', event);
+
+  expect(listener.mock.calls).toEqual([
+    [{ lat: 51.97, lon: -1.39, accuracyM: 4, recordedAtMs: 1000 }],
+  ]);
 });

@@ -1,34 +1,23 @@
 import { FakeConnectivity } from '@furrow/dev/fakes/FakeConnectivity';
-import * as Mapbox from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { View } from 'react-native';
+import { NativeModules, processColor, View } from 'react-native';
 
+import { mapboxModule } from '../../../../test-utils/fakeMapboxModules';
 import { buildReplayPositionSource } from '../../../../utils/map/pointSources';
 import { buildHeadingSource } from '../../../../utils/map/spriteSources';
 import type { MapHandle, MapViewProps } from '../../mapView';
 import { createMapboxMapView } from '../createMapboxMapView';
 import { MapboxMapView } from '../MapboxMapView';
 
-jest.mock('@rnmapbox/maps', () => ({
-  Camera: 'Camera',
-  CircleLayer: 'CircleLayer',
-  Images: 'Images',
-  LineLayer: 'LineLayer',
-  MapView: 'MapView',
-  PointAnnotation: 'PointAnnotation',
-  RasterLayer: 'RasterLayer',
-  RasterSource: 'RasterSource',
-  ShapeSource: jest.fn(({ children }) => children),
-  SymbolLayer: 'SymbolLayer',
-  setAccessToken: jest.fn(),
-  setTelemetryEnabled: jest.fn(),
-}));
+// The library addresses a native view by its handle, which the test renderer does not assign.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({ findNodeHandle: () => 1 }));
 
 const CENTER = { lat: 52, lon: -1 };
 const VIEWPORT = { center: [-1, 52], zoom: 17, bounds: { sw: [-2, 51], ne: [0, 53] } };
 const ANNOTATION = { id: 'a', position: CENTER, accessibilityLabel: 'Groat' };
 const PIN = { ...ANNOTATION, content: <View />, onDragEnd: () => undefined };
+const { updateCameraStop } = NativeModules.RNMBXCameraModule;
 const connectivity = new FakeConnectivity();
 
 function buildMap(props: Partial<MapViewProps>) {
@@ -42,15 +31,35 @@ function buildMap(props: Partial<MapViewProps>) {
   );
 }
 
-function renderMap(props: Partial<MapViewProps> = {}) {
-  const ref = createRef<MapHandle>();
-  const setCamera = jest.fn();
-  render(buildMap({ ref, ...props }), { createNodeMock: () => ({ setCamera }) });
-  return { ref, setCamera };
+/** The library mounts its native views once it has a size. */
+function layOutMap() {
+  const layout = { width: 390, height: 844 };
+  fireEvent(
+    screen.root.find(({ props }) => props.onLayout),
+    'layout',
+    { nativeEvent: { layout } },
+  );
 }
 
-function getNativeMap() {
-  return screen.UNSAFE_getByType(Mapbox.MapView);
+function renderMap(props: Partial<MapViewProps> = {}) {
+  const ref = createRef<MapHandle>();
+  render(buildMap({ ref, ...props }), { createNodeMock: () => ({}) });
+  layOutMap();
+  return ref;
+}
+
+function getNativeProps(viewName) {
+  return screen.UNSAFE_getByType(viewName).props;
+}
+
+/** Android sends each `payload` as JSON text. */
+function emitEvent(viewName, eventName, payload, type = '') {
+  const nativeEvent = { type, payload: JSON.stringify(payload) };
+  fireEvent(screen.UNSAFE_getByType(viewName), eventName, { nativeEvent });
+}
+
+function emitMapChange(type) {
+  emitEvent('RNMBXMapView', 'mapChange', { properties: VIEWPORT }, type);
 }
 
 beforeEach(() => {
@@ -62,7 +71,7 @@ describe('configuration', () => {
   test('does not call Mapbox before the first map', () => {
     createMapboxMapView('pk.test', connectivity);
 
-    expect(Mapbox.setAccessToken).not.toHaveBeenCalled();
+    expect(mapboxModule.setAccessToken).not.toHaveBeenCalled();
   });
 
   test('disables telemetry once, and then shows the maps', async () => {
@@ -72,7 +81,7 @@ describe('configuration', () => {
 
     await act(async () => screen.rerender(<View>{maps}</View>));
 
-    expect(jest.mocked(Mapbox.setTelemetryEnabled).mock.calls).toEqual([[false]]);
+    expect(mapboxModule.setTelemetryEnabled.mock.calls).toEqual([[false]]);
     expect(screen.getAllByTestId('map')).toHaveLength(2);
   });
 });
@@ -81,51 +90,47 @@ describe('sources', () => {
   test('inserts a layer below the anchor of its slot', () => {
     renderMap({ sources: [buildReplayPositionSource(CENTER)] });
 
-    expect(screen.UNSAFE_getByType(Mapbox.CircleLayer).props.belowLayerID).toBe('anchor-position');
+    expect(getNativeProps('RNMBXCircleLayer').belowLayerID).toBe('anchor-position');
   });
 
   test('translates paint properties to the names that the library reads', () => {
     renderMap({ sources: [buildReplayPositionSource(CENTER)] });
 
-    expect(screen.UNSAFE_getByType(Mapbox.CircleLayer).props.style).toEqual({
-      circleColor: '#F4F1E0',
-      circleRadius: 7,
-      circleStrokeColor: '#060705',
-      circleStrokeWidth: 3,
+    expect(getNativeProps('RNMBXCircleLayer').reactStyle).toMatchObject({
+      circleColor: { stylevalue: { value: processColor('#F4F1E0') } },
+      circleRadius: { stylevalue: { value: 7 } },
     });
   });
 
   test('draws every sprite of a symbol layer, in the order of its features', () => {
     renderMap({ sources: [buildHeadingSource(CENTER, 90)] });
 
-    expect(screen.UNSAFE_getByType(Mapbox.SymbolLayer).props.style).toMatchObject({
-      iconImage: ['get', 'name'],
-      iconAllowOverlap: true,
-      symbolZOrder: 'source',
+    expect(getNativeProps('RNMBXSymbolLayer').reactStyle).toMatchObject({
+      iconAllowOverlap: { stylevalue: { value: true } },
+      symbolZOrder: { stylevalue: { value: 'source' } },
     });
   });
 
-  test('does not render an unchanged source again', () => {
-    const source = buildReplayPositionSource(CENTER);
-    renderMap({ sources: [source] });
-    jest.mocked(Mapbox.ShapeSource).mockClear();
+  test('does not serialize an unchanged source again', () => {
+    const { data, ...source } = buildReplayPositionSource(CENTER);
+    const toJSON = jest.fn(() => data);
+    const sources = [{ ...source, data: { toJSON } }];
+    renderMap({ sources });
 
-    screen.rerender(buildMap({ sources: [source] }));
+    screen.rerender(buildMap({ sources: [...sources] }));
 
-    expect(Mapbox.ShapeSource).not.toHaveBeenCalled();
+    expect(toJSON).toHaveBeenCalledTimes(1);
   });
 });
 
 describe('camera', () => {
-  test('sends no zoom level for a move that keeps the zoom', () => {
-    const { ref, setCamera } = renderMap();
+  const centerCoordinate = expect.stringContaining('[-2,53]');
 
-    ref.current?.moveCamera({ center: { lat: 53, lon: -2 } });
+  test('sends no zoom for a move that keeps the zoom', () => {
+    renderMap().current?.moveCamera({ center: { lat: 53, lon: -2 } });
 
-    expect(setCamera.mock.lastCall[0]).toMatchObject({
-      centerCoordinate: [-2, 53],
-      zoomLevel: undefined,
-    });
+    expect(updateCameraStop.mock.lastCall[1]).toMatchObject({ centerCoordinate, mode: 'Ease' });
+    expect(updateCameraStop.mock.lastCall[1]).not.toHaveProperty('zoom');
   });
 
   test('starts at the target of a move made before the camera mounts', () => {
@@ -133,49 +138,47 @@ describe('camera', () => {
     render(buildMap({ ref }));
 
     act(() => ref.current?.moveCamera({ center: { lat: 53, lon: -2 } }));
+    layOutMap();
 
-    expect(screen.UNSAFE_getByType(Mapbox.Camera).props.defaultSettings).toMatchObject({
-      centerCoordinate: [-2, 53],
-      zoomLevel: 16,
-    });
+    expect(getNativeProps('RNMBXCamera').defaultStop).toMatchObject({ centerCoordinate, zoom: 16 });
   });
 
-  test.each(['didFinishLoadingStyle', 'didFinishLoadingMap'])(
+  test.each(['DidFinishLoadingStyle', 'DidFinishLoadingMap'])(
     'applies the latest target again on %s',
-    (eventName) => {
-      const { ref, setCamera } = renderMap();
-      ref.current?.moveCamera({ center: { lat: 53, lon: -2 } });
+    (type) => {
+      renderMap().current?.moveCamera({ center: { lat: 53, lon: -2 } });
 
-      fireEvent(getNativeMap(), eventName);
+      emitMapChange(type);
 
-      expect(setCamera.mock.lastCall[0]).toMatchObject({
-        centerCoordinate: [-2, 53],
-        zoomLevel: 16,
-        animationDuration: 0,
+      expect(updateCameraStop.mock.lastCall[1]).toMatchObject({
+        centerCoordinate,
+        zoom: 16,
+        duration: 0,
       });
     },
   );
 
   test('keeps the camera of a map that was touched while it loaded', () => {
-    const { setCamera } = renderMap();
+    renderMap();
     fireEvent(screen.getByTestId('map'), 'touchStart');
 
-    fireEvent(getNativeMap(), 'didFinishLoadingMap');
+    emitMapChange('DidFinishLoadingMap');
 
-    expect(setCamera).not.toHaveBeenCalled();
+    expect(updateCameraStop).not.toHaveBeenCalled();
   });
 
   test('fits bounds inside their padding', () => {
-    const { ref, setCamera } = renderMap();
-
-    ref.current?.fitBounds({
+    renderMap().current?.fitBounds({
       bounds: [-2, 51, -1, 52],
       padding: { top: 1, right: 2, bottom: 3, left: 4 },
     });
 
-    expect(setCamera.mock.lastCall[0]).toMatchObject({
-      bounds: { sw: [-2, 51], ne: [-1, 52] },
-      padding: { paddingTop: 1, paddingRight: 2, paddingBottom: 3, paddingLeft: 4 },
+    expect(updateCameraStop.mock.lastCall[1]).toMatchObject({
+      bounds: expect.stringMatching(/\[-1,52].*\[-2,51]/),
+      paddingTop: 1,
+      paddingRight: 2,
+      paddingBottom: 3,
+      paddingLeft: 4,
     });
   });
 
@@ -183,7 +186,7 @@ describe('camera', () => {
     const onCameraChange = jest.fn();
     renderMap({ onCameraChange });
 
-    fireEvent(getNativeMap(), 'cameraChanged', {
+    emitEvent('RNMBXMapView', 'cameraChanged', {
       properties: VIEWPORT,
       gestures: { isGestureActive: true },
     });
@@ -208,10 +211,19 @@ describe('input', () => {
     expect(onTouchChange.mock.calls).toEqual([[true]]);
   });
 
+  test('reports the position of a press', () => {
+    const onPress = jest.fn();
+    renderMap({ onPress });
+
+    emitEvent('RNMBXMapView', 'press', { geometry: { coordinates: [-1, 52] } });
+
+    expect(onPress).toHaveBeenCalledWith(CENTER);
+  });
+
   test('reports a press at an annotation that a screen reader activates', () => {
     const onPress = jest.fn();
     renderMap({ annotations: [ANNOTATION], onPress });
-    fireEvent(getNativeMap(), 'mapIdle', { properties: VIEWPORT });
+    emitMapChange('MapIdle');
 
     fireEvent(screen.getByRole('button', { name: 'Groat' }), 'accessibilityAction');
 
@@ -221,7 +233,7 @@ describe('input', () => {
   test('lets a touch on an annotation reach the map', () => {
     renderMap({ annotations: [ANNOTATION], onPress: jest.fn() });
 
-    fireEvent(getNativeMap(), 'mapIdle', { properties: VIEWPORT });
+    emitMapChange('MapIdle');
 
     expect(screen.getByRole('button', { name: 'Groat' })).toHaveStyle({
       pointerEvents: 'none',
@@ -234,7 +246,7 @@ describe('input', () => {
     const onPress = jest.fn();
     renderMap({ pins: [{ ...PIN, onPress }] });
 
-    fireEvent(screen.getByLabelText('Groat'), 'selected');
+    emitEvent('RNMBXPointAnnotation', 'mapboxPointAnnotationSelected', {});
 
     expect(onPress).toHaveBeenCalledTimes(1);
   });
@@ -243,7 +255,9 @@ describe('input', () => {
     const onDragEnd = jest.fn();
     renderMap({ pins: [{ ...PIN, onDragEnd }] });
 
-    fireEvent(screen.getByLabelText('Groat'), 'dragEnd', { geometry: { coordinates: [-2, 53] } });
+    emitEvent('RNMBXPointAnnotation', 'mapboxPointAnnotationDragEnd', {
+      geometry: { coordinates: [-2, 53] },
+    });
 
     expect(onDragEnd).toHaveBeenCalledWith({ lat: 53, lon: -2 });
   });
@@ -252,7 +266,7 @@ describe('input', () => {
 test('raises the logo and attribution above the ornament inset', () => {
   renderMap({ ornamentInsets: { bottom: 180 } });
 
-  expect(getNativeMap().props).toMatchObject({
+  expect(getNativeProps('RNMBXMapView')).toMatchObject({
     logoPosition: { bottom: 188, left: 8 },
     attributionPosition: { bottom: 188, left: 96 },
   });

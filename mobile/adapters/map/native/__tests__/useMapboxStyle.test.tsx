@@ -1,18 +1,16 @@
 import { FakeConnectivity } from '@furrow/dev/fakes/FakeConnectivity';
-import { offlineManager } from '@rnmapbox/maps';
 import { act, renderHook } from '@testing-library/react-native';
 
+import { offlineModule } from '../../../../test-utils/fakeMapboxModules';
+import { createMapboxOfflinePacks } from '../../../offlinePacks/native/createMapboxOfflinePacks';
 import { useMapboxStyle } from '../useMapboxStyle';
 
-jest.mock('@rnmapbox/maps', () => ({ offlineManager: { getPacks: jest.fn() } }));
-
 const OUTDOORS_URL = 'mapbox://styles/mapbox/outdoors-v12';
-const SATELLITE_URL = 'mapbox://styles/mapbox/satellite-v9';
+const REGION = { bbox: [-1.4, 51.9, -1.3, 52], minZoom: 10, maxZoom: 18 };
+const offlinePacks = createMapboxOfflinePacks('pk.test');
 
-function renderStyle({ baseStyle = 'outdoors', hasNetwork = true, packStyleUrls = [] } = {}) {
+function renderStyle({ baseStyle = 'outdoors', hasNetwork = true } = {}) {
   const connectivity = Object.assign(new FakeConnectivity(), { hasNetwork });
-  const packs = packStyleUrls.map((styleURI) => ({ metadata: { _rnmapbox: { styleURI } } }));
-  jest.mocked(offlineManager.getPacks).mockResolvedValue(packs);
   const hook = renderHook((style) => useMapboxStyle(style, connectivity), {
     initialProps: baseStyle,
   });
@@ -24,6 +22,8 @@ function advanceTimers(durationMs) {
 }
 
 beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => Promise.all([...offlineModule.packsByName.keys()].map(offlinePacks.deletePack)));
 
 test('loads satellite from a style that needs no download', () => {
   const { result } = renderStyle({ baseStyle: 'satellite' });
@@ -49,19 +49,21 @@ test('reverts to the local style when outdoors times out', async () => {
 
 test.each([
   ['reverts after 1 s offline', { hasNetwork: false }, true],
-  [
-    'reverts after 1 s offline with a satellite pack',
-    { hasNetwork: false, packStyleUrls: [SATELLITE_URL] },
-    true,
-  ],
-  [
-    'waits for an outdoors pack offline',
-    { hasNetwork: false, packStyleUrls: [OUTDOORS_URL] },
-    false,
-  ],
   ['waits for a slow network', {}, false],
 ])('%s', async (_description, options, expectedIsLocal) => {
   const { result } = renderStyle(options);
+
+  await advanceTimers(1000);
+
+  expect(result.current.isLocal).toBe(expectedIsLocal);
+});
+
+test.each([
+  ['reverts after 1 s offline with a satellite pack', 'satellite', true],
+  ['waits for an outdoors pack offline', 'outdoors', false],
+])('%s', async (_description, baseStyle, expectedIsLocal) => {
+  await offlinePacks.startDownload('pack', { ...REGION, baseStyle }, jest.fn());
+  const { result } = renderStyle({ hasNetwork: false });
 
   await advanceTimers(1000);
 

@@ -1,29 +1,38 @@
-import * as Notifications from 'expo-notifications';
-
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { expoNotifier } from '../expoNotifier';
 
-jest.mock('expo-notifications', () => ({
-  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(),
-}));
+/** Follows `EmitterModule.swift` and `NotificationsEmitter.kt`. */
+function launchByTap(content) {
+  let lastResponse = { notification: { request: { content } } };
+  installFakeModule('ExpoNotificationsEmitter', {
+    addListener: () => undefined,
+    getLastNotificationResponse: () => lastResponse,
+    clearLastNotificationResponse: () => (lastResponse = null),
+  });
+}
 
-test('does not prompt after a final denial', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+test.each([
+  [true, 1],
+  [false, 0],
+])('with canAskAgain %s, shows %i prompts', async (canAskAgain, expectedCount) => {
+  const { requestPermissionsAsync } = installFakeModule('ExpoNotificationPermissionsModule', {
+    getPermissionsAsync: async () => ({ granted: false, canAskAgain }),
+    requestPermissionsAsync: jest.fn(),
+  });
 
   await expoNotifier.requestPermission();
 
-  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(expectedCount);
 });
 
 test.each([
   [60_000, 60],
   [0, 1],
 ])('schedules a delay of %d ms as %d s', async (delayMs, seconds) => {
+  const { scheduleNotificationAsync } = installFakeModule('ExpoNotificationScheduler', {
+    scheduleNotificationAsync: jest.fn(),
+  });
+
   await expoNotifier.scheduleNotification({
     id: 'no-fixes',
     channel: 'recording',
@@ -33,20 +42,22 @@ test.each([
     route: '/',
   });
 
-  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
-    identifier: 'no-fixes',
-    content: { data: { route: '/' } },
-    trigger: { seconds, channelId: 'recording-alerts' },
-  });
+  expect(scheduleNotificationAsync).toHaveBeenCalledWith(
+    'no-fixes',
+    { title: 'No GPS', body: '', sound: true, data: { route: '/' } },
+    { type: 'timeInterval', seconds, repeats: false, channelId: 'recording-alerts' },
+  );
 });
 
-test('reports and clears the tap that launched the app', () => {
-  const request = { content: { data: { route: '/history' } } };
-  Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
+test.each([
+  ['iOS', { data: { route: '/history' } }],
+  ['Android', { dataString: '{"route":"/history"}' }],
+])('reports the tap that launched the app once on %s', (_platform, content) => {
+  launchByTap(content);
   const listener = jest.fn();
 
   expoNotifier.onNotificationPress(listener);
+  expoNotifier.onNotificationPress(listener);
 
-  expect(listener).toHaveBeenCalledWith('/history');
-  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+  expect(listener.mock.calls).toEqual([['/history']]);
 });

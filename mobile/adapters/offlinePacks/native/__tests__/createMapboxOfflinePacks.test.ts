@@ -1,25 +1,8 @@
-import { setAccessToken } from '@rnmapbox/maps';
-import { NativeModules } from 'react-native';
-
+import { mapboxModule, offlineModule } from '../../../../test-utils/fakeMapboxModules';
 import { createMapboxOfflinePacks } from '../createMapboxOfflinePacks';
-
-// The real `offlineManager`, without the entry point that also loads every native view.
-jest.mock('@rnmapbox/maps', () => {
-  const { FakeMapboxOfflineModule, MAPBOX_CONSTANTS } = jest.requireActual(
-    '../../../../test-utils/FakeMapboxOfflineModule',
-  );
-  Object.assign(jest.requireActual('react-native').NativeModules, {
-    RNMBXModule: MAPBOX_CONSTANTS,
-    RNMBXOfflineModule: new FakeMapboxOfflineModule(),
-  });
-  const packagePath = require.resolve('@rnmapbox/maps/package.json');
-  const managerPath = packagePath.replace('package.json', 'src/modules/offline/offlineManager');
-  return { setAccessToken: jest.fn(), offlineManager: jest.requireActual(managerPath).default };
-});
 
 const REGION = { bbox: [-1.4, 51.9, -1.3, 52], baseStyle: 'satellite', minZoom: 10, maxZoom: 18 };
 const COMPLETE_EVENT = { type: 'complete', sizeBytes: 4000 };
-const nativeModule = NativeModules.RNMBXOfflineModule;
 const offlinePacks = createMapboxOfflinePacks('pk.test');
 let packId;
 
@@ -38,7 +21,7 @@ async function startDownload(region = REGION) {
 test('creates a pack with its north-east corner first and whole zoom bands', async () => {
   await startDownload();
 
-  const { options } = nativeModule.packsByName.get(packId);
+  const { options } = offlineModule.packsByName.get(packId);
   expect(options).toMatchObject({
     styleURL: 'mapbox://styles/mapbox/satellite-v9',
     minZoom: 11,
@@ -53,16 +36,16 @@ test('creates a pack with its north-east corner first and whole zoom bands', asy
 test('downloads the style that the outdoors map loads', async () => {
   await startDownload({ ...REGION, baseStyle: 'outdoors' });
 
-  const { options } = nativeModule.packsByName.get(packId);
+  const { options } = offlineModule.packsByName.get(packId);
   expect(options.styleURL).toBe('mapbox://styles/mapbox/outdoors-v12');
 });
 
 test('sets the access token before it opens the tile store', async () => {
-  const getPacks = jest.spyOn(nativeModule, 'getPacks');
+  const getPacks = jest.spyOn(offlineModule, 'getPacks');
 
   await startDownload();
 
-  expect(setAccessToken.mock.invocationCallOrder[0]).toBeLessThan(
+  expect(mapboxModule.setAccessToken.mock.invocationCallOrder[0]).toBeLessThan(
     getPacks.mock.invocationCallOrder[0],
   );
 });
@@ -74,16 +57,16 @@ test.each([
 ])('reports %d of %d resources as %j', async (completedCount, requiredCount, expectedEvent) => {
   const events = await startDownload();
 
-  await nativeModule.emitProgress(packId, completedCount, requiredCount);
+  await offlineModule.emitProgress(packId, completedCount, requiredCount);
 
   expect(events).toEqual([expectedEvent]);
 });
 
 test('completes a download whose first event is 0 of 0 resources', async () => {
   const events = await startDownload();
-  await nativeModule.emitProgress(packId, 0, 0);
+  await offlineModule.emitProgress(packId, 0, 0);
 
-  await nativeModule.emitProgress(packId, 4, 4);
+  await offlineModule.emitProgress(packId, 4, 4);
 
   expect(events.at(-1)).toEqual(COMPLETE_EVENT);
 });
@@ -91,8 +74,8 @@ test('completes a download whose first event is 0 of 0 resources', async () => {
 test('reports nothing after an error', async () => {
   const events = await startDownload();
 
-  await nativeModule.emitError(packId, 'Disk full');
-  await nativeModule.emitProgress(packId, 1, 4);
+  await offlineModule.emitError(packId, 'Disk full');
+  await offlineModule.emitProgress(packId, 1, 4);
 
   expect(events).toEqual([{ type: 'error', message: 'Disk full' }]);
 });
@@ -100,25 +83,25 @@ test('reports nothing after an error', async () => {
 test('ignores the cancellation of a superseded load', async () => {
   const events = await startDownload();
 
-  await nativeModule.emitError(packId, 'Load was canceled');
+  await offlineModule.emitError(packId, 'Load was canceled');
 
   expect(events).toEqual([]);
 });
 
 test('resumes a stored pack instead of creating a duplicate', async () => {
   await startDownload();
-  await nativeModule.emitProgress(packId, 1, 4);
-  await nativeModule.emitError(packId, 'No network');
+  await offlineModule.emitProgress(packId, 1, 4);
+  await offlineModule.emitError(packId, 'No network');
 
   const events = await startDownload();
 
   expect(events).toEqual([{ type: 'progress', fraction: 0.25 }]);
-  expect(nativeModule.packsByName.get(packId).loadCount).toBe(2);
+  expect(offlineModule.packsByName.get(packId).loadCount).toBe(2);
 });
 
 test('completes a stored pack that already has every resource', async () => {
   await startDownload();
-  await nativeModule.emitProgress(packId, 4, 4);
+  await offlineModule.emitProgress(packId, 4, 4);
 
   expect(await startDownload()).toEqual([COMPLETE_EVENT]);
 });
@@ -133,8 +116,8 @@ test('deletes a pack and its listeners', async () => {
   const events = await startDownload();
 
   await offlinePacks.deletePack(packId);
-  await nativeModule.emitError(packId, 'Region does not exist');
+  await offlineModule.emitError(packId, 'Region does not exist');
 
-  expect(nativeModule.packsByName.has(packId)).toBe(false);
+  expect(offlineModule.packsByName.has(packId)).toBe(false);
   expect(events).toEqual([]);
 });

@@ -1,43 +1,21 @@
-import { ImageManipulator } from 'expo-image-manipulator';
-
+import { imagesByUri } from '../../../../test-utils/fakeImageManipulatorModule';
 import { expoPhotoEncoder } from '../expoPhotoEncoder';
 
-jest.mock('expo-image-manipulator', () => ({
-  ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
-}));
-
-function mockSourceImage(width, height) {
-  const saveAsync = async ({ format }) => ({ uri: `file:///cache/output.${format}` });
-  const renderAsync = async () => ({ width, height, saveAsync, release: jest.fn() });
-  const context = { renderAsync, resize: jest.fn(), release: jest.fn() };
-  ImageManipulator.manipulate.mockReturnValue(context);
-  return context;
+async function encodeImage(sourceImage) {
+  imagesByUri.set('file:///cache/source.heic', sourceImage);
+  return imagesByUri.get(await expoPhotoEncoder.encodeJpeg('file:///cache/source.heic', 2048));
 }
 
 test.each([
-  [4000, 3000, { width: 2048 }],
-  [3000, 4000, { height: 2048 }],
-])('limits the longer side of a %d×%d image', async (width, height, expectedSize) => {
-  const context = mockSourceImage(width, height);
-
-  await expoPhotoEncoder.encodeJpeg('file:///cache/source.heic', 2048);
-
-  expect(context.resize).toHaveBeenCalledWith(expectedSize);
+  [4000, 3000, { width: 2048, height: 1536 }],
+  [3000, 4000, { width: 1536, height: 2048 }],
+  [800, 600, { width: 800, height: 600 }],
+])('encodes a %d×%d image at %j', async (width, height, expectedSize) => {
+  expect(await encodeImage({ width, height })).toEqual({ ...expectedSize, format: 'jpeg' });
 });
 
-test('does not enlarge a small image', async () => {
-  const context = mockSourceImage(800, 600);
+test('drops the EXIF data of an image that needs no resizing', async () => {
+  const image = await encodeImage({ width: 800, height: 600, exif: { GPSLatitude: 51.972 } });
 
-  await expoPhotoEncoder.encodeJpeg('file:///cache/source.jpg', 2048);
-
-  expect(context.resize).not.toHaveBeenCalled();
-});
-
-test('re-encodes a small image too, so that its EXIF data is dropped', async () => {
-  mockSourceImage(800, 600);
-
-  expect(await expoPhotoEncoder.encodeJpeg('file:///cache/source.jpg', 2048)).toBe(
-    'file:///cache/output.jpeg',
-  );
+  expect(image).not.toHaveProperty('exif');
 });

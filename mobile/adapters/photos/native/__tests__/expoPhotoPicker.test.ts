@@ -1,19 +1,7 @@
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { expoPhotoPicker } from '../expoPhotoPicker';
 
-// The library's JavaScript runs. Only its native module is replaced.
-jest.mock('expo-modules-core', () => {
-  const modulesCore = jest.requireActual('expo-modules-core');
-  const fakeModule = {};
-  return {
-    ...modulesCore,
-    requireNativeModule: (name) =>
-      name === 'ExponentImagePicker' ? fakeModule : modulesCore.requireNativeModule(name),
-  };
-});
-
-const nativeModule = jest
-  .requireMock('expo-modules-core')
-  .requireNativeModule('ExponentImagePicker');
+const nativeModule = installFakeModule('ExponentImagePicker');
 const URI = 'file:///cache/1.jpg';
 
 /** As in the native source, `selectionLimit` 0 is unlimited, and `exif` must be requested. */

@@ -1,74 +1,85 @@
-import * as MailComposer from 'expo-mail-composer';
-import * as Sharing from 'expo-sharing';
-import * as SMS from 'expo-sms';
 import { Share } from 'react-native';
 
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { expoShareSheet } from '../expoShareSheet';
 
-jest.mock('expo-mail-composer', () => ({
-  MailComposerStatus: { SENT: 'sent', SAVED: 'saved', CANCELLED: 'cancelled' },
-  composeAsync: jest.fn(),
-  isAvailableAsync: jest.fn(),
-}));
-jest.mock('expo-sms', () => ({ isAvailableAsync: jest.fn(), sendSMSAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
 const TEXT = { subject: 'Subject', body: 'Body' };
-const MAIL = { ...TEXT, target: { channel: 'mail', address: 'farm@example.com' } } as const;
-const TEXT_MESSAGE = { ...TEXT, target: { channel: 'sms', address: '07700900142' } } as const;
+const MAIL = { ...TEXT, target: { channel: 'mail', address: 'farm@example.com' } };
+const TEXT_MESSAGE = { ...TEXT, target: { channel: 'sms', address: '07700900142' } };
+
+/** Follows `MailComposerModule` and `ExpoSMSModule`. Returns the drafts that they open. */
+function installComposers({ isAvailable = true, outcome = 'sent' } = {}) {
+  const drafts = [];
+  function openDraft(draft) {
+    if (!isAvailable) throw new Error('The service is not available');
+    if (outcome === 'failed') throw new Error('Sending failed');
+    drafts.push(draft);
+    return outcome;
+  }
+  installFakeModule('ExpoMailComposer', {
+    isAvailableAsync: async () => isAvailable,
+    composeAsync: async (options) => ({ status: openDraft(options) }),
+  });
+  installFakeModule('ExpoSMS', {
+    isAvailableAsync: async () => isAvailable,
+    sendSMSAsync: async (recipients, body) => ({ result: openDraft({ recipients, body }) }),
+  });
+  return drafts;
+}
 
 beforeEach(() => {
-  jest.clearAllMocks();
-  jest.mocked(MailComposer.isAvailableAsync).mockResolvedValue(true);
-  jest.mocked(MailComposer.composeAsync).mockResolvedValue({ status: 'sent' });
-  jest.mocked(SMS.isAvailableAsync).mockResolvedValue(true);
-  jest.mocked(SMS.sendSMSAsync).mockResolvedValue({ result: 'sent' });
-  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  jest.spyOn(Share, 'share').mockClear().mockResolvedValue({ action: 'sharedAction' });
 });
 
-test('addresses the mail composer', async () => {
-  await expoShareSheet.shareMessage(MAIL);
+test.each([
+  ['mail', MAIL, { ...TEXT, recipients: ['farm@example.com'] }],
+  ['SMS', TEXT_MESSAGE, { body: 'Body', recipients: ['07700900142'] }],
+])('addresses the %s composer', async (_channel, message, expectedDraft) => {
+  const drafts = installComposers();
 
-  expect(MailComposer.composeAsync).toHaveBeenCalledWith({
-    ...TEXT,
-    recipients: ['farm@example.com'],
-  });
+  await expoShareSheet.shareMessage(message);
+
+  expect(drafts).toEqual([expectedDraft]);
 });
 
 test.each([
   ['sent', 'shared'],
   ['saved', 'dismissed'],
   ['cancelled', 'dismissed'],
-])('reports mail status %s as %s', async (status, expectedResult) => {
-  jest.mocked(MailComposer.composeAsync).mockResolvedValue({ status });
+])('reports mail status %s as %s', async (outcome, expectedResult) => {
+  installComposers({ outcome });
 
   expect(await expoShareSheet.shareMessage(MAIL)).toBe(expectedResult);
 });
 
-test('addresses the SMS composer', async () => {
-  await expoShareSheet.shareMessage(TEXT_MESSAGE);
-
-  expect(SMS.sendSMSAsync).toHaveBeenCalledWith('07700900142', 'Body');
-});
-
+// Android always answers `unknown`.
 test.each([
+  ['sent', 'shared'],
   ['unknown', 'shared'],
   ['cancelled', 'dismissed'],
-])('reports SMS result %s as %s', async (result, expectedResult) => {
-  jest.mocked(SMS.sendSMSAsync).mockResolvedValue({ result });
+])('reports SMS result %s as %s', async (outcome, expectedResult) => {
+  installComposers({ outcome });
 
   expect(await expoShareSheet.shareMessage(TEXT_MESSAGE)).toBe(expectedResult);
 });
 
-test('opens the share sheet on a phone without a mail account', async () => {
-  jest.mocked(MailComposer.isAvailableAsync).mockResolvedValue(false);
+describe.each([MAIL, TEXT_MESSAGE])('the $target.channel channel', (message) => {
+  test('opens the share sheet on a phone without its composer', async () => {
+    installComposers({ isAvailable: false });
 
-  await expoShareSheet.shareMessage(MAIL);
+    await expoShareSheet.shareMessage(message);
 
-  expect(Share.share).toHaveBeenCalledWith(
-    { title: 'Subject', message: 'Body' },
-    { subject: 'Subject' },
-  );
+    expect(Share.share).toHaveBeenCalledWith(
+      { title: 'Subject', message: 'Body' },
+      { subject: 'Subject' },
+    );
+  });
+
+  test('rejects when iOS fails to send', async () => {
+    installComposers({ outcome: 'failed' });
+
+    await expect(expoShareSheet.shareMessage(message)).rejects.toThrow('Sending failed');
+  });
 });
 
 test('reports a dismissed share sheet', async () => {
@@ -80,13 +91,15 @@ test('reports a dismissed share sheet', async () => {
 });
 
 test('shares a file with its type', async () => {
+  const { shareAsync } = installFakeModule('ExpoSharing', { shareAsync: jest.fn() });
+
   await expoShareSheet.shareFile({
     uri: 'file:///a.zip',
     fileName: 'a.zip',
     mimeType: 'application/zip',
   });
 
-  expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///a.zip', {
+  expect(shareAsync).toHaveBeenCalledWith('file:///a.zip', {
     mimeType: 'application/zip',
     dialogTitle: 'a.zip',
   });

@@ -1,16 +1,14 @@
-import { isAvailableAsync, requestReview } from 'expo-store-review';
-
+import { installFakeModule } from '../../../../test-utils/installFakeModule';
 import { expoStoreRating } from '../expoStoreRating';
-
-jest.mock('expo-store-review', () => ({ isAvailableAsync: jest.fn(), requestReview: jest.fn() }));
-
-beforeEach(() => jest.clearAllMocks());
 
 test.each([
   [true, 1],
   [false, 0],
 ])('with availability %s, makes %i requests', async (isAvailable, expectedCount) => {
-  isAvailableAsync.mockResolvedValue(isAvailable);
+  const { requestReview } = installFakeModule('ExpoStoreReview', {
+    isAvailableAsync: async () => isAvailable,
+    requestReview: jest.fn(),
+  });
 
   await expoStoreRating.requestRating();
 

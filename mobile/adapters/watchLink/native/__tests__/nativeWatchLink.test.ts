@@ -2,11 +2,6 @@ import { requireNativeModule } from 'expo';
 
 import { nativeWatchLink } from '../nativeWatchLink';
 
-jest.mock('expo', () => {
-  const nativeModule = new globalThis.expo.EventEmitter();
-  return { requireNativeModule: () => nativeModule };
-});
-
 const nativeModule = requireNativeModule('WatchLink');
 
 beforeEach(() => {
