@@ -76,7 +76,7 @@ test.each([
 );
 
 test.each([
-  ['ireland', '1916', { count: 96, unit: 'hour' }],
+  ['ireland', '1916', { count: 72, unit: 'hour' }],
   ['northern-ireland', '1916', { count: 14, unit: 'day' }],
   ['ireland', '2015', null],
   ['denmark', '2015', null],
@@ -103,7 +103,7 @@ test('cites only official sources', async () => {
     'natmus.dk',
     'www.legislation.gov.uk',
     'www.legifrance.gouv.fr',
-    'www.irishstatutebook.ie',
+    'revisedacts.lawreform.ie',
     'www.inspectie-oe.nl',
     'www.communities-ni.gov.uk',
     'lovdata.no',
