@@ -34,6 +34,7 @@ export interface Display {
 }
 
 export interface WearLocationProvider {
+  /** Also false while location is switched off for the whole watch. */
   hasPermission(): boolean;
   /** Resolves to whether precise location is granted. */
   requestPermission(): Promise<boolean>;

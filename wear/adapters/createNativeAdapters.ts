@@ -61,7 +61,7 @@ const display: Display = {
 };
 
 const locationProvider: WearLocationProvider = {
-  hasPermission: () => WearSession.hasLocationPermission(),
+  hasPermission: () => WearSession.hasLocationPermission() && WearSession.isLocationEnabled(),
   requestPermission: () => WearSession.requestLocationPermission(),
   startUpdates: ({ title, text }) => WearSession.startLocationService(title, text),
   setIsLowPower: (isLowPower) => WearSession.setIsLocationLowPower(isLowPower),

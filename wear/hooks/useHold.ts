@@ -10,7 +10,7 @@ const MAX_MOVEMENT_DP = 24;
 interface Hold {
   /** On the monotonic clock. Null while nothing is held. */
   startedAtMs: number | null;
-  /** The props of a `Pressable` that calls `onComplete` once it has been held. */
+  /** The props of a `Pressable` that calls `onComplete` once one pointer has held it. */
   buildHoldProps(onComplete: () => void): Omit<PressableProps, 'style' | 'children'>;
 }
 
@@ -36,6 +36,9 @@ export function useHold(): Hold {
       onPressMove({ nativeEvent: { pageX, pageY } }) {
         const { x, y } = origin.current;
         if (Math.hypot(pageX - x, pageY - y) > MAX_MOVEMENT_DP) setHold(null);
+      },
+      onTouchStart({ nativeEvent: { touches } }) {
+        if (touches.length > 1) setHold(null);
       },
       onPressOut: () => setHold(null),
     }),

@@ -2,6 +2,7 @@ import {
   addWatchFix,
   EMPTY_FIX_HISTORY,
   getWatchItemFix,
+  MS_PER_HOUR,
   type AccurateFix,
   type LocationFix,
 } from '@furrow/core';
@@ -10,6 +11,9 @@ import { Mutex } from 'async-mutex';
 import { wearI18n } from '../i18n/i18n';
 import type { GpsStatus, WearState } from '../store/wearStore';
 import { combineStops, runInBackground, type StopService, type WearContext } from './wearContext';
+
+/** A forgotten pause must not drain the battery. The first `inactive` reminder is due before this. */
+const MAX_PAUSED_GPS_MS = 3 * MS_PER_HOUR;
 
 export interface LocationService {
   /** `getWatchItemFix` at the current time. */
@@ -20,10 +24,12 @@ export interface LocationService {
 
 type GpsMode = 'off' | 'lowPower' | 'precise';
 
-function selectGpsMode({ isLoaded, hunt, page, isDimmed }: WearState): GpsMode {
+function selectGpsMode({ isLoaded, hunt, page, isDimmed, nowMs }: WearState): GpsMode {
   if (!isLoaded) return 'off';
   if (hunt?.status === 'recording' || page === 'flags') return 'precise';
-  if (hunt?.status === 'paused') return 'lowPower';
+  if (hunt?.status === 'paused' && nowMs - hunt.statusChangedAtMs < MAX_PAUSED_GPS_MS) {
+    return 'lowPower';
+  }
   return isDimmed ? 'off' : 'precise';
 }
 

@@ -66,6 +66,15 @@ describe('locationProvider', () => {
     expect(WearSession.startLocationService).toHaveBeenCalledWith('Furrow', 'Ready');
   });
 
+  test('has no permission while location is switched off in Settings', () => {
+    Object.assign(WearSession, {
+      hasLocationPermission: () => true,
+      isLocationEnabled: () => false,
+    });
+
+    expect(locationProvider.hasPermission()).toBe(false);
+  });
+
   test('reports the fixes of the service', () => {
     const fix = { lat: 52.1, lon: 0.9, accuracyM: 4, recordedAtMs: 1000 };
     const listener = jest.fn();

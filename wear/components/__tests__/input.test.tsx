@@ -140,6 +140,19 @@ describe('Rain lock', () => {
     expect(watch.getState().isRainLocked).toBe(true);
   });
 
+  test('stays on for two contacts, such as a wet sleeve', async () => {
+    const watch = await renderLockedWatch();
+    await watch.advanceBy(1000);
+
+    startPress(getButton('Turn off rain lock'));
+    fireEvent(getButton('Turn off rain lock'), 'touchStart', {
+      nativeEvent: { touches: [{}, {}] },
+    });
+    await watch.advanceBy(2000);
+
+    expect(watch.getState().isRainLocked).toBe(true);
+  });
+
   test('replaces Undo with how to unlock', async () => {
     const watch = await renderLockedWatch();
 

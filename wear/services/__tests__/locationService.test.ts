@@ -89,6 +89,17 @@ describe('GPS', () => {
     expect(watch.device.locationProvider).toMatchObject({ isRunning: true, isLowPower: true });
   });
 
+  test('stops after three hours of a pause with the wrist lowered', async () => {
+    const watch = await createTestWatch();
+    await watch.pauseHunt();
+    await watch.lowerWrist();
+
+    await watch.advanceBy(3 * MS_PER_HOUR);
+    await watch.emitFix();
+
+    expect(watch.device.locationProvider.isRunning).toBe(false);
+  });
+
   test('regains its accuracy when the phone resumes the hunt while dimmed', async () => {
     const watch = await createTestWatch({ hunt: { ...HUNT, status: 'paused' } });
     await watch.lowerWrist();
