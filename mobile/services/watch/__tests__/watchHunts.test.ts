@@ -35,6 +35,22 @@ const WHOLE_HUNT = {
 };
 
 describe('a hunt that is started on the watch', () => {
+  test('counts a night with a flat battery as a pause', async () => {
+    const devices = await createWatchHuntDevices('outOfRange');
+    await walkWithWatch(devices, { distanceM: 60 });
+    devices.watchProcess.kill();
+    await devices.advanceBy(72_000_000);
+    await devices.launchWatch();
+
+    await runOnWatch(devices, 'endHunt');
+    await devices.setLinkStatus('linked');
+    await devices.advanceBy(5000);
+
+    expect(devices.getRecords('hunt')).toMatchObject([
+      { pausedSeconds: expect.closeTo(72_000, -1) },
+    ]);
+  });
+
   test('becomes the live hunt on the phone', async () => {
     const devices = await createWatchHuntDevices();
 
