@@ -1,6 +1,9 @@
-import { MS_PER_SECOND } from '../../time';
-import { buildRecordingPeriods, getElapsedMs } from './recordingPeriods';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../../time';
+import { buildRecordingPeriods, getElapsedMs, isWithinPeriods } from './recordingPeriods';
 import { isFixEntry, sortEntries, type TrackEntry } from './trackFile';
+
+/** A watch that has no fix for longer has run out of battery, or its app has been killed. */
+const MAX_WATCH_GAP_MS = MS_PER_HOUR;
 
 /** The recording of a finished hunt. */
 export interface Track {
@@ -26,9 +29,19 @@ export function clipTrack(track: Track): Track {
   return { entries, startedAtMs, endedAtMs };
 }
 
+/** Includes each gap of over `MAX_WATCH_GAP_MS` between a `watchFix` and the next entry or the end. */
 export function getPausedSeconds({ entries, startedAtMs, endedAtMs }: Track): number {
-  const elapsedMs = getElapsedMs(buildRecordingPeriods(entries, startedAtMs), endedAtMs);
-  return Math.max(0, Math.round((endedAtMs - startedAtMs - elapsedMs) / MS_PER_SECOND));
+  const sortedEntries = sortEntries(entries);
+  const periods = buildRecordingPeriods(sortedEntries, startedAtMs);
+  let pausedMs = endedAtMs - startedAtMs - getElapsedMs(periods, endedAtMs);
+  sortedEntries.forEach(({ type, recordedAtMs }, index) => {
+    if (type !== 'watchFix') return;
+    const gapMs = (sortedEntries[index + 1]?.recordedAtMs ?? endedAtMs) - recordedAtMs;
+    if (gapMs > MAX_WATCH_GAP_MS && isWithinPeriods(periods, recordedAtMs + gapMs / 2)) {
+      pausedMs += gapMs;
+    }
+  });
+  return Math.max(0, Math.round(pausedMs / MS_PER_SECOND));
 }
 
 /** Those of `entries` whose type and time no entry of `knownEntries` has, each once. */

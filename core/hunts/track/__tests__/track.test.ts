@@ -19,6 +19,24 @@ test.each([
   },
 );
 
+test.each([
+  ['watchFix', 3600, 'watchFix', 0],
+  ['watchFix', 3601, 'watchFix', 3601],
+  ['watchFix', 3601, 'resume', 3601],
+  ['fix', 3601, 'watchFix', 0],
+])(
+  'after a %s, counts %i s until a %s as %i s of pause',
+  (type, gapSeconds, nextType, expectedSeconds) => {
+    const endedAtMs = gapSeconds * 1000;
+    const entries = [
+      { type, recordedAtMs: 0 },
+      { type: nextType, recordedAtMs: endedAtMs },
+    ];
+
+    expect(getPausedSeconds({ entries, startedAtMs: 0, endedAtMs })).toBe(expectedSeconds);
+  },
+);
+
 test('selects each unknown entry once', () => {
   expect(selectNewEntries([EVENTS[0]], [...EVENTS, ...EVENTS])).toEqual([EVENTS[1]]);
 });
