@@ -12,7 +12,7 @@ const apiErrorCodeSchema = z.enum([
   'not_found',
   'account_not_found',
   'account_deleted',
-  'email_in_use',
+  'email_unconfirmed',
   'pro_required',
   'purchase_invalid',
   'purchase_in_use',
@@ -38,7 +38,7 @@ export const errorResponseSchema = z.object({
     code: apiErrorCodeSchema,
     /** For developers. The app selects its own text by `code`. */
     message: z.string(),
-    /** Present with `email_in_use`. */
+    /** Present with `email_unconfirmed`. */
     email: z.string().optional(),
     /** Present with `account_deleted`, and with `unauthorized` when the account is deleted. */
     restorableUntil: timestampSchema.optional(),

@@ -129,7 +129,7 @@ export function createMediaDownloads(context: AccountContext, store: SyncStore):
       listEntries: () => [...deferredEntries.values()],
       performTask,
       canRun: async () =>
-        (await connectivity.isOnWifi()) &&
+        (await connectivity.isOnUnmeteredWifi()) &&
         (await fileStore.getFreeSpaceBytes()) >= DEFERRED_RESERVED_SPACE_BYTES,
     }),
     listRecentEntries,
