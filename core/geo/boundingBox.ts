@@ -39,14 +39,13 @@ export function getBoundingBoxAround({ lat, lon }: Position, radiusM: number): B
 }
 
 export function doBoundingBoxesIntersect(first: BoundingBox, second: BoundingBox): boolean {
-  const [firstWest, firstSouth, , firstNorth] = first;
-  const [secondWest, secondSouth, , secondNorth] = second;
-  if (firstSouth > secondNorth || secondSouth > firstNorth) return false;
-  return containsLongitude(first, secondWest) || containsLongitude(second, firstWest);
+  // Without a JIT, destructuring an array allocates an iterator.
+  if (first[1] > second[3] || second[1] > first[3]) return false;
+  return containsLongitude(first, second[0]) || containsLongitude(second, first[0]);
 }
 
-function containsLongitude([west, , east]: BoundingBox, lon: number): boolean {
-  return getEastwardSpanDeg(west, lon) <= getEastwardSpanDeg(west, east);
+function containsLongitude(bbox: BoundingBox, lon: number): boolean {
+  return getEastwardSpanDeg(bbox[0], lon) <= getEastwardSpanDeg(bbox[0], bbox[2]);
 }
 
 function getEastwardSpanDeg(fromLon: number, toLon: number): number {

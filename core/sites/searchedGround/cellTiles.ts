@@ -1,12 +1,11 @@
-import { buildBitMask } from '../../hunts/coverage/cellSet';
-import { SWEEP_RADIUS_M, visitSweptSpans } from '../../hunts/coverage/sweptCells';
-import { mapChunks, type YieldToUi } from '../../time';
-
 /** In cells. Each row of a tile is one 32-bit integer, whose lowest bit is the first column. */
 export const TILE_SIZE = 32;
+const TILE_SHIFT = 5;
+const TILE_MASK = 31;
 /** Over twice the greatest tile column, so that `getTileKey` is unique for negative columns too. */
 const TILE_KEY_STRIDE = 2 ** 23;
-const CHUNK_EDGE_COUNT = 200;
+
+const { max, min, round } = Math;
 
 /** In cells, with fractions. */
 export interface GridPoint {
@@ -18,6 +17,8 @@ export interface Tile {
   column: number;
   row: number;
   rowBits: Int32Array;
+  /** At least this many of the first rows have every cell. */
+  fullRowCount: number;
 }
 
 /** A set of cells by `getTileKey`. A tile exists only where the set has a cell. */
@@ -31,14 +32,29 @@ function getOrCreateTile(tiles: TileMap, column: number, row: number): Tile {
   const key = getTileKey(column, row);
   let tile = tiles.get(key);
   if (!tile) {
-    tile = { column, row, rowBits: new Int32Array(TILE_SIZE) };
+    tile = { column, row, rowBits: new Int32Array(TILE_SIZE), fullRowCount: 0 };
     tiles.set(key, tile);
   }
   return tile;
 }
 
-export function addRowBits(target: Int32Array, source: Int32Array): void {
-  for (let y = 0; y < TILE_SIZE; y += 1) target[y] = (target[y] ?? 0) | (source[y] ?? 0);
+/** Sums the bits in pairs, then in fours, then in bytes. */
+export function countBits(bits: number): number {
+  const pairSums = bits - ((bits >>> 1) & 0x55555555);
+  const nibbleSums = (pairSums & 0x33333333) + ((pairSums >>> 2) & 0x33333333);
+  return Math.imul((nibbleSums + (nibbleSums >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+}
+
+/** Returns whether `target` gained a cell. */
+export function addRowBits(target: Int32Array, source: Int32Array): boolean {
+  let addedBits = 0;
+  for (let y = 0; y < TILE_SIZE; y += 1) {
+    const bits = target[y] ?? 0;
+    const unionBits = bits | (source[y] ?? 0);
+    addedBits |= unionBits ^ bits;
+    target[y] = unionBits;
+  }
+  return addedBits !== 0;
 }
 
 export function addTiles(target: TileMap, source: TileMap): void {
@@ -51,36 +67,56 @@ export function addTiles(target: TileMap, source: TileMap): void {
 export function getSpanBits(column: number, firstX: number, lastX: number): number {
   const startIndex = Math.max(firstX - column * TILE_SIZE, 0);
   const endIndex = Math.min(lastX + 1 - column * TILE_SIZE, TILE_SIZE);
-  return startIndex < endIndex ? buildBitMask(startIndex, endIndex - startIndex) : 0;
+  return startIndex < endIndex ? (-1 << startIndex) ^ (-2 << (endIndex - 1)) : 0;
 }
 
-/** The cells whose center is within `radiusCells` of `paths`. */
-export async function rasterizePaths(
-  paths: readonly GridPoint[][],
-  radiusCells: number,
-  yieldToUi: YieldToUi,
-): Promise<TileMap> {
-  const tiles: TileMap = new Map();
-  // `visitSweptSpans` has a fixed radius, so the grid is scaled to match it.
-  const cellSizeM = SWEEP_RADIUS_M / radiusCells;
-  const edges = paths.flatMap((path) =>
-    path
-      .map(({ x, y }) => ({ eastM: x * cellSizeM, northM: y * cellSizeM }))
-      .map((to, index, points) => ({ from: points[index - 1] ?? to, to })),
-  );
+/** Adds the cells of row `y` from `firstX` to `lastX`, which are none when `firstX` is greater. */
+export type SpanWriter = (y: number, firstX: number, lastX: number) => void;
 
-  function addSpan(y: number, firstX: number, lastX: number): void {
-    const row = Math.floor(y / TILE_SIZE);
-    const rowIndex = y - row * TILE_SIZE;
-    for (let column = Math.floor(firstX / TILE_SIZE); column * TILE_SIZE <= lastX; column += 1) {
-      const { rowBits } = getOrCreateTile(tiles, column, row);
-      rowBits[rowIndex] = (rowBits[rowIndex] ?? 0) | getSpanBits(column, firstX, lastX);
+export function createSpanWriter(tiles: TileMap): SpanWriter {
+  // The first cell of the previous span's tile, which the next span is mostly in too.
+  let tileX = NaN;
+  let tileY = NaN;
+  let rowBits: Int32Array = new Int32Array(0);
+
+  return (y, firstX, lastX) => {
+    for (let x = firstX; x <= lastX; x = tileX + TILE_SIZE) {
+      if (tileX !== (x & -TILE_SIZE) || tileY !== (y & -TILE_SIZE)) {
+        tileX = x & -TILE_SIZE;
+        tileY = y & -TILE_SIZE;
+        rowBits = getOrCreateTile(tiles, x >> TILE_SHIFT, y >> TILE_SHIFT).rowBits;
+      }
+      // A shift uses only the low five bits of its count, which are the column within the tile.
+      const spanBits = lastX - tileX < TILE_SIZE ? (-1 << x) ^ (-2 << lastX) : -1 << x;
+      const rowIndex = y - tileY;
+      rowBits[rowIndex] = (rowBits[rowIndex] ?? 0) | spanBits;
+    }
+  };
+}
+
+/** Tests the cells whose center is in the box of `from` and `to`, expanded by `margin`. */
+export function hasAllCells(
+  tiles: TileMap,
+  from: GridPoint,
+  to: GridPoint,
+  margin: number,
+): boolean {
+  const lastX = round(max(from.x, to.x) + margin) - 1;
+  const firstY = round(min(from.y, to.y) - margin);
+  const lastY = round(max(from.y, to.y) + margin) - 1;
+  for (let x = round(min(from.x, to.x) - margin); x <= lastX; x = (x | TILE_MASK) + 1) {
+    const spanBits = (-1 << x) & (lastX < (x | TILE_MASK) ? ~(-2 << lastX) : -1);
+    for (let y = firstY; y <= lastY; y = (y | TILE_MASK) + 1) {
+      const tile = tiles.get(getTileKey(x >> TILE_SHIFT, y >> TILE_SHIFT));
+      if (!tile) return false;
+      const { rowBits } = tile;
+      if (tile.fullRowCount === TILE_SIZE) continue;
+      while (rowBits[tile.fullRowCount] === -1) tile.fullRowCount += 1;
+      const lastIndex = lastY < (y | TILE_MASK) ? lastY & TILE_MASK : TILE_MASK;
+      for (let index = y & TILE_MASK; index <= lastIndex; index += 1) {
+        if (spanBits & ~(rowBits[index] ?? 0)) return false;
+      }
     }
   }
-
-  await yieldToUi();
-  await mapChunks(edges, CHUNK_EDGE_COUNT, yieldToUi, (chunk) => {
-    for (const edge of chunk) visitSweptSpans(edge, cellSizeM, addSpan);
-  });
-  return tiles;
+  return true;
 }

@@ -4,14 +4,8 @@ import { countBits } from '../../hunts/coverage/cellSet';
 import { getBoundaryPolygons } from '../../permissions';
 import type { Boundary, Hunt, Position } from '../../records';
 import { mapChunks, type YieldToUi } from '../../time';
-import {
-  addTiles,
-  getSpanBits,
-  rasterizePaths,
-  TILE_SIZE,
-  type GridPoint,
-  type TileMap,
-} from './cellTiles';
+import { addTiles, getSpanBits, TILE_SIZE, type GridPoint, type TileMap } from './cellTiles';
+import { rasterizePaths } from './rasterizePaths';
 
 const CELL_SIZE_M = 0.5;
 /** Cell centers in line with a lane or a hedge would round its width the same way along all of it. */
@@ -83,7 +77,9 @@ async function rasterizeCalibrated(
 ): Promise<TileMap> {
   let radiusM = SWEEP_RADIUS_M;
   for (let calibrationCount = 0; ; calibrationCount += 1) {
-    const tiles = await rasterizePaths(paths, radiusM / CELL_SIZE_M, yieldToUi);
+    await yieldToUi();
+    const tiles: TileMap = new Map();
+    await rasterizePaths(tiles, paths, radiusM / CELL_SIZE_M, yieldToUi);
     const ratio = areaM2 / (await measureTilesM2(tiles, yieldToUi));
     const isCalibrated = Math.abs(ratio - 1) <= AREA_TOLERANCE;
     if (isCalibrated || calibrationCount === MAX_CALIBRATION_COUNT) return tiles;

@@ -9,7 +9,7 @@ import { traceTile } from './traceTile';
 const MAX_LEVEL = 16;
 /** A query uses the finest level at which its longer side has at most this many cells. */
 const MAX_QUERY_CELL_COUNT = 1024;
-const CHUNK_TILE_COUNT = 24;
+const CHUNK_TILE_COUNT = 12;
 
 /** The coordinates of a GeoJSON Polygon. */
 export type FillPolygon = Coordinates[][];
@@ -20,18 +20,15 @@ interface PyramidNode {
   row: number;
   parent: PyramidNode | null;
   children: PyramidNode[];
-  /** At level 0, the cells of each hunt. */
-  layers: Set<Int32Array>;
-  /** `rowBits` and `polygons` are null until they are read, and again after a change. */
+  /** Null until it is read and, above level 0, again after a change. */
   rowBits: Int32Array | null;
+  /** Null until it is read, and again after a change. */
   polygons: FillPolygon[] | null;
 }
 
 /** The union of hunts' cells at every zoom. A change recomputes only the tiles that it touches. */
 export interface TilePyramid {
   addTiles(tiles: TileMap): void;
-  /** `tiles` is an earlier argument of `addTiles`. */
-  removeTiles(tiles: TileMap): void;
   /** The polygons do not overlap, and one keeps its identity until its tile changes. */
   queryPolygons(bbox: BoundingBox, yieldToUi: YieldToUi): Promise<FillPolygon[]>;
 }
@@ -52,7 +49,6 @@ function getRowBits(node: PyramidNode): Int32Array {
   if (node.rowBits) return node.rowBits;
   const halfSize = TILE_SIZE / 2;
   const rowBits = new Int32Array(TILE_SIZE);
-  for (const layer of node.layers) addRowBits(rowBits, layer);
   for (const child of node.children) {
     const childBits = getRowBits(child);
     for (let y = 0; y < halfSize; y += 1) {
@@ -101,8 +97,7 @@ export function createTilePyramid(): TilePyramid {
 
   function createNode(level: number, column: number, row: number): PyramidNode {
     const parent = level < MAX_LEVEL ? getOrCreateNode(level + 1, column >> 1, row >> 1) : null;
-    const contents = { children: [], layers: new Set<Int32Array>(), rowBits: null, polygons: null };
-    const node = { level, column, row, parent, ...contents };
+    const node = { level, column, row, parent, children: [], rowBits: null, polygons: null };
     parent?.children.push(node);
     nodesByLevel[level]?.set(getTileKey(column, row), node);
     return node;
@@ -132,18 +127,9 @@ export function createTilePyramid(): TilePyramid {
     addTiles(tiles) {
       for (const { column, row, rowBits } of tiles.values()) {
         const node = getOrCreateNode(0, column, row);
-        addRowBits(getRowBits(node), rowBits);
-        node.layers.add(rowBits);
+        if (!addRowBits(getRowBits(node), rowBits)) continue;
         node.polygons = null;
         invalidateNode(node.parent);
-      }
-    },
-
-    removeTiles(tiles) {
-      for (const { column, row, rowBits } of tiles.values()) {
-        const node = getOrCreateNode(0, column, row);
-        node.layers.delete(rowBits);
-        invalidateNode(node);
       }
     },
 

@@ -5,14 +5,20 @@ type GridPolygon = GridPoint[][];
 
 /** A ring with fewer cell edges encloses at most two cells, which are too small to see. */
 const MIN_HOLE_EDGE_COUNT = 8;
+const MAX_BIT_INDEX = TILE_SIZE - 1;
+const ROW_EDGE_COUNT = TILE_SIZE + 1;
 
 function hasCell(rowBits: Int32Array, x: number, y: number): boolean {
-  return x >= 0 && x < TILE_SIZE && (((rowBits[y] ?? 0) >>> x) & 1) === 1;
+  return x >= 0 && x <= MAX_BIT_INDEX && (((rowBits[y] ?? 0) >>> x) & 1) === 1;
+}
+
+function getLowestBitIndex(bits: number): number {
+  return MAX_BIT_INDEX - Math.clz32(bits & -bits);
 }
 
 /** Identifies the west edge of the cell at `x`, `y`. */
 function getEdgeIndex(x: number, y: number): number {
-  return y * (TILE_SIZE + 1) + x;
+  return y * ROW_EDGE_COUNT + x;
 }
 
 /**
@@ -27,7 +33,8 @@ function traceRing(
   const corners: GridPoint[] = [];
   const edgeIndexes: number[] = [];
   let { x, y } = start;
-  let [deltaX, deltaY] = [0, startDeltaY];
+  let deltaX = 0;
+  let deltaY = startDeltaY;
   let edgeCount = 0;
   do {
     if (deltaY !== 0) edgeIndexes.push(getEdgeIndex(x, Math.min(y, y + deltaY)));
@@ -36,17 +43,20 @@ function traceRing(
     y += deltaY;
     const hasLeftCell = hasCell(
       rowBits,
-      x + (deltaX + deltaY - 1) / 2,
-      y + (deltaY - deltaX - 1) / 2,
+      x + ((deltaX + deltaY - 1) >> 1),
+      y + ((deltaY - deltaX - 1) >> 1),
     );
     const hasRightCell = hasCell(
       rowBits,
-      x + (deltaX - deltaY - 1) / 2,
-      y + (deltaY + deltaX - 1) / 2,
+      x + ((deltaX - deltaY - 1) >> 1),
+      y + ((deltaY + deltaX - 1) >> 1),
     );
     if (hasLeftCell && !hasRightCell) continue;
     corners.push({ x, y });
-    [deltaX, deltaY] = hasLeftCell ? [-deltaY, deltaX] : [deltaY, -deltaX];
+    // Unlike a negation, a subtraction never gives -0, which is not stored as an integer.
+    const nextDeltaX = hasLeftCell ? 0 - deltaY : deltaY;
+    deltaY = hasLeftCell ? deltaX : 0 - deltaX;
+    deltaX = nextDeltaX;
   } while (x !== start.x || y !== start.y || deltaY !== startDeltaY);
   return { corners, edgeIndexes, edgeCount };
 }
@@ -104,16 +114,14 @@ export function traceTile(rowBits: Int32Array): GridPolygon[] {
 
   // In this scan order, an outer ring is first met at the start of a span and a hole at its end.
   rowBits.forEach((bits, y) => {
-    if (bits === 0) return;
-    let polygon: GridPolygon | null = null;
-    for (let x = 0; x <= TILE_SIZE; x += 1) {
-      const isSet = hasCell(rowBits, x, y);
-      if (isSet && !polygon) {
-        polygon = polygonsByEdge.get(getEdgeIndex(x, y)) ?? addRing([], { x, y }, 1);
-      } else if (!isSet && polygon) {
-        if (!polygonsByEdge.has(getEdgeIndex(x, y))) addRing(polygon, { x, y: y + 1 }, -1);
-        polygon = null;
-      }
+    let startBits = bits & ~(bits << 1);
+    let endBits = bits & ~(bits >>> 1);
+    // Each step clears the lowest bit of both, which are the first and last cell of one span.
+    for (; startBits !== 0; startBits &= startBits - 1, endBits &= endBits - 1) {
+      const x = getLowestBitIndex(startBits);
+      const endX = getLowestBitIndex(endBits) + 1;
+      const polygon = polygonsByEdge.get(getEdgeIndex(x, y)) ?? addRing([], { x, y }, 1);
+      if (!polygonsByEdge.has(getEdgeIndex(endX, y))) addRing(polygon, { x: endX, y: y + 1 }, -1);
     }
   });
   return polygons;

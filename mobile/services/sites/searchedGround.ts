@@ -14,8 +14,9 @@ import {
 } from '@furrow/core';
 import { Mutex } from 'async-mutex';
 
-/** A partial fill is reported after this many new hunts, and after each power of it. */
-const PARTIAL_FILL_FACTOR = 4;
+const PARTIAL_FILL_HUNT_COUNT = 4;
+/** In characters of `simplifiedTrack`. A yield waits for a frame, which is longer than a short hunt takes. */
+const CHUNK_TRACK_LENGTH = 1500;
 
 interface FillRequest {
   /** Compared by identity with that of the previous request. */
@@ -23,7 +24,7 @@ interface FillRequest {
   bbox: BoundingBox;
   /** Abort a request before making the next. */
   signal: AbortSignal;
-  /** Receives partial fills while many hunts are new, and then the whole fill. */
+  /** Receives a fill with the latest `PARTIAL_FILL_HUNT_COUNT` new hunts, then the whole fill. */
   onFill: (polygons: FillPolygon[]) => void;
 }
 
@@ -36,60 +37,76 @@ export interface AreaMeasurer {
   ): Promise<number | null>;
 }
 
-/** Shared by the live map and the site page. */
-const tilesByHunt = new WeakMap<Hunt, TileMap>();
-
 /** Changes whenever `simplifiedTrack` does. */
 function getTrackVersion({ trackKey, figuresVersion }: Hunt): string {
   return `${trackKey}/${figuresVersion}`;
 }
 
-/** The loader rasterizes a hunt once, when a request's `bbox` first touches it. */
+/**
+ * The loader rasterizes a hunt when a request's `bbox` first touches it. It keeps only their union,
+ * so it starts again when one of them leaves `hunts`.
+ */
 export function createFillLoader(yieldToUi: YieldToUi): (request: FillRequest) => Promise<void> {
-  const pyramid = createTilePyramid();
-  const tilesByVersion = new Map<string, TileMap>();
+  const mutex = new Mutex();
+  let pyramid = createTilePyramid();
+  const addedVersions = new Set<string>();
   let currentHunts: readonly Hunt[] = [];
   let pendingHunts = new Set<Hunt>();
+  /** A partial fill of a new `pyramid` would hide ground that the previous fill shows. */
+  let isRebuilding = false;
 
   function replaceHunts(hunts: readonly Hunt[]): void {
     const versions = new Set(hunts.map(getTrackVersion));
-    for (const [version, tiles] of tilesByVersion) {
-      if (versions.has(version)) continue;
-      pyramid.removeTiles(tiles);
-      tilesByVersion.delete(version);
+    if ([...addedVersions].some((version) => !versions.has(version))) {
+      pyramid = createTilePyramid();
+      addedVersions.clear();
+      isRebuilding = true;
     }
-    const newHunts = hunts.filter((hunt) => !tilesByVersion.has(getTrackVersion(hunt)));
-    pendingHunts = new Set(sortByTime(newHunts, ({ startedAt }) => startedAt, 'newestFirst'));
+    pendingHunts = new Set(hunts.filter((hunt) => !addedVersions.has(getTrackVersion(hunt))));
     currentHunts = hunts;
   }
 
-  async function reportFill({ bbox, signal, onFill }: FillRequest): Promise<void> {
-    const polygons = await pyramid.queryPolygons(bbox, yieldToUi);
-    if (!signal.aborted) onFill(polygons);
-  }
-
-  return async (request) => {
-    const { hunts, bbox, signal } = request;
-    if (hunts !== currentHunts) replaceHunts(hunts);
-    const nearbyHunts = [...pendingHunts].filter(
-      (hunt) => hunt.bbox && doBoundingBoxesIntersect(hunt.bbox, bbox),
-    );
-    let nextReportIndex = PARTIAL_FILL_FACTOR;
-    for (const [index, hunt] of nearbyHunts.entries()) {
-      if (index === nextReportIndex) {
-        await reportFill(request);
-        nextReportIndex *= PARTIAL_FILL_FACTOR;
+  async function addHunts(hunts: readonly Hunt[], signal: AbortSignal): Promise<void> {
+    const tiles: TileMap = new Map();
+    let chunkLength = Infinity;
+    for (const hunt of hunts) {
+      if (chunkLength >= CHUNK_TRACK_LENGTH) {
+        await yieldToUi();
+        chunkLength = 0;
       }
-      const tiles =
-        tilesByHunt.get(hunt) ?? (await rasterizeTrack(hunt.simplifiedTrack, yieldToUi));
-      tilesByHunt.set(hunt, tiles);
-      if (signal.aborted) return;
-      pyramid.addTiles(tiles);
-      tilesByVersion.set(getTrackVersion(hunt), tiles);
+      if (signal.aborted) break;
+      chunkLength += hunt.simplifiedTrack.join('').length;
+      await rasterizeTrack(tiles, hunt, yieldToUi);
+      addedVersions.add(getTrackVersion(hunt));
       pendingHunts.delete(hunt);
     }
+    pyramid.addTiles(tiles);
+  }
+
+  async function reportFill({ bbox, signal, onFill }: FillRequest): Promise<void> {
+    const polygons = signal.aborted ? [] : await pyramid.queryPolygons(bbox, yieldToUi);
+    if (signal.aborted) return;
+    isRebuilding = false;
+    onFill(polygons);
+  }
+
+  async function loadFill(request: FillRequest): Promise<void> {
+    const { hunts, bbox, signal } = request;
+    if (hunts !== currentHunts) replaceHunts(hunts);
+    const nearbyHunts = sortByTime(
+      [...pendingHunts].filter((hunt) => hunt.bbox && doBoundingBoxesIntersect(hunt.bbox, bbox)),
+      ({ startedAt }) => startedAt,
+      'newestFirst',
+    );
+    if (nearbyHunts.length > PARTIAL_FILL_HUNT_COUNT && !isRebuilding) {
+      await addHunts(nearbyHunts.splice(0, PARTIAL_FILL_HUNT_COUNT), signal);
+      await reportFill(request);
+    }
+    await addHunts(nearbyHunts, signal);
     await reportFill(request);
-  };
+  }
+
+  return (request) => mutex.runExclusive(() => loadFill(request));
 }
 
 /** Keeps each site's union until a hunt leaves it, so a new hunt is the only one rasterized. */
