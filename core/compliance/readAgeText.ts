@@ -32,6 +32,9 @@ const PERIOD_PATTERN = new RegExp(
 
 const QUALIFIER_FRACTIONS: Record<string, number> = { mid: 1 / 3, late: 2 / 3 };
 
+/** Listing the finds to report reads the age of every find, and most share a few texts. */
+const maxAgesByKey = new Map<string, number | undefined>();
+
 function readDuration(text: string): AgeReading | null {
   if (BARE_AGE_PATTERN.test(text)) return { maxAgeYears: Number(text), isRange: false };
   const [, limit, first, last, unit] = DURATION_PATTERN.exec(text) ?? [];
@@ -128,5 +131,7 @@ export function readAgeText(text: string, currentYear: number): AgeReading | nul
 
 /** The oldest age that `text` allows, or null when that is unknown. */
 export function estimateMaxAgeYears(text: string, currentYear: number): number | null {
-  return readAgeText(text, currentYear)?.maxAgeYears ?? null;
+  const key = `${currentYear} ${text}`;
+  if (!maxAgesByKey.has(key)) maxAgesByKey.set(key, readAgeText(text, currentYear)?.maxAgeYears);
+  return maxAgesByKey.get(key) ?? null;
 }

@@ -127,7 +127,9 @@ export function convertRecords(
     if (!addedUnits) continue;
     const key = getRecordValueKey(record.entity, record.id);
     const payload = {
-      ...IMPORT_FIELDS,
+      // A leading spread would give each payload its own hidden class.
+      importId: null,
+      importKey: null,
       ...getAddedFields(stored),
       ...derivedFieldsByKey.get(key),
       ...record.payload,
