@@ -1,6 +1,7 @@
 import {
   computeTrashTotals,
   countFinds,
+  countFindsByHunt,
   getDurationSeconds,
   html,
   isTrash,
@@ -11,6 +12,7 @@ import {
 } from '@furrow/core';
 
 import { i18n } from '../../i18n/i18n';
+import { createMemo } from '../createMemo';
 import { formatFindLabel, formatQuantity } from '../finds/findTitle';
 import { formatNumber, joinCaption, type MeasureFormatters } from '../measureFormatters';
 import { formatCalendarDate } from '../permissions/permissionTexts';
@@ -32,13 +34,17 @@ import {
 
 const PHOTO_SIDE_PX = 500;
 
+/** Finds are listed by time, so most have the date of the previous one. */
+const memoizeDateText = createMemo<string>();
+
 /** Reads no field that the user types, because any of them can name a findspot. */
 function describeFind(find: Find): [label: string, description: string] {
   const { category, findNumber, material } = find;
+  const date = getRecordDate(find);
   return [
     joinCaption([
       findNumber !== null && formatFindLabel(find),
-      formatCalendarDate(getRecordDate(find)),
+      memoizeDateText([date], () => formatCalendarDate(date)),
     ]),
     joinCaption([
       category === 'other'
@@ -76,9 +82,11 @@ function getCoverUri({ photoKeys: [photoKey] }: Find, photoUris: PhotoUris): str
 
 function renderGallery(finds: readonly Find[], photoUris: PhotoUris): Html {
   const figures = finds.map((find) => {
+    const uri = getCoverUri(find, photoUris);
+    if (!uri) return null;
     const [label, description] = describeFind(find);
     return renderFigure(
-      getCoverUri(find, photoUris),
+      uri,
       html`<b>${description}</b>
         <p class="caption">${label}</p>`,
     );
@@ -95,8 +103,9 @@ function renderFinds(finds: readonly Find[], photoUris: PhotoUris): Html {
 
 function renderVisits({ visits, finds }: ReportRecords): Html | null {
   if (visits.length === 0) return null;
+  const findCounts = countFindsByHunt(finds);
   const rows = sortByTime(visits, ({ startedAt }) => startedAt).map((visit): Fact => {
-    const count = countFinds(finds.filter(({ huntId }) => huntId === visit.id));
+    const count = findCounts.get(visit.id) ?? 0;
     return [
       formatCalendarDate(getRecordDate(visit)),
       joinCaption([formatDuration(getDurationSeconds(visit)), i18n.t('pdf.findCount', { count })]),

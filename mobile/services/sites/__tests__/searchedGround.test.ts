@@ -68,6 +68,28 @@ test('reports nothing after an abort', async () => {
   );
 });
 
+test('reports no partial fill after a hunt is removed', async () => {
+  const loadFill = createFillLoader(skipYield);
+  const hunts = [0, 20, 40, 60, 80, 100].map((eastM) => buildLaneHunt(eastM));
+  await collectFills(loadFill, hunts);
+
+  expect(await collectFills(loadFill, hunts.slice(1))).toHaveLength(1);
+});
+
+test('completes the fill of a request that was aborted after its partial fill', async () => {
+  const loadFill = createFillLoader(skipYield);
+  const hunts = [0, 20, 40, 60, 80].map((eastM) => buildLaneHunt(eastM));
+  const controller = new AbortController();
+  await collectFills(loadFill, hunts, {
+    signal: controller.signal,
+    onFill: () => controller.abort(),
+  });
+
+  const fills = await collectFills(loadFill, hunts);
+
+  expect(fills).toEqual((await collectFills(createFillLoader(skipYield), hunts)).slice(-1));
+});
+
 test('rasterizes only the new hunt for the area', async () => {
   const { measureSearchedM2 } = createAreaMeasurer(skipYield);
   const hunt = buildLaneHunt(0);
