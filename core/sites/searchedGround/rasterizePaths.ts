@@ -7,7 +7,7 @@ import {
   type TileMap,
 } from './cellTiles';
 
-// A simplified track has long edges, whose rows cost less as a rectangle than in `visitSweptSpans`.
+// A path's sweep is a rectangle for each edge and a circle for each point.
 // The cells whose centers lie between `start` and `end` are `round(start)` to `round(end) - 1`.
 
 const CHUNK_POINT_COUNT = 600;

@@ -1,10 +1,16 @@
 import { createLocalProjection, decodeSimplifiedTrack } from '../../geo';
 import { SWEEP_RADIUS_M } from '../../hunts';
-import { countBits } from '../../hunts/coverage/cellSet';
 import { getBoundaryPolygons } from '../../permissions';
 import type { Boundary, Hunt, Position } from '../../records';
 import { mapChunks, type YieldToUi } from '../../time';
-import { addTiles, getSpanBits, TILE_SIZE, type GridPoint, type TileMap } from './cellTiles';
+import {
+  addTiles,
+  countBits,
+  getSpanBits,
+  TILE_SIZE,
+  type GridPoint,
+  type TileMap,
+} from './cellTiles';
 import { rasterizePaths } from './rasterizePaths';
 
 const CELL_SIZE_M = 0.5;
