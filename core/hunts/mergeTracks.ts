@@ -2,7 +2,11 @@ import type { ErasedRange } from '../records';
 import { eraseRanges } from './erasedRanges';
 import { buildRecordingPeriods, isWithinPeriods } from './track/recordingPeriods';
 import { selectNewEntries, type Track } from './track/track';
-import type { TrackEntry } from './track/trackFile';
+import { isFixEntry, type TrackEntry } from './track/trackFile';
+
+function isEmptyTrack({ entries, startedAtMs, endedAtMs }: Track): boolean {
+  return startedAtMs === endedAtMs && !entries.some(isFixEntry);
+}
 
 /** The entries of `earlier`, with the events that make its end a pause until `later` records. */
 function buildLeadingEntries(earlier: Track, later: Track): readonly TrackEntry[] {
@@ -28,6 +32,9 @@ export function mergeTracks(
 ): Track {
   const first = eraseRanges(firstTrack, erasedRanges);
   const second = eraseRanges(secondTrack, erasedRanges);
+  if (isEmptyTrack(first)) return second;
+  if (isEmptyTrack(second)) return first;
+
   const [earlier, later] = first.endedAtMs <= second.endedAtMs ? [first, second] : [second, first];
   const leadingEntries = buildLeadingEntries(earlier, later);
   return {

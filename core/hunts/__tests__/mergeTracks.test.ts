@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { coalesceRanges, eraseRanges } from '../erasedRanges';
+import { coalesceRanges, eraseRanges, listRemovedRanges } from '../erasedRanges';
 import { mergeTracks } from '../mergeTracks';
 import { buildRecordingPeriods, isFixEntry, sortEntries } from '../track';
 
@@ -84,6 +84,27 @@ describe('merged tracks', () => {
     const track = mergeTracks(buildTrack(0, 10), buildTrack(30, 40), []);
 
     expect(listPeriods(track)).toEqual(['0–10', '30–40']);
+  });
+
+  test.each([
+    { startedAtMs: 0, endedAtMs: 10 },
+    { startedAtMs: 70, endedAtMs: 80 },
+  ])('keep the times $startedAtMs–$endedAtMs of a trim across a pause', (times) => {
+    const entries = [
+      ...buildTrack(0, 20).entries,
+      { type: 'pause', recordedAtMs: 20 },
+      ...buildTrack(60, 80, ['resume', 60]).entries,
+    ];
+    const whole = { entries, startedAtMs: 0, endedAtMs: 80 };
+    const trimmed = buildTrack(times.startedAtMs, times.endedAtMs);
+
+    expect(mergeTracks(whole, trimmed, listRemovedRanges(whole, trimmed))).toMatchObject(times);
+  });
+
+  test('take no time from one that is wholly erased', () => {
+    const track = mergeTracks(buildTrack(0, 10), buildTrack(30, 40), [{ startMs: 0, endMs: 10 }]);
+
+    expect(listPeriods(track)).toEqual(['30–40']);
   });
 
   test('are empty when each trim erased what the other kept', () => {

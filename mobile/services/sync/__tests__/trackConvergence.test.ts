@@ -1,4 +1,4 @@
-import { isFixEntry, MS_PER_HOUR, parseTrackFile } from '@furrow/core';
+import { isFixEntry, MS_PER_HOUR, parseTrackFile, sortEntries } from '@furrow/core';
 import { expect, test, vi } from 'vitest';
 
 import { recordFixBatch } from '../../../../dev/replay/headlessHunt';
@@ -29,11 +29,23 @@ function getHunt({ account }) {
   return account.stores.hunt.getState().getAll()[0];
 }
 
-/** Null when the hunt's file is not on `phone`. */
-function readFixes(phone) {
+/** Empty when the hunt's file is not on `phone`. */
+function readEntries(phone) {
   const path = getMediaPath(phone.account.userId, getHunt(phone).trackKey);
-  const text = phone.adapters.fileStore.contentsByPath.get(path);
-  return text === undefined ? null : parseTrackFile(text).filter(isFixEntry);
+  return sortEntries(parseTrackFile(phone.adapters.fileStore.contentsByPath.get(path) ?? ''));
+}
+
+function readFixes(phone) {
+  return readEntries(phone).filter(isFixEntry);
+}
+
+/** A trim spares a pause of its `entries`, where it has displayed nothing to erase. */
+function isErasedByTrim({ recordedAtMs: atMs }, { entries, previousRange, range }) {
+  const isWithin = ({ startMs, endMs }) => atMs >= startMs && atMs <= endMs;
+  const isInPause =
+    entries.findLast(({ recordedAtMs }) => recordedAtMs <= atMs)?.type === 'pause' &&
+    entries.find(({ recordedAtMs }) => recordedAtMs >= atMs)?.type === 'resume';
+  return isWithin(previousRange) && !isWithin(range) && !isInPause;
 }
 
 function listFixNames(fixes) {
@@ -62,7 +74,7 @@ function listEdits(step) {
     Object.assign(expected.fields, changes);
   }
   function addWatchFix() {
-    const recordedAtMs = random.getInteger(startedAtMs, endedAtMs || startedAtMs + 60_000);
+    const recordedAtMs = random.pickItem(readFixes(phone)).recordedAtMs - random.getInteger(1, 900);
     const fix = { ...buildFix(phone, { recordedAtMs }), type: 'watchFix' };
     return recordingService.addWatchEntries(id, [fix]);
   }
@@ -70,8 +82,10 @@ function listEdits(step) {
     const startMs = startedAtMs + random.pickItem([0, 0, 2000]);
     const endMs = endedAtMs - random.pickItem([0, 3000, 6000]);
     if (startMs >= endMs) return;
-    await huntCorrectionService.trimHunt(id, { startMs, endMs });
-    expected.trimmedRanges.push([startedAtMs, startMs - 1], [endMs + 1, endedAtMs]);
+    const previousRange = { startMs: startedAtMs, endMs: endedAtMs };
+    const trim = { entries: readEntries(phone), previousRange, range: { startMs, endMs } };
+    await huntCorrectionService.trimHunt(id, trim.range);
+    expected.trims.push(trim);
   }
   async function resumeHunt() {
     const { status } = recordingService.store.getState();
@@ -84,7 +98,8 @@ function listEdits(step) {
   if (recordingService.store.getState().huntId) {
     return [editField, addWatchFix, resumeHunt, endHunt, endHunt];
   }
-  return endedAt && readFixes(phone) ? [editField, addWatchFix, trimHunt, resumeHunt] : [editField];
+  const canRevise = endedAt && readFixes(phone).length > 0;
+  return canRevise ? [editField, addWatchFix, trimHunt, resumeHunt] : [editField];
 }
 
 function listFaults(step) {
@@ -99,7 +114,7 @@ function listFaults(step) {
       await runUserAction(action);
       await waitUntilIdle(phone);
     });
-    step.expected.fixes.push(...(readFixes(phone) ?? []));
+    step.expected.fixes.push(...readFixes(phone));
     phones[phoneIndex] = await restartPhone(phone);
   }
   async function restoreOrBackUp() {
@@ -125,7 +140,7 @@ function listFaults(step) {
 
 async function runRandomSteps(phones, seed) {
   const random = createRandomSource(seed);
-  const expected = { fields: {}, fixes: readFixes(phones[0]), trimmedRanges: [] };
+  const expected = { fields: {}, fixes: readFixes(phones[0]), trims: [] };
   const backups = [];
 
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
@@ -133,7 +148,7 @@ async function runRandomSteps(phones, seed) {
     const phone = phones[phoneIndex];
     const step = { phones, phone, phoneIndex, random, stepIndex, expected, backups };
     await random.pickItem(random.pickItem([listEdits, listFaults])(step))();
-    expected.fixes.push(...(readFixes(phones[phoneIndex]) ?? []));
+    expected.fixes.push(...readFixes(phones[phoneIndex]));
     // Without these waits, the timing of requests would make a seed irreproducible.
     for (const otherPhone of phones) await waitUntilIdle(otherPhone);
     advanceClocks([], 1000);
@@ -160,20 +175,18 @@ test.each(SEEDS)(
   async (seed) => {
     vi.spyOn(console, 'warn').mockImplementation(() => undefined);
     const phones = await recordOnThreePhones();
-    const { fields, fixes, trimmedRanges } = await runRandomSteps(phones, seed);
+    const { fields, fixes, trims } = await runRandomSteps(phones, seed);
 
     for (const phone of phones) {
       const { apiClient } = phone.adapters;
       apiClient.beforeRequest = apiClient.afterResponse = () => undefined;
       await phone.account.recordingService.endActiveHunt();
-      fixes.push(...(readFixes(phone) ?? []));
+      fixes.push(...readFixes(phone));
       await reconnectPhone(phone);
     }
     await syncPhones(...phones, ...phones, ...phones);
 
-    const expectedFixes = fixes.filter(({ recordedAtMs }) =>
-      trimmedRanges.every(([startMs, endMs]) => recordedAtMs < startMs || recordedAtMs > endMs),
-    );
+    const expectedFixes = fixes.filter((fix) => !trims.some((trim) => isErasedByTrim(fix, trim)));
     const { userId } = phones[0].account;
     const hunt = getHunt(phones[0]);
     expect(hunt).toMatchObject(fields);

@@ -1,6 +1,7 @@
 import { isFixEntry, MS_PER_MINUTE, parseTrackFile } from '@furrow/core';
 import { describe, expect, test } from 'vitest';
 
+import { backUpUser } from '../../../../../server/test-utils/backUpUser';
 import { listUserFiles } from '../../../../../server/test-utils/mediaFiles';
 import { TEST_START_MS } from '../../../../test-utils/createTestApp';
 import {
@@ -155,6 +156,36 @@ test('keeps the parts that both phones resumed', async () => {
   await reconnectPhones(first, second);
 
   expect(getHunt(first, huntId).distanceM).toBeCloseTo(180, -1);
+});
+
+test('keeps a resumed part that lies in a pause which the other phone trimmed', async () => {
+  const { first, second, huntId } = await createOfflinePhones();
+  await resumeAndWalk60M(first, huntId);
+  await first.account.recordingService.endHunt();
+  advanceClocks([second], 5 * MS_PER_MINUTE);
+  await resumeAndWalk60M(second, huntId);
+  await second.account.recordingService.endHunt();
+  await trimHunt(second, huntId);
+
+  await reconnectPhones(second, first);
+
+  expect(getHunt(second, huntId).distanceM).toBeCloseTo(90, -1);
+});
+
+test("applies a lost phone's trim to the track of a restored server", async () => {
+  const { first: lostPhone, second, huntId } = await createOfflinePhones();
+  const restoreBackup = await backUpUser(server, second.account.userId);
+  await trimHunt(lostPhone, huntId);
+  lostPhone.adapters.apiClient.beforeRequest = dropConnections('/media');
+  await reconnectPhone(lostPhone);
+  const third = await signInPhone(second.email);
+  await restoreBackup();
+  await addWatchFixes(second, huntId, [15, 45]);
+
+  await reconnectPhone(second);
+  await syncPhones(third, second);
+
+  expect(await readFixSeconds(second, huntId, 'watchFix')).toEqual([15]);
 });
 
 test('says that a trim waits for the hunt that is open on another phone', async () => {
