@@ -1,3 +1,4 @@
+import { FIGURES_VERSION } from '@furrow/core';
 import { expect, test, vi } from 'vitest';
 
 import {
@@ -66,7 +67,7 @@ test('recomputes outdated figures after a launch, without a new edit time', asyn
     expect(account.repository.getRecord('hunt', id)).toMatchObject({
       distanceM: expect.closeTo(90, 0),
       pausedSeconds: 100,
-      figuresVersion: 2,
+      figuresVersion: FIGURES_VERSION,
       updatedAt,
     }),
   );
