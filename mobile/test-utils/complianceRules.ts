@@ -25,7 +25,7 @@ function buildRegion(id, name, ruleFields, regionFields = {}) {
 /** England and Wales has only the fields that format 1 cached. */
 const REGIONS = [
   buildRegion('england-wales', 'England and Wales', { minAgeYears: 200 }),
-  buildRegion('ireland', 'Ireland', { reportPeriod: { count: 96, unit: 'hour' } }),
+  buildRegion('ireland', 'Ireland', { reportPeriod: { count: 72, unit: 'hour' } }),
   buildRegion('france', 'France', {}, { permitNotice: 'Searching needs consent.' }),
   buildRegion('netherlands', 'Netherlands', {}, { maxDepthCm: 30 }),
   buildRegion('norway', 'Norway', { cutoffYear: 1650 }),

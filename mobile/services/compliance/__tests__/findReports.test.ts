@@ -36,12 +36,12 @@ describe('getReport', () => {
     });
   });
 
-  test('gives an Irish find 96 hours', async () => {
+  test('gives an Irish find 72 hours', async () => {
     const app = await createAppWithRules({ region: 'ireland' });
 
     expect(await getReportOfNewFind(app, SILVER_HOOK)).toMatchObject({
       treasureReason: null,
-      deadlineMs: Date.parse('2027-01-06T09:00:00Z'),
+      deadlineMs: Date.parse('2027-01-05T09:00:00Z'),
     });
   });
 
