@@ -1,9 +1,12 @@
 import type { Position } from '../../records/fields';
-import { CellSet } from './cellSet';
+import { IntervalSet, type Interval } from './intervalSet';
 import { createEdgeProjector, type Edge, type Region } from './regions';
-import { visitSweptSpans } from './sweptCells';
+import { SWEEP_RADIUS_M, UNITS_PER_METER, visitSweptIntervals } from './sweptCells';
 
-const CELL_SIZE_M = 0.25;
+/** A third of the sweep's width, so a lane that runs due east covers three rows at any offset. */
+const ROW_HEIGHT = (2 * SWEEP_RADIUS_M * UNITS_PER_METER) / 3;
+/** Exceeds a region's row count, so each `rowKey` is unique. */
+const REGION_KEY_STRIDE = 1_000_000;
 
 interface CoverageGrid {
   commitEdges(edges: readonly Edge[]): void;
@@ -11,31 +14,74 @@ interface CoverageGrid {
   getAreaM2(tailEdges: readonly Edge[]): number;
 }
 
-/** Measures the union of the coil's sweep by counting the cells that it covers. */
+interface GridState {
+  regions: Region[];
+  rowsByKey: Map<number, IntervalSet>;
+  sweptLength: number;
+}
+
+/** Measures the union of the coil's sweep by its length along each row. */
 export function createCoverageGrid(): CoverageGrid {
-  const committedRegions: Region[] = [];
-  const committedCells = new CellSet();
+  const committed: GridState = { regions: [], rowsByKey: new Map(), sweptLength: 0 };
+
+  /** If `state` lacks a row, it gets a copy of that row in `committed`. */
+  function addEdges(state: GridState, edges: readonly Edge[]): void {
+    visitMergedIntervals(edges, state.regions, (interval, rowKey) => {
+      let row = state.rowsByKey.get(rowKey);
+      if (!row) {
+        row = new IntervalSet(committed.rowsByKey.get(rowKey));
+        state.rowsByKey.set(rowKey, row);
+      }
+      state.sweptLength += row.addInterval(interval);
+    });
+  }
 
   return {
-    commitEdges: (edges) => addSweptCells(committedCells, edges, committedRegions),
+    commitEdges: (edges) => addEdges(committed, edges),
 
     getAreaM2(tailEdges) {
-      const tailCells = new CellSet();
-      addSweptCells(tailCells, tailEdges, [...committedRegions]);
-      return committedCells.countUnionWith(tailCells) * CELL_SIZE_M ** 2;
+      const tail: GridState = {
+        regions: [...committed.regions],
+        rowsByKey: new Map(),
+        sweptLength: committed.sweptLength,
+      };
+      addEdges(tail, tailEdges);
+      return (tail.sweptLength * ROW_HEIGHT) / UNITS_PER_METER ** 2;
     },
   };
 }
 
-function addSweptCells(cells: CellSet, edges: readonly Edge[], regions: Region[]): void {
+/** The sweeps of consecutive edges overlap, so most intervals only extend their row's latest one. */
+function visitMergedIntervals(
+  edges: readonly Edge[],
+  regions: Region[],
+  visitInterval: (interval: Interval, rowKey: number) => void,
+): void {
   const projectEdge = createEdgeProjector(regions);
-  const spanWriters: ReturnType<CellSet['createSpanWriter']>[] = [];
-  for (const edge of edges) {
-    const projectedEdge = projectEdge(edge);
-    const { index } = projectedEdge.region;
-    spanWriters[index] ??= cells.createSpanWriter(index);
-    visitSweptSpans(projectedEdge, CELL_SIZE_M, spanWriters[index]);
+  const latestByRowKey = new Map<number, Interval>();
+  let regionKey = 0;
+
+  function mergeInterval(row: number, westX: number, eastX: number): void {
+    const rowKey = regionKey + row;
+    const latest = latestByRowKey.get(rowKey);
+    if (!latest) {
+      latestByRowKey.set(rowKey, { westX, eastX });
+    } else if (westX <= latest.eastX && eastX >= latest.westX) {
+      if (westX < latest.westX) latest.westX = westX;
+      if (eastX > latest.eastX) latest.eastX = eastX;
+    } else {
+      visitInterval(latest, rowKey);
+      latest.westX = westX;
+      latest.eastX = eastX;
+    }
   }
+
+  edges.forEach((edge) => {
+    const projectedEdge = projectEdge(edge);
+    regionKey = projectedEdge.region.index * REGION_KEY_STRIDE;
+    visitSweptIntervals(projectedEdge, ROW_HEIGHT, mergeInterval);
+  });
+  latestByRowKey.forEach(visitInterval);
 }
 
 /**

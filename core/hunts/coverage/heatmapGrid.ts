@@ -63,12 +63,8 @@ export function createHeatmapGrid(): HeatmapGrid {
     const visits = getWritableVisits(state, getChunkId(edge.region, column, row));
     const cellId = `${column}_${row}`;
     const lastVisit = visits.get(cellId);
-    const fraction = getNearestFraction(
-      edge,
-      (column + 0.5) * CELL_SIZE_M,
-      (row + 0.5) * CELL_SIZE_M,
-    );
-    const trackDistanceM = state.trackLengthM + fraction * edge.lengthM;
+    const fraction = getNearestFraction(edge, column * CELL_SIZE_M, row * CELL_SIZE_M);
+    const trackDistanceM = state.trackLengthM + fraction * getLengthM(edge);
     const cell = lastVisit
       ? revisitCell(lastVisit, trackDistanceM)
       : buildCell(edge.region, column, row);
@@ -76,13 +72,12 @@ export function createHeatmapGrid(): HeatmapGrid {
   }
 
   function addEdge(state: GridState, edge: ProjectedEdge): void {
-    const projectedEdge = shiftByHalfCell(edge);
-    visitSweptSpans(projectedEdge, CELL_SIZE_M, (row, firstColumn, lastColumn) => {
+    visitSweptSpans(edge, CELL_SIZE_M, (row, firstColumn, lastColumn) => {
       for (let column = firstColumn; column <= lastColumn; column += 1) {
-        addVisit(state, projectedEdge, column, row);
+        addVisit(state, edge, column, row);
       }
     });
-    state.trackLengthM += projectedEdge.lengthM;
+    state.trackLengthM += getLengthM(edge);
   }
 
   function getChunk(id: string, visits: ChunkVisits): HeatmapChunk {
@@ -113,16 +108,8 @@ export function createHeatmapGrid(): HeatmapGrid {
   };
 }
 
-/**
- * Moves the region's origin to a cell center. A corner is over `SWEEP_RADIUS_M` from every center.
- */
-function shiftByHalfCell(edge: ProjectedEdge): ProjectedEdge {
-  const shiftM = CELL_SIZE_M / 2;
-  return {
-    ...edge,
-    from: { eastM: edge.from.eastM + shiftM, northM: edge.from.northM + shiftM },
-    to: { eastM: edge.to.eastM + shiftM, northM: edge.to.northM + shiftM },
-  };
+function getLengthM({ from, to }: ProjectedEdge): number {
+  return Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
 }
 
 function getChunkId(region: Region, column: number, row: number): string {

@@ -7,8 +7,8 @@ import {
 import type { Position } from '../../records/fields';
 
 const REGION_RADIUS_M = 50_000;
-/** This far in both latitude and longitude is at most 48 km, so it is within `REGION_RADIUS_M`. */
-const NEARBY_OFFSET_DEG = 0.3;
+/** An offset of 0.4° is at most 45 km, so it is within `REGION_RADIUS_M`. */
+const NEARBY_SQUARED_OFFSET_DEG2 = 0.4 ** 2;
 
 export interface Edge {
   from: Position;
@@ -26,7 +26,6 @@ export interface ProjectedEdge {
   region: Region;
   from: LocalPoint;
   to: LocalPoint;
-  lengthM: number;
 }
 
 /**
@@ -47,25 +46,24 @@ export function createEdgeProjector(regions: Region[]): (edge: Edge) => Projecte
     const from =
       lastEnd === edge.from && lastEdge?.region === region ? lastEdge.to : toLocalPoint(edge.from);
     const to = toLocalPoint(edge.to);
-    const lengthM = Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
     lastEnd = edge.to;
-    lastEdge = { region, from, to, lengthM };
+    lastEdge = { region, from, to };
     return lastEdge;
   };
 }
 
 function findOrAddRegion(regions: Region[], origin: Position): Region {
-  for (const region of regions) {
-    if (isWithinRadius(region.origin, origin)) return region;
-  }
+  const knownRegion = regions.find((region) => isWithinRadius(region.origin, origin));
+  if (knownRegion) return knownRegion;
   const region = { index: regions.length, origin, projection: createLocalProjection(origin) };
   regions.push(region);
   return region;
 }
 
 function isWithinRadius(origin: Position, position: Position): boolean {
+  const latOffsetDeg = position.lat - origin.lat;
+  const lonOffsetDeg = position.lon - origin.lon;
   const isNearby =
-    Math.abs(position.lat - origin.lat) <= NEARBY_OFFSET_DEG &&
-    Math.abs(position.lon - origin.lon) <= NEARBY_OFFSET_DEG;
+    latOffsetDeg * latOffsetDeg + lonOffsetDeg * lonOffsetDeg <= NEARBY_SQUARED_OFFSET_DEG2;
   return isNearby || getDistanceM(origin, position) <= REGION_RADIUS_M;
 }

@@ -2,55 +2,76 @@ import type { ProjectedEdge } from './regions';
 
 /** How far the coil reaches to each side of the track. */
 export const SWEEP_RADIUS_M = 1;
-/** Replaces a `deltaNorthM` of 0, which is a divisor. */
-const MIN_DELTA_M = 1e-9;
+/** Lengths without a suffix are integers in this unit. Without a JIT, V8 allocates each fraction. */
+export const UNITS_PER_METER = 1200;
+const RADIUS = SWEEP_RADIUS_M * UNITS_PER_METER;
 
-const { abs, floor, sqrt } = Math;
+const { ceil, floor, round, sqrt } = Math;
+
+/** Half the width of the sweep's circle, by the distance north of its southernmost point. */
+const HALF_WIDTHS = Int16Array.from({ length: 2 * RADIUS + 1 }, (_, height) =>
+  round(sqrt(height * (2 * RADIUS - height))),
+);
 
 /**
- * Visits each cell whose center is within `SWEEP_RADIUS_M` of `edge`. The sweep is a circle moved
- * along `edge`, so its cells form one span in each row. Each circle touches the outline at a right
- * angle to `edge`, so a span ends on the circle that touches the outline in that row or, beyond the
- * ends of `edge`, on the first or last circle.
+ * Visits the interval of each row that is within `SWEEP_RADIUS_M` of `edge`. A row is the line at
+ * `row * rowHeight` north of the origin. Each side of the sweep follows the circle around the south
+ * end of `edge`, then a tangent, then the circle around its north end.
  */
+export function visitSweptIntervals(
+  { from, to }: ProjectedEdge,
+  rowHeight: number,
+  visitInterval: (row: number, westX: number, eastX: number) => void,
+): void {
+  const south = from.northM <= to.northM ? from : to;
+  const north = south === from ? to : from;
+  const southX = round(south.eastM * UNITS_PER_METER);
+  const southY = round(south.northM * UNITS_PER_METER);
+  const northX = round(north.eastM * UNITS_PER_METER);
+  const deltaX = northX - southX;
+  // `deltaY` is a divisor, so an edge that runs due east or west rises by one unit.
+  const deltaY = round(north.northM * UNITS_PER_METER) - southY || 1;
+  const slope = deltaX / deltaY;
+  const radiusPerLength = RADIUS / sqrt(deltaX * deltaX + deltaY * deltaY);
+  // Where the tangents touch a circle: `tangentX` from its center, at a height above its bottom.
+  const tangentX = round(deltaY * radiusPerLength);
+  const westTangentY = RADIUS + round(deltaX * radiusPerLength);
+  const eastTangentY = 2 * RADIUS - westTangentY;
+
+  const bottomY = southY - RADIUS;
+  const endY = deltaY + 2 * RADIUS;
+  for (let row = ceil(bottomY / rowHeight) | 0; ; row += 1) {
+    // The row's height above the bottom of the south circle, and of the north one.
+    const y = (row * rowHeight - bottomY) | 0;
+    if (y >= endY) return;
+    const northY = y - deltaY;
+
+    let westX;
+    if (y < westTangentY) westX = southX - (HALF_WIDTHS[y] ?? 0);
+    else if (northY > westTangentY) westX = northX - (HALF_WIDTHS[northY] ?? 0);
+    else westX = southX - tangentX + (((y - westTangentY) * slope) | 0);
+
+    let eastX;
+    if (y < eastTangentY) eastX = southX + (HALF_WIDTHS[y] ?? 0);
+    else if (northY > eastTangentY) eastX = northX + (HALF_WIDTHS[northY] ?? 0);
+    else eastX = southX + tangentX + (((y - eastTangentY) * slope) | 0);
+
+    visitInterval(row, westX, eastX);
+  }
+}
+
+/** Visits the square cells whose center is in the sweep of `edge`. Cell 0, 0 is centered on the origin. */
 export function visitSweptSpans(
-  edge: Pick<ProjectedEdge, 'from' | 'to'>,
+  edge: ProjectedEdge,
   cellSizeM: number,
   visitSpan: (row: number, firstColumn: number, lastColumn: number) => void,
 ): void {
-  const { from, to } = edge;
-  // Lengths are in cells, and the center of cell 0 is at 0.
-  const radius = SWEEP_RADIUS_M / cellSizeM;
-  const startX = from.eastM / cellSizeM - 0.5;
-  const startY = from.northM / cellSizeM - 0.5;
-  const deltaX = (to.eastM - from.eastM) / cellSizeM;
-  const deltaY = (to.northM - from.northM || MIN_DELTA_M) / cellSizeM;
-  const slope = deltaX / deltaY;
-  const minY = Math.min(0, deltaY);
-  const maxY = Math.max(0, deltaY);
-  const squaredRadius = radius * radius;
-  /** From a circle's center north to where it touches the west outline. */
-  const touchY = (radius * slope) / sqrt(1 + slope * slope);
-
-  // Both sides are written out, because a call costs as much as a side without a JIT.
-  const lastRow = floor(startY + maxY + radius);
-  for (let row = floor(startY + minY - radius) + 1; row <= lastRow; row += 1) {
-    const y = row - startY;
-    let westCenterY = y - touchY;
-    if (westCenterY < minY) westCenterY = minY;
-    else if (westCenterY > maxY) westCenterY = maxY;
-    let eastCenterY = y + touchY;
-    if (eastCenterY < minY) eastCenterY = minY;
-    else if (eastCenterY > maxY) eastCenterY = maxY;
-
-    const westY = y - westCenterY;
-    const eastY = y - eastCenterY;
-    const westX = startX + westCenterY * slope - sqrt(abs(squaredRadius - westY * westY));
-    const eastX = startX + eastCenterY * slope + sqrt(abs(squaredRadius - eastY * eastY));
-    const firstColumn = floor(westX) + 1;
-    const lastColumn = floor(eastX);
+  const cellSize = cellSizeM * UNITS_PER_METER;
+  visitSweptIntervals(edge, cellSize, (row, westX, eastX) => {
+    const firstColumn = floor(westX / cellSize) + 1;
+    const lastColumn = floor(eastX / cellSize);
     if (firstColumn <= lastColumn) visitSpan(row, firstColumn, lastColumn);
-  }
+  });
 }
 
 /** Where along `edge`, from 0 to 1, it is nearest to the given point. */

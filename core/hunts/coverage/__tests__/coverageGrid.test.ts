@@ -1,6 +1,6 @@
 import { area } from '@turf/area';
 import { buffer } from '@turf/buffer';
-import { lineString } from '@turf/helpers';
+import { degreesToRadians, lineString } from '@turf/helpers';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -28,6 +28,22 @@ test('is within 1% of a polygon buffer', () => {
 
 test('counts a lane that is walked twice once', () => {
   expect(computeCoverageAreaM2([LANE, LANE])).toBeCloseTo(103, 0);
+});
+
+test.each([0, 1, 30, 45, 89, 90, 135, 180, 270])(
+  'measures a lane on a bearing of %i°',
+  (bearingDeg) => {
+    const bearingRad = degreesToRadians(bearingDeg);
+    const end = buildPosition(100 * Math.sin(bearingRad), 100 * Math.cos(bearingRad));
+
+    expect(computeCoverageAreaM2([[ORIGIN, end]])).toBeCloseTo(203.1, 0);
+  },
+);
+
+test.each([10, 10.1, 10 + 1 / 3, 10.5])('measures a lane due east at %f m north', (northM) => {
+  const lane = [buildPosition(0, northM), buildPosition(100, northM)];
+
+  expect(computeCoverageAreaM2([[ORIGIN], lane])).toBeCloseTo(206.3, 0);
 });
 
 test('covers a circle around a single position', () => {
