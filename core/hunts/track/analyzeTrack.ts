@@ -12,7 +12,7 @@ import { sortEntries, type TrackEntry } from './trackFile';
 import { splitIntoSegments, type TrackPoint } from './trackPoint';
 
 /** Raise it when the analysis changes, so that stored hunts get their figures computed again. */
-export const FIGURES_VERSION = 2;
+export const FIGURES_VERSION = 3;
 
 const CHUNK_ENTRY_COUNT = 400;
 

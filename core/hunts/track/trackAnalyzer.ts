@@ -13,6 +13,7 @@ import { createSegmentationStage } from './stages/segmentationStage';
 import { createSmoothingStage } from './stages/smoothingStage';
 import { createSourceStage } from './stages/sourceStage';
 import { chainStages, type Stage } from './stages/stage';
+import { createStepStage } from './stages/stepStage';
 import { createStopStage } from './stages/stopStage';
 import { createTrailStage } from './stages/trailStage';
 import { extendTimeline, type TimelineInterval } from './timeline';
@@ -55,7 +56,8 @@ function createEntryPipeline(): Stage<TrackEntry, TrackEntry> {
 /** Turns the selected entries into the classified edges that every figure is a sum over. */
 function createEdgePipeline(): Stage<TrackEntry, TrackEdge> {
   const toSmoothedPoints = chainStages(createSegmentationStage(), createSmoothingStage());
-  return chainStages(chainStages(toSmoothedPoints, createEdgeStage()), createStopStage());
+  const toSteps = chainStages(createEdgeStage(), createStepStage());
+  return chainStages(chainStages(toSmoothedPoints, toSteps), createStopStage());
 }
 
 /**

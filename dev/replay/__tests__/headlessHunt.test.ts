@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 
+import { createFakeAdapters } from '../../fakes/createFakeAdapters';
 import { GPS_NOISE } from '../../simulation/gpsNoise';
 import { simulateHunt } from '../../simulation/simulateHunt';
-import { replayFixes } from '../headlessHunt';
+import { recordHuntInOneBatch, replayFixes } from '../headlessHunt';
 
 const HUNT_PLAN = {
   seed: 1,
@@ -25,5 +26,23 @@ test.each(['lanes', 'wander'])(
 
     expect(Math.abs(distanceM / walkedDistanceM - 1)).toBeLessThan(0.1);
     expect(Math.abs(activeSeconds / 1800 - 1)).toBeLessThan(0.1);
+  },
+);
+
+test.each([
+  { walkSeconds: 60, digSeconds: 150, expectedSeconds: 1800 },
+  { walkSeconds: 25, digSeconds: 55, expectedSeconds: 2400 },
+])(
+  'measures the active time with digs of $digSeconds s in poor reception within 20 percent',
+  async ({ walkSeconds, digSeconds, expectedSeconds }) => {
+    const phases = Array.from({ length: 30 }).flatMap(() => [
+      { activity: { type: 'wander' }, durationSeconds: walkSeconds },
+      { activity: { type: 'dig' }, durationSeconds: digSeconds },
+    ]);
+    const { fixes } = simulateHunt({ ...HUNT_PLAN, noise: GPS_NOISE.high, phases });
+
+    const hunt = await recordHuntInOneBatch(createFakeAdapters(HUNT_PLAN.startedAtMs), fixes);
+
+    expect(Math.abs(hunt.activeSeconds / expectedSeconds - 1)).toBeLessThan(0.2);
   },
 );

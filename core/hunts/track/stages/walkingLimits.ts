@@ -1,6 +1,6 @@
 import { MS_PER_SECOND } from '../../../time';
 
-const MAX_WALKING_SPEED_MPS = 3;
+export const MAX_WALKING_SPEED_MPS = 3;
 
 /** Fixes that are further apart than this belong to different segments. */
 export const MAX_FIX_INTERVAL_MS = 30_000;
