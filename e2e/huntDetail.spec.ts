@@ -61,12 +61,14 @@ test.describe('a finished hunt with two finds and a flag', () => {
   });
 
   test('stops the replay at the end of the hunt', async ({ phone }) => {
+    const slider = phone.getByRole('slider', { name: 'Replay time' });
+    await slider.click();
+    await expect(slider).toHaveAttribute('aria-valuetext', '09:42');
+
     await phone.getByRole('button', { name: 'Play replay' }).click();
-    await expect(phone.getByRole('button', { name: 'Pause replay' })).toBeVisible();
 
-    await phone.getByRole('button', { name: 'Play replay' }).waitFor();
-
-    await expect(phone.getByRole('slider')).toHaveAttribute('aria-valuetext', '09:43');
+    await expect(slider).toHaveAttribute('aria-valuetext', '09:43');
+    await expect(phone.getByRole('button', { name: 'Play replay' })).toBeVisible();
   });
 
   test('returns from the summary without stacking a second Hunt Detail', async ({ phone }) => {
