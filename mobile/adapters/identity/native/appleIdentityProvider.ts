@@ -2,11 +2,8 @@ import { appleSignInRequestSchema } from '@furrow/core';
 import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
+import { hasNativeErrorCode } from '../../../utils/hasNativeErrorCode';
 import type { IdentityProvider } from '../identityProvider';
-
-function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
-}
 
 export const appleIdentityProvider: IdentityProvider = {
   name: 'apple',
@@ -21,7 +18,7 @@ export const appleIdentityProvider: IdentityProvider = {
       });
       return { provider: 'apple', ...appleSignInRequestSchema.parse({ ...credential, nonce }) };
     } catch (error) {
-      if (isCancellation(error)) return null;
+      if (hasNativeErrorCode(error, 'ERR_REQUEST_CANCELED')) return null;
       throw error;
     }
   },

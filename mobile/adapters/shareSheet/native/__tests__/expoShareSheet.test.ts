@@ -82,6 +82,20 @@ describe.each([MAIL, TEXT_MESSAGE])('the $target.channel channel', (message) => 
   });
 });
 
+test('opens the share sheet on an Android phone without an SMS app', async () => {
+  const error = Object.assign(new Error('No messaging application available'), {
+    code: 'ERR_MISSING_SM_SAPP',
+  });
+  installFakeModule('ExpoSMS', {
+    isAvailableAsync: async () => true,
+    sendSMSAsync: () => Promise.reject(error),
+  });
+
+  await expoShareSheet.shareMessage(TEXT_MESSAGE);
+
+  expect(Share.share).toHaveBeenCalledTimes(1);
+});
+
 test('reports a dismissed share sheet', async () => {
   jest.mocked(Share.share).mockResolvedValue({ action: 'dismissedAction' });
 
