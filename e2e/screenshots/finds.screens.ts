@@ -165,8 +165,11 @@ test('find detail without photos', async ({ preview, phone, captureScreen }) => 
     title: 'Silver-gilt annular brooch with six raised collets and a broken pin',
     photoKeys: [MISSING_PHOTO_KEY],
   });
-  await expect(phone.getByText('Photo not on this phone yet')).toBeVisible();
+  await expect(phone.getByText('Remove this photo')).toBeVisible();
   await captureScreen('find-detail-missing-photo');
+  await pressButton(phone, 'Remove this photo');
+  await captureScreen('find-detail-remove-photo');
+  await pressButton(phone, 'Cancel');
 
   await pressButton(phone, 'Delete find');
   await captureScreen('find-detail-delete');

@@ -119,7 +119,6 @@ test.describe('in the United States', () => {
     ]);
     await pressButton(phone, /^Time/);
     await captureScreen('hunt-detail-live');
-    await pressButton(phone, 'Show full list');
     await phone.getByRole('switch', { name: 'Show trash' }).click();
     await phone.getByText('Under a root').scrollIntoViewIfNeeded();
     await captureScreen('hunt-detail-trash');

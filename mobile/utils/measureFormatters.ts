@@ -72,7 +72,8 @@ export function createMeasureFormatters(unitSystem: UnitSystem): MeasureFormatte
       const { accuracyM } = findspot;
       return joinCaption([
         formatPosition(findspot),
-        accuracyM !== null && formatAccuracy(accuracyM),
+        // A findspot often wraps, and must not leave the unit alone on a line.
+        accuracyM !== null && formatAccuracy(accuracyM).replace(' ', '\u00a0'),
       ]);
     },
   };

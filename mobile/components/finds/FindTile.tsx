@@ -7,7 +7,6 @@ import { formatFindLabel, formatQuantity, getFindTitle } from '../../utils/finds
 import { joinCaption } from '../../utils/measureFormatters';
 import { mergeClasses } from '../ui/mergeClasses';
 import { Pressable } from '../ui/Pressable';
-import { StatusPill } from '../ui/StatusPill';
 import { Text } from '../ui/Text';
 import { FindThumbnail } from './FindThumbnail';
 
@@ -41,11 +40,9 @@ export const FindTile = memo(function FindTile({
         {joinCaption([formatFindLabel(find), formatQuantity(find), find.estAge])}
       </Text>
       {find.needsCompletion && (
-        <StatusPill
-          label={t('finds.toComplete')}
-          tone="flag"
-          className="absolute left-2 right-2 top-2"
-        />
+        <Text variant="caption" color="flag" className="font-bold">
+          {t('finds.toComplete')}
+        </Text>
       )}
     </Pressable>
   );

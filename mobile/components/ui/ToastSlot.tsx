@@ -62,8 +62,12 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
             onPress={() => dismissToast(id)}
             className="min-h-[60px] grow basis-1/2 flex-row items-center gap-3 py-3 pl-4 pr-2 active:opacity-70"
           >
-            {!(isLargeText && action) && <Icon {...KIND_ICONS[kind]} size={22} />}
-            <Text variant="label" className="flex-1">
+            {!isLargeText && <Icon {...KIND_ICONS[kind]} size={22} />}
+            <Text
+              variant="label"
+              color={isLargeText && kind === 'error' ? 'error' : 'foreground'}
+              className="flex-1"
+            >
               {message}
             </Text>
           </Pressable>

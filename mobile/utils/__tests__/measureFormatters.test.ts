@@ -10,7 +10,7 @@ test('groups thousands and appends the unit', () => {
 
 test('shows a British findspot as a grid reference with its accuracy', () => {
   expect(formatFindspot({ lat: 51.506377, lon: 0.078658, accuracyM: 3.2 })).toBe(
-    'TQ 44358 80653 · ±3 m',
+    'TQ 44358 80653 · ±3\u00a0m',
   );
 });
 

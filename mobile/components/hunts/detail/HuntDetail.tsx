@@ -24,7 +24,7 @@ export function HuntDetail({ hunt }: { hunt: Hunt }): ReactElement {
   const { t } = useTranslation();
   const { events, bounds, track, replayStore, pressedMarkerIds, setPressedMarkerIds, openEvent } =
     useHuntDetail(hunt);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(hunt.status !== 'finished');
   const [isTrashVisible, setIsTrashVisible] = useState(useMapSettings().isTrashVisible);
   const findsAndFlags = useMemo(() => excludeTrash(events), [events]);
   const visibleEvents = isTrashVisible ? events : findsAndFlags;

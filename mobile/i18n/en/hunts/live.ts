@@ -12,7 +12,7 @@ export const live = {
     siteNamePlaceholder: 'Field, beach or park',
     recentSites: 'Recent sites',
     confirm: 'Start recording',
-    failed: 'Couldn’t start recording. Check that location is on.',
+    failed: 'Couldn’t start recording. Try again.',
   },
   card: {
     time: 'Time',
