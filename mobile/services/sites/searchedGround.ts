@@ -55,14 +55,18 @@ export function createFillLoader(yieldToUi: YieldToUi): (request: FillRequest) =
   /** A partial fill of a new `pyramid` would hide ground that the previous fill shows. */
   let isRebuilding = false;
 
+  function isAdded(hunt: Hunt): boolean {
+    return addedVersions.size > 0 && addedVersions.has(getTrackVersion(hunt));
+  }
+
   function replaceHunts(hunts: readonly Hunt[]): void {
-    const versions = new Set(hunts.map(getTrackVersion));
-    if ([...addedVersions].some((version) => !versions.has(version))) {
+    const keptVersions = new Set(hunts.filter(isAdded).map(getTrackVersion));
+    if (keptVersions.size < addedVersions.size) {
       pyramid = createTilePyramid();
       addedVersions.clear();
       isRebuilding = true;
     }
-    pendingHunts = new Set(hunts.filter((hunt) => !addedVersions.has(getTrackVersion(hunt))));
+    pendingHunts = new Set(hunts.filter((hunt) => !isAdded(hunt)));
     currentHunts = hunts;
   }
 
