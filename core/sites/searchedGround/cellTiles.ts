@@ -1,11 +1,7 @@
 /** In cells. Each row of a tile is one 32-bit integer, whose lowest bit is the first column. */
 export const TILE_SIZE = 32;
-const TILE_SHIFT = 5;
-const TILE_MASK = 31;
 /** Over twice the greatest tile column, so that `getTileKey` is unique for negative columns too. */
 const TILE_KEY_STRIDE = 2 ** 23;
-
-const { max, min, round } = Math;
 
 /** In cells, with fractions. */
 export interface GridPoint {
@@ -28,7 +24,7 @@ export function getTileKey(column: number, row: number): number {
   return row * TILE_KEY_STRIDE + column;
 }
 
-function getOrCreateTile(tiles: TileMap, column: number, row: number): Tile {
+export function getOrCreateTile(tiles: TileMap, column: number, row: number): Tile {
   const key = getTileKey(column, row);
   let tile = tiles.get(key);
   if (!tile) {
@@ -68,55 +64,4 @@ export function getSpanBits(column: number, firstX: number, lastX: number): numb
   const startIndex = Math.max(firstX - column * TILE_SIZE, 0);
   const endIndex = Math.min(lastX + 1 - column * TILE_SIZE, TILE_SIZE);
   return startIndex < endIndex ? (-1 << startIndex) ^ (-2 << (endIndex - 1)) : 0;
-}
-
-/** Adds the cells of row `y` from `firstX` to `lastX`, which are none when `firstX` is greater. */
-export type SpanWriter = (y: number, firstX: number, lastX: number) => void;
-
-export function createSpanWriter(tiles: TileMap): SpanWriter {
-  // The first cell of the previous span's tile, which the next span is mostly in too.
-  let tileX = NaN;
-  let tileY = NaN;
-  let rowBits: Int32Array = new Int32Array(0);
-
-  return (y, firstX, lastX) => {
-    for (let x = firstX; x <= lastX; x = tileX + TILE_SIZE) {
-      if (tileX !== (x & -TILE_SIZE) || tileY !== (y & -TILE_SIZE)) {
-        tileX = x & -TILE_SIZE;
-        tileY = y & -TILE_SIZE;
-        rowBits = getOrCreateTile(tiles, x >> TILE_SHIFT, y >> TILE_SHIFT).rowBits;
-      }
-      // A shift uses only the low five bits of its count, which are the column within the tile.
-      const spanBits = lastX - tileX < TILE_SIZE ? (-1 << x) ^ (-2 << lastX) : -1 << x;
-      const rowIndex = y - tileY;
-      rowBits[rowIndex] = (rowBits[rowIndex] ?? 0) | spanBits;
-    }
-  };
-}
-
-/** Tests the cells whose center is in the box of `from` and `to`, expanded by `margin`. */
-export function hasAllCells(
-  tiles: TileMap,
-  from: GridPoint,
-  to: GridPoint,
-  margin: number,
-): boolean {
-  const lastX = round(max(from.x, to.x) + margin) - 1;
-  const firstY = round(min(from.y, to.y) - margin);
-  const lastY = round(max(from.y, to.y) + margin) - 1;
-  for (let x = round(min(from.x, to.x) - margin); x <= lastX; x = (x | TILE_MASK) + 1) {
-    const spanBits = (-1 << x) & (lastX < (x | TILE_MASK) ? ~(-2 << lastX) : -1);
-    for (let y = firstY; y <= lastY; y = (y | TILE_MASK) + 1) {
-      const tile = tiles.get(getTileKey(x >> TILE_SHIFT, y >> TILE_SHIFT));
-      if (!tile) return false;
-      const { rowBits } = tile;
-      if (tile.fullRowCount === TILE_SIZE) continue;
-      while (rowBits[tile.fullRowCount] === -1) tile.fullRowCount += 1;
-      const lastIndex = lastY < (y | TILE_MASK) ? lastY & TILE_MASK : TILE_MASK;
-      for (let index = y & TILE_MASK; index <= lastIndex; index += 1) {
-        if (spanBits & ~(rowBits[index] ?? 0)) return false;
-      }
-    }
-  }
-  return true;
 }

@@ -1,67 +1,92 @@
 import type { YieldToUi } from '../../time';
-import {
-  createSpanWriter,
-  hasAllCells,
-  type GridPoint,
-  type SpanWriter,
-  type TileMap,
-} from './cellTiles';
+import { getOrCreateTile, getTileKey, type GridPoint, type TileMap } from './cellTiles';
 
-// A path's sweep is a rectangle for each edge and a circle for each point.
 // The cells whose centers lie between `start` and `end` are `round(start)` to `round(end) - 1`.
+// `>> 5` is the tile of a cell, and `& 31` is its index in that tile. `<<` applies the same mask.
 
 const CHUNK_POINT_COUNT = 600;
-/** The least magnitude of `deltaX` and `deltaY`, which are divisors. */
-const MIN_DELTA = 1e-4;
+/** The least value of `deltaY`, which is a divisor. */
+const MIN_DELTA_Y = 1e-4;
 
 const { abs, max, min, round, sqrt } = Math;
 
-function addCircle({ x, y }: GridPoint, radius: number, addSpan: SpanWriter): void {
-  const squaredRadius = radius * radius;
-  const centerRow = y - 0.5;
-  const endRow = round(y + radius);
-  for (let row = round(y - radius); row < endRow; row += 1) {
-    const offsetY = row - centerRow;
-    const halfWidth = sqrt(abs(squaredRadius - offsetY * offsetY));
-    addSpan(row, round(x - halfWidth), round(x + halfWidth) - 1);
+/** Whether `tiles` has every cell in the bounding box of the edge's sweep. `top.y <= bottom.y`. */
+function hasSweepBox(tiles: TileMap, top: GridPoint, bottom: GridPoint, radius: number): boolean {
+  const endX = round(max(top.x, bottom.x) + radius);
+  const firstY = round(top.y - radius);
+  const endY = round(bottom.y + radius);
+  for (let x = round(min(top.x, bottom.x) - radius); x < endX; x = (x | 31) + 1) {
+    const spanBits = endX > (x | 31) ? -1 << x : (-1 << x) ^ (-1 << endX);
+    for (let y = firstY; y < endY; y = (y | 31) + 1) {
+      const tile = tiles.get(getTileKey(x >> 5, y >> 5));
+      if (!tile) return false;
+      const endIndex = endY > (y | 31) ? 32 : endY & 31;
+      if (tile.fullRowCount >= endIndex) continue;
+      const { rowBits } = tile;
+      while (rowBits[tile.fullRowCount] === -1) tile.fullRowCount += 1;
+      for (let index = y & 31; index < endIndex; index += 1) {
+        if (spanBits & ~(rowBits[index] ?? 0)) return false;
+      }
+    }
   }
+  return true;
 }
 
-/** Adds the cells that are both between the two sides and between the two ends. */
-function addRectangle(
+/**
+ * The sweep has one span in each row. Its west and east outlines each follow the circle at `top`,
+ * a straight side, and the circle at `bottom`. The loop makes no call for a span, because without a
+ * JIT that would double its cost. `top.y <= bottom.y`.
+ */
+function addSweep(
+  tiles: TileMap,
   { x: topX, y: topY }: GridPoint,
   bottom: GridPoint,
   radius: number,
-  addSpan: SpanWriter,
 ): void {
-  const deltaX = abs(bottom.x - topX) < MIN_DELTA ? MIN_DELTA : bottom.x - topX;
-  const deltaY = max(bottom.y - topY, MIN_DELTA);
-  const length = sqrt(deltaX * deltaX + deltaY * deltaY);
-  const slope = deltaX / deltaY;
-  // Along a row: from the edge to a side, and from the top end to each end.
-  const halfWidth = (radius * length) / deltaY;
-  const westEndOffset = min((length * length) / deltaX, 0);
-  const eastEndOffset = max((length * length) / deltaX, 0);
-  const cornerOffsetY = (radius * abs(deltaX)) / length;
-  // The ends cross none of the inner rows.
-  const firstInnerRow = round(topY + cornerOffsetY);
-  const endInnerRow = round(bottom.y - cornerOffsetY);
-  const firstRow = round(topY - cornerOffsetY);
-  const endRow = round(bottom.y + cornerOffsetY);
+  const bottomX = bottom.x;
+  const deltaY = max(bottom.y - topY, MIN_DELTA_Y);
+  const slope = (bottomX - topX) / deltaY;
+  const squaredRadius = radius * radius;
+  const halfWidth = radius * sqrt(1 + slope * slope);
+  // South of `top`, where each straight side starts and ends.
+  const westStartY = (squaredRadius * slope) / halfWidth;
+  const eastStartY = -westStartY;
+  const westEndY = westStartY + deltaY;
+  const eastEndY = eastStartY + deltaY;
+  // Both sides are straight in the inner rows.
+  const firstInnerRow = round(topY + abs(westStartY));
+  const endInnerRow = round(topY + deltaY - abs(westStartY));
 
+  let rowBits: Int32Array | null = null;
+  let lastTileX = 0;
   const topRow = topY - 0.5;
-  let westX = topX + (firstRow - topRow) * slope - halfWidth;
-  let eastX = westX + 2 * halfWidth;
-  for (let row = firstRow; row < endRow; row += 1, westX += slope, eastX += slope) {
-    if (row >= firstInnerRow && row < endInnerRow) {
-      addSpan(row, round(westX), round(eastX) - 1);
-    } else {
-      const topEndX = topX - (row - topRow) / slope;
-      addSpan(
-        row,
-        round(max(westX, topEndX + westEndOffset)),
-        round(min(eastX, topEndX + eastEndOffset)) - 1,
-      );
+  const endRow = round(bottom.y + radius);
+  for (let row = round(topY - radius); row < endRow; row += 1) {
+    const y = row - topRow;
+    const centerX = topX + y * slope;
+    let westX = centerX - halfWidth;
+    let eastX = centerX + halfWidth;
+    if (row < firstInnerRow) {
+      const halfChord = sqrt(abs(squaredRadius - y * y));
+      if (y < westStartY) westX = topX - halfChord;
+      if (y < eastStartY) eastX = topX + halfChord;
+    }
+    if (row >= endInnerRow) {
+      const halfChord = sqrt(abs(squaredRadius - (y - deltaY) * (y - deltaY)));
+      if (y > westEndY) westX = bottomX - halfChord;
+      if (y > eastEndY) eastX = bottomX + halfChord;
+    }
+
+    const rowIndex = row & 31;
+    const endX = round(eastX);
+    if (rowIndex === 0) rowBits = null;
+    for (let x = round(westX); x < endX; x = lastTileX + 1) {
+      if (rowBits === null || lastTileX !== (x | 31)) {
+        lastTileX = x | 31;
+        rowBits = getOrCreateTile(tiles, x >> 5, row >> 5).rowBits;
+      }
+      const spanBits = endX > lastTileX ? -1 << x : (-1 << x) ^ (-1 << endX);
+      rowBits[rowIndex] = (rowBits[rowIndex] ?? 0) | spanBits;
     }
   }
 }
@@ -73,23 +98,16 @@ export async function rasterizePaths(
   radius: number,
   yieldToUi: YieldToUi,
 ): Promise<void> {
-  const addSpan = createSpanWriter(tiles);
-
-  /** The circle at `from` belongs to the previous edge. */
-  function addEdge(from: GridPoint, to: GridPoint): void {
-    // On a site with many visits, most edges are on ground that `tiles` already has.
-    if (hasAllCells(tiles, from, to, radius)) return;
-    if (from.y > to.y) addRectangle(to, from, radius, addSpan);
-    else if (from !== to) addRectangle(from, to, radius, addSpan);
-    addCircle(to, radius, addSpan);
-  }
-
   let pointCount = 0;
   for (const path of paths) {
-    let previous: GridPoint | undefined;
-    for (const point of path) {
-      addEdge(previous ?? point, point);
-      previous = point;
+    let from: GridPoint | undefined;
+    for (const to of path) {
+      from ??= to;
+      const top: GridPoint = from.y < to.y ? from : to;
+      const bottom = top === to ? from : to;
+      // On a site with many visits, most edges are on ground that `tiles` already has.
+      if (!hasSweepBox(tiles, top, bottom, radius)) addSweep(tiles, top, bottom, radius);
+      from = to;
       pointCount += 1;
       if (pointCount % CHUNK_POINT_COUNT === 0) await yieldToUi();
     }
