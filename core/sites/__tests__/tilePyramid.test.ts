@@ -41,6 +41,32 @@ test.each([
   expect(area(multiPolygon(polygons)) / hunt.areaM2).toBeCloseTo(1, 1);
 });
 
+test('gives 50 overlapping hunts at most three times the coordinates of one', async () => {
+  const bbox = getBoundingBoxAround(ORIGIN, 150);
+  const hunts = Array.from({ length: 50 }, (_, index) =>
+    buildBlockHunt(buildPosition(3.1 * (index % 7), 2.9 * Math.floor(index / 7))),
+  );
+
+  const coordinateCount = (await queryHunts(hunts, bbox)).flat(2).length;
+
+  expect(coordinateCount).toBeLessThan(
+    3 * (await queryHunts(hunts.slice(0, 1), bbox)).flat(2).length,
+  );
+});
+
+test('traces a full tile as one square', () => {
+  expect(traceTile(new Int32Array(32).fill(-1))).toEqual([
+    [
+      [
+        { x: 0, y: 32 },
+        { x: 32, y: 32 },
+        { x: 32, y: 0 },
+        { x: 0, y: 0 },
+      ],
+    ],
+  ]);
+});
+
 test('returns nothing of a hunt outside the bbox', async () => {
   const bbox = getBoundingBoxAround(buildPosition(300, 0), 100);
 

@@ -24,7 +24,7 @@ function hasSweepBox(tiles: TileMap, top: GridPoint, bottom: GridPoint, radius: 
       if (tile.fullRowCount >= endIndex) continue;
       const { rowBits } = tile;
       while (rowBits[tile.fullRowCount] === -1) tile.fullRowCount += 1;
-      for (let index = y & 31; index < endIndex; index += 1) {
+      for (let index = max(y & 31, tile.fullRowCount); index < endIndex; index += 1) {
         if (spanBits & ~(rowBits[index] ?? 0)) return false;
       }
     }

@@ -7,6 +7,12 @@ type GridPolygon = GridPoint[][];
 const MIN_HOLE_EDGE_COUNT = 8;
 const MAX_BIT_INDEX = TILE_SIZE - 1;
 const ROW_EDGE_COUNT = TILE_SIZE + 1;
+const FULL_TILE_RING = [
+  { x: 0, y: TILE_SIZE },
+  { x: TILE_SIZE, y: TILE_SIZE },
+  { x: TILE_SIZE, y: 0 },
+  { x: 0, y: 0 },
+];
 
 function hasCell(rowBits: Int32Array, x: number, y: number): boolean {
   return x >= 0 && x <= MAX_BIT_INDEX && (((rowBits[y] ?? 0) >>> x) & 1) === 1;
@@ -100,12 +106,13 @@ function smoothRing(corners: readonly GridPoint[]): GridPoint[] {
 
 /** The outlines of a tile's cells, in cells east and south of its north-west corner. */
 export function traceTile(rowBits: Int32Array): GridPolygon[] {
+  if (rowBits.every((bits) => bits === -1)) return [[FULL_TILE_RING]];
   const polygons: GridPolygon[] = [];
-  const polygonsByEdge = new Map<number, GridPolygon>();
+  const polygonsByEdge = new Array<GridPolygon | undefined>(TILE_SIZE * ROW_EDGE_COUNT);
 
   function addRing(polygon: GridPolygon, start: GridPoint, deltaY: number): GridPolygon {
     const { corners, edgeIndexes, edgeCount } = traceRing(rowBits, start, deltaY);
-    for (const edgeIndex of edgeIndexes) polygonsByEdge.set(edgeIndex, polygon);
+    edgeIndexes.forEach((edgeIndex) => (polygonsByEdge[edgeIndex] = polygon));
     const isOuterRing = polygon.length === 0;
     if (isOuterRing) polygons.push(polygon);
     if (isOuterRing || edgeCount >= MIN_HOLE_EDGE_COUNT) polygon.push(smoothRing(corners));
@@ -120,8 +127,8 @@ export function traceTile(rowBits: Int32Array): GridPolygon[] {
     for (; startBits !== 0; startBits &= startBits - 1, endBits &= endBits - 1) {
       const x = getLowestBitIndex(startBits);
       const endX = getLowestBitIndex(endBits) + 1;
-      const polygon = polygonsByEdge.get(getEdgeIndex(x, y)) ?? addRing([], { x, y }, 1);
-      if (!polygonsByEdge.has(getEdgeIndex(endX, y))) addRing(polygon, { x: endX, y: y + 1 }, -1);
+      const polygon = polygonsByEdge[getEdgeIndex(x, y)] ?? addRing([], { x, y }, 1);
+      if (!polygonsByEdge[getEdgeIndex(endX, y)]) addRing(polygon, { x: endX, y: y + 1 }, -1);
     }
   });
   return polygons;
