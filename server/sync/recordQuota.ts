@@ -1,9 +1,10 @@
-import type { Entity, RejectedRecord } from '@furrow/core';
+import { getRecordKey, type RejectedRecord } from '@furrow/core';
 
 import type { Dependencies } from '../dependencies';
 import type { ResourceLimits } from '../http/resourceLimits';
 import { ENTITIES, ENTITY_TABLES } from './entityTables';
 import type { RecordChange, RecordTransaction } from './recordTransaction';
+import type { Violation } from './violations';
 
 /** The tables that grow with each edit, and the column that orders their rows by age. */
 const HISTORY_TABLES = [
@@ -11,57 +12,31 @@ const HISTORY_TABLES = [
   { tableName: 'released_media', orderColumn: 'erase_at' },
 ];
 
-/** By how many rows the user would exceed `maxCount` in `tableName` after adding `addedCount`. */
-async function countExcessRows(
+interface TableGrowth {
+  tableName: string;
+  maxRowCount: number;
+  insertions: readonly RecordChange[];
+  deletedRowCount: number;
+}
+
+/** Rejects as many of the last `insertions` as would exceed `maxRowCount`. */
+async function rejectExcessInsertions(
   { client, userId, lastChangeNumber }: RecordTransaction,
-  tableName: string,
-  addedCount: number,
-  maxCount: number,
-): Promise<number> {
+  { tableName, maxRowCount, insertions, deletedRowCount }: TableGrowth,
+): Promise<RejectedRecord[]> {
+  const addedRowCount = insertions.length - deletedRowCount;
   // Each row has a change number of its own, so most users need no query.
-  if (addedCount <= 0 || lastChangeNumber + addedCount <= maxCount) return 0;
+  if (addedRowCount <= 0 || lastChangeNumber + addedRowCount <= maxRowCount) return [];
   const { rows } = await client.query<{ count: number }>(
     `SELECT count(*) FROM ${tableName} WHERE user_id = $1`,
     [userId],
   );
-  return Math.max((rows[0]?.count ?? 0) + addedCount - maxCount, 0);
-}
-
-/** Rejects those of `insertions`, from the last one, that do not fit after `deletedCount` rows go. */
-async function rejectExcess(
-  transaction: RecordTransaction,
-  { tableName, maxCount }: { tableName: string; maxCount: number },
-  insertions: readonly RecordChange[],
-  deletedCount = 0,
-): Promise<RejectedRecord[]> {
-  const addedCount = insertions.length - deletedCount;
-  const excessCount = await countExcessRows(transaction, tableName, addedCount, maxCount);
-  if (excessCount === 0) return [];
-  const message = `The limit is ${maxCount} ${tableName} per user`;
+  const freeRowCount = maxRowCount - (rows[0]?.count ?? 0) + deletedRowCount;
+  const message = `The limit is ${maxRowCount} ${tableName} per user`;
+  const violation: Violation = { code: 'quota_exceeded', field: null, message };
   return insertions
-    .slice(-excessCount)
-    .map(({ next: { entity, id } }) => ({
-      entity,
-      id,
-      code: 'quota_exceeded',
-      field: null,
-      message,
-    }));
-}
-
-function rejectExcessOfEntity(
-  transaction: RecordTransaction,
-  entity: Entity,
-  maxCount: number,
-  changes: readonly RecordChange[],
-): Promise<RejectedRecord[]> {
-  const entityChanges = changes.filter(({ next }) => next.entity === entity);
-  const insertions = entityChanges.filter(({ previous, next }) => !previous && next.payload);
-  const deletions = entityChanges.filter(
-    ({ previous, next }) => previous?.payload && !next.payload,
-  );
-  const { tableName } = ENTITY_TABLES[entity];
-  return rejectExcess(transaction, { tableName, maxCount }, insertions, deletions.length);
+    .slice(Math.max(freeRowCount, 0))
+    .map(({ next: { entity, id } }) => ({ entity, id, ...violation }));
 }
 
 /** Resolves to the new records of `changes` that exceed a quota. A stored record can always change. */
@@ -70,25 +45,26 @@ export async function findRecordsPastQuota(
   { recordsPerUser, tombstonesPerUser }: ResourceLimits,
   changes: readonly RecordChange[],
 ): Promise<RejectedRecord[]> {
-  // Every new id can become a tombstone.
-  const newChanges = changes.filter(({ previous }) => !previous);
-  const tombstoneQuota = { tableName: 'tombstones', maxCount: tombstonesPerUser };
-  const rejectedRecords = await rejectExcess(transaction, tombstoneQuota, newChanges);
-  const remainingChanges = [
-    ...changes.filter(({ previous }) => previous),
-    ...newChanges.slice(0, newChanges.length - rejectedRecords.length),
+  const insertions = changes.filter(({ previous }) => !previous);
+  const deletions = changes.filter(({ previous, next }) => previous?.payload && !next.payload);
+  const growths: TableGrowth[] = [
+    // Every new id can become a tombstone.
+    { tableName: 'tombstones', maxRowCount: tombstonesPerUser, insertions, deletedRowCount: 0 },
+    ...ENTITIES.map((entity) => ({
+      tableName: ENTITY_TABLES[entity].tableName,
+      maxRowCount: recordsPerUser[entity],
+      insertions: insertions.filter(({ next }) => next.entity === entity && next.payload),
+      deletedRowCount: deletions.filter(({ next }) => next.entity === entity).length,
+    })),
   ];
-  for (const entity of ENTITIES) {
-    rejectedRecords.push(
-      ...(await rejectExcessOfEntity(
-        transaction,
-        entity,
-        recordsPerUser[entity],
-        remainingChanges,
-      )),
-    );
+
+  const rejectedByKey = new Map<string, RejectedRecord>();
+  for (const growth of growths) {
+    for (const rejected of await rejectExcessInsertions(transaction, growth)) {
+      rejectedByKey.set(getRecordKey(rejected), rejected);
+    }
   }
-  return rejectedRecords;
+  return [...rejectedByKey.values()];
 }
 
 /**
