@@ -65,7 +65,7 @@ export async function pushRecords(
     const message = `The limit is ${API_LIMITS.pushRecordCount} records, got ${inputs.length}`;
     throw new ApiError('too_many_records', message);
   }
-  const { validRecords, rejectedRecords } = validateRecords(inputs, user);
+  const { validRecords, rejectedRecords } = await validateRecords(inputs, user);
   const response = await storeRecords(dependencies, user.id, validRecords, sessionToken);
   return { ...response, rejectedRecords: [...rejectedRecords, ...response.rejectedRecords] };
 }

@@ -10,6 +10,7 @@ import { z } from 'zod';
 
 import { ENTITIES, ENTITY_TABLES } from './entityTables';
 import { describeSchemaError, type Violation } from './violations';
+import { visitRecords } from './visitRecords';
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2199;
@@ -77,19 +78,19 @@ function checkRecord(record: PushedRecord, user: User): Violation | null {
   );
 }
 
-export function validateRecords(
+export async function validateRecords(
   inputs: readonly unknown[],
   user: User,
-): { validRecords: PushedRecord[]; rejectedRecords: RejectedRecord[] } {
+): Promise<{ validRecords: PushedRecord[]; rejectedRecords: RejectedRecord[] }> {
   const validRecords: PushedRecord[] = [];
   const rejectedRecords: RejectedRecord[] = [];
-  for (const input of inputs) {
+  await visitRecords(inputs, (input) => {
     const labels = recordLabelsSchema.parse(input);
     const schema = SCHEMAS_BY_ENTITY.get(labels.entity) ?? unknownEntitySchema;
     const { data: record, error } = schema.safeParse(input);
     const violation = error ? describeSchemaError(error) : checkRecord(record, user);
     if (violation) rejectedRecords.push({ ...labels, ...violation });
     else if (record) validRecords.push(record);
-  }
+  });
   return { validRecords, rejectedRecords };
 }
