@@ -47,7 +47,13 @@ export async function mergePushedRecords(
   await visitRecords(pushedRecords, (pushed) => {
     const key = getRecordKey(pushed);
     const stored = storedByKey.get(key);
-    const merged = mergePushedRecord(pushed, mergedByKey.get(key) ?? stored);
+    const current = mergedByKey.get(key) ?? stored;
+    // A push whose response was lost repeats all its records.
+    if (current && isDeepStrictEqual(current, pushed)) {
+      mergedByKey.set(key, current);
+      return;
+    }
+    const merged = mergePushedRecord(pushed, current);
     if (merged === pushed && hasAllFields(pushed)) {
       mergedByKey.set(key, pushed);
       return;

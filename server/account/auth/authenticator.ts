@@ -2,6 +2,7 @@ import type { Session } from '@furrow/core';
 import type { Request, RequestHandler } from 'express';
 
 import type { Dependencies } from '../../dependencies';
+import { createFairQueue } from '../../http/admission';
 import { ApiError } from '../../http/apiError';
 import { findRestoreDeadline, findSession, type Audience } from './sessions';
 
@@ -11,9 +12,14 @@ export function createAuthenticator(
   dependencies: Dependencies,
   audiences: readonly Audience[],
 ): RequestHandler {
+  // The lookup precedes every per-user limit, so one client's burst would fill the pool's queue.
+  const queueLookup = createFairQueue(Infinity);
+
   return async (request, response, next) => {
     const sessionToken = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
-    const session = sessionToken ? await findSession(dependencies, sessionToken, audiences) : null;
+    const session = sessionToken
+      ? await queueLookup(sessionToken, () => findSession(dependencies, sessionToken, audiences))
+      : null;
     if (!session) {
       response.set('WWW-Authenticate', 'Bearer');
       throw new ApiError(
