@@ -1,18 +1,19 @@
-import { pullResponseSchema } from '@furrow/core';
-
 import { openNewFind, pressButton } from '../support/findSteps';
 import { test } from '../support/fixtures';
 
-test('an answer that the server lost', async ({ page, preview, phone, captureScreen }) => {
-  await page.route('**/sync/pull*', async (route) => {
-    const response = await route.fetch();
-    const json = pullResponseSchema.parse(await response.json());
-    for (const { payload } of json.records) {
-      if (payload?.answer) Object.assign(payload, { agreementType: 'copy', shareToken: null });
-    }
-    await route.fulfill({ response, json });
-  });
+test('an answer that the server lost', async ({ preview, phone, captureScreen }) => {
   await preview.startAs('sample', { route: '/permissions' });
+  const account = await preview.getAccount();
+  // The server has no answer under a new id, so the push makes it a copy.
+  await account.evaluate(async ({ repository, stores }) => {
+    for (const { id, ...permission } of stores.permission.getState().getAll()) {
+      if (!permission.answer) continue;
+      await repository.deleteRecord('permission', id);
+      await repository.insertRecord('permission', crypto.randomUUID(), permission);
+    }
+  });
+  await phone.getByRole('button', { name: /^Long Meadow, Own copy/ }).waitFor();
+  await preview.relaunchApp('/permissions');
   await captureScreen('permissions-own-copy');
   await pressButton(phone, /^Long Meadow/);
   await captureScreen('permission-own-copy');
