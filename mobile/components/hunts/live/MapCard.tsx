@@ -28,13 +28,7 @@ export function MapCard({ title, trailing, children }: MapCardProps): ReactEleme
           <View className="flex-row items-start gap-2 pb-1.5 pl-[18px] pr-2.5 pt-2.5">
             <View className="min-h-12 flex-1 justify-end gap-0.5">
               <View className="flex-row items-center gap-1.5">
-                <Text
-                  role="heading"
-                  variant="heading"
-                  numberOfLines={1}
-
-                  className="shrink"
-                >
+                <Text role="heading" variant="heading" numberOfLines={1} className="shrink">
                   {title}
                 </Text>
                 {isHuntInProgress && <SyncStatusButton variant="icon" />}

@@ -21,12 +21,7 @@ export function EdgeStepper({
         label={t(`hunts.trim.edges.${selectedEdge}.earlier`)}
         onPress={() => stepEdge(selectedEdge, -1)}
       />
-      <Text
-        aria-hidden
-        variant="labelBold"
-
-        className="min-w-9 text-center"
-      >
+      <Text aria-hidden variant="labelBold" className="min-w-9 text-center">
         {t(`hunts.trim.edges.${selectedEdge}.name`)}
       </Text>
       <IconButton

@@ -71,7 +71,6 @@ export function TrimMap({ framedRange, children, ...mapProps }: TrimMapProps): R
       <View className="absolute left-3" style={{ top: toolbarTop }}>
         <IconButton icon="close" variant="glass" label={t('common.close')} onPress={goBack} />
       </View>
-
       <ToastSlot className="absolute left-[68px] right-3" style={{ top: toolbarTop }} />
       <View className="absolute right-3" style={{ bottom: PANEL_OVERLAP + SPACING.sm }}>
         {children}

@@ -17,11 +17,7 @@ export function MarkerListSheet({
   ...sheetProps
 }: MarkerListSheetProps): ReactElement {
   return (
-    <Sheet
-      {...sheetProps}
-
-      isScrollable={false}
-    >
+    <Sheet {...sheetProps} isScrollable={false}>
       <FlatList
         data={events}
         renderItem={({ item }) => <EventRow event={item} onPress={() => onSelect(item)} />}
