@@ -1,5 +1,6 @@
 import {
   createTrackAnalyzer,
+  EMPTY_TRACK_FIGURES,
   HUNT_SPAN_TOLERANCE_MS,
   type Departure,
   type LocationFix,
@@ -17,6 +18,8 @@ import type { TrackRecorder } from './trackRecorder';
 
 const NOTIFICATION_ID = 'hunt-reminder';
 const MIN_PAUSED_WALK_M = 50;
+/** Drift can resemble a walk of several times the reported `accuracyM`. */
+const MIN_PAUSED_WALK_PER_ACCURACY = 10;
 
 export type ReminderLog = StoredState<AccountStates['huntReminders']>;
 
@@ -38,6 +41,8 @@ export function createHuntReminders(
   const mutex = new Mutex();
   const pausedSampler = createFixSampler();
   let pausedAnalyzer: TrackAnalyzer | null = null;
+  /** Those of `pausedAnalyzer` at the end of its latest idle period. */
+  let baselineFigures = EMPTY_TRACK_FIGURES;
   let hasWalkedInPause = false;
 
   function getPausedAtMs(): number {
@@ -69,6 +74,7 @@ export function createHuntReminders(
     const state = store.getState();
     if (state.status !== 'paused') {
       pausedAnalyzer = null;
+      baselineFigures = EMPTY_TRACK_FIGURES;
       hasWalkedInPause = false;
     }
     const departure = recorder.getDepartures().find((found) => !isAnswered(found)) ?? null;
@@ -112,12 +118,19 @@ export function createHuntReminders(
     reportPausedFixes(fixes) {
       if (hasWalkedInPause) return;
       const pausedFixes = fixes.filter(({ recordedAtMs }) => recordedAtMs > getPausedAtMs());
+      const samples = pausedSampler.sampleFixes(pausedFixes);
+      const accuracyM = samples.at(-1)?.accuracyM;
+      if (accuracyM === undefined) return;
+
       pausedAnalyzer ??= createTrackAnalyzer();
-      pausedAnalyzer.addEntries(pausedSampler.sampleFixes(pausedFixes));
-      const { distanceM, activeSeconds, idleSeconds } = pausedAnalyzer.getFigures();
-      // Starting again after each idle period keeps the drift of a long lunch from adding up.
-      if (idleSeconds > activeSeconds) pausedAnalyzer = null;
-      hasWalkedInPause = distanceM >= MIN_PAUSED_WALK_M;
+      pausedAnalyzer.addEntries(samples);
+      const figures = pausedAnalyzer.getFigures();
+      // Counting from each idle period keeps the drift of a long lunch from adding up.
+      const idleSeconds = figures.idleSeconds - baselineFigures.idleSeconds;
+      const activeSeconds = figures.activeSeconds - baselineFigures.activeSeconds;
+      if (idleSeconds > activeSeconds) baselineFigures = figures;
+      const minWalkM = Math.max(MIN_PAUSED_WALK_M, MIN_PAUSED_WALK_PER_ACCURACY * accuracyM);
+      hasWalkedInPause = figures.distanceM - baselineFigures.distanceM >= minWalkM;
       updateReminder();
     },
 

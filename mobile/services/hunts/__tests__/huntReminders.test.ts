@@ -3,9 +3,11 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { parseTrackFile } from '@furrow/core';
 import { describe, expect, test } from 'vitest';
 
+import { simulateHunt } from '../../../../dev/simulation/simulateHunt';
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { restartTestApp, TEST_START_MS } from '../../../test-utils/createTestApp';
 import {
+  buildFix,
   buildWalkFixes,
   createRecordingApp,
   deliverBatch,
@@ -98,6 +100,34 @@ describe('during a pause', () => {
     await walkNorth(app, { distanceM });
 
     expect(getShownTitles(app)).toEqual(expectedTitles);
+  });
+
+  async function deliverLunchFixes(app, rmsM) {
+    const { fixes } = simulateHunt({
+      seed: 1,
+      startPosition: buildFix(app, {}),
+      noise: { rmsM, correlationSeconds: 60 },
+      startedAtMs: app.adapters.clock.getNowMs(),
+      phases: [{ activity: { type: 'dig' }, durationSeconds: 2700 }],
+    });
+    while (fixes.length > 0) await deliverBatch(app, fixes.splice(0, 15));
+  }
+
+  test('a lunch in poor reception notifies nothing', async () => {
+    const app = await createPausedApp();
+
+    await deliverLunchFixes(app, 10);
+
+    expect(getShownTitles(app)).toEqual([]);
+  });
+
+  test('a walk after a lunch notifies', async () => {
+    const app = await createPausedApp();
+    await deliverLunchFixes(app, 0);
+
+    await walkNorth(app, { distanceM: 70 });
+
+    expect(getShownTitles(app)).toEqual(['Still paused?']);
   });
 
   test('no fix is stored', async () => {
