@@ -2,7 +2,7 @@ import type { ProjectedEdge } from './regions';
 
 /** How far the coil reaches to each side of the track. */
 export const SWEEP_RADIUS_M = 1;
-/** Lengths without a suffix are integers in this unit. Without a JIT, V8 allocates each fraction. */
+/** Lengths without a suffix are integers in this unit, so they index `HALF_WIDTHS` and add exactly. */
 export const UNITS_PER_METER = 1200;
 const RADIUS = SWEEP_RADIUS_M * UNITS_PER_METER;
 
@@ -60,7 +60,7 @@ export function visitSweptIntervals(
   }
 }
 
-/** Visits the square cells whose center is in the sweep of `edge`. Cell 0, 0 is centered on the origin. */
+/** Visits the cells whose center is in the sweep of `edge`. Cell 0, 0 is centered on the origin. */
 export function visitSweptSpans(
   edge: ProjectedEdge,
   cellSizeM: number,
