@@ -75,6 +75,18 @@ export const ACCOUNT_STATES = {
   appliedFindNumberResetId: defineNullableState(z.string()),
   /** When the App Store last deferred a purchase for a parent's approval. */
   approvalRequestedAtMs: defineNullableState(z.number()),
+  /** The unsaved state of each boundary editor, by the path of its screen. */
+  boundaryDrafts: defineState(
+    z.record(
+      z.string(),
+      z.object({
+        fields: z.array(z.array(z.object({ lat: z.number(), lon: z.number() })).readonly()),
+        selectedIndex: z.int(),
+        isAppending: z.boolean(),
+      }),
+    ),
+    {},
+  ),
   clockOffset: defineState(z.object({ offsetMs: z.number(), verifiedAtMs: z.number() }), {
     offsetMs: 0,
     verifiedAtMs: 0,
