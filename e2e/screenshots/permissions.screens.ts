@@ -34,6 +34,22 @@ test('permission list and detail', async ({ preview, phone, captureScreen }) => 
   await captureScreen('permission-live-warning');
 });
 
+test('expired verbal permission', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('sample', { route: '/permissions' });
+  await pressButton(phone, /^Brook Furlong/);
+  await captureScreen('permission-verbal');
+
+  const account = await preview.getAccount();
+  await account.evaluate(async ({ repository, stores }) => {
+    const dates = { validFrom: '2020-01-01', validTo: '2020-12-31' };
+    for (const { id, agreementType } of stores.permission.getState().getAll()) {
+      if (agreementType === 'verbal') await repository.updateRecord('permission', id, dates);
+    }
+  });
+  await phone.getByRole('button', { name: 'Renew it' }).waitFor();
+  await captureScreen('permission-verbal-expired');
+});
+
 test('new request', async ({ page, preview, phone, captureScreen }) => {
   await preview.startAs('new', { route: '/more' });
   await pressButton(phone, /Permissions/);

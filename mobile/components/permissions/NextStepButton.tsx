@@ -1,3 +1,4 @@
+import { getUnsignedAgreementType } from '@furrow/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -27,6 +28,15 @@ export function NextStepButton({ entry, actions }: NextStepButtonProps): ReactEl
         }
         isLoading={actions.isLoadingLink}
         onPress={actions.reviewLink}
+      />
+    );
+  }
+  if (status === 'expired' && getUnsignedAgreementType(permission)) {
+    return (
+      <Button
+        icon="calendar-outline"
+        label={t('permissions.detail.renew')}
+        onPress={actions.openForm}
       />
     );
   }

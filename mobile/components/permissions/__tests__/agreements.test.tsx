@@ -48,6 +48,19 @@ test('takes its fields from the outlines of the chosen sites', async () => {
   expect(screen.getByText('2 fields · 2 ha')).toBeOnTheScreen();
 });
 
+test('renews an expired verbal agreement', async () => {
+  const app = await createTestApp();
+  const agreement = { status: 'granted', agreementType: 'verbal', validTo: '2027-01-01' };
+  const { id } = await insertPermission(app, agreement);
+  await renderApp(app, `/permissions/${id}`);
+
+  await pressButton('Renew it');
+  await pressControl('Until further notice', 'radio');
+  await pressButton('Save permission');
+
+  expect(screen.getByText('Verbal')).toBeOnTheScreen();
+});
+
 test('deletes the photo of a discarded form', async () => {
   const app = await fillPaperAgreement();
 
