@@ -44,7 +44,7 @@ export const privacy = {
     landowners: {
       title: 'Landowners',
       message:
-        'Only a request or a hunt summary that you confirm. A summary has no coordinates or photos.',
+        'Only a request, hunt summary or report that you preview and send. A summary or report has no findspots.',
     },
     mapbox: {
       title: 'Mapbox',
