@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { GlowEllipse } from '../ui/GlowEllipse';
 import {
   ErrorScene,
@@ -14,6 +13,9 @@ import {
   OfflineMapScene,
   PermissionScene,
 } from './StateScenes';
+
+/** Below it, a full-size illustration pushes the buttons under the tab bar. */
+const COMPACT_WINDOW_HEIGHT = 640;
 
 const ILLUSTRATIONS = {
   noHunts: { Scene: NoHuntsScene, tone: 'accent' },
@@ -30,10 +32,11 @@ export type StateIllustrationName = keyof typeof ILLUSTRATIONS;
 
 export function StateIllustration({ name }: { name: StateIllustrationName }): ReactElement {
   const { Scene, tone } = ILLUSTRATIONS[name];
-  const height = useIsLargeText() ? 96 : 160;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
   return (
     <View aria-hidden>
-      <Svg width={200} height={height} viewBox="0 0 200 160">
+      <Svg width={200} height={isCompact ? 100 : 160} viewBox="0 0 200 160">
         <GlowEllipse tone={tone} peakOpacity={0.26} cx={100} cy={80} rx={100} ry={80} />
         <Scene />
       </Svg>
