@@ -87,6 +87,13 @@ test('sites of a new account', async ({ page, preview, phone, captureScreen }) =
 
   await phone.getByRole('button', { name: 'Draw the boundary' }).click();
   await tapCorners(page, phone);
+  await preview.relaunchApp('/more');
+  await openSite(preview, 'The big field behind Upper Swalcliffe Grange');
+  await phone.getByRole('button', { name: 'Draw the boundary' }).click();
+  await phone.getByRole('img', { name: 'Point 4' }).waitFor();
+  await captureScreen('site-boundary-restored');
+
+  await phone.getByText('you hadn’t saved').click();
   await phone.getByRole('button', { name: 'Use this boundary' }).click();
   await phone.getByText('Not searched yet').last().waitFor();
   await captureScreen('site-no-visits');

@@ -1,6 +1,6 @@
 import type { Boundary, BoundingBox } from '@furrow/core';
 import { SPACING } from '@furrow/theme';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useBoundarySources } from '../../hooks/permissions/useBoundarySources';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAccount, useAdapters } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
 import { getInitialCamera } from '../../services/map/initialCamera';
 import { getBoundaryBounds } from '../../utils/permissions/boundaryMap';
 import { DiscardChangesDialog } from '../form/DiscardChangesDialog';
@@ -64,7 +65,8 @@ export function BoundaryEditorModal({
   onClose,
 }: BoundaryEditorModalProps): ReactElement {
   const { t } = useTranslation();
-  const { drawing, boundary, error, ...fields } = useBoundaryFields(initialBoundary);
+  const { drawing, boundary, error, isRestored, ...fields } = useBoundaryFields(initialBoundary);
+  const { showToast } = useToast();
   const initialCamera = useEditorCamera(initialBounds, initialBoundary?.type === 'MultiPolygon');
   const boundarySources = useBoundarySources();
   const discardGuard = useDiscardGuard(fields.hasChanges, { isModal: true });
@@ -82,8 +84,20 @@ export function BoundaryEditorModal({
   } as const;
   const isRemoval = initialBoundary !== null && fields.isEmpty;
 
+  useEffect(() => {
+    if (isRestored) showToast({ kind: 'info', message: t('permissions.boundary.restored') });
+  }, [isRestored, showToast, t]);
+
   function requestClose(): void {
-    discardGuard.leaveForm(onClose);
+    discardGuard.leaveForm(() => {
+      fields.deleteDraft();
+      onClose();
+    });
+  }
+
+  function confirmBoundary(): void {
+    fields.deleteDraft();
+    onConfirm(boundary);
   }
 
   return (
@@ -114,7 +128,7 @@ export function BoundaryEditorModal({
             label={t(isRemoval ? 'permissions.boundary.remove' : 'permissions.boundary.confirm')}
             className="grow px-2"
             isDisabled={!boundary && !isRemoval}
-            onPress={() => onConfirm(boundary)}
+            onPress={confirmBoundary}
           />
         </View>
       </DrawingEditor>

@@ -1,14 +1,20 @@
 import { BOUNDARY_LIMITS, buildBoundary, type Boundary } from '@furrow/core';
-import { useMemo, useReducer } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 
 import type { MapSource } from '../../adapters/map/mapSource';
 import { playHaptic } from '../../utils/haptics';
-import type { DrawingAction, DrawingState } from '../../utils/map/drawing/drawingState';
+import {
+  createDrawingState,
+  type DrawingAction,
+  type DrawingState,
+} from '../../utils/map/drawing/drawingState';
 import { measureDrawing } from '../../utils/map/drawing/measureDrawing';
 import { buildBoundarySource } from '../../utils/permissions/boundaryMap';
 import { checkFields, type FieldsCheck } from '../../utils/permissions/checkFields';
 import { createFieldsState, EMPTY_FIELD, reduceFields } from '../../utils/permissions/fieldsState';
 import type { Drawing } from '../map/useDrawing';
+import { useAccount } from '../useServices';
 
 const FILL_OPACITY = 0.25;
 
@@ -21,6 +27,9 @@ interface BoundaryFields extends FieldsCheck {
   canAddField: boolean;
   hasChanges: boolean;
   isEmpty: boolean;
+  /** Whether the drawing is from before a relaunch. */
+  isRestored: boolean;
+  deleteDraft: () => void;
   addField: () => void;
   selectField: (index: number) => void;
 }
@@ -31,13 +40,18 @@ function buildFieldsSource(fields: readonly DrawingState[]): MapSource {
   return buildBoundarySource(outlines, FILL_OPACITY, 'drawn-');
 }
 
-/** The state of the boundary editor, which edits one field at a time. */
+/** The state of the boundary editor, which edits one field at a time. Each change is stored. */
 export function useBoundaryFields(initialBoundary: Boundary | null): BoundaryFields {
-  const [{ fields, selectedIndex }, dispatch] = useReducer(
-    reduceFields,
-    initialBoundary,
-    createFieldsState,
+  const { getBoundaryDraft, saveBoundaryDraft } = useAccount().permissionService;
+  const [path] = useState(usePathname());
+  const [draft] = useState(() => getBoundaryDraft(path));
+  const [state, dispatch] = useReducer(reduceFields, initialBoundary, (boundary) =>
+    draft
+      ? { ...draft, fields: draft.fields.map(createDrawingState) }
+      : createFieldsState(boundary),
   );
+  const { fields, selectedIndex } = state;
+  const hasChanges = draft !== undefined || fields.some((field) => field.undoStack.length > 0);
   const { vertices, undoStack } = fields[selectedIndex] ?? EMPTY_FIELD;
   const measurement = useMemo(() => measureDrawing('polygon', vertices), [vertices]);
   const check = useMemo(
@@ -52,6 +66,11 @@ export function useBoundaryFields(initialBoundary: Boundary | null): BoundaryFie
     () => buildFieldsSource(fields.filter((_field, index) => index !== selectedIndex)),
     [fields, selectedIndex],
   );
+
+  useEffect(() => {
+    const nextDraft = { ...state, fields: state.fields.map((field) => field.vertices) };
+    void saveBoundaryDraft(path, hasChanges ? nextDraft : null);
+  }, [hasChanges, path, saveBoundaryDraft, state]);
 
   function editDrawing(action: DrawingAction): void {
     playHaptic('selection');
@@ -74,7 +93,9 @@ export function useBoundaryFields(initialBoundary: Boundary | null): BoundaryFie
       check.boundary !== null &&
       vertices.length > 0 &&
       fields.length < BOUNDARY_LIMITS.maxPolygonCount,
-    hasChanges: fields.some((field) => field.undoStack.length > 0),
+    hasChanges,
+    isRestored: draft !== undefined,
+    deleteDraft: () => void saveBoundaryDraft(path, null),
     isEmpty: fields.every((field) => field.vertices.length === 0),
     selectField: (index) => dispatch({ type: 'selectField', index }),
     addField: () => dispatch({ type: 'addField' }),

@@ -13,6 +13,7 @@ import { RecordConflictError } from '../storage/recordConflictError';
 import type { RecordEdit } from '../storage/recordEdits';
 import type { SyncService } from '../sync/syncService';
 import { openAnswerTracker, type AnswerTracker } from './answerTracker';
+import { openBoundaryDrafts, type BoundaryDrafts } from './boundaryDrafts';
 import { requestLink } from './requestLink';
 
 export type PermissionInput = Omit<PermissionTerms, 'timeZone'>;
@@ -23,7 +24,7 @@ interface AgreementInput extends PermissionInput {
 }
 
 /** Only `requestPermission` needs a connection. */
-export interface PermissionService extends AnswerTracker {
+export interface PermissionService extends AnswerTracker, BoundaryDrafts {
   /** `input` may be incomplete. `getRequestProblems` lists what a request still needs. */
   createDraft(input: PermissionInput): Promise<Permission>;
   /** Rejects with a `RecordConflictError` once the permission is requested, revoked or deleted. */
@@ -104,6 +105,7 @@ export async function openPermissionService(
 
   return {
     ...(await openAnswerTracker(context, syncService.store)),
+    ...(await openBoundaryDrafts(context)),
 
     createDraft: (input) => insertPermission(buildDraft(input)),
 

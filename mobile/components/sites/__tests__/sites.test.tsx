@@ -3,10 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildRectangle } from '../../../../core/permissions/__tests__/permissionFixtures';
 import { buildFindInput } from '../../../test-utils/buildFindInput';
 import { insertHunt } from '../../../test-utils/buildFinishedHunt';
-import { createTestApp } from '../../../test-utils/createTestApp';
+import { createTestApp, restartTestApp } from '../../../test-utils/createTestApp';
 import { insertPermission } from '../../../test-utils/insertPermission';
 import { pressButton, pressControl } from '../../../test-utils/pressButton';
 import { renderApp, renderComponent } from '../../../test-utils/renderApp';
+import { walkNorth } from '../../../test-utils/walking';
 import { SiteList } from '../SiteList';
 
 async function createSiteApp() {
@@ -101,6 +102,38 @@ test('removes a boundary whose points are cleared', async () => {
   await pressButton('Remove boundary');
 
   expect(siteService.getSite(site.id).boundary).toBeNull();
+});
+
+describe('an unsaved boundary', () => {
+  async function addFirstPoint() {
+    const app = await renderSitePage();
+    await pressButton(/Draw the boundary/);
+    await act(() => walkNorth(app, { distanceM: 4 }));
+    await pressButton('Add point here, at my position');
+    return app;
+  }
+
+  async function reopenEditor(app) {
+    screen.unmount();
+    await renderApp(await restartTestApp(app), `/site/${app.site.id}`);
+    await pressButton(/Draw the boundary/);
+  }
+
+  test('is back after a relaunch', async () => {
+    await reopenEditor(await addFirstPoint());
+
+    expect(screen.getByRole('button', { name: 'Clear all points' })).toBeEnabled();
+  });
+
+  test('stays discarded after a relaunch', async () => {
+    const app = await addFirstPoint();
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await reopenEditor(app);
+
+    expect(screen.getByRole('button', { name: 'Clear all points' })).toBeDisabled();
+  });
 });
 
 test('follows a merge while the page is open', async () => {
