@@ -88,6 +88,7 @@ test('sites of a new account', async ({ page, preview, phone, captureScreen }) =
   await phone.getByRole('button', { name: 'Draw the boundary' }).click();
   await tapCorners(page, phone);
   await preview.relaunchApp('/more');
+  await phone.getByRole('heading', { name: 'More' }).waitFor();
   await openSite(preview, 'The big field behind Upper Swalcliffe Grange');
   await phone.getByRole('button', { name: 'Draw the boundary' }).click();
   await phone.getByRole('img', { name: 'Point 4' }).waitFor();

@@ -67,7 +67,11 @@ export function BoundaryEditorModal({
   const { t } = useTranslation();
   const { drawing, boundary, error, isRestored, ...fields } = useBoundaryFields(initialBoundary);
   const { showToast } = useToast();
-  const initialCamera = useEditorCamera(initialBounds, initialBoundary?.type === 'MultiPolygon');
+  const [bounds] = useState(() =>
+    isRestored && boundary ? getBoundaryBounds(boundary) : initialBounds,
+  );
+  const [hasSeveralFields] = useState(fields.fieldCount > 1);
+  const initialCamera = useEditorCamera(bounds, hasSeveralFields);
   const boundarySources = useBoundarySources();
   const discardGuard = useDiscardGuard(fields.hasChanges, { isModal: true });
   const fieldOptions = Array.from({ length: fields.fieldCount }, (_, index) => ({
