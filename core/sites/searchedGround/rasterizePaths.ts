@@ -37,50 +37,49 @@ function hasSweepBox(tiles: TileMap, top: GridPoint, bottom: GridPoint, radius: 
  * a straight side, and the circle at `bottom`. The loop makes no call for a span, because without a
  * JIT that would double its cost. `top.y <= bottom.y`.
  */
-function addSweep(
-  tiles: TileMap,
-  { x: topX, y: topY }: GridPoint,
-  bottom: GridPoint,
-  radius: number,
-): void {
-  const bottomX = bottom.x;
-  const deltaY = max(bottom.y - topY, MIN_DELTA_Y);
+function addSweep(tiles: TileMap, top: GridPoint, bottom: GridPoint, radius: number): void {
+  // Measured from half a cell west of `originX`, each x is positive and `| 0` rounds it.
+  const originX = round(min(top.x, bottom.x) - radius) - 1;
+  const topX = top.x - originX + 0.5;
+  const bottomX = bottom.x - originX + 0.5;
+  const deltaY = max(bottom.y - top.y, MIN_DELTA_Y);
   const slope = (bottomX - topX) / deltaY;
   const squaredRadius = radius * radius;
   const halfWidth = radius * sqrt(1 + slope * slope);
-  // South of `top`, where each straight side starts and ends.
-  const westStartY = (squaredRadius * slope) / halfWidth;
-  const eastStartY = -westStartY;
-  const westEndY = westStartY + deltaY;
-  const eastEndY = eastStartY + deltaY;
+  // South of a circle's center, where each straight side touches it.
+  const westTangentY = (squaredRadius * slope) / halfWidth;
+  const eastTangentY = -westTangentY;
   // Both sides are straight in the inner rows.
-  const firstInnerRow = round(topY + abs(westStartY));
-  const endInnerRow = round(topY + deltaY - abs(westStartY));
+  const firstInnerRow = round(top.y + abs(westTangentY));
+  const endInnerRow = round(top.y + deltaY - abs(westTangentY));
 
   let rowBits: Int32Array | null = null;
   let lastTileX = 0;
-  const topRow = topY - 0.5;
+  const topRow = top.y - 0.5;
+  const firstRow = round(top.y - radius);
   const endRow = round(bottom.y + radius);
-  for (let row = round(topY - radius); row < endRow; row += 1) {
-    const y = row - topRow;
-    const centerX = topX + y * slope;
-    let westX = centerX - halfWidth;
-    let eastX = centerX + halfWidth;
+  let westSideX = topX + (firstRow - topRow) * slope - halfWidth;
+  let eastSideX = westSideX + 2 * halfWidth;
+  for (let row = firstRow; row < endRow; row += 1, westSideX += slope, eastSideX += slope) {
+    let westX = westSideX;
+    let eastX = eastSideX;
     if (row < firstInnerRow) {
+      const y = row - topRow;
       const halfChord = sqrt(abs(squaredRadius - y * y));
-      if (y < westStartY) westX = topX - halfChord;
-      if (y < eastStartY) eastX = topX + halfChord;
+      if (y < westTangentY) westX = topX - halfChord;
+      if (y < eastTangentY) eastX = topX + halfChord;
     }
     if (row >= endInnerRow) {
-      const halfChord = sqrt(abs(squaredRadius - (y - deltaY) * (y - deltaY)));
-      if (y > westEndY) westX = bottomX - halfChord;
-      if (y > eastEndY) eastX = bottomX + halfChord;
+      const y = row - topRow - deltaY;
+      const halfChord = sqrt(abs(squaredRadius - y * y));
+      if (y > westTangentY) westX = bottomX - halfChord;
+      if (y > eastTangentY) eastX = bottomX + halfChord;
     }
 
     const rowIndex = row & 31;
-    const endX = round(eastX);
+    const endX = originX + (eastX | 0);
     if (rowIndex === 0) rowBits = null;
-    for (let x = round(westX); x < endX; x = lastTileX + 1) {
+    for (let x = originX + (westX | 0); x < endX; x = lastTileX + 1) {
       if (rowBits === null || lastTileX !== (x | 31)) {
         lastTileX = x | 31;
         rowBits = getOrCreateTile(tiles, x >> 5, row >> 5).rowBits;
