@@ -46,3 +46,13 @@ test.each([
     expect(Math.abs(hunt.activeSeconds / expectedSeconds - 1)).toBeLessThan(0.2);
   },
 );
+
+test('counts most of a slow search in short lanes as active in poor reception', async () => {
+  const activity = { type: 'lanes', laneLengthM: 8, speedMps: 0.25 };
+  const phases = [{ activity, durationSeconds: 7200 }];
+  const { fixes } = simulateHunt({ ...HUNT_PLAN, seed: 2, noise: GPS_NOISE.high, phases });
+
+  const hunt = await recordHuntInOneBatch(createFakeAdapters(HUNT_PLAN.startedAtMs), fixes);
+
+  expect(hunt.activeSeconds).toBeGreaterThan(0.75 * 7200);
+});

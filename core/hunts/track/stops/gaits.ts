@@ -33,7 +33,7 @@ const TRANSITION_SECONDS: Record<GaitName, Partial<Record<GaitName, number>>> = 
   longWalk: { longStop: 60, longWalk: 180 },
   shortStop: { shortWalk: 30 },
   shortWalk: { shortStop: 25, shortWalk: 180 },
-  slowWalk: { longStop: 300 },
+  slowWalk: { longStop: 900 },
   fastWalk: { longStop: 120, shortStop: 120 },
 };
 
