@@ -13,7 +13,7 @@ interface AgreementPhotos extends DraftPhotos {
   addPhotos: (uris: string[]) => Promise<void>;
 }
 
-/** On unmount, it deletes the files that it imported and that no saved permission names. */
+/** On unmount, it deletes the files that the form has held and that no saved permission names. */
 export function useAgreementPhotos(control: Control<PermissionFormValues>): AgreementPhotos {
   const { t } = useTranslation();
   const { photoPicker } = useAdapters();
@@ -21,18 +21,24 @@ export function useAgreementPhotos(control: Control<PermissionFormValues>): Agre
   const { value: photoKeys, onChange } = useController({ control, name: 'photoKeys' }).field;
   // An import can end several renders after it began.
   const latestKeysRef = useRef(photoKeys);
-  const [importedKeys] = useState(() => new Set<string>());
+  const [formKeys] = useState(() => new Set<string>());
   const [pendingPhotoCount, setPendingPhotoCount] = useState(0);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const freeCount = RECORD_LIMITS.formPhotoCount - photoKeys.length - pendingPhotoCount;
+
+  // `useStoredFormChanges` can restore the photos that an earlier launch imported.
+  useEffect(() => {
+    latestKeysRef.current = photoKeys;
+    for (const key of photoKeys) formKeys.add(key);
+  }, [formKeys, photoKeys]);
 
   useEffect(
     () => () => {
       const permissions = stores.permission.getState().getAll();
       const savedKeys = permissions.flatMap((permission) => permission.photoKeys);
-      void photoService.deletePhotos([...importedKeys].filter((key) => !savedKeys.includes(key)));
+      void photoService.deletePhotos([...formKeys].filter((key) => !savedKeys.includes(key)));
     },
-    [importedKeys, photoService, stores],
+    [formKeys, photoService, stores],
   );
 
   function setPhotoKeys(nextKeys: string[]): void {
@@ -46,7 +52,6 @@ export function useAgreementPhotos(control: Control<PermissionFormValues>): Agre
     try {
       for (const uri of uris) addedKeys.push(await photoService.importPhoto(uri));
     } finally {
-      for (const key of addedKeys) importedKeys.add(key);
       setPhotoKeys([...latestKeysRef.current, ...addedKeys]);
       setPendingPhotoCount((count) => count - uris.length);
     }

@@ -42,9 +42,9 @@ function buildFieldsSource(fields: readonly DrawingState[]): MapSource {
 
 /** The state of the boundary editor, which edits one field at a time. Each change is stored. */
 export function useBoundaryFields(initialBoundary: Boundary | null): BoundaryFields {
-  const { getBoundaryDraft, saveBoundaryDraft } = useAccount().permissionService;
+  const { unsavedBoundaries } = useAccount().permissionService;
   const [path] = useState(usePathname());
-  const [draft] = useState(() => getBoundaryDraft(path));
+  const [draft] = useState(() => unsavedBoundaries.getInput(path));
   const [state, dispatch] = useReducer(reduceFields, initialBoundary, (boundary) =>
     draft
       ? { ...draft, fields: draft.fields.map(createDrawingState) }
@@ -69,8 +69,8 @@ export function useBoundaryFields(initialBoundary: Boundary | null): BoundaryFie
 
   useEffect(() => {
     const nextDraft = { ...state, fields: state.fields.map((field) => field.vertices) };
-    void saveBoundaryDraft(path, hasChanges ? nextDraft : null);
-  }, [hasChanges, path, saveBoundaryDraft, state]);
+    void unsavedBoundaries.saveInput(path, hasChanges ? nextDraft : null);
+  }, [hasChanges, path, state, unsavedBoundaries]);
 
   function editDrawing(action: DrawingAction): void {
     playHaptic('selection');
@@ -95,7 +95,7 @@ export function useBoundaryFields(initialBoundary: Boundary | null): BoundaryFie
       fields.length < BOUNDARY_LIMITS.maxPolygonCount,
     hasChanges,
     isRestored: draft !== undefined,
-    deleteDraft: () => void saveBoundaryDraft(path, null),
+    deleteDraft: () => void unsavedBoundaries.saveInput(path, null),
     isEmpty: fields.every((field) => field.vertices.length === 0),
     selectField: (index) => dispatch({ type: 'selectField', index }),
     addField: () => dispatch({ type: 'addField' }),

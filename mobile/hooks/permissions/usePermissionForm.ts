@@ -22,6 +22,7 @@ import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';
 import { useGoBack } from '../useGoBack';
 import { useAccount, useAdapters } from '../useServices';
 import { useToast } from '../useToast';
+import { useStoredFormChanges } from './useStoredFormChanges';
 
 interface PermissionFormState {
   control: Control<PermissionFormValues>;
@@ -66,11 +67,12 @@ export function usePermissionForm(
   const { showToast } = useToast();
   const { clock } = useAdapters();
   const { permissionService, siteService, stores } = useAccount();
-  const site = useSite(useLocalSearchParams<{ siteId?: string }>().siteId ?? null);
+  const { siteId = null } = useLocalSearchParams<{ siteId?: string }>();
+  const site = useSite(siteId);
   const [savedPermission, setSavedPermission] = useState(initialPermission);
   const savedId = savedPermission?.id;
   const [reviewedDraft, setReviewedDraft] = useState<Permission | null>(null);
-  const { control, formState, handleSubmit, reset, setValue } = useForm({
+  const { control, formState, handleSubmit, reset, setValue, subscribe } = useForm({
     resolver: zodResolver(createPermissionFormSchema(clock)),
     defaultValues: {
       ...buildDefaultValues(stores, clock, initialPermission, site),
@@ -79,6 +81,8 @@ export function usePermissionForm(
   });
   const { isDirty, dirtyFields } = formState;
   const { dialogProps, disableGuard } = useDiscardGuard(isDirty);
+  const formKey = initialPermission?.id ?? [initialAgreementType ?? 'request', siteId].join('/');
+  useStoredFormChanges(formKey, { reset, subscribe });
 
   function writePermission({ agreementType, ...input }: PermissionFormValues): Promise<Permission> {
     if (!agreementType) {

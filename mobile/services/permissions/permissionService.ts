@@ -11,10 +11,11 @@ import {
 import type { AccountContext } from '../accountContext';
 import { RecordConflictError } from '../storage/recordConflictError';
 import type { RecordEdit } from '../storage/recordEdits';
+import { openAccountState, type AccountStates } from '../storage/storedState';
 import type { SyncService } from '../sync/syncService';
 import { openAnswerTracker, type AnswerTracker } from './answerTracker';
-import { openBoundaryDrafts, type BoundaryDrafts } from './boundaryDrafts';
 import { requestLink } from './requestLink';
+import { createUnsavedInputs, type UnsavedInputs } from './unsavedInputs';
 
 export type PermissionInput = Omit<PermissionTerms, 'timeZone'>;
 
@@ -24,7 +25,9 @@ interface AgreementInput extends PermissionInput {
 }
 
 /** Only `requestPermission` needs a connection. */
-export interface PermissionService extends AnswerTracker, BoundaryDrafts {
+export interface PermissionService extends AnswerTracker {
+  unsavedBoundaries: UnsavedInputs<AccountStates['unsavedBoundaries'][string]>;
+  unsavedForms: UnsavedInputs<AccountStates['unsavedPermissionForms'][string]>;
   /** `input` may be incomplete. `getRequestProblems` lists what a request still needs. */
   createDraft(input: PermissionInput): Promise<Permission>;
   /** Rejects with a `RecordConflictError` once the permission is requested, revoked or deleted. */
@@ -105,7 +108,14 @@ export async function openPermissionService(
 
   return {
     ...(await openAnswerTracker(context, syncService.store)),
-    ...(await openBoundaryDrafts(context)),
+    unsavedBoundaries: createUnsavedInputs(
+      context,
+      await openAccountState(context, 'unsavedBoundaries'),
+    ),
+    unsavedForms: createUnsavedInputs(
+      context,
+      await openAccountState(context, 'unsavedPermissionForms'),
+    ),
 
     createDraft: (input) => insertPermission(buildDraft(input)),
 

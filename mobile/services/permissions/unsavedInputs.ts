@@ -1,25 +1,27 @@
 import type { AccountContext } from '../accountContext';
-import { openAccountState, type AccountStates } from '../storage/storedState';
+import type { StoredState } from '../storage/storedState';
 
-type BoundaryDraft = AccountStates['boundaryDrafts'][string];
-
-export interface BoundaryDrafts {
-  getBoundaryDraft(path: string): BoundaryDraft | undefined;
-  /** A null `draft` deletes the stored one. */
-  saveBoundaryDraft(path: string, draft: BoundaryDraft | null): Promise<void>;
+/** The state of open editors or forms, stored so that it survives a kill. */
+export interface UnsavedInputs<Input> {
+  getInput(key: string): Input | undefined;
+  /** A null `input` deletes the stored one. */
+  saveInput(key: string, input: Input | null): Promise<void>;
 }
 
-export async function openBoundaryDrafts(context: AccountContext): Promise<BoundaryDrafts> {
-  const { store, updateState } = await openAccountState(context, 'boundaryDrafts');
+export function createUnsavedInputs<Input>(
+  { errorLog }: AccountContext,
+  { store, updateState }: StoredState<Record<string, Input>>,
+): UnsavedInputs<Input> {
   return {
-    getBoundaryDraft: (path) => store.getState()[path],
-    async saveBoundaryDraft(path, draft) {
-      // The editor still holds the drawing, so a failure is only logged.
-      await updateState((drafts) => {
-        const { [path]: previousDraft, ...otherDrafts } = drafts;
-        if (draft) return { ...otherDrafts, [path]: draft };
-        return previousDraft ? otherDrafts : drafts;
-      }).catch((error: unknown) => context.errorLog.logError('saveBoundaryDraft', error));
+    getInput: (key) => store.getState()[key],
+
+    async saveInput(key, input) {
+      // The screen still holds `input`, so a failure is only logged.
+      await updateState((inputs) => {
+        const { [key]: previousInput, ...otherInputs } = inputs;
+        if (input) return { ...otherInputs, [key]: input };
+        return previousInput ? otherInputs : inputs;
+      }).catch((error: unknown) => errorLog.logError('saveUnsavedInput', error));
     },
   };
 }

@@ -5,6 +5,7 @@ import {
   DEFAULT_WATCH_SETTINGS,
   feedbackSchema,
   offlineAreaSchema,
+  permissionPayloadSchema,
   phoneMessageSchema,
   signInIntentSchema,
   subscriptionSchema,
@@ -75,18 +76,6 @@ export const ACCOUNT_STATES = {
   appliedFindNumberResetId: defineNullableState(z.string()),
   /** When the App Store last deferred a purchase for a parent's approval. */
   approvalRequestedAtMs: defineNullableState(z.number()),
-  /** The unsaved state of each boundary editor, by the path of its screen. */
-  boundaryDrafts: defineState(
-    z.record(
-      z.string(),
-      z.object({
-        fields: z.array(z.array(z.object({ lat: z.number(), lon: z.number() })).readonly()),
-        selectedIndex: z.int(),
-        isAppending: z.boolean(),
-      }),
-    ),
-    {},
-  ),
   clockOffset: defineState(z.object({ offsetMs: z.number(), verifiedAtMs: z.number() }), {
     offsetMs: 0,
     verifiedAtMs: 0,
@@ -146,6 +135,36 @@ export const ACCOUNT_STATES = {
   trackJournal: defineNullableState(z.object({ huntId: z.string(), trackKeys: idsSchema })),
   /** The files whose upload may be later than the revision of the stored cursor. */
   unconfirmedUploadKeys: defineState(idsSchema, []),
+  /** The unsaved state of each boundary editor, by the path of its screen. */
+  unsavedBoundaries: defineState(
+    z.record(
+      z.string(),
+      z.object({
+        fields: z.array(z.array(z.object({ lat: z.number(), lon: z.number() })).readonly()),
+        selectedIndex: z.int(),
+        isAppending: z.boolean(),
+      }),
+    ),
+    {},
+  ),
+  /** The changed fields of each open permission form. A text can be past its limit. */
+  unsavedPermissionForms: defineState(
+    z.record(
+      z.string(),
+      permissionPayloadSchema
+        .pick({ boundary: true, validFrom: true, validTo: true, photoKeys: true })
+        .extend({
+          agreementType: z.enum(['verbal', 'paper']).nullable(),
+          siteName: z.string(),
+          ownerName: z.string(),
+          ownerContact: z.string(),
+          requesterName: z.string(),
+          conditions: z.string(),
+        })
+        .partial(),
+    ),
+    {},
+  ),
   watchFlagOutcomes: defineState(z.array(receivedFlagOutcomeSchema), []),
   watchHunts: defineState(z.array(huntMergeStateSchema), []),
 };

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildFields } from '../../../../core/permissions/__tests__/permissionFixtures';
-import { createTestApp } from '../../../test-utils/createTestApp';
+import { createTestApp, restartTestApp } from '../../../test-utils/createTestApp';
 import { GRANTED, insertPermission } from '../../../test-utils/insertPermission';
 import { pressButton, pressControl } from '../../../test-utils/pressButton';
 import { renderApp } from '../../../test-utils/renderApp';
@@ -68,6 +68,53 @@ test('deletes the photo of a discarded form', async () => {
   await pressButton('Discard');
 
   expect(listPhotoPaths(app)).toEqual([]);
+});
+
+describe('a form that is opened again after a kill', () => {
+  async function reopenForm(app) {
+    // Completes the write of the last change.
+    await act(async () => undefined);
+    // A kill runs no cleanup, so the writes of `unmount` are reverted.
+    const maps = [app.adapters.keyValueStore.valuesByKey, app.adapters.fileStore.contentsByPath];
+    const snapshots = maps.map((map) => new Map(map));
+    await act(async () => screen.unmount());
+    maps.forEach((map, index) => snapshots[index].forEach((value, key) => map.set(key, value)));
+    const restartedApp = await restartTestApp(app);
+    await renderApp(restartedApp, '/permissions');
+    await pressButton('I already have permission');
+    return restartedApp;
+  }
+
+  test('saves the text and the photo from before the kill', async () => {
+    const { account } = await reopenForm(await fillPaperAgreement());
+
+    await pressButton('Save permission');
+
+    expect(account.stores.permission.getState().getAll()).toMatchObject([
+      { ownerName: 'Hill Farm', agreementType: 'paper', photoKeys: [expect.any(String)] },
+    ]);
+  });
+
+  test('deletes the photo from before the kill when it is discarded', async () => {
+    const app = await reopenForm(await fillPaperAgreement());
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(listPhotoPaths(app)).toEqual([]);
+  });
+
+  test.each([
+    ['saved', ['Save permission']],
+    ['discarded', ['Close', 'Discard']],
+  ])('is empty when it had been %s', async (_outcome, buttonNames) => {
+    const app = await fillPaperAgreement();
+    for (const name of buttonNames) await pressButton(name);
+
+    await reopenForm(app);
+
+    expect(screen.getByLabelText('Landowner')).toHaveDisplayValue('');
+  });
 });
 
 test("displays an answer that the server lost as the user's own copy", async () => {

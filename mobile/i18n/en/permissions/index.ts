@@ -71,6 +71,7 @@ export const permissions = {
     saveDraft: 'Save draft',
     review: 'Review and send',
     draftSaved: 'Draft saved',
+    restored: 'Here’s what you hadn’t saved',
     saveFailed: 'Couldn’t save this request. What you entered is still here.',
     invalid: 'Check the fields marked in red.',
   },
