@@ -1,4 +1,3 @@
-import { Mutex, Semaphore } from 'async-mutex';
 import type { Request, Response } from 'express';
 
 import { getSession } from '../account/auth/authenticator';
@@ -12,7 +11,6 @@ interface ConcurrencyLimit {
 }
 
 type AsyncHandler = (request: Request, response: Response) => Promise<void>;
-type RunUserTask = <T>(userId: string, task: () => Promise<T>) => Promise<T>;
 
 /** The returned function takes a slot and returns its release function, or throws an `ApiError`. */
 export function createSlotCounter({
@@ -54,23 +52,5 @@ export function createAdmissionControl(
   return (handler) => async (request, response) => {
     const releaseSlot = acquireSlot(getSession(request).user.id);
     await handler(request, response).finally(releaseSlot);
-  };
-}
-
-/** Runs `concurrency` tasks at a time and one per user, so no user's backlog delays another user. */
-export function createFairQueue(concurrency: number): RunUserTask {
-  const semaphore = new Semaphore(concurrency);
-  const queueByUserId = new Map<string, { mutex: Mutex; taskCount: number }>();
-
-  return async (userId, task) => {
-    const queue = queueByUserId.get(userId) ?? { mutex: new Mutex(), taskCount: 0 };
-    queueByUserId.set(userId, queue);
-    queue.taskCount += 1;
-    try {
-      return await queue.mutex.runExclusive(() => semaphore.runExclusive(task));
-    } finally {
-      queue.taskCount -= 1;
-      if (queue.taskCount === 0) queueByUserId.delete(userId);
-    }
   };
 }

@@ -2,8 +2,8 @@ import type { Session } from '@furrow/core';
 import type { Request, RequestHandler } from 'express';
 
 import type { Dependencies } from '../../dependencies';
-import { createFairQueue } from '../../http/admission';
 import { ApiError } from '../../http/apiError';
+import { createFairQueue } from '../../http/fairQueue';
 import { findRestoreDeadline, findSession, type Audience } from './sessions';
 
 const sessionByRequest = new WeakMap<Request, Session>();

@@ -9,7 +9,8 @@ import { createOverlayClient } from '../../test-utils/overlays';
 import { buildFindRecord, generatePhotoKey } from '../../test-utils/records';
 import { setUpTestServer } from '../../test-utils/setUpTestServer';
 import { createUserClient } from '../../test-utils/testClient';
-import { createFairQueue, createSlotCounter } from '../admission';
+import { createSlotCounter } from '../admission';
+import { createFairQueue } from '../fairQueue';
 
 const ONE_PER_CLIENT = { perClient: 1, total: 100 };
 const PUSH = { method: 'POST', path: '/sync/push', type: 'application/json' };
