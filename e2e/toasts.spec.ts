@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 
+import { logCoin } from './support/complianceSteps';
 import { pressButton } from './support/findSteps';
 import { expect, test } from './support/fixtures';
 import { TOAST_SCENES } from './support/toastScenes';
@@ -30,3 +31,22 @@ for (const { name, buttonName, fixedButtonNames, openScene } of TOAST_SCENES) {
     expect(await measureReachableButtons(buttons)).toEqual(boxesWithoutToast);
   });
 }
+
+test('a tall toast does not cover the position at the center of the map', async ({
+  preview,
+  phone,
+}) => {
+  await preview.startAs('new');
+  await preview.setProState('active');
+
+  await logCoin(phone, 'c. 1600');
+
+  await phone.getByText('Where do you detect?').click({ trial: true });
+  await expect(async () => {
+    const toastRect = await phone
+      .getByTestId('toast')
+      .evaluate((toast) => toast.getBoundingClientRect());
+    const mapRect = await phone.getByTestId('map').evaluate((map) => map.getBoundingClientRect());
+    expect(mapRect.top + mapRect.height / 2 - toastRect.bottom).toBeGreaterThan(20);
+  }).toPass();
+});

@@ -27,6 +27,7 @@ export default function MapScreen(): ReactElement {
   const [isStartSheetVisible, setIsStartSheetVisible] = useState(false);
   const [markerIds, setMarkerIds] = useState<string[]>([]);
   const [topPanelBottom, setTopPanelBottom] = useState(0);
+  const [coveredBottom, setCoveredBottom] = useState(0);
   usePositionWatch();
   useStartHuntLink(() => setIsStartSheetVisible(true));
 
@@ -38,11 +39,12 @@ export default function MapScreen(): ReactElement {
     <View className="flex-1 overflow-hidden bg-background">
       <LiveMap
         topPanelBottom={topPanelBottom}
+        coveredBottom={coveredBottom}
         selectedMarkerId={markerIds[0] ?? null}
         onMarkersPress={setMarkerIds}
       />
       <StatusBarScrim />
-      <TopPanel onBottomChange={setTopPanelBottom}>
+      <TopPanel onBottomChange={setTopPanelBottom} onCoveredBottomChange={setCoveredBottom}>
         {huntId ? <LiveCard huntId={huntId} onEndPress={openEndDialog} /> : <IdleCard />}
         <UnsavedTrackBanner />
         <LocationBanner />

@@ -18,7 +18,7 @@ import { MapLegend } from '../tools/MapLegend';
 import { MapButtons } from './MapButtons';
 import { ScaleBar } from './ScaleBar';
 
-/** The minimum distance from the top panel to the center of the position dot. */
+/** The minimum distance from `coveredBottom` to the center of the position dot. */
 const POSITION_CLEARANCE = 28;
 /** From the top panel to the legend, which is below the scale bar. */
 const LEGEND_OFFSET = 40;
@@ -26,16 +26,22 @@ const GUIDANCE_CARD_INSETS = { left: SPACING.md, right: MAP_BUTTON_SIZE + 2 * SP
 
 interface LiveMapProps {
   topPanelBottom: number;
+  /** `topPanelBottom`, or the bottom edge of a toast that is directly below the panel. */
+  coveredBottom: number;
   selectedMarkerId: string | null;
   onMarkersPress: (markerIds: string[]) => void;
 }
 
-export function LiveMap({ topPanelBottom, ...markerProps }: LiveMapProps): ReactElement {
+export function LiveMap({
+  topPanelBottom,
+  coveredBottom,
+  ...markerProps
+}: LiveMapProps): ReactElement {
   const { baseStyle } = useMapSettings();
   const { actionRowTop, mapButtonsBottom } = useMapLayout();
   const screenHeight = useWindowDimensions().height;
-  // `overflowHeight` extends the map below the screen, which moves its center clear of the panel.
-  const overflowHeight = Math.max(0, 2 * (topPanelBottom + POSITION_CLEARANCE) - screenHeight);
+  // `overflowHeight` extends the map below the screen, so its center is below `coveredBottom`.
+  const overflowHeight = Math.max(0, 2 * (coveredBottom + POSITION_CLEARANCE) - screenHeight);
   const latestFix = useLocationState((state) => state.latestFix);
   const { mapRef, queryArea, ...camera } = useLiveCamera(latestFix);
   const { flag, hasArrived } = useFlagGuidance();
