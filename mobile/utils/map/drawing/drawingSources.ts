@@ -8,8 +8,8 @@ import type { DrawingMeasurement } from './measureDrawing';
 const LINE_LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const NO_DATA: GeoJsonMapSource['data'] = { type: 'FeatureCollection', features: [] };
 
-function buildFillSource(polygon: DrawingMeasurement['polygon'], color: string): GeoJsonMapSource {
-  const paint = { 'fill-color': color, 'fill-opacity': 0.18 };
+function buildFillSource(polygon: DrawingMeasurement['polygon']): GeoJsonMapSource {
+  const paint = { 'fill-color': COLORS.primary, 'fill-opacity': 0.18 };
   return {
     type: 'geojson',
     id: 'drawing-fill',
@@ -60,10 +60,11 @@ export function buildDrawingSources({
   polygon,
   crossings,
 }: DrawingMeasurement): GeoJsonMapSource[] {
-  const color = crossings.length > 0 ? COLORS.error : COLORS.primary;
+  const hasCrossings = crossings.length > 0;
   return [
-    buildFillSource(polygon, color),
-    buildOutlineSource(path, color),
+    // The triangulation of a self-crossing `polygon` can extend outside its outline.
+    buildFillSource(hasCrossings ? null : polygon),
+    buildOutlineSource(path, hasCrossings ? COLORS.error : COLORS.primary),
     buildCrossingsSource(crossings),
   ];
 }

@@ -1,6 +1,7 @@
 import { offsetPosition } from '@furrow/core';
 import { describe, expect, test } from 'vitest';
 
+import { buildDrawingSources } from '../drawingSources';
 import { createDrawingState, reduceDrawing } from '../drawingState';
 import { measureDrawing } from '../measureDrawing';
 
@@ -76,4 +77,12 @@ describe('measureDrawing', () => {
 
     expect(measurement).toMatchObject({ areaM2: null, crossings: [expect.anything()] });
   });
+});
+
+test('does not fill a self-crossing outline', () => {
+  const measurement = measureDrawing('polygon', [SOUTH_WEST, NORTH_EAST, SOUTH_EAST, NORTH_WEST]);
+
+  const fillSource = buildDrawingSources(measurement).find(({ id }) => id === 'drawing-fill');
+
+  expect(fillSource.data).toEqual({ type: 'FeatureCollection', features: [] });
 });
