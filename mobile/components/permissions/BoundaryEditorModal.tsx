@@ -130,6 +130,7 @@ export function BoundaryEditorModal({
           )}
           <Button
             label={t(isRemoval ? 'permissions.boundary.remove' : 'permissions.boundary.confirm')}
+            variant={isRemoval ? 'destructive' : 'primary'}
             className="grow px-2"
             isDisabled={!boundary && !isRemoval}
             onPress={confirmBoundary}

@@ -4,6 +4,7 @@ import { useRouter, type Href } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { i18n } from '../../i18n/i18n';
 import type { StoredRecord } from '../../services/storage/storedRecord';
 import { hasSyncProblem } from '../../services/sync/syncState';
@@ -78,6 +79,7 @@ export const PendingRecordRow = memo(function PendingRecordRow({
   stored: StoredRecord;
 }): ReactElement {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { title, icon, tone, route } = getRecordLabel(stored.record);
 
   return (
@@ -87,9 +89,11 @@ export const PendingRecordRow = memo(function PendingRecordRow({
       onPress={() => route && router.push(route)}
       className="mb-2 flex-row items-center gap-3 rounded-row bg-surface p-3 active:opacity-70"
     >
-      <View className="h-11 w-11 items-center justify-center rounded-xl bg-background">
-        <Icon name={icon} size={22} color={tone} />
-      </View>
+      {!isLargeText && (
+        <View className="h-11 w-11 items-center justify-center rounded-xl bg-background">
+          <Icon name={icon} size={22} color={tone} />
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="bodyBold" numberOfLines={2}>
           {title}

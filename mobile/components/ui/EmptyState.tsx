@@ -37,7 +37,13 @@ export function EmptyState({
         {title}
       </Text>
       <Text className="mt-2 w-full max-w-80 text-center text-secondary">{message}</Text>
-      {children ? <View className="mt-6 min-w-44 max-w-full gap-2">{children}</View> : null}
+      {children ? (
+        <View
+          className={mergeClasses('mt-6 max-w-full gap-2', isLargeText ? 'min-w-56' : 'min-w-44')}
+        >
+          {children}
+        </View>
+      ) : null}
     </View>
   );
 }

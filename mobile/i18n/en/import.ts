@@ -61,7 +61,7 @@ export const importTexts = {
     repeats_one: '1 item is already in Furrow, and isn’t added again.',
     repeats_other: '{{amount}} items are already in Furrow, and aren’t added again.',
     notSynced:
-      'This phone hasn’t synced yet. Anything you imported on another phone would come in twice.',
+      'This phone hasn’t synced yet. Sync first, or anything you imported on another phone comes in twice.',
     links: 'Joins up with what you already have: {{counts}}.',
     skipped: {
       title_one: '1 item is skipped.',

@@ -17,7 +17,7 @@ export const sites = {
   },
   picker: {
     title: 'Choose a site',
-    search: 'Search, or name a new site',
+    search: 'Find or add a site',
     create: 'New site “{{name}}”',
   },
   page: {
@@ -30,8 +30,8 @@ export const sites = {
     allVisits: 'Show all {{count, number}} visits',
     trash: 'Trash removed',
     mergedFrom: '{{name}} is now part of this site.',
-    linked_one: '1 hunt or find on this ground joined the site',
-    linked_other: '{{count, number}} hunts and finds on this ground joined the site',
+    linked_one: '1 hunt or find joined the site',
+    linked_other: '{{count, number}} hunts and finds joined the site',
     drawHint: 'To see how much is left to search',
     unmappedTitle: 'Not on the map yet',
     unmappedMessage: 'Draw its boundary, or start a hunt here and your trail will place it.',

@@ -143,7 +143,7 @@ export const sync = {
     not_allowed: 'The server doesn’t allow this change. It stays on this phone.',
     pro_required: 'Kept on this phone. Restore your Pro purchase to back it up again.',
     quota_exceeded:
-      'Kept on this phone: your online backup is full. Delete some you don’t need to make room.',
+      'Kept on this phone: your online backup is full. Delete others like it to make room.',
     invalid_record: 'The server couldn’t read it. Update Furrow, then sync again.',
   },
   fields: {

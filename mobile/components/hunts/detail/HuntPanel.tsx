@@ -12,10 +12,17 @@ interface HuntPanelProps {
   /** An expanded panel covers the map up to the toolbar. */
   isExpanded: boolean;
   minHeight?: number;
+  /** A `ScreenFooter` follows, and clears the home bar. */
+  hasFooter?: boolean;
   children: ReactNode;
 }
 
-export function HuntPanel({ isExpanded, minHeight, children }: HuntPanelProps): ReactElement {
+export function HuntPanel({
+  isExpanded,
+  minHeight,
+  hasFooter,
+  children,
+}: HuntPanelProps): ReactElement {
   const { toolbarBottom, panelTop } = useHuntDetailLayout(minHeight);
   const top = isExpanded ? toolbarBottom + SPACING.md : panelTop;
   const animatedStyle = useAnimatedStyle(() => ({ top: withTiming(top) }));
@@ -23,7 +30,7 @@ export function HuntPanel({ isExpanded, minHeight, children }: HuntPanelProps): 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
       <View className="-mx-px flex-1 overflow-hidden rounded-t-card border border-b-0 border-hairline bg-background pt-3">
-        <ToastDock>{children}</ToastDock>
+        <ToastDock hasFooter={hasFooter}>{children}</ToastDock>
       </View>
     </Animated.View>
   );

@@ -41,7 +41,7 @@ test('lists a skipped row with its reason', async () => {
 test('warns of repeats on a phone that has not synced yet', async () => {
   await renderPreview('Item\nGroat');
 
-  expect(screen.getByText(/would come in twice/)).toBeOnTheScreen();
+  expect(screen.getByText(/comes in twice/)).toBeOnTheScreen();
 });
 
 test('returns to the preview when the phone is full', async () => {

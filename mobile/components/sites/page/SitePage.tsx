@@ -50,7 +50,7 @@ export function SitePage({ summary, mergedSite }: SitePageProps): ReactElement {
           />
         )}
         <SiteToolbar site={site} hasMap={bounds !== null} onDraw={() => setIsDrawing(true)} />
-        <HuntPanel isExpanded={isExpanded || !bounds} minHeight={MIN_PANEL_HEIGHT}>
+        <HuntPanel isExpanded={isExpanded || !bounds} minHeight={MIN_PANEL_HEIGHT} hasFooter>
           <SiteFindList finds={finds}>
             <SiteHeading site={site}>
               {bounds && <PanelToggle isExpanded={isExpanded} onChange={setIsExpanded} />}
