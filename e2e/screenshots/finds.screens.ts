@@ -144,6 +144,17 @@ test('find detail with photos', async ({ preview, phone, captureScreen }) => {
   await pressButton(phone, 'Close');
   await pressButton(phone, 'Edit find');
   await captureScreen('find-edit');
+
+  await pressButton(phone, /\d:\d\d/);
+  await pressButton(phone, /^Date:/);
+  await captureScreen('find-edit-calendar');
+
+  await pressButton(phone, /^Site/);
+  await phone.getByRole('radio', { name: 'Long Meadow' }).waitFor();
+  await captureScreen('site-picker');
+
+  await phone.getByPlaceholder('Find or add a site').fill('The big field behind Swalcliffe Grange');
+  await captureScreen('site-picker-new-name');
 });
 
 test('find detail without photos', async ({ preview, phone, captureScreen }) => {
@@ -173,6 +184,18 @@ test('find detail without photos', async ({ preview, phone, captureScreen }) => 
 
   await pressButton(phone, 'Delete find');
   await captureScreen('find-detail-delete');
+  await pressButton(phone, 'Cancel');
+
+  const group = { groupId: crypto.randomUUID(), region: 'netherlands', depthCm: 42 };
+  await preview.setProState('active');
+  await createFind(preview, { ...group, findNumber: 3, title: 'Duit of the Province of Utrecht' });
+  await createFind(preview, { ...group, findNumber: 4, title: 'Purse bar', category: 'relic' });
+  await openNewFind(preview, { ...group, findNumber: 5, title: 'Stuiver' });
+  await phone.getByText('The legal limit for digging').scrollIntoViewIfNeeded();
+  await captureScreen('find-detail-depth-limit');
+
+  await phone.getByRole('button', { name: /Purse bar/ }).scrollIntoViewIfNeeded();
+  await captureScreen('find-detail-found-with');
 });
 
 test('find number issued twice', async ({ preview, phone, captureScreen }) => {

@@ -1,5 +1,6 @@
 import { test } from '../support/fixtures';
 import { chooseFile, FIELD_KML, FINDS_CSV } from '../support/importSteps';
+import { holdRequests } from '../support/syncSteps';
 
 test('import of a spreadsheet', async ({ page, preview, phone, captureScreen }) => {
   await preview.startAs('new', { route: '/import' });
@@ -56,4 +57,21 @@ test('import with questions', async ({ page, preview, phone, captureScreen }) =>
   });
   await phone.getByRole('button', { name: 'Import 1 find' }).click();
   await captureScreen('import-saving');
+});
+
+test('import before the first pull', async ({ page, preview, phone, captureScreen }) => {
+  await holdRequests(page, '**/sync/pull*');
+  await preview.startAs('new', { route: '/import' });
+  await chooseFile(page, phone, 'finds 2016–2025.csv', FINDS_CSV);
+  await phone.getByText('This phone hasn’t synced yet').scrollIntoViewIfNeeded();
+  await captureScreen('import-not-synced');
+
+  await phone.getByRole('button', { name: 'Close' }).click();
+  const account = await preview.getAccount();
+  await account.evaluate(({ importService }) => {
+    importService.readFile = (_, options) => new Promise(() => options?.onProgress?.(0.62));
+  });
+  await chooseFile(page, phone, 'All finds from Manor Farm 2016–2025.csv', FINDS_CSV);
+  await phone.getByText('31%').waitFor();
+  await captureScreen('import-reading');
 });

@@ -50,6 +50,10 @@ test('measurement', async ({ page, preview, phone, captureScreen }) => {
 
   await phone.getByRole('tab', { name: 'Area' }).click();
   await captureScreen('tools-measure-area');
+
+  await page.mouse.click(180, 132);
+  await phone.getByText('The outline crosses itself').waitFor();
+  await captureScreen('tools-measure-self-crossing');
 });
 
 test('new offline area', async ({ preview, phone, captureScreen }) => {
@@ -67,6 +71,9 @@ test('new offline area', async ({ preview, phone, captureScreen }) => {
   await phone.getByRole('textbox').waitFor({ state: 'detached' });
   await zoomOutTo(phone, 8);
   await captureScreen('offline-too-large');
+
+  await preview.openRoute(`/offline-areas/${crypto.randomUUID()}`);
+  await captureScreen('offline-deleted');
 });
 
 test('offline area list', async ({ preview, phone, captureScreen }) => {

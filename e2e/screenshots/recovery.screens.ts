@@ -29,3 +29,16 @@ test('a photo that was never backed up', async ({ preview, phone, captureScreen 
   await pressButton(phone, 'Remove this photo');
   await captureScreen('sync-photo-remove');
 });
+
+test('a screen that throws during render', async ({ preview, phone, captureScreen }) => {
+  await preview.startAs('new', { route: '/history' });
+  const account = await preview.getAccount();
+  await account.evaluate(({ storageStatus }) => {
+    storageStatus.getUnreadableIds = () => {
+      throw new Error('Simulated failure of getUnreadableIds');
+    };
+  });
+  await phone.getByRole('tab', { name: 'More' }).click();
+  await phone.getByText('Something went wrong').waitFor();
+  await captureScreen('crash');
+});

@@ -1,3 +1,4 @@
+import { createFind, getFinds, pressButton } from '../support/findSteps';
 import { test } from '../support/fixtures';
 import { tapCorners } from '../support/permissionSteps';
 import { chooseSiteOption, openSite } from '../support/siteSteps';
@@ -38,6 +39,22 @@ test('site states', async ({ preview, phone, captureScreen }) => {
 
   await phone.getByRole('button', { name: 'Site layers' }).click();
   await captureScreen('site-layers');
+  await phone.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+
+  const siteId = await openSite(preview, 'Long Meadow');
+  const { lat, lon } = (await getFinds(preview)).find((find) => find.siteId === siteId) ?? {};
+  await createFind(preview, { lat, lon, findNumber: 901 });
+  await createFind(preview, { lat, lon, findNumber: 902 });
+  await chooseSiteOption(phone, 'Edit the boundary');
+  await pressButton(phone, 'Use this boundary');
+  await phone.getByText('joined the site').waitFor();
+  await captureScreen('site-records-linked');
+
+  await phone.getByText('joined the site').click();
+  await chooseSiteOption(phone, 'Edit the boundary');
+  await pressButton(phone, 'Clear all points');
+  await phone.getByRole('button', { name: 'Remove boundary' }).waitFor();
+  await captureScreen('site-boundary-remove');
 });
 
 test('site merge', async ({ preview, phone, captureScreen }) => {

@@ -60,6 +60,27 @@ test('sync past the quota', async ({ page, preview, phone, captureScreen }) => {
   await preview.advanceClock(12_000);
   await getSyncButton(phone, 'Sync failed').click();
   await captureScreen('sync-quota');
+
+  await holdRequests(page, '**/sync/push');
+  const account = await preview.getAccount();
+  await account.evaluate(({ storage }) =>
+    storage.writeRecords(() =>
+      storage.getStoredRecords().map((stored) => {
+        const { entity, payload } = stored.record;
+        if (entity === 'find') {
+          return { ...stored, isDirty: true, rejection: { code: 'quota_exceeded', field: null } };
+        }
+        if (entity !== 'hunt' || !payload) return stored;
+        const concurrentTrack = { ...payload, trackKey: `track-${crypto.randomUUID()}.csv` };
+        return { ...stored, isDirty: true, concurrentTrack };
+      }),
+    ),
+  );
+  await phone.getByText(/^Kept on this phone/).scrollIntoViewIfNeeded();
+  await captureScreen('sync-quota-record');
+
+  await phone.getByText('Also changed on another phone').scrollIntoViewIfNeeded();
+  await captureScreen('sync-concurrent-track');
 });
 
 test('the first pull', async ({ page, preview, phone, captureScreen }) => {

@@ -21,9 +21,18 @@ test('trim a forgotten hunt', async ({ preview, phone, captureScreen }) => {
   await phone.getByRole('img', { name: 'Heatmap' }).scrollIntoViewIfNeeded();
   await captureScreen('hunt-summary-trimmed');
 
+  await phone.getByText('Hunt trimmed').click();
   await preview.setIsAirplaneMode(true);
   await preview.openRoute(`/hunt/${await insertRemoteHunt(preview, huntId)}/trim`);
   await captureScreen('trim-offline');
+
+  const account = await preview.getAccount();
+  await account.evaluate(({ huntCorrectionService }) => {
+    huntCorrectionService.loadTrimPlan = () => Promise.reject(new Error('Simulated read failure'));
+  });
+  await preview.openRoute(`/hunt/${huntId}/trim`);
+  await phone.getByText('Nothing has been erased.').waitFor();
+  await captureScreen('trim-unreadable-track');
 });
 
 test('trim both ends', async ({ page, preview, phone, captureScreen }) => {
