@@ -126,13 +126,14 @@ test('refuses an image over 100 megapixels from its header alone', async () => {
   });
 });
 
-test('refuses to replace an image through /media', async () => {
+test('keeps the stored image when /media refuses an unreadable one', async () => {
   const client = await createOverlayClient(server);
   const { imageKey } = await client.createOverlay();
 
-  const { status } = await client.uploadPhoto(imageKey);
+  await client.uploadPhoto(imageKey).expect(415);
 
-  expect(status).toBe(400);
+  const { body } = await client.http.get(`/media/${imageKey}`);
+  expect(await sharp(body).metadata()).toMatchObject({ width: 40, height: 30 });
 });
 
 test.each(['/media', '/overlays/images', '/overlays/thumbnails'])(
