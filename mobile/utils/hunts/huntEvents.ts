@@ -11,9 +11,11 @@ export function getEventGlyph(event: HuntEvent): FindCategory | 'flag' {
   return isFind(event) ? event.category : 'flag';
 }
 
-/** Oldest first. */
+/** Oldest first. Finds from one hole share a time, so they follow their `findNumber`. */
 export function sortEventsByTime(events: readonly HuntEvent[]): HuntEvent[] {
-  return sortByTime(events, (event) => event.createdAt);
+  const getRank = (event: HuntEvent): number => (isFind(event) ? (event.findNumber ?? 0) : 0);
+  const eventsByNumber = [...events].sort((first, second) => getRank(first) - getRank(second));
+  return sortByTime(eventsByNumber, (event) => event.createdAt);
 }
 
 export function excludeTrash(events: readonly HuntEvent[]): HuntEvent[] {
