@@ -25,6 +25,7 @@ module.exports = {
   setupFiles: ['./mobile/jest.setup.js', './dev/raiseListenerLimit.ts'],
   // With an empty cache, the first render transforms the whole app.
   testTimeout: 300_000,
+  maxWorkers: '100%',
   // Each screen suite loads the whole app, which adds up when one worker runs them all.
   workerIdleMemoryLimit: '2GB',
 };

@@ -10,6 +10,7 @@ export default defineConfig({
     setupFiles: ['dev/raiseListenerLimit.ts'],
     // No test mocks a module, and importing the app again for each file doubles the run time.
     isolate: false,
+    maxWorkers: '100%',
     restoreMocks: true,
     // Many tests inject errors, which the services log.
     silent: 'passed-only',
